@@ -1,0 +1,2 @@
+/** Returns the current instant. Injected so that tests control time. */
+export type Clock = () => Date
