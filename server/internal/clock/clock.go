@@ -1,0 +1,17 @@
+// Package clock makes the current time an injected dependency.
+package clock
+
+import "time"
+
+// Clock reports the current time.
+type Clock interface {
+	Now() time.Time
+}
+
+// System is the operating system's clock.
+type System struct{}
+
+// Now returns UTC time at PostgreSQL's precision, so that a stored value reads back equal.
+func (System) Now() time.Time {
+	return time.Now().UTC().Truncate(time.Microsecond)
+}

@@ -1,0 +1,59 @@
+// Package database connects to PostgreSQL and applies the schema migrations.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	gormlogger "gorm.io/gorm/logger"
+)
+
+const (
+	maxConnectionCount    = 20
+	maxConnectionIdleTime = 5 * time.Minute
+	slowQueryThreshold    = 2 * time.Second
+)
+
+// Open returns a connection pool for databaseURL, after checking that the server answers.
+func Open(ctx context.Context, databaseURL string, logger *slog.Logger) (*gorm.DB, error) {
+	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+		DisableAutomaticPing:   true,
+		SkipDefaultTransaction: true,
+		TranslateError:         true,
+		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
+			LogLevel:                  gormlogger.Warn,
+			SlowThreshold:             slowQueryThreshold,
+			IgnoreRecordNotFoundError: true,
+			// Parameter values include narratives, which must not reach the log.
+			ParameterizedQueries: true,
+		}),
+	})
+	if err != nil {
+		return nil, fmt.Errorf("open database: %w", err)
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, fmt.Errorf("get connection pool: %w", err)
+	}
+	pool.SetMaxOpenConns(maxConnectionCount)
+	pool.SetMaxIdleConns(maxConnectionCount)
+	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
+	if err := pool.PingContext(ctx); err != nil {
+		return nil, errors.Join(fmt.Errorf("connect to database: %w", err), pool.Close())
+	}
+	return db, nil
+}
+
+// Close closes db's connection pool.
+func Close(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return fmt.Errorf("get connection pool: %w", err)
+	}
+	return pool.Close()
+}

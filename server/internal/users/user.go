@@ -1,0 +1,56 @@
+// Package users holds a firm's people and their passwords.
+package users
+
+import (
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tenths/server/api"
+)
+
+// Role determines what a user may do outside the app. In the app every user is a timekeeper.
+type Role string
+
+// The roles.
+const (
+	RoleTimekeeper    Role = "timekeeper"
+	RoleAdministrator Role = "administrator"
+)
+
+// User is a row of the users table.
+type User struct {
+	ID     uuid.UUID
+	FirmID string
+	Email  string
+	Name   string
+	Role   Role
+	Active bool
+	// PasswordHash is nil until the user sets a password.
+	PasswordHash *string
+	CreatedAt    time.Time
+	UpdatedAt    time.Time
+}
+
+// NewUser returns an active user with no password.
+func NewUser(firmID, email, name string, role Role) User {
+	return User{
+		ID:     uuid.New(),
+		FirmID: firmID,
+		Email:  NormalizeEmail(email),
+		Name:   strings.TrimSpace(name),
+		Role:   role,
+		Active: true,
+	}
+}
+
+// NormalizeEmail returns the form in which an address is stored and compared.
+func NormalizeEmail(email string) string {
+	return strings.ToLower(strings.TrimSpace(email))
+}
+
+// ToAPI returns the fields that the app receives.
+func (u User) ToAPI() api.User {
+	return api.User{ID: u.ID.String(), Name: u.Name, Email: u.Email}
+}
