@@ -312,7 +312,7 @@ components:
       type: object
       required: [key, label, type, required, appliesTo]
       properties:
-        key: { type: string }
+        key: { type: string, pattern: '^[A-Za-z][A-Za-z0-9_-]*$' }
         label: { type: string }
         type: { type: string, enum: [text, code, number] }
         required: { type: boolean }
