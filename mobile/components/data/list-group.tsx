@@ -1,0 +1,23 @@
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { getListPosition, ListItem } from './list-item'
+
+interface ListGroupProps {
+  children: ReactNode
+  className?: string
+}
+
+/** A bordered card with a divider between its direct children. Long lists use `ListItem`. */
+export function ListGroup({ children, className }: ListGroupProps): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement)
+
+  return (
+    <View className={className}>
+      {rows.map((row, index) => (
+        <ListItem key={row.key} position={getListPosition(index, rows.length)}>
+          {row}
+        </ListItem>
+      ))}
+    </View>
+  )
+}

@@ -1,0 +1,37 @@
+import { clsx } from 'clsx'
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+
+const POSITION_CLASS_NAMES = {
+  only: 'rounded-control border-t',
+  first: 'rounded-t-control border-t',
+  middle: '',
+  last: 'rounded-b-control',
+}
+
+export type ListPosition = keyof typeof POSITION_CLASS_NAMES
+
+export function getListPosition(index: number, count: number): ListPosition {
+  if (count === 1) return 'only'
+  if (index === 0) return 'first'
+  return index === count - 1 ? 'last' : 'middle'
+}
+
+interface ListItemProps {
+  position: ListPosition
+  children: ReactNode
+}
+
+/** Draws one row's share of a bordered card, so that a virtualised list looks like one card. */
+export function ListItem({ position, children }: ListItemProps): ReactElement {
+  return (
+    <View
+      className={clsx(
+        'overflow-hidden border-x border-b border-border bg-card',
+        POSITION_CLASS_NAMES[position],
+      )}
+    >
+      {children}
+    </View>
+  )
+}

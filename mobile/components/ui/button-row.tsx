@@ -1,0 +1,13 @@
+import { Children, type ReactElement, type ReactNode } from 'react'
+import { View } from 'react-native'
+
+/** Buttons share the row equally while their labels allow it, and wrap when they do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {Children.map(children, (child) =>
+        child ? <View className="min-w-[36%] max-w-full grow">{child}</View> : null,
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Action } from './action'
+import { Button } from './button'
+import { ButtonRow } from './button-row'
+import { Sheet, type SheetProps } from './sheet'
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+  confirmLabel: string
+  /** The sheet stays open until its owner closes it, so that a failure can be retried. */
+  onConfirm(): void
+  isDestructive?: boolean
+  isLoading?: boolean
+  isConfirmDisabled?: boolean
+  cancelLabel?: string
+  /** A third choice, such as Discard beside Save, or Sync first beside Sign out. */
+  alternative?: Action
+}
+
+export function ConfirmSheet({
+  confirmLabel,
+  onConfirm,
+  isDestructive = false,
+  isLoading,
+  isConfirmDisabled,
+  cancelLabel,
+  alternative,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useTranslation()
+
+  const footer = (
+    <>
+      {alternative && (
+        <Button
+          {...alternative}
+          variant={isDestructive ? 'secondary' : 'destructive'}
+          isDisabled={isLoading}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          label={cancelLabel ?? t('cancel')}
+          variant="secondary"
+          onPress={sheetProps.onClose}
+        />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isLoading={isLoading}
+          isDisabled={isConfirmDisabled}
+          onPress={onConfirm}
+        />
+      </ButtonRow>
+    </>
+  )
+
+  return <Sheet {...sheetProps} footer={footer} />
+}

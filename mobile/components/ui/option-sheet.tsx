@@ -1,0 +1,111 @@
+import { FlashList } from '@shopify/flash-list'
+import { Fragment, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '../data/empty-state'
+import { ListGroup } from '../data/list-group'
+import { getListPosition, ListItem } from '../data/list-item'
+import { ListRow } from '../data/list-row'
+import { filterOptions, type Option } from './filter-options'
+import { Icon } from './icon'
+import { SearchField } from './search-field'
+import { Sheet, type SheetProps } from './sheet'
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8
+const NO_VALUE = ''
+
+interface OptionSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
+  options: readonly Option[]
+  selectedValue?: string | null
+  onSelect(value: string): void
+  /** Adds a first option, None, that calls it. */
+  onClear?(): void
+  emptyMessage?: string
+}
+
+interface OptionListProps {
+  options: readonly Option[]
+  renderOption(option: Option): ReactElement
+  emptyState: ReactElement
+}
+
+export function OptionSheet({
+  options,
+  selectedValue,
+  onSelect,
+  onClear,
+  emptyMessage,
+  ...sheetProps
+}: OptionSheetProps): ReactElement {
+  const { t } = useTranslation()
+  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH
+  const OptionList = isSearchable ? SearchableOptionList : ShortOptionList
+
+  function selectOption({ value }: Option): void {
+    sheetProps.onClose()
+    if (onClear && value === NO_VALUE) onClear()
+    else onSelect(value)
+  }
+
+  function renderOption(option: Option): ReactElement {
+    const isSelected = option.value === (selectedValue ?? NO_VALUE)
+    return (
+      <ListRow
+        title={option.label}
+        subtitle={option.detail}
+        value={isSelected && <Icon name="checkmark" color="link" />}
+        isSelected={isSelected}
+        onPress={() => selectOption(option)}
+      />
+    )
+  }
+
+  return (
+    <Sheet {...sheetProps} size={isSearchable ? 'full' : 'content'}>
+      <OptionList
+        options={onClear ? [{ value: NO_VALUE, label: t('none') }, ...options] : options}
+        renderOption={renderOption}
+        emptyState={<EmptyState icon="search" message={emptyMessage ?? t('noMatches')} />}
+      />
+    </Sheet>
+  )
+}
+
+function ShortOptionList({ options, renderOption, emptyState }: OptionListProps): ReactElement {
+  if (options.length === 0) return emptyState
+  return (
+    <ListGroup>
+      {options.map((option) => (
+        <Fragment key={option.value}>{renderOption(option)}</Fragment>
+      ))}
+    </ListGroup>
+  )
+}
+
+function SearchableOptionList({
+  options,
+  renderOption,
+  emptyState,
+}: OptionListProps): ReactElement {
+  const { t } = useTranslation()
+  const [query, setQuery] = useState('')
+  const matches = filterOptions(options, query)
+
+  return (
+    <>
+      <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+      <FlashList
+        data={matches}
+        keyExtractor={(option) => option.value}
+        renderItem={({ item, index }) => (
+          <ListItem position={getListPosition(index, matches.length)}>
+            {renderOption(item)}
+          </ListItem>
+        )}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingVertical: 12 }}
+      />
+    </>
+  )
+}

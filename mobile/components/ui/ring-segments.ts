@@ -1,0 +1,26 @@
+const SEGMENT_COUNT = 10
+
+interface RingGeometry {
+  size: number
+  strokeWidth: number
+  gapDegrees: number
+}
+
+/** Returns the SVG path of each of the ring's ten arcs, clockwise from twelve o'clock. */
+export function buildRingSegmentPaths({ size, strokeWidth, gapDegrees }: RingGeometry): string[] {
+  const radius = (size - strokeWidth) / 2
+  const segmentDegrees = 360 / SEGMENT_COUNT
+
+  function formatPoint(degrees: number): string {
+    const radians = (degrees * Math.PI) / 180
+    const x = size / 2 + radius * Math.sin(radians)
+    const y = size / 2 - radius * Math.cos(radians)
+    return `${x.toFixed(2)} ${y.toFixed(2)}`
+  }
+
+  return Array.from({ length: SEGMENT_COUNT }, (_, index) => {
+    const start = formatPoint(index * segmentDegrees + gapDegrees / 2)
+    const end = formatPoint((index + 1) * segmentDegrees - gapDegrees / 2)
+    return `M ${start} A ${radius} ${radius} 0 0 1 ${end}`
+  })
+}

@@ -1,0 +1,88 @@
+import { clsx } from 'clsx'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { FormScrollView } from '../layout/form-scroll-view'
+import { KeyboardAvoidingArea } from '../layout/keyboard-avoiding-area'
+import { LinkButton } from './link-button'
+import { Text } from './text'
+import { ToastOutlet } from './toast-outlet'
+import { useSheetMotion } from './use-sheet-motion'
+
+const TOP_MARGIN_POINTS = 24
+
+export interface SheetPanelProps {
+  title: string
+  description?: string
+  /** `content` fits and scrolls its children; `full` gives a virtualised list the whole height. */
+  size?: 'content' | 'full'
+  /** Replaces the Close button, so it must offer its own way out. */
+  footer?: ReactNode
+  onClose(): void
+  children?: ReactNode
+}
+
+export function SheetPanel({
+  title,
+  description,
+  size = 'content',
+  footer,
+  onClose,
+  children,
+}: SheetPanelProps): ReactElement {
+  const { t } = useTranslation()
+  const insets = useSafeAreaInsets()
+  const { panelStyle, scrimStyle, dragGesture } = useSheetMotion(onClose)
+
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <View className="flex-1 bg-black/45" />
+      </Animated.View>
+      <KeyboardAvoidingArea>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={{ minHeight: insets.top + TOP_MARGIN_POINTS, flexGrow: size === 'full' ? 0 : 1 }}
+        />
+        <Animated.View style={[size === 'full' ? { flex: 1 } : { flexShrink: 1 }, panelStyle]}>
+          <View
+            onAccessibilityEscape={onClose}
+            className="shrink grow rounded-t-sheet border-t border-border bg-background"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View
+                collapsable={false}
+                className={clsx('px-4 pt-2', description ? 'pb-0.5' : 'pb-3')}
+              >
+                <View className="mb-3 h-[5px] w-12 self-center rounded-full bg-border" />
+                <View className="flex-row items-center gap-4">
+                  <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
+                    {title}
+                  </Text>
+                  {!footer && <LinkButton label={t('close')} onPress={onClose} />}
+                </View>
+              </View>
+            </GestureDetector>
+            <SheetBody size={size}>
+              {description ? <Text color="muted">{description}</Text> : null}
+              {children}
+            </SheetBody>
+            {footer && <View className="gap-2 px-4 pb-3">{footer}</View>}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingArea>
+      <ToastOutlet edge="top" />
+    </>
+  )
+}
+
+function SheetBody({ size, children }: Pick<SheetPanelProps, 'size' | 'children'>): ReactElement {
+  if (size === 'full') return <View className="flex-1 px-4">{children}</View>
+  return <FormScrollView>{children}</FormScrollView>
+}

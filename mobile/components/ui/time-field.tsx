@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react'
+import { parseTimeOfDay, toTimeOfDay, type TimeOfDay } from '@/lib/time-of-day'
+import { useFormatters } from '@/lib/use-formatters'
+import { useServices } from '@/services/services-context'
+import type { FieldProps } from './field'
+import { PickerField } from './picker-field'
+
+interface TimeFieldProps extends FieldProps {
+  value: TimeOfDay | null
+  onChange(value: TimeOfDay): void
+}
+
+export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
+  const { clock, DateTimePicker } = useServices()
+  const { formatTime } = useFormatters()
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+
+  function confirmTime(selectedTime: Date): void {
+    setIsPickerOpen(false)
+    onChange(toTimeOfDay(selectedTime))
+  }
+
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        value={value && formatTime(parseTimeOfDay(value))}
+        icon="time-outline"
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="time"
+          title={fieldProps.label}
+          value={parseTimeOfDay(value || toTimeOfDay(clock()))}
+          onConfirm={confirmTime}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,52 @@
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react'
+import {
+  ToastControlsContext,
+  ToastStateContext,
+  useToastControls,
+  type Toast,
+  type ToastControls,
+} from './toast-context'
+import { ToastOutlet } from './toast-outlet'
+import { useAnnouncement } from './use-announcement'
+
+const SHORT_TIMEOUT_MS = 3_500
+const LONG_TIMEOUT_MS = 8_000
+
+/** Returns a function that shows a toast, replacing the current one. */
+export function useToast(): (toast: Toast) => void {
+  return useToastControls().showToast
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null)
+  const [outletIds, setOutletIds] = useState<string[]>([])
+  useAnnouncement(toast?.message)
+
+  useEffect(() => {
+    if (!toast) return undefined
+    const timeoutMs = toast.action || toast.tone === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS
+    const timeoutId = setTimeout(() => setToast(null), timeoutMs)
+    return () => clearTimeout(timeoutId)
+  }, [toast])
+
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast: setToast,
+      hideToast: () => setToast(null),
+      registerOutlet: (outletId) => {
+        setOutletIds((ids) => [...ids, outletId])
+        return () => setOutletIds((ids) => ids.filter((id) => id !== outletId))
+      },
+    }),
+    [],
+  )
+
+  return (
+    <ToastControlsContext value={controls}>
+      <ToastStateContext value={{ toast, activeOutletId: outletIds.at(-1) }}>
+        {children}
+        <ToastOutlet edge="bottom" />
+      </ToastStateContext>
+    </ToastControlsContext>
+  )
+}
