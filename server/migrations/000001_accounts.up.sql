@@ -37,7 +37,7 @@ CREATE TABLE users (
 );
 
 CREATE TABLE sign_in_codes (
-    code_hash bytea PRIMARY KEY,
+    code_hash text PRIMARY KEY,
     firm_id text NOT NULL,
     user_id uuid NOT NULL,
     code_challenge text NOT NULL,
@@ -60,7 +60,7 @@ CREATE INDEX session_tokens_user_index ON session_tokens (firm_id, user_id);
 
 -- A key can be a client address, so this is the one table whose rows belong to no firm.
 CREATE TABLE rate_limits (
-    key_hash bytea PRIMARY KEY,
+    key_hash text PRIMARY KEY,
     attempt_count integer NOT NULL CHECK (attempt_count >= 0),
     expires_at timestamptz NOT NULL
 );

@@ -5,33 +5,28 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"log/slog"
 	"time"
 
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	gormlogger "gorm.io/gorm/logger"
+	"gorm.io/gorm/logger"
 )
 
 const (
 	maxConnectionCount    = 20
 	maxConnectionIdleTime = 5 * time.Minute
-	slowQueryThreshold    = 2 * time.Second
+	connectTimeout        = 10 * time.Second
 )
 
 // Open returns a connection pool for databaseURL, after checking that the server answers.
-func Open(ctx context.Context, databaseURL string, logger *slog.Logger) (*gorm.DB, error) {
+func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
 		DisableAutomaticPing:   true,
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
-		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
-			LogLevel:                  gormlogger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			IgnoreRecordNotFoundError: true,
-			// Parameter values include narratives, which must not reach the log.
-			ParameterizedQueries: true,
-		}),
+		// GORM's Scan logs parameter values, which include narratives, even with
+		// ParameterizedQueries set. Callers return query errors, and the router logs them.
+		Logger: logger.Discard,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("open database: %w", err)
@@ -43,6 +38,8 @@ func Open(ctx context.Context, databaseURL string, logger *slog.Logger) (*gorm.D
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
+	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
 	if err := pool.PingContext(ctx); err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to database: %w", err), pool.Close())
 	}

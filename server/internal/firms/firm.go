@@ -10,6 +10,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"tenths/server/api"
+	"tenths/server/internal/apperror"
 )
 
 var idPattern = regexp.MustCompile(`^[a-z0-9][a-z0-9-]{0,62}$`)
@@ -57,4 +58,12 @@ func NewFirm(id, name string) Firm {
 
 func normalizeID(id string) string {
 	return strings.ToLower(strings.TrimSpace(id))
+}
+
+// CheckLicence returns a licence error unless the firm's licence is active.
+func (f Firm) CheckLicence() error {
+	if !f.LicenceActive {
+		return apperror.New(api.ErrorReasonLicence, "firm %s has no active licence", f.ID)
+	}
+	return nil
 }

@@ -5,7 +5,6 @@ import (
 	"cmp"
 	"context"
 	"database/sql"
-	"log/slog"
 	"net/url"
 	"os"
 	"strings"
@@ -42,7 +41,7 @@ func Create(t testing.TB) string {
 // Connect returns a connection pool for databaseURL, which is closed when the test ends.
 func Connect(t testing.TB, databaseURL string) *gorm.DB {
 	t.Helper()
-	db, err := database.Open(t.Context(), databaseURL, slog.New(slog.DiscardHandler))
+	db, err := database.Open(t.Context(), databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
 	return db

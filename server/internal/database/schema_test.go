@@ -1,0 +1,29 @@
+package database_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/internal/database"
+	"tenths/server/internal/testdb"
+)
+
+func TestMigrateSucceedsOnACurrentSchema(t *testing.T) {
+	assert.NoError(t, database.Migrate(testdb.Create(t)))
+}
+
+func TestCheckSchemaNamesTheCommandForAPendingMigration(t *testing.T) {
+	db := testdb.Open(t)
+	require.NoError(t, db.Exec("UPDATE schema_migrations SET version = version - 1").Error)
+
+	assert.ErrorContains(t, database.CheckSchema(t.Context(), db), "tenths migrate")
+}
+
+func TestCheckSchemaAcceptsANewerSchema(t *testing.T) {
+	db := testdb.Open(t)
+	require.NoError(t, db.Exec("UPDATE schema_migrations SET version = version + 1").Error)
+
+	assert.NoError(t, database.CheckSchema(t.Context(), db))
+}

@@ -1,0 +1,67 @@
+// Package web holds what server-rendered pages share: the document template, the design tokens,
+// the font, and protection against cross-site requests.
+package web
+
+import (
+	"bytes"
+	"embed"
+	"fmt"
+	"html/template"
+	"io/fs"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/internal/apperror"
+)
+
+//go:embed templates
+var templateFiles embed.FS
+
+var messagePage = MustParsePage(templateFiles, nil, "templates/message.gohtml")
+
+// Page is an HTML page inside the shared document template.
+type Page struct {
+	template *template.Template
+}
+
+// MustParsePage parses the files that match patterns, which define "title", "body" and optionally
+// "head". They can call functions, and use the partials in templates/document.gohtml.
+func MustParsePage(files fs.FS, functions template.FuncMap, patterns ...string) Page {
+	document := template.New("").Funcs(template.FuncMap{"getAssetURL": getAssetURL}).Funcs(functions)
+	template.Must(document.ParseFS(templateFiles, "templates/document.gohtml"))
+	return Page{template: template.Must(document.ParseFS(files, patterns...))}
+}
+
+// Render writes the page. The output is buffered, so that a template error sends no partial page.
+func (p Page) Render(c *gin.Context, status int, data any) {
+	var output bytes.Buffer
+	if err := p.template.ExecuteTemplate(&output, "document", data); err != nil {
+		apperror.Respond(c, fmt.Errorf("render page: %w", err))
+		return
+	}
+	c.Data(status, "text/html; charset=utf-8", output.Bytes())
+}
+
+// Message is a page that states an outcome and what to do next, in the user's words.
+type Message struct {
+	Title string
+	Text  string
+}
+
+// UnexpectedErrorMessage is the Message for a failure that the user cannot correct.
+var UnexpectedErrorMessage = Message{
+	Title: "Something went wrong",
+	Text:  "Tenths couldn’t finish that. Go back and try again in a moment.",
+}
+
+// RenderMessage writes message as a page.
+func RenderMessage(c *gin.Context, status int, message Message) {
+	messagePage.Render(c, status, message)
+}
+
+// RenderError aborts the request with message and err's status, and records err for the request log.
+func RenderError(c *gin.Context, err error, message Message) {
+	_ = c.Error(err)
+	c.Abort()
+	RenderMessage(c, apperror.GetStatus(err), message)
+}
