@@ -1,0 +1,91 @@
+import type { CodeLabels, Entry, EntryInput, EntryMutation, Violation } from '@tenths/api-client'
+import isDeepEqual from 'fast-deep-equal'
+import { z } from 'zod'
+import {
+  codeLabelsSchema,
+  entryInputSchema,
+  serverEntrySchema,
+  violationSchema,
+} from './entry-schema'
+import type { SyncRecord } from './sync-record'
+
+export interface EntryChange extends EntryMutation {
+  labels: CodeLabels
+  /** When the entry was first saved. */
+  createdAt: string
+}
+
+const conflictReasonSchema = z.enum([
+  'changed_elsewhere',
+  'timer_stopped_elsewhere',
+  'server_restored',
+  'server_restored_after_release',
+])
+
+export interface EntryRecord extends SyncRecord<Entry, EntryChange> {
+  /** While set, `localChange` is not sent: the user has to choose. */
+  conflictReason?: z.infer<typeof conflictReasonSchema>
+  /** Why the server cannot store `localChange`. While set, it is not sent. An edit clears it. */
+  violations?: Violation[]
+  /** Every version after `first`, up to `last`, was written by this phone. */
+  ownVersions?: { first: number; last: number }
+}
+
+const entryChangeSchema: z.ZodType<EntryChange> = z.object({
+  mutationId: z.string(),
+  action: z.enum(['save', 'release', 'delete']),
+  baseVersion: z.number(),
+  entry: entryInputSchema,
+  warnings: z
+    .array(
+      z.enum([
+        'block_billing',
+        'travel_combined',
+        'missing_subject',
+        'vague_wording',
+        'clerical_work',
+        'likely_duplicate',
+      ]),
+    )
+    .optional(),
+  labels: codeLabelsSchema,
+  createdAt: z.string(),
+})
+
+export const entryRecordSchema: z.ZodType<EntryRecord> = z.object({
+  id: z.string(),
+  serverRow: serverEntrySchema.optional(),
+  localChange: entryChangeSchema.optional(),
+  sentMutation: entryChangeSchema.optional(),
+  conflictReason: conflictReasonSchema.optional(),
+  violations: z.array(violationSchema).optional(),
+  ownVersions: z.object({ first: z.number(), last: z.number() }).optional(),
+})
+
+/** Returns only the fields of `entry` that a mutation carries. */
+export function extractEntryInput(entry: EntryInput): EntryInput {
+  return entryInputSchema.parse(entry)
+}
+
+/**
+ * Moves `baseVersion` past this phone's own applied mutations, so that an editor left open during
+ * a sync conflicts only with what another device wrote.
+ */
+export function advanceBaseVersion(
+  baseVersion: number,
+  ownVersions: EntryRecord['ownVersions'],
+): number {
+  if (!ownVersions || baseVersion < ownVersions.first) return baseVersion
+  return Math.max(baseVersion, ownVersions.last)
+}
+
+export function hasSameContent(left: EntryInput, right: EntryInput): boolean {
+  return isDeepEqual(normaliseContent(left), normaliseContent(right))
+}
+
+/** The server reformats decimals, so `12.50` has to equal `12.5`. */
+function normaliseContent(entry: EntryInput): object {
+  const input = extractEntryInput(entry)
+  if (input.kind === 'time') return input
+  return { ...input, quantity: Number(input.quantity), unitRate: Number(input.unitRate) }
+}

@@ -1,0 +1,87 @@
+import type { EntryMutationResult, Violation } from '@tenths/api-client'
+import {
+  advanceBaseVersion,
+  hasSameContent,
+  type EntryChange,
+  type EntryRecord,
+} from './entry-record'
+import { selectNewerRow } from './sync-record'
+
+/** Returns `record` after the server's answer to its `sentMutation`. */
+export function applyEntryResult(
+  record: EntryRecord | undefined,
+  result: EntryMutationResult,
+  createId: () => string,
+): EntryRecord | undefined {
+  if (!record?.localChange || record.sentMutation?.mutationId !== result.mutationId) return record
+
+  const { sentMutation, localChange } = record
+  const serverRow = selectNewerRow(record.serverRow, result.entry)
+  const answered = { ...record, serverRow, sentMutation: undefined }
+  const isEditedSinceSent = localChange.mutationId !== sentMutation.mutationId
+
+  if (result.isApplied) {
+    const ownVersions = extendOwnVersions(record.ownVersions, sentMutation, result)
+    if (!isEditedSinceSent) return discardLocalChange({ ...answered, ownVersions })
+    const baseVersion = advanceBaseVersion(localChange.baseVersion, ownVersions)
+    return { ...answered, ownVersions, localChange: { ...localChange, baseVersion } }
+  }
+  if (result.reason === 'unstorable') {
+    return isEditedSinceSent ? answered : markUnstorable(answered, localChange, result.violations)
+  }
+  return settleRedundantConflict({ ...answered, conflictReason: 'changed_elsewhere' }, createId)
+}
+
+/** Resolves a conflict that leaves the user nothing to choose; returns any other unchanged. */
+export function settleRedundantConflict(
+  record: EntryRecord,
+  createId: () => string,
+): EntryRecord | undefined {
+  const { id, serverRow, localChange, conflictReason } = record
+  if (!localChange || !conflictReason) return record
+
+  const liveRow = serverRow?.isDeleted ? undefined : serverRow
+  const isReleased = liveRow?.status === 'released'
+  if (localChange.action === 'delete') {
+    return !liveRow || isReleased ? discardLocalChange(record) : record
+  }
+  if (!liveRow || !hasSameContent(liveRow, localChange.entry)) return record
+  if (isReleased) return discardLocalChange(record)
+  // The user has to learn that a release was undone by a restore, or rejected by the firm.
+  if (conflictReason === 'server_restored_after_release') return record
+  if (localChange.action === 'save' || liveRow.status === 'rejected') {
+    return discardLocalChange(record)
+  }
+  const release = { ...localChange, mutationId: createId(), baseVersion: liveRow.version }
+  return { id, serverRow, localChange: release }
+}
+
+/** Returns `record` with only the server's state, or undefined if the server has none. */
+export function discardLocalChange(record: EntryRecord): EntryRecord | undefined {
+  const { id, serverRow, ownVersions } = record
+  return serverRow && { id, serverRow, ownVersions }
+}
+
+function extendOwnVersions(
+  ownVersions: EntryRecord['ownVersions'],
+  { baseVersion }: EntryChange,
+  { entry, appliedVersion }: EntryMutationResult,
+): EntryRecord['ownVersions'] {
+  // Deleting an id that the server does not know can succeed without writing a row.
+  if (!entry || appliedVersion === undefined) return ownVersions
+  const first = ownVersions?.last === baseVersion ? ownVersions.first : baseVersion
+  return { first, last: appliedVersion }
+}
+
+function markUnstorable(
+  record: EntryRecord,
+  change: EntryChange,
+  violations: Violation[],
+): EntryRecord | undefined {
+  if (change.action === 'delete') return discardLocalChange(record)
+  return {
+    ...record,
+    localChange: { ...change, action: 'save' },
+    violations: violations.length > 0 ? violations : [{ field: 'entry', reason: 'invalid' }],
+  }
+}

@@ -1,0 +1,138 @@
+import type { CodeLabels, EntryAction, EntryInput, WarningType } from '@tenths/api-client'
+import type { Clock } from '@/lib/clock'
+import { deriveObservable, type Observable } from '@/lib/observable'
+import {
+  advanceBaseVersion,
+  extractEntryInput,
+  hasSameContent,
+  type EntryRecord,
+} from './entry-record'
+import { settleRedundantConflict } from './entry-results'
+import { deriveLocalEntry, type LocalEntry } from './local-entry'
+import { memoizeByIdentity } from './memoize'
+import type { RecordStore, RecordUpdater } from './record-store'
+import { resolveConflict, type ConflictChoice } from './resolve-conflict'
+import { UNSYNCED_INDEX_KEY } from './sync-record'
+
+export interface EntryEdit {
+  entry: EntryInput
+  labels: CodeLabels
+  /** The `baseVersion` of the entry when the user opened it; 0 for a new entry. */
+  baseVersion: number
+  /** For a release, the warnings that the user was shown. */
+  warnings?: WarningType[]
+}
+
+/**
+ * The user's entries, in no particular order. A write resolves once it is stored on the phone. It
+ * rejects if storage fails or the entry is queued for release. It checks no business rule.
+ */
+export interface EntryStore extends Observable<readonly LocalEntry[]> {
+  getEntry: (id: string) => LocalEntry | undefined
+  /** Returns the same array until an entry of `date` changes. */
+  getEntriesByDate: (date: string) => readonly LocalEntry[]
+  /** Returns whether an entry or tombstone has `timerId` as its id or its timer. */
+  hasEntryForTimer: (timerId: string) => boolean
+  saveEntry: (edit: EntryEdit) => Promise<void>
+  releaseEntry: (edit: EntryEdit) => Promise<void>
+  /** Saves a draft unless an entry or tombstone already has its id. */
+  createEntryIfAbsent: (draft: Pick<EntryEdit, 'entry' | 'labels'>) => Promise<void>
+  deleteEntry: (entry: LocalEntry) => Promise<void>
+  /** Undoes `deleteEntry(entry)`, also after the deletion has synced. */
+  restoreEntry: (entry: LocalEntry) => Promise<void>
+  /** Rejects if the server's version is no longer the one in `entry.conflict`. */
+  resolveConflict: (entry: LocalEntry, choice: ConflictChoice) => Promise<void>
+}
+
+interface EntryStoreOptions {
+  records: RecordStore<EntryRecord>
+  clock: Clock
+  createId: () => string
+  onEdit: () => void
+}
+
+export function getEntryIndexKeys(record: EntryRecord): string[] {
+  const { serverRow, localChange } = record
+  const shownEntry =
+    serverRow?.status === 'released' ? serverRow : (localChange?.entry ?? serverRow)
+  const indexKeys = localChange ? [UNSYNCED_INDEX_KEY] : []
+  if (shownEntry) indexKeys.push(`date/${shownEntry.date}`)
+  for (const entry of [serverRow, localChange?.entry]) {
+    if (entry?.kind === 'time' && entry.timerId) indexKeys.push(`timer/${entry.timerId}`)
+  }
+  return indexKeys
+}
+
+export function findRecordForTimer(
+  records: RecordStore<EntryRecord>,
+  timerId: string,
+): EntryRecord | undefined {
+  return records.getRecord(timerId) ?? records.findRecords(`timer/${timerId}`)[0]
+}
+
+export function createEntryStore(options: EntryStoreOptions): EntryStore {
+  const { records, clock, createId, onEdit } = options
+  const getLocalEntry = memoizeByIdentity(deriveLocalEntry)
+  const getLocalEntries = memoizeByIdentity((list: readonly EntryRecord[]) =>
+    list.map(getLocalEntry).filter((entry) => entry !== undefined),
+  )
+
+  function applyEdit(
+    record: EntryRecord | undefined,
+    action: EntryAction,
+    { entry, labels, baseVersion, warnings }: EntryEdit,
+  ): EntryRecord | undefined {
+    if (record?.localChange?.action === 'release' && !record.conflictReason) {
+      if (action === 'release' && hasSameContent(entry, record.localChange.entry)) return record
+      throw new Error(`Cannot ${action} entry ${entry.id}: it is queued for release`)
+    }
+    const localChange = {
+      mutationId: createId(),
+      action,
+      baseVersion: advanceBaseVersion(baseVersion, record?.ownVersions),
+      entry: extractEntryInput(entry),
+      warnings,
+      labels,
+      createdAt: (record?.serverRow ?? record?.localChange)?.createdAt ?? clock().toISOString(),
+    }
+    const edited = { ...record, id: entry.id, localChange, violations: undefined }
+    return settleRedundantConflict(edited, createId)
+  }
+
+  async function writeRecord(id: string, updater: RecordUpdater<EntryRecord>): Promise<void> {
+    await records.updateRecord(id, updater)
+    onEdit()
+  }
+
+  function writeEdit(action: EntryAction, edit: EntryEdit): Promise<void> {
+    return writeRecord(edit.entry.id, (record) => applyEdit(record, action, edit))
+  }
+
+  return {
+    ...deriveObservable([records.revision], () => getLocalEntries(records.listRecords())),
+    getEntry(id) {
+      const record = records.getRecord(id)
+      return record && getLocalEntry(record)
+    },
+    getEntriesByDate: (date) => getLocalEntries(records.findRecords(`date/${date}`)),
+    hasEntryForTimer: (timerId) => findRecordForTimer(records, timerId) !== undefined,
+    saveEntry: (edit) => writeEdit('save', edit),
+    releaseEntry: (edit) => writeEdit('release', edit),
+    createEntryIfAbsent: (draft) =>
+      writeRecord(
+        draft.entry.id,
+        (record) => record ?? applyEdit(record, 'save', { ...draft, baseVersion: 0 }),
+      ),
+    deleteEntry: (entry) => writeEdit('delete', convertToEdit(entry)),
+    restoreEntry: (entry) => writeEdit('save', convertToEdit(entry)),
+    async resolveConflict(entry, choice) {
+      await resolveConflict({ records, createId }, entry, choice)
+      onEdit()
+    },
+  }
+}
+
+/** Returns an edit that changes nothing in `entry`. */
+export function convertToEdit(entry: LocalEntry): EntryEdit {
+  return { entry, labels: entry.labels, baseVersion: entry.baseVersion }
+}

@@ -1,0 +1,99 @@
+import type { EntryRecord } from './entry-record'
+import { findRecordForTimer } from './entry-store'
+import type { SyncContext } from './sync-context'
+import {
+  applyTimerEdit,
+  deriveActiveTimer,
+  type AdditionalTime,
+  type LocalTimer,
+  type TimerRecord,
+} from './timer-record'
+import { findAdditionalTime, type TimerStop } from './timer-results'
+
+/**
+ * Queues a stop for each timer that has an entry but is not marked as stopped, which happens when
+ * this phone or another is interrupted between the two writes of Stop.
+ */
+export async function finishStops(context: SyncContext): Promise<void> {
+  const { timerRecords, entryRecords, createId } = context
+
+  function finishStop(record: TimerRecord | undefined): TimerRecord | undefined {
+    const timer = record && deriveActiveTimer(record)
+    const entryRecord = record && findRecordForTimer(entryRecords, record.id)
+    if (!timer || !entryRecord) return record
+
+    const stop = inferStop(timer, entryRecord)
+    const stoppedTimer: LocalTimer = { ...timer, ...stop, state: 'stopped', startedAt: null }
+    const isStoppedHere = isLastWrittenHere(entryRecord)
+    return {
+      ...applyTimerEdit(record, stoppedTimer, createId()),
+      additionalTime: isStoppedHere ? undefined : findAdditionalTime(record, stop, context),
+    }
+  }
+
+  await timerRecords.updateRecords(timerRecords.listRecords().map(({ id }) => [id, finishStop]))
+}
+
+/** Moves each timer's additional time to an entry in conflict, where the user accepts or drops it. */
+export async function offerAdditionalTime(context: SyncContext): Promise<void> {
+  const { timerRecords, entryRecords } = context
+  for (const { id, additionalTime } of timerRecords.listRecords()) {
+    if (!additionalTime) continue
+    await entryRecords.updateRecord(
+      additionalTime.entryId,
+      (record) => record ?? createOfferRecord(additionalTime, context),
+    )
+    await timerRecords.updateRecord(id, (record) =>
+      record?.serverRow || record?.localChange
+        ? { ...record, additionalTime: undefined }
+        : undefined,
+    )
+  }
+}
+
+function isLastWrittenHere({ localChange, serverRow, ownVersions }: EntryRecord): boolean {
+  return localChange !== undefined || ownVersions?.last === serverRow?.version
+}
+
+/** The entry does not say when Stop was tapped, so the timer's last action stands in for that. */
+function inferStop(timer: LocalTimer, { serverRow, localChange }: EntryRecord): TimerStop {
+  const entry = localChange?.entry ?? serverRow
+  const recordedSeconds = entry?.kind === 'time' ? entry.unroundedSeconds : null
+  return {
+    accumulatedSeconds: recordedSeconds ?? timer.accumulatedSeconds,
+    updatedAt: timer.updatedAt,
+  }
+}
+
+function createOfferRecord(
+  { entryId, seconds, timer }: AdditionalTime,
+  { clock, createId }: SyncContext,
+): EntryRecord {
+  return {
+    id: entryId,
+    conflictReason: 'timer_stopped_elsewhere',
+    localChange: {
+      mutationId: createId(),
+      action: 'save',
+      baseVersion: 0,
+      labels: timer.labels,
+      createdAt: clock().toISOString(),
+      entry: {
+        kind: 'time',
+        id: entryId,
+        date: timer.date,
+        clientId: timer.clientId,
+        matterId: timer.matterId,
+        taskId: timer.taskId,
+        activityCodeId: timer.activityCodeId,
+        udf: {},
+        // Left empty so that no total includes the time before the user accepts it.
+        durationMinutes: null,
+        unroundedSeconds: seconds,
+        billable: true,
+        narrative: timer.note,
+        timerId: null,
+      },
+    },
+  }
+}

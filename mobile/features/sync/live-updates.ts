@@ -1,0 +1,52 @@
+import { createBackoff, type Scheduler } from './backoff'
+
+const TOKEN_REFUSED_CLOSE_CODE = 4401
+
+export type LiveSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'close'>
+
+export interface LiveUpdatesOptions {
+  baseUrl: string
+  token: string
+  /** Called when the server may have changes. A message carries no data; the caller syncs. */
+  onChange: () => void
+  createSocket?: (url: string, protocols: string[]) => LiveSocket
+  schedule?: Scheduler
+}
+
+/** Keeps a WebSocket open, reconnecting with backoff. Returns a function that disconnects. */
+export function connectLiveUpdates({
+  baseUrl,
+  token,
+  onChange,
+  createSocket = (url, protocols) => new WebSocket(url, protocols),
+  schedule,
+}: LiveUpdatesOptions): () => void {
+  const url = `${baseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/events`
+  const backoff = createBackoff(schedule)
+  let socket: LiveSocket
+
+  function connect(): void {
+    // The token travels as a subprotocol because proxies log URLs.
+    socket = createSocket(url, ['tenths', `bearer.${token}`])
+    socket.onopen = () => {
+      backoff.reset()
+      // Messages sent while the socket was closed are not replayed.
+      onChange()
+    }
+    socket.onmessage = () => onChange()
+    socket.onclose = ({ code }) => {
+      // The sync gets a 401, which asks the user to sign in again.
+      if (code === TOKEN_REFUSED_CLOSE_CODE) onChange()
+      else backoff.scheduleRetry(connect)
+    }
+  }
+
+  connect()
+  return () => {
+    backoff.reset()
+    socket.onopen = null
+    socket.onmessage = null
+    socket.onclose = null
+    socket.close()
+  }
+}

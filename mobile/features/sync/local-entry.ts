@@ -1,0 +1,122 @@
+import type {
+  CodeLabels,
+  Entry,
+  EntryInput,
+  EntryStatus,
+  ExpenseEntryInput,
+  TimeEntryInput,
+  Violation,
+} from '@tenths/api-client'
+import { extractEntryInput, type EntryChange, type EntryRecord } from './entry-record'
+
+export type SyncState = 'local' | 'synced' | 'conflict'
+
+export type ConflictKind =
+  | 'edited_elsewhere'
+  | 'released_elsewhere'
+  | 'deleted_elsewhere'
+  | 'timer_stopped_elsewhere'
+  | 'missing_after_restore'
+  | 'differs_after_restore'
+
+export type EntryVersion = EntryInput & { labels: CodeLabels }
+
+export interface EntryConflict {
+  kind: ConflictKind
+  /** Null if the entry was deleted on this phone. */
+  phoneVersion: EntryVersion | null
+  /** Null if the server has no such entry, or only its tombstone. */
+  serverVersion: Entry | null
+  /** Whether the entry had been released before the server was restored from a backup. */
+  wasReleased: boolean
+}
+
+export interface LocalEntryState {
+  labels: CodeLabels
+  status: EntryStatus
+  syncState: SyncState
+  /** A release is waiting for the server. `status` stays `draft` until the server answers. */
+  isQueued: boolean
+  /** False while the entry is released, queued or in conflict. */
+  isEditable: boolean
+  /** Why the server refused the last save or release. */
+  violations: Violation[]
+  rejectReason: string | null
+  wasRejected: boolean
+  /** Set exactly when `syncState` is `conflict`. */
+  conflict: EntryConflict | null
+  /** The version to pass back with an edit of this snapshot. */
+  baseVersion: number
+  createdAt: string
+}
+
+export type LocalTimeEntry = TimeEntryInput & LocalEntryState
+export type LocalExpenseEntry = ExpenseEntryInput & LocalEntryState
+export type LocalEntry = LocalTimeEntry | LocalExpenseEntry
+
+export function convertServerEntry(entry: Entry): LocalEntry {
+  return {
+    ...extractEntryInput(entry),
+    labels: entry.labels,
+    status: entry.status,
+    syncState: 'synced',
+    isQueued: false,
+    isEditable: entry.status !== 'released',
+    violations: entry.violations,
+    rejectReason: entry.rejectReason,
+    wasRejected: entry.wasRejected,
+    conflict: null,
+    baseVersion: entry.version,
+    createdAt: entry.createdAt,
+  }
+}
+
+/** Returns the entry that screens show for `record`, or undefined if it is deleted. */
+export function deriveLocalEntry(record: EntryRecord): LocalEntry | undefined {
+  const { serverRow, localChange } = record
+  if (!localChange) {
+    return serverRow && !serverRow.isDeleted ? convertServerEntry(serverRow) : undefined
+  }
+
+  const conflict = record.conflictReason ? describeConflict(record, localChange) : null
+  const syncState = conflict ? 'conflict' : 'local'
+  // No local change can alter a released entry, so the server's version is the one that counts.
+  if (serverRow?.status === 'released') {
+    return { ...convertServerEntry(serverRow), syncState, conflict }
+  }
+  if (localChange.action === 'delete' && !conflict) return undefined
+
+  const isQueued = localChange.action === 'release' && !conflict
+  return {
+    ...localChange.entry,
+    labels: localChange.labels,
+    status: 'draft',
+    syncState,
+    isQueued,
+    isEditable: !isQueued && !conflict,
+    violations: record.violations ?? [],
+    rejectReason: serverRow?.rejectReason ?? null,
+    wasRejected: serverRow?.wasRejected ?? false,
+    conflict,
+    baseVersion: localChange.baseVersion,
+    createdAt: localChange.createdAt,
+  }
+}
+
+function describeConflict(record: EntryRecord, change: EntryChange): EntryConflict {
+  return {
+    kind: getConflictKind(record),
+    phoneVersion: change.action === 'delete' ? null : { ...change.entry, labels: change.labels },
+    serverVersion: record.serverRow && !record.serverRow.isDeleted ? record.serverRow : null,
+    wasReleased: record.conflictReason === 'server_restored_after_release',
+  }
+}
+
+/** The kind follows `serverRow`, which can change again while the user decides. */
+function getConflictKind({ conflictReason, serverRow }: EntryRecord): ConflictKind {
+  if (conflictReason === 'timer_stopped_elsewhere') return conflictReason
+  if (!serverRow) return 'missing_after_restore'
+  if (conflictReason !== 'changed_elsewhere') return 'differs_after_restore'
+  if (serverRow.isDeleted) return 'deleted_elsewhere'
+  return serverRow.status === 'released' ? 'released_elsewhere' : 'edited_elsewhere'
+}

@@ -1,0 +1,66 @@
+import type { EntryInput } from '@tenths/api-client'
+import { extractEntryInput, type EntryChange, type EntryRecord } from './entry-record'
+import { discardLocalChange } from './entry-results'
+import { deriveLocalEntry, type LocalEntry } from './local-entry'
+import type { RecordStore } from './record-store'
+
+/** `entry` replaces the content of the phone's version, for example to round its duration. */
+export type ConflictChoice = { keep: 'server' } | { keep: 'phone'; entry?: EntryInput }
+
+interface ResolveContext {
+  records: RecordStore<EntryRecord>
+  createId: () => string
+}
+
+/**
+ * Ends the conflict that the user saw as `shownEntry`. The phone's version is always kept as a
+ * draft, never released, and as a new entry if the server's is released or deleted.
+ */
+export async function resolveConflict(
+  { records, createId }: ResolveContext,
+  shownEntry: LocalEntry,
+  choice: ConflictChoice,
+): Promise<void> {
+  const { id } = shownEntry
+  const record = records.getRecord(id)
+  if (!record?.conflictReason || !record.localChange) return
+
+  const shownVersion = shownEntry.conflict?.serverVersion?.version
+  if (deriveLocalEntry(record)?.conflict?.serverVersion?.version !== shownVersion) {
+    throw new Error(`Cannot resolve entry ${id}: server version ${shownVersion} is out of date`)
+  }
+
+  function endConflict(localChange?: EntryChange): Promise<void> {
+    return records.updateRecord(id, (current) => {
+      if (!current?.conflictReason) return current
+      if (!localChange) return discardLocalChange(current)
+      return { id, serverRow: current.serverRow, localChange }
+    })
+  }
+
+  if (choice.keep === 'server') return endConflict()
+
+  const { serverRow, localChange } = record
+  const keptChange: EntryChange = {
+    ...localChange,
+    mutationId: createId(),
+    action: localChange.action === 'delete' ? 'delete' : 'save',
+    baseVersion: serverRow?.version ?? 0,
+    entry: extractEntryInput(choice.entry ?? localChange.entry),
+  }
+  const isServerRowFinal = serverRow?.status === 'released' || serverRow?.isDeleted
+  if (!isServerRowFinal) return endConflict(keptChange)
+
+  if (keptChange.action === 'save') {
+    // The id comes from the stored change, so a retry after a crash finds the same draft.
+    const draftId = localChange.mutationId
+    await records.updateRecord(draftId, (draft) => draft ?? copyAsNewDraft(keptChange, draftId))
+  }
+  return endConflict()
+}
+
+function copyAsNewDraft(change: EntryChange, id: string): EntryRecord {
+  const entry =
+    change.entry.kind === 'time' ? { ...change.entry, id, timerId: null } : { ...change.entry, id }
+  return { id, localChange: { ...change, baseVersion: 0, entry } }
+}

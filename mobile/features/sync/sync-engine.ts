@@ -1,0 +1,80 @@
+import { ApiUnreachableError, isRefusal } from '@tenths/api-client'
+import { createObservable, type Observable } from '@/lib/observable'
+import { createTaskQueue } from '@/lib/task-queue'
+import { createBackoff, type Scheduler } from './backoff'
+import { runSync, type SyncRunOptions } from './run-sync'
+import { deriveSyncStatus, type RunStatus, type SyncStatus } from './sync-status'
+
+export interface SyncEngine {
+  status: Observable<SyncStatus>
+  /** Resolves when a run that began after this call has ended. Failures go to `status`. */
+  requestSync: () => Promise<void>
+  /** Aborts the current run. Once this resolves, the engine writes nothing more. */
+  dispose: () => Promise<void>
+}
+
+export interface SyncEngineOptions extends SyncRunOptions {
+  /** Schedules retries. Defaults to `setTimeout`. */
+  schedule?: Scheduler
+}
+
+const IDLE_STATUS: RunStatus = {
+  isSyncing: false,
+  isOffline: false,
+  needsSignIn: false,
+  hasFailed: false,
+}
+
+/** Creates an engine for one user and token. It runs when asked, and retries a failed run. */
+export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
+  const disposal = new AbortController()
+  const runOptions = { ...options, api: options.api.bindSignal(disposal.signal) }
+  const runStatus = createObservable(IDLE_STATUS)
+  const backoff = createBackoff(options.schedule)
+  const enqueueTask = createTaskQueue()
+  let waitingRun: Promise<void> | undefined
+  let isFirstRun = true
+
+  function requestSync(): Promise<void> {
+    // Requests that arrive during a run share one follow-up run.
+    waitingRun ??= enqueueTask(async () => {
+      waitingRun = undefined
+      if (!disposal.signal.aborted) await performRun()
+    })
+    return waitingRun
+  }
+
+  async function performRun(): Promise<void> {
+    runStatus.setSnapshot({ ...runStatus.getSnapshot(), isSyncing: true })
+    try {
+      await runSync(runOptions, isFirstRun)
+      isFirstRun = false
+      backoff.reset()
+      runStatus.setSnapshot(IDLE_STATUS)
+    } catch (error) {
+      if (!disposal.signal.aborted) handleFailure(error)
+    }
+  }
+
+  function handleFailure(error: unknown): void {
+    const previous = runStatus.getSnapshot()
+    const isOffline = error instanceof ApiUnreachableError
+    const needsSignIn = previous.needsSignIn || isRefusal(error, 'unauthorized')
+    const hasFailed =
+      !isOffline && !isRefusal(error, 'unauthorized', 'licence', 'sync_epoch_changed')
+
+    if (hasFailed && !previous.hasFailed) options.reportError(error)
+    if (!needsSignIn) backoff.scheduleRetry(requestSync)
+    runStatus.setSnapshot({ isSyncing: false, isOffline, needsSignIn, hasFailed })
+  }
+
+  return {
+    status: deriveSyncStatus(options.stores, runStatus),
+    requestSync,
+    dispose() {
+      disposal.abort()
+      backoff.reset()
+      return enqueueTask(() => Promise.resolve())
+    },
+  }
+}

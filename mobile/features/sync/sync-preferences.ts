@@ -1,0 +1,34 @@
+import { isRefusal, type PreferenceField, type Preferences } from '@tenths/api-client'
+import { DEFAULT_PREFERENCES, preferencesSchema } from './preference-store'
+import type { SyncContext } from './sync-context'
+
+/** Stores `serverValues`, then sends each edited field alone, so a refused one blocks no other. */
+export async function syncPreferences(
+  context: SyncContext,
+  serverValues: Preferences,
+): Promise<void> {
+  const { preferenceRecord } = context
+  await preferenceRecord.updateValue((current) => ({ ...current, serverValues }))
+  for (const field of preferencesSchema.keyof().options) {
+    if (field in preferenceRecord.getSnapshot().unsyncedValues) await pushField(context, field)
+  }
+}
+
+async function pushField(context: SyncContext, field: PreferenceField): Promise<void> {
+  const { api, preferenceRecord, reportError } = context
+  const sentValue = preferenceRecord.getSnapshot().unsyncedValues[field]
+  let { serverValues } = preferenceRecord.getSnapshot()
+  try {
+    const preferences = { ...DEFAULT_PREFERENCES, [field]: sentValue }
+    serverValues = await api.updatePreferences({ updateMask: [field], preferences })
+  } catch (error) {
+    if (!isRefusal(error, 'invalid_request', 'too_large')) throw error
+    reportError(new Error(`The server refused preference ${field}; the edit is reverted`))
+  }
+
+  await preferenceRecord.updateValue((current) => {
+    const { [field]: latestValue, ...otherValues } = current.unsyncedValues
+    const unsyncedValues = latestValue === sentValue ? otherValues : current.unsyncedValues
+    return { serverValues, unsyncedValues }
+  })
+}

@@ -1,0 +1,62 @@
+import isDeepEqual from 'fast-deep-equal'
+import { deriveObservable, type Observable } from '@/lib/observable'
+import { UNSYNCED_INDEX_KEY } from './sync-record'
+import type { SyncStores } from './sync-stores'
+
+export interface RunStatus {
+  isSyncing: boolean
+  /** The last run got no usable answer from the server. */
+  isOffline: boolean
+  /** The server refused the token. Only a successful run clears this. */
+  needsSignIn: boolean
+  /** The last run ended with an unexpected error, such as full storage. */
+  hasFailed: boolean
+}
+
+export interface UnsyncedCounts {
+  /** Includes queued releases, deletions and conflicts. */
+  unsyncedEntryCount: number
+  queuedReleaseCount: number
+  conflictCount: number
+  unsyncedTimerCount: number
+  unreadableEntryCount: number
+}
+
+export interface SyncStatus extends RunStatus, UnsyncedCounts {
+  isLicenceLapsed: boolean
+  lastSyncedAt: string | null
+  isFirstDownloadComplete: boolean
+}
+
+export function countUnsynced({ internals }: SyncStores): UnsyncedCounts {
+  const records = internals.entryRecords.findRecords(UNSYNCED_INDEX_KEY)
+  const queued = records.filter((record) => !record.conflictReason)
+  return {
+    unsyncedEntryCount: records.length,
+    queuedReleaseCount: queued.filter((record) => record.localChange?.action === 'release').length,
+    conflictCount: records.length - queued.length,
+    unsyncedTimerCount: internals.timerRecords.findRecords(UNSYNCED_INDEX_KEY).length,
+    unreadableEntryCount: internals.entryRecords.countUnreadable(),
+  }
+}
+
+export function deriveSyncStatus(
+  stores: SyncStores,
+  runStatus: Observable<RunStatus>,
+): Observable<SyncStatus> {
+  const { checkpoint, entryRecords, timerRecords } = stores.internals
+  return deriveObservable(
+    [runStatus, checkpoint, entryRecords.revision, timerRecords.revision],
+    () => {
+      const { isLicenceLapsed, lastSyncedAt } = checkpoint.getSnapshot()
+      return {
+        ...runStatus.getSnapshot(),
+        ...countUnsynced(stores),
+        isLicenceLapsed,
+        lastSyncedAt,
+        isFirstDownloadComplete: lastSyncedAt !== null,
+      }
+    },
+    isDeepEqual,
+  )
+}

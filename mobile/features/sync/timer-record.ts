@@ -1,0 +1,88 @@
+import type { CodeLabels, Timer, TimerInput, TimerMutation } from '@tenths/api-client'
+import { z } from 'zod'
+import { codeLabelsSchema } from './entry-schema'
+import type { SyncRecord } from './sync-record'
+
+export type LocalTimer = TimerInput & { labels: CodeLabels }
+
+export interface TimerChange extends TimerMutation {
+  labels: CodeLabels
+}
+
+/** Time that this phone recorded on a timer beyond what another phone stopped it at. */
+export interface AdditionalTime {
+  /** The id of the draft that offers the time to the user. */
+  entryId: string
+  seconds: number
+  timer: LocalTimer
+}
+
+/** A record is removed once the server has the timer as stopped and nothing is left to do. */
+export interface TimerRecord extends SyncRecord<Timer, TimerChange> {
+  /** The server cannot store `localChange`, so the timer stays on this phone until it is edited. */
+  isUnstorable?: boolean
+  /** Stored with the stop in one write, then moved to an entry record. */
+  additionalTime?: AdditionalTime
+}
+
+const timerInputSchema = z.object({
+  id: z.string(),
+  clientId: z.string().nullable(),
+  matterId: z.string().nullable(),
+  taskId: z.string().nullable(),
+  activityCodeId: z.string().nullable(),
+  state: z.enum(['running', 'paused', 'stopped']),
+  startedAt: z.string().nullable(),
+  accumulatedSeconds: z.number(),
+  date: z.string(),
+  note: z.string(),
+  continuedEntryId: z.string().nullable(),
+  updatedAt: z.string(),
+})
+
+const localTimerSchema = timerInputSchema.extend({ labels: codeLabelsSchema })
+
+const timerChangeSchema = z.object({
+  mutationId: z.string(),
+  baseVersion: z.number(),
+  timer: timerInputSchema,
+  labels: codeLabelsSchema,
+})
+
+export const timerRecordSchema: z.ZodType<TimerRecord> = z.object({
+  id: z.string(),
+  serverRow: localTimerSchema.extend({ userId: z.string(), version: z.number() }).optional(),
+  localChange: timerChangeSchema.optional(),
+  sentMutation: timerChangeSchema.optional(),
+  isUnstorable: z.boolean().optional(),
+  additionalTime: z
+    .object({ entryId: z.string(), seconds: z.number(), timer: localTimerSchema })
+    .optional(),
+})
+
+export function createTimerChange(
+  timer: LocalTimer,
+  mutationId: string,
+  baseVersion: number,
+): TimerChange {
+  return { mutationId, baseVersion, timer: timerInputSchema.parse(timer), labels: timer.labels }
+}
+
+/** Returns `record` with `timer` as its local change. */
+export function applyTimerEdit(
+  record: TimerRecord | undefined,
+  timer: LocalTimer,
+  mutationId: string,
+): TimerRecord {
+  const baseVersion = record?.localChange?.baseVersion ?? record?.serverRow?.version ?? 0
+  const localChange = createTimerChange(timer, mutationId, baseVersion)
+  return { ...record, id: timer.id, localChange, isUnstorable: undefined }
+}
+
+/** Returns the timer as this phone knows it, or undefined if it is stopped. */
+export function deriveActiveTimer({ serverRow, localChange }: TimerRecord): LocalTimer | undefined {
+  const timer = localChange
+    ? { ...localChange.timer, labels: localChange.labels }
+    : serverRow && localTimerSchema.parse(serverRow)
+  return timer?.state === 'stopped' ? undefined : timer
+}

@@ -1,0 +1,52 @@
+import isDeepEqual from 'fast-deep-equal'
+import { deriveObservable, type Observable } from '@/lib/observable'
+import type { EntryRecord } from './entry-record'
+import { findRecordForTimer } from './entry-store'
+import { memoizeByIdentity } from './memoize'
+import type { RecordStore } from './record-store'
+import {
+  applyTimerEdit,
+  deriveActiveTimer,
+  type LocalTimer,
+  type TimerRecord,
+} from './timer-record'
+
+export type { LocalTimer }
+
+/** The running and paused timers. A timer counts as stopped once an entry or tombstone has it. */
+export interface TimerStore extends Observable<readonly LocalTimer[]> {
+  getTimer: (id: string) => LocalTimer | undefined
+  /** A stopped `timer` must carry its final elapsed time in `accumulatedSeconds`. */
+  saveTimer: (timer: LocalTimer) => Promise<void>
+}
+
+interface TimerStoreOptions {
+  records: RecordStore<TimerRecord>
+  entryRecords: RecordStore<EntryRecord>
+  createId: () => string
+  onEdit: () => void
+}
+
+export function createTimerStore(options: TimerStoreOptions): TimerStore {
+  const { records, entryRecords, createId, onEdit } = options
+  const getActiveTimer = memoizeByIdentity(deriveActiveTimer)
+  const timers = deriveObservable(
+    [records.revision, entryRecords.revision],
+    () =>
+      records
+        .listRecords()
+        .map(getActiveTimer)
+        .filter((timer) => timer !== undefined)
+        .filter((timer) => !findRecordForTimer(entryRecords, timer.id)),
+    isDeepEqual,
+  )
+
+  return {
+    ...timers,
+    getTimer: (id) => timers.getSnapshot().find((timer) => timer.id === id),
+    async saveTimer(timer) {
+      await records.updateRecord(timer.id, (record) => applyTimerEdit(record, timer, createId()))
+      onEdit()
+    },
+  }
+}

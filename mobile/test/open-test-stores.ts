@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto'
+import {
+  openSyncStores,
+  type SyncStores,
+  type SyncStoresOptions,
+} from '@/features/sync/sync-stores'
+import { createMemoryStorage } from './memory-storage'
+
+export function openTestStores(overrides: Partial<SyncStoresOptions> = {}): Promise<SyncStores> {
+  return openSyncStores({
+    storage: createMemoryStorage(),
+    clock: () => new Date('2027-01-22T10:00:00Z'),
+    createId: randomUUID,
+    reportError(error) {
+      throw error
+    },
+    ...overrides,
+  })
+}

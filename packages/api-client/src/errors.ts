@@ -1,0 +1,29 @@
+import type { ErrorReason } from './schema'
+
+/** The server understood the request and refused it. Repeating it gives the same answer. */
+export class ApiRefusalError extends Error {
+  readonly status: number
+  readonly reason: ErrorReason
+
+  constructor(status: number, reason: ErrorReason) {
+    super(`Request refused with status ${status} and reason ${reason}`)
+    this.name = 'ApiRefusalError'
+    this.status = status
+    this.reason = reason
+  }
+}
+
+/** No usable answer arrived. The server may or may not have processed the request. */
+export class ApiUnreachableError extends Error {
+  constructor(detail: string) {
+    super(`Server unreachable: ${detail}`)
+    this.name = 'ApiUnreachableError'
+  }
+}
+
+/** Returns whether `error` is a refusal with one of `reasons`, or any refusal if none is given. */
+export function isRefusal(error: unknown, ...reasons: ErrorReason[]): error is ApiRefusalError {
+  return (
+    error instanceof ApiRefusalError && (reasons.length === 0 || reasons.includes(error.reason))
+  )
+}
