@@ -7,12 +7,19 @@ import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
 
 interface SwipeableRowProps {
+  /** Revealed by a swipe to the left. */
   actions: readonly RowAction[]
+  /** Revealed by a swipe to the right. */
+  leadingActions?: readonly RowAction[]
   children: ReactNode
 }
 
-/** Reveals `actions` on a swipe. In a recycled list cell, key it by the item's id. */
-export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactElement {
+/** In a recycled list cell, key it by the item's id, or the next item appears swiped open. */
+export function SwipeableRow({
+  actions,
+  leadingActions = [],
+  children,
+}: SwipeableRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null)
   const [isOpen, setIsOpen] = useState(false)
 
@@ -21,25 +28,30 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
     action.onPress()
   }
 
+  function renderActions(sideActions: readonly RowAction[]): ReactElement {
+    return (
+      <View aria-hidden={!isOpen} className="flex-row">
+        {sideActions.map((action) => (
+          <SwipeAction
+            key={action.label}
+            {...action}
+            isDisabled={!isOpen}
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </View>
+    )
+  }
+
   return (
     <Swipeable
       ref={swipeableRef}
-      enabled={actions.length > 0}
+      overshootLeft={false}
       overshootRight={false}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
-      renderRightActions={() => (
-        <View aria-hidden={!isOpen} className="flex-row">
-          {actions.map((action) => (
-            <SwipeAction
-              key={action.label}
-              {...action}
-              isDisabled={!isOpen}
-              onPress={() => runAction(action)}
-            />
-          ))}
-        </View>
-      )}
+      renderLeftActions={() => renderActions(leadingActions)}
+      renderRightActions={() => renderActions(actions)}
     >
       <View className="bg-card">{children}</View>
     </Swipeable>

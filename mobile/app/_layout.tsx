@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router'
+import type { ReactElement } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { ThemeProvider } from '@/components/layout/theme-provider'
+import { ToastProvider } from '@/components/ui/toast'
+
+export { ErrorBoundary } from '@/components/layout/error-boundary'
+
+export default function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider>
+        <ToastProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </ToastProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,28 @@
+import type { ErrorBoundaryProps } from 'expo-router'
+import { useEffect, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useServices } from '@/services/services-context'
+import { Button } from '../ui/button'
+import { IconTile } from '../ui/icon-tile'
+import { Intro } from './intro'
+import { Screen } from './screen'
+
+/** expo-router shows this in place of the root layout when rendering throws. */
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation()
+  const { crashReporter } = useServices()
+
+  useEffect(() => {
+    crashReporter.recordError(error)
+  }, [crashReporter, error])
+
+  return (
+    <Screen footer={<Button label={t('retry')} onPress={retry} />}>
+      <Intro
+        graphic={<IconTile icon="alert-circle-outline" />}
+        title={t('crash.title')}
+        message={t('crash.message')}
+      />
+    </Screen>
+  )
+}

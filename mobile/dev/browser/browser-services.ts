@@ -1,0 +1,31 @@
+import type { Services } from '@/services/services'
+import { getDevApiUrl } from '../dev-api-url'
+import { createFakeNotifications } from '../fake-notifications'
+import { TextDateTimePicker } from '../text-date-time-picker'
+
+const TOKEN_KEY = 'dev.session-token'
+
+type BrowserServices = Pick<
+  Services,
+  'apiUrl' | 'DateTimePicker' | 'haptics' | 'locale' | 'notifications' | 'tokenStore'
+>
+
+/** Builds stand-ins for the services that a browser lacks. */
+export function createBrowserServices({
+  locale,
+  storage,
+}: Pick<Services, 'locale' | 'storage'>): BrowserServices {
+  return {
+    apiUrl: getDevApiUrl(window.location.host),
+    DateTimePicker: TextDateTimePicker,
+    haptics: { playImpact() {}, playSelection() {}, playSuccess() {} },
+    // Browsers differ in whether and how they report the first day of the week.
+    locale: { ...locale, weekStartsOn: 1 },
+    notifications: createFakeNotifications(),
+    tokenStore: {
+      getToken: () => storage.getItem(TOKEN_KEY),
+      setToken: (token) => storage.setItem(TOKEN_KEY, token),
+      deleteToken: () => storage.removeItem(TOKEN_KEY),
+    },
+  }
+}

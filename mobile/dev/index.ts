@@ -1,0 +1,13 @@
+import '@expo/metro-runtime'
+import '../polyfills'
+import { registerRootComponent } from 'expo'
+import { maybeCompleteAuthSession } from 'expo-web-browser'
+import { createElement } from 'react'
+import { DevApp } from './dev-app'
+import { createDevServices } from './dev-services'
+
+// In the browser's sign-in popup, post the redirect URL to the opener and mount no second app.
+if (maybeCompleteAuthSession().type !== 'success') {
+  const services = createDevServices()
+  registerRootComponent(() => createElement(DevApp, { services }))
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import { Screen } from '@/components/layout/screen'
+import { SecurityCheckScreen } from './security-check-screen'
+import { findFailedCheck, type SecurityPolicy } from './security-checks'
+import { useLaunchPolicy } from './use-launch-policy'
+import { useSecurityChecks } from './use-security-checks'
+
+interface SecurityGuardProps {
+  policy: SecurityPolicy
+  firmName: string
+  /** True once the first sync since launch or sign-in has succeeded or failed. */
+  isLaunchSyncFinished: boolean
+  onSignOut(): void
+  children: ReactNode
+}
+
+/**
+ * Renders the Security check in place of `children` while the phone fails the firm's policy.
+ * It does not navigate, so no deep link can bypass it.
+ */
+export function SecurityGuard({
+  policy,
+  firmName,
+  isLaunchSyncFinished,
+  onSignOut,
+  children,
+}: SecurityGuardProps): ReactNode {
+  const launchPolicy = useLaunchPolicy(policy, isLaunchSyncFinished)
+  const { results, runChecks } = useSecurityChecks(launchPolicy)
+
+  if (!results) return <Screen />
+  if (!findFailedCheck(results)) return children
+
+  return (
+    <SecurityCheckScreen
+      policy={launchPolicy}
+      firmName={firmName}
+      results={results}
+      runChecks={runChecks}
+      onSignOut={onSignOut}
+    />
+  )
+}

@@ -1,0 +1,70 @@
+import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform, View } from 'react-native'
+import { ConfirmSheet } from '@/components/ui/confirm-sheet'
+import { useColors } from '@/lib/theme'
+import { MAX_WORK_DATE, MIN_WORK_DATE, parseWorkDate } from '@/lib/work-date'
+import type { DateTimePickerProps } from './services'
+
+const DATE_BOUNDS = {
+  minimumDate: parseWorkDate(MIN_WORK_DATE),
+  maximumDate: parseWorkDate(MAX_WORK_DATE),
+}
+
+/** Android's picker is a system dialog with its own buttons. */
+function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }: DateTimePickerProps): null {
+  const confirmValue = useEffectEvent(onConfirm)
+  const cancelPicker = useEffectEvent(onCancel)
+  // Opening the dialog again would reset the user's selection, so later values are ignored.
+  const [initialValue] = useState(value)
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...DATE_BOUNDS,
+      mode,
+      value: initialValue,
+      onValueChange: (_event, selectedValue) => confirmValue(selectedValue),
+      onDismiss: () => cancelPicker(),
+    })
+    return () => void DateTimePickerAndroid.dismiss(mode)
+  }, [initialValue, mode])
+
+  return null
+}
+
+/** The iOS picker is a view that reports every change, so a sheet adds Cancel and Done. */
+function IosDateTimePicker({
+  mode,
+  title,
+  value,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps): ReactElement {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const [selectedValue, setSelectedValue] = useState(value)
+
+  return (
+    <ConfirmSheet
+      isOpen
+      title={title}
+      confirmLabel={t('done')}
+      onConfirm={() => onConfirm(selectedValue)}
+      onClose={onCancel}
+    >
+      <View className="items-center">
+        <NativeDateTimePicker
+          {...DATE_BOUNDS}
+          mode={mode}
+          display={mode === 'date' ? 'inline' : 'spinner'}
+          value={selectedValue}
+          accentColor={colors.primary}
+          onValueChange={(_event, nextValue) => setSelectedValue(nextValue)}
+        />
+      </View>
+    </ConfirmSheet>
+  )
+}
+
+export const DateTimePicker = Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker

@@ -1,0 +1,82 @@
+import { createHash, randomBytes, randomUUID } from 'node:crypto'
+import { Platform } from 'react-native'
+import { createFakeDevicePolicy, type FakeDevicePolicy } from '@/dev/fake-device-policy'
+import { createFakeNotifications, type FakeNotifications } from '@/dev/fake-notifications'
+import { TextDateTimePicker } from '@/dev/text-date-time-picker'
+import { createObservable } from '@/lib/observable'
+import type {
+  AppStateMonitor,
+  AuthBrowser,
+  CrashReporter,
+  Haptics,
+  NetworkMonitor,
+  Services,
+  TokenStore,
+} from '@/services/services'
+import { createMemoryStorage } from './memory-storage'
+
+export interface TestServices extends Services {
+  appState: AppStateMonitor & { setActive(isActive: boolean): void }
+  authBrowser: jest.Mocked<AuthBrowser>
+  crashReporter: jest.Mocked<CrashReporter>
+  devicePolicy: FakeDevicePolicy
+  haptics: jest.Mocked<Haptics>
+  network: NetworkMonitor & { setConnected(isConnected: boolean): void }
+  notifications: FakeNotifications
+  setNow(now: Date): void
+}
+
+function createMemoryTokenStore(): TokenStore {
+  const token = createObservable<string | null>(null)
+  return {
+    getToken: async () => token.getSnapshot(),
+    setToken: async (value) => token.setSnapshot(value),
+    deleteToken: async () => token.setSnapshot(null),
+  }
+}
+
+/** Builds in-memory services whose clock stands at 14:30 local time on Friday 22 January 2027. */
+export function createTestServices(overrides: Partial<Services> = {}): TestServices {
+  const now = createObservable(new Date(2027, 0, 22, 14, 30))
+  const isActive = createObservable(true)
+  const isConnected = createObservable(true)
+
+  const services: TestServices = {
+    apiUrl: 'https://api.tenths.test',
+    appState: {
+      isActive: isActive.getSnapshot,
+      setActive: isActive.setSnapshot,
+      subscribe: (listener) => isActive.subscribe(() => listener(isActive.getSnapshot())),
+    },
+    appVersion: '0.1.0',
+    authBrowser: {
+      redirectUri: 'com.tenths.mobile://auth/callback',
+      openSignIn: jest.fn().mockResolvedValue(null),
+    },
+    clock: now.getSnapshot,
+    crashReporter: { setUser: jest.fn(), recordError: jest.fn() },
+    createWebSocket: () => ({ onopen: null, onmessage: null, onclose: null, close() {} }),
+    crypto: {
+      createUuid: () => randomUUID(),
+      createRandomToken: () => randomBytes(32).toString('hex'),
+      hashSha256: async (text) => createHash('sha256').update(text).digest('base64url'),
+    },
+    DateTimePicker: TextDateTimePicker,
+    devicePolicy: createFakeDevicePolicy({
+      storage: createMemoryStorage(),
+      isAdminSupported: Platform.OS === 'android',
+    }),
+    haptics: { playImpact: jest.fn(), playSelection: jest.fn(), playSuccess: jest.fn() },
+    locale: { languageTag: 'en-GB', decimalSeparator: '.', weekStartsOn: 1 },
+    network: {
+      setConnected: isConnected.setSnapshot,
+      subscribe: (listener) => isConnected.subscribe(() => listener(isConnected.getSnapshot())),
+    },
+    notifications: createFakeNotifications(),
+    setNow: now.setSnapshot,
+    storage: createMemoryStorage(),
+    tokenStore: createMemoryTokenStore(),
+  }
+
+  return Object.assign(services, overrides)
+}
