@@ -1,0 +1,133 @@
+package codes
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/rules"
+)
+
+// upsertBatchSize keeps a statement below PostgreSQL's limit of 65,535 parameters.
+const upsertBatchSize = 2000
+
+// Writer changes one firm's codes in one transaction. Only rows whose values change get the new
+// version, so phones download nothing else. After the commit, publish events.TopicCodes.
+//
+// Each Upsert method matches rows by their unique key, which must not repeat within a call, and
+// returns the count of created and changed rows. A matched row keeps its preservedColumns.
+type Writer struct {
+	tx     *gorm.DB
+	record Record
+}
+
+// NewWriter takes the firm's code counter, whose row lock orders writers until tx ends.
+func NewWriter(tx *gorm.DB, firmID string) (*Writer, error) {
+	record := Record{FirmID: firmID}
+	err := tx.Raw("UPDATE firms SET code_counter = code_counter + 1 WHERE id = ? RETURNING code_counter", firmID).
+		Row().Scan(&record.Version)
+	if err != nil {
+		return nil, fmt.Errorf("increment code counter of firm %s: %w", firmID, err)
+	}
+	return &Writer{tx: tx, record: record}, nil
+}
+
+// UpsertClients creates or updates clients.
+func (w *Writer) UpsertClients(clients []Client, preservedColumns ...string) (int64, error) {
+	for index := range clients {
+		clients[index].Record = w.record
+		if err := normalizeGuidelines(clients[index].Guidelines); err != nil {
+			return 0, err
+		}
+	}
+	return upsertRows(w.tx, clients, []string{"number"}, []string{"name", "is_open", "guidelines"}, preservedColumns)
+}
+
+// UpsertMatters creates or updates matters.
+func (w *Writer) UpsertMatters(matters []Matter, preservedColumns ...string) (int64, error) {
+	for index := range matters {
+		matters[index].Record = w.record
+		// Sorted, so that the same tasks in another order are not a change.
+		matters[index].AllowedTaskIDs = append([]string{}, matters[index].AllowedTaskIDs...)
+		slices.Sort(matters[index].AllowedTaskIDs)
+	}
+	valueColumns := []string{"name", "is_open", "is_billable", "allowed_task_ids"}
+	return upsertRows(w.tx, matters, []string{"client_id", "number"}, valueColumns, preservedColumns)
+}
+
+// UpsertTasks creates or updates tasks.
+func (w *Writer) UpsertTasks(tasks []Task, preservedColumns ...string) (int64, error) {
+	for index := range tasks {
+		tasks[index].Record = w.record
+	}
+	return upsertRows(w.tx, tasks, []string{"code"}, []string{"label", "is_open"}, preservedColumns)
+}
+
+// UpsertActivityCodes creates or updates activity codes.
+func (w *Writer) UpsertActivityCodes(codes []ActivityCode, preservedColumns ...string) (int64, error) {
+	for index := range codes {
+		codes[index].Record = w.record
+	}
+	return upsertRows(w.tx, codes, []string{"code"}, []string{"label", "is_open"}, preservedColumns)
+}
+
+// UpsertExpenseCodes creates or updates expense codes.
+func (w *Writer) UpsertExpenseCodes(codes []ExpenseCode, preservedColumns ...string) (int64, error) {
+	for index := range codes {
+		codes[index].Record = w.record
+	}
+	valueColumns := []string{"label", "is_open", "unit_rate", "requires_quantity"}
+	return upsertRows(w.tx, codes, []string{"code"}, valueColumns, preservedColumns)
+}
+
+func upsertRows[Row any](tx *gorm.DB, rows []Row, keyColumns, valueColumns, preservedColumns []string) (int64, error) {
+	onConflict := clause.OnConflict{Columns: []clause.Column{{Name: "firm_id"}}}
+	for _, name := range keyColumns {
+		onConflict.Columns = append(onConflict.Columns, clause.Column{Name: name})
+	}
+	var comparisons []string
+	var storedColumns []any
+	for _, name := range valueColumns {
+		if !slices.Contains(preservedColumns, name) {
+			onConflict.DoUpdates = append(onConflict.DoUpdates, clause.AssignmentColumns([]string{name})...)
+			comparisons = append(comparisons, "? IS DISTINCT FROM excluded."+name)
+			storedColumns = append(storedColumns, clause.Column{Table: clause.CurrentTable, Name: name})
+		}
+	}
+	onConflict.DoNothing = len(comparisons) == 0
+	if !onConflict.DoNothing {
+		onConflict.Where.Exprs = []clause.Expression{gorm.Expr(strings.Join(comparisons, " OR "), storedColumns...)}
+	}
+
+	var changedCount int64
+	for batch := range slices.Chunk(rows, upsertBatchSize) {
+		result := tx.Clauses(onConflict).Create(&batch)
+		if result.Error != nil {
+			return 0, fmt.Errorf("upsert %T: %w", rows, result.Error)
+		}
+		changedCount += result.RowsAffected
+	}
+	return changedCount, nil
+}
+
+// normalizeGuidelines validates guidelines and replaces nil collections, which the API does not allow.
+func normalizeGuidelines(guidelines *api.ClientGuidelines) error {
+	if guidelines == nil {
+		return nil
+	}
+	if violations := rules.ValidateGuidelines(*guidelines); len(violations) > 0 {
+		return apperror.New(api.ErrorReasonInvalidRequest, "guidelines.%s: %s", violations[0].Field, violations[0].Reason)
+	}
+	guidelines.ForbiddenPhrases = append([]string{}, guidelines.ForbiddenPhrases...)
+	guidelines.ProhibitedExpenseCodeIDs = append([]string{}, guidelines.ProhibitedExpenseCodeIDs...)
+	guidelines.EnabledWarnings = append([]api.WarningType{}, guidelines.EnabledWarnings...)
+	if guidelines.UnitRateCaps == nil {
+		guidelines.UnitRateCaps = map[string]string{}
+	}
+	return nil
+}

@@ -1,0 +1,117 @@
+package entries
+
+import (
+	"context"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/audit"
+	"tenths/server/internal/events"
+	"tenths/server/internal/mutations"
+	"tenths/server/internal/rules"
+	"tenths/server/internal/users"
+)
+
+// Limits of one rejection.
+const (
+	MaxRejectReasonLength = 500
+	MaxRejectCount        = 1000
+)
+
+// Key identifies an entry within a firm. An id alone is unique only for one user.
+type Key struct {
+	UserID uuid.UUID
+	ID     uuid.UUID
+}
+
+// Rejection returns released entries to their authors.
+type Rejection struct {
+	FirmID string
+	Actor  audit.Actor
+	Keys   []Key
+	Reason string
+}
+
+// RejectEntries rejects those of rejection.Keys that are released entries of the firm, and returns
+// them. It ignores other keys, so a repeated request changes nothing.
+func (s *Service) RejectEntries(ctx context.Context, rejection Rejection) ([]Entry, error) {
+	rejection.Reason = strings.TrimSpace(rejection.Reason)
+	if rejection.Reason == "" || rules.CheckText(rejection.Reason, MaxRejectReasonLength) != nil {
+		return nil, apperror.New(api.ErrorReasonInvalidRequest, "reason must be text of 1 to %d characters", MaxRejectReasonLength)
+	}
+	if len(rejection.Keys) > MaxRejectCount {
+		return nil, apperror.New(api.ErrorReasonInvalidRequest, "at most %d entries can be rejected at once", MaxRejectCount)
+	}
+
+	var rejected []Entry
+	now := s.clock.Now()
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if rejected, err = rejectReleasedEntries(tx, rejection, now); err != nil || len(rejected) == 0 {
+			return err
+		}
+		entryIDs := make([]uuid.UUID, len(rejected))
+		for index, entry := range rejected {
+			entryIDs[index] = entry.ID
+		}
+		return audit.RecordEvent(tx, audit.Event{
+			FirmID:    rejection.FirmID,
+			Actor:     rejection.Actor,
+			Action:    ActionRejected,
+			Details:   map[string]any{"entryIds": entryIDs, "reason": rejection.Reason},
+			CreatedAt: now,
+		})
+	})
+	if err != nil {
+		return nil, err
+	}
+	for _, entry := range rejected {
+		s.publisher.Publish(events.Event{FirmID: entry.FirmID, UserID: entry.UserID, Topic: events.TopicEntries})
+	}
+	return rejected, nil
+}
+
+func rejectReleasedEntries(tx *gorm.DB, rejection Rejection, now time.Time) ([]Entry, error) {
+	var requestedUserIDs []uuid.UUID
+	entryIDsByUser := map[uuid.UUID][]uuid.UUID{}
+	for _, key := range rejection.Keys {
+		requestedUserIDs = append(requestedUserIDs, key.UserID)
+		entryIDsByUser[key.UserID] = append(entryIDsByUser[key.UserID], key.ID)
+	}
+	// Counters are taken in id order, so that two rejections cannot deadlock.
+	var userIDs []uuid.UUID
+	err := tx.Model(&users.User{}).Where("firm_id = ? AND id IN ?", rejection.FirmID, requestedUserIDs).
+		Order("id").Pluck("id", &userIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("load users of firm %s: %w", rejection.FirmID, err)
+	}
+
+	var rejected []Entry
+	for _, userID := range userIDs {
+		version, err := mutations.IncrementCounter(tx, userID)
+		if err != nil {
+			return nil, err
+		}
+		var updated []Entry
+		err = tx.Model(&updated).Clauses(clause.Returning{}).
+			Where("user_id = ? AND id IN ? AND status = 'released'", userID, entryIDsByUser[userID]).
+			Updates(map[string]any{
+				"status":        api.EntryStatusRejected,
+				"was_rejected":  true,
+				"reject_reason": rejection.Reason,
+				"version":       version,
+				"updated_at":    now,
+			}).Error
+		if err != nil {
+			return nil, fmt.Errorf("reject entries of user %s: %w", userID, err)
+		}
+		rejected = append(rejected, updated...)
+	}
+	return rejected, nil
+}

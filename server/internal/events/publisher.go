@@ -1,0 +1,50 @@
+package events
+
+import (
+	"context"
+	"log/slog"
+	"time"
+
+	"gorm.io/gorm"
+)
+
+const notifyTimeout = 5 * time.Second
+
+// Publisher sends events in the background. Events that arrive during one NOTIFY share the next,
+// so requests do not wait for its lock.
+type Publisher struct {
+	db      *gorm.DB
+	logger  *slog.Logger
+	pending *queue[Event]
+}
+
+// NewPublisher returns a Publisher, which sends nothing until Run is called.
+func NewPublisher(db *gorm.DB, logger *slog.Logger) *Publisher {
+	return &Publisher{db: db, logger: logger, pending: newQueue[Event]()}
+}
+
+// Publish queues event. Call it after the change is committed.
+func (p *Publisher) Publish(event Event) {
+	p.pending.addItem(event)
+}
+
+// Run sends queued events until ctx ends, and then those that remain.
+func (p *Publisher) Run(ctx context.Context) {
+	for {
+		select {
+		case <-p.pending.ready:
+			p.sendPending(ctx)
+		case <-ctx.Done():
+			p.sendPending(ctx)
+			return
+		}
+	}
+}
+
+func (p *Publisher) sendPending(ctx context.Context) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), notifyTimeout)
+	defer cancel()
+	if err := Notify(ctx, p.db, p.pending.takeItems()...); err != nil {
+		p.logger.WarnContext(ctx, "events were not published", "error", err)
+	}
+}

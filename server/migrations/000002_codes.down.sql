@@ -1,0 +1,1 @@
+DROP TABLE expense_codes, activity_codes, tasks, matters, clients;

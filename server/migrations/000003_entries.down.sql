@@ -1,0 +1,1 @@
+DROP TABLE mutation_results, timers, entries;
