@@ -1,0 +1,16 @@
+/** Every event name that the app records. A closed set keeps client text out of activity data. */
+export type ActivityEventType =
+  | 'app_opened'
+  | 'signed_in'
+  | 'sync_requested'
+  | 'timer_started'
+  | 'timer_paused'
+  | 'timer_resumed'
+  | 'timer_stopped'
+  | 'timer_discarded'
+  | 'entry_saved'
+  | 'entry_released'
+  | 'entry_deleted'
+  | 'entry_duplicated'
+  | 'entry_split'
+  | 'conflict_resolved'
