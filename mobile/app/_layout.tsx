@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { ThemeProvider } from '@/components/layout/theme-provider'
 import { ToastProvider } from '@/components/ui/toast'
+import { SessionProvider } from '@/features/auth/session-provider'
 
 export { ErrorBoundary } from '@/components/layout/error-boundary'
 
@@ -11,7 +12,9 @@ export default function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <ThemeProvider>
         <ToastProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+          <SessionProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </SessionProvider>
         </ToastProvider>
       </ThemeProvider>
     </GestureHandlerRootView>

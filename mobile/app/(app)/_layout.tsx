@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router'
+import type { ReactElement } from 'react'
+import { DevicePolicyGuard } from '@/features/account/device-policy-guard'
+import { FirstDownloadGuard } from '@/features/account/first-download-guard'
+import { SignedInGuard } from '@/features/auth/session-guards'
+import { NotificationScheduler } from '@/features/notifications/notification-scheduler'
+
+// A deep-linked screen gets the tabs beneath it, so that Back has somewhere to go.
+export const unstable_settings = { anchor: '(tabs)' }
+
+export default function AppLayout(): ReactElement {
+  return (
+    <SignedInGuard>
+      <FirstDownloadGuard>
+        <NotificationScheduler />
+        <DevicePolicyGuard>
+          <Stack screenOptions={{ headerShown: false }} />
+        </DevicePolicyGuard>
+      </FirstDownloadGuard>
+    </SignedInGuard>
+  )
+}

@@ -1,0 +1,54 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query'
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { useServices } from '@/services/services-context'
+import type { Account } from './account'
+import { AccountContext, LaunchSyncContext } from './account-context'
+import { startSyncTriggers } from './sync-triggers'
+
+interface AccountProviderProps {
+  account: Account
+  children: ReactNode
+}
+
+export function AccountProvider({ account, children }: AccountProviderProps): ReactElement {
+  const services = useServices()
+  const { appState, crashReporter } = services
+  const { firmId, userId, activityQueue, codeStore, syncEngine } = account
+  const [isLaunchSyncFinished, setIsLaunchSyncFinished] = useState(false)
+
+  useEffect(() => {
+    crashReporter.setUser({ userId, firmId })
+    return () => crashReporter.setUser(null)
+  }, [crashReporter, firmId, userId])
+
+  useEffect(
+    () => startSyncTriggers(account, services, account.syncEngine.requestSync),
+    [account, services],
+  )
+
+  // A large firm's codes take seconds to load, so they and the launch sync wait for the first frame.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => {
+      codeStore.loadCodes().catch(crashReporter.recordError)
+      void syncEngine.requestSync().then(() => setIsLaunchSyncFinished(true))
+    })
+    return () => cancelAnimationFrame(frameId)
+  }, [codeStore, crashReporter, syncEngine])
+
+  useEffect(() => {
+    activityQueue.recordEvent('app_opened')
+    return appState.subscribe((isActive) => {
+      if (isActive) activityQueue.recordEvent('app_opened')
+    })
+  }, [activityQueue, appState])
+
+  useEffect(() => appState.subscribe((isActive) => focusManager.setFocused(isActive)), [appState])
+
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={account.queryClient}>
+        <LaunchSyncContext value={isLaunchSyncFinished}>{children}</LaunchSyncContext>
+      </QueryClientProvider>
+    </AccountContext>
+  )
+}

@@ -1,0 +1,16 @@
+import { useSyncExternalStore, type ReactNode } from 'react'
+import { useObservable } from '@/lib/use-observable'
+import { useAccount } from './account-context'
+import { FirstDownloadScreen } from './first-download-screen'
+
+/** The only place where the app waits for the network. Settings are always loaded inside it. */
+export function FirstDownloadGuard({ children }: { children: ReactNode }): ReactNode {
+  const { settingsStore, syncEngine } = useAccount()
+  const settings = useObservable(settingsStore)
+  const isComplete = useSyncExternalStore(
+    syncEngine.status.subscribe,
+    () => syncEngine.status.getSnapshot().isFirstDownloadComplete,
+  )
+
+  return settings && isComplete ? children : <FirstDownloadScreen />
+}

@@ -1,0 +1,11 @@
+import type { SyncStatus } from '@/features/sync/sync-status'
+
+export type SyncProblem = 'unauthorized' | 'licence' | 'offline' | 'failed'
+
+/** Returns the one problem to show. Those that a connection alone does not solve come first. */
+export function getSyncProblem(status: SyncStatus): SyncProblem | null {
+  if (status.needsSignIn) return 'unauthorized'
+  if (status.isLicenceLapsed) return 'licence'
+  if (status.isOffline) return 'offline'
+  return status.hasFailed ? 'failed' : null
+}

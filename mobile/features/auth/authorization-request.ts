@@ -1,0 +1,41 @@
+import { z } from 'zod'
+import type { KeyValueStorage } from '@/lib/key-value-storage'
+import { readStoredValue, writeStoredValue } from '@/lib/stored-value'
+import type { Services } from '@/services/services'
+
+const STORAGE_KEY = 'auth/authorization-request'
+
+const requestSchema = z.object({ state: z.string(), codeVerifier: z.string() })
+
+/**
+ * Returns the URL of the hosted sign-in page (RFC 8252, PKCE S256). The verifier is stored, because
+ * Android can kill the app while the browser is open.
+ */
+export async function createAuthorizationUrl(
+  { apiUrl, authBrowser, crypto, storage }: Services,
+  firmId: string,
+): Promise<string> {
+  const state = crypto.createRandomToken()
+  const codeVerifier = crypto.createRandomToken()
+  await writeStoredValue(storage, STORAGE_KEY, { state, codeVerifier })
+
+  const query = new URLSearchParams({
+    firm_id: firmId,
+    redirect_uri: authBrowser.redirectUri,
+    state,
+    code_challenge: await crypto.hashSha256(codeVerifier),
+    code_challenge_method: 'S256',
+  })
+  return `${apiUrl}/auth/sign-in?${query}`
+}
+
+/** Returns and removes the verifier stored with `state`. Any other `state` gives null and removes nothing. */
+export async function takeCodeVerifier(
+  storage: KeyValueStorage,
+  state: string,
+): Promise<string | null> {
+  const stored = await readStoredValue(storage, STORAGE_KEY, requestSchema)
+  if (stored.status !== 'found' || stored.value.state !== state) return null
+  await storage.removeItem(STORAGE_KEY)
+  return stored.value.codeVerifier
+}

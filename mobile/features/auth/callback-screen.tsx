@@ -1,0 +1,25 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router'
+import { useCallback, type ReactElement } from 'react'
+import { Screen } from '@/components/layout/screen'
+import { useAuth } from './session-context'
+
+/**
+ * Receives the sign-in redirect when it arrives as a deep link: on Android, and after the app was
+ * killed behind the browser. It leaves at once, and the screen below shows the progress.
+ */
+export function CallbackScreen(): ReactElement {
+  const { signInFlow } = useAuth()
+  const { code, state } = useLocalSearchParams()
+
+  useFocusEffect(
+    useCallback(() => {
+      if (typeof code === 'string' && typeof state === 'string') {
+        void signInFlow.completeSignIn({ code, state })
+      }
+      if (router.canGoBack()) router.back()
+      else router.replace('/')
+    }, [code, state, signInFlow]),
+  )
+
+  return <Screen isScrollable={false} />
+}

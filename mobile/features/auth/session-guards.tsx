@@ -1,0 +1,26 @@
+import { Redirect } from 'expo-router'
+import type { ReactNode } from 'react'
+import { AccountProvider } from '@/features/account/account-provider'
+import { useSessionState } from './session-context'
+import { UserSwitchGuard } from './user-switch-guard'
+
+interface GuardProps {
+  children: ReactNode
+}
+
+/** An expired token does not close this guard: time can still be recorded, and a banner asks for sign-in. */
+export function SignedInGuard({ children }: GuardProps): ReactNode {
+  const state = useSessionState()
+  if (state.status !== 'signedIn') return <Redirect href={state.firm ? '/sign-in' : '/connect'} />
+
+  return (
+    // The key discards all screen state when another user signs in.
+    <AccountProvider key={state.user.id} account={state.account}>
+      <UserSwitchGuard userName={state.user.name}>{children}</UserSwitchGuard>
+    </AccountProvider>
+  )
+}
+
+export function SignedOutGuard({ children }: GuardProps): ReactNode {
+  return useSessionState().status === 'signedIn' ? <Redirect href="/" /> : children
+}

@@ -1,0 +1,120 @@
+import { ApiUnreachableError, createApiClient, isRefusal, type Session } from '@tenths/api-client'
+import { createObservable, type Observable } from '@/lib/observable'
+import type { Services } from '@/services/services'
+import { createAuthorizationUrl, takeCodeVerifier } from './authorization-request'
+import { revokeToken } from './revoke-token'
+import type { ConnectedFirm } from './session-record'
+import { isSameUser, type SessionState, type SessionStore } from './session-store'
+import { listUnsyncedWork } from './unsynced-work'
+
+export type SignInFailure = 'unreachable' | 'licence' | 'refused'
+
+export type SignInState =
+  | { status: 'idle' | 'browserOpen' | 'exchanging' }
+  | { status: 'failed'; failure: SignInFailure }
+  /** `session` is of another user, and the signed-in user has unsynced work. */
+  | { status: 'confirmingUserSwitch'; firm: ConnectedFirm; session: Session; isConfirmed: boolean }
+
+export interface RedirectParameters {
+  code: string
+  state: string
+}
+
+/** No operation rejects; the outcome is the next snapshot. */
+export interface SignInFlow extends Observable<SignInState> {
+  signIn: (firmId: string) => Promise<void>
+  /** Android delivers the redirect to the browser call, to the router or to both. A repeat is ignored. */
+  completeSignIn: (redirect: RedirectParameters) => Promise<void>
+  confirmUserSwitch: () => Promise<void>
+  /** Clears a failure, or declines a user switch and revokes the other user's token. */
+  cancelSignIn: () => void
+}
+
+const IDLE: SignInState = { status: 'idle' }
+
+export function createSignInFlow(sessionStore: SessionStore, services: Services): SignInFlow {
+  const { apiUrl, authBrowser, crashReporter, storage } = services
+  const { subscribe, getSnapshot, setSnapshot } = createObservable<SignInState>(IDLE)
+  let lastCode: string | null = null
+
+  function handleError(error: unknown): void {
+    if (!isRefusal(error) && !(error instanceof ApiUnreachableError))
+      crashReporter.recordError(error)
+    setSnapshot({ status: 'failed', failure: classifyError(error) })
+  }
+
+  async function exchangeCode({ code, state }: RedirectParameters): Promise<SignInState> {
+    const codeVerifier = await takeCodeVerifier(storage, state)
+    const { firm } = sessionStore.getSnapshot()
+    if (!codeVerifier || !firm) return { status: 'failed', failure: 'refused' }
+
+    const api = createApiClient({ baseUrl: apiUrl })
+    const session = await api.createToken({
+      code,
+      codeVerifier,
+      redirectUri: authBrowser.redirectUri,
+    })
+    if (wouldDiscardWork(sessionStore.getSnapshot(), session)) {
+      return { status: 'confirmingUserSwitch', firm, session, isConfirmed: false }
+    }
+    await sessionStore.startSession(firm, session)
+    return IDLE
+  }
+
+  async function completeSignIn(redirect: RedirectParameters): Promise<void> {
+    if (redirect.code === lastCode) return
+    lastCode = redirect.code
+    setSnapshot({ status: 'exchanging' })
+    await exchangeCode(redirect).then(setSnapshot, handleError)
+  }
+
+  async function openBrowser(firmId: string): Promise<void> {
+    const redirectUrl = await authBrowser.openSignIn(await createAuthorizationUrl(services, firmId))
+    // Android can report a dismissal after the router has already started the exchange.
+    if (getSnapshot().status === 'browserOpen') setSnapshot(IDLE)
+    if (!redirectUrl) return
+    const { searchParams } = new URL(redirectUrl)
+    await completeSignIn({
+      code: searchParams.get('code') ?? '',
+      state: searchParams.get('state') ?? '',
+    })
+  }
+
+  return {
+    subscribe,
+    getSnapshot,
+    completeSignIn,
+    async signIn(firmId) {
+      if (isSignInPending(getSnapshot())) return
+      setSnapshot({ status: 'browserOpen' })
+      await openBrowser(firmId).catch(handleError)
+    },
+    async confirmUserSwitch() {
+      const state = getSnapshot()
+      if (state.status !== 'confirmingUserSwitch') return
+      setSnapshot({ ...state, isConfirmed: true })
+      await sessionStore
+        .startSession(state.firm, state.session)
+        .then(() => setSnapshot(IDLE), handleError)
+    },
+    cancelSignIn() {
+      const state = getSnapshot()
+      if (state.status === 'confirmingUserSwitch') revokeToken(apiUrl, state.session.token)
+      setSnapshot(IDLE)
+    },
+  }
+}
+
+export function isSignInPending({ status }: SignInState): boolean {
+  return status === 'browserOpen' || status === 'exchanging'
+}
+
+function wouldDiscardWork(current: SessionState, session: Session): boolean {
+  if (current.status !== 'signedIn' || isSameUser(current.account, session)) return false
+  return listUnsyncedWork(current.account.syncEngine.status.getSnapshot()).length > 0
+}
+
+function classifyError(error: unknown): SignInFailure {
+  if (error instanceof ApiUnreachableError) return 'unreachable'
+  return isRefusal(error, 'licence') ? 'licence' : 'refused'
+}

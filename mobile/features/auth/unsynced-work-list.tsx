@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListGroup } from '@/components/data/list-group'
+import { SettingsRow } from '@/components/data/settings-row'
+import type { UnsyncedWork } from './unsynced-work'
+
+const ICONS = {
+  entries: 'document-text-outline',
+  releases: 'paper-plane-outline',
+  timers: 'stopwatch-outline',
+} as const
+
+export function UnsyncedWorkList({ work }: { work: UnsyncedWork }): ReactElement {
+  const { t } = useTranslation('auth')
+
+  return (
+    <ListGroup>
+      {work.map(({ kind, count }) => (
+        <SettingsRow
+          key={kind}
+          icon={ICONS[kind]}
+          iconColor="destructive"
+          label={t(`unsynced.${kind}`, { count })}
+        />
+      ))}
+    </ListGroup>
+  )
+}

@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  useEntries,
+  useFirmSettings,
+  useIsReadOnly,
+  usePreferences,
+  useTimers,
+} from '@/features/account/account-hooks'
+import { createWorkSchedule } from '@/features/calendar/daily-goal'
+import { sumMinutesByDate } from '@/features/entries/entry-totals'
+import { useFormatters } from '@/lib/use-formatters'
+import { useToday } from '@/lib/use-today'
+import { useServices } from '@/services/services-context'
+import { planNotifications } from './notification-plan'
+import { buildNotification } from './notification-text'
+import { createNotificationUpdater } from './notification-updater'
+import { useNotificationPermission } from './use-notification-permission'
+
+/** Keeps local notifications in step with the stores. A component, so that only it renders again. */
+export function NotificationScheduler(): null {
+  const { t } = useTranslation('notifications')
+  const { clock, crashReporter, notifications } = useServices()
+  const { formatTime } = useFormatters()
+  const { permission, requestPermission } = useNotificationPermission()
+  const [updateNotifications] = useState(() => createNotificationUpdater(notifications))
+  const today = useToday()
+  const entries = useEntries()
+  const firm = useFirmSettings()
+  const preferences = usePreferences()
+  const isReadOnly = useIsReadOnly()
+  const timerStartedAt = useTimers().find(({ state }) => state === 'running')?.startedAt
+  const shouldRequestPermission = permission === 'undetermined' && Boolean(timerStartedAt)
+
+  useEffect(() => {
+    if (shouldRequestPermission) void requestPermission()
+  }, [requestPermission, shouldRequestPermission])
+
+  // Every input of the plan causes a render, and an unchanged plan reaches no native call.
+  useEffect(() => {
+    if (permission !== 'granted') return
+    const plan = planNotifications({
+      now: clock(),
+      timerStartedAt: timerStartedAt ? new Date(timerStartedAt) : null,
+      eveningReminderTime: isReadOnly ? null : preferences.eveningReminderTime,
+      minutesByDate: sumMinutesByDate(entries.filter(({ date }) => date >= today)),
+      schedule: createWorkSchedule(firm, preferences),
+    })
+    updateNotifications(plan.map((planned) => buildNotification(planned, t, formatTime))).catch(
+      crashReporter.recordError,
+    )
+  })
+
+  return null
+}
