@@ -1,0 +1,1 @@
+export { AbbreviationsScreen as default } from '@/features/settings/abbreviations-screen'

@@ -1,0 +1,65 @@
+import type { Abbreviation } from '@tenths/api-client'
+import { z } from 'zod'
+import { removeNulCharacters } from '@/features/rules/limits'
+
+// The limits of `Preferences.abbreviations` in the API contract.
+export const MAX_ABBREVIATION_COUNT = 500
+export const MAX_SHORTCUT_LENGTH = 20
+export const MAX_EXPANSION_LENGTH = 500
+
+export interface AbbreviationMessages {
+  shortcutRequired: string
+  shortcutInvalid: string
+  shortcutTaken: string
+  expansionRequired: string
+}
+
+/** `otherAbbreviations` excludes the one being edited. Shortcuts are compared case-insensitively. */
+export function createAbbreviationSchema(
+  otherAbbreviations: readonly Abbreviation[],
+  messages: AbbreviationMessages,
+): z.ZodType<Abbreviation, Abbreviation> {
+  const takenShortcuts = new Set(otherAbbreviations.map(({ shortcut }) => shortcut.toLowerCase()))
+  const text = z.string().overwrite(normalizeText)
+  return z.object({
+    shortcut: text
+      .min(1, messages.shortcutRequired)
+      .regex(/^\S*$/, messages.shortcutInvalid)
+      .refine((shortcut) => !takenShortcuts.has(shortcut.toLowerCase()), messages.shortcutTaken),
+    expansion: text.min(1, messages.expansionRequired),
+  })
+}
+
+/** Adds `abbreviation`, or replaces the one with the same shortcut. */
+export function putAbbreviation(
+  abbreviations: readonly Abbreviation[],
+  abbreviation: Abbreviation,
+): Abbreviation[] {
+  const shortcut = normalizeText(abbreviation.shortcut)
+  const expansion = normalizeText(abbreviation.expansion)
+  return [...removeAbbreviation(abbreviations, shortcut), { shortcut, expansion }]
+}
+
+export function removeAbbreviation(
+  abbreviations: readonly Abbreviation[],
+  shortcut: string,
+): Abbreviation[] {
+  return abbreviations.filter((abbreviation) => abbreviation.shortcut !== shortcut)
+}
+
+/** Returns the abbreviations whose shortcut or expansion contains `query`, sorted by shortcut. */
+export function searchAbbreviations(
+  abbreviations: readonly Abbreviation[],
+  query: string,
+): Abbreviation[] {
+  const searchText = query.trim().toLowerCase()
+  return abbreviations
+    .filter(({ shortcut, expansion }) =>
+      `${shortcut} ${expansion}`.toLowerCase().includes(searchText),
+    )
+    .sort((first, second) => first.shortcut.localeCompare(second.shortcut))
+}
+
+function normalizeText(text: string): string {
+  return removeNulCharacters(text).trim()
+}

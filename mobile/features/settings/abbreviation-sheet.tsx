@@ -1,0 +1,114 @@
+import { revalidateLogic, useForm } from '@tanstack/react-form'
+import type { Abbreviation } from '@tenths/api-client'
+import { useRef, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
+import { ConfirmSheet } from '@/components/ui/confirm-sheet'
+import { TextField } from '@/components/ui/text-field'
+import { useToast } from '@/components/ui/toast'
+import { usePreferences } from '@/features/account/account-hooks'
+import {
+  createAbbreviationSchema,
+  MAX_EXPANSION_LENGTH,
+  MAX_SHORTCUT_LENGTH,
+  putAbbreviation,
+  removeAbbreviation,
+} from './abbreviation-form'
+import { useUpdatePreferences } from './use-update-preferences'
+
+export const EMPTY_ABBREVIATION: Abbreviation = { shortcut: '', expansion: '' }
+
+interface AbbreviationSheetProps {
+  /** `EMPTY_ABBREVIATION` adds a new one. */
+  original: Abbreviation
+  onClose: () => void
+}
+
+/** Open for as long as it is mounted, so that each opening starts from `original`. */
+export function AbbreviationSheet({ original, onClose }: AbbreviationSheetProps): ReactElement {
+  const { t } = useTranslation(['settings', 'common'])
+  const updatePreferences = useUpdatePreferences()
+  const showToast = useToast()
+  const expansionInput = useRef<TextInput>(null)
+  const otherAbbreviations = removeAbbreviation(usePreferences().abbreviations, original.shortcut)
+  const isNew = original === EMPTY_ABBREVIATION
+
+  const form = useForm({
+    defaultValues: original,
+    validationLogic: revalidateLogic(),
+    validators: {
+      onDynamic: createAbbreviationSchema(
+        otherAbbreviations,
+        t('abbreviations.errors', { returnObjects: true }),
+      ),
+    },
+    async onSubmit({ value }) {
+      if (await saveAbbreviation(value)) onClose()
+    },
+  })
+
+  function saveAbbreviation(abbreviation: Abbreviation): Promise<boolean> {
+    return updatePreferences(({ abbreviations }) => ({
+      abbreviations: putAbbreviation(
+        removeAbbreviation(abbreviations, original.shortcut),
+        abbreviation,
+      ),
+    }))
+  }
+
+  async function deleteAbbreviation(): Promise<void> {
+    const isDeleted = await updatePreferences(({ abbreviations }) => ({
+      abbreviations: removeAbbreviation(abbreviations, original.shortcut),
+    }))
+    if (!isDeleted) return
+    onClose()
+    showToast({
+      message: t('abbreviations.deleted'),
+      action: { label: t('common:undo'), onPress: () => saveAbbreviation(original) },
+    })
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen
+      onClose={onClose}
+      title={t(isNew ? 'abbreviations.newTitle' : 'abbreviations.editTitle')}
+      confirmLabel={t('common:save')}
+      onConfirm={form.handleSubmit}
+      alternative={isNew ? undefined : { label: t('common:delete'), onPress: deleteAbbreviation }}
+    >
+      <form.Field name="shortcut">
+        {(field) => (
+          <TextField
+            label={t('abbreviations.shortcut')}
+            placeholder={t('abbreviations.shortcutPlaceholder')}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            error={field.state.meta.errors[0]?.message}
+            maxLength={MAX_SHORTCUT_LENGTH}
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoFocus={isNew}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => expansionInput.current?.focus()}
+          />
+        )}
+      </form.Field>
+      <form.Field name="expansion">
+        {(field) => (
+          <TextField
+            ref={expansionInput}
+            label={t('abbreviations.expansion')}
+            placeholder={t('abbreviations.expansionPlaceholder')}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            error={field.state.meta.errors[0]?.message}
+            maxLength={MAX_EXPANSION_LENGTH}
+            multiline
+          />
+        )}
+      </form.Field>
+    </ConfirmSheet>
+  )
+}

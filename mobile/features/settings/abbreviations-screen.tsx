@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list'
+import type { Abbreviation } from '@tenths/api-client'
+import { router } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { EmptyState } from '@/components/data/empty-state'
+import { getListPosition, ListItem } from '@/components/data/list-item'
+import { ListRow } from '@/components/data/list-row'
+import { Screen } from '@/components/layout/screen'
+import { Banner } from '@/components/ui/banner'
+import { Button } from '@/components/ui/button'
+import { Icon } from '@/components/ui/icon'
+import { SearchField } from '@/components/ui/search-field'
+import { useIsReadOnly, usePreferences } from '@/features/account/account-hooks'
+import { MAX_ABBREVIATION_COUNT, searchAbbreviations } from './abbreviation-form'
+import { AbbreviationSheet, EMPTY_ABBREVIATION } from './abbreviation-sheet'
+
+const MIN_SEARCHABLE_COUNT = 9
+const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 16 }
+
+export function AbbreviationsScreen(): ReactElement {
+  const { t } = useTranslation('settings', { keyPrefix: 'abbreviations' })
+  const { abbreviations } = usePreferences()
+  const isReadOnly = useIsReadOnly()
+  const [query, setQuery] = useState('')
+  const [edited, setEdited] = useState<Abbreviation | null>(null)
+  const matches = searchAbbreviations(abbreviations, query)
+  const isFull = abbreviations.length >= MAX_ABBREVIATION_COUNT
+
+  const footer = isFull ? (
+    <Banner message={t('limitReached', { limit: MAX_ABBREVIATION_COUNT })} />
+  ) : (
+    <Button
+      label={t('add')}
+      icon="add"
+      isDisabled={isReadOnly}
+      onPress={() => setEdited(EMPTY_ABBREVIATION)}
+    />
+  )
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      onBack={router.back}
+      footer={footer}
+      isScrollable={false}
+    >
+      {(abbreviations.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
+        <View className="px-4 pb-3">
+          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      <FlashList
+        data={matches}
+        keyExtractor={({ shortcut }) => shortcut}
+        contentContainerStyle={LIST_PADDING}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          query ? (
+            <EmptyState icon="search-outline" message={t('noMatch')} />
+          ) : (
+            <EmptyState icon="text-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <ListItem position={getListPosition(index, matches.length)}>
+            <ListRow
+              title={item.shortcut}
+              subtitle={item.expansion}
+              value={!isReadOnly && <Icon name="chevron-forward" size={16} color="muted" />}
+              onPress={isReadOnly ? undefined : () => setEdited(item)}
+            />
+          </ListItem>
+        )}
+      />
+      {edited && <AbbreviationSheet original={edited} onClose={() => setEdited(null)} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,37 @@
+import type { FirmSettings } from '@tenths/api-client'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListGroup } from '@/components/data/list-group'
+import { Section } from '@/components/data/section'
+import { SettingsRow } from '@/components/data/settings-row'
+import { useFirmSettings } from '@/features/account/account-hooks'
+
+export function FirmSection(): ReactElement {
+  const { t } = useTranslation('settings')
+  const firm = useFirmSettings()
+
+  return (
+    <Section label={t('firm.section')}>
+      <ListGroup>
+        <SettingsRow
+          icon="time-outline"
+          label={t('firm.rounding')}
+          value={t('firm.roundingValue', { minutes: firm.roundingMinutes })}
+        />
+        <SettingsRow
+          icon="shield-checkmark-outline"
+          label={t('firm.security')}
+          value={t(`firm.policy.${getPolicyKey(firm)}`)}
+        />
+      </ListGroup>
+    </Section>
+  )
+}
+
+function getPolicyKey({
+  requirePin,
+  requireEncryption,
+}: FirmSettings): 'both' | 'pin' | 'encryption' | 'none' {
+  if (requirePin) return requireEncryption ? 'both' : 'pin'
+  return requireEncryption ? 'encryption' : 'none'
+}

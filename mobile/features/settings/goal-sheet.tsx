@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ConfirmSheet } from '@/components/ui/confirm-sheet'
+import { LinkButton } from '@/components/ui/link-button'
+import { TextField } from '@/components/ui/text-field'
+import { useFirmSettings, usePreferences } from '@/features/account/account-hooks'
+import { formatHours } from '@/features/rules/hours'
+import { MAX_NUMBER_TEXT_LENGTH } from '@/features/rules/limits'
+import { formatAnnualTarget, parseAnnualTarget, parseDailyGoal } from './goal-text'
+import { useUpdatePreferences } from './use-update-preferences'
+
+const GOALS = {
+  dailyGoal: {
+    field: 'dailyGoalMinutes',
+    parseText: parseDailyGoal,
+    formatMinutes: formatHours,
+    inputMode: 'decimal',
+  },
+  annualTarget: {
+    field: 'annualTargetMinutes',
+    parseText: parseAnnualTarget,
+    formatMinutes: formatAnnualTarget,
+    inputMode: 'numeric',
+  },
+} as const
+
+interface GoalSheetProps {
+  goal: keyof typeof GOALS
+  onClose: () => void
+}
+
+/** Open for as long as it is mounted, so that each opening starts from the stored value. */
+export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
+  const { t } = useTranslation(['settings', 'common'])
+  const { field, parseText, formatMinutes, inputMode } = GOALS[goal]
+  const firmHours = formatHours(useFirmSettings().dailyGoalMinutes)
+  const storedMinutes = usePreferences()[field]
+  const updatePreferences = useUpdatePreferences()
+  const [text, setText] = useState(storedMinutes === null ? '' : formatMinutes(storedMinutes))
+  const [wasSubmitted, setWasSubmitted] = useState(false)
+  const minutes = parseText(text)
+
+  async function saveGoal(value: number | null): Promise<void> {
+    if (await updatePreferences({ [field]: value })) onClose()
+  }
+
+  function submitText(): void {
+    setWasSubmitted(true)
+    if (minutes !== null) void saveGoal(minutes)
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen
+      onClose={onClose}
+      title={t(`${goal}.title`)}
+      description={t(`${goal}.description`, { hours: firmHours })}
+      confirmLabel={t('common:save')}
+      onConfirm={submitText}
+    >
+      <TextField
+        label={t(`${goal}.label`)}
+        accessory={
+          storedMinutes !== null && (
+            <LinkButton label={t(`${goal}.reset`)} size="small" onPress={() => saveGoal(null)} />
+          )
+        }
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+        error={wasSubmitted && minutes === null ? t(`${goal}.error`) : undefined}
+        inputMode={inputMode}
+        maxLength={MAX_NUMBER_TEXT_LENGTH}
+        autoFocus
+      />
+    </ConfirmSheet>
+  )
+}

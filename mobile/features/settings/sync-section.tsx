@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListGroup } from '@/components/data/list-group'
+import { Section } from '@/components/data/section'
+import { SettingsRow } from '@/components/data/settings-row'
+import { Chip } from '@/components/ui/chip'
+import { useAccount } from '@/features/account/account-context'
+import { useSyncStatus } from '@/features/account/account-hooks'
+import { getSyncProblem } from '@/features/account/sync-problem'
+import type { SyncStatus } from '@/features/sync/sync-status'
+import { useFormatters } from '@/lib/use-formatters'
+import { useCurrentMinute } from './use-current-minute'
+
+const APPEARANCES = {
+  upToDate: { icon: 'cloud-done-outline', iconColor: 'success' },
+  syncing: { icon: 'sync-outline', iconColor: 'link' },
+  waiting: { icon: 'cloud-upload-outline', iconColor: 'warning' },
+  offline: { icon: 'cloud-offline-outline', iconColor: 'muted' },
+  unauthorized: { icon: 'log-in-outline', iconColor: 'warning' },
+  licence: { icon: 'lock-closed-outline', iconColor: 'warning' },
+  failed: { icon: 'warning-outline', iconColor: 'warning' },
+} as const
+
+export function SyncSection(): ReactElement {
+  const { t } = useTranslation('settings')
+  const { formatTimeAgo } = useFormatters()
+  const { activityQueue, syncEngine } = useAccount()
+  const status = useSyncStatus()
+  const now = useCurrentMinute()
+  // Background runs are frequent and brief, so only a requested run shows as syncing.
+  const [isSyncRequested, setIsSyncRequested] = useState(false)
+  const summary = isSyncRequested ? 'syncing' : summarizeStatus(status)
+  const timeAgo = status.lastSyncedAt && formatTimeAgo(new Date(status.lastSyncedAt), now)
+
+  async function syncNow(): Promise<void> {
+    activityQueue.recordEvent('sync_requested')
+    setIsSyncRequested(true)
+    await syncEngine.requestSync()
+    setIsSyncRequested(false)
+  }
+
+  return (
+    <Section label={t('sync.section')}>
+      <ListGroup>
+        <SettingsRow
+          {...APPEARANCES[summary]}
+          label={t(`sync.summary.${summary}`, { count: status.unsyncedEntryCount })}
+          description={timeAgo ? t('sync.lastSynced', { timeAgo }) : undefined}
+          trailing={
+            <Chip
+              label={t('sync.syncNow')}
+              variant="tint"
+              isDisabled={isSyncRequested}
+              onPress={syncNow}
+            />
+          }
+        />
+      </ListGroup>
+    </Section>
+  )
+}
+
+function summarizeStatus(status: SyncStatus): keyof typeof APPEARANCES {
+  return getSyncProblem(status) ?? (status.unsyncedEntryCount > 0 ? 'waiting' : 'upToDate')
+}
