@@ -39,7 +39,6 @@ module.exports = {
     // Added by the Expo template and by libraries, for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
@@ -61,6 +60,7 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 112, backgroundColor: palettes.light.hero },
     ],
+    './plugins/without-push-entitlement',
     ['expo-notifications', { icon: './assets/mark.png', color: palettes.light.primary }],
     [
       'expo-image-picker',

@@ -13,7 +13,12 @@ const DATE_BOUNDS = {
 }
 
 /** Android's picker is a system dialog with its own buttons. */
-function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }: DateTimePickerProps): null {
+export function AndroidDateTimePicker({
+  mode,
+  value,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps): null {
   const confirmValue = useEffectEvent(onConfirm)
   const cancelPicker = useEffectEvent(onCancel)
   // Opening the dialog again would reset the user's selection, so later values are ignored.
@@ -34,7 +39,7 @@ function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }: DateTimePic
 }
 
 /** The iOS picker is a view that reports every change, so a sheet adds Cancel and Done. */
-function IosDateTimePicker({
+export function IosDateTimePicker({
   mode,
   title,
   value,

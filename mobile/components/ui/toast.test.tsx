@@ -1,0 +1,63 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { Modal } from 'react-native'
+import { renderWithServices } from '@/test/render-with-services'
+import { Button } from './button'
+import { Sheet } from './sheet'
+import { useToast } from './toast'
+import type { Toast } from './toast-context'
+
+function ToastButton(toast: Toast) {
+  const showToast = useToast()
+  return <Button label="Show" onPress={() => showToast(toast)} />
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }))
+}
+
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
+test('a toast disappears after its timeout', () => {
+  renderWithServices(<ToastButton message="Draft saved" />)
+  pressButton('Show')
+  const toast = screen.getByRole('alert', { name: 'Draft saved' })
+
+  act(() => jest.advanceTimersByTime(3_500))
+
+  expect(toast).not.toBeOnTheScreen()
+})
+
+test('a toast with an action stays longer', () => {
+  renderWithServices(
+    <ToastButton message="Deleted" action={{ label: 'Undo', onPress: jest.fn() }} />,
+  )
+  pressButton('Show')
+
+  act(() => jest.advanceTimersByTime(7_000))
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen()
+})
+
+test('pressing the action runs it and hides the toast', () => {
+  const onPress = jest.fn()
+  renderWithServices(<ToastButton message="Deleted" action={{ label: 'Undo', onPress }} />)
+  pressButton('Show')
+
+  pressButton('Undo')
+
+  expect(onPress).toHaveBeenCalledTimes(1)
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen()
+})
+
+test('a toast appears above an open sheet', () => {
+  renderWithServices(
+    <Sheet isOpen title="Daily goal" onClose={jest.fn()}>
+      <ToastButton message="Not saved" tone="error" />
+    </Sheet>,
+  )
+
+  pressButton('Show')
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByRole('alert')).toHaveTextContent('Not saved')
+})
