@@ -1,0 +1,29 @@
+import type { EntryInput } from '@tenths/api-client'
+import { getYearRange, isInRange } from '@/features/entries/date-ranges'
+import { calculateTotals } from '@/features/entries/entry-totals'
+import { listWorkDates, type WorkDate } from '@/lib/work-date'
+import { getDailyGoalMinutes, type WorkSchedule } from './daily-goal'
+
+const MINUTES_IN_TENTH = 6
+
+/** Sums billable time from 1 January to `today`, inclusive. */
+export function sumBillableMinutesToDate(entries: readonly EntryInput[], today: WorkDate): number {
+  const range = { from: getYearRange(today).from, to: today }
+  return calculateTotals(entries.filter((entry) => isInRange(entry.date, range))).billableMinutes
+}
+
+/**
+ * Spreads `remainingMinutes` over the year's working days from `today` on, rounded up to a tenth of
+ * an hour. Returns null if no working day is left.
+ */
+export function calculateRequiredDailyMinutes(
+  remainingMinutes: number,
+  today: WorkDate,
+  schedule: WorkSchedule,
+): number | null {
+  const workingDayCount = listWorkDates({ from: today, to: getYearRange(today).to }).filter(
+    (date) => getDailyGoalMinutes(date, schedule) > 0,
+  ).length
+  if (workingDayCount === 0) return null
+  return Math.ceil(remainingMinutes / workingDayCount / MINUTES_IN_TENTH) * MINUTES_IN_TENTH
+}

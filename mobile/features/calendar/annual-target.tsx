@@ -1,0 +1,69 @@
+import { useMemo, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Section } from '@/components/data/section'
+import { LinkButton } from '@/components/ui/link-button'
+import { ProgressBar } from '@/components/ui/progress-bar'
+import { Text } from '@/components/ui/text'
+import { useEntries, useIsReadOnly, usePreferences } from '@/features/account/account-hooks'
+import { useValueLabels } from '@/features/entries/use-value-labels'
+import { formatHours } from '@/features/rules/hours'
+import { GoalSheet } from '@/features/settings/goal-sheet'
+import { formatAnnualTarget } from '@/features/settings/goal-text'
+import { calculateRequiredDailyMinutes, sumBillableMinutesToDate } from './annual-progress'
+import type { Timesheet } from './timesheet'
+
+export function AnnualTarget({ timesheet }: { timesheet: Timesheet }): ReactElement {
+  const { t } = useTranslation('calendar')
+  const { today, schedule } = timesheet
+  const { formatDuration } = useValueLabels()
+  const { annualTargetMinutes } = usePreferences()
+  const entries = useEntries()
+  const isReadOnly = useIsReadOnly()
+  const [isEditing, setIsEditing] = useState(false)
+  const billableMinutes = useMemo(() => sumBillableMinutesToDate(entries, today), [entries, today])
+  const hasTarget = annualTargetMinutes !== null
+
+  function describeRemainder(remainingMinutes: number): string {
+    if (remainingMinutes <= 0) return t('year.reached')
+    const hours = formatHours(remainingMinutes)
+    const dailyMinutes = calculateRequiredDailyMinutes(remainingMinutes, today, schedule)
+    return dailyMinutes === null
+      ? t('year.remaining', { hours })
+      : t('year.remainingWithPace', { hours, dailyHours: formatHours(dailyMinutes) })
+  }
+
+  return (
+    <Section label={t('year.title')}>
+      <View className="gap-2 rounded-control border border-border bg-card px-3.5 py-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="heading">
+            {formatDuration(billableMinutes)}
+            {hasTarget && (
+              <Text variant="small" color="muted">
+                {' '}
+                {t('year.ofTarget', { hours: formatAnnualTarget(annualTargetMinutes) })}
+              </Text>
+            )}
+          </Text>
+          {!isReadOnly && (
+            <LinkButton
+              size="small"
+              label={hasTarget ? t('year.changeTarget') : t('year.setTarget')}
+              onPress={() => setIsEditing(true)}
+            />
+          )}
+        </View>
+        {hasTarget && (
+          <>
+            <ProgressBar progress={billableMinutes / annualTargetMinutes} />
+            <Text variant="small" color="muted">
+              {describeRemainder(annualTargetMinutes - billableMinutes)}
+            </Text>
+          </>
+        )}
+      </View>
+      {isEditing && <GoalSheet goal="annualTarget" onClose={() => setIsEditing(false)} />}
+    </Section>
+  )
+}

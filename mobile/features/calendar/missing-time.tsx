@@ -1,0 +1,56 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListGroup } from '@/components/data/list-group'
+import { ListRow } from '@/components/data/list-row'
+import { Section } from '@/components/data/section'
+import { Banner } from '@/components/ui/banner'
+import { LinkButton } from '@/components/ui/link-button'
+import { useIsReadOnly } from '@/features/account/account-hooks'
+import { formatHours } from '@/features/rules/hours'
+import { useFormatters } from '@/lib/use-formatters'
+import type { WorkDate } from '@/lib/work-date'
+import type { DaySummary } from './timesheet'
+
+interface MissingTimeProps {
+  days: readonly DaySummary[]
+  onPressDate(date: WorkDate): void
+}
+
+export function MissingTime({ days, onPressDate }: MissingTimeProps): ReactElement | null {
+  const { t } = useTranslation('calendar')
+  const { formatLongDate } = useFormatters()
+  const isReadOnly = useIsReadOnly()
+  const shortDays = days.filter((day) => day.missingMinutes > 0)
+
+  if (!days.some((day) => day.isGoalDue && !day.isToday)) return null
+  if (shortDays.length === 0) return <Banner tone="success" message={t('missing.none')} />
+
+  return (
+    <Section label={t('missing.title')}>
+      <ListGroup>
+        {shortDays.map(({ date, recordedMinutes, missingMinutes }) => (
+          <ListRow
+            key={date}
+            title={formatLongDate(date)}
+            subtitle={
+              recordedMinutes === 0
+                ? t('day.nothingRecorded')
+                : t('day.short', { hours: formatHours(missingMinutes) })
+            }
+            onPress={() => onPressDate(date)}
+            trailing={
+              !isReadOnly && (
+                <LinkButton
+                  label={t('addTime')}
+                  accessibilityLabel={t('missing.addTimeTo', { date: formatLongDate(date) })}
+                  onPress={() => router.navigate(`/time/new?date=${date}`)}
+                />
+              )
+            }
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  )
+}

@@ -1,0 +1,43 @@
+import type { ApiClient, EntryPage } from '@tenths/api-client'
+import { convertServerEntry, type LocalEntry } from '@/features/sync/local-entry'
+import { addDaysToWorkDate, type DateRange, type WorkDate } from '@/lib/work-date'
+
+const PAGE_SIZE = 500
+
+/** The archive is the set of released entries that are too old for the phone to retain. */
+export const ARCHIVE_QUERY_KEY = ['archivedEntries'] as const
+
+/** Returns the part of `range` before `retentionStartDate`, or null if there is none. */
+export function getArchiveRange(range: DateRange, retentionStartDate: WorkDate): DateRange | null {
+  if (range.from >= retentionStartDate) return null
+  if (range.to < retentionStartDate) return range
+  return { from: range.from, to: addDaysToWorkDate(retentionStartDate, -1) }
+}
+
+/** Reads every page, because totals cover the whole range and pages are not in date order. */
+export async function fetchArchivedEntries(
+  api: Pick<ApiClient, 'listEntries'>,
+  range: DateRange,
+): Promise<LocalEntry[]> {
+  const entriesById = new Map<string, LocalEntry>()
+  let page: EntryPage | undefined
+  do {
+    page = await api.listEntries({
+      ...range,
+      status: 'released',
+      limit: PAGE_SIZE,
+      updatedSince: page?.cursor,
+    })
+    for (const entry of page.entries) entriesById.set(entry.id, convertServerEntry(entry))
+  } while (page.hasMore)
+  return [...entriesById.values()]
+}
+
+/** A stored entry replaces its archived copy, since sync keeps only the stored one current. */
+export function mergeArchivedEntries(
+  storedEntries: readonly LocalEntry[],
+  archivedEntries: readonly LocalEntry[],
+): LocalEntry[] {
+  const storedIds = new Set(storedEntries.map((entry) => entry.id))
+  return [...storedEntries, ...archivedEntries.filter((entry) => !storedIds.has(entry.id))]
+}

@@ -1,0 +1,44 @@
+import { sumMinutes } from '@/features/rules/day-totals'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import type { WorkDate } from '@/lib/work-date'
+
+export type DayGroupItem =
+  | { type: 'header'; key: string; date: WorkDate; totalMinutes: number }
+  | { type: 'entry'; key: string; entry: LocalEntry; indexInDay: number; dayEntryCount: number }
+
+/** The id breaks ties, so that rows keep their order when the store's order changes. */
+export function sortNewestFirst(entries: readonly LocalEntry[]): LocalEntry[] {
+  return [...entries].sort(
+    (first, second) =>
+      compareStrings(second.date, first.date) ||
+      Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
+      compareStrings(first.id, second.id),
+  )
+}
+
+/** Flattens `entries` for a virtualised list: each date's header, followed by its entries. */
+export function groupByDay(entries: readonly LocalEntry[]): DayGroupItem[] {
+  const entriesByDate = new Map<WorkDate, LocalEntry[]>()
+  for (const entry of sortNewestFirst(entries)) {
+    const dayEntries = entriesByDate.get(entry.date) ?? []
+    dayEntries.push(entry)
+    entriesByDate.set(entry.date, dayEntries)
+  }
+
+  return [...entriesByDate].flatMap(([date, dayEntries]): DayGroupItem[] => [
+    { type: 'header', key: date, date, totalMinutes: sumMinutes(dayEntries) },
+    ...dayEntries.map((entry, indexInDay) => ({
+      type: 'entry' as const,
+      key: entry.id,
+      entry,
+      indexInDay,
+      dayEntryCount: dayEntries.length,
+    })),
+  ])
+}
+
+/** Compares by code unit. `localeCompare` calls into ICU, which is slow on Hermes. */
+function compareStrings(first: string, second: string): number {
+  if (first === second) return 0
+  return first < second ? -1 : 1
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/data/empty-state'
+import { useIsReadOnly } from '@/features/account/account-hooks'
+import { useToday } from '@/lib/use-today'
+import { ArchivePlaceholder } from './archive/archive-status'
+import type { ArchiveRequest } from './archive/use-entries-in-range'
+import { isInRange } from './date-ranges'
+import type { EntryFilter } from './filter/use-entry-filter'
+
+interface EntryListEmptyProps {
+  filter: EntryFilter
+  archiveRequest: ArchiveRequest | null
+}
+
+/** Says why the list is empty, and offers the next wider filter. */
+export function EntryListEmpty({ filter, archiveRequest }: EntryListEmptyProps): ReactElement {
+  const { t } = useTranslation('entries')
+  const isReadOnly = useIsReadOnly()
+  const today = useToday()
+
+  if (archiveRequest) return <ArchivePlaceholder {...archiveRequest} />
+
+  if (filter.status !== 'all') {
+    return (
+      <EmptyState
+        icon={filter.isSearching ? 'search' : 'file-tray-outline'}
+        message={filter.isSearching ? t('empty.search') : t(`empty.${filter.status}`)}
+        action={{ label: t('empty.showAll'), onPress: () => filter.setStatus('all') }}
+      />
+    )
+  }
+
+  if (filter.isSearching) {
+    const action = { label: t('empty.searchAll'), onPress: () => filter.setRange('allDates') }
+    return (
+      <EmptyState
+        icon="search"
+        message={t('empty.search')}
+        action={filter.rangeSelection === 'allDates' ? undefined : action}
+      />
+    )
+  }
+
+  const date = isInRange(today, filter.range) ? today : filter.range.from
+  const action = {
+    label: t('empty.addTime'),
+    onPress: () => router.navigate(`/time/new?date=${date}`),
+  }
+  return (
+    <EmptyState
+      icon="file-tray-outline"
+      message={t('empty.all')}
+      action={isReadOnly ? undefined : action}
+    />
+  )
+}

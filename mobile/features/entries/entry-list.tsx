@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list'
+import { router } from 'expo-router'
+import { useMemo, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { getListPosition, ListItem } from '@/components/data/list-item'
+import { SectionLabel } from '@/components/data/section-label'
+import { useIsReadOnly } from '@/features/account/account-hooks'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { groupByDay, type DayGroupItem } from './day-groups'
+import { EntryListEmpty } from './entry-list-empty'
+import { EntryListHeader } from './entry-list-header'
+import { useEntryFilter } from './filter/use-entry-filter'
+import { useFilteredEntries } from './filter/use-filtered-entries'
+import { EntryActionsProvider } from './row/entry-actions-provider'
+import { EntryRow } from './row/entry-row'
+import { SelectableEntryRow } from './row/selectable-entry-row'
+import { useDateLabels } from './use-date-labels'
+import type { EntrySelection } from './use-entry-selection'
+import { usePullToRefresh } from './use-pull-to-refresh'
+import { useValueLabels } from './use-value-labels'
+
+export function EntryList({ selection }: { selection: EntrySelection }): ReactElement {
+  const filter = useEntryFilter()
+  const result = useFilteredEntries(filter)
+  const items = useMemo(() => groupByDay(result.entries), [result.entries])
+  const isReadOnly = useIsReadOnly()
+  const { isRefreshing, refreshEntries } = usePullToRefresh()
+  const { formatDay } = useDateLabels()
+  const { formatDuration } = useValueLabels()
+
+  function renderEntry(entry: LocalEntry): ReactElement {
+    const toggleEntry = (): void => selection.toggleEntry(entry.id)
+    return selection.isSelecting ? (
+      <SelectableEntryRow
+        entry={entry}
+        isSelected={selection.selectedIds.has(entry.id)}
+        onToggle={toggleEntry}
+      />
+    ) : (
+      <EntryRow entry={entry} onLongPress={isReadOnly ? undefined : toggleEntry} />
+    )
+  }
+
+  function renderItem({ item }: { item: DayGroupItem }): ReactElement {
+    if (item.type === 'header') {
+      return (
+        <SectionLabel
+          label={formatDay(item.date)}
+          trailing={formatDuration(item.totalMinutes)}
+          className="px-4 pb-1.5 pt-3"
+        />
+      )
+    }
+    return (
+      <View className="px-4">
+        <ListItem position={getListPosition(item.indexInDay, item.dayEntryCount)}>
+          {renderEntry(item.entry)}
+        </ListItem>
+      </View>
+    )
+  }
+
+  return (
+    <EntryActionsProvider onTimerStart={() => router.navigate('/')}>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <EntryListHeader filter={filter} result={result} selection={selection} />
+        }
+        ListEmptyComponent={
+          <View className="px-4 pt-3">
+            <EntryListEmpty filter={filter} archiveRequest={result.archiveRequest} />
+          </View>
+        }
+        contentContainerStyle={{ paddingBottom: 16 }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshing={isRefreshing}
+        onRefresh={refreshEntries}
+      />
+    </EntryActionsProvider>
+  )
+}

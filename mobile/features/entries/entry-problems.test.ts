@@ -1,0 +1,34 @@
+import type { ConflictKind, LocalTimeEntry } from '@/features/sync/local-entry'
+import { buildFirmSettings, buildLocalTimeEntry } from '@/test/builders'
+import { findEntryProblem, type EntryProblem } from './entry-problems'
+
+function buildConflict(kind: ConflictKind) {
+  return { kind, phoneVersion: null, serverVersion: null, wasReleased: false }
+}
+
+describe('findEntryProblem', () => {
+  it.each<[string, EntryProblem | null, Partial<LocalTimeEntry>]>([
+    ['a complete draft', null, {}],
+    ['a released entry', null, { status: 'released' }],
+    ['a queued entry', null, { isQueued: true }],
+    ['a corrected rejection', null, { wasRejected: true, rejectReason: 'Name the subject' }],
+    ['a rejected entry', 'rejected', { status: 'rejected' }],
+    ['a refused release', 'refused', { violations: [{ field: 'matterId', reason: 'closed' }] }],
+    ['a draft without a matter', 'incomplete', { matterId: null }],
+    ['a draft edited on two phones', 'conflict', { conflict: buildConflict('edited_elsewhere') }],
+    [
+      'an edit of an entry released elsewhere',
+      'conflict',
+      { status: 'released', conflict: buildConflict('released_elsewhere') },
+    ],
+    [
+      'time on a timer stopped elsewhere',
+      'additionalTime',
+      { conflict: buildConflict('timer_stopped_elsewhere') },
+    ],
+  ])('classifies %s as %s', (_description, expectedProblem, overrides) => {
+    expect(findEntryProblem(buildLocalTimeEntry(overrides), buildFirmSettings())).toBe(
+      expectedProblem,
+    )
+  })
+})

@@ -1,0 +1,24 @@
+import type { FirmSettings } from '@tenths/api-client'
+import { isDraftIncomplete } from '@/features/rules/entry-state'
+import type { LocalEntry } from '@/features/sync/local-entry'
+
+/** In descending order of urgency. */
+export const ENTRY_PROBLEMS = [
+  'rejected',
+  'refused',
+  'conflict',
+  'additionalTime',
+  'incomplete',
+] as const
+
+export type EntryProblem = (typeof ENTRY_PROBLEMS)[number]
+
+/** Returns why `entry` needs the user's action, or null. It does not read the code lists. */
+export function findEntryProblem(entry: LocalEntry, firm: FirmSettings): EntryProblem | null {
+  if (entry.conflict?.kind === 'timer_stopped_elsewhere') return 'additionalTime'
+  if (entry.conflict) return 'conflict'
+  if (!entry.isEditable) return null
+  if (entry.status === 'rejected') return 'rejected'
+  if (entry.violations.length > 0) return 'refused'
+  return isDraftIncomplete(entry, firm) ? 'incomplete' : null
+}

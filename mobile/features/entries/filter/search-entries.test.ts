@@ -1,0 +1,37 @@
+import { buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
+import { searchEntries } from './search-entries'
+
+const ENTRIES = [
+  buildLocalTimeEntry({ id: 'call', narrative: 'Call with Ms Müller and Mr O’Brien on exhibits' }),
+  buildLocalExpenseEntry({
+    id: 'courier',
+    description: 'Courier, bound briefs',
+    labels: { clientName: 'Corvid Systems', matterName: 'Patent Appeal', expenseCode: 'E107' },
+  }),
+]
+
+function searchIds(query: string) {
+  return searchEntries(ENTRIES, query).map((entry) => entry.id)
+}
+
+describe('searchEntries', () => {
+  it.each([
+    ['exhib', 'call'],
+    ['MULLER', 'call'],
+    ['obrien', 'call'],
+    ['10234-0017', 'call'],
+    ['briefs courier', 'courier'],
+    ['corvid briefs', 'courier'],
+    ['e107', 'courier'],
+  ])('matches "%s" to the %s entry', (query, expectedId) => {
+    expect(searchIds(query)).toEqual([expectedId])
+  })
+
+  it('requires every word of the query', () => {
+    expect(searchIds('courier exhibits')).toEqual([])
+  })
+
+  it('keeps every entry for a query without words', () => {
+    expect(searchIds(' .* ')).toEqual(['call', 'courier'])
+  })
+})

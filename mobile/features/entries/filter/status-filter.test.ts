@@ -1,0 +1,30 @@
+import { buildLocalTimeEntry } from '@/test/builders'
+import { countByStatus, filterByStatus } from './status-filter'
+
+const ENTRIES = [
+  buildLocalTimeEntry({ id: 'draft' }),
+  buildLocalTimeEntry({ id: 'queued', isQueued: true }),
+  buildLocalTimeEntry({ id: 'rejected', status: 'rejected' }),
+  buildLocalTimeEntry({ id: 'released', status: 'released' }),
+]
+
+describe('filterByStatus', () => {
+  it.each(['draft', 'queued', 'rejected', 'released'] as const)(
+    'keeps only %s entries',
+    (status) => {
+      expect(filterByStatus(ENTRIES, status).map((entry) => entry.id)).toEqual([status])
+    },
+  )
+})
+
+describe('countByStatus', () => {
+  it('counts each entry under one status', () => {
+    expect(countByStatus(ENTRIES)).toEqual({
+      all: 4,
+      draft: 1,
+      queued: 1,
+      rejected: 1,
+      released: 1,
+    })
+  })
+})

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import type { ReleaseCheck } from '@/features/rules/check-release'
+import { useViolationMessage } from '@/features/rules/use-violation-message'
+import { useEntryDisplay } from '../row/use-entry-display'
+import { useValueLabels } from '../use-value-labels'
+
+const NOTE_ICONS = { destructive: 'alert-circle-outline', warning: 'warning-outline' } as const
+
+interface ReleaseCheckRowProps {
+  check: ReleaseCheck
+  onPress(): void
+}
+
+interface CheckNoteProps {
+  tone: keyof typeof NOTE_ICONS
+  message: string
+}
+
+export function ReleaseCheckRow({ check, onPress }: ReleaseCheckRowProps): ReactElement {
+  const { t } = useTranslation(['entries', 'rules'])
+  const { entry, previousMinutes, violations, warnings } = check
+  const { title, value, text } = useEntryDisplay(entry)
+  const { formatDuration } = useValueLabels()
+  const getViolationMessage = useViolationMessage()
+
+  return (
+    <Pressable role="button" onPress={onPress} className="gap-1 px-3.5 py-2.5 active:bg-surface">
+      <View className="min-h-6 flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {title}
+          </Text>
+          {text !== '' && (
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {text}
+            </Text>
+          )}
+        </View>
+        <Text weight="semibold">{value}</Text>
+      </View>
+      {violations.map((violation) => (
+        <CheckNote
+          key={violation.field}
+          tone="destructive"
+          message={getViolationMessage(violation)}
+        />
+      ))}
+      {previousMinutes !== null && (
+        <CheckNote
+          tone="warning"
+          message={t('release.rounded', {
+            previous: formatDuration(previousMinutes),
+            current: value,
+          })}
+        />
+      )}
+      {warnings.map((warning) => (
+        <CheckNote
+          key={warning}
+          tone="warning"
+          message={t(`rules:warnings.${warning}`, { client: entry.labels.clientName })}
+        />
+      ))}
+    </Pressable>
+  )
+}
+
+function CheckNote({ tone, message }: CheckNoteProps): ReactElement {
+  return (
+    <View className="flex-row gap-1.5">
+      <View className="pt-px">
+        <Icon name={NOTE_ICONS[tone]} size={15} color={tone} />
+      </View>
+      <Text variant="small" color={tone} className="flex-1">
+        {message}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ConfirmSheet } from '@/components/ui/confirm-sheet'
+import { useEntries, useIsReadOnly } from '@/features/account/account-hooks'
+import { CodeLoadingNotice } from '@/features/codes/picker/code-loading-notice'
+import { getEntryHref } from '@/features/editor/entry-routes'
+import { isEditableDraft } from '@/features/rules/entry-state'
+import { useRelease } from '@/features/rules/use-release'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { sortNewestFirst } from '../day-groups'
+import { ReleaseDetails } from './release-details'
+import { summarizeRelease, type ReleaseSummary } from './release-summary'
+
+interface ReleaseSheetProps {
+  entryIds: readonly string[]
+  onClose(): void
+  onReleased?(): void
+}
+
+/** Shows what a release would send to billing, and releases the valid entries on confirmation. */
+export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProps): ReactElement {
+  const { t } = useTranslation('entries')
+  const { isReady, checkEntries, releaseEntries } = useRelease()
+  const entries = useEntries()
+  const isReadOnly = useIsReadOnly()
+  // Each entry stops being a draft as it is queued, so the confirmed summary is kept on screen.
+  const [confirmedSummary, setConfirmedSummary] = useState<ReleaseSummary | null>(null)
+
+  function summarizeDrafts(): ReleaseSummary {
+    const ids = new Set(entryIds)
+    const drafts = entries.filter((entry) => ids.has(entry.id) && isEditableDraft(entry))
+    return summarizeRelease(isReady ? checkEntries(sortNewestFirst(drafts)) : [])
+  }
+
+  const summary = confirmedSummary ?? summarizeDrafts()
+  const validCount = summary.validChecks.length
+  const totalCount = validCount + summary.invalidChecks.length
+
+  function getState(): 'checking' | 'empty' | 'noneValid' | 'someValid' | 'allValid' {
+    if (!isReady) return 'checking'
+    if (totalCount === 0) return 'empty'
+    if (validCount === 0) return 'noneValid'
+    return validCount < totalCount ? 'someValid' : 'allValid'
+  }
+
+  async function releaseValidEntries(): Promise<void> {
+    setConfirmedSummary(summary)
+    const queuedCount = await releaseEntries(summary.validChecks)
+    if (queuedCount < validCount) {
+      setConfirmedSummary(null)
+      return
+    }
+    onClose()
+    onReleased?.()
+  }
+
+  function openEntry(entry: LocalEntry): void {
+    onClose()
+    router.navigate(getEntryHref(entry))
+  }
+
+  const state = getState()
+  return (
+    <ConfirmSheet
+      isOpen
+      title={t(`release.${state}.title`, { count: totalCount, validCount })}
+      description={t(`release.${state}.description`, { count: totalCount })}
+      confirmLabel={t('actions.release')}
+      isConfirmDisabled={validCount === 0 || isReadOnly}
+      isLoading={confirmedSummary !== null}
+      onConfirm={releaseValidEntries}
+      onClose={onClose}
+    >
+      {isReady ? (
+        <ReleaseDetails summary={summary} onOpenEntry={openEntry} />
+      ) : (
+        <CodeLoadingNotice />
+      )}
+    </ConfirmSheet>
+  )
+}

@@ -1,0 +1,61 @@
+import { buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
+import { listActionNames, splitSwipeActions } from './action-names'
+
+describe('listActionNames', () => {
+  it('offers every action on a time draft', () => {
+    expect(listActionNames(buildLocalTimeEntry())).toEqual([
+      'release',
+      'continue',
+      'startTimer',
+      'duplicate',
+      'delete',
+    ])
+  })
+
+  it('does not offer to continue an expense', () => {
+    expect(listActionNames(buildLocalExpenseEntry())).toEqual([
+      'release',
+      'startTimer',
+      'duplicate',
+      'delete',
+    ])
+  })
+
+  it.each([
+    ['released', { status: 'released' }],
+    ['rejected', { status: 'rejected' }],
+    ['queued', { isQueued: true }],
+  ] as const)('offers no action that would change a %s entry', (_description, overrides) => {
+    expect(listActionNames(buildLocalTimeEntry(overrides))).toEqual(['startTimer', 'duplicate'])
+  })
+
+  it('offers no action on a conflict', () => {
+    const entry = buildLocalTimeEntry({
+      conflict: {
+        kind: 'edited_elsewhere',
+        phoneVersion: null,
+        serverVersion: null,
+        wasReleased: false,
+      },
+    })
+    expect(listActionNames(entry)).toEqual([])
+  })
+})
+
+describe('splitSwipeActions', () => {
+  it('puts Release on its own side and lets Continue replace Start timer', () => {
+    expect(splitSwipeActions(['release', 'continue', 'startTimer', 'duplicate', 'delete'])).toEqual(
+      {
+        leading: ['release'],
+        trailing: ['continue', 'duplicate', 'delete'],
+      },
+    )
+  })
+
+  it('keeps Start timer where Continue does not apply', () => {
+    expect(splitSwipeActions(['startTimer', 'duplicate'])).toEqual({
+      leading: [],
+      trailing: ['startTimer', 'duplicate'],
+    })
+  })
+})

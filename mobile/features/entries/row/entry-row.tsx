@@ -1,0 +1,58 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { AccessibilityActionEvent } from 'react-native'
+import { SwipeableRow } from '@/components/data/swipeable-row'
+import { IconButton } from '@/components/ui/icon-button'
+import { useIsReadOnly } from '@/features/account/account-hooks'
+import { getEntryHref } from '@/features/editor/entry-routes'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { listActionNames, splitSwipeActions } from './action-names'
+import { useEntryActions } from './entry-actions-context'
+import { EntryRowContent } from './entry-row-content'
+
+interface EntryRowProps {
+  entry: LocalEntry
+  /** Replaces the default, which opens the menu. */
+  onLongPress?(): void
+}
+
+/** Opens its entry, and offers the same actions by swipe, by menu and to a screen reader. */
+export function EntryRow({ entry, onLongPress }: EntryRowProps): ReactElement {
+  const { t } = useTranslation('entries')
+  const { createAction, openMenu } = useEntryActions()
+  const actionNames = useIsReadOnly() ? [] : listActionNames(entry)
+  const { leading, trailing } = splitSwipeActions(actionNames)
+  const hasActions = actionNames.length > 0
+
+  function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const name = actionNames.find((candidate) => candidate === nativeEvent.actionName)
+    if (name) createAction(name, entry).onPress()
+  }
+
+  return (
+    <SwipeableRow
+      key={entry.id}
+      leadingActions={leading.map((name) => createAction(name, entry))}
+      actions={trailing.map((name) => createAction(name, entry))}
+    >
+      <EntryRowContent
+        role="button"
+        entry={entry}
+        hasMenuButton={hasActions}
+        accessibilityActions={actionNames.map((name) => ({ name, label: t(`actions.${name}`) }))}
+        onAccessibilityAction={runAccessibilityAction}
+        onPress={() => router.navigate(getEntryHref(entry))}
+        onLongPress={onLongPress ?? (hasActions ? () => openMenu(entry) : undefined)}
+      />
+      {hasActions && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('actions.menu', { title: entry.labels.matterName ?? t('row.noMatter') })}
+          onPress={() => openMenu(entry)}
+          className="absolute bottom-0 right-0"
+        />
+      )}
+    </SwipeableRow>
+  )
+}

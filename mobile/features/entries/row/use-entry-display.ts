@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next'
+import type { BadgeStatus } from '@/components/ui/status-badge'
+import { useFirmSettings } from '@/features/account/account-hooks'
+import { calculateAmount } from '@/features/rules/amounts'
+import { getEntryText } from '@/features/rules/entry-text'
+import { useViolationMessage } from '@/features/rules/use-violation-message'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { findEntryProblem, type EntryProblem } from '../entry-problems'
+import { getDisplayStatus } from '../filter/status-filter'
+import { useValueLabels } from '../use-value-labels'
+
+const PROBLEM_BADGES: Record<EntryProblem, BadgeStatus> = {
+  rejected: 'rejected',
+  refused: 'draft',
+  conflict: 'conflict',
+  additionalTime: 'conflict',
+  incomplete: 'incomplete',
+}
+
+export interface EntryDisplay {
+  title: string
+  /** The hours or the amount; null if a draft has none. */
+  value: string | null
+  /** The narrative or description on one line; empty if there is none. */
+  text: string
+  codes: string
+  /** Why the entry came back to the user. A row shows it instead of `codes`. */
+  reason: string | null
+  badge: BadgeStatus
+}
+
+/** Reads only the labels that `entry` carries, so a row never waits for the code lists. */
+export function useEntryDisplay(entry: LocalEntry): EntryDisplay {
+  const { t } = useTranslation('entries')
+  const { formatAmount, formatDuration } = useValueLabels()
+  const getViolationMessage = useViolationMessage()
+  const problem = findEntryProblem(entry, useFirmSettings())
+
+  function formatValue(): string | null {
+    if (entry.kind === 'time') {
+      return entry.durationMinutes === null ? null : formatDuration(entry.durationMinutes)
+    }
+    const amount = calculateAmount(entry.quantity, entry.unitRate)
+    return amount === null ? null : formatAmount(amount)
+  }
+
+  function formatReason(): string | null {
+    if (problem === 'rejected') return entry.rejectReason
+    if (problem === 'refused') return entry.violations.map(getViolationMessage).join(' ')
+    if (problem === 'conflict' || problem === 'additionalTime') return t(`row.${problem}`)
+    return null
+  }
+
+  return {
+    title: entry.labels.matterName ?? t('row.noMatter'),
+    value: formatValue(),
+    text: getEntryText(entry).trim().replace(/\s+/g, ' '),
+    codes: formatCodes(entry),
+    reason: formatReason(),
+    badge: problem ? PROBLEM_BADGES[problem] : getDisplayStatus(entry),
+  }
+}
+
+function formatCodes({ kind, labels }: LocalEntry): string {
+  const codeParts =
+    kind === 'time'
+      ? [labels.taskCode, labels.taskLabel]
+      : [labels.expenseCode, labels.expenseLabel]
+  return [labels.clientName, codeParts.filter(Boolean).join(' ')].filter(Boolean).join(' · ')
+}

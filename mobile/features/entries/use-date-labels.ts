@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next'
+import { useFormatters } from '@/lib/use-formatters'
+import { useToday } from '@/lib/use-today'
+import type { DateRange, WorkDate } from '@/lib/work-date'
+import { getYearRange, isInRange } from './date-ranges'
+
+interface DateLabels {
+  formatDay(date: WorkDate): string
+  formatRange(range: DateRange): string
+}
+
+/** Formats dates for lists that can span years: a date outside the current year shows its year. */
+export function useDateLabels(): DateLabels {
+  const { t } = useTranslation('entries')
+  const { formatDateWithYear, formatDayMonth, formatLongDate } = useFormatters()
+  const currentYear = getYearRange(useToday())
+
+  function formatDay(date: WorkDate): string {
+    return isInRange(date, currentYear) ? formatLongDate(date) : formatDateWithYear(date)
+  }
+
+  function formatRange({ from, to }: DateRange): string {
+    const isInCurrentYear = isInRange(from, currentYear) && isInRange(to, currentYear)
+    const formatBound = isInCurrentYear ? formatDayMonth : formatDateWithYear
+    if (from === to) return formatBound(from)
+    return t('range.bounds', { from: formatBound(from), to: formatBound(to) })
+  }
+
+  return { formatDay, formatRange }
+}
