@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { LinkButton } from '@/components/ui/link-button'
+import { Text } from '@/components/ui/text'
+import { useIsReadOnly } from '@/features/account/account-hooks'
+import { ReleaseSheet } from '@/features/entries/release/release-sheet'
+import { isEditableDraft } from '@/features/rules/entry-state'
+import type { LocalEntry } from '@/features/sync/local-entry'
+
+/** Counts a day's entries, and releases all of its drafts in two taps. */
+export function DayEntriesHeading({ entries }: { entries: readonly LocalEntry[] }): ReactElement {
+  const { t } = useTranslation('today')
+  const isReadOnly = useIsReadOnly()
+  const [releaseIds, setReleaseIds] = useState<string[] | null>(null)
+  const draftIds = entries.filter(isEditableDraft).map((entry) => entry.id)
+
+  // The vertical padding contains the link's 44-point target, which the first row would cover.
+  return (
+    <View className="-mt-3 flex-row flex-wrap items-center justify-between gap-x-3 pb-2.5 pt-3.5">
+      <Text role="heading" aria-level={2} weight="semibold">
+        {t('entryCount', { count: entries.length })}
+      </Text>
+      {draftIds.length > 0 && !isReadOnly && (
+        <LinkButton
+          label={t('releaseDrafts', { count: draftIds.length })}
+          onPress={() => setReleaseIds(draftIds)}
+        />
+      )}
+      {releaseIds && <ReleaseSheet entryIds={releaseIds} onClose={() => setReleaseIds(null)} />}
+    </View>
+  )
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router'
+import { useMemo, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Section } from '@/components/data/section'
+import { Banner } from '@/components/ui/banner'
+import { Sheet } from '@/components/ui/sheet'
+import { useEntries, useFirmSettings, useIsReadOnly } from '@/features/account/account-hooks'
+import { getEntryHref } from '@/features/editor/entry-routes'
+import { PagedListGroup } from '@/features/entries/paged-list-group'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { groupByProblem, type ProblemGroup } from './needs-action'
+import { NeedsActionRow } from './needs-action-row'
+
+/** One line for everything that needs action. Fix opens a single entry, or lists several. */
+export function NeedsActionBanner(): ReactElement | null {
+  const entries = useEntries()
+  const firm = useFirmSettings()
+  const isReadOnly = useIsReadOnly()
+  const groups = useMemo(() => groupByProblem(entries, firm), [entries, firm])
+
+  return groups.length > 0 && !isReadOnly ? <ProblemsBanner groups={groups} /> : null
+}
+
+function ProblemsBanner({ groups }: { groups: readonly ProblemGroup[] }): ReactElement {
+  const { t } = useTranslation('today')
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const entries = groups.flatMap((group) => group.entries)
+  const onlyProblem = groups.length === 1 ? groups[0]?.problem : undefined
+  const onlyEntry = entries.length === 1 ? entries[0] : undefined
+  const hasFailure = groups.some(
+    ({ problem }) => problem !== 'incomplete' && problem !== 'additionalTime',
+  )
+
+  function openEntry(entry: LocalEntry): void {
+    setIsSheetOpen(false)
+    router.navigate(getEntryHref(entry))
+  }
+
+  return (
+    <View>
+      <Banner
+        tone={hasFailure ? 'destructive' : 'warning'}
+        message={t(`needsAction.${onlyProblem ?? 'mixed'}`, { count: entries.length })}
+        action={{
+          label: t('needsAction.fix'),
+          onPress: () => (onlyEntry ? openEntry(onlyEntry) : setIsSheetOpen(true)),
+        }}
+      />
+      <Sheet
+        isOpen={isSheetOpen}
+        title={t('needsAction.title')}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <View className="gap-3">
+          {groups.map((group) => (
+            <Section
+              key={group.problem}
+              label={t(`needsAction.${group.problem}`, { count: group.entries.length })}
+            >
+              <PagedListGroup>
+                {group.entries.map((entry) => (
+                  <NeedsActionRow key={entry.id} entry={entry} onPress={() => openEntry(entry)} />
+                ))}
+              </PagedListGroup>
+            </Section>
+          ))}
+        </View>
+      </Sheet>
+    </View>
+  )
+}

@@ -1,0 +1,86 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useRef, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { getListPosition, ListItem } from '@/components/data/list-item'
+import { Screen } from '@/components/layout/screen'
+import { useEntries, useTimers } from '@/features/account/account-hooks'
+import { StatusBanners } from '@/features/account/status-banners'
+import { summarizeDay } from '@/features/calendar/timesheet'
+import { useTimesheet } from '@/features/calendar/use-timesheet'
+import { sortNewestFirst } from '@/features/entries/day-groups'
+import { EntryActionsProvider } from '@/features/entries/row/entry-actions-provider'
+import { EntryRow } from '@/features/entries/row/entry-row'
+import { usePullToRefresh } from '@/features/entries/use-pull-to-refresh'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { PinnedMatters } from '@/features/timers/pinned-matters'
+import { TimerList } from '@/features/timers/timer-list'
+import { useFormatters } from '@/lib/use-formatters'
+import { CaptureButtons } from './capture-buttons'
+import { DayEntriesHeading } from './day-entries-heading'
+import { DayLimitBanner } from './day-limit-banner'
+import { DayTotal } from './day-total'
+import { EmptyDay } from './empty-day'
+import { NeedsActionBanner } from './needs-action-banner'
+import { useSelectedDate } from './use-selected-date'
+import { WeekStrip } from './week-strip'
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation('today')
+  const { formatDateWithYear, formatLongDate, formatWeekday } = useFormatters()
+  const { date, selectDate } = useSelectedDate()
+  const { isRefreshing, refreshEntries } = usePullToRefresh()
+  const entries = useEntries()
+  const timers = useTimers()
+  const timesheet = useTimesheet(entries)
+  const listRef = useRef<FlashListRef<LocalEntry>>(null)
+
+  const day = summarizeDay(date, timesheet)
+  const dayEntries = sortNewestFirst(entries.filter((entry) => entry.date === date))
+  // With no timers or entries there is room to list pinned matters with their clients.
+  const isScreenEmpty = dayEntries.length === 0 && timers.length === 0
+
+  const listHeader = (
+    <View className="gap-3 px-4 pt-1">
+      <StatusBanners />
+      <NeedsActionBanner />
+      <DayLimitBanner selectedDate={date} onSelectDate={selectDate} />
+      <TimerList />
+      {!isScreenEmpty && <PinnedMatters layout="chips" />}
+      <CaptureButtons date={date} />
+      <WeekStrip selectedDate={date} timesheet={timesheet} onSelectDate={selectDate} />
+      {dayEntries.length > 0 ? <DayEntriesHeading entries={dayEntries} /> : <EmptyDay day={day} />}
+      {isScreenEmpty && <PinnedMatters layout="list" />}
+    </View>
+  )
+
+  return (
+    <Screen
+      title={day.isToday ? t('title') : formatWeekday(date, 'long')}
+      subtitle={day.isToday ? formatLongDate(date) : formatDateWithYear(date)}
+      headerAction={<DayTotal day={day} />}
+      hasTabBar
+      isScrollable={false}
+    >
+      <EntryActionsProvider onTimerStart={() => listRef.current?.scrollToTop()}>
+        <FlashList
+          ref={listRef}
+          data={dayEntries}
+          keyExtractor={(entry) => entry.id}
+          renderItem={({ item, index }) => (
+            <View className="px-4">
+              <ListItem position={getListPosition(index, dayEntries.length)}>
+                <EntryRow entry={item} />
+              </ListItem>
+            </View>
+          )}
+          ListHeaderComponent={listHeader}
+          contentContainerStyle={{ paddingBottom: 16 }}
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshing={isRefreshing}
+          onRefresh={refreshEntries}
+        />
+      </EntryActionsProvider>
+    </Screen>
+  )
+}

@@ -1,0 +1,32 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router'
+import { useEffect, useRef } from 'react'
+import { useToday } from '@/lib/use-today'
+import { isWorkDate, type WorkDate } from '@/lib/work-date'
+
+type TodayParams = { date?: string }
+
+interface SelectedDate {
+  date: WorkDate
+  selectDate(date: WorkDate): void
+}
+
+/** The date that Today shows: the route's `date` param, or else the current date. */
+export function useSelectedDate(): SelectedDate {
+  const params = useLocalSearchParams<TodayParams>()
+  // Unlike `router.setParams`, this targets Today even while another screen has the focus.
+  const navigation = useNavigation<{ setParams(params: TodayParams): void }>()
+  const today = useToday()
+  const previousTodayRef = useRef(today)
+
+  // A day selected last night must not receive this morning's new entries.
+  useEffect(() => {
+    if (previousTodayRef.current === today) return
+    previousTodayRef.current = today
+    navigation.setParams({ date: undefined })
+  }, [navigation, today])
+
+  return {
+    date: isWorkDate(params.date) ? params.date : today,
+    selectDate: (date) => navigation.setParams({ date: date === today ? undefined : date }),
+  }
+}
