@@ -1,0 +1,31 @@
+import { expandAbbreviation } from './abbreviations'
+
+const abbreviations = [
+  { shortcut: 'tcw', expansion: 'Telephone conference with' },
+  { shortcut: 'o/c', expansion: 'opposing counsel' },
+  { shortcut: 'fee', expansion: 'fee of $& and $1' },
+]
+
+it.each([
+  ['a space', 'tcw', 'tcw ', 'Telephone conference with '],
+  ['punctuation', 'Email o/c', 'Email o/c;', 'Email opposing counsel;'],
+  ['a space, though the keyboard capitalised it', 'Tcw', 'Tcw ', 'Telephone conference with '],
+  [
+    'a space in the middle of the text',
+    'tcwclient',
+    'tcw client',
+    'Telephone conference with client',
+  ],
+  ['a space, with its expansion taken literally', 'fee', 'fee ', 'fee of $& and $1 '],
+])('expands a shortcut that is ended by %s', (_case, previousText, nextText, expected) => {
+  expect(expandAbbreviation(previousText, nextText, abbreviations)).toBe(expected)
+})
+
+it.each([
+  ['that is still being typed', 'tc', 'tcw'],
+  ['at the end of a longer word', 'coffee', 'coffee '],
+  ['in pasted text', '', 'tcw '],
+  ['that a deletion uncovers', 'tcw c', 'tcw '],
+])('leaves a shortcut %s', (_case, previousText, nextText) => {
+  expect(expandAbbreviation(previousText, nextText, abbreviations)).toBe(nextText)
+})

@@ -1,0 +1,29 @@
+import { calculateAmount } from './amounts'
+import { parseDecimal } from './parse-decimal'
+
+it.each([
+  ['3', '12.50', '.', '37.50'],
+  ['3', '12,50', '.', '37.50'],
+  ['3', '$12.50', '.', '37.50'],
+  ['7', '0.655', '.', '4.59'],
+  ['7', '0.655', ',', '4.59'],
+  ['1', '1,250.00', ',', '1250.00'],
+  ['1', '1.250,00', '.', '1250.00'],
+  ['1', '1,250', '.', '1250.00'],
+  ['1', '1,250', ',', '1.25'],
+])('multiplies %s by %p, typed with separator %p, to %s', (quantity, rate, separator, expected) => {
+  expect(calculateAmount(quantity, parseDecimal(rate, separator))).toBe(expected)
+})
+
+it('rounds half a cent up where a binary float rounds it down', () => {
+  expect(calculateAmount('1', '1.005')).toBe('1.01')
+})
+
+it('is exact at the largest quantity and rate', () => {
+  expect(calculateAmount('999999.9999', '99999999.9999')).toBe('99999999989900.00')
+})
+
+it('has no amount while a figure is missing', () => {
+  expect(calculateAmount(null, '12.5')).toBeNull()
+  expect(calculateAmount('3', null)).toBeNull()
+})

@@ -1,0 +1,79 @@
+import { buildLocalTimeEntry } from '@/test/builders'
+import { buildFormContext } from '@/test/form-context'
+import { checkReleases } from './check-release'
+
+function buildHours(hours: number, overrides = {}) {
+  return buildLocalTimeEntry({
+    durationMinutes: hours * 60,
+    unroundedSeconds: hours * 3600,
+    ...overrides,
+  })
+}
+
+const DAY_LIMIT = { field: 'durationMinutes', reason: 'day_limit_exceeded', detail: '24' }
+
+it('rounds a 14-minute timer again from its unrounded time when the unit becomes 15', () => {
+  const draft = buildLocalTimeEntry({ durationMinutes: 18, unroundedSeconds: 840, timerId: 't' })
+
+  const [check] = checkReleases([draft], buildFormContext({ firm: { roundingMinutes: 15 } }))
+
+  expect(check).toMatchObject({
+    entry: { durationMinutes: 15 },
+    previousMinutes: 18,
+    violations: [],
+  })
+})
+
+it('keeps a timer that was raised to the minimum', () => {
+  const draft = buildLocalTimeEntry({ durationMinutes: 12, unroundedSeconds: 40, timerId: 't' })
+
+  const [check] = checkReleases([draft], buildFormContext({ firm: { minEntryHours: '0.2' } }))
+
+  expect(check).toMatchObject({ entry: { durationMinutes: 12 }, previousMinutes: null })
+})
+
+it('leaves the hours alone while the client, and so its unit, is unknown', () => {
+  const draft = buildLocalTimeEntry({ durationMinutes: 15, unroundedSeconds: 840 })
+
+  const [check] = checkReleases([draft], buildFormContext({ codes: { clients: [] } }))
+
+  expect(check?.previousMinutes).toBeNull()
+})
+
+it('does not let an overlong draft hold up the rest of its day', () => {
+  const entries = [buildHours(30), buildHours(1)]
+
+  const checks = checkReleases(entries, buildFormContext({ entries }))
+
+  expect(checks.map((check) => check.violations)).toEqual([[DAY_LIMIT], []])
+})
+
+it('counts released and queued hours towards the day’s limit', () => {
+  const draft = buildHours(1)
+  const entries = [
+    buildHours(12, { status: 'released' }),
+    buildHours(12, { isQueued: true }),
+    draft,
+  ]
+
+  expect(checkReleases([draft], buildFormContext({ entries }))[0]?.violations).toEqual([DAY_LIMIT])
+})
+
+it('counts the earlier entries of a batch towards the day’s limit', () => {
+  const entries = [buildHours(13), buildHours(12)]
+
+  const checks = checkReleases(entries, buildFormContext({ entries }))
+
+  expect(checks.map((check) => check.violations)).toEqual([[], [DAY_LIMIT]])
+})
+
+it('lets a corrected rejection past the lock date', () => {
+  const entries = [buildHours(1, { wasRejected: true })]
+  const context = buildFormContext({ entries, firm: { lockDate: '2027-02-01' } })
+
+  expect(checkReleases(entries, context)[0]?.violations).toEqual([])
+})
+
+it('omits an entry that is already queued', () => {
+  expect(checkReleases([buildHours(1, { isQueued: true })], buildFormContext())).toEqual([])
+})

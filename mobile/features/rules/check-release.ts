@@ -1,0 +1,69 @@
+import type { EntryInput, FirmSettings, Violation, WarningType } from '@tenths/api-client'
+import type { CodeLookup } from '@/features/codes/code-lookup'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { getEntryMinutes, sumDayMinutes } from './day-totals'
+import { isEntryLocked } from './entry-state'
+import { roundEntryMinutes } from './round-entry'
+import { validateRelease } from './validate-release'
+import { findWarnings } from './warnings'
+
+/** The data on the phone that an entry is checked against. */
+export interface RuleContext {
+  firm: FirmSettings
+  receiptsEnabled: boolean
+  codes: CodeLookup
+  entries: readonly LocalEntry[]
+}
+
+export interface ReleaseCheck {
+  /** The entry as it would be released: rounded with the unit that applies now. */
+  entry: LocalEntry
+  /** The stored duration if rounding changed it, which the user has to be shown; otherwise null. */
+  previousMinutes: number | null
+  violations: Violation[]
+  warnings: WarningType[]
+}
+
+/**
+ * Applies the release rules. Only released and queued hours, and those of `releasedTogether`, count
+ * towards the day's limit, so that one overlong draft does not hold up the rest.
+ */
+export function findReleaseViolations(
+  entry: EntryInput,
+  { entries, ...context }: RuleContext,
+  releasedTogether: readonly EntryInput[] = [],
+): Violation[] {
+  const lockedEntries = entries.filter((other) => other.id !== entry.id && isEntryLocked(other))
+  return validateRelease(entry, {
+    ...context,
+    otherMinutes: sumDayMinutes([...lockedEntries, ...releasedTogether], entry.date),
+    wasRejected: entries.some((other) => other.id === entry.id && other.wasRejected),
+  })
+}
+
+/** Checks `candidates` in order for release as one batch. Those that are not editable are omitted. */
+export function checkReleases(
+  candidates: readonly LocalEntry[],
+  context: RuleContext,
+): ReleaseCheck[] {
+  const { firm, codes, entries } = context
+  const checks: ReleaseCheck[] = []
+  const validEntries: LocalEntry[] = []
+
+  for (const stored of candidates.filter((candidate) => candidate.isEditable)) {
+    const entry =
+      stored.kind === 'time'
+        ? { ...stored, durationMinutes: roundEntryMinutes(stored, firm, codes) }
+        : stored
+    const storedMinutes = getEntryMinutes(stored)
+    const violations = findReleaseViolations(entry, context, validEntries)
+    if (violations.length === 0) validEntries.push(entry)
+    checks.push({
+      entry,
+      previousMinutes: storedMinutes === getEntryMinutes(entry) ? null : storedMinutes,
+      violations,
+      warnings: findWarnings(entry, codes.getClient(entry.clientId), entries),
+    })
+  }
+  return checks
+}

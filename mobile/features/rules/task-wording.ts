@@ -1,0 +1,74 @@
+// Each check reads one task of a narrative. A warning that fires wrongly gets switched off, so the
+// patterns are anchored to the start or the whole of the task, and miss a doubtful case.
+
+const TRAVEL =
+  /^(?:(?:return )?travel(?:l?ed|l?ing)?(?: time)?|drive|drove|fly|flew) (?:to|from|back)\b/i
+const WORK_AFTER_TRAVEL =
+  /(?:\band|,) (?:attend|appear|argue|conduct|defend|meet|prepare|review)(?:e?d)? /i
+const INCLUDED_TRAVEL =
+  /^(?:attend|appear|meet|met).*\b(?:including|incl\.?|plus) (?:return )?travel(?: time)?(?:\)?$| to | from )/i
+
+const COMMUNICATION =
+  /^(?:(?:tele)?phone |video |conference |office |attend |draft |exchange )?(?:call(?:s|ed)?|(?:tele)?conferences?|confer|e-?mail(?:s|ed)?|meet(?:ings?)?|met|correspond(?:ence)?)\b( (?:with|to|from)\b)?(.*)$/i
+const PARTY_WORD =
+  /^(?:the|and|with|&|clients?|(?:co-)?counsel|opposing|general|local|outside|in-house|other|side|team|partner|associate|paralegal|experts?|witness|court|clerk|adjuster|insurer)$/i
+const NAME_WORD = /^(?!Re\b|Regarding|About|On\b)\p{Lu}(?:['’]\p{Lu})?\p{Ll}*\.?$/u
+const MAX_NAME_WORD_COUNT = 3
+
+const GENERIC_OBJECT =
+  '(?:the |various |misc\\.? |miscellaneous )?(?:files?|case|matters?|documents?|docs|e-?mails?|correspondence|issues?|items|tasks)'
+const VAGUE_TASKS = [
+  `(?:review(?:ed)?|work(?:ed)? on|handled?|attend(?:ed)? to|deal with|follow[- ]up on) ${GENERIC_OBJECT}`,
+  '(?:various|misc\\.?|miscellaneous|general)(?: (?:matters|tasks|work|calls|e-?mails|issues))?',
+  '(?:file|case|document) (?:review|management|work)',
+  '(?:legal )?(?:research|services|work)',
+  '(?:trial )?prep(?:aration)?',
+  'follow[- ]up',
+  'review',
+  'attention to \\S+(?: \\S+)?',
+]
+const VAGUE_TASK = new RegExp(`^(?:${VAGUE_TASKS.join('|')})$`, 'i')
+
+const CLERICAL_OPENERS = [
+  'photocop(?:y|ied|ying)',
+  'bates[- ](?:stamp|label|number)(?:l?ed)?',
+  '(?:make|made) (?:copies|travel arrangements)',
+  // "Scan production for privileged material" is a review.
+  '(?:scan|scanned|print|printed|collate|collated) (?!.*\\bfor\\b)(?:\\S+ ){0,2}(?:documents|exhibits|copies|binders|bundles?|pleadings|originals)',
+  '(?:print|scan|copy) and (?:collate|bind|mail|save|file|upload|tab|scan)',
+  '(?:organi[sz]ed?|label(?:l?ed)?) (?:the |case |client )?(?:files?|binders?|boxes)',
+  '(?:book(?:ed)?|arranged?|reserved?) (?:a |the )?(?:flights?|hotel|travel|courier|conference room|court reporter)',
+  '(?:re)?scheduled? (?:a |the )?(?:meeting|call|conference room|court reporter)',
+  'calendar(?:ed)? (?:\\S+ ){0,2}(?:deadlines?|dates?)',
+  'updated? (?:the )?calendar',
+]
+const CLERICAL_TASK = new RegExp(`^(?:${CLERICAL_OPENERS.join('|')})\\b`, 'i')
+
+export function isTravel(task: string): boolean {
+  return TRAVEL.test(task)
+}
+
+/** Matches "Travel to and attend hearing" and "Attend hearing, including travel". */
+export function hasTravelAndWork(task: string): boolean {
+  return (isTravel(task) && WORK_AFTER_TRAVEL.test(task)) || INCLUDED_TRAVEL.test(task)
+}
+
+/** Whether `task` is a call, email or meeting followed by nothing but its participants. */
+export function isMissingSubject(task: string): boolean {
+  const [, preposition, remainder] = COMMUNICATION.exec(task) ?? []
+  if (remainder === undefined) return false
+  const otherWords = remainder.split(/[\s,]+/).filter((word) => word && !PARTY_WORD.test(word))
+  // Without a preposition, capitals can name a document: "Email client Settlement Agreement".
+  if (!preposition) return otherWords.length === 0
+  return (
+    otherWords.length <= MAX_NAME_WORD_COUNT && otherWords.every((word) => NAME_WORD.test(word))
+  )
+}
+
+export function isVague(task: string): boolean {
+  return VAGUE_TASK.test(task)
+}
+
+export function isClerical(task: string): boolean {
+  return CLERICAL_TASK.test(task)
+}

@@ -1,0 +1,67 @@
+import { useCallback } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useToast } from '@/components/ui/toast'
+import { useReportSaveFailure } from '@/components/ui/use-report-save-failure'
+import { useAccount } from '@/features/account/account-context'
+import { useCodes } from '@/features/codes/use-codes'
+import { convertToEdit, type EntryEdit } from '@/features/sync/entry-store'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { useServices } from '@/services/services-context'
+import { checkReleases, type ReleaseCheck } from './check-release'
+import { useRuleContext } from './use-rule-context'
+
+interface Release {
+  /** False until the code lists are loaded. Before that, every code is reported as unknown. */
+  isReady: boolean
+  checkEntries: (entries: readonly LocalEntry[]) => ReleaseCheck[]
+  /** Queues the checks without violations, and returns how many were queued. */
+  releaseEntries: (checks: readonly ReleaseCheck[]) => Promise<number>
+  /** Queues edits that the caller has validated, and returns how many were queued. */
+  releaseEdits: (edits: readonly EntryEdit[]) => Promise<number>
+}
+
+/** Checks and releases entries. A toast reports the result, so a release never rejects. */
+export function useRelease(): Release {
+  const { t } = useTranslation('rules')
+  const { entryStore, activityQueue, syncEngine } = useAccount()
+  const { haptics } = useServices()
+  const reportSaveFailure = useReportSaveFailure()
+  const showToast = useToast()
+  const context = useRuleContext()
+  const { isReady } = useCodes()
+  const checkEntries = useCallback(
+    (entries: readonly LocalEntry[]) => checkReleases(entries, context),
+    [context],
+  )
+
+  async function releaseEdits(edits: readonly EntryEdit[]): Promise<number> {
+    let count = 0
+    try {
+      for (const edit of edits) {
+        await entryStore.releaseEntry(edit)
+        activityQueue.recordEvent('entry_released')
+        count += 1
+      }
+    } catch (error) {
+      reportSaveFailure(error)
+      return count
+    }
+    if (count === 0) return 0
+
+    const { isOffline, needsSignIn } = syncEngine.status.getSnapshot()
+    haptics.playSuccess()
+    showToast({
+      message: t(isOffline || needsSignIn ? 'release.queued' : 'release.sent', { count }),
+    })
+    return count
+  }
+
+  function releaseEntries(checks: readonly ReleaseCheck[]): Promise<number> {
+    const validChecks = checks.filter((check) => check.violations.length === 0)
+    return releaseEdits(
+      validChecks.map(({ entry, warnings }) => ({ ...convertToEdit(entry), warnings })),
+    )
+  }
+
+  return { isReady, checkEntries, releaseEntries, releaseEdits }
+}
