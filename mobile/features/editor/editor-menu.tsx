@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import type { RowAction } from '@/components/ui/action'
+import { ActionSheet } from '@/components/ui/action-sheet'
+import { IconButton } from '@/components/ui/icon-button'
+import { LinkButton } from '@/components/ui/link-button'
+import { isEditableDraft } from '@/features/rules/entry-state'
+import { useEditor, useFormSelector } from './editor-context'
+import { isDurationEmpty } from './form/duration-input'
+import type { EditorActions } from './use-editor-actions'
+
+/** The header's actions on an editable entry. Each one in the sheet saves the form first. */
+export function EditorMenu({ actions }: { actions: EditorActions }): ReactElement {
+  const { t } = useTranslation(['editor', 'common'])
+  const { entry } = useEditor()
+  const [isOpen, setIsOpen] = useState(false)
+  const isTime = useFormSelector((values) => values.kind === 'time')
+  const hasHours = useFormSelector(
+    (values) => values.kind === 'time' && !isDurationEmpty(values.duration),
+  )
+  const isDraft = entry !== undefined && isEditableDraft(entry)
+
+  const sheetActions: RowAction[] = [
+    { label: t('actions.saveAndNew'), icon: 'add-circle-outline', onPress: actions.saveAndNew },
+    { label: t('actions.duplicate'), icon: 'copy-outline', onPress: actions.duplicateEntry },
+    { label: t('actions.startTimer'), icon: 'play-outline', onPress: actions.startTimer },
+  ]
+  if (isTime && isDraft) {
+    sheetActions.push({
+      label: t('actions.continue'),
+      icon: 'play-forward-outline',
+      onPress: actions.continueDraft,
+    })
+  }
+  if (hasHours) {
+    sheetActions.push({
+      label: t('actions.split'),
+      icon: 'git-branch-outline',
+      onPress: actions.splitDraft,
+    })
+  }
+
+  return (
+    <View className="-mr-2.5 flex-row items-center gap-3">
+      {isDraft && (
+        <LinkButton label={t('common:delete')} color="destructive" onPress={actions.deleteDraft} />
+      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('actions.more')}
+        color="foreground"
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('actions.more')}
+        actions={sheetActions}
+      />
+    </View>
+  )
+}

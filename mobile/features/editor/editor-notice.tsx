@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/ui/banner'
+import { useViolationMessage } from '@/features/rules/use-violation-message'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { useEditor } from './editor-context'
+import type { EditorMode } from './editor-mode'
+
+interface EditorNoticeProps {
+  mode: EditorMode
+  isOutdated: boolean
+  /** Whether the form holds input from before the app was killed. */
+  isRestored: boolean
+  onLoadEntry: (entry: LocalEntry) => void
+  onOpenConflict: () => void
+}
+
+/** Shows the one most pressing thing to know about the entry, if there is any. */
+export function EditorNotice({
+  mode,
+  isOutdated,
+  isRestored,
+  onLoadEntry,
+  onOpenConflict,
+}: EditorNoticeProps): ReactElement | null {
+  const { t } = useTranslation('editor', { keyPrefix: 'notices' })
+  const { entry } = useEditor()
+  const getViolationMessage = useViolationMessage()
+
+  if (mode === 'detached') {
+    return <Banner tone="warning" message={t(entry ? 'releasedElsewhere' : 'deletedElsewhere')} />
+  }
+  if (mode === 'unlicensed') return <Banner icon="lock-closed-outline" message={t('unlicensed')} />
+  if (entry?.conflict) {
+    const action = { label: t('compare'), onPress: onOpenConflict }
+    return <Banner tone="warning" message={t('conflict')} action={action} />
+  }
+  if (entry?.isQueued) return <Banner icon="cloud-upload-outline" message={t('queued')} />
+  if (mode === 'locked') return <Banner icon="lock-closed-outline" message={t('released')} />
+  if (entry && isOutdated) {
+    const action = { label: t('loadLatest'), onPress: () => onLoadEntry(entry) }
+    return <Banner tone="warning" message={t('changed')} action={action} />
+  }
+  if (entry && entry.violations.length > 0) {
+    const message = entry.violations.map(getViolationMessage).join(' ')
+    return <Banner tone="destructive" title={t('refusedTitle')} message={message} />
+  }
+  if (entry?.status === 'rejected' || entry?.rejectReason) {
+    const message = entry.rejectReason ?? t('rejectedWithoutReason')
+    return <Banner tone="destructive" title={t('rejectedTitle')} message={message} />
+  }
+  return isRestored ? <Banner icon="refresh-outline" message={t('restored')} /> : null
+}

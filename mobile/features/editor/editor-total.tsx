@@ -1,0 +1,44 @@
+import type { EntryInput } from '@tenths/api-client'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { TotalsStrip, type Total } from '@/components/data/totals-strip'
+import { calculateAmount } from '@/features/rules/amounts'
+import { formatHours } from '@/features/rules/hours'
+import { formatDecimalInput } from '@/features/rules/parse-decimal'
+import { useFormatters } from '@/lib/use-formatters'
+import { useEditor, useFormSelector } from './editor-context'
+import { buildEntry } from './form/build-entry'
+import { calculateDayMinutes } from './form/validate-form'
+import { useFormContext } from './use-form-context'
+
+/** The footer's live figure: the day's hours for a time entry, the amount for an expense. */
+export function EditorTotal(): ReactElement {
+  const { t } = useTranslation(['editor', 'common'])
+  const { entry: storedEntry, isReadOnly } = useEditor()
+  const context = useFormContext()
+  const { formatWeekday, formatCurrency } = useFormatters()
+
+  function describeTotal(entry: EntryInput): Total {
+    if (entry.kind === 'time') {
+      return {
+        label: t('totals.day', { weekday: formatWeekday(entry.date, 'long') }),
+        value: t('common:hours', {
+          hours: formatHours(calculateDayMinutes(entry, context.entries)),
+        }),
+      }
+    }
+    const { currency } = context.firm
+    const value = formatCurrency(calculateAmount(entry.quantity, entry.unitRate) ?? '0', currency)
+    if (entry.quantity === null || entry.unitRate === null)
+      return { label: t('totals.amount'), value }
+
+    const quantity = formatDecimalInput(entry.quantity, context.decimalSeparator)
+    const unitRate = formatCurrency(entry.unitRate, currency)
+    return { label: t('totals.amountOf', { quantity, unitRate }), value }
+  }
+
+  const total = useFormSelector((values) =>
+    describeTotal(isReadOnly && storedEntry ? storedEntry : buildEntry(values, context)),
+  )
+  return <TotalsStrip totals={[total]} />
+}

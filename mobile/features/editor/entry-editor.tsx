@@ -1,0 +1,103 @@
+import { useSelector } from '@tanstack/react-form'
+import isDeepEqual from 'fast-deep-equal'
+import { useMemo, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Screen } from '@/components/layout/screen'
+import { useIsReadOnly } from '@/features/account/account-hooks'
+import { useEntryIncludingArchive } from '@/features/entries/archive/use-entry-including-archive'
+import { useGoBack } from '@/lib/use-go-back'
+import { EditorContext } from './editor-context'
+import { EditorFooter } from './editor-footer'
+import { EditorMenu } from './editor-menu'
+import { getEditorMode } from './editor-mode'
+import { EditorNotice } from './editor-notice'
+import { ExpenseFields } from './fields/expense-fields'
+import { TimeFields } from './fields/time-fields'
+import { MissingEntryScreen } from './missing-entry-screen'
+import { UnsavedChangesGuard } from './unsaved-changes-guard'
+import type { FormSnapshot } from './unsaved-form-store'
+import { useEditorActions } from './use-editor-actions'
+import { getFieldName, useEntryForm } from './use-entry-form'
+import { useErrorScroll } from './use-error-scroll'
+import { useExclusiveAction } from './use-exclusive-action'
+import { useFormBase } from './use-form-base'
+import { useFrozenValue } from './use-frozen-value'
+import { useSubmitEntry } from './use-submit-entry'
+
+/** The time and expense editor. Each field subscribes to the form, so typing renders nothing here. */
+export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElement {
+  const { t } = useTranslation(['editor', 'common'])
+  const { id, kind } = snapshot.values
+  const goBack = useGoBack()
+  const isLicenceLapsed = useIsReadOnly()
+  const { isBusy, isLeaving, runAction } = useExclusiveAction()
+  // The editor's own write must not look like a change from elsewhere while the screen closes.
+  const entry = useFrozenValue(useEntryIncludingArchive(id), isBusy)
+
+  const [showsMissingValues, setShowsMissingValues] = useState(entry !== undefined)
+  const form = useEntryForm(snapshot.values, showsMissingValues)
+  const { base, isOutdated, loadEntry } = useFormBase(form, snapshot.base, entry)
+  const { scrollViewRef, setFieldOffset, scrollToFirstField } = useErrorScroll()
+  const submitEntry = useSubmitEntry((violations, action) => {
+    if (action === 'release') setShowsMissingValues(true)
+    scrollToFirstField(violations.map(getFieldName))
+  })
+  const actions = useEditorActions({ form, base, entry, submitEntry, loadEntry, runAction })
+
+  const mode = useSelector(form.store, ({ values }) =>
+    getEditorMode({
+      entry,
+      isNew: base.version === null,
+      hasChanges: !isDeepEqual(values, base.values),
+      isLicenceLapsed,
+    }),
+  )
+  const isReadOnly = mode === 'locked' || mode === 'unlicensed'
+  const editor = useMemo(
+    () => ({ form, entry, isReadOnly, setFieldOffset }),
+    [form, entry, isReadOnly, setFieldOffset],
+  )
+
+  function getSubtitle(): string {
+    if (!entry) return t('subtitle.new')
+    const status = t(`common:status.${entry.isQueued ? 'queued' : entry.status}`)
+    return entry.kind === 'time' && entry.timerId ? t('subtitle.fromTimer', { status }) : status
+  }
+
+  return (
+    <EditorContext value={editor}>
+      {mode === 'missing' ? (
+        <MissingEntryScreen kind={kind} />
+      ) : (
+        <Screen
+          title={t(`title.${kind}`)}
+          subtitle={getSubtitle()}
+          onBack={goBack}
+          headerAction={mode === 'editable' && <EditorMenu actions={actions} />}
+          footer={<EditorFooter mode={mode} actions={actions} />}
+          scrollViewRef={scrollViewRef}
+        >
+          <EditorNotice
+            mode={mode}
+            isOutdated={isOutdated}
+            isRestored={base === snapshot.base && snapshot.values !== base.values}
+            onLoadEntry={loadEntry}
+            onOpenConflict={actions.openConflict}
+          />
+          {kind === 'time' ? (
+            <TimeFields onSplit={mode === 'editable' ? actions.splitDraft : undefined} />
+          ) : (
+            <ExpenseFields />
+          )}
+        </Screen>
+      )}
+      <UnsavedChangesGuard
+        base={base}
+        isLeaving={isLeaving}
+        saveLabel={t(mode === 'detached' ? 'actions.saveAsNew' : 'actions.saveDraft')}
+        onSave={mode === 'detached' ? actions.saveAsNewDraft : actions.saveDraft}
+        onDiscard={actions.discardChanges}
+      />
+    </EditorContext>
+  )
+}

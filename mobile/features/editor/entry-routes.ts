@@ -1,0 +1,17 @@
+import type { EntryInput } from '@tenths/api-client'
+import type { LocalEntry } from '@/features/sync/local-entry'
+
+type EntryReference = Pick<EntryInput, 'kind' | 'id'>
+
+export function getEditorHref({ kind, id }: EntryReference): string {
+  return `/${kind}/${id}`
+}
+
+/** Returns the screen that opens `entry`: its editor, unless a conflict has to be settled first. */
+export function getEntryHref(entry: LocalEntry): string {
+  return entry.conflict ? `/conflict/${entry.id}` : getEditorHref(entry)
+}
+
+export function getDuplicateHref({ kind, id }: EntryReference): string {
+  return `/${kind}/new?duplicateOf=${id}`
+}

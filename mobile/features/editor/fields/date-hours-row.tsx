@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FieldRow } from '@/components/ui/field-row'
+import { LinkButton } from '@/components/ui/link-button'
+import { TextField } from '@/components/ui/text-field'
+import { getEntryMinutes, isOverDayLimit, sumMinutes } from '@/features/rules/day-totals'
+import { formatHours } from '@/features/rules/hours'
+import { useEditor, useEntryField, useFormSelector } from '../editor-context'
+import { resolveDuration } from '../form/duration-input'
+import { useFormContext } from '../use-form-context'
+import { DayEntriesSheet } from './day-entries-sheet'
+import { EntryDateField } from './entry-date-field'
+import { FormRow } from './form-row'
+import { HoursInput } from './hours-input'
+import { TimeRangeFields } from './time-range-fields'
+
+export function DateHoursRow(): ReactElement {
+  const { t } = useTranslation('editor', { keyPrefix: 'hours' })
+  const { entry } = useEditor()
+  const context = useFormContext()
+  const { value: duration, onChange, error, isReadOnly } = useEntryField('duration')
+  const [isRangeShown, setIsRangeShown] = useState(duration.source === 'range')
+  const [isDayOpen, setIsDayOpen] = useState(false)
+  const { id, date, clientId } = useFormSelector((values) => ({
+    id: values.id,
+    date: values.date,
+    clientId: values.clientId,
+  }))
+  const values = {
+    duration,
+    date,
+    clientId,
+    timerId: entry?.kind === 'time' ? entry.timerId : null,
+  }
+
+  const dayEntries = context.entries.filter(
+    (other) => other.date === date && other.kind === 'time' && other.id !== id,
+  )
+  const dayMinutes =
+    sumMinutes(dayEntries) + (resolveDuration(values, context).durationMinutes ?? 0)
+  const isDayFull = dayEntries.length > 0 && isOverDayLimit(dayMinutes, context.firm)
+  const viewDayAction = { label: t('viewDay'), onPress: () => setIsDayOpen(true) }
+
+  return (
+    <FormRow fieldNames={['date', 'duration']}>
+      <FieldRow>
+        <EntryDateField />
+        {isReadOnly ? (
+          <TextField
+            label={t('label')}
+            value={formatHours(entry ? getEntryMinutes(entry) : 0)}
+            isEmphasized
+            isReadOnly
+          />
+        ) : (
+          <HoursInput
+            values={values}
+            error={error}
+            errorAction={isDayFull ? viewDayAction : undefined}
+            accessory={
+              <LinkButton
+                label={t(isRangeShown ? 'hideRange' : 'showRange')}
+                size="small"
+                onPress={() => setIsRangeShown(!isRangeShown)}
+              />
+            }
+            onChangeText={(text) => {
+              setIsRangeShown(false)
+              onChange({ source: 'text', text })
+            }}
+          />
+        )}
+      </FieldRow>
+      {isRangeShown && !isReadOnly && <TimeRangeFields duration={duration} onChange={onChange} />}
+      <DayEntriesSheet
+        isOpen={isDayOpen}
+        onClose={() => setIsDayOpen(false)}
+        date={date}
+        entries={dayEntries}
+      />
+    </FormRow>
+  )
+}

@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListGroup } from '@/components/data/list-group'
+import { Sheet } from '@/components/ui/sheet'
+import { EntryRowContent } from '@/features/entries/row/entry-row-content'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { useFormatters } from '@/lib/use-formatters'
+import type { WorkDate } from '@/lib/work-date'
+import { getEntryHref } from '../entry-routes'
+
+interface DayEntriesSheetProps {
+  isOpen: boolean
+  onClose: () => void
+  date: WorkDate
+  entries: readonly LocalEntry[]
+}
+
+/** Lists a full day's other entries. Each opens above the editor, which keeps its input. */
+export function DayEntriesSheet({
+  isOpen,
+  onClose,
+  date,
+  entries,
+}: DayEntriesSheetProps): ReactElement {
+  const { t } = useTranslation('editor')
+  const { formatLongDate } = useFormatters()
+  const router = useRouter()
+
+  function openEntry(entry: LocalEntry): void {
+    onClose()
+    router.push(getEntryHref(entry))
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={formatLongDate(date)}
+      description={t('hours.dayEntries')}
+    >
+      <ListGroup>
+        {entries.map((entry) => (
+          <EntryRowContent
+            key={entry.id}
+            role="button"
+            entry={entry}
+            onPress={() => openEntry(entry)}
+          />
+        ))}
+      </ListGroup>
+    </Sheet>
+  )
+}

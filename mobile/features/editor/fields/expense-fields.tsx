@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react'
+import { Banner } from '@/components/ui/banner'
+import { FieldRow } from '@/components/ui/field-row'
+import { ExpenseCodeField } from '@/features/codes/expense-code-field'
+import { useEditor, useEntryField, useFormSelector } from '../editor-context'
+import { changeExpenseCode } from '../form/code-changes'
+import { replaceValues } from '../use-entry-form'
+import { useFormContext } from '../use-form-context'
+import { ClientMatterRows } from './client-matter-rows'
+import { EntryDateField } from './entry-date-field'
+import { FormRow } from './form-row'
+import { QuantityRateRow } from './quantity-rate-row'
+import { TextRow } from './text-row'
+import { UdfRows } from './udf-rows'
+
+export function ExpenseFields(): ReactElement {
+  return (
+    <>
+      <DateCodeRow />
+      <ClientMatterRows />
+      <QuantityRateRow />
+      <TextRow name="description" />
+      <UdfRows kind="expense" />
+      <ReceiptsRow />
+    </>
+  )
+}
+
+function DateCodeRow(): ReactElement {
+  const { form, entry } = useEditor()
+  const context = useFormContext()
+  const clientId = useFormSelector((values) => values.clientId)
+  const expenseCode = useEntryField('expenseCodeId')
+
+  function applyExpenseCode(expenseCodeId: string | null): void {
+    const { values } = form.state
+    if (values.kind === 'expense')
+      replaceValues(form, changeExpenseCode(values, expenseCodeId, context))
+  }
+
+  return (
+    <FormRow fieldNames={['date', 'expenseCodeId']}>
+      <FieldRow>
+        <EntryDateField />
+        <ExpenseCodeField
+          {...expenseCode}
+          clientId={clientId}
+          labels={entry?.labels}
+          onChange={applyExpenseCode}
+        />
+      </FieldRow>
+    </FormRow>
+  )
+}
+
+function ReceiptsRow(): ReactElement {
+  const { error } = useEntryField('receiptIds')
+  return (
+    <FormRow fieldNames={['receiptIds']}>
+      {error ? <Banner tone="destructive" message={error} /> : null}
+    </FormRow>
+  )
+}

@@ -1,0 +1,101 @@
+import { secondsInMinute } from 'date-fns/constants'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
+import type { FieldProps } from '@/components/ui/field'
+import { IconButton } from '@/components/ui/icon-button'
+import { TextField } from '@/components/ui/text-field'
+import { formatHours, getMinimumMinutes, getRoundingMinutes } from '@/features/rules/hours'
+import { useRuleContext } from '@/features/rules/use-rule-context'
+import { useServices } from '@/services/services-context'
+import { resolveDuration, stepHours, type DurationValues } from '../form/duration-input'
+
+// The decimal pads lack the colon and the letters of `1:15` and `30m`; these open on digits too.
+const HOURS_KEYBOARD = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'visible-password',
+} as const)
+
+interface HoursInputProps extends Pick<FieldProps, 'accessory' | 'error' | 'errorAction'> {
+  values: DurationValues
+  onChangeText: (text: string) => void
+}
+
+/** A stepper that also takes typed hours. It shows the rounded hours unless the user is typing. */
+export function HoursInput({
+  values,
+  onChangeText,
+  error,
+  ...fieldProps
+}: HoursInputProps): ReactElement {
+  const { t } = useTranslation('editor', { keyPrefix: 'hours' })
+  const { haptics } = useServices()
+  const context = useRuleContext()
+  const [isFocused, setIsFocused] = useState(false)
+  const [isTyping, setIsTyping] = useState(false)
+
+  const { duration } = values
+  const client = context.codes.getClient(values.clientId)
+  const minutes = getRoundingMinutes(context.firm, client)
+  const { durationMinutes, unroundedSeconds } = resolveDuration(values, context)
+  const hours = durationMinutes === null ? null : formatHours(durationMinutes)
+  const text = duration.source === 'text' ? duration.text : null
+
+  function getHint(): string | undefined {
+    if (durationMinutes === null) return undefined
+    if (duration.source === 'stored' && duration.durationMinutes !== durationMinutes) {
+      return t('reRounded', { hours: formatHours(duration.durationMinutes), minutes })
+    }
+    if (text === null || unroundedSeconds === durationMinutes * secondsInMinute) return undefined
+    return isTyping ? t('bills', { hours }) : t('roundedFrom', { text: text.trim() })
+  }
+
+  function stepByUnits(unitCount: number): void {
+    haptics.playSelection()
+    onChangeText(stepHours(values, unitCount, context))
+  }
+
+  return (
+    <TextField
+      {...fieldProps}
+      label={t('label')}
+      isEmphasized
+      value={(isTyping ? (text ?? hours) : (hours ?? text)) ?? ''}
+      placeholder={formatHours(0)}
+      hint={getHint()}
+      // "0." is unreadable, but only on the way to "0.3".
+      error={isFocused && durationMinutes === null ? undefined : error}
+      keyboardType={HOURS_KEYBOARD}
+      returnKeyType="done"
+      autoCapitalize="none"
+      autoCorrect={false}
+      selectTextOnFocus
+      onChangeText={(typedText) => {
+        setIsTyping(true)
+        onChangeText(typedText)
+      }}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => {
+        setIsFocused(false)
+        setIsTyping(false)
+      }}
+      leading={
+        <IconButton
+          icon="remove"
+          color="link"
+          label={t('decrease', { minutes })}
+          isDisabled={(durationMinutes ?? 0) <= getMinimumMinutes(context.firm, client)}
+          onPress={() => stepByUnits(-1)}
+        />
+      }
+      trailing={
+        <IconButton
+          icon="add"
+          color="link"
+          label={t('increase', { minutes })}
+          onPress={() => stepByUnits(1)}
+        />
+      }
+    />
+  )
+}

@@ -1,0 +1,132 @@
+import { useRouter } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { TotalsStrip } from '@/components/data/totals-strip'
+import { Screen } from '@/components/layout/screen'
+import { Button } from '@/components/ui/button'
+import { ConfirmSheet } from '@/components/ui/confirm-sheet'
+import { LinkButton } from '@/components/ui/link-button'
+import { useToast } from '@/components/ui/toast'
+import { useAccount } from '@/features/account/account-context'
+import { buildCodeLabels } from '@/features/codes/code-labels'
+import { getEntryMinutes, sumMinutes } from '@/features/rules/day-totals'
+import { formatHours } from '@/features/rules/hours'
+import type { LocalTimeEntry } from '@/features/sync/local-entry'
+import { useFormatters } from '@/lib/use-formatters'
+import { useGoBack } from '@/lib/use-go-back'
+import { useServices } from '@/services/services-context'
+import { useBlockedNavigation } from '../use-blocked-navigation'
+import { useExclusiveAction } from '../use-exclusive-action'
+import { useFormContext } from '../use-form-context'
+import { SplitPartCard } from './split-part-card'
+import {
+  addPart,
+  divideEvenly,
+  MAX_PART_COUNT,
+  MIN_PART_COUNT,
+  planSplit,
+  proposeParts,
+} from './split-plan'
+import { storeSplit } from './store-split'
+
+interface SplitFormProps {
+  original: LocalTimeEntry
+  /** Called before the first write. */
+  onConfirm: () => void
+}
+
+export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement {
+  const { t } = useTranslation(['editor', 'common'])
+  const { formatShortDate } = useFormatters()
+  const router = useRouter()
+  const goBack = useGoBack()
+  const account = useAccount()
+  const showToast = useToast()
+  const { isLeaving, runAction } = useExclusiveAction()
+  const context = { ...useFormContext(), original, createId: useServices().crypto.createUuid }
+  const [proposedParts] = useState(() => proposeParts(context))
+  const [parts, setParts] = useState(proposedParts)
+  const { resumeNavigation, forgetNavigation } = useBlockedNavigation(
+    parts !== proposedParts && !isLeaving,
+  )
+
+  const plan = planSplit(parts, context)
+  const entries = plan.map((part) => part.entry)
+  const hours = formatHours(getEntryMinutes(original))
+  const totalHours = formatHours(sumMinutes(entries))
+  const total = {
+    label: t(totalHours === hours ? 'split.total' : 'split.changedTotal', { hours }),
+    value: t('common:hours', { hours: totalHours }),
+  }
+
+  async function confirmSplit(): Promise<() => void> {
+    const drafts = entries.map((entry) => ({
+      entry,
+      labels: buildCodeLabels(entry, context.codes),
+    }))
+    onConfirm()
+    await storeSplit(account, original, drafts)
+    account.activityQueue.recordEvent('entry_split')
+    showToast({ message: t('split.done', { count: drafts.length }) })
+    return () => router.dismissAll()
+  }
+
+  return (
+    <Screen
+      title={t('split.title')}
+      subtitle={t('split.subtitle', { hours, date: formatShortDate(original.date) })}
+      onBack={goBack}
+      headerAction={
+        <LinkButton
+          label={t('split.divideEvenly')}
+          onPress={() => setParts(divideEvenly(parts, context))}
+        />
+      }
+      footer={
+        <>
+          <TotalsStrip totals={[total]} />
+          <Button
+            label={t('split.confirm', { count: parts.length })}
+            isDisabled={plan.some((part) => part.violations.length > 0)}
+            onPress={() => void runAction(confirmSplit)}
+          />
+        </>
+      }
+    >
+      {plan.map((part, index) => (
+        <SplitPartCard
+          key={part.entry.id}
+          part={part}
+          number={index + 1}
+          isLast={index === parts.length - 1}
+          onChange={(values) =>
+            setParts(parts.map((other) => (other.id === values.id ? values : other)))
+          }
+          onRemove={
+            index > 0 && parts.length > MIN_PART_COUNT
+              ? () => setParts(parts.filter(({ id }) => id !== part.entry.id))
+              : undefined
+          }
+        />
+      ))}
+      {parts.length < MAX_PART_COUNT && (
+        <Button
+          label={t('split.addPart')}
+          icon="add"
+          variant="secondary"
+          onPress={() => setParts(addPart(parts, context))}
+        />
+      )}
+      <ConfirmSheet
+        isOpen={resumeNavigation !== null && !isLeaving}
+        onClose={forgetNavigation}
+        title={t('split.leaveTitle')}
+        description={t('split.leaveDescription')}
+        cancelLabel={t('leave.keepEditing')}
+        confirmLabel={t('leave.discard')}
+        isDestructive
+        onConfirm={() => void runAction(async () => resumeNavigation ?? undefined)}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { FieldRow } from '@/components/ui/field-row'
+import { LinkButton } from '@/components/ui/link-button'
+import { Text } from '@/components/ui/text'
+import { TextField } from '@/components/ui/text-field'
+import { usePreferences } from '@/features/account/account-hooks'
+import { MatterField } from '@/features/codes/matter-field'
+import { TaskField } from '@/features/codes/task-field'
+import { expandAbbreviation } from '@/features/rules/abbreviations'
+import { getEntryMinutes } from '@/features/rules/day-totals'
+import { formatHours } from '@/features/rules/hours'
+import { useViolationMessage } from '@/features/rules/use-violation-message'
+import { HoursInput } from '../fields/hours-input'
+import { changeClientOrMatter } from '../form/code-changes'
+import type { TimeFormValues } from '../form/form-values'
+import { useFormContext } from '../use-form-context'
+import type { PlannedPart } from './split-plan'
+
+interface SplitPartCardProps {
+  part: PlannedPart
+  number: number
+  /** The last part's hours are what the others leave, and cannot be edited. */
+  isLast: boolean
+  onChange: (values: TimeFormValues) => void
+  onRemove?: () => void
+}
+
+export function SplitPartCard({
+  part,
+  number,
+  isLast,
+  onChange,
+  onRemove,
+}: SplitPartCardProps): ReactElement {
+  const { t } = useTranslation('editor')
+  const { abbreviations } = usePreferences()
+  const context = useFormContext()
+  const getViolationMessage = useViolationMessage()
+  const { values, entry, violations } = part
+  const minutes = getEntryMinutes(entry)
+
+  function getError(field: string): string | undefined {
+    const violation = violations.find((candidate) => candidate.field === field)
+    return violation && getViolationMessage(violation)
+  }
+
+  return (
+    <View className="gap-3 rounded-control border border-border bg-card p-3">
+      <View className="flex-row items-center justify-between">
+        <Text role="heading" weight="semibold">
+          {t('split.part', { number })}
+        </Text>
+        {onRemove && (
+          <LinkButton
+            label={t('split.remove')}
+            accessibilityLabel={t('split.removePart', { number })}
+            color="destructive"
+            size="small"
+            onPress={onRemove}
+          />
+        )}
+      </View>
+      <TextField
+        multiline
+        label={t('fields.narrative')}
+        value={values.narrative}
+        error={getError('narrative')}
+        onChangeText={(text) =>
+          onChange({
+            ...values,
+            narrative: expandAbbreviation(values.narrative, text, abbreviations),
+          })
+        }
+      />
+      <MatterField
+        value={values.matterId}
+        clientId={null}
+        onChange={(matterId) => onChange(changeClientOrMatter(values, { matterId }, context))}
+      />
+      <FieldRow>
+        <TaskField
+          value={values.taskId}
+          matterId={values.matterId}
+          onChange={(taskId) => onChange({ ...values, taskId })}
+        />
+        {isLast ? (
+          <TextField
+            isEmphasized
+            isReadOnly
+            label={t('split.remainder')}
+            value={formatHours(minutes)}
+            error={minutes === 0 ? t('split.noRemainder') : getError('durationMinutes')}
+          />
+        ) : (
+          <HoursInput
+            values={values}
+            error={getError('durationMinutes')}
+            onChangeText={(text) => onChange({ ...values, duration: { source: 'text', text } })}
+          />
+        )}
+      </FieldRow>
+    </View>
+  )
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto'
+import fc from 'fast-check'
+import type { LocalTimeEntry } from '@/features/sync/local-entry'
+import { buildClient, buildGuidelines, buildLocalTimeEntry } from '@/test/builders'
+import { buildFormContext, buildTimeValues } from '@/test/form-context'
+import { addPart, divideEvenly, planSplit, proposeParts, type PlannedPart } from './split-plan'
+
+function buildContext(overrides: Partial<LocalTimeEntry>) {
+  const original = buildLocalTimeEntry(overrides)
+  const quarterHourClient = buildClient({
+    id: 'client-2',
+    guidelines: buildGuidelines({ roundingMinutes: 15 }),
+  })
+  const context = buildFormContext({
+    entries: [original],
+    codes: { clients: [buildClient(), quarterHourClient] },
+  })
+  return { ...context, original, createId: randomUUID }
+}
+
+function listEntries(plan: PlannedPart[]) {
+  return plan.map(({ entry }) => entry).filter((entry) => entry.kind === 'time')
+}
+
+it('proposes one entry for each task, with its itemised time', () => {
+  const context = buildContext({
+    narrative: 'Draft brief (1.2); call with client on exhibits (.3)',
+    durationMinutes: 90,
+    unroundedSeconds: 5400,
+  })
+
+  expect(listEntries(planSplit(proposeParts(context), context))).toMatchObject([
+    { narrative: 'Draft brief', durationMinutes: 72 },
+    { narrative: 'Call with client on exhibits', durationMinutes: 18 },
+  ])
+})
+
+it('leaves the id and the timer with the first entry only', () => {
+  const context = buildContext({ id: 'original', timerId: 'timer' })
+
+  expect(proposeParts(context)).toMatchObject([
+    { id: 'original', timerId: 'timer' },
+    { id: expect.not.stringMatching('original'), timerId: null },
+  ])
+})
+
+it('rounds each entry with its own client’s unit', () => {
+  const parts = [buildTimeValues({ hours: '0.4' }), buildTimeValues({ clientId: 'client-2' })]
+
+  expect(listEntries(planSplit(parts, buildContext({})))).toMatchObject([
+    { unroundedSeconds: 1440, durationMinutes: 24 },
+    { unroundedSeconds: 2160, durationMinutes: 45 },
+  ])
+})
+
+it('refuses a plan that leaves the last entry no time', () => {
+  const plan = planSplit([buildTimeValues({ hours: '1.0' }), buildTimeValues()], buildContext({}))
+
+  expect(plan[1]?.violations).toEqual([{ field: 'durationMinutes', reason: 'required' }])
+})
+
+it('refuses a plan whose rounding takes the day over its limit', () => {
+  const context = buildContext({ durationMinutes: 1440, unroundedSeconds: 86_400 })
+
+  const plan = planSplit([buildTimeValues({ hours: '7m' }), buildTimeValues()], context)
+
+  expect(plan[0]?.violations).toMatchObject([{ reason: 'day_limit_exceeded' }])
+})
+
+it('keeps the unrounded total exactly, for any duration and number of entries', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 80_000 }),
+      fc.nat(8),
+      fc.boolean(),
+      (seconds, addedCount, isEven) => {
+        const context = buildContext({ unroundedSeconds: seconds })
+        let parts = proposeParts(context)
+        for (let index = 0; index < addedCount; index += 1) parts = addPart(parts, context)
+
+        const entries = listEntries(
+          planSplit(isEven ? divideEvenly(parts, context) : parts, context),
+        )
+
+        expect(entries.reduce((total, entry) => total + (entry.unroundedSeconds ?? 0), 0)).toBe(
+          seconds,
+        )
+      },
+    ),
+  )
+})

@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/data/empty-state'
+import { LoadingState } from '@/components/data/loading-state'
+import { Screen } from '@/components/layout/screen'
+import { useEntry, useIsReadOnly } from '@/features/account/account-hooks'
+import { useCodes } from '@/features/codes/use-codes'
+import { extractEntryInput } from '@/features/sync/entry-record'
+import { useGoBack } from '@/lib/use-go-back'
+import { useFrozenValue } from '../use-frozen-value'
+import { SplitForm } from './split-form'
+
+export function SplitScreen(): ReactElement {
+  const { t } = useTranslation('editor')
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const goBack = useGoBack()
+  const { isReady } = useCodes()
+  const isReadOnly = useIsReadOnly()
+  // The split's own writes shorten the entry. Ignoring them lets a retry repeat the same plan.
+  const [isConfirmed, setIsConfirmed] = useState(false)
+  const entry = useFrozenValue(useEntry(id), isConfirmed)
+  const canSplit =
+    entry?.kind === 'time' && entry.isEditable && entry.durationMinutes && !isReadOnly
+
+  if (canSplit && isReady) {
+    // A change from elsewhere starts a new plan, since the old one would not add up.
+    const contentKey = JSON.stringify(extractEntryInput(entry))
+    return <SplitForm key={contentKey} original={entry} onConfirm={() => setIsConfirmed(true)} />
+  }
+  return (
+    <Screen title={t('split.title')} onBack={goBack}>
+      {canSplit ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon="git-branch-outline"
+          message={t('split.unavailable')}
+          action={{ label: t('missing.action'), onPress: goBack }}
+        />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod'
+import { getUnroundedSeconds } from '@/features/rules/round-entry'
+import { codeLabelsSchema, entryInputSchema } from '@/features/sync/entry-schema'
+import type { EntryEdit, EntryStore } from '@/features/sync/entry-store'
+import type { LocalTimeEntry } from '@/features/sync/local-entry'
+import type { KeyValueStorage } from '@/lib/key-value-storage'
+import { readStoredValue, writeStoredValue } from '@/lib/stored-value'
+
+const JOURNAL_KEY = 'pending-split'
+
+const journalSchema = z.object({
+  originalId: z.string(),
+  originalSeconds: z.number(),
+  newDrafts: z.array(z.object({ entry: entryInputSchema, labels: codeLabelsSchema })),
+})
+
+export type SplitDraft = Pick<EntryEdit, 'entry' | 'labels'>
+
+interface SplitStores {
+  storage: KeyValueStorage
+  entryStore: EntryStore
+}
+
+/**
+ * Replaces `original` with `drafts`, one of which has its id. Storage has no transactions, so the
+ * new drafts go to a journal first. Shortening the original is the commit point: an interruption
+ * before it changes nothing, and `completePendingSplit` finishes the work after it.
+ */
+export async function storeSplit(
+  stores: SplitStores,
+  original: LocalTimeEntry,
+  drafts: readonly SplitDraft[],
+): Promise<void> {
+  const shortened = drafts.find(({ entry }) => entry.id === original.id)
+  if (!shortened) throw new Error(`drafts must include the original entry ${original.id}`)
+
+  await completePendingSplit(stores)
+  const originalSeconds = getUnroundedSeconds(original)
+  // A retry after a failure past the commit point has just been completed from its journal.
+  if (!hasDuration(stores.entryStore, original.id, originalSeconds)) return
+
+  await writeStoredValue(stores.storage, JOURNAL_KEY, {
+    originalId: original.id,
+    originalSeconds,
+    newDrafts: drafts.filter((draft) => draft !== shortened),
+  })
+  try {
+    await stores.entryStore.saveEntry({ ...shortened, baseVersion: original.baseVersion })
+  } finally {
+    await completePendingSplit(stores)
+  }
+}
+
+/** Finishes or abandons an interrupted split. It runs at launch, before the first sync. */
+export async function completePendingSplit({ storage, entryStore }: SplitStores): Promise<void> {
+  const journal = await readStoredValue(storage, JOURNAL_KEY, journalSchema)
+  if (journal.status !== 'found') return
+
+  const { originalId, originalSeconds, newDrafts } = journal.value
+  if (!hasDuration(entryStore, originalId, originalSeconds)) {
+    for (const draft of newDrafts) await entryStore.createEntryIfAbsent(draft)
+  }
+  await storage.removeItem(JOURNAL_KEY)
+}
+
+function hasDuration(entryStore: EntryStore, entryId: string, seconds: number): boolean {
+  const entry = entryStore.getEntry(entryId)
+  return entry?.kind === 'time' && getUnroundedSeconds(entry) === seconds
+}

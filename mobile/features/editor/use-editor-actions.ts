@@ -1,0 +1,104 @@
+import { useRouter } from 'expo-router'
+import isDeepEqual from 'fast-deep-equal'
+import { useAccount } from '@/features/account/account-context'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { useTimerActions } from '@/features/timers/use-timer-actions'
+import { useGoBack } from '@/lib/use-go-back'
+import { useServices } from '@/services/services-context'
+import { getDuplicateHref, getEntryHref } from './entry-routes'
+import { copyValues } from './form/new-values'
+import type { SubmitAction } from './form/validate-form'
+import type { FormBase } from './unsaved-form-store'
+import { useDeleteEntry } from './use-delete-entry'
+import type { EntryForm } from './use-entry-form'
+import type { ExclusiveAction } from './use-exclusive-action'
+import type { SubmitEntry } from './use-submit-entry'
+
+type Navigate = () => void
+
+export interface EditorActions {
+  saveDraft: (navigate?: Navigate) => void
+  discardChanges: (navigate: Navigate) => void
+  releaseEntry: () => void
+  deleteDraft: () => void
+  saveAndNew: () => void
+  saveAsNewDraft: (navigate?: Navigate) => void
+  duplicateEntry: () => void
+  startTimer: () => void
+  continueDraft: () => void
+  splitDraft: () => void
+  openConflict: () => void
+}
+
+interface EditorActionOptions {
+  form: EntryForm
+  base: FormBase
+  entry: LocalEntry | undefined
+  submitEntry: SubmitEntry
+  loadEntry: (entry: LocalEntry) => void
+  runAction: ExclusiveAction['runAction']
+}
+
+export function useEditorActions(options: EditorActionOptions): EditorActions {
+  const { form, base, entry, submitEntry, loadEntry, runAction } = options
+  const router = useRouter()
+  const goBack = useGoBack()
+  const { crypto } = useServices()
+  const { activityQueue } = useAccount()
+  const timerActions = useTimerActions()
+  const deleteEntry = useDeleteEntry()
+
+  function submitForm(action: SubmitAction): Promise<LocalEntry | undefined> {
+    return submitEntry(form.state.values, action, base.version ?? 0)
+  }
+
+  function submitAndLeave(action: SubmitAction, navigate: Navigate): void {
+    void runAction(async () => (await submitForm(action)) && navigate)
+  }
+
+  /** Saves the form if it differs from the stored entry, then acts on that entry. */
+  function actOnStoredEntry(act: (stored: LocalEntry) => Promise<Navigate | void>): void {
+    void runAction(async () => {
+      const isStored = entry && isDeepEqual(form.state.values, base.values)
+      const stored = isStored ? entry : await submitForm('save')
+      if (!stored) return undefined
+      loadEntry(stored)
+      return act(stored)
+    })
+  }
+
+  function runTimer(timerAction: 'startTimerFromEntry' | 'continueDraft'): void {
+    actOnStoredEntry(async (stored) => {
+      const isStarted = await timerActions[timerAction](stored)
+      return isStarted ? () => router.dismissTo('/') : undefined
+    })
+  }
+
+  return {
+    saveDraft: (navigate = goBack) => submitAndLeave('save', navigate),
+    discardChanges: (navigate) => void runAction(async () => navigate),
+    releaseEntry: () => submitAndLeave('release', goBack),
+    deleteDraft() {
+      void runAction(async () => (entry && (await deleteEntry(entry)) ? goBack : undefined))
+    },
+    saveAndNew() {
+      const { kind, date } = form.state.values
+      submitAndLeave('save', () => router.replace(`/${kind}/new?date=${date}`))
+    },
+    saveAsNewDraft(navigate = goBack) {
+      const values = copyValues(form.state.values, crypto.createUuid())
+      void runAction(async () => (await submitEntry(values, 'save', 0)) && navigate)
+    },
+    duplicateEntry() {
+      actOnStoredEntry(async (stored) => {
+        activityQueue.recordEvent('entry_duplicated')
+        return () => router.replace(getDuplicateHref(stored))
+      })
+    },
+    startTimer: () => runTimer('startTimerFromEntry'),
+    continueDraft: () => runTimer('continueDraft'),
+    splitDraft: () => actOnStoredEntry(async (stored) => router.push(`/split/${stored.id}`)),
+    openConflict: () =>
+      actOnStoredEntry(async (stored) => () => router.replace(getEntryHref(stored))),
+  }
+}

@@ -1,0 +1,65 @@
+import {
+  useForm,
+  type DeepKeys,
+  type FormValidateFn,
+  type ReactFormExtendedApi,
+} from '@tanstack/react-form'
+import type { Violation } from '@tenths/api-client'
+import { useCallback, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { formatHours } from '@/features/rules/hours'
+import { useViolationMessage } from '@/features/rules/use-violation-message'
+import { buildEntry } from './form/build-entry'
+import type { FormValues } from './form/form-values'
+import { calculateDayMinutes, findVisibleViolations } from './form/validate-form'
+import { useFormContext } from './use-form-context'
+
+// TanStack Form has one type parameter for each kind of validator; only `onChange` is in use.
+type None = undefined
+// prettier-ignore
+export type EntryForm = ReactFormExtendedApi<
+  FormValues, None, FormValidateFn<FormValues>, None, None, None, None, None, None, None, None, unknown
+>
+export type FieldName = DeepKeys<FormValues>
+
+export function getFieldName({ field }: Violation): string {
+  return field === 'durationMinutes' ? 'duration' : field
+}
+
+/** Replaces every value at once, for a change that affects several fields. */
+export function replaceValues(form: EntryForm, values: FormValues): void {
+  form.reset(values, { keepDefaultValues: true })
+  form.validateSync('change')
+}
+
+/** Creates the form, which validates every field on each change of its values or of the rules' data. */
+export function useEntryForm(defaultValues: FormValues, showsMissingValues: boolean): EntryForm {
+  const { t } = useTranslation('editor')
+  const context = useFormContext()
+  const getViolationMessage = useViolationMessage()
+
+  // Errors are strings, so a field whose error is unchanged does not render again.
+  const validateValues = useCallback<FormValidateFn<FormValues>>(
+    ({ value }) => {
+      function getMessage(violation: Violation): string {
+        if (violation.reason !== 'day_limit_exceeded') return getViolationMessage(violation)
+        const dayMinutes = calculateDayMinutes(buildEntry(value, context), context.entries)
+        return t('hours.dayLimit', {
+          total: formatHours(dayMinutes),
+          limit: Number(violation.detail),
+        })
+      }
+
+      const violations = findVisibleViolations(value, showsMissingValues, context)
+      const errors = violations.map((violation) => [getFieldName(violation), getMessage(violation)])
+      return { fields: Object.fromEntries(errors) }
+    },
+    [context, getViolationMessage, showsMissingValues, t],
+  )
+
+  const form: EntryForm = useForm({ defaultValues, validators: { onChange: validateValues } })
+  useEffect(() => {
+    form.validateSync('change')
+  }, [form, validateValues])
+  return form
+}

@@ -1,0 +1,51 @@
+import isDeepEqual from 'fast-deep-equal'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { hasSameContent } from '@/features/sync/entry-record'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { buildEntry } from './form/build-entry'
+import { convertToFormValues, type FormValues } from './form/form-values'
+import { mergeValues } from './form/merge-values'
+import type { FormBase } from './unsaved-form-store'
+import { replaceValues, type EntryForm } from './use-entry-form'
+import { useFormContext } from './use-form-context'
+
+interface FormBaseState {
+  base: FormBase
+  /** Whether the stored entry and the user changed the same field. Saving is then a conflict. */
+  isOutdated: boolean
+  /** Replaces the user's input with `entry`. */
+  loadEntry: (entry: LocalEntry) => void
+}
+
+/** Keeps an open form in step with its stored entry, without overwriting what the user typed. */
+export function useFormBase(
+  form: EntryForm,
+  initialBase: FormBase,
+  entry: LocalEntry | undefined,
+): FormBaseState {
+  const context = useFormContext()
+  const [base, setBase] = useState(initialBase)
+  const latestValues = entry && convertToFormValues(entry, context.decimalSeparator)
+  const isOutdated = latestValues !== undefined && !isDeepEqual(latestValues, base.values)
+
+  function rebaseForm(latest: LocalEntry, values?: FormValues): void {
+    const baseValues = convertToFormValues(latest, context.decimalSeparator)
+    setBase({ values: baseValues, version: latest.baseVersion })
+    replaceValues(form, values ?? baseValues)
+  }
+
+  const mergeEntry = useEffectEvent((latest: LocalEntry) => {
+    const { values } = form.state
+    if (!latestValues || (!isOutdated && base.version === latest.baseVersion)) return
+    const merged = mergeValues(base.values, values, latestValues)
+    if (merged) return rebaseForm(latest, merged)
+    // The app was killed after storing this input but before forgetting it.
+    if (hasSameContent(buildEntry(values, context), latest)) rebaseForm(latest)
+  })
+
+  useEffect(() => {
+    if (entry) mergeEntry(entry)
+  }, [entry])
+
+  return { base, isOutdated, loadEntry: rebaseForm }
+}
