@@ -1,0 +1,45 @@
+import { foldText, splitWords, tokenizeQuery } from './tokenize'
+
+export interface TextSegment {
+  text: string
+  isMatch: boolean
+}
+
+/** Returns the index after the last character of `token` read from `start`, or `start` on a mismatch. */
+function findTokenEnd(foldedCharacters: readonly string[], start: number, token: string): number {
+  let prefix = ''
+  for (let index = start; index < foldedCharacters.length; index++) {
+    prefix = `${prefix}${foldedCharacters[index]}`.replace(/^0/, '')
+    if (prefix.startsWith(token)) return index + 1
+    if (!token.startsWith(prefix)) break
+  }
+  return start
+}
+
+/** Folds one character. Punctuation gives an empty string, so a token can span it but not a space. */
+function foldCharacter(character: string): string {
+  return character === ' ' ? character : splitWords(foldText(character)).join('')
+}
+
+/** Divides `text` into segments and marks the word prefixes that `query` matches. */
+export function splitByMatches(text: string, query: string): TextSegment[] {
+  const tokens = tokenizeQuery(query)
+  if (tokens.length === 0) return [{ text, isMatch: false }]
+
+  const characters = text.match(/.[\u0300-\u036f]*/gsu) ?? []
+  const foldedCharacters = characters.map(foldCharacter)
+  const segments: TextSegment[] = []
+  let matchEnd = 0
+  characters.forEach((character, index) => {
+    const isWordStart = foldedCharacters[index]?.trim() && !foldedCharacters[index - 1]?.trim()
+    if (isWordStart) {
+      const tokenEnds = tokens.map((token) => findTokenEnd(foldedCharacters, index, token))
+      matchEnd = Math.max(matchEnd, ...tokenEnds)
+    }
+    const isMatch = index < matchEnd
+    const lastSegment = segments.at(-1)
+    if (lastSegment?.isMatch === isMatch) lastSegment.text += character
+    else segments.push({ text: character, isMatch })
+  })
+  return segments
+}

@@ -1,0 +1,44 @@
+import type { ClientDocument, SearchIndex } from './search-index'
+import {
+  buildSearchResults,
+  collectMatches,
+  compareText,
+  countPostings,
+  sortByRarity,
+  type SearchResults,
+} from './search-results'
+import { buildNumberKey, tokenizeQuery } from './tokenize'
+
+/**
+ * Finds open clients by number or name: an exact number first, then in name order.
+ * `clientIds` restricts the results to those clients, in that order.
+ */
+export function searchClients(
+  { clients, clientPrefixes }: SearchIndex,
+  query: string,
+  clientIds?: readonly string[],
+): SearchResults {
+  const tokens = sortByRarity(tokenizeQuery(query), (token) =>
+    countPostings(clientPrefixes.findPostingLists(token)),
+  )
+  const wordPrefixes = tokens.map((token) => ` ${token}`)
+
+  function isMatch(client: ClientDocument): boolean {
+    return client.isOpen && wordPrefixes.every((prefix) => client.text.includes(prefix))
+  }
+
+  if (clientIds) {
+    return buildSearchResults([], clientIds.flatMap((id) => clients.get(id) ?? []).filter(isMatch))
+  }
+
+  const [rarestToken] = tokens
+  const exactMatches = collectMatches(
+    rarestToken ? [clientPrefixes.findByNumber(buildNumberKey(query))] : [],
+    (client) => client.isOpen,
+  )
+  const otherMatches = collectMatches(
+    rarestToken ? clientPrefixes.findPostingLists(rarestToken) : [clients.values()],
+    isMatch,
+  ).sort((first, second) => compareText(first.text, second.text))
+  return buildSearchResults(exactMatches, otherMatches)
+}

@@ -1,0 +1,166 @@
+import type { Client, Matter } from '@tenths/api-client'
+import { buildClient, buildMatter } from '@/test/builders'
+import { createSearchIndex, indexClient, indexMatter } from './search-index'
+import { searchMatters } from './search-matters'
+
+const alder = buildClient({ id: 'alder', number: '10234', name: 'Alder Logistics' })
+const corvid = buildClient({ id: 'corvid', number: '20871', name: 'Corvid Systems' })
+
+function buildAlderMatter(overrides: Partial<Matter>) {
+  return buildMatter({
+    clientId: 'alder',
+    number: '0017',
+    name: 'Harbour Lease Dispute',
+    ...overrides,
+  })
+}
+
+function buildIndex(matters: Partial<Matter>[], clients: Client[] = [alder, corvid]) {
+  const index = createSearchIndex()
+  clients.forEach((client) => indexClient(index, client))
+  matters.forEach((matter) => indexMatter(index, buildAlderMatter(matter)))
+  return index
+}
+
+function buildNumberedMatters(count: number, firstNumber: number) {
+  return Array.from({ length: count }, (_, index) => ({
+    id: `matter-${index}`,
+    number: String(firstNumber + index),
+  }))
+}
+
+describe('searchMatters', () => {
+  it.each([
+    ['muller', 'Müller Estate'],
+    ['MÜLLER', 'Muller Estate'],
+    ['muller', 'Mu\u0308ller Estate'],
+    ['obrien', 'O’Brien Trust'],
+    ['o’brien', "O'Brien Trust"],
+    ["o'brien", 'OBrien Trust'],
+    ['brien', 'O’Brien Trust'],
+    ['sorensen', 'Sørensen Charter'],
+    ['lodz', 'Łódź Plant'],
+    ['strasse', 'Straße 12'],
+    ['aero', 'Ærø Ferry'],
+    ['jp mercer', 'J.P. Mercer Loan'],
+    ['j.p. mercer', 'JP Mercer Loan'],
+    ['smithjones', 'Smith-Jones Merger'],
+    ['dispute, harb', 'Harbour Lease Dispute'],
+    ['аренд', 'Договор аренды'],
+    ['h', 'Harbour Lease Dispute'],
+  ])('finds %j in the name %j', (query, name) => {
+    const index = buildIndex([
+      { id: 'expected', name },
+      { id: 'other', name: 'Fleet Financing' },
+    ])
+
+    expect(searchMatters(index, query).ids).toEqual(['expected'])
+  })
+
+  it.each([
+    'alder',
+    'lease alder',
+    '10234',
+    '0017',
+    '10234-0017',
+    '10234.17',
+    '102340017',
+    '10234-00',
+  ])('finds a matter by its client or number with %j', (query) => {
+    const index = buildIndex([
+      { id: 'expected' },
+      { id: 'other', clientId: 'corvid', number: '0003' },
+    ])
+
+    expect(searchMatters(index, query).ids).toEqual(['expected'])
+  })
+
+  it('requires every word of the query', () => {
+    expect(searchMatters(buildIndex([{ id: 'harbour' }]), 'harbour patent').ids).toEqual([])
+  })
+
+  it('matches the start of a word only', () => {
+    expect(searchMatters(buildIndex([{ id: 'harbour' }]), 'ease').ids).toEqual([])
+  })
+
+  it.each(['10234.17', '17'])(
+    'lists the exact number first for %j among 100 longer ones',
+    (query) => {
+      const index = buildIndex([
+        ...buildNumberedMatters(100, 1700),
+        { id: 'exact', number: '0017' },
+      ])
+
+      expect(searchMatters(index, query).ids[0]).toBe('exact')
+    },
+  )
+
+  it('orders other matches by client number, then matter number', () => {
+    const index = buildIndex([
+      { id: 'third', clientId: 'corvid', number: '1' },
+      { id: 'second', number: '10' },
+      { id: 'first', number: '9' },
+    ])
+
+    expect(searchMatters(index, 'lease').ids).toEqual(['first', 'second', 'third'])
+  })
+
+  it('returns 50 results and reports that more match', () => {
+    const results = searchMatters(buildIndex(buildNumberedMatters(51, 1)), '')
+
+    expect(results.ids).toHaveLength(50)
+    expect(results.hasMore).toBe(true)
+  })
+
+  it('hides a closed matter', () => {
+    expect(searchMatters(buildIndex([{ open: false }]), '10234-0017').ids).toEqual([])
+  })
+
+  it('hides the matters of a closed client', () => {
+    const index = buildIndex([{ id: 'harbour' }], [{ ...alder, open: false }])
+
+    expect(searchMatters(index, 'harbour').ids).toEqual([])
+  })
+
+  it('hides another client’s matter even for its exact number', () => {
+    const index = buildIndex([{ id: 'harbour' }])
+
+    expect(searchMatters(index, '10234-0017', { clientId: 'corvid' }).ids).toEqual([])
+  })
+
+  it('keeps the order of matterIds', () => {
+    const index = buildIndex([{ id: 'a' }, { id: 'b' }, { id: 'c', name: 'Patent Appeal' }])
+
+    expect(searchMatters(index, 'lease', { matterIds: ['c', 'b', 'a'] }).ids).toEqual(['b', 'a'])
+  })
+
+  it('forgets the previous name of a renamed matter', () => {
+    const index = buildIndex([{ id: 'renamed' }, { id: 'renamed', name: 'Quay Lease' }])
+
+    expect(searchMatters(index, 'harbour').ids).toEqual([])
+    expect(searchMatters(index, 'lease').ids).toEqual(['renamed'])
+  })
+
+  it('hides a matter that closes after it was indexed', () => {
+    const index = buildIndex([{ id: 'harbour' }, { id: 'harbour', open: false }])
+
+    expect(searchMatters(index, '').ids).toEqual([])
+  })
+
+  it('finds a matter by the new name of its client', () => {
+    const index = buildIndex([{ id: 'harbour' }])
+
+    indexClient(index, { ...alder, name: 'Birch Freight' })
+
+    expect(searchMatters(index, 'birch').ids).toEqual(['harbour'])
+    expect(searchMatters(index, 'alder').ids).toEqual([])
+  })
+
+  it('finds a matter that was indexed before its client', () => {
+    const index = buildIndex([{ id: 'harbour' }], [])
+
+    indexClient(index, alder)
+
+    expect(searchMatters(index, 'alder harbour').ids).toEqual(['harbour'])
+  })
+})

@@ -1,0 +1,116 @@
+import type { SearchDocument } from './prefix-index'
+import type { MatterDocument, SearchIndex } from './search-index'
+import {
+  buildSearchResults,
+  collectMatches,
+  compareText,
+  countPostings,
+  sortByRarity,
+  type SearchResults,
+} from './search-results'
+import { buildNumberKey, foldText, splitWords, tokenizeQuery } from './tokenize'
+
+const MIN_UNSEPARATED_NUMBER_LENGTH = 3
+
+export interface MatterFilter {
+  /** Restricts the results to one client's matters. */
+  clientId?: string | null
+  /** Restricts the results to these matters, in this order. */
+  matterIds?: readonly string[]
+}
+
+type MatterLists = Iterable<Iterable<MatterDocument>>
+
+/** Yields the matters whose full number, client number or own number equals `query`. */
+function* listExactMatches(index: SearchIndex, query: string): MatterLists {
+  const words = splitWords(foldText(query))
+  if (words.length === 0) return
+
+  const queryKey = buildNumberKey(query)
+  for (const client of index.clientPrefixes.findByNumber(queryKey)) yield client.matters
+  yield index.matterPrefixes.findByNumber(queryKey)
+
+  // A full number divides at a separator, or at any character if it was typed without one.
+  const fullNumber = words.join(' ')
+  for (let offset = 1; offset < fullNumber.length; offset++) {
+    if (words.length > 1 && fullNumber[offset] !== ' ') continue
+    const matterKey = buildNumberKey(fullNumber.slice(offset))
+    const clientKey = buildNumberKey(fullNumber.slice(0, offset))
+    // Without a separator, `10234` must not be read as client 1023, matter 0004.
+    if (words.length === 1 && fullNumber.length - offset < MIN_UNSEPARATED_NUMBER_LENGTH) return
+    for (const client of index.clientPrefixes.findByNumber(clientKey)) {
+      yield client.matters.filter((matter) => matter.numberKey === matterKey)
+    }
+  }
+}
+
+function estimateCandidateCount(index: SearchIndex, token: string): number {
+  const mattersPerClient = index.matters.size / Math.max(index.clients.size, 1)
+  return (
+    countPostings(index.matterPrefixes.findPostingLists(token)) +
+    countPostings(index.clientPrefixes.findPostingLists(token)) * mattersPerClient
+  )
+}
+
+/** Yields the matters that match `token` themselves, then those whose client matches it. */
+function* listCandidates(index: SearchIndex, token: string): MatterLists {
+  const wordPrefix = ` ${token}`
+
+  function hasWordPrefix(document: SearchDocument): boolean {
+    return document.text.includes(wordPrefix)
+  }
+
+  for (const matters of index.matterPrefixes.findPostingLists(token)) {
+    yield matters.filter(hasWordPrefix)
+  }
+  for (const clients of index.clientPrefixes.findPostingLists(token)) {
+    for (const client of clients.filter(hasWordPrefix)) yield client.matters
+  }
+}
+
+function compareNumbers(first: SearchDocument, second: SearchDocument): number {
+  return (
+    first.numberKey.length - second.numberKey.length ||
+    compareText(first.numberKey, second.numberKey)
+  )
+}
+
+/** Finds open matters of open clients: exact numbers first, then in number order. */
+export function searchMatters(
+  index: SearchIndex,
+  query: string,
+  { clientId, matterIds }: MatterFilter = {},
+): SearchResults {
+  const tokens = sortByRarity(tokenizeQuery(query), (token) => estimateCandidateCount(index, token))
+  const wordPrefixes = tokens.map((token) => ` ${token}`)
+
+  function isSelectable({ isOpen, client }: MatterDocument): boolean {
+    return isOpen && client.isOpen && (!clientId || client.id === clientId)
+  }
+
+  function isMatch(matter: MatterDocument): boolean {
+    return (
+      wordPrefixes.every(
+        (prefix) => matter.text.includes(prefix) || matter.client.text.includes(prefix),
+      ) && isSelectable(matter)
+    )
+  }
+
+  function selectCandidates(): MatterLists {
+    if (clientId) return [index.clients.get(clientId)?.matters ?? []]
+    return tokens[0] ? listCandidates(index, tokens[0]) : [index.matters.values()]
+  }
+
+  if (matterIds) {
+    const listedMatters = matterIds.flatMap((id) => index.matters.get(id) ?? [])
+    return buildSearchResults([], listedMatters.filter(isMatch))
+  }
+
+  const otherMatches = collectMatches(selectCandidates(), isMatch).sort(
+    (first, second) => compareNumbers(first.client, second.client) || compareNumbers(first, second),
+  )
+  return buildSearchResults(
+    collectMatches(listExactMatches(index, query), isSelectable),
+    otherMatches,
+  )
+}

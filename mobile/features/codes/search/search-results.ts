@@ -1,0 +1,60 @@
+import type { SearchDocument } from './prefix-index'
+
+export const MAX_RESULT_COUNT = 50
+
+export interface SearchResults {
+  /** Exact number matches first. */
+  ids: string[]
+  exactMatchCount: number
+  /** Whether more than `MAX_RESULT_COUNT` rows match. */
+  hasMore: boolean
+}
+
+/** Collects distinct matches, and stops scanning at one more than `MAX_RESULT_COUNT`. */
+export function collectMatches<Document>(
+  candidateLists: Iterable<Iterable<Document>>,
+  isMatch: (document: Document) => boolean,
+): Document[] {
+  const matches = new Set<Document>()
+  for (const candidates of candidateLists) {
+    for (const candidate of candidates) {
+      if (!isMatch(candidate)) continue
+      matches.add(candidate)
+      if (matches.size > MAX_RESULT_COUNT) return [...matches]
+    }
+  }
+  return [...matches]
+}
+
+export function buildSearchResults(
+  exactMatches: readonly SearchDocument[],
+  otherMatches: readonly SearchDocument[],
+): SearchResults {
+  const ids = [...new Set([...exactMatches, ...otherMatches].map((match) => match.id))]
+  return {
+    ids: ids.slice(0, MAX_RESULT_COUNT),
+    exactMatchCount: Math.min(exactMatches.length, MAX_RESULT_COUNT),
+    hasMore: ids.length > MAX_RESULT_COUNT,
+  }
+}
+
+/** Compares normalised text by code unit, because `localeCompare` is slow on Hermes. */
+export function compareText(first: string, second: string): number {
+  if (first === second) return 0
+  return first < second ? -1 : 1
+}
+
+export function countPostings(postingLists: readonly unknown[][]): number {
+  return postingLists.reduce((count, list) => count + list.length, 0)
+}
+
+/** Sorts `tokens` from the fewest candidates, so that a scan is short and rejects a row early. */
+export function sortByRarity(
+  tokens: readonly string[],
+  countCandidates: (token: string) => number,
+): string[] {
+  return [...new Set(tokens)]
+    .map((token) => ({ token, candidateCount: countCandidates(token) }))
+    .sort((first, second) => first.candidateCount - second.candidateCount)
+    .map(({ token }) => token)
+}

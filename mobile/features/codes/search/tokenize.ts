@@ -1,0 +1,62 @@
+/** Letters that NFKD normalisation does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  ς: 'σ',
+}
+
+const NON_ASCII = /[^ -~]/
+const COMBINING_MARKS = /[\u0300-\u036f]/g
+const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g')
+const TYPOGRAPHIC_APOSTROPHES = /[‘’ʼ´]/g
+const WORDS = /[\p{L}\p{M}\p{N}]+/gu
+const ASCII_WORDS = /[a-z0-9]+/g
+const PUNCTUATED_WORDS = /\b[a-z0-9]+(?:['.&/-][a-z0-9]+)+/g
+const LEADING_ZEROS = / 0+/g
+/** An apostrophe, or the punctuation inside an initialism such as `j.p.` or `at&t`. */
+const QUERY_JOINERS = /'|([a-z])[.&](?=[a-z]\b)/g
+
+/** Converts `text` to lower case without accents. ASCII skips `normalize`, which is slow on Android. */
+export function foldText(text: string): string {
+  if (!NON_ASCII.test(text)) return text.toLowerCase()
+  return text
+    .replace(TYPOGRAPHIC_APOSTROPHES, "'")
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_MARKS, '')
+    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+}
+
+export function splitWords(foldedText: string): string[] {
+  return foldedText.match(NON_ASCII.test(foldedText) ? WORDS : ASCII_WORDS) ?? []
+}
+
+/**
+ * Normalises `text` to words that each follow a space, so that a word-prefix test is one `includes`
+ * call. `O'Brien 0017` gives ` o brien 17 obrien`: a punctuated word is stored split and joined.
+ */
+export function buildSearchText(text: string): string {
+  const foldedText = foldText(text)
+  const words = splitWords(foldedText)
+  foldedText.match(PUNCTUATED_WORDS)?.forEach((word) => words.push(splitWords(word).join('')))
+  return ` ${words.join(' ')}`.replace(LEADING_ZEROS, ' ')
+}
+
+/** Splits `query` into the word prefixes that a match must contain, without leading zeros. */
+export function tokenizeQuery(query: string): string[] {
+  return splitWords(foldText(query).replace(QUERY_JOINERS, '$1'))
+    .map((word) => word.replace(/^0+/, ''))
+    .filter((word) => word !== '')
+}
+
+/** Normalises a number for exact comparison: `10234-0017` and `10234.17` give the same key. */
+export function buildNumberKey(number: string): string {
+  return ` ${splitWords(foldText(number)).join(' ')}`.replace(LEADING_ZEROS, ' ')
+}
