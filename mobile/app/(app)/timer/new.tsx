@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react'
+import { TimerScreen } from '@/features/timers/screen/timer-screen'
+
+export default function NewTimerRoute(): ReactElement {
+  return <TimerScreen />
+}

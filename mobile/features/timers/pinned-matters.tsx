@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListGroup } from '@/components/data/list-group'
+import { ListRow } from '@/components/data/list-row'
+import { Section } from '@/components/data/section'
+import { Chip } from '@/components/ui/chip'
+import { ChipRow } from '@/components/ui/chip-row'
+import { IconButton } from '@/components/ui/icon-button'
+import { useIsReadOnly, useTimers } from '@/features/account/account-hooks'
+import { usePinnedMatters } from '@/features/codes/use-pinned-matters'
+import { useTimerActions } from './use-timer-actions'
+
+/** Starts or switches to a pinned matter's timer in one tap. The running matter is left out. */
+export function PinnedMatters({ layout }: { layout: 'chips' | 'list' }): ReactElement | null {
+  const { t } = useTranslation('timers')
+  const { switchToMatter } = useTimerActions()
+  const isReadOnly = useIsReadOnly()
+  const runningMatterId = useTimers().find((timer) => timer.state === 'running')?.matterId
+  const matters = usePinnedMatters().pinnedMatters.filter((pin) => pin.matterId !== runningMatterId)
+  if (isReadOnly || matters.length === 0) return null
+
+  if (layout === 'chips') {
+    return (
+      <ChipRow>
+        {matters.map((matter) => (
+          <Chip
+            key={matter.matterId}
+            label={matter.labels.matterName ?? ''}
+            accessibilityLabel={t('startNamed', { name: matter.labels.matterName })}
+            variant="tint"
+            icon="play"
+            onPress={() => switchToMatter(matter)}
+          />
+        ))}
+      </ChipRow>
+    )
+  }
+
+  return (
+    <Section label={t('pinnedMatters')}>
+      <ListGroup>
+        {matters.map((matter) => (
+          <ListRow
+            key={matter.matterId}
+            title={matter.labels.matterName}
+            subtitle={matter.labels.clientName}
+            trailing={
+              <IconButton
+                icon="play"
+                variant="tint"
+                label={t('startNamed', { name: matter.labels.matterName })}
+                onPress={() => switchToMatter(matter)}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  )
+}

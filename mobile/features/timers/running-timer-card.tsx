@@ -1,0 +1,94 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { HeroCard } from '@/components/ui/hero-card'
+import { IconButton } from '@/components/ui/icon-button'
+import { Text } from '@/components/ui/text'
+import { useIsReadOnly } from '@/features/account/account-hooks'
+import { formatMatterNumber, joinLabels } from '@/features/codes/code-labels'
+import { formatHours } from '@/features/rules/hours'
+import type { LocalTimer } from '@/features/sync/timer-store'
+import { formatElapsedTime, WIDE_CLOCK_SECONDS } from './elapsed-time'
+import { useTimerActions } from './use-timer-actions'
+import { useTimerReading } from './use-timer-reading'
+import { useTimerSummary } from './use-timer-summary'
+
+export function RunningTimerCard({ timer }: { timer: LocalTimer }): ReactElement {
+  const { t } = useTranslation('timers')
+  const { pauseTimer, stopTimer } = useTimerActions()
+  const isReadOnly = useIsReadOnly()
+  const { name, destination } = useTimerSummary(timer)
+  const codeDetail = joinLabels([timer.labels.clientName, formatMatterNumber(timer.labels)])
+
+  function openTimer(): void {
+    router.navigate(`/timer/${timer.id}`)
+  }
+
+  return (
+    <HeroCard>
+      <Pressable
+        role="button"
+        aria-label={t('openRunning', { name })}
+        onPress={openTimer}
+        className="-mx-4 -mt-4 px-4 pb-1 pt-3.5 active:opacity-70"
+      >
+        <Text weight="semibold" color="hero-foreground" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="small" color="hero-muted" numberOfLines={2}>
+          {codeDetail || timer.note || t('chooseMatter')}
+        </Text>
+        {destination ? (
+          <Text variant="small" weight="semibold" color="hero-muted">
+            {destination}
+          </Text>
+        ) : null}
+      </Pressable>
+      <View className="flex-row items-center gap-2.5">
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={openTimer}
+          className="min-h-12 flex-1 justify-center active:opacity-70"
+        >
+          <CardClock timer={timer} />
+        </Pressable>
+        <IconButton
+          icon="pause"
+          variant="hero"
+          label={t('pauseTimer')}
+          onPress={() => pauseTimer(timer.id)}
+        />
+        {!isReadOnly && (
+          <IconButton
+            icon="stop"
+            variant="hero-solid"
+            label={t('stopTimer')}
+            onPress={() => stopTimer(timer.id)}
+          />
+        )}
+      </View>
+    </HeroCard>
+  )
+}
+
+function CardClock({ timer }: { timer: LocalTimer }): ReactElement {
+  const { t } = useTranslation('timers')
+  const { elapsedSeconds, billedMinutes, includesDraft } = useTimerReading(timer)
+
+  return (
+    <View className="flex-row flex-wrap items-baseline gap-x-2">
+      <Text
+        role="timer"
+        variant={elapsedSeconds < WIDE_CLOCK_SECONDS ? 'display' : 'title'}
+        color="hero-foreground"
+      >
+        {formatElapsedTime(elapsedSeconds)}
+      </Text>
+      <Text variant="small" color="hero-muted">
+        {t(includesDraft ? 'billsWithDraft' : 'bills', { hours: formatHours(billedMinutes) })}
+      </Text>
+    </View>
+  )
+}

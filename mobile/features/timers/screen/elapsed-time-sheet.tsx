@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ConfirmSheet } from '@/components/ui/confirm-sheet'
+import { TextField } from '@/components/ui/text-field'
+import { MAX_DURATION_SECONDS, MAX_NUMBER_TEXT_LENGTH } from '@/features/rules/limits'
+import { parseHours } from '@/features/rules/parse-hours'
+import type { LocalTimer } from '@/features/sync/timer-store'
+import { useServices } from '@/services/services-context'
+import { calculateElapsedSeconds } from '../elapsed-time'
+
+interface ElapsedTimeSheetProps {
+  timer: LocalTimer
+  roundingMinutes: number
+  onAdjust(deltaSeconds: number): void
+  onClose(): void
+}
+
+/** Sets the elapsed time directly, for a timer that was left running for hours. */
+export function ElapsedTimeSheet({
+  timer,
+  roundingMinutes,
+  onAdjust,
+  onClose,
+}: ElapsedTimeSheetProps): ReactElement {
+  const { t } = useTranslation(['timers', 'common'])
+  const { clock } = useServices()
+  const [text, setText] = useState('')
+  const [refusedText, setRefusedText] = useState<string>()
+
+  function saveElapsedTime(): void {
+    const seconds = parseHours(text, roundingMinutes)
+    if (seconds === null || seconds > MAX_DURATION_SECONDS) {
+      setRefusedText(text)
+      return
+    }
+    onAdjust(seconds - calculateElapsedSeconds(timer, clock()))
+    onClose()
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen
+      onClose={onClose}
+      title={t('adjust.title')}
+      confirmLabel={t('common:save')}
+      onConfirm={saveElapsedTime}
+    >
+      <TextField
+        label={t('adjust.label')}
+        hint={t('adjust.hint')}
+        error={text === refusedText ? t('adjust.invalid') : undefined}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={saveElapsedTime}
+        keyboardType="numbers-and-punctuation"
+        enterKeyHint="done"
+        maxLength={MAX_NUMBER_TEXT_LENGTH}
+        autoCorrect={false}
+        autoFocus
+      />
+    </ConfirmSheet>
+  )
+}

@@ -1,0 +1,25 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/data/empty-state'
+import { useEntries } from '@/features/account/account-hooks'
+
+export function EndedTimerState({ timerId }: { timerId: string }): ReactElement {
+  const { t } = useTranslation('timers')
+  const entryId = useEntries().find(
+    (entry) => entry.kind === 'time' && entry.timerId === timerId,
+  )?.id
+
+  return (
+    <EmptyState
+      icon="stopwatch-outline"
+      title={t('stopped.title')}
+      message={t('stopped.message')}
+      action={
+        entryId
+          ? { label: t('stopped.openEntry'), onPress: () => router.replace(`/time/${entryId}`) }
+          : { label: t('stopped.goToToday'), onPress: () => router.dismissTo('/') }
+      }
+    />
+  )
+}

@@ -1,0 +1,108 @@
+import { minutesToSeconds } from 'date-fns'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Chip } from '@/components/ui/chip'
+import { HeroCard } from '@/components/ui/hero-card'
+import { IconButton } from '@/components/ui/icon-button'
+import { SegmentedRing } from '@/components/ui/segmented-ring'
+import { Text } from '@/components/ui/text'
+import { useFirmSettings } from '@/features/account/account-hooks'
+import { useCodes } from '@/features/codes/use-codes'
+import { formatHours, getRoundingMinutes } from '@/features/rules/hours'
+import type { LocalTimer } from '@/features/sync/timer-store'
+import { useIsCompact } from '@/lib/use-is-compact'
+import { useServices } from '@/services/services-context'
+import { countTenthsInHour, formatElapsedTime, WIDE_CLOCK_SECONDS } from '../elapsed-time'
+import { hasStarted } from '../timer-transitions'
+import { useTimerReading } from '../use-timer-reading'
+import { ElapsedTimeSheet } from './elapsed-time-sheet'
+
+const DIAL_SIZES = {
+  regular: { ringSize: 224, clockVariant: 'timer', wideClockVariant: 'display' },
+  compact: { ringSize: 176, clockVariant: 'display', wideClockVariant: 'title' },
+} as const
+
+interface TimerDialProps {
+  timer: LocalTimer
+  isReadOnly: boolean
+  onAdjust(deltaSeconds: number): void
+}
+
+export function TimerDial({ timer, isReadOnly, onAdjust }: TimerDialProps): ReactElement {
+  const { t } = useTranslation('timers')
+  const { haptics } = useServices()
+  const minutes = getRoundingMinutes(useFirmSettings(), useCodes().getClient(timer.clientId))
+  const [isEditing, setIsEditing] = useState(false)
+
+  function addMinutes(deltaMinutes: number): void {
+    haptics.playSelection()
+    onAdjust(minutesToSeconds(deltaMinutes))
+  }
+
+  return (
+    <HeroCard className="items-center gap-2">
+      <View className="py-3">
+        <DialClock timer={timer} />
+      </View>
+      {!isReadOnly && (
+        <>
+          <View className="flex-row flex-wrap justify-center gap-x-2">
+            <Chip
+              variant="hero"
+              label={t('adjust.subtract', { minutes })}
+              accessibilityLabel={t('adjust.subtractLabel', { count: minutes })}
+              onPress={() => addMinutes(-minutes)}
+              isDisabled={!hasStarted(timer)}
+            />
+            <Chip
+              variant="hero"
+              label={t('adjust.add', { minutes })}
+              accessibilityLabel={t('adjust.addLabel', { count: minutes })}
+              onPress={() => addMinutes(minutes)}
+            />
+          </View>
+          <IconButton
+            icon="create-outline"
+            color="hero-muted"
+            label={t('adjust.title')}
+            onPress={() => setIsEditing(true)}
+            className="absolute right-1.5 top-1.5"
+          />
+        </>
+      )}
+      {isEditing && (
+        <ElapsedTimeSheet
+          timer={timer}
+          roundingMinutes={minutes}
+          onAdjust={onAdjust}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </HeroCard>
+  )
+}
+
+function DialClock({ timer }: { timer: LocalTimer }): ReactElement {
+  const { t } = useTranslation('timers')
+  const { elapsedSeconds, billedMinutes, includesDraft } = useTimerReading(timer)
+  const { ringSize, clockVariant, wideClockVariant } =
+    DIAL_SIZES[useIsCompact() ? 'compact' : 'regular']
+
+  // The ring does not grow with the system text size, so the text inside it is capped.
+  return (
+    <SegmentedRing size={ringSize} filledCount={countTenthsInHour(billedMinutes)}>
+      <Text
+        role="timer"
+        variant={elapsedSeconds < WIDE_CLOCK_SECONDS ? clockVariant : wideClockVariant}
+        color="hero-foreground"
+        maxFontSizeMultiplier={1}
+      >
+        {formatElapsedTime(elapsedSeconds)}
+      </Text>
+      <Text color="hero-muted" maxFontSizeMultiplier={1.15}>
+        {t(includesDraft ? 'billsWithDraft' : 'bills', { hours: formatHours(billedMinutes) })}
+      </Text>
+    </SegmentedRing>
+  )
+}

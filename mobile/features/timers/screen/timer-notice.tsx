@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/ui/banner'
+import { formatHours } from '@/features/rules/hours'
+import type { LocalTimer } from '@/features/sync/timer-store'
+import { useFormatters } from '@/lib/use-formatters'
+import { useToday } from '@/lib/use-today'
+import { hasStarted } from '../timer-transitions'
+import { useContinuedDraft } from '../use-timer-reading'
+
+interface TimerNoticeProps {
+  timer: LocalTimer
+  isReadOnly: boolean
+}
+
+/** Says what Stop does whenever that is not a new draft dated today. */
+export function TimerNotice({ timer, isReadOnly }: TimerNoticeProps): ReactElement | null {
+  const { t } = useTranslation('timers')
+  const { formatLongDate } = useFormatters()
+  const today = useToday()
+  const draft = useContinuedDraft(timer)
+
+  if (isReadOnly) {
+    return <Banner tone="warning" icon="lock-closed-outline" message={t('notice.readOnly')} />
+  }
+  if (draft) {
+    const values = {
+      hours: formatHours(draft.durationMinutes ?? 0),
+      date: formatLongDate(draft.date),
+    }
+    return <Banner icon="add-circle-outline" message={t('notice.continuing', values)} />
+  }
+  if (timer.continuedEntryId) {
+    return <Banner icon="information-circle-outline" message={t('notice.draftUnavailable')} />
+  }
+  if (timer.date !== today && hasStarted(timer)) {
+    return (
+      <Banner
+        icon="calendar-outline"
+        message={t('notice.dated', { date: formatLongDate(timer.date) })}
+      />
+    )
+  }
+  return null
+}

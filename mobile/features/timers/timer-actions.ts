@@ -1,0 +1,176 @@
+import type { FirmSettings, PinnedMatter, Preferences } from '@tenths/api-client'
+import { pickMatterLabels } from '@/features/codes/code-labels'
+import type { CodeStore } from '@/features/codes/code-store'
+import type { EntryStore } from '@/features/sync/entry-store'
+import type { LocalEntry, LocalTimeEntry } from '@/features/sync/local-entry'
+import type { LocalTimer, TimerStore } from '@/features/sync/timer-store'
+import type { Clock } from '@/lib/clock'
+import { createTaskQueue } from '@/lib/task-queue'
+import { buildContinuedDraft, buildNewDraft, getContinuableDraft } from './timer-entry'
+import { sortTimers } from './timer-order'
+import {
+  buildUnstartedTimer,
+  toAdjustedTimer,
+  toPausedTimer,
+  toRunningTimer,
+  toStoppedTimer,
+} from './timer-transitions'
+
+export type TimerDetails = Partial<
+  Pick<
+    LocalTimer,
+    'clientId' | 'matterId' | 'taskId' | 'activityCodeId' | 'labels' | 'note' | 'continuedEntryId'
+  >
+>
+
+export interface TimerDependencies {
+  timerStore: TimerStore
+  entryStore: EntryStore
+  codeStore: Pick<CodeStore, 'loadCodes' | 'getSnapshot'>
+  getFirmSettings: () => FirmSettings
+  getPreferences: () => Preferences
+  clock: Clock
+  generateId: () => string
+}
+
+/** An action on a timer that is already stopped does nothing. A start resolves to the timer's id. */
+export interface TimerActions {
+  /** Stores a timer that has not started, unless `id` exists. */
+  createTimer(id: string): Promise<void>
+  startTimer(details?: TimerDetails): Promise<string>
+  /** Resumes today's latest timer on the matter, or starts a new one. */
+  switchToMatter(matter: PinnedMatter): Promise<string>
+  /** Starts a new timer with the codes and narrative of `entry`. */
+  startTimerFromEntry(entry: LocalEntry): Promise<string>
+  /** Starts or resumes the timer whose time Stop adds to `draft`. */
+  continueDraft(draft: LocalTimeEntry): Promise<string>
+  pauseTimer(id: string): Promise<void>
+  resumeTimer(id: string): Promise<void>
+  updateTimer(id: string, details: TimerDetails): Promise<void>
+  adjustTimer(id: string, deltaSeconds: number): Promise<void>
+  discardTimer(id: string): Promise<void>
+  /** Resolves to the id of the draft that holds the time, or null if it was already stopped. */
+  stopTimer(id: string): Promise<string | null>
+}
+
+function copyEntryCodes(entry: LocalEntry): TimerDetails {
+  const { clientId, matterId, labels } = entry
+  return entry.kind === 'time'
+    ? { clientId, matterId, labels, taskId: entry.taskId, activityCodeId: entry.activityCodeId }
+    : { clientId, matterId, labels: pickMatterLabels(labels) }
+}
+
+export function createTimerActions(dependencies: TimerDependencies): TimerActions {
+  const { timerStore, entryStore, codeStore, clock, generateId } = dependencies
+  const enqueueTask = createTaskQueue()
+
+  /** Runs actions in call order. Each gets the instant of its call, however long it waits. */
+  function enqueueAction<Result>(action: (now: Date) => Promise<Result>): Promise<Result> {
+    const now = clock()
+    return enqueueTask(() => action(now))
+  }
+
+  function changeTimer(
+    id: string,
+    transition: (timer: LocalTimer, now: Date) => LocalTimer,
+  ): Promise<void> {
+    return enqueueAction(async (now) => {
+      const timer = timerStore.getTimer(id)
+      if (timer) await timerStore.saveTimer(transition(timer, now))
+    })
+  }
+
+  /** Pauses the others first, so that a kill between the writes cannot leave two running. */
+  async function runExclusively(timer: LocalTimer, now: Date): Promise<void> {
+    for (const otherTimer of timerStore.getSnapshot()) {
+      if (otherTimer.state === 'running' && otherTimer.id !== timer.id) {
+        await timerStore.saveTimer(toPausedTimer(otherTimer, now))
+      }
+    }
+    if (timer.state !== 'running') await timerStore.saveTimer(toRunningTimer(timer, now))
+  }
+
+  function resumeOrStart(
+    details: TimerDetails,
+    isReusable?: (timer: LocalTimer, newTimer: LocalTimer) => boolean,
+  ): Promise<string> {
+    return enqueueAction(async (now) => {
+      const newTimer = { ...buildUnstartedTimer(generateId(), now), ...details }
+      const timers = sortTimers(timerStore.getSnapshot())
+      const timer = timers.find((candidate) => isReusable?.(candidate, newTimer)) ?? newTimer
+      await runExclusively(timer, now)
+      return timer.id
+    })
+  }
+
+  /** A draft needs the client's rounding unit, and large code lists take seconds to load at launch. */
+  async function pauseUntilCodesLoad(id: string, now: Date): Promise<void> {
+    const timer = timerStore.getTimer(id)
+    if (timer?.state === 'running') await timerStore.saveTimer(toPausedTimer(timer, now))
+    // A failed load must not prevent the draft, which is validated again on release.
+    await Promise.allSettled([codeStore.loadCodes()])
+  }
+
+  async function writeDraft(stoppedTimer: LocalTimer): Promise<string> {
+    const context = {
+      firm: dependencies.getFirmSettings(),
+      codes: codeStore.getSnapshot(),
+      entries: entryStore.getSnapshot(),
+      defaultTaskId: dependencies.getPreferences().defaultTaskId,
+    }
+    const { continuedEntryId } = stoppedTimer
+    const draft =
+      continuedEntryId && getContinuableDraft(stoppedTimer, entryStore.getEntry(continuedEntryId))
+    if (draft) {
+      await entryStore.saveEntry(buildContinuedDraft(stoppedTimer, draft, context))
+      return draft.id
+    }
+    await entryStore.createEntryIfAbsent(buildNewDraft(stoppedTimer, context))
+    return stoppedTimer.id
+  }
+
+  return {
+    createTimer: (id) =>
+      enqueueAction(async (now) => {
+        if (!timerStore.getTimer(id)) await timerStore.saveTimer(buildUnstartedTimer(id, now))
+      }),
+    startTimer: (details = {}) => resumeOrStart(details),
+    switchToMatter: ({ clientId, matterId, labels }) =>
+      resumeOrStart(
+        { clientId, matterId, labels },
+        (timer, newTimer) => timer.matterId === matterId && timer.date === newTimer.date,
+      ),
+    startTimerFromEntry: (entry) =>
+      resumeOrStart({
+        ...copyEntryCodes(entry),
+        note: entry.kind === 'time' ? entry.narrative : '',
+      }),
+    continueDraft: (draft) =>
+      resumeOrStart(
+        { ...copyEntryCodes(draft), continuedEntryId: draft.id },
+        (timer) => timer.continuedEntryId === draft.id,
+      ),
+    pauseTimer: (id) => changeTimer(id, toPausedTimer),
+    resumeTimer: (id) =>
+      enqueueAction(async (now) => {
+        const timer = timerStore.getTimer(id)
+        if (timer) await runExclusively(timer, now)
+      }),
+    updateTimer: (id, details) =>
+      changeTimer(id, (timer, now) => ({ ...timer, ...details, updatedAt: now.toISOString() })),
+    adjustTimer: (id, deltaSeconds) =>
+      changeTimer(id, (timer, now) => toAdjustedTimer(timer, deltaSeconds, now)),
+    discardTimer: (id) => changeTimer(id, toStoppedTimer),
+    stopTimer: (id) =>
+      enqueueAction(async (now) => {
+        if (!codeStore.getSnapshot().isReady) await pauseUntilCodesLoad(id, now)
+        const timer = timerStore.getTimer(id)
+        if (!timer) return null
+        const stoppedTimer = toStoppedTimer(timer, now)
+        // The entry is written first: a timer counts as stopped once an entry refers to it.
+        const entryId = await writeDraft(stoppedTimer)
+        await timerStore.saveTimer(stoppedTimer)
+        return entryId
+      }),
+  }
+}

@@ -1,0 +1,72 @@
+import type { TimerInput } from '@tenths/api-client'
+import { min, subSeconds } from 'date-fns'
+import type { LocalTimer } from '@/features/sync/timer-store'
+import { toWorkDate } from '@/lib/work-date'
+import { calculateElapsedSeconds, clampSeconds } from './elapsed-time'
+
+/** A timer that has not started is stored as paused with no elapsed time. */
+export function buildUnstartedTimer(id: string, at: Date): LocalTimer {
+  return {
+    id,
+    clientId: null,
+    matterId: null,
+    taskId: null,
+    activityCodeId: null,
+    labels: {},
+    state: 'paused',
+    startedAt: null,
+    accumulatedSeconds: 0,
+    date: toWorkDate(at),
+    note: '',
+    continuedEntryId: null,
+    updatedAt: at.toISOString(),
+  }
+}
+
+export function hasStarted(timer: TimerInput): boolean {
+  return timer.state === 'running' || timer.accumulatedSeconds > 0
+}
+
+export function toPausedTimer<Timer extends TimerInput>(timer: Timer, at: Date): Timer {
+  return {
+    ...timer,
+    state: 'paused',
+    startedAt: null,
+    accumulatedSeconds: calculateElapsedSeconds(timer, at),
+    updatedAt: at.toISOString(),
+  }
+}
+
+/** The first start fixes the work date. */
+export function toRunningTimer<Timer extends TimerInput>(timer: Timer, at: Date): Timer {
+  return {
+    ...toPausedTimer(timer, at),
+    state: 'running',
+    startedAt: at.toISOString(),
+    date: hasStarted(timer) ? timer.date : toWorkDate(at),
+  }
+}
+
+export function toStoppedTimer<Timer extends TimerInput>(timer: Timer, at: Date): Timer {
+  return { ...toPausedTimer(timer, at), state: 'stopped' }
+}
+
+/** Adds `deltaSeconds`, which can be negative, to the elapsed time. The result is at least zero. */
+export function toAdjustedTimer<Timer extends TimerInput>(
+  timer: Timer,
+  deltaSeconds: number,
+  at: Date,
+): Timer {
+  const accumulatedSeconds = timer.accumulatedSeconds + deltaSeconds
+  // accumulatedSeconds cannot be negative, so the rest of a deduction moves startedAt forward.
+  const startedAt =
+    timer.startedAt && accumulatedSeconds < 0
+      ? min([subSeconds(timer.startedAt, accumulatedSeconds), at]).toISOString()
+      : timer.startedAt
+  return {
+    ...timer,
+    startedAt,
+    accumulatedSeconds: clampSeconds(accumulatedSeconds),
+    updatedAt: at.toISOString(),
+  }
+}

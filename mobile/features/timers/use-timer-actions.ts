@@ -1,0 +1,68 @@
+import { router } from 'expo-router'
+import { useReportSaveFailure } from '@/components/ui/use-report-save-failure'
+import { useAccount } from '@/features/account/account-context'
+import type { ActivityEventType } from '@/features/activity/activity-event'
+import { useServices } from '@/services/services-context'
+import type { TimerActions } from './timer-actions'
+
+/** Each resolves to whether it was stored. A failure is reported to the user and never rejects. */
+export type TimerCommands = {
+  [Name in keyof TimerActions]: (...parameters: Parameters<TimerActions[Name]>) => Promise<boolean>
+}
+
+interface TimerActionOptions {
+  /** How Stop opens the editor. The Timer screen replaces itself, so that Back leads to Today. */
+  editorNavigation?: 'push' | 'replace'
+}
+
+/** The account's timer actions, with haptics, activity events, failure toasts and navigation. */
+export function useTimerActions({
+  editorNavigation = 'push',
+}: TimerActionOptions = {}): TimerCommands {
+  const reportSaveFailure = useReportSaveFailure()
+  const { haptics } = useServices()
+  const { timerActions: actions, timerStore, activityQueue } = useAccount()
+
+  async function reportOutcome(
+    write: Promise<unknown>,
+    eventType?: ActivityEventType,
+  ): Promise<boolean> {
+    try {
+      await write
+    } catch (error) {
+      reportSaveFailure(error)
+      return false
+    }
+    if (eventType) {
+      haptics.playImpact()
+      activityQueue.recordEvent(eventType)
+    }
+    return true
+  }
+
+  async function stopAndOpenEditor(id: string): Promise<void> {
+    const entryId = await actions.stopTimer(id)
+    if (entryId) router[editorNavigation](`/time/${entryId}`)
+  }
+
+  return {
+    createTimer: (id) => reportOutcome(actions.createTimer(id)),
+    startTimer: (details) => reportOutcome(actions.startTimer(details), 'timer_started'),
+    switchToMatter: (matter) => reportOutcome(actions.switchToMatter(matter), 'timer_started'),
+    startTimerFromEntry: (entry) =>
+      reportOutcome(actions.startTimerFromEntry(entry), 'timer_started'),
+    continueDraft: (draft) => reportOutcome(actions.continueDraft(draft), 'timer_started'),
+    pauseTimer: (id) => reportOutcome(actions.pauseTimer(id), 'timer_paused'),
+    resumeTimer(id) {
+      const isFirstStart = !timerStore.getTimer(id)?.accumulatedSeconds
+      return reportOutcome(
+        actions.resumeTimer(id),
+        isFirstStart ? 'timer_started' : 'timer_resumed',
+      )
+    },
+    updateTimer: (id, details) => reportOutcome(actions.updateTimer(id, details)),
+    adjustTimer: (id, deltaSeconds) => reportOutcome(actions.adjustTimer(id, deltaSeconds)),
+    discardTimer: (id) => reportOutcome(actions.discardTimer(id), 'timer_discarded'),
+    stopTimer: (id) => reportOutcome(stopAndOpenEditor(id), 'timer_stopped'),
+  }
+}

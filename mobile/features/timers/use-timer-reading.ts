@@ -1,0 +1,64 @@
+import { millisecondsInSecond } from 'date-fns/constants'
+import { useEffect, useState } from 'react'
+import { useEntry, useFirmSettings } from '@/features/account/account-hooks'
+import { useCodes } from '@/features/codes/use-codes'
+import { roundTimerSeconds } from '@/features/rules/hours'
+import { getUnroundedSeconds } from '@/features/rules/round-entry'
+import type { LocalTimeEntry } from '@/features/sync/local-entry'
+import type { LocalTimer } from '@/features/sync/timer-store'
+import { useServices } from '@/services/services-context'
+import { calculateElapsedSeconds } from './elapsed-time'
+import { getContinuableDraft } from './timer-entry'
+import { hasStarted } from './timer-transitions'
+
+export interface TimerReading {
+  elapsedSeconds: number
+  /** The duration of the draft that Stop would produce now. */
+  billedMinutes: number
+  includesDraft: boolean
+}
+
+export function useContinuedDraft(timer: LocalTimer | undefined): LocalTimeEntry | undefined {
+  const entry = useEntry(timer?.continuedEntryId ?? undefined)
+  return timer && getContinuableDraft(timer, entry)
+}
+
+function useElapsedSeconds(timer: LocalTimer): number {
+  const { clock } = useServices()
+  const [nowMs, setNowMs] = useState(() => clock().getTime())
+  const { startedAt } = timer
+
+  useEffect(() => {
+    if (!startedAt) return
+    const startedAtMs = Date.parse(startedAt)
+    let timeoutId: ReturnType<typeof setTimeout>
+
+    // Each tick is aligned to the timer's own seconds; a fixed interval drifts and skips a digit.
+    function updateClock(): void {
+      const currentMs = clock().getTime()
+      const subsecondMs = Math.max(currentMs - startedAtMs, 0) % millisecondsInSecond
+      setNowMs(currentMs)
+      timeoutId = setTimeout(updateClock, millisecondsInSecond - subsecondMs)
+    }
+
+    updateClock()
+    return () => clearTimeout(timeoutId)
+  }, [clock, startedAt])
+
+  return calculateElapsedSeconds(timer, new Date(nowMs))
+}
+
+/** Renders its component every second while `timer` runs, so only a leaf component should call it. */
+export function useTimerReading(timer: LocalTimer): TimerReading {
+  const firm = useFirmSettings()
+  const draft = useContinuedDraft(timer)
+  const client = useCodes().getClient((draft ?? timer).clientId)
+  const elapsedSeconds = useElapsedSeconds(timer)
+  const totalSeconds = elapsedSeconds + (draft ? getUnroundedSeconds(draft) : 0)
+
+  return {
+    elapsedSeconds,
+    billedMinutes: draft || hasStarted(timer) ? roundTimerSeconds(totalSeconds, firm, client) : 0,
+    includesDraft: draft !== undefined,
+  }
+}

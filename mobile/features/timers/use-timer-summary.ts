@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next'
+import type { LocalTimer } from '@/features/sync/timer-store'
+import { useFormatters } from '@/lib/use-formatters'
+import { useToday } from '@/lib/use-today'
+import { hasStarted } from './timer-transitions'
+import { useContinuedDraft } from './use-timer-reading'
+
+interface TimerSummary {
+  name: string
+  /** Where the time goes, if not to a new entry of today. */
+  destination: string | undefined
+}
+
+export function useTimerSummary(timer: LocalTimer): TimerSummary {
+  const { t } = useTranslation('timers')
+  const { formatShortDate } = useFormatters()
+  const today = useToday()
+  const draft = useContinuedDraft(timer)
+
+  function describeDestination(): string | undefined {
+    if (draft) return t('status.continuing')
+    if (timer.date === today || !hasStarted(timer)) return undefined
+    return t('status.dated', { date: formatShortDate(timer.date) })
+  }
+
+  return { name: timer.labels.matterName ?? t('noMatter'), destination: describeDestination() }
+}
