@@ -1,0 +1,83 @@
+// Command dev runs the server for development, over plain HTTP and with demo firms.
+package main
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/dev/seed"
+	"tenths/server/internal/clock"
+	"tenths/server/internal/database"
+	"tenths/server/internal/router"
+)
+
+const (
+	defaultDatabaseURL = "postgres://postgres@localhost:5432/tenths_dev?sslmode=disable"
+	// The secret is constant, so that sessions survive a restart.
+	tokenSecret = "tenths-dev-secret"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runServer(ctx, cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL), cmp.Or(os.Getenv("PORT"), "8080"))
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runServer(ctx context.Context, databaseURL, port string) (err error) {
+	if err := createDatabaseIfAbsent(ctx, databaseURL); err != nil {
+		return err
+	}
+	if err := database.Migrate(databaseURL); err != nil {
+		return err
+	}
+	db, err := database.Open(ctx, databaseURL)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, database.Close(db)) }()
+	logins, err := seed.ParseLogins(loginsJSON)
+	if err != nil {
+		return err
+	}
+	// Local time makes the demo entries end on the developer's own date.
+	if err := seed.Run(ctx, db, logins, time.Now()); err != nil {
+		return err
+	}
+
+	server, err := router.New(router.Dependencies{
+		DB:          db,
+		DatabaseURL: databaseURL,
+		Clock:       clock.System{},
+		// Request lines would scroll the logins and Expo's QR code out of the terminal.
+		Logger:            slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		TokenSecret:       []byte(tokenSecret),
+		IsRedirectAllowed: isDevRedirect,
+		Middleware:        []gin.HandlerFunc{allowLocalOrigins()},
+	})
+	if err != nil {
+		return err
+	}
+	// Every interface is bound, so that a phone on the same network can connect.
+	listener, err := net.Listen("tcp", ":"+port)
+	if err != nil {
+		return fmt.Errorf("%w: stop the process that uses the port, or set PORT", err)
+	}
+	if err := printBanner(os.Stdout, port, logins); err != nil {
+		return err
+	}
+	return server.Serve(ctx, listener)
+}

@@ -1,0 +1,49 @@
+package router
+
+import (
+	"tenths/server/internal/activity"
+	"tenths/server/internal/codes"
+	"tenths/server/internal/entries"
+	"tenths/server/internal/firms"
+	"tenths/server/internal/preferences"
+	"tenths/server/internal/settings"
+	"tenths/server/internal/signin"
+	"tenths/server/internal/timers"
+)
+
+// The aliases give the embedded Handler types distinct field names.
+type (
+	activityHandler    = activity.Handler
+	codesHandler       = codes.Handler
+	entriesHandler     = entries.Handler
+	firmsHandler       = firms.Handler
+	preferencesHandler = preferences.Handler
+	settingsHandler    = settings.Handler
+	signInHandler      = signin.Handler
+	timersHandler      = timers.Handler
+)
+
+// apiServer implements api.StrictServerInterface from each feature's share of the operations.
+type apiServer struct {
+	*activityHandler
+	*codesHandler
+	*entriesHandler
+	*firmsHandler
+	*preferencesHandler
+	*settingsHandler
+	*signInHandler
+	*timersHandler
+}
+
+func newAPIServer(dependencies Dependencies, services services) apiServer {
+	return apiServer{
+		activityHandler:    activity.NewHandler(services.activity),
+		codesHandler:       codes.NewHandler(services.codes),
+		entriesHandler:     entries.NewHandler(services.entries),
+		firmsHandler:       firms.NewHandler(dependencies.DB),
+		preferencesHandler: preferences.NewHandler(services.preferences),
+		settingsHandler:    settings.NewHandler(services.preferences, false),
+		signInHandler:      signin.NewHandler(services.signIn),
+		timersHandler:      timers.NewHandler(services.timers),
+	}
+}

@@ -1,0 +1,73 @@
+package router
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+	"runtime/debug"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+)
+
+// Keys of the gin.Context values that an authenticator adds to the request log.
+const (
+	logKeyFirmID = "firm_id"
+	logKeyUserID = "user_id"
+)
+
+// logRequests writes one line per request. It logs the route pattern instead of the URL, and a
+// refusal's reason instead of its message, because URLs and messages can hold the caller's input.
+func logRequests(logger *slog.Logger) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		startedAt := time.Now()
+		c.Next()
+		attributes := []slog.Attr{
+			slog.String("method", c.Request.Method),
+			slog.String("route", c.FullPath()),
+			slog.Int("status", c.Writer.Status()),
+			slog.Int64("duration_ms", time.Since(startedAt).Milliseconds()),
+			slog.String("client_ip", c.ClientIP()),
+		}
+		for _, key := range []string{logKeyFirmID, logKeyUserID} {
+			if value := c.GetString(key); value != "" {
+				attributes = append(attributes, slog.String(key, value))
+			}
+		}
+		level := slog.LevelInfo
+		if lastError := c.Errors.Last(); lastError != nil {
+			attributes = append(attributes, slog.String("reason", string(apperror.GetReason(lastError))))
+			// A phone that loses its connection cancels the request, which is not a server fault.
+			if apperror.GetStatus(lastError) >= http.StatusInternalServerError && c.Request.Context().Err() == nil {
+				level = slog.LevelError
+				attributes = append(attributes, slog.String("error", lastError.Error()))
+			}
+		}
+		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
+	}
+}
+
+// recoverPanics passes no writer to Gin, whose own report includes the URL and cookies.
+func recoverPanics() gin.HandlerFunc {
+	return gin.CustomRecoveryWithWriter(nil, func(c *gin.Context, recovered any) {
+		apperror.Respond(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+	})
+}
+
+// limitBody refuses a declared length above maxBytes before reading, and bounds a chunked body.
+func limitBody(maxBytes int64) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		if c.Request.ContentLength > maxBytes {
+			apperror.Respond(c, newBodyTooLargeError(maxBytes))
+			return
+		}
+		c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)
+	}
+}
+
+func newBodyTooLargeError(maxBytes int64) error {
+	return apperror.New(api.ErrorReasonTooLarge, "request body exceeds %d bytes", maxBytes)
+}

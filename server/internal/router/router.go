@@ -1,0 +1,89 @@
+// Package router builds the HTTP server from every feature. Both entry points call New.
+package router
+
+import (
+	"fmt"
+	"log/slog"
+
+	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/clock"
+	"tenths/server/internal/events"
+	"tenths/server/internal/signin"
+	"tenths/server/internal/web"
+)
+
+// Dependencies is everything that an entry point chooses.
+type Dependencies struct {
+	DB *gorm.DB
+	// DatabaseURL opens the connection for LISTEN, which cannot come from DB's pool.
+	DatabaseURL       string
+	Clock             clock.Clock
+	Logger            *slog.Logger
+	TokenSecret       []byte
+	IsRedirectAllowed signin.RedirectPolicy
+	// TrustedProxies lists the IP addresses or CIDR ranges whose X-Forwarded-For is believed.
+	TrustedProxies []string
+	// Middleware runs before every route.
+	Middleware []gin.HandlerFunc
+}
+
+// Router is one replica of the server.
+type Router struct {
+	engine    *gin.Engine
+	logger    *slog.Logger
+	publisher *events.Publisher
+	hub       *events.Hub
+}
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// New returns a Router with every route registered.
+func New(dependencies Dependencies) (*Router, error) {
+	engine, err := newEngine(dependencies)
+	if err != nil {
+		return nil, err
+	}
+	services := newServices(dependencies)
+
+	registerHealthRoutes(engine, dependencies.DB)
+	web.RegisterAssets(engine)
+	engine.GET("/events", services.hub.ServeEvents)
+
+	signInPage := signin.NewPageHandler(services.signIn, services.passwords, dependencies.IsRedirectAllowed)
+	signInPage.RegisterRoutes(engine.Group("", web.RejectCrossOrigin, limitBody(maxSignInBodyBytes)))
+
+	err = registerOperations(engine, newAPIServer(dependencies, services), map[string]authenticator{
+		"sessionToken": newSessionAuthenticator(services.tokens),
+	})
+	if err != nil {
+		return nil, err
+	}
+	return &Router{engine: engine, logger: dependencies.Logger, publisher: services.publisher, hub: services.hub}, nil
+}
+
+// ListRoutes returns every registered route.
+func (r *Router) ListRoutes() gin.RoutesInfo {
+	return r.engine.Routes()
+}
+
+func newEngine(dependencies Dependencies) (*gin.Engine, error) {
+	engine := gin.New()
+	// Handlers receive the gin.Context, which must expose the request's values and cancellation.
+	engine.ContextWithFallback = true
+	engine.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := engine.SetTrustedProxies(dependencies.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("set trusted proxies: %w", err)
+	}
+	engine.Use(logRequests(dependencies.Logger), recoverPanics(), web.SetSecurityHeaders)
+	engine.Use(dependencies.Middleware...)
+	engine.NoRoute(func(c *gin.Context) {
+		apperror.Respond(c, apperror.New(api.ErrorReasonNotFound, "no route matches this method and path"))
+	})
+	return engine, nil
+}

@@ -1,0 +1,58 @@
+package router
+
+import (
+	"context"
+
+	"tenths/server/internal/activity"
+	"tenths/server/internal/auth"
+	"tenths/server/internal/codes"
+	"tenths/server/internal/entries"
+	"tenths/server/internal/events"
+	"tenths/server/internal/preferences"
+	"tenths/server/internal/signin"
+	"tenths/server/internal/timers"
+)
+
+// services holds one instance of each service, which every transport shares.
+type services struct {
+	publisher   *events.Publisher
+	hub         *events.Hub
+	tokens      *auth.TokenService
+	passwords   *auth.PasswordVerifier
+	signIn      *signin.Service
+	preferences *preferences.Service
+	codes       *codes.Service
+	entries     *entries.Service
+	timers      *timers.Service
+	activity    *activity.Service
+}
+
+func newServices(dependencies Dependencies) services {
+	db, clock := dependencies.DB, dependencies.Clock
+	publisher := events.NewPublisher(db, dependencies.Logger)
+	tokens := auth.NewTokenService(db, clock, dependencies.TokenSecret)
+	return services{
+		publisher:   publisher,
+		hub:         newHub(dependencies, tokens),
+		tokens:      tokens,
+		passwords:   auth.NewPasswordVerifier(db, clock),
+		signIn:      signin.NewService(db, clock, tokens, publisher),
+		preferences: preferences.NewService(db, publisher),
+		codes:       codes.NewService(db),
+		entries:     entries.NewService(db, clock, publisher),
+		timers:      timers.NewService(db, publisher),
+		activity:    activity.NewService(db),
+	}
+}
+
+func newHub(dependencies Dependencies, tokens *auth.TokenService) *events.Hub {
+	return events.NewHub(events.HubConfig{
+		DatabaseURL: dependencies.DatabaseURL,
+		Logger:      dependencies.Logger,
+		// The licence is not checked, so that its renewal reaches an open phone.
+		Authenticate: func(ctx context.Context, token string) (events.Subscriber, error) {
+			principal, err := tokens.Authenticate(ctx, auth.AudienceApp, token)
+			return events.Subscriber{FirmID: principal.Firm.ID, UserID: principal.User.ID}, err
+		},
+	})
+}

@@ -1,0 +1,73 @@
+package signin
+
+import (
+	"fmt"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/auth"
+	"tenths/server/internal/web"
+)
+
+// formView is the data of page.gohtml. It has no password field, so none is ever echoed.
+type formView struct {
+	FirmName      string
+	Email         string
+	EmailError    string
+	PasswordError string
+	FormError     string
+}
+
+// formErrorByReason holds the failures after which the form is shown again.
+var formErrorByReason = map[api.ErrorReason]string{
+	api.ErrorReasonUnauthorized: "That email and password don’t match. Check them and try again.",
+	api.ErrorReasonRateLimited: fmt.Sprintf("Too many attempts. Wait %.0f minutes, then try again.",
+		auth.FailureWindow.Minutes()),
+}
+
+// messageByReason holds the failures that replace the form.
+var messageByReason = map[api.ErrorReason]web.Message{
+	api.ErrorReasonInvalidRequest: {
+		Title: "This sign-in link isn’t valid",
+		Text:  "Close this page and sign in again from the Tenths app.",
+	},
+	api.ErrorReasonNotFound: {
+		Title: "Firm not found",
+		Text:  "Close this page and check the firm identifier in the Tenths app.",
+	},
+	api.ErrorReasonLicence: {
+		Title: "Your firm has no active licence",
+		Text:  "Ask your firm’s administrator to renew it, then sign in again.",
+	},
+}
+
+func readCredentials(c *gin.Context, firmID string) auth.Credentials {
+	return auth.Credentials{
+		FirmID:   firmID,
+		Email:    strings.TrimSpace(c.PostForm("email")),
+		Password: c.PostForm("password"),
+		ClientIP: c.ClientIP(),
+	}
+}
+
+func validateForm(firmName string, credentials auth.Credentials) (view formView, isValid bool) {
+	view = formView{FirmName: firmName, Email: credentials.Email}
+	if credentials.Email == "" {
+		view.EmailError = "Enter your work email."
+	}
+	if credentials.Password == "" {
+		view.PasswordError = "Enter your password."
+	}
+	return view, view.EmailError == "" && view.PasswordError == ""
+}
+
+func renderError(c *gin.Context, err error) {
+	message, isExpected := messageByReason[apperror.GetReason(err)]
+	if !isExpected {
+		message = web.UnexpectedErrorMessage
+	}
+	web.RenderError(c, err, message)
+}

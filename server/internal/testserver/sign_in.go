@@ -1,0 +1,60 @@
+package testserver
+
+import (
+	"maps"
+	"net/http"
+	"net/url"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/api"
+	"tenths/server/internal/signin"
+)
+
+// The PKCE pair is the example of RFC 7636, appendix B.
+const (
+	CodeVerifier  = "dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk"
+	CodeChallenge = "E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM"
+)
+
+// BuildSignInPath returns the path with which the app opens the hosted sign-in page.
+func BuildSignInPath(firmID string, overrides url.Values) string {
+	query := url.Values{
+		"firm_id":               {firmID},
+		"redirect_uri":          {signin.AppRedirectURI},
+		"state":                 {"test-state"},
+		"code_challenge":        {CodeChallenge},
+		"code_challenge_method": {"S256"},
+	}
+	maps.Copy(query, overrides)
+	return "/auth/sign-in?" + query.Encode()
+}
+
+// BuildSignInRequest returns a submission of the hosted sign-in form.
+func BuildSignInRequest(firmID, email, password string) Request {
+	return Request{
+		Method: http.MethodPost,
+		Path:   BuildSignInPath(firmID, nil),
+		Body:   url.Values{"email": {email}, "password": {password}},
+	}
+}
+
+// BuildTokenRequest returns the exchange of code for a session, after applying overrides.
+func BuildTokenRequest(code string, overrides ...func(*api.TokenRequest)) Request {
+	body := api.TokenRequest{Code: code, CodeVerifier: CodeVerifier, RedirectURI: signin.AppRedirectURI}
+	for _, override := range overrides {
+		override(&body)
+	}
+	return Request{Method: http.MethodPost, Path: "/auth/token", Body: body}
+}
+
+// RequestSignInCode submits the hosted sign-in form and returns the code in its redirect.
+func (s *Server) RequestSignInCode(t testing.TB, firmID, email, password string) string {
+	t.Helper()
+	response := s.SendRequest(t, BuildSignInRequest(firmID, email, password))
+	require.Equal(t, http.StatusSeeOther, response.Status, response.Body)
+	location, err := url.Parse(response.Header.Get("Location"))
+	require.NoError(t, err)
+	return location.Query().Get("code")
+}
