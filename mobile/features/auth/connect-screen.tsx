@@ -10,7 +10,7 @@ import { Banner } from '@/components/ui/banner'
 import { BrandMark } from '@/components/ui/brand-mark'
 import { Button } from '@/components/ui/button'
 import { TextField } from '@/components/ui/text-field'
-import { useToast } from '@/components/ui/toast'
+import { useReportSaveFailure } from '@/components/ui/use-report-save-failure'
 import { useServices } from '@/services/services-context'
 import { FirmLookupResult } from './firm-lookup-result'
 import { useAuth } from './session-context'
@@ -19,9 +19,9 @@ const MAX_IDENTIFIER_LENGTH = 100
 
 export function ConnectScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common'])
-  const { apiUrl, crashReporter } = useServices()
+  const { apiUrl } = useServices()
   const { sessionStore } = useAuth()
-  const showToast = useToast()
+  const reportSaveFailure = useReportSaveFailure()
   const [identifier, setIdentifier] = useState('')
   const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false)
   const lookup = useMutation({
@@ -48,8 +48,7 @@ export function ConnectScreen(): ReactElement {
       await sessionStore.connectFirm({ firmId, firmName })
       router.navigate('/sign-in')
     } catch (error) {
-      crashReporter.recordError(error)
-      showToast({ message: t('common:saveFailed'), tone: 'error' })
+      reportSaveFailure(error)
     }
   }
 

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
 import type { Abbreviation } from '@tenths/api-client'
-import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -13,6 +12,7 @@ import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { SearchField } from '@/components/ui/search-field'
 import { useIsReadOnly, usePreferences } from '@/features/account/account-hooks'
+import { useGoBack } from '@/lib/use-go-back'
 import { MAX_ABBREVIATION_COUNT, searchAbbreviations } from './abbreviation-form'
 import { AbbreviationSheet, EMPTY_ABBREVIATION } from './abbreviation-sheet'
 
@@ -23,6 +23,7 @@ export function AbbreviationsScreen(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'abbreviations' })
   const { abbreviations } = usePreferences()
   const isReadOnly = useIsReadOnly()
+  const goBack = useGoBack()
   const [query, setQuery] = useState('')
   const [edited, setEdited] = useState<Abbreviation | null>(null)
   const matches = searchAbbreviations(abbreviations, query)
@@ -43,7 +44,7 @@ export function AbbreviationsScreen(): ReactElement {
     <Screen
       title={t('title')}
       subtitle={t('subtitle')}
-      onBack={router.back}
+      onBack={goBack}
       footer={footer}
       isScrollable={false}
     >

@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListGroup } from '@/components/data/list-group'
@@ -30,7 +31,12 @@ export function SyncSection(): ReactElement {
   // Background runs are frequent and brief, so only a requested run shows as syncing.
   const [isSyncRequested, setIsSyncRequested] = useState(false)
   const summary = isSyncRequested ? 'syncing' : summarizeStatus(status)
-  const timeAgo = status.lastSyncedAt && formatTimeAgo(new Date(status.lastSyncedAt), now)
+
+  function describeLastSync(lastSyncedAt: Date): string {
+    return differenceInMinutes(now, lastSyncedAt) < 1
+      ? t('sync.lastSyncedJustNow')
+      : t('sync.lastSynced', { timeAgo: formatTimeAgo(lastSyncedAt, now) })
+  }
 
   async function syncNow(): Promise<void> {
     activityQueue.recordEvent('sync_requested')
@@ -45,7 +51,9 @@ export function SyncSection(): ReactElement {
         <SettingsRow
           {...APPEARANCES[summary]}
           label={t(`sync.summary.${summary}`, { count: status.unsyncedEntryCount })}
-          description={timeAgo ? t('sync.lastSynced', { timeAgo }) : undefined}
+          description={
+            status.lastSyncedAt ? describeLastSync(new Date(status.lastSyncedAt)) : undefined
+          }
           trailing={
             <Chip
               label={t('sync.syncNow')}
