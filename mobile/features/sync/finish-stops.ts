@@ -10,11 +10,13 @@ import {
 } from './timer-record'
 import { findAdditionalTime, type TimerStop } from './timer-results'
 
+type StopContext = Pick<SyncContext, 'timerRecords' | 'entryRecords' | 'clock' | 'createId'>
+
 /**
  * Queues a stop for each timer that has an entry but is not marked as stopped, which happens when
  * this phone or another is interrupted between the two writes of Stop.
  */
-export async function finishStops(context: SyncContext): Promise<void> {
+export async function finishStops(context: StopContext): Promise<void> {
   const { timerRecords, entryRecords, createId } = context
 
   function finishStop(record: TimerRecord | undefined): TimerRecord | undefined {
@@ -22,9 +24,12 @@ export async function finishStops(context: SyncContext): Promise<void> {
     const entryRecord = record && findRecordForTimer(entryRecords, record.id)
     if (!timer || !entryRecord) return record
 
+    const isStoppedHere = isLastWrittenHere(entryRecord)
+    // A continued draft includes earlier time, so only the other phone knows the timer's share.
+    if (!isStoppedHere && entryRecord.id !== timer.id) return record
+
     const stop = inferStop(timer, entryRecord)
     const stoppedTimer: LocalTimer = { ...timer, ...stop, state: 'stopped', startedAt: null }
-    const isStoppedHere = isLastWrittenHere(entryRecord)
     return {
       ...applyTimerEdit(record, stoppedTimer, createId()),
       additionalTime: isStoppedHere ? undefined : findAdditionalTime(record, stop, context),

@@ -22,14 +22,18 @@ export function reconcileEntry(
   if (!record) return restoredRow && { id: restoredRow.id, serverRow: restoredRow }
 
   const { id, serverRow } = record
+  // An unanswered release may have been applied, and billed, before the restore undid it.
+  const isReleaseUnanswered = record.sentMutation?.action === 'release'
   // `tenths reset-sync` never reuses a version, so an equal version is the same row.
-  if (serverRow?.version === restoredRow?.version) return record
+  if (serverRow?.version === restoredRow?.version && !isReleaseUnanswered) return record
   if (!record.localChange && serverRow && restoredRow && hasSameState(serverRow, restoredRow)) {
     return { id, serverRow: restoredRow }
   }
 
   const wasReleased =
-    serverRow?.status === 'released' || record.conflictReason === 'server_restored_after_release'
+    isReleaseUnanswered ||
+    serverRow?.status === 'released' ||
+    record.conflictReason === 'server_restored_after_release'
   const change = getPhoneVersion(record)
   const conflictRecord: EntryRecord = {
     id,

@@ -75,7 +75,7 @@ export async function openSyncStores(options: SyncStoresOptions): Promise<SyncSt
   const onEdit = (): void => editCount.setSnapshot(editCount.getSnapshot() + 1)
   return {
     entryStore: createEntryStore({ records: entryRecords, clock, createId, onEdit }),
-    timerStore: createTimerStore({ records: timerRecords, entryRecords, createId, onEdit }),
+    timerStore: createTimerStore({ records: timerRecords, entryRecords, clock, createId, onEdit }),
     settingsStore,
     preferenceStore: createPreferenceStore(preferenceRecord, onEdit),
     subscribeToEdits: editCount.subscribe,

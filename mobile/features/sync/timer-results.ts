@@ -1,6 +1,6 @@
 import type { Timer, TimerInput, TimerMutationResult } from '@tenths/api-client'
 import { isAfter } from 'date-fns'
-import { calculateElapsedSeconds } from './elapsed-time'
+import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
 import type { SyncContext } from './sync-context'
 import { selectNewerRow } from './sync-record'
 import {

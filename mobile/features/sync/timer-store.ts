@@ -1,7 +1,9 @@
 import isDeepEqual from 'fast-deep-equal'
+import type { Clock } from '@/lib/clock'
 import { deriveObservable, type Observable } from '@/lib/observable'
 import type { EntryRecord } from './entry-record'
 import { findRecordForTimer } from './entry-store'
+import { finishStops } from './finish-stops'
 import { memoizeByIdentity } from './memoize'
 import type { RecordStore } from './record-store'
 import {
@@ -18,17 +20,20 @@ export interface TimerStore extends Observable<readonly LocalTimer[]> {
   getTimer: (id: string) => LocalTimer | undefined
   /** A stopped `timer` must carry its final elapsed time in `accumulatedSeconds`. */
   saveTimer: (timer: LocalTimer) => Promise<void>
+  /** Completes each interrupted Stop. Call it before replacing an entry's `timerId`. */
+  finishStops: () => Promise<void>
 }
 
 interface TimerStoreOptions {
   records: RecordStore<TimerRecord>
   entryRecords: RecordStore<EntryRecord>
+  clock: Clock
   createId: () => string
   onEdit: () => void
 }
 
 export function createTimerStore(options: TimerStoreOptions): TimerStore {
-  const { records, entryRecords, createId, onEdit } = options
+  const { records, entryRecords, clock, createId, onEdit } = options
   const getActiveTimer = memoizeByIdentity(deriveActiveTimer)
   const timers = deriveObservable(
     [records.revision, entryRecords.revision],
@@ -48,5 +53,6 @@ export function createTimerStore(options: TimerStoreOptions): TimerStore {
       await records.updateRecord(timer.id, (record) => applyTimerEdit(record, timer, createId()))
       onEdit()
     },
+    finishStops: () => finishStops({ timerRecords: records, entryRecords, clock, createId }),
   }
 }

@@ -1,0 +1,118 @@
+import path from 'node:path'
+import { convertToEdit } from '@/features/sync/entry-store'
+import { loseResponse, type TestPhone } from '../test-phone'
+import { buildGoBinary, runCommand } from './support/go-process'
+import { SERVER_SETUP_TIMEOUT_MS } from './support/go-server'
+import { createTestAccount, setUpGoServer } from './test-account'
+
+const getServer = setUpGoServer()
+let tenthsPath: string
+
+beforeAll(async () => {
+  tenthsPath = await buildGoBinary('./cmd/tenths', getServer().temporaryDirectory)
+}, SERVER_SETUP_TIMEOUT_MS)
+
+/** Dumps the database. Returns a function that restores it as an operator would. */
+async function createBackup(): Promise<() => Promise<void>> {
+  const server = getServer()
+  const { databaseUrl } = server
+  const dumpPath = path.join(server.temporaryDirectory, 'backup.dump')
+  await runCommand('pg_dump', ['--format=custom', '--file', dumpPath, databaseUrl])
+
+  return async () => {
+    await server.stop()
+    const restoreOptions = ['--clean', '--single-transaction', '--dbname', databaseUrl]
+    await runCommand('pg_restore', [...restoreOptions, dumpPath])
+    const env = { ...process.env, DATABASE_URL: databaseUrl }
+    await runCommand(tenthsPath, ['reset-sync'], { env })
+    await server.start()
+  }
+}
+
+/** Creates a phone with one synced draft, and a backup that contains it. */
+async function createBackedUpDraft() {
+  const account = await createTestAccount(getServer())
+  const phone = await account.createPhone()
+  const edit = account.buildEdit({ narrative: 'Before the backup' })
+  await phone.entryStore.saveEntry(edit)
+  await phone.sync()
+  return { account, phone, id: edit.entry.id, restoreBackup: await createBackup() }
+}
+
+async function keepPhoneVersion(phone: TestPhone, id: string): Promise<void> {
+  await phone.entryStore.resolveConflict(phone.getEntry(id), { keep: 'phone' })
+  await phone.sync()
+}
+
+test('entries created or edited after the backup are conflicts that the user can keep', async () => {
+  const { account, phone, id, restoreBackup } = await createBackedUpDraft()
+  const newEdit = account.buildEdit({ narrative: 'Created after the backup' })
+  await phone.entryStore.saveEntry(newEdit)
+  await phone.editNarrative(id, 'Edited after the backup')
+  await phone.sync()
+  await restoreBackup()
+
+  await phone.sync()
+  expect(phone.getEntry(id).conflict?.kind).toBe('differs_after_restore')
+  expect(phone.getEntry(newEdit.entry.id).conflict?.kind).toBe('missing_after_restore')
+  await keepPhoneVersion(phone, id)
+  await keepPhoneVersion(phone, newEdit.entry.id)
+
+  const narratives = (await account.listEntryRows()).map((row) => row.narrative)
+  expect(narratives.sort()).toEqual(['Created after the backup', 'Edited after the backup'])
+})
+
+test('a release undone by the restore is marked, and is not released again', async () => {
+  const { account, phone, id, restoreBackup } = await createBackedUpDraft()
+  await phone.entryStore.releaseEntry(convertToEdit(phone.getEntry(id)))
+  await phone.sync()
+  await restoreBackup()
+
+  await phone.sync()
+
+  expect(phone.getEntry(id).conflict).toMatchObject({ wasReleased: true })
+  expect(await account.listEntryRows()).toMatchObject([{ status: 'draft', releaseCount: 0 }])
+})
+
+test('a release whose response was lost before the restore is not released again', async () => {
+  const { account, phone, id, restoreBackup } = await createBackedUpDraft()
+  await phone.entryStore.releaseEntry(convertToEdit(phone.getEntry(id)))
+  phone.interceptOnce('/entries/push', loseResponse)
+  await phone.sync()
+  await restoreBackup()
+
+  await phone.sync()
+
+  expect(phone.getEntry(id).conflict).toMatchObject({ wasReleased: true })
+  expect(await account.listEntryRows()).toMatchObject([{ status: 'draft', releaseCount: 0 }])
+})
+
+test('a missing entry kept on two phones exists once', async () => {
+  const { account, phone, restoreBackup } = await createBackedUpDraft()
+  const newEdit = account.buildEdit()
+  await phone.entryStore.releaseEntry(newEdit)
+  await phone.sync()
+  const secondPhone = await account.createPhone()
+  await restoreBackup()
+  await phone.sync()
+  await secondPhone.sync()
+
+  await keepPhoneVersion(phone, newEdit.entry.id)
+  await keepPhoneVersion(secondPhone, newEdit.entry.id)
+
+  expect(await account.listEntryRows()).toHaveLength(2)
+  expect(secondPhone.getEntry(newEdit.entry.id).syncState).toBe('synced')
+})
+
+test('unsent edits and running timers sync after the restore with no conflict', async () => {
+  const { account, phone, id, restoreBackup } = await createBackedUpDraft()
+  await phone.timerActions.startTimer()
+  await phone.sync()
+  await phone.editNarrative(id, 'Edited offline')
+  await restoreBackup()
+
+  await phone.sync()
+
+  expect(await account.listEntryRows()).toMatchObject([{ narrative: 'Edited offline' }])
+  expect(await account.listTimerRows()).toMatchObject([{ state: 'running' }])
+})

@@ -1,0 +1,93 @@
+import type { EntryInput } from '@tenths/api-client'
+import { convertToEdit, type EntryEdit } from '@/features/sync/entry-store'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { getHistory, recordWriter } from './ledger'
+import type { Device, World } from './world'
+
+// Each action records its intent before the write, because a killed app may have stored it, and
+// its confirmation after.
+
+/** Runs `write`, which replaces `entry`. A write that visibly failed supersedes nothing. */
+export async function supersedeVersion(
+  { ledger }: World,
+  device: Device,
+  entry: EntryInput | null | undefined,
+  write: () => Promise<unknown>,
+): Promise<void> {
+  const history = entry ? getHistory(ledger, entry) : undefined
+  const shownEntry = entry && device.phone.entryStore.getEntry(entry.id)
+  try {
+    await write()
+  } catch (error) {
+    const isUnchanged = entry && device.phone.entryStore.getEntry(entry.id) === shownEntry
+    if (history && (device.storage.isKilled() || !isUnchanged)) history.supersededCount += 1
+    throw error
+  }
+  if (history) history.supersededCount += 1
+}
+
+export async function saveEntry(world: World, device: Device, edit: EntryEdit): Promise<void> {
+  recordWriter(world.ledger, edit.entry.id, device.index)
+  await device.phone.entryStore.saveEntry(edit)
+  getHistory(world.ledger, edit.entry).isConfirmed = true
+}
+
+export async function releaseEntry(world: World, device: Device, edit: EntryEdit): Promise<void> {
+  const history = getHistory(world.ledger, edit.entry)
+  recordWriter(world.ledger, edit.entry.id, device.index)
+  history.isReleaseRequested = true
+  await device.phone.entryStore.releaseEntry(edit)
+  history.isConfirmed = true
+  history.isReleaseConfirmed = true
+}
+
+export function editEntry(world: World, device: Device, shownEntry: LocalEntry): Promise<void> {
+  const text = `Edit ${world.createId()}`
+  const entry =
+    shownEntry.kind === 'time'
+      ? { ...shownEntry, narrative: text }
+      : { ...shownEntry, description: text }
+  const edit = { ...convertToEdit(shownEntry), entry }
+  return supersedeVersion(world, device, shownEntry, () => saveEntry(world, device, edit))
+}
+
+export async function deleteEntry(world: World, device: Device, entry: LocalEntry): Promise<void> {
+  recordWriter(world.ledger, entry.id, device.index)
+  await supersedeVersion(world, device, entry, () => device.phone.entryStore.deleteEntry(entry))
+  getHistory(world.ledger, entry).isDeleteConfirmed = true
+  device.deletedEntry = entry
+}
+
+export async function undoDelete(world: World, device: Device, entry: LocalEntry): Promise<void> {
+  const history = getHistory(world.ledger, entry)
+  history.isSavedAgain = true
+  await device.phone.entryStore.restoreEntry(entry)
+  history.supersededCount -= 1
+}
+
+export async function chooseVersion(
+  world: World,
+  device: Device,
+  entry: LocalEntry,
+  keep: 'phone' | 'server',
+): Promise<void> {
+  if (!entry.conflict) return
+  const { kind, phoneVersion, serverVersion } = entry.conflict
+  const resolveConflict = () => device.phone.entryStore.resolveConflict(entry, { keep })
+  recordWriter(world.ledger, entry.id, device.index)
+
+  if (keep === 'server') {
+    if (serverVersion) getHistory(world.ledger, serverVersion).isSavedAgain = true
+    return supersedeVersion(world, device, phoneVersion, resolveConflict)
+  }
+
+  const history = phoneVersion && getHistory(world.ledger, phoneVersion)
+  if (history) history.isSavedAgain = true
+  if (kind === 'edited_elsewhere') {
+    return supersedeVersion(world, device, serverVersion, resolveConflict)
+  }
+  history?.copyKeys.add(`${device.index}/${entry.id}`)
+  if (kind !== 'timer_stopped_elsewhere') history?.copiedEntryIds.add(entry.id)
+  await resolveConflict()
+  if (history) history.isConfirmed = true
+}

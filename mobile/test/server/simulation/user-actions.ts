@@ -1,0 +1,88 @@
+import { convertToEdit } from '@/features/sync/entry-store'
+import { buildEdit, buildExpenseInput } from '../../builders'
+import {
+  chooseVersion,
+  deleteEntry,
+  editEntry,
+  releaseEntry,
+  saveEntry,
+  undoDelete,
+} from './entry-actions'
+import { selectItem, type UserAction } from './schedule'
+import { discardTimer, startTimer, stopTimer } from './timer-actions'
+import type { Device, World } from './world'
+
+/** Performs `action` if the phone's screens would offer it; otherwise does nothing. */
+export async function performAction(
+  world: World,
+  device: Device,
+  action: UserAction,
+): Promise<void> {
+  // Any other action means that the user has left the editor and the Undo toast has gone.
+  const { editorEntry, deletedEntry } = device
+  device.editorEntry = undefined
+  device.deletedEntry = undefined
+  if (!('index' in action)) return createEntry(world, device, action)
+
+  const { entryStore, timerStore, timerActions } = device.phone
+  const entries = entryStore.getSnapshot()
+  const entry = selectItem(
+    entries.filter((candidate) => candidate.isEditable),
+    action.index,
+  )
+  const conflictEntry = selectItem(
+    entries.filter((candidate) => candidate.conflict),
+    action.index,
+  )
+  const timer = selectItem(timerStore.getSnapshot(), action.index)
+
+  switch (action.type) {
+    case 'edit':
+      return entry && editEntry(world, device, editorEntry ?? entry)
+    case 'openEditor':
+      device.editorEntry = entry
+      return
+    case 'saveEditor':
+      return editorEntry && editEntry(world, device, editorEntry)
+    case 'release':
+      return entry && releaseEntry(world, device, convertToEdit(editorEntry ?? entry))
+    case 'delete':
+      return entry?.status === 'draft' ? deleteEntry(world, device, entry) : undefined
+    case 'undoDelete':
+      return deletedEntry && undoDelete(world, device, deletedEntry)
+    case 'keepPhone':
+      return conflictEntry && chooseVersion(world, device, conflictEntry, 'phone')
+    case 'keepServer':
+      return conflictEntry && chooseVersion(world, device, conflictEntry, 'server')
+    case 'startTimer':
+      return startTimer(world, device, null)
+    case 'continueDraft':
+      return startTimer(world, device, entry?.kind === 'time' ? entry.id : null)
+    case 'pauseTimer':
+      return timer && timerActions.pauseTimer(timer.id)
+    case 'resumeTimer':
+      return timer && timerActions.resumeTimer(timer.id)
+    case 'stopTimer':
+      return timer && stopTimer(world, device, timer)
+    case 'discardTimer':
+      return timer && discardTimer(world, device, timer)
+  }
+}
+
+function createEntry(
+  world: World,
+  device: Device,
+  { type, durationMinutes, usesSecondMatter }: Exclude<UserAction, { index: number }>,
+): Promise<void> {
+  const { clientId, matterId, secondMatterId, expenseCodeId } = world.account.firm
+  const id = world.createId()
+  const codes = { id, clientId, matterId: usesSecondMatter ? secondMatterId : matterId }
+
+  if (type === 'createExpense') {
+    const entry = buildExpenseInput({ ...codes, expenseCodeId, description: `Expense ${id}` })
+    return saveEntry(world, device, { entry, labels: {}, baseVersion: 0 })
+  }
+  const unroundedSeconds = durationMinutes * 60
+  const edit = buildEdit({ ...codes, durationMinutes, unroundedSeconds, narrative: `Time ${id}` })
+  return type === 'createTime' ? saveEntry(world, device, edit) : releaseEntry(world, device, edit)
+}

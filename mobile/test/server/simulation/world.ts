@@ -1,0 +1,49 @@
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { createTestPhone, type TestPhone } from '../../test-phone'
+import type { GoServer } from '../support/go-server'
+import type { EntryRow } from '../support/rows'
+import { createTestAccount, type TestAccount } from '../test-account'
+import { createFaultyStorage, type FaultyStorage } from './faults'
+import { createLedger, type Ledger } from './ledger'
+import { PHONE_COUNT } from './schedule'
+
+export interface Device {
+  index: number
+  phone: TestPhone
+  storage: FaultyStorage
+  /** The entry as it was when the editor opened. */
+  editorEntry?: LocalEntry
+  /** The entry that Undo restores. */
+  deletedEntry?: LocalEntry
+}
+
+/** The state of one schedule: a new user with several phones. */
+export interface World {
+  account: TestAccount
+  devices: Device[]
+  ledger: Ledger
+  lateRequests: Request[]
+  /** Each released entry as it was first seen in PostgreSQL. */
+  releasedRows: Map<string, EntryRow>
+  /** Returns sequential UUIDs, so that a seed reproduces a run. */
+  createId: () => string
+}
+
+export async function createWorld(server: GoServer): Promise<World> {
+  const account = await createTestAccount(server)
+  let idCount = 0
+  function createId(): string {
+    idCount += 1
+    return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`
+  }
+
+  const devices: Device[] = []
+  for (let index = 0; index < PHONE_COUNT; index += 1) {
+    const storage = createFaultyStorage()
+    const { baseUrl } = server
+    const phone = await createTestPhone({ baseUrl, token: account.token, storage, createId })
+    devices.push({ index, phone, storage })
+  }
+  const ledger = createLedger()
+  return { account, devices, ledger, lateRequests: [], releasedRows: new Map(), createId }
+}

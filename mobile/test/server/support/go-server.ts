@@ -1,0 +1,60 @@
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { Pool } from 'pg'
+import { createDatabase, dropDatabase } from './database'
+import { buildGoBinary, findFreePort, spawnServer, type StopProcess } from './go-process'
+
+/** A cold Go build takes minutes on a small machine. */
+export const SERVER_SETUP_TIMEOUT_MS = 600_000
+
+export interface GoServer {
+  baseUrl: string
+  databaseUrl: string
+  database: Pool
+  /** A directory that `dispose` removes. */
+  temporaryDirectory: string
+  stop: (signal?: NodeJS.Signals) => Promise<void>
+  /** Starts the process again, on the same port and database. */
+  start: () => Promise<void>
+  /** Stops the process and drops its database. */
+  dispose: () => Promise<void>
+}
+
+/** Builds and starts `server/dev` with a database of its own, on `port` or else a free one. */
+export async function startGoServer({ port }: { port?: number } = {}): Promise<GoServer> {
+  const listenPort = port ?? (await findFreePort())
+  const databaseUrl = await createDatabase()
+  const database = new Pool({ connectionString: databaseUrl, max: 4 })
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tenths-'))
+  let binaryPath: string | undefined
+  let stopProcess: StopProcess | undefined
+
+  const server: GoServer = {
+    baseUrl: `http://localhost:${listenPort}`,
+    databaseUrl,
+    database,
+    temporaryDirectory,
+    async start() {
+      binaryPath ??= await buildGoBinary('./dev', temporaryDirectory)
+      stopProcess = await spawnServer(binaryPath, listenPort, { DATABASE_URL: databaseUrl })
+    },
+    async stop(signal = 'SIGTERM') {
+      await stopProcess?.(signal)
+    },
+    async dispose() {
+      await server.stop()
+      await database.end()
+      await dropDatabase(databaseUrl)
+      await rm(temporaryDirectory, { recursive: true })
+    },
+  }
+
+  try {
+    await server.start()
+  } catch (error) {
+    await server.dispose()
+    throw error
+  }
+  return server
+}

@@ -1,0 +1,162 @@
+import { loseRequest, loseResponse } from '../test-phone'
+import { createTestAccount, setUpGoServer } from './test-account'
+
+const getServer = setUpGoServer()
+
+/** Creates two phones whose clocks read 10:00. */
+async function createPhones() {
+  const account = await createTestAccount(getServer())
+  const phoneA = await account.createPhone()
+  const phoneB = await account.createPhone()
+
+  function setTime(time: string) {
+    phoneA.now = phoneB.now = new Date(`2027-01-22T${time}:00Z`)
+  }
+  async function syncBoth() {
+    for (const phone of [phoneA, phoneB, phoneA]) await phone.sync()
+  }
+  function listOffersOnB() {
+    const entries = phoneB.entryStore.getSnapshot()
+    return entries.filter((entry) => entry.conflict?.kind === 'timer_stopped_elsewhere')
+  }
+  return { account, phoneA, phoneB, setTime, syncBoth, listOffersOnB }
+}
+
+/** Creates two phones that have both synced a timer, paused at 10:20 after 20 minutes. */
+async function createPausedTimer() {
+  const context = await createPhones()
+  const id = await context.phoneA.timerActions.startTimer()
+  context.setTime('10:20')
+  await context.phoneA.timerActions.pauseTimer(id)
+  await context.syncBoth()
+  return { ...context, id }
+}
+
+test('a timer started later on an offline phone pauses the earlier one at that instant', async () => {
+  const { phoneA, phoneB, setTime, syncBoth } = await createPhones()
+  const idA = await phoneA.timerActions.startTimer()
+  await phoneA.sync()
+  setTime('10:20')
+  const idB = await phoneB.timerActions.startTimer()
+  setTime('11:00')
+
+  await syncBoth()
+
+  for (const { timerStore } of [phoneA, phoneB]) {
+    expect(timerStore.getTimer(idA)).toMatchObject({ state: 'paused', accumulatedSeconds: 1200 })
+    expect(timerStore.getTimer(idB)).toMatchObject({ state: 'running' })
+  }
+})
+
+test('of two actions on one timer, the later stands whichever syncs first', async () => {
+  const { phoneA, phoneB, setTime, syncBoth, id } = await createPausedTimer()
+  setTime('10:30')
+  await phoneB.timerActions.updateTimer(id, { note: 'Earlier' })
+  setTime('10:40')
+  await phoneA.timerActions.updateTimer(id, { note: 'Later' })
+
+  await syncBoth()
+
+  expect(phoneB.timerStore.getTimer(id)?.note).toBe('Later')
+})
+
+test.each(['stopTimer', 'discardTimer'] as const)(
+  'after %s on A, three hours resumed on offline B are offered as a new draft',
+  async (action) => {
+    const context = await createPausedTimer()
+    const { account, phoneA, phoneB, setTime, syncBoth, listOffersOnB, id } = context
+    await phoneA.timerActions[action](id)
+    setTime('11:00')
+    await phoneB.timerActions.resumeTimer(id)
+    setTime('14:00')
+
+    await syncBoth()
+
+    expect(await account.listTimerRows()).toMatchObject([{ state: 'stopped' }])
+    expect(phoneB.timerStore.getSnapshot()).toEqual([])
+    expect(listOffersOnB()).toMatchObject([{ unroundedSeconds: 10_800 }])
+  },
+)
+
+test('time that B synced is offered back when offline A stops an older state', async () => {
+  const { phoneA, phoneB, setTime, syncBoth, listOffersOnB, id } = await createPausedTimer()
+  setTime('11:00')
+  await phoneB.timerActions.resumeTimer(id)
+  await phoneB.sync()
+  setTime('14:00')
+  await phoneA.timerActions.stopTimer(id)
+
+  await syncBoth()
+
+  expect(listOffersOnB()).toMatchObject([{ unroundedSeconds: 10_800 }])
+})
+
+test("additional time is offered once when A's entry arrives before its stop", async () => {
+  const { phoneA, phoneB, setTime, syncBoth, listOffersOnB, id } = await createPausedTimer()
+  await phoneA.timerActions.stopTimer(id)
+  phoneA.interceptOnce('/timers/sync', loseRequest)
+  setTime('11:00')
+  await phoneB.timerActions.resumeTimer(id)
+  setTime('14:00')
+
+  await syncBoth()
+  await syncBoth()
+
+  expect(listOffersOnB()).toMatchObject([{ unroundedSeconds: 10_800 }])
+})
+
+test('a phone that only watched a timer run is offered nothing after the stop', async () => {
+  const { phoneA, setTime, syncBoth, listOffersOnB } = await createPhones()
+  const id = await phoneA.timerActions.startTimer()
+  await syncBoth()
+  setTime('10:30')
+  await phoneA.timerActions.stopTimer(id)
+  setTime('18:00')
+
+  await syncBoth()
+
+  expect(listOffersOnB()).toEqual([])
+})
+
+test('a resume whose response was lost is not offered again if the stop included it', async () => {
+  const { phoneA, phoneB, setTime, syncBoth, listOffersOnB, id } = await createPausedTimer()
+  await phoneB.timerActions.resumeTimer(id)
+  phoneB.interceptOnce('/timers/sync', loseResponse)
+  await phoneB.sync()
+  await phoneA.sync()
+  setTime('11:00')
+  await phoneA.timerActions.stopTimer(id)
+  setTime('18:00')
+
+  await syncBoth()
+
+  expect(listOffersOnB()).toEqual([])
+})
+
+test('a paused timer stopped on both phones gives one entry and no conflict', async () => {
+  const { account, phoneA, phoneB, syncBoth, id } = await createPausedTimer()
+  await phoneA.timerActions.stopTimer(id)
+  await phoneB.timerActions.stopTimer(id)
+
+  await syncBoth()
+
+  expect(await account.listEntryRows()).toMatchObject([{ id, unroundedSeconds: 1200 }])
+  expect(phoneB.entryStore.getSnapshot()).toMatchObject([{ syncState: 'synced' }])
+})
+
+test('a timer stopped at different times on two phones gives one entry and a conflict', async () => {
+  const { account, phoneA, phoneB, setTime, syncBoth } = await createPhones()
+  const id = await phoneA.timerActions.startTimer()
+  await syncBoth()
+  setTime('10:30')
+  await phoneA.timerActions.stopTimer(id)
+  setTime('11:00')
+  await phoneB.timerActions.stopTimer(id)
+
+  await syncBoth()
+
+  expect(await account.listEntryRows()).toHaveLength(1)
+  expect(phoneB.entryStore.getSnapshot()).toMatchObject([
+    { conflict: { phoneVersion: { durationMinutes: 60 }, serverVersion: { durationMinutes: 30 } } },
+  ])
+})
