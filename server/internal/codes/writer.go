@@ -3,7 +3,6 @@ package codes
 import (
 	"fmt"
 	"slices"
-	"strings"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -86,33 +85,37 @@ func (w *Writer) UpsertExpenseCodes(codes []ExpenseCode, preservedColumns ...str
 }
 
 func upsertRows[Row any](tx *gorm.DB, rows []Row, keyColumns, valueColumns, preservedColumns []string) (int64, error) {
-	onConflict := clause.OnConflict{Columns: []clause.Column{{Name: "firm_id"}}}
-	for _, name := range keyColumns {
-		onConflict.Columns = append(onConflict.Columns, clause.Column{Name: name})
-	}
-	var comparisons []string
-	var storedColumns []any
-	for _, name := range valueColumns {
-		if !slices.Contains(preservedColumns, name) {
-			onConflict.DoUpdates = append(onConflict.DoUpdates, clause.AssignmentColumns([]string{name})...)
-			comparisons = append(comparisons, "? IS DISTINCT FROM excluded."+name)
-			storedColumns = append(storedColumns, clause.Column{Table: clause.CurrentTable, Name: name})
-		}
-	}
-	onConflict.DoNothing = len(comparisons) == 0
-	if !onConflict.DoNothing {
-		onConflict.Where.Exprs = []clause.Expression{gorm.Expr(strings.Join(comparisons, " OR "), storedColumns...)}
-	}
-
+	updatedColumns := slices.DeleteFunc(valueColumns, func(name string) bool { return slices.Contains(preservedColumns, name) })
 	var changedCount int64
 	for batch := range slices.Chunk(rows, upsertBatchSize) {
-		result := tx.Clauses(onConflict).Create(&batch)
+		result := tx.Clauses(buildConflictClause(keyColumns, updatedColumns)).Create(&batch)
 		if result.Error != nil {
 			return 0, fmt.Errorf("upsert %T: %w", rows, result.Error)
 		}
 		changedCount += result.RowsAffected
 	}
 	return changedCount, nil
+}
+
+// buildConflictClause sets updatedColumns and the version of a matched row, if any of them differs.
+func buildConflictClause(keyColumns, updatedColumns []string) clause.OnConflict {
+	if len(updatedColumns) == 0 {
+		return clause.OnConflict{DoNothing: true}
+	}
+	key := []clause.Column{{Name: "firm_id"}}
+	for _, name := range keyColumns {
+		key = append(key, clause.Column{Name: name})
+	}
+	var differences []clause.Expression
+	for _, name := range updatedColumns {
+		differences = append(differences, gorm.Expr("? IS DISTINCT FROM ?",
+			clause.Column{Table: clause.CurrentTable, Name: name}, clause.Column{Table: "excluded", Name: name}))
+	}
+	return clause.OnConflict{
+		Columns:   key,
+		DoUpdates: clause.AssignmentColumns(append([]string{"version"}, updatedColumns...)),
+		Where:     clause.Where{Exprs: []clause.Expression{clause.Or(differences...)}},
+	}
 }
 
 // normalizeGuidelines validates guidelines and replaces nil collections, which the API does not allow.
