@@ -63,7 +63,7 @@ func (h *Hub) addSocket(s *socket) bool {
 	sockets := h.socketsByUser[s.subscriber.UserID]
 	if len(sockets) == maxSocketsPerUser {
 		sockets[0].cancel()
-		sockets = sockets[1:]
+		sockets = slices.Delete(sockets, 0, 1)
 	}
 	h.socketsByUser[s.subscriber.UserID] = append(sockets, s)
 	h.socketGroup.Add(1)

@@ -60,8 +60,9 @@ func CheckRange(value *int, maximum int) *api.Violation {
 	return nil
 }
 
-// CheckDecimal checks that value, unless nil, is a non-negative decimal with at most maxDigitCount
-// digits before the point and four after it. It does no arithmetic, so a huge value costs little.
+// CheckDecimal checks that value, unless nil, is a non-negative decimal with no leading zero, at most
+// maxDigitCount digits before the point and four after it. PostgreSQL returns such a value unchanged.
+// The check does no arithmetic, so a huge value costs little.
 func CheckDecimal(value *string, maxDigitCount int) *api.Violation {
 	if value == nil {
 		return nil

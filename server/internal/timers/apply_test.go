@@ -1,0 +1,149 @@
+package timers_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
+
+	"tenths/server/api"
+	"tenths/server/internal/fixtures"
+)
+
+func TestALaterStartPausesTheRunningTimerAtThatInstant(t *testing.T) {
+	h := newHarness(t)
+	earlier, later := h.startTimer(0), h.startTimer(20)
+	h.pushTimer(0, earlier)
+
+	h.pushTimer(0, later)
+
+	assert.Equal(t, "paused 20m0s", h.describeTimer(earlier.ID))
+	assert.Equal(t, "running 0s", h.describeTimer(later.ID))
+}
+
+func TestAnEarlierStartThatSyncsLateIsPaused(t *testing.T) {
+	h := newHarness(t)
+	earlier, later := h.startTimer(0), h.startTimer(20)
+	h.pushTimer(0, later)
+
+	h.pushTimer(0, earlier)
+
+	assert.Equal(t, "paused 20m0s", h.describeTimer(earlier.ID))
+	assert.Equal(t, "running 0s", h.describeTimer(later.ID))
+}
+
+func TestAnOfflinePauseReplacesALaterAutomaticPause(t *testing.T) {
+	h := newHarness(t)
+	timer := h.startTimer(0)
+	h.pushTimer(0, timer)
+	h.pushTimer(0, h.startTimer(20))
+
+	h.pushTimer(1, changeState(timer, "paused", 10, 10))
+
+	assert.Equal(t, "paused 10m0s", h.describeTimer(timer.ID))
+}
+
+func TestASwitchAfterTheClockWasSetBackAppliesInAnyOrder(t *testing.T) {
+	h := newHarness(t)
+	first, second := h.startTimer(0), h.startTimer(-60)
+	h.pushTimer(0, first)
+
+	h.syncTimers(nil, fixtures.BuildTimerMutation(0, second), fixtures.BuildTimerMutation(1, changeState(first, "paused", -60, 0)))
+
+	assert.Equal(t, "running 0s", h.describeTimer(second.ID))
+}
+
+func TestAnAutomaticPauseStaysWithinTheStorageLimit(t *testing.T) {
+	h := newHarness(t)
+	forgotten := h.startTimer(-1_000_000)
+	h.pushTimer(0, forgotten)
+
+	h.pushTimer(0, h.startTimer(0))
+
+	assert.Equal(t, "paused 10000h0m0s", h.describeTimer(forgotten.ID))
+}
+
+func TestConcurrentStartsLeaveTheLatestRunning(t *testing.T) {
+	h := newHarness(t)
+	var latest api.TimerInput
+	var group errgroup.Group
+
+	for minute := range 8 {
+		latest = h.startTimer(minute)
+		mutation := fixtures.BuildTimerMutation(0, latest)
+		group.Go(func() error {
+			_, err := h.sendSync(nil, mutation)
+			return err
+		})
+	}
+
+	require.NoError(t, group.Wait())
+	assert.Equal(t, "running 0s", h.describeTimer(latest.ID))
+}
+
+func TestALaterActionOnAStaleVersionStands(t *testing.T) {
+	h := newHarness(t)
+	timer := h.startTimer(0)
+	h.pushTimer(0, changeState(timer, "paused", 10, 10))
+
+	h.pushTimer(0, changeState(timer, "paused", 15, 15))
+
+	assert.Equal(t, "paused 15m0s", h.describeTimer(timer.ID))
+}
+
+func TestAnEarlierActionOnAStaleVersionIsNotApplied(t *testing.T) {
+	h := newHarness(t)
+	timer := h.startTimer(0)
+	h.pushTimer(0, changeState(timer, "paused", 10, 10))
+
+	assert.Equal(t, "version_mismatch", h.pushTimer(0, changeState(timer, "paused", 5, 5)))
+}
+
+func TestAStoppedTimerStaysStopped(t *testing.T) {
+	h := newHarness(t)
+	timer := h.startTimer(0)
+	h.pushTimer(0, changeState(timer, "stopped", 20, 20))
+
+	assert.Equal(t, "already_stopped", h.pushTimer(0, changeState(timer, "paused", 200, 200)))
+	assert.Equal(t, "stopped 20m0s", h.describeTimer(timer.ID))
+}
+
+func TestAStopAppliesOverALaterResume(t *testing.T) {
+	h := newHarness(t)
+	timer := h.startTimer(0)
+	h.pushTimer(0, changeState(timer, "running", 30, 20))
+
+	h.pushTimer(0, changeState(timer, "stopped", 20, 20))
+
+	assert.Equal(t, "stopped 20m0s", h.describeTimer(timer.ID))
+}
+
+func TestATimerWithAnEntryOrTombstoneCannotRun(t *testing.T) {
+	h := newHarness(t)
+	for _, action := range []api.EntryAction{"save", "delete"} {
+		timer := h.startTimer(0)
+		h.pushEntryOfTimer(action, timer.ID)
+
+		assert.Equal(t, "already_stopped", h.pushTimer(0, timer))
+	}
+}
+
+func TestAStopAppliesAfterItsEntry(t *testing.T) {
+	h := newHarness(t)
+	timer := h.startTimer(0)
+	h.pushEntryOfTimer("save", timer.ID)
+
+	assert.Equal(t, "synced", h.pushTimer(0, changeState(timer, "stopped", 20, 20)))
+}
+
+func TestATimerWithAnEntryPausesNoOther(t *testing.T) {
+	h := newHarness(t)
+	earlier, withEntry := h.startTimer(0), h.startTimer(20)
+	h.pushTimer(0, withEntry)
+	h.pushEntryOfTimer("save", withEntry.ID)
+
+	h.pushTimer(0, earlier)
+
+	assert.Equal(t, "running 0s", h.describeTimer(earlier.ID))
+}
