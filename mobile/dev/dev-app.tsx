@@ -1,15 +1,15 @@
 import './browser/preview.css'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { App } from '@/root'
 import type { DevServices } from './dev-services'
 import { DevicePolicyPanel } from './device-policy-panel'
 
 export function DevApp({ services }: { services: DevServices }): ReactElement {
   return (
-    <View className="flex-1 bg-background">
+    <SafeAreaProvider>
       <App services={services} />
       <DevicePolicyPanel devicePolicy={services.devicePolicy} />
-    </View>
+    </SafeAreaProvider>
   )
 }

@@ -21,7 +21,7 @@ const VARIANTS = {
 const LAYOUTS = {
   inline: { className: 'flex-row gap-1.5 px-3', textVariant: 'body' },
   dense: { className: 'flex-row gap-1 px-1.5', textVariant: 'dense' },
-  tile: { className: 'gap-0.5 px-1', textVariant: 'small' },
+  tile: { className: 'gap-0.5 px-0.5', textVariant: 'small' },
 } as const
 
 interface ButtonProps extends Action {
