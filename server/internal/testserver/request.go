@@ -8,6 +8,7 @@ import (
 	"net/url"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -16,7 +17,7 @@ import (
 
 // Without keep-alives, no unused connection delays the server's shutdown.
 var client = &http.Client{
-	Transport:     &http.Transport{DisableKeepAlives: true},
+	Transport:     &http.Transport{DisableKeepAlives: true, ExpectContinueTimeout: time.Minute},
 	CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 }
 
@@ -55,6 +56,10 @@ func (s *Server) SendRequest(t testing.TB, request Request) Response {
 	response, err := client.Do(httpRequest)
 	require.NoError(t, err)
 	defer response.Body.Close()
+	// The body of an upgraded response is the open connection.
+	if response.StatusCode == http.StatusSwitchingProtocols {
+		return Response{Status: response.StatusCode, Header: response.Header}
+	}
 	content, err := io.ReadAll(response.Body)
 	require.NoError(t, err)
 	return Response{Status: response.StatusCode, Header: response.Header, Body: string(content)}

@@ -7,9 +7,11 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"tenths/server/api"
 	"tenths/server/internal/signin"
+	"tenths/server/internal/users"
 )
 
 // The PKCE pair is the example of RFC 7636, appendix B.
@@ -17,6 +19,17 @@ const (
 	CodeVerifier  = "dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk"
 	CodeChallenge = "E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM"
 )
+
+// Password is the password that WithPassword sets.
+const Password = "correct horse battery"
+
+// WithPassword is a user override. It uses bcrypt's lowest cost, which keeps tests fast.
+func WithPassword(t testing.TB) func(*users.User) {
+	t.Helper()
+	hash, err := bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
+	require.NoError(t, err)
+	return func(user *users.User) { user.PasswordHash = new(string(hash)) }
+}
 
 // BuildSignInPath returns the path with which the app opens the hosted sign-in page.
 func BuildSignInPath(firmID string, overrides url.Values) string {
@@ -49,10 +62,10 @@ func BuildTokenRequest(code string, overrides ...func(*api.TokenRequest)) Reques
 	return Request{Method: http.MethodPost, Path: "/auth/token", Body: body}
 }
 
-// RequestSignInCode submits the hosted sign-in form and returns the code in its redirect.
-func (s *Server) RequestSignInCode(t testing.TB, firmID, email, password string) string {
+// RequestSignInCode signs user in with Password and returns the code in the redirect.
+func (s *Server) RequestSignInCode(t testing.TB, user users.User) string {
 	t.Helper()
-	response := s.SendRequest(t, BuildSignInRequest(firmID, email, password))
+	response := s.SendRequest(t, BuildSignInRequest(user.FirmID, user.Email, Password))
 	require.Equal(t, http.StatusSeeOther, response.Status, response.Body)
 	location, err := url.Parse(response.Header.Get("Location"))
 	require.NoError(t, err)

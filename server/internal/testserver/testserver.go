@@ -9,13 +9,13 @@ import (
 	"path/filepath"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
 	"tenths/server/internal/auth"
 	"tenths/server/internal/clock/clocktest"
+	"tenths/server/internal/fixtures"
 	"tenths/server/internal/router"
 	"tenths/server/internal/signin"
 	"tenths/server/internal/testdb"
@@ -43,7 +43,7 @@ func Start(t testing.TB, overrides ...func(*router.Dependencies)) *Server {
 	databaseURL := testdb.Create(t)
 	server := &Server{
 		DB:      testdb.Connect(t, databaseURL),
-		Clock:   clocktest.New(time.Date(2027, 1, 22, 14, 30, 0, 0, time.UTC)),
+		Clock:   clocktest.New(fixtures.Now),
 		logPath: filepath.Join(t.TempDir(), "server.log"),
 	}
 	server.Tokens = auth.NewTokenService(server.DB, server.Clock, []byte(tokenSecret))

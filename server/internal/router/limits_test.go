@@ -1,0 +1,98 @@
+package router_test
+
+import (
+	"fmt"
+	"io"
+	"net/http"
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/api"
+	"tenths/server/internal/fixtures"
+	"tenths/server/internal/testserver"
+)
+
+func TestEachLimitAcceptsItsValueAndRefusesTheNext(t *testing.T) {
+	s := startSession(t)
+	buildBody := func(byteCount int) io.Reader {
+		const document = `{"events":[]}`
+		return strings.NewReader(document + strings.Repeat(" ", byteCount-len(document)))
+	}
+	cases := map[string]struct {
+		limit          int
+		expectedStatus int
+		buildRequest   func(size int) testserver.Request
+	}{
+		"declared body bytes": {4 << 20, http.StatusRequestEntityTooLarge, func(size int) testserver.Request {
+			// The client waits for the verdict on the headers, so the refusal cannot interrupt its upload.
+			headers := map[string]string{"Expect": "100-continue"}
+			return testserver.Request{Method: http.MethodPost, Path: "/activity", Headers: headers, Body: buildBody(size)}
+		}},
+		"chunked body bytes": {4 << 20, http.StatusRequestEntityTooLarge, func(size int) testserver.Request {
+			return testserver.Request{Method: http.MethodPost, Path: "/activity", Body: io.MultiReader(buildBody(size))}
+		}},
+		"entry mutations": {100, http.StatusBadRequest, func(size int) testserver.Request {
+			mutation := fixtures.BuildEntryMutation(t, api.EntryActionSave, 0, s.BuildExpense())
+			return s.buildPush(slices.Repeat([]api.EntryMutation{mutation}, size)...)
+		}},
+		"timer mutations": {100, http.StatusBadRequest, func(size int) testserver.Request {
+			return s.buildTimerSync(slices.Repeat([]api.TimerMutation{fixtures.BuildTimerMutation(0, s.BuildTimer())}, size)...)
+		}},
+		"activity events": {200, http.StatusBadRequest, buildActivityBatch},
+		"entry page size": {500, http.StatusBadRequest, func(size int) testserver.Request {
+			return testserver.Request{Path: fmt.Sprintf("/entries?limit=%d", size)}
+		}},
+		"code page size": {5000, http.StatusBadRequest, func(size int) testserver.Request {
+			return testserver.Request{Path: fmt.Sprintf("/codes?limit=%d", size)}
+		}},
+	}
+	for name, testCase := range cases {
+		t.Run(name, func(t *testing.T) {
+			assert.Less(t, s.sendRequest(t, testCase.buildRequest(testCase.limit)).Status, http.StatusMultipleChoices)
+			assert.Equal(t, testCase.expectedStatus, s.sendRequest(t, testCase.buildRequest(testCase.limit+1)).Status)
+		})
+	}
+}
+
+func TestRefusalNamesTheFieldAndItsLimit(t *testing.T) {
+	response := startSession(t).sendRequest(t, buildActivityBatch(201))
+
+	assert.Contains(t, response.Body, "/events: maximum number of items is 200")
+}
+
+func TestUnauthenticatedBodiesAreLimitedTo16KiB(t *testing.T) {
+	server := testserver.Start(t)
+
+	for _, path := range []string{"/auth/sign-in", "/auth/token"} {
+		body := strings.NewReader(strings.Repeat(" ", 16<<10+1))
+		response := server.SendRequest(t, testserver.Request{Method: http.MethodPost, Path: path, Body: body})
+
+		response.RequireError(t, http.StatusRequestEntityTooLarge, api.ErrorReasonTooLarge)
+	}
+}
+
+func TestLargestBatchThatTheAppBuildsIsApplied(t *testing.T) {
+	s := startSession(t)
+	// JSON encodes a control character in six bytes, more than any other code point.
+	const widestCharacter = "\x01"
+	mutations := make([]api.EntryMutation, 50)
+	for index := range mutations {
+		mutations[index] = fixtures.BuildEntryMutation(t, api.EntryActionSave, 0, s.BuildExpense(func(entry *api.ExpenseEntryInput) {
+			entry.Description = strings.Repeat(widestCharacter, 4000)
+			for fieldIndex := range 30 {
+				entry.UDF[fmt.Sprintf("field%d", fieldIndex)] = strings.Repeat(widestCharacter, 200)
+			}
+		}))
+	}
+
+	results := testserver.DecodeBody[api.EntryPushResults](t, s.sendRequest(t, s.buildPush(mutations...))).Results
+
+	require.Len(t, results, 50)
+	for _, result := range results {
+		assert.True(t, result.IsApplied, result.Violations)
+	}
+}
