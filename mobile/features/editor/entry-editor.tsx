@@ -94,7 +94,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
       <UnsavedChangesGuard
         base={base}
         isLeaving={isLeaving}
-        saveLabel={t(mode === 'detached' ? 'actions.saveAsNew' : 'actions.saveDraft')}
+        saveLabel={t(mode === 'detached' ? 'actions.saveAsNew' : 'common:save')}
         onSave={mode === 'detached' ? actions.saveAsNewDraft : actions.saveDraft}
         onDiscard={actions.discardChanges}
       />

@@ -67,9 +67,9 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
     })
   }
 
-  function runTimer(timerAction: 'startTimerFromEntry' | 'continueDraft'): void {
+  function startTimerAndLeave(startTimer: (stored: LocalEntry) => Promise<boolean>): void {
     actOnStoredEntry(async (stored) => {
-      const isStarted = await timerActions[timerAction](stored)
+      const isStarted = await startTimer(stored)
       return isStarted ? () => router.dismissTo('/') : undefined
     })
   }
@@ -95,8 +95,11 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
         return () => router.replace(getDuplicateHref(stored))
       })
     },
-    startTimer: () => runTimer('startTimerFromEntry'),
-    continueDraft: () => runTimer('continueDraft'),
+    startTimer: () => startTimerAndLeave(timerActions.startTimerFromEntry),
+    continueDraft: () =>
+      startTimerAndLeave(
+        async (stored) => stored.kind === 'time' && timerActions.continueDraft(stored),
+      ),
     splitDraft: () => actOnStoredEntry(async (stored) => router.push(`/split/${stored.id}`)),
     openConflict: () =>
       actOnStoredEntry(async (stored) => () => router.replace(getEntryHref(stored))),

@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native'
+import {
+  buildClient,
+  buildGuidelines,
+  buildMatter,
+  buildServerTimeEntry,
+  buildTimer,
+} from '@/test/builders'
+import { fillField, openEntry, pressButtons } from '@/test/editor-driver'
+import { renderApp } from '@/test/render-app'
+
+const earlierEntry = buildServerTimeEntry({
+  date: '2027-01-21',
+  status: 'released',
+  taskId: 'task-1',
+})
+
+it('reuses a matter’s last task and a recent narrative', async () => {
+  const app = await renderApp({ entries: [earlierEntry] })
+
+  await pressButtons(app, 'New time', 'Matter', /^Harbour Lease Dispute/, /^Use recent wording/)
+  await fillField('Hours', '0.3')
+  await pressButtons(app, 'Release')
+
+  expect(app.server.getEntries()[1]).toMatchObject({
+    status: 'released',
+    durationMinutes: 18,
+    taskId: 'task-1',
+    narrative: 'Prepare outline for site manager deposition',
+  })
+})
+
+it('stops a timer and releases it in two taps', async () => {
+  const timer = buildTimer({ startedAt: '2027-01-22T10:00:00.000Z', note: 'Draft reply brief' })
+  const app = await renderApp({ timers: [timer], now: new Date('2027-01-22T10:14:00Z') })
+
+  await pressButtons(app, 'Stop timer', 'Release')
+
+  expect(app.server.getEntries()).toMatchObject([{ status: 'released', durationMinutes: 18 }])
+})
+
+it('expands an abbreviation while typing', async () => {
+  const abbreviations = [{ shortcut: 'tcw', expansion: 'Telephone conference with' }]
+  const app = await renderApp({ url: '/time/new', preferences: { abbreviations } })
+
+  await app.user.type(screen.getByLabelText('Narrative'), 'tcw client')
+
+  expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Telephone conference with client')
+})
+
+it('opens an empty entry on the same date after Save and new', async () => {
+  const app = await renderApp({ url: '/time/new?date=2027-01-20' })
+
+  await fillField('Narrative', 'First')
+  await pressButtons(app, 'More actions', 'Save and new', 'Save draft')
+
+  expect(app.server.getEntries()).toMatchObject([
+    { date: '2027-01-20', narrative: 'First' },
+    { date: '2027-01-20', narrative: '' },
+  ])
+})
+
+it('duplicates a released entry as a draft for today', async () => {
+  const app = await openEntry(earlierEntry)
+
+  await pressButtons(app, 'Duplicate', 'Save draft')
+
+  expect(app.server.getEntries()[1]).toMatchObject({
+    status: 'draft',
+    date: '2027-01-22',
+    taskId: 'task-1',
+  })
+})
+
+it.each([
+  ['Start timer', null],
+  ['Continue', earlierEntry.id],
+])('runs a timer on the draft’s matter on %s', async (action, continuedEntryId) => {
+  const app = await openEntry({ ...earlierEntry, date: '2027-01-22', status: 'draft' })
+
+  await pressButtons(app, 'More actions', action)
+
+  expect(screen).toHavePathname('/')
+  expect(app.server.getTimers()).toMatchObject([
+    { state: 'running', matterId: 'matter-1', continuedEntryId },
+  ])
+})
+
+describe('with client guidelines', () => {
+  const guidelines = buildGuidelines({
+    forbiddenPhrases: ['misc'],
+    enabledWarnings: ['block_billing'],
+  })
+  const codes = { clients: [buildClient({ guidelines })] }
+  const blockBilled = buildServerTimeEntry({
+    narrative: 'Draft brief; call with client on exhibits',
+    unroundedSeconds: 3500,
+  })
+
+  it('shows a forbidden phrase while typing', async () => {
+    await openEntry(buildServerTimeEntry(), { codes })
+
+    await fillField('Narrative', 'Misc. calls')
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'This client doesn’t accept “misc”. Reword it.',
+    )
+  })
+
+  it('warns without blocking the release', async () => {
+    const app = await openEntry(blockBilled, { codes })
+    expect(screen.getByText('Alder Logistics asks for one task per entry.')).toBeOnTheScreen()
+
+    await pressButtons(app, 'Release')
+
+    expect(app.server.getEntries()).toMatchObject([{ status: 'released' }])
+  })
+
+  it('splits by task from the warning', async () => {
+    const app = await openEntry(blockBilled, { codes })
+
+    await pressButtons(app, 'Split', 'Split into 2 drafts')
+
+    expect(screen).toHavePathname('/')
+    expect(app.server.getEntries()).toMatchObject([
+      { narrative: 'Draft brief', unroundedSeconds: 1800 },
+      { narrative: 'Call with client on exhibits', unroundedSeconds: 1700 },
+    ])
+  })
+})
+
+describe('Split', () => {
+  it('divides a new entry across matters', async () => {
+    const matters = [buildMatter(), buildMatter({ id: 'matter-2', name: 'Depot Renewal' })]
+    const app = await renderApp({ url: '/time/new', codes: { matters } })
+    await fillField('Hours', '2')
+    await pressButtons(app, 'Matter', /^Harbour Lease Dispute/, 'More actions', 'Split')
+
+    await app.user.press(screen.getAllByRole('button', { name: /^Matter/ })[1]!)
+    await pressButtons(app, /^Depot Renewal/, 'Split into 2 drafts')
+
+    expect(app.server.getEntries()).toMatchObject([
+      { matterId: 'matter-1', durationMinutes: 60 },
+      { matterId: 'matter-2', durationMinutes: 60 },
+    ])
+  })
+
+  it('shows a total that rounding raises before it is confirmed', async () => {
+    const app = await openEntry(buildServerTimeEntry({ durationMinutes: 6, unroundedSeconds: 240 }))
+
+    await pressButtons(app, 'More actions', 'Split')
+
+    expect(screen.getByLabelText('Total after rounding (was 0.1 h), 0.2 h')).toBeOnTheScreen()
+  })
+})

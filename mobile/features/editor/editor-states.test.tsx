@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native'
+import type { TimeEntry } from '@tenths/api-client'
+import { buildMatter, buildServerTimeEntry } from '@/test/builders'
+import { fillField, openEntry, pressButtons } from '@/test/editor-driver'
+import { renderApp, type TestApp } from '@/test/render-app'
+
+const draft = buildServerTimeEntry()
+
+function expectReadOnly() {
+  expect(screen.getByLabelText('Hours')).toBeDisabled()
+  expect(screen.getByLabelText('Narrative')).toBeDisabled()
+  expect(screen.getByLabelText(/^Matter/)).toBeDisabled()
+  expect(screen.queryAllByRole('button', { name: /^(Delete|Save draft|Release)$/ })).toEqual([])
+}
+
+async function changeElsewhere(app: TestApp, changes: Partial<TimeEntry>) {
+  app.server.putEntries([{ ...draft, ...changes }])
+  await app.returnToForeground()
+}
+
+it('shows a released entry read-only, with the hours that were billed', async () => {
+  const entry = buildServerTimeEntry({
+    status: 'released',
+    durationMinutes: 18,
+    unroundedSeconds: 840,
+  })
+
+  await openEntry(entry, { firm: { roundingMinutes: 15 } })
+
+  expectReadOnly()
+  expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.3')
+})
+
+it('shows an entry released offline as queued and read-only', async () => {
+  const app = await openEntry(draft, { isOnline: false })
+
+  await pressButtons(app, 'Release', /^Harbour Lease Dispute/)
+
+  expect(screen.getByText('Queued')).toBeOnTheScreen()
+  expectReadOnly()
+})
+
+it('is read-only while the licence is lapsed', async () => {
+  await openEntry(draft, { firm: { licenceActive: false } })
+
+  expectReadOnly()
+})
+
+it('shows why billing rejected an entry', async () => {
+  await openEntry({ ...draft, status: 'rejected', rejectReason: 'Name the subject' })
+
+  expect(screen.getByText('Rejected by billing. Name the subject')).toBeOnTheScreen()
+})
+
+it('makes a rejected entry a draft when it is edited', async () => {
+  const app = await openEntry({ ...draft, status: 'rejected' })
+
+  await fillField('Narrative', 'Call with client on exhibits')
+  await pressButtons(app, 'Save draft')
+
+  expect(app.server.getEntries()).toMatchObject([{ status: 'draft' }])
+})
+
+it('shows why the server refused a queued release', async () => {
+  const app = await openEntry(draft, { isOnline: false })
+  await pressButtons(app, 'Release', /^Harbour Lease Dispute/)
+
+  app.server.putCodes({ matters: [buildMatter({ open: false })] })
+  await app.goOnline()
+
+  expect(
+    screen.getByText(/^Not accepted at the last sync. This matter is closed/),
+  ).toBeOnTheScreen()
+  expect(screen.getByLabelText('Narrative')).toBeEnabled()
+})
+
+it('says that an unknown entry is not found', async () => {
+  await renderApp({ url: '/time/unknown' })
+
+  expect(screen.getByText('Entry not found')).toBeOnTheScreen()
+})
+
+describe('when the entry changes elsewhere', () => {
+  it('takes the fields that the user has not touched', async () => {
+    const app = await openEntry(draft)
+    await fillField('Narrative', 'Mine')
+
+    await changeElsewhere(app, { durationMinutes: 120, unroundedSeconds: 7200 })
+    await pressButtons(app, 'Save draft')
+
+    expect(app.server.getEntries()).toMatchObject([{ narrative: 'Mine', durationMinutes: 120 }])
+  })
+
+  it('replaces a field that both changed only on request', async () => {
+    const app = await openEntry(draft)
+    await fillField('Narrative', 'Mine')
+
+    await changeElsewhere(app, { narrative: 'Theirs' })
+    expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Mine')
+
+    await pressButtons(app, 'Load latest')
+    expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Theirs')
+  })
+
+  it('leads to the conflict, and overwrites nothing, if the user saves that field', async () => {
+    const app = await openEntry(draft)
+    await fillField('Narrative', 'Mine')
+    await changeElsewhere(app, { narrative: 'Theirs' })
+
+    await pressButtons(app, 'Save draft')
+    await app.relaunch({ url: `/time/${draft.id}` })
+
+    expect(screen).toHavePathname(`/conflict/${draft.id}`)
+    expect(app.server.getEntries()).toMatchObject([{ narrative: 'Theirs' }])
+  })
+
+  it('says that an untouched entry is gone once it is deleted', async () => {
+    const app = await openEntry(draft)
+
+    await changeElsewhere(app, { isDeleted: true })
+
+    expect(screen.getByText('Entry not found')).toBeOnTheScreen()
+  })
+
+  it.each<Partial<TimeEntry>>([{ isDeleted: true }, { status: 'released' }])(
+    'offers the user’s changes as a new draft after %p',
+    async (change) => {
+      const app = await openEntry(draft)
+      await fillField('Narrative', 'Mine')
+
+      await changeElsewhere(app, change)
+      await pressButtons(app, 'Save as new draft')
+
+      expect(app.server.getEntries()).toMatchObject([
+        { id: draft.id, ...change },
+        { narrative: 'Mine', status: 'draft' },
+      ])
+    },
+  )
+})

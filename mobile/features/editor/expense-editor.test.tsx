@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native'
+import {
+  buildClient,
+  buildExpenseCode,
+  buildGuidelines,
+  buildServerExpenseEntry,
+} from '@/test/builders'
+import { fillField, openEntry, pressButtons } from '@/test/editor-driver'
+import { renderApp } from '@/test/render-app'
+
+it('shows the amount while the figures are typed', async () => {
+  await renderApp({ url: '/expense/new' })
+
+  await fillField('Quantity', '7')
+  await fillField('Unit rate', '0,655')
+
+  expect(screen.getByLabelText('Amount, 7 × $0.655, $4.59')).toBeOnTheScreen()
+})
+
+it('releases an expense whose code takes one figure', async () => {
+  const expenseCodes = [
+    buildExpenseCode({ code: 'E112', label: 'Court fees', requiresQuantity: false }),
+  ]
+  const app = await renderApp({ url: '/expense/new', codes: { expenseCodes } })
+
+  await pressButtons(app, 'Expense code', /Court fees/, 'Matter', /^Harbour Lease Dispute/)
+  await fillField('Unit rate', '405')
+  await fillField('Description', 'Filing fee for the complaint')
+  await pressButtons(app, 'Release')
+
+  expect(app.server.getEntries()).toMatchObject([
+    { status: 'released', quantity: '1', amount: '405.00' },
+  ])
+})
+
+it('shows the client’s cap while the rate is typed', async () => {
+  const guidelines = buildGuidelines({ unitRateCaps: { 'expense-code-1': '20' } })
+  await openEntry(buildServerExpenseEntry(), { codes: { clients: [buildClient({ guidelines })] } })
+
+  await fillField('Unit rate', '25')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'This client pays a unit rate of $20.00 at most.',
+  )
+})
+
+it('keeps the receipts of an edited expense', async () => {
+  const app = await openEntry(buildServerExpenseEntry({ receiptIds: ['receipt-1'] }))
+
+  await fillField('Quantity', '4')
+  await pressButtons(app, 'Save draft')
+
+  expect(app.server.getEntries()).toMatchObject([{ quantity: '4', receiptIds: ['receipt-1'] }])
+})

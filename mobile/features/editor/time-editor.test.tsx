@@ -1,0 +1,218 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import type { UdfDef } from '@tenths/api-client'
+import { ScrollView } from 'react-native'
+import { buildMatter, buildServerTimeEntry } from '@/test/builders'
+import { fillField, openEntry, pressButtons } from '@/test/editor-driver'
+import { renderApp } from '@/test/render-app'
+
+const UDF_DEFS: UdfDef[] = [
+  {
+    key: 'site',
+    label: 'Work location',
+    type: 'code',
+    required: true,
+    appliesTo: 'time',
+    options: ['Office'],
+  },
+  { key: 'pages', label: 'Pages', type: 'number', required: false, appliesTo: 'both' },
+  { key: 'order', label: 'Order number', type: 'text', required: false, appliesTo: 'both' },
+]
+
+function listErrors() {
+  return screen.queryAllByRole('alert').map((alert) => alert.props.children)
+}
+
+describe('hours', () => {
+  it('shows typed hours rounded up, and says from what', async () => {
+    await renderApp({ url: '/time/new' })
+
+    await fillField('Hours', '0.23')
+
+    expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.3')
+    expect(screen.getByText('Rounded up from 0.23')).toBeOnTheScreen()
+  })
+
+  it('steps by the rounding unit', async () => {
+    const app = await openEntry(buildServerTimeEntry(), { firm: { roundingMinutes: 15 } })
+
+    await pressButtons(app, 'Subtract 15 minutes')
+
+    expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.75')
+  })
+
+  it('takes the hours from a start and an end', async () => {
+    const app = await renderApp({ url: '/time/new' })
+
+    await pressButtons(app, 'Start / end', 'Start')
+    await fillField('New value', '23:30')
+    await pressButtons(app, 'Done', 'End')
+    await fillField('New value', '00:45')
+    await pressButtons(app, 'Done')
+
+    expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1.3')
+  })
+
+  it('says so when a changed unit rounds a draft differently', async () => {
+    const entry = buildServerTimeEntry({ durationMinutes: 18, unroundedSeconds: 840 })
+
+    await openEntry(entry, { firm: { roundingMinutes: 15 } })
+
+    expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.25')
+    expect(screen.getByText('Was 0.3 h. Now rounds up to 15 min.')).toBeOnTheScreen()
+  })
+})
+
+describe('Save draft', () => {
+  it('saves an incomplete entry on the date that it was opened for', async () => {
+    const app = await renderApp({ url: '/time/new?date=2027-01-20' })
+
+    await fillField('Hours', '30m')
+    await pressButtons(app, 'Save draft')
+
+    expect(app.server.getEntries()).toMatchObject([
+      { status: 'draft', date: '2027-01-20', durationMinutes: 30, matterId: null },
+    ])
+    expect(screen).toHavePathname('/')
+  })
+
+  it('refuses unreadable hours', async () => {
+    const app = await renderApp({ url: '/time/new' })
+
+    await fillField('Hours', '1:75')
+    await pressButtons(app, 'Save draft')
+
+    expect(listErrors()).toEqual(['Type hours above zero, like 0.5, 1:15 or 30m.'])
+    expect(app.server.getEntries()).toEqual([])
+  })
+
+  it('gives the total of a day over its limit, and leads to that day’s entries', async () => {
+    const longEntry = buildServerTimeEntry({ durationMinutes: 1410 })
+    const app = await renderApp({ url: '/time/new', entries: [longEntry] })
+
+    await fillField('Hours', '1.0')
+    await pressButtons(app, 'Save draft')
+    expect(listErrors()).toEqual(['This makes 24.5 h for the day. The limit is 24 h.'])
+
+    await pressButtons(app, 'See that day', /^Harbour Lease Dispute/)
+    expect(screen).toHavePathname(`/time/${longEntry.id}`)
+  })
+
+  it('saves user-defined fields of each type', async () => {
+    const app = await renderApp({ url: '/time/new', firm: { udfDefs: UDF_DEFS } })
+
+    await pressButtons(app, 'Work location', 'Office')
+    await fillField('Pages', '12')
+    await fillField('Order number', 'PO-7')
+    await pressButtons(app, 'Save draft')
+
+    expect(app.server.getEntries()[0]?.udf).toEqual({ site: 'Office', pages: '12', order: 'PO-7' })
+  })
+
+  it('saves once when tapped twice', async () => {
+    const app = await renderApp({ url: '/time/new' })
+    const button = screen.getByRole('button', { name: 'Save draft' })
+
+    await act(async () => {
+      fireEvent.press(button)
+      fireEvent.press(button)
+    })
+    await app.waitForIdle()
+
+    expect(app.server.getEntries()).toHaveLength(1)
+    expect(
+      app.server.getActivityEvents().filter(({ type }) => type === 'entry_saved'),
+    ).toHaveLength(1)
+  })
+})
+
+describe('Release', () => {
+  it('releases a complete entry', async () => {
+    const app = await openEntry(buildServerTimeEntry())
+
+    await pressButtons(app, 'Release')
+
+    expect(app.server.getEntries()).toMatchObject([{ status: 'released' }])
+    expect(app.services.haptics.playSuccess).toHaveBeenCalledTimes(1)
+  })
+
+  it('shows every error beside its field', async () => {
+    const app = await renderApp({ url: '/time/new', firm: { udfDefs: UDF_DEFS } })
+
+    await pressButtons(app, 'Release')
+
+    expect(listErrors()).toEqual([
+      'Enter the hours.',
+      'Choose a client.',
+      'Choose a matter.',
+      'Write a narrative.',
+      'Work location is required.',
+    ])
+  })
+
+  it('clears an error as soon as its field is corrected', async () => {
+    const app = await renderApp({ url: '/time/new' })
+
+    await pressButtons(app, 'Release', 'Matter', /^Harbour Lease Dispute/)
+    await fillField('Hours', '1')
+
+    expect(listErrors()).toEqual(['Write a narrative.'])
+  })
+
+  it('scrolls to the first error', async () => {
+    const app = await openEntry(buildServerTimeEntry({ narrative: '' }), {
+      firm: { udfDefs: UDF_DEFS },
+    })
+    fireEvent(screen.getByText('Narrative'), 'layout', { nativeEvent: { layout: { y: 248 } } })
+    fireEvent(screen.getByText('Work location'), 'layout', { nativeEvent: { layout: { y: 500 } } })
+
+    await pressButtons(app, 'Release')
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 240 })
+  })
+})
+
+it('switches Billable off and disables it on a non-billable matter', async () => {
+  await openEntry(buildServerTimeEntry(), {
+    codes: { matters: [buildMatter({ billable: false })] },
+  })
+
+  expect(screen.getByRole('switch', { name: 'Billable', checked: false })).toBeDisabled()
+})
+
+it('deletes a draft, and restores it on Undo', async () => {
+  const app = await openEntry(buildServerTimeEntry())
+
+  await pressButtons(app, 'Delete')
+  expect(app.server.getEntries().filter((entry) => !entry.isDeleted)).toEqual([])
+
+  await pressButtons(app, 'Undo')
+  expect(app.server.getEntries()).toMatchObject([{ isDeleted: false, durationMinutes: 60 }])
+})
+
+it('renders no other field on a keystroke in the narrative', async () => {
+  await openEntry(buildServerTimeEntry(), { firm: { udfDefs: UDF_DEFS } })
+  // A host element gets a new props object each time the component around it renders.
+  function getFieldProps() {
+    const labels = [
+      /^Date/,
+      'Hours',
+      /^Client/,
+      /^Matter/,
+      'Narrative',
+      'Task',
+      'Activity',
+      'Work location',
+      'Pages',
+      'Billable',
+    ]
+    return new Map(labels.map((label) => [String(label), screen.getByLabelText(label).props]))
+  }
+  const previousProps = getFieldProps()
+
+  await fillField('Narrative', 'P')
+
+  const renderedFields = [...getFieldProps()].filter(
+    ([label, props]) => props !== previousProps.get(label),
+  )
+  expect(renderedFields.map(([label]) => label)).toEqual(['Narrative'])
+})
