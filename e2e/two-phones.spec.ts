@@ -1,0 +1,54 @@
+import { expect, test as base } from './support/fixtures'
+import { OFFLINE_ERROR, Phone } from './support/phone'
+
+const test = base.extend<{ secondPhone: Phone }>({
+  secondPhone: async ({ browser, server }, provideFixture) => {
+    const context = await browser.newContext()
+    await provideFixture(await Phone.create(await context.newPage(), server.baseUrl))
+    await context.close()
+  },
+})
+
+async function editNarrative(phone: Phone, narrative: string) {
+  await phone.tapButton(/^Series B Financing, 0\.5 h/)
+  await phone.getField('Narrative').fill(narrative)
+  await phone.tapButton('Save draft')
+}
+
+test.beforeEach(async ({ phone, secondPhone, user }) => {
+  await phone.signIn(user)
+  await secondPhone.signIn(user)
+})
+
+test('a timer reaches the other phone without a refresh', async ({ phone, secondPhone }) => {
+  await phone.tapButton('Start timer')
+  await phone.tapButton('Start')
+
+  await expect(secondPhone.getButton(/^Running timer/)).toBeVisible()
+})
+
+test('the version kept after a conflict reaches both phones', async ({
+  phone,
+  secondPhone,
+  expectedErrors,
+}) => {
+  expectedErrors.push(OFFLINE_ERROR)
+  await secondPhone.fillTimeEntry()
+  await secondPhone.tapButton('Save draft')
+  await expect(phone.getButton(/^Series B Financing, 0\.5 h/)).toBeVisible()
+  await phone.goOffline()
+  await editNarrative(phone, 'Edited in court')
+  await Promise.all([
+    secondPhone.page.waitForResponse('**/entries/push'),
+    editNarrative(secondPhone, 'Edited at the office'),
+  ])
+  await phone.goOnline()
+
+  await phone.tapButton(/^Series B Financing, 0\.5 h, Conflict/)
+  await expect(phone.getText('Edited at the office')).toBeVisible()
+  await phone.page.getByRole('radio', { name: /Edited in court/ }).click()
+  await phone.tapButton(/^Keep/)
+
+  await expect(phone.getButton(/Draft.*Edited in court/)).toBeVisible()
+  await expect(secondPhone.getButton(/Draft.*Edited in court/)).toBeVisible()
+})
