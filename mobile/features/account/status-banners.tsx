@@ -14,7 +14,8 @@ export function StatusBanners(): ReactElement {
   const { signInFlow } = useAuth()
   const status = useSyncStatus()
   const problem = getSyncProblem(status)
-  const count = status.unsyncedEntryCount
+  // A conflict waits for the user's choice, not for a connection.
+  const count = status.unsyncedEntryCount - status.conflictCount
 
   return (
     <>

@@ -65,9 +65,9 @@ export function createSessionStore(services: Services): SessionStore {
 
   async function endSession({ firm, user, account }: SignedInState): Promise<void> {
     await account.dispose()
-    await clearSession(services, firm, user)
     if (account.token) revokeToken(apiUrl, account.token)
     await notifications.cancelAllNotifications().catch(crashReporter.recordError)
+    await clearSession(services, firm, user)
   }
 
   return {
@@ -84,8 +84,8 @@ export function createSessionStore(services: Services): SessionStore {
       }),
     signOut: () =>
       changeSession(async (state) => {
-        if (state.status === 'signedIn') await endSession(state)
         await devicePolicy.removeAdmin().catch(crashReporter.recordError)
+        if (state.status === 'signedIn') await endSession(state)
       }),
   }
 }

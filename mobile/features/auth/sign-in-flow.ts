@@ -43,6 +43,13 @@ export function createSignInFlow(sessionStore: SessionStore, services: Services)
     setSnapshot({ status: 'failed', failure: classifyError(error) })
   }
 
+  async function startSession(firm: ConnectedFirm, session: Session): Promise<SignInState> {
+    await sessionStore.startSession(firm, session)
+    const started = sessionStore.getSnapshot()
+    if (started.status === 'signedIn') started.account.activityQueue.recordEvent('signed_in')
+    return IDLE
+  }
+
   async function exchangeCode({ code, state }: RedirectParameters): Promise<SignInState> {
     const codeVerifier = await takeCodeVerifier(storage, state)
     const { firm } = sessionStore.getSnapshot()
@@ -57,8 +64,7 @@ export function createSignInFlow(sessionStore: SessionStore, services: Services)
     if (wouldDiscardWork(sessionStore.getSnapshot(), session)) {
       return { status: 'confirmingUserSwitch', firm, session, isConfirmed: false }
     }
-    await sessionStore.startSession(firm, session)
-    return IDLE
+    return startSession(firm, session)
   }
 
   async function completeSignIn(redirect: RedirectParameters): Promise<void> {
@@ -93,9 +99,7 @@ export function createSignInFlow(sessionStore: SessionStore, services: Services)
       const state = getSnapshot()
       if (state.status !== 'confirmingUserSwitch') return
       setSnapshot({ ...state, isConfirmed: true })
-      await sessionStore
-        .startSession(state.firm, state.session)
-        .then(() => setSnapshot(IDLE), handleError)
+      await startSession(state.firm, state.session).then(setSnapshot, handleError)
     },
     cancelSignIn() {
       const state = getSnapshot()

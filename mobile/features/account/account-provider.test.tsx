@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native'
+import { connectFirm, pressButton } from '@/test/app-actions'
+import { buildServerTimeEntry } from '@/test/builders'
+import { renderApp } from '@/test/render-app'
+
+test('Today renders before any code is read', async () => {
+  const app = await renderApp({ entries: [buildServerTimeEntry()] })
+  const { storage } = app.services
+  const { getItem } = storage
+  let wasEntryShownAtFirstRead: boolean | undefined
+  jest.spyOn(storage, 'getItem').mockImplementation((key) => {
+    if (key.includes('/codes/'))
+      wasEntryShownAtFirstRead ??= screen.queryByText('Harbour Lease Dispute') !== null
+    return getItem(key)
+  })
+
+  await app.relaunch()
+
+  expect(wasEntryShownAtFirstRead).toBe(true)
+})
+
+test('crash reports carry the user and firm ids until sign-out', async () => {
+  const app = await renderApp({ url: '/settings' })
+
+  await pressButton(app, 'Sign out')
+  await pressButton(app, 'Yes, sign out')
+
+  expect(app.services.crashReporter.setUser.mock.calls).toEqual([
+    [{ userId: 'user-1', firmId: 'northgate' }],
+    [null],
+  ])
+})
+
+test('signing in and opening the app are recorded as activity', async () => {
+  const app = await renderApp({ isSignedIn: false })
+  await connectFirm(app)
+
+  await pressButton(app, 'Sign in')
+
+  expect(
+    app.server
+      .getActivityEvents()
+      .map(({ type }) => type)
+      .sort(),
+  ).toEqual(['app_opened', 'signed_in'])
+})
+
+test('a policy change locks the app at the next launch, deep links included', async () => {
+  const app = await renderApp()
+  app.server.state.firm.requirePin = true
+  await app.returnToForeground()
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
+
+  await app.relaunch({ url: '/time/new' })
+
+  expect(screen.getByRole('heading', { name: 'Security check' })).toBeOnTheScreen()
+})

@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native'
+import { fillField, pressButton } from '@/test/app-actions'
+import { buildEdit, buildServerTimeEntry, buildUser } from '@/test/builders'
+import { renderApp, type TestApp } from '@/test/render-app'
+
+const OTHER_USER = buildUser({ id: 'user-2', name: 'Ben Adler' })
+const ENTRY_ROW = { name: /^Harbour Lease Dispute, 1\.0 h/ }
+
+function renderExpiredSessionWithDraft() {
+  return renderApp({
+    async prepareAccount(account, server) {
+      await account.entryStore.saveEntry(buildEdit())
+      server.revokeTokens()
+    },
+  })
+}
+
+async function signInAsOtherUser(app: TestApp) {
+  app.services.authBrowser.openSignIn.mockImplementationOnce(async (pageUrl) =>
+    app.createRedirectUrl(pageUrl, OTHER_USER),
+  )
+  await pressButton(app, 'Sign in')
+}
+
+test('a 401 shows a banner that counts the queue', async () => {
+  await renderExpiredSessionWithDraft()
+
+  expect(
+    screen.getByText('Sign in again to sync. 1 entry is waiting on this phone.'),
+  ).toBeOnTheScreen()
+})
+
+test('the queue syncs when the same user signs in', async () => {
+  const app = await renderExpiredSessionWithDraft()
+
+  await pressButton(app, 'Sign in')
+
+  expect(app.server.getEntries()).toHaveLength(1)
+  expect(screen.queryByText('Sign in again to sync.')).toBeNull()
+})
+
+test('time can be recorded with no network to sign in with', async () => {
+  const app = await renderExpiredSessionWithDraft()
+  await app.goOffline()
+  await pressButton(app, 'Sign in')
+
+  await pressButton(app, 'New time')
+  await fillField(app, 'Hours', '0.5')
+  await pressButton(app, 'Save draft')
+
+  expect(
+    screen.getByText('Sign in again to sync. 2 entries are waiting on this phone.'),
+  ).toBeOnTheScreen()
+})
+
+test('an unreadable token asks for sign-in and keeps the entries', async () => {
+  await renderApp({
+    entries: [buildServerTimeEntry()],
+    prepareServices: ({ tokenStore }) =>
+      jest.spyOn(tokenStore, 'getToken').mockRejectedValue(new Error('Keystore is unavailable')),
+  })
+
+  expect(screen.getByText('Sign in again to sync.')).toBeOnTheScreen()
+  expect(screen.getByRole('button', ENTRY_ROW)).toBeOnTheScreen()
+})
+
+describe('a different user signs in', () => {
+  test('a confirmation counts the unsynced work and hides the entries', async () => {
+    const app = await renderExpiredSessionWithDraft()
+
+    await signInAsOtherUser(app)
+
+    expect(screen.getByText('1 unsynced entry')).toBeOnTheScreen()
+    expect(screen.queryByText('Harbour Lease Dispute', { includeHiddenElements: true })).toBeNull()
+  })
+
+  test('confirming removes the first user’s data without sending it', async () => {
+    const app = await renderExpiredSessionWithDraft()
+    await signInAsOtherUser(app)
+
+    await pressButton(app, 'Discard it and switch user')
+
+    expect(screen.getByText('No entries today — start a timer or add time.')).toBeOnTheScreen()
+    expect([...app.server.getEntries('user-1'), ...app.server.getEntries('user-2')]).toEqual([])
+    expect(await app.services.storage.getAllKeys()).not.toContainEqual(
+      expect.stringContaining('user-1'),
+    )
+  })
+
+  test('declining keeps the queue for the first user', async () => {
+    const app = await renderExpiredSessionWithDraft()
+    await signInAsOtherUser(app)
+
+    await pressButton(app, 'Keep it')
+    await pressButton(app, 'Sign in')
+
+    expect(app.server.getEntries('user-1')).toHaveLength(1)
+    expect(app.server.getEntries('user-2')).toEqual([])
+  })
+
+  test('declining revokes the second user’s token', async () => {
+    const app = await renderExpiredSessionWithDraft()
+    await signInAsOtherUser(app)
+
+    await pressButton(app, 'Keep it')
+
+    expect(app.server.state.usersByToken.size).toBe(0)
+  })
+
+  test('no confirmation is needed when everything has synced', async () => {
+    const app = await renderApp({
+      entries: [buildServerTimeEntry()],
+      prepareAccount: async (_account, server) => server.revokeTokens(),
+    })
+
+    await signInAsOtherUser(app)
+
+    expect(screen.getByText('No entries today — start a timer or add time.')).toBeOnTheScreen()
+  })
+})

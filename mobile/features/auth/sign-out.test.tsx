@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native'
+import { http } from 'msw'
+import { pressButton } from '@/test/app-actions'
+import { buildEdit, buildServerTimeEntry, buildTimer } from '@/test/builders'
+import { httpServer, renderApp, type TestApp } from '@/test/render-app'
+
+async function signOut(app: TestApp) {
+  await pressButton(app, 'Sign out')
+  await pressButton(app, /^(Yes, sign out|Sign out anyway)$/)
+}
+
+test('the warning counts unsynced entries, queued releases and timers', async () => {
+  const app = await renderApp({
+    url: '/settings',
+    isOnline: false,
+    async prepareAccount({ entryStore, timerStore }) {
+      await entryStore.saveEntry(buildEdit())
+      await entryStore.saveEntry(buildEdit())
+      await entryStore.releaseEntry(buildEdit())
+      await timerStore.saveTimer(buildTimer())
+    },
+  })
+
+  await pressButton(app, 'Sign out')
+
+  expect(screen.getByText('2 unsynced entries')).toBeOnTheScreen()
+  expect(screen.getByText('1 queued release')).toBeOnTheScreen()
+  expect(screen.getByText('1 unsynced timer')).toBeOnTheScreen()
+})
+
+test('the warning mentions a synced timer that has not been stopped', async () => {
+  const app = await renderApp({ url: '/settings', timers: [buildTimer()] })
+
+  await pressButton(app, 'Sign out')
+
+  expect(screen.getByText(/^1 timer hasn’t been stopped/)).toBeOnTheScreen()
+})
+
+test.each([
+  ['online', true],
+  ['offline', false],
+])('signing out %s clears all local data and opens Firm connect', async (_connection, isOnline) => {
+  const app = await renderApp({ url: '/settings', isOnline, entries: [buildServerTimeEntry()] })
+
+  await signOut(app)
+
+  expect(await app.services.storage.getAllKeys()).toEqual([])
+  expect(await app.services.tokenStore.getToken()).toBeNull()
+  expect(screen).toHavePathname('/connect')
+})
+
+test('signing out revokes the token', async () => {
+  const app = await renderApp({ url: '/settings' })
+
+  await signOut(app)
+
+  expect(app.server.state.usersByToken.size).toBe(0)
+})
+
+test('signing out removes the device administrator', async () => {
+  const app = await renderApp({
+    url: '/settings',
+    prepareServices: ({ devicePolicy }) => devicePolicy.updateResults({ isAdminActive: true }),
+  })
+
+  await signOut(app)
+
+  expect(await app.services.devicePolicy.isAdminActive()).toBe(false)
+})
+
+test('a sync in flight writes nothing after sign-out', async () => {
+  const app = await renderApp({ url: '/settings' })
+  const heldResponses: (() => void)[] = []
+  httpServer.use(
+    http.get('*/entries', () => new Promise<void>((resolve) => heldResponses.push(resolve))),
+  )
+  app.server.putEntries([buildServerTimeEntry()])
+  await pressButton(app, 'Sync now')
+
+  await signOut(app)
+  for (const sendResponse of heldResponses) sendResponse()
+  await app.waitForIdle()
+
+  expect(heldResponses).toHaveLength(1)
+  expect(await app.services.storage.getAllKeys()).toEqual([])
+})
+
+test('the next launch finishes an interrupted sign-out', async () => {
+  const app = await renderApp({ url: '/settings', entries: [buildServerTimeEntry()] })
+  const multiRemove = jest
+    .spyOn(app.services.storage, 'multiRemove')
+    .mockRejectedValue(new Error('I/O error'))
+  await signOut(app)
+  multiRemove.mockRestore()
+
+  await app.relaunch()
+
+  expect(await app.services.storage.getAllKeys()).toEqual([])
+  expect(screen).toHavePathname('/connect')
+})
+
+test('a sign-out that cannot be stored says so', async () => {
+  const app = await renderApp({ url: '/settings' })
+  jest.spyOn(app.services.storage, 'setItem').mockRejectedValueOnce(new Error('I/O error'))
+
+  await signOut(app)
+
+  expect(screen.getByText('We couldn’t sign you out. Try again.')).toBeOnTheScreen()
+})

@@ -1,0 +1,91 @@
+import { fillField, pressButton } from '@/test/app-actions'
+import { buildServerTimeEntry, buildTimer } from '@/test/builders'
+import { renderApp } from '@/test/render-app'
+
+const TODAY_REMINDER_ID = 'evening-reminder-2027-01-22'
+
+function renderRunningTimer(url = '/') {
+  const startedAt = new Date(2027, 0, 22, 14, 16).toISOString()
+  return renderApp({ url, timers: [buildTimer({ startedAt, note: 'Review lease' })] })
+}
+
+function renderShortDay() {
+  return renderApp({
+    preferences: { eveningReminderTime: '18:00' },
+    entries: [buildServerTimeEntry({ durationMinutes: 312 })],
+    prepareServices: ({ notifications }) => notifications.requestPermission(),
+  })
+}
+
+test('permission is first requested when a timer starts', async () => {
+  const app = await renderApp({ url: '/timer/new' })
+  expect(await app.services.notifications.getPermission()).toBe('undetermined')
+
+  await pressButton(app, 'Start')
+
+  expect(await app.services.notifications.getPermission()).toBe('granted')
+})
+
+test('nothing is scheduled when permission is denied', async () => {
+  const app = await renderApp({
+    timers: [buildTimer()],
+    prepareServices: ({ notifications }) =>
+      jest.spyOn(notifications, 'requestPermission').mockResolvedValue('denied'),
+  })
+
+  expect(app.services.notifications.scheduled.size).toBe(0)
+})
+
+test('a running timer has a notice and a prompt that name no client or matter', async () => {
+  const app = await renderRunningTimer()
+
+  expect([...app.services.notifications.scheduled.values()]).toEqual([
+    {
+      id: 'timer-running',
+      title: 'Timer running',
+      body: 'Since 14:16. Open Tenths to pause or stop it.',
+    },
+    {
+      id: 'long-timer',
+      title: 'Still working?',
+      body: 'A timer has been running for 4 hours. Stop it, or correct its time.',
+      at: new Date(2027, 0, 22, 18, 16),
+    },
+  ])
+})
+
+test('pausing the timer removes its notifications', async () => {
+  const app = await renderRunningTimer()
+
+  await pressButton(app, 'Pause timer')
+
+  expect(app.services.notifications.scheduled.size).toBe(0)
+})
+
+test('signing out removes every notification', async () => {
+  const app = await renderRunningTimer('/settings')
+
+  await pressButton(app, 'Sign out')
+  await pressButton(app, 'Yes, sign out')
+
+  expect(app.services.notifications.scheduled.size).toBe(0)
+})
+
+test('the evening reminder gives the hours recorded', async () => {
+  const app = await renderShortDay()
+
+  expect(app.services.notifications.scheduled.get(TODAY_REMINDER_ID)?.body).toBe(
+    'You’ve recorded 5.2 of 7.5 h. Add the rest while you remember it.',
+  )
+})
+
+test('reaching the goal offline cancels today’s reminder', async () => {
+  const app = await renderShortDay()
+  await app.goOffline()
+
+  await pressButton(app, 'New time')
+  await fillField(app, 'Hours', '2.3')
+  await pressButton(app, 'Save draft')
+
+  expect(app.services.notifications.scheduled.has(TODAY_REMINDER_ID)).toBe(false)
+})

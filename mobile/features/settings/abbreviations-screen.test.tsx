@@ -1,0 +1,91 @@
+import type { Abbreviation } from '@tenths/api-client'
+import { screen } from '@testing-library/react-native'
+import { getUserData } from '@/dev/api/mock-state'
+import { fillField, pressButton } from '@/test/app-actions'
+import { renderApp, type TestApp } from '@/test/render-app'
+
+const TELEPHONE = { shortcut: 'tcw', expansion: 'Telephone conference with' }
+
+function renderAbbreviations(abbreviations: Abbreviation[]) {
+  return renderApp({ url: '/abbreviations', preferences: { abbreviations } })
+}
+
+function buildAbbreviations(count: number) {
+  return Array.from({ length: count }, (_, index) => ({
+    shortcut: `a${index}`,
+    expansion: `Phrase ${index}`,
+  }))
+}
+
+async function submitAbbreviation(app: TestApp, { shortcut, expansion }: Abbreviation) {
+  await fillField(app, 'Shortcut', shortcut)
+  await fillField(app, 'Expands to', expansion)
+  await pressButton(app, 'Save')
+}
+
+function getServerAbbreviations(app: TestApp) {
+  return getUserData(app.server.state).preferences.abbreviations
+}
+
+test('a new abbreviation is trimmed and synced', async () => {
+  const app = await renderAbbreviations([])
+  await pressButton(app, 'Add abbreviation')
+
+  await submitAbbreviation(app, { shortcut: ' tcw ', expansion: 'Telephone conference with ' })
+
+  expect(getServerAbbreviations(app)).toEqual([TELEPHONE])
+})
+
+test('changing a shortcut replaces the abbreviation', async () => {
+  const app = await renderAbbreviations([TELEPHONE])
+  await pressButton(app, /^tcw/)
+
+  await submitAbbreviation(app, { shortcut: 'tc', expansion: 'Telephone call' })
+
+  expect(getServerAbbreviations(app)).toEqual([{ shortcut: 'tc', expansion: 'Telephone call' }])
+})
+
+test.each([
+  { shortcut: '', expansion: 'Review', expectedError: 'Enter a shortcut.' },
+  { shortcut: 'r v', expansion: 'Review', expectedError: 'Use one word, without spaces.' },
+  { shortcut: 'TCW', expansion: 'Review', expectedError: 'You already use this shortcut.' },
+  { shortcut: 'rv', expansion: ' ', expectedError: 'Enter the text that it expands to.' },
+])(
+  '"$shortcut" for "$expansion" is refused with "$expectedError"',
+  async ({ expectedError, ...abbreviation }) => {
+    const app = await renderAbbreviations([TELEPHONE])
+    await pressButton(app, 'Add abbreviation')
+
+    await submitAbbreviation(app, abbreviation)
+
+    expect(screen.getByText(expectedError)).toBeOnTheScreen()
+    expect(getServerAbbreviations(app)).toEqual([TELEPHONE])
+  },
+)
+
+test('a deletion can be undone', async () => {
+  const app = await renderAbbreviations([TELEPHONE])
+  await pressButton(app, /^tcw/)
+  await pressButton(app, 'Delete')
+  expect(screen.getByText('No abbreviations yet')).toBeOnTheScreen()
+
+  await pressButton(app, 'Undo')
+
+  expect(getServerAbbreviations(app)).toEqual([TELEPHONE])
+})
+
+test('a long list can be searched by expansion', async () => {
+  const app = await renderAbbreviations([...buildAbbreviations(10), TELEPHONE])
+
+  await fillField(app, 'Search abbreviations', 'CONFERENCE')
+
+  expect(screen.getByText('tcw')).toBeOnTheScreen()
+  expect(screen.queryByText('a1')).toBeNull()
+})
+
+test('nothing can be added at the limit of 500', async () => {
+  await renderAbbreviations(buildAbbreviations(500))
+
+  expect(screen.getByText(/^You have 500 abbreviations/)).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Add abbreviation' })).toBeNull()
+})
