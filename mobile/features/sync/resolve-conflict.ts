@@ -4,8 +4,11 @@ import { discardLocalChange } from './entry-results'
 import { deriveLocalEntry, type LocalEntry } from './local-entry'
 import type { RecordStore } from './record-store'
 
-/** `entry` replaces the content of the phone's version, for example to round its duration. */
-export type ConflictChoice = { keep: 'server' } | { keep: 'phone'; entry?: EntryInput }
+export interface ConflictChoice {
+  keep: 'phone' | 'server'
+  /** Replaces the content of the phone's version, for example to round its duration. */
+  entry?: EntryInput | null
+}
 
 interface ResolveContext {
   records: RecordStore<EntryRecord>

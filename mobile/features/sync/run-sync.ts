@@ -4,7 +4,7 @@ import { adoptEpoch } from './adopt-epoch'
 import type { CheckpointStore } from './checkpoint-store'
 import { pruneEntries } from './retention'
 import { accountSettingsSchema } from './settings-store'
-import { pullEntries, pushEntries } from './sync-entries'
+import { syncEntries } from './sync-entries'
 import { syncPreferences } from './sync-preferences'
 import type { SyncStores } from './sync-stores'
 import { syncTimers } from './sync-timers'
@@ -35,8 +35,7 @@ export async function runSync(options: SyncRunOptions, isFirstRun: boolean): Pro
     // Downloading everything again recovers each unreadable entry that the server has.
     await checkpoint.updateValue((current) => ({ ...current, entryCursor: undefined }))
   }
-  await pushEntries(context)
-  await pullEntries(context)
+  await syncEntries(context)
   await syncTimers(context)
   await syncPreferences(context, settings.preferences)
   for (const runStep of extraSteps) await runStep(api)

@@ -1,12 +1,19 @@
 import type { Entry, EntryMutation } from '@tenths/api-client'
 import type { EntryChange, EntryRecord } from './entry-record'
-import { applyEntryResult } from './entry-results'
+import { applyEntryResult, settleRedundantConflict } from './entry-results'
 import { pushChanges } from './push-changes'
 import { getRetentionStartDate } from './retention'
 import type { SyncContext } from './sync-context'
-import { selectNewerRow } from './sync-record'
+import { selectNewerRow, UNSYNCED_INDEX_KEY } from './sync-record'
 
-export function pushEntries(context: SyncContext): Promise<void> {
+export async function syncEntries(context: SyncContext): Promise<void> {
+  await pushEntries(context)
+  await pullEntries(context)
+  await reviewBlockedChanges(context)
+  await pushEntries(context)
+}
+
+function pushEntries(context: SyncContext): Promise<void> {
   const { api, entryRecords, syncEpoch, createId } = context
   return pushChanges({
     records: entryRecords,
@@ -20,7 +27,7 @@ export function pushEntries(context: SyncContext): Promise<void> {
 }
 
 /** The cursor is stored after its page, so an interrupted pull repeats rows and skips none. */
-export async function pullEntries(context: SyncContext): Promise<void> {
+async function pullEntries(context: SyncContext): Promise<void> {
   const { api, entryRecords, checkpoint, clock } = context
   // With any entry stored, the filter could hide the release of an old draft.
   const isFirstDownload =
@@ -37,6 +44,20 @@ export async function pullEntries(context: SyncContext): Promise<void> {
     await checkpoint.updateValue((current) => ({ ...current, entryCursor: page.cursor }))
     hasMore = page.hasMore
   }
+}
+
+/** A pull can change what a blocked change is waiting for. */
+function reviewBlockedChanges({ entryRecords, createId }: SyncContext): Promise<void> {
+  function reviewRecord(record: EntryRecord | undefined): EntryRecord | undefined {
+    if (record?.violations && record.serverRow?.status === 'released') {
+      // The entry is now read-only, so the edit can only be corrected as a new draft.
+      return { ...record, violations: undefined, conflictReason: 'changed_elsewhere' }
+    }
+    return record && settleRedundantConflict(record, createId)
+  }
+
+  const records = entryRecords.findRecords(UNSYNCED_INDEX_KEY)
+  return entryRecords.updateRecords(records.map(({ id }) => [id, reviewRecord]))
 }
 
 function applyPulledEntry(record: EntryRecord | undefined, entry: Entry): EntryRecord {

@@ -2,12 +2,13 @@ import { isRefusal, type PreferenceField, type Preferences } from '@tenths/api-c
 import { DEFAULT_PREFERENCES, preferencesSchema } from './preference-store'
 import type { SyncContext } from './sync-context'
 
-/** Stores `serverValues`, then sends each edited field alone, so a refused one blocks no other. */
+/** Stores `preferences`, then sends each edited field alone, so a refused one blocks no other. */
 export async function syncPreferences(
   context: SyncContext,
-  serverValues: Preferences,
+  preferences: Preferences,
 ): Promise<void> {
   const { preferenceRecord } = context
+  const serverValues = preferencesSchema.parse(preferences)
   await preferenceRecord.updateValue((current) => ({ ...current, serverValues }))
   for (const field of preferencesSchema.keyof().options) {
     if (field in preferenceRecord.getSnapshot().unsyncedValues) await pushField(context, field)

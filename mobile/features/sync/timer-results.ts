@@ -44,7 +44,7 @@ function applyOutcome(
   record: TimerRecord,
   localChange: TimerChange,
   result: TimerMutationResult,
-): TimerRecord {
+): TimerRecord | undefined {
   const serverRow = selectNewerRow(record.serverRow, result.timer)
   const answered = { ...record, serverRow, sentMutation: undefined }
   if (localChange.mutationId !== result.mutationId) {
@@ -56,7 +56,7 @@ function applyOutcome(
   if (isActive && result.reason === 'unstorable') return { ...answered, isUnstorable: true }
   // The server has the timer's entry but not yet its stop; `finishStops` handles that case.
   if (isActive && result.reason === 'already_stopped') return answered
-  return { ...answered, localChange: undefined }
+  return serverRow || record.additionalTime ? { ...answered, localChange: undefined } : undefined
 }
 
 export function applyPulledTimer(
@@ -78,6 +78,8 @@ export function findAdditionalTime(
   const timer = deriveActiveTimer(record)
   if (!timer) return undefined
 
+  // The other phone stopped an older state if this phone's last action had not synced, came after
+  // the stop, or added nothing to the stop's elapsed time.
   const isUnknownToStop =
     record.localChange !== undefined ||
     isAfter(timer.updatedAt, stop.updatedAt) ||

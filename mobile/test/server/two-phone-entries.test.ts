@@ -119,6 +119,29 @@ test('an offline deletion of a draft edited elsewhere is a conflict', async () =
   })
 })
 
+test('a conflict over a deletion ends once the other phone deletes the draft too', async () => {
+  const { phoneA, phoneB, syncBoth, id } = await createSharedDraft()
+  await phoneA.editNarrative(id, 'From A')
+  await phoneB.entryStore.deleteEntry(phoneB.getEntry(id))
+  await syncBoth()
+
+  await phoneA.entryStore.deleteEntry(phoneA.getEntry(id))
+  await syncBoth()
+
+  expect(phoneB.entryStore.getSnapshot()).toEqual([])
+})
+
+test('an unstorable edit is offered as a new draft once the entry is released elsewhere', async () => {
+  const { phoneA, phoneB, syncBoth, id } = await createSharedDraft()
+  await phoneB.editNarrative(id, 'x'.repeat(4001))
+  await syncBoth()
+
+  await phoneA.entryStore.releaseEntry(convertToEdit(phoneA.getEntry(id)))
+  await syncBoth()
+
+  expect(phoneB.getEntry(id).conflict?.kind).toBe('released_elsewhere')
+})
+
 test('a draft released on both phones is released once, with no conflict', async () => {
   const { account, phoneA, phoneB, syncBoth, id } = await createSharedDraft()
   await phoneA.entryStore.releaseEntry(convertToEdit(phoneA.getEntry(id)))

@@ -105,6 +105,24 @@ test("additional time is offered once when A's entry arrives before its stop", a
   expect(listOffersOnB()).toMatchObject([{ unroundedSeconds: 10_800 }])
 })
 
+test("additional time on a continued draft does not subtract the draft's earlier time", async () => {
+  const { account, phoneA, phoneB, setTime, syncBoth, listOffersOnB } = await createPhones()
+  const edit = account.buildEdit({ unroundedSeconds: 3600 })
+  await phoneA.entryStore.saveEntry(edit)
+  const id = await phoneA.timerActions.startTimer({ continuedEntryId: edit.entry.id })
+  await syncBoth()
+  setTime('10:20')
+  await phoneA.timerActions.stopTimer(id)
+  phoneA.interceptOnce('/timers/sync', loseRequest)
+  setTime('10:50')
+  await phoneB.timerActions.pauseTimer(id)
+
+  await syncBoth()
+  await syncBoth()
+
+  expect(listOffersOnB()).toMatchObject([{ unroundedSeconds: 1800 }])
+})
+
 test('a phone that only watched a timer run is offered nothing after the stop', async () => {
   const { phoneA, setTime, syncBoth, listOffersOnB } = await createPhones()
   const id = await phoneA.timerActions.startTimer()

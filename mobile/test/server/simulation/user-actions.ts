@@ -18,7 +18,7 @@ export async function performAction(
   device: Device,
   action: UserAction,
 ): Promise<void> {
-  // Any other action means that the user has left the editor and the Undo toast has gone.
+  // An open editor and the Undo toast last for one action.
   const { editorEntry, deletedEntry } = device
   device.editorEntry = undefined
   device.deletedEntry = undefined
@@ -26,10 +26,12 @@ export async function performAction(
 
   const { entryStore, timerStore, timerActions } = device.phone
   const entries = entryStore.getSnapshot()
-  const entry = selectItem(
-    entries.filter((candidate) => candidate.isEditable),
-    action.index,
-  )
+  const entry =
+    editorEntry ??
+    selectItem(
+      entries.filter((candidate) => candidate.isEditable),
+      action.index,
+    )
   const conflictEntry = selectItem(
     entries.filter((candidate) => candidate.conflict),
     action.index,
@@ -38,14 +40,12 @@ export async function performAction(
 
   switch (action.type) {
     case 'edit':
-      return entry && editEntry(world, device, editorEntry ?? entry)
+      return entry && editEntry(world, device, entry)
     case 'openEditor':
       device.editorEntry = entry
       return
-    case 'saveEditor':
-      return editorEntry && editEntry(world, device, editorEntry)
     case 'release':
-      return entry && releaseEntry(world, device, convertToEdit(editorEntry ?? entry))
+      return entry && releaseEntry(world, device, convertToEdit(entry))
     case 'delete':
       return entry?.status === 'draft' ? deleteEntry(world, device, entry) : undefined
     case 'undoDelete':

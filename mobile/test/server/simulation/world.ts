@@ -47,3 +47,9 @@ export async function createWorld(server: GoServer): Promise<World> {
   const ledger = createLedger()
   return { account, devices, ledger, lateRequests: [], releasedRows: new Map(), createId }
 }
+
+export function getDevice({ devices }: World, phoneIndex: number): Device {
+  const device = devices[phoneIndex]
+  if (!device) throw new Error(`phoneIndex ${phoneIndex} is out of range`)
+  return device
+}

@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native'
+import type { TimeEntry } from '@tenths/api-client'
+import { getUserData } from '@/dev/api/mock-state'
+import { buildEdit, buildServerTimeEntry, buildTimer } from '@/test/builders'
+import { renderApp, type TestApp } from '@/test/render-app'
+
+const ORIGINAL = buildServerTimeEntry({ narrative: 'Original wording' })
+const CONFLICT_URL = `/conflict/${ORIGINAL.id}`
+
+/** Opens the conflict between an offline edit and `serverChange`. */
+function renderConflict(serverChange: Partial<TimeEntry>) {
+  return renderApp({
+    url: CONFLICT_URL,
+    entries: [ORIGINAL],
+    async prepareAccount({ entryStore, syncEngine }, server) {
+      await entryStore.saveEntry(buildEdit({ id: ORIGINAL.id, narrative: 'Phone wording' }, 1))
+      server.putEntries([{ ...ORIGINAL, ...serverChange }])
+      await syncEngine.requestSync()
+    },
+  })
+}
+
+async function pressButton(app: TestApp, name: string): Promise<void> {
+  await app.user.press(screen.getByRole('button', { name }))
+  await app.waitForIdle()
+}
+
+describe('two versions of a draft', () => {
+  test('shows both and marks only the fields that differ', async () => {
+    await renderConflict({ narrative: 'Other wording' })
+
+    expect(screen.getByRole('radio', { name: /Phone wording/ })).toBeOnTheScreen()
+    expect(screen.getByRole('radio', { name: /Other wording/ })).toBeOnTheScreen()
+    expect(screen.getAllByText('Narrative ≠')).toHaveLength(2)
+    expect(screen.getAllByText('Hours')).toHaveLength(2)
+  })
+
+  test('selects neither until the user does', async () => {
+    await renderConflict({ narrative: 'Other wording' })
+
+    expect(screen.getByRole('button', { name: 'Keep this version' })).toBeDisabled()
+  })
+
+  test.each(['Phone wording', 'Other wording'])(
+    'keeps only "%s" if selected',
+    async (narrative) => {
+      const app = await renderConflict({ narrative: 'Other wording' })
+
+      await app.user.press(screen.getByRole('radio', { name: new RegExp(narrative) }))
+      await pressButton(app, 'Keep this version')
+
+      expect(app.server.getEntries()).toMatchObject([{ narrative }])
+      expect(screen.queryByText('Choose a version')).not.toBeOnTheScreen()
+    },
+  )
+
+  test('clears the selection when a newer version arrives', async () => {
+    const app = await renderConflict({ narrative: 'Other wording' })
+    await app.user.press(screen.getByRole('radio', { name: /Other wording/ }))
+
+    app.server.putEntries([{ ...ORIGINAL, narrative: 'Newest wording' }])
+    await app.returnToForeground()
+
+    expect(screen.getByRole('radio', { name: /Newest wording/ })).not.toBeChecked()
+  })
+
+  test('keeps both versions and says so if the choice cannot be stored', async () => {
+    const app = await renderConflict({ narrative: 'Other wording' })
+    await app.user.press(screen.getByRole('radio', { name: /Other wording/ }))
+    jest.spyOn(app.services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'))
+
+    await pressButton(app, 'Keep this version')
+
+    expect(screen.getByText(/couldn’t be saved on this phone/)).toBeOnTheScreen()
+    expect(screen.getAllByRole('radio')).toHaveLength(2)
+  })
+
+  test('offers no choice while the licence is lapsed', async () => {
+    const app = await renderConflict({ narrative: 'Other wording' })
+
+    app.server.state.firm.licenceActive = false
+    await app.returnToForeground()
+
+    expect(screen.getByText(/You can decide once it is renewed/)).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Keep this version' })).not.toBeOnTheScreen()
+  })
+})
+
+describe('an edit of an entry that is final on the server', () => {
+  test('becomes a new draft beside the released entry', async () => {
+    const app = await renderConflict({ status: 'released' })
+    expect(screen.getByRole('heading', { name: 'Already released' })).toBeOnTheScreen()
+
+    await pressButton(app, 'Save as draft')
+
+    expect(app.server.getEntries()).toMatchObject([
+      { status: 'released', narrative: 'Original wording' },
+      { status: 'draft', narrative: 'Phone wording' },
+    ])
+  })
+
+  test('is discarded only after a confirmation', async () => {
+    const app = await renderConflict({ isDeleted: true })
+
+    await pressButton(app, 'Discard')
+    await pressButton(app, 'Yes, discard')
+
+    expect(app.server.getEntries()).toMatchObject([{ isDeleted: true }])
+    expect(screen.queryByText('Phone wording')).not.toBeOnTheScreen()
+  })
+})
+
+test("a timer's additional time is saved as a rounded draft", async () => {
+  const now = new Date('2027-01-22T12:14:00Z')
+  const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 600 })
+  const app = await renderApp({
+    now,
+    timers: [timer],
+    async prepareAccount({ timerStore, syncEngine }, server) {
+      const stoppedTimer = { ...timer, state: 'stopped', userId: 'user-1', version: 9 } as const
+      getUserData(server.state).timers.set(timer.id, stoppedTimer)
+      await timerStore.saveTimer({ ...timer, state: 'running', startedAt: '2027-01-22T12:00:00Z' })
+      await syncEngine.requestSync()
+    },
+  })
+  await app.user.press(screen.getByRole('button', { name: /^Harbour Lease Dispute/ }))
+
+  await pressButton(app, 'Save as draft')
+
+  expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 18, unroundedSeconds: 840 }])
+})
+
+test('a released entry that a restore lost carries a billing warning and returns as a draft', async () => {
+  const app = await renderApp({
+    url: CONFLICT_URL,
+    entries: [{ ...ORIGINAL, status: 'released' }],
+    async prepareAccount({ syncEngine }, server) {
+      getUserData(server.state).entries.clear()
+      server.state.syncEpoch = 'epoch-2'
+      await syncEngine.requestSync()
+    },
+  })
+  expect(screen.getByText(/It may already have been billed/)).toBeOnTheScreen()
+
+  await pressButton(app, 'Save as draft')
+
+  expect(app.server.getEntries()).toMatchObject([{ id: ORIGINAL.id, status: 'draft' }])
+})
+
+test('an entry with no conflict has nothing to decide', async () => {
+  await renderApp({ url: CONFLICT_URL, entries: [ORIGINAL] })
+
+  expect(screen.getByRole('heading', { name: 'Nothing to decide' })).toBeOnTheScreen()
+})

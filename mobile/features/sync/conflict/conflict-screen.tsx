@@ -1,0 +1,98 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/data/empty-state'
+import { Screen } from '@/components/layout/screen'
+import { Banner } from '@/components/ui/banner'
+import { useToast } from '@/components/ui/toast'
+import { useAccount } from '@/features/account/account-context'
+import { useEntry, useIsReadOnly } from '@/features/account/account-hooks'
+import { useExclusiveAction, type ExclusiveAction } from '@/features/editor/use-exclusive-action'
+import { useFrozenValue } from '@/features/editor/use-frozen-value'
+import { useGoBack } from '@/lib/use-go-back'
+import type { EntryConflict, LocalEntry } from '../local-entry'
+import { ChoiceFooter, OfferFooter } from './conflict-footers'
+import { ConflictSummary } from './conflict-summary'
+import { useRoundedConflict } from './use-rounded-conflict'
+import { VersionList, type Side } from './version-list'
+
+export function ConflictScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const action = useExclusiveAction()
+  // The conflict stays on screen while the screen closes after the user's choice.
+  const entry = useFrozenValue(useEntry(id), action.isBusy)
+  if (!entry?.conflict) return <SettledConflict />
+
+  // A newer server version clears the selection, so the user never confirms unseen content.
+  const key = entry.conflict.serverVersion?.version
+  return <OpenConflict key={key} entry={entry} storedConflict={entry.conflict} action={action} />
+}
+
+interface OpenConflictProps {
+  entry: LocalEntry
+  storedConflict: EntryConflict
+  action: ExclusiveAction
+}
+
+function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): ReactElement {
+  const { t } = useTranslation('sync')
+  const { entryStore, activityQueue } = useAccount()
+  const isReadOnly = useIsReadOnly()
+  const showToast = useToast()
+  const goBack = useGoBack()
+  const conflict = useRoundedConflict(storedConflict)
+  const [selectedSide, setSelectedSide] = useState<Side | null>(null)
+  const isChoice = conflict.serverVersion !== null && conflict.serverVersion.status !== 'released'
+  const offerTitle = conflict.kind === 'timer_stopped_elsewhere' ? 'additionalTime' : 'offer'
+
+  function keepVersion(keep: Side, toastMessage: string): Promise<void> {
+    return action.runAction(async () => {
+      await entryStore.resolveConflict(entry, { keep, entry: conflict.phoneVersion })
+      activityQueue.recordEvent('conflict_resolved')
+      showToast({ message: toastMessage })
+      return goBack
+    })
+  }
+
+  const footer = isChoice ? (
+    <ChoiceFooter selectedSide={selectedSide} isBusy={action.isBusy} onKeep={keepVersion} />
+  ) : (
+    <OfferFooter isBusy={action.isBusy} onKeep={keepVersion} />
+  )
+
+  return (
+    <Screen
+      title={t(`title.${isChoice ? 'choice' : offerTitle}`)}
+      subtitle={entry.labels.matterName}
+      onBack={goBack}
+      footer={isReadOnly ? null : footer}
+    >
+      {isReadOnly && <Banner icon="lock-closed-outline" message={t('readOnly')} />}
+      <ConflictSummary kind={conflict.kind} />
+      {conflict.wasReleased && (
+        <Banner tone="warning" title={t('wasReleased.title')} message={t('wasReleased.message')} />
+      )}
+      <VersionList
+        conflict={conflict}
+        selectedSide={selectedSide}
+        onSelect={isChoice && !isReadOnly ? setSelectedSide : undefined}
+      />
+    </Screen>
+  )
+}
+
+function SettledConflict(): ReactElement {
+  const { t } = useTranslation('sync')
+  const goBack = useGoBack()
+
+  return (
+    <Screen title={t('title.offer')} onBack={goBack}>
+      <EmptyState
+        icon="checkmark-circle-outline"
+        title={t('settled.title')}
+        message={t('settled.message')}
+        action={{ label: t('settled.action'), onPress: goBack }}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,22 @@
+import { useFirmSettings } from '@/features/account/account-hooks'
+import { useCodes } from '@/features/codes/use-codes'
+import { roundTimerSeconds } from '@/features/rules/hours'
+import type { EntryConflict } from '../local-entry'
+
+/** A timer's additional time is stored unrounded. This returns it as the draft that Stop would make. */
+export function useRoundedConflict(conflict: EntryConflict): EntryConflict {
+  const firm = useFirmSettings()
+  const codes = useCodes()
+  const { kind, phoneVersion } = conflict
+  if (kind !== 'timer_stopped_elsewhere' || phoneVersion?.kind !== 'time') return conflict
+
+  const { unroundedSeconds, clientId, matterId } = phoneVersion
+  return {
+    ...conflict,
+    phoneVersion: {
+      ...phoneVersion,
+      durationMinutes: roundTimerSeconds(unroundedSeconds ?? 0, firm, codes.getClient(clientId)),
+      billable: codes.getMatter(matterId)?.billable ?? true,
+    },
+  }
+}

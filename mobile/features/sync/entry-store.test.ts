@@ -1,0 +1,113 @@
+import { buildEdit, buildTimer } from '@/test/builders'
+import { createMemoryStorage } from '@/test/memory-storage'
+import { openTestStores } from '@/test/open-test-stores'
+
+async function openStoreWithDraft() {
+  const storage = createMemoryStorage()
+  const stores = await openTestStores({ storage })
+  await stores.entryStore.saveEntry(buildEdit({ id: 'entry-1', narrative: 'Saved' }))
+  return { ...stores, storage, draft: stores.entryStore.getEntry('entry-1')! }
+}
+
+test('a saved draft survives a relaunch', async () => {
+  const { storage } = await openStoreWithDraft()
+
+  const { entryStore } = await openTestStores({ storage })
+
+  expect(entryStore.getSnapshot()).toMatchObject([{ narrative: 'Saved', syncState: 'local' }])
+})
+
+test('a failed write rejects and leaves the entry as it was', async () => {
+  const { entryStore, storage } = await openStoreWithDraft()
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'))
+
+  const save = entryStore.saveEntry(buildEdit({ id: 'entry-1', narrative: 'Not saved' }))
+
+  await expect(save).rejects.toThrow('Disk full')
+  expect(entryStore.getEntry('entry-1')).toMatchObject({ narrative: 'Saved' })
+})
+
+test('a save writes one key and keeps the identity of other entries', async () => {
+  const { entryStore, storage, draft } = await openStoreWithDraft()
+  const setItem = jest.spyOn(storage, 'setItem')
+
+  await entryStore.saveEntry(buildEdit({ id: 'entry-2' }))
+
+  expect(setItem.mock.calls.map(([key]) => key)).toEqual(['entry/entry-2'])
+  expect(entryStore.getSnapshot()[0]).toBe(draft)
+})
+
+test('a queued release is a read-only draft', async () => {
+  const { entryStore } = await openStoreWithDraft()
+
+  await entryStore.releaseEntry(buildEdit({ id: 'entry-1' }))
+
+  const expected = { status: 'draft', isQueued: true, isEditable: false }
+  expect(entryStore.getEntry('entry-1')).toMatchObject(expected)
+})
+
+test('a queued release cannot be deleted', async () => {
+  const { entryStore, draft } = await openStoreWithDraft()
+  await entryStore.releaseEntry(buildEdit({ id: 'entry-1' }))
+
+  await expect(entryStore.deleteEntry(draft)).rejects.toThrow('queued for release')
+})
+
+test('releasing twice at once queues one release', async () => {
+  const { entryStore } = await openTestStores()
+  const edit = buildEdit()
+
+  await Promise.all([entryStore.releaseEntry(edit), entryStore.releaseEntry(edit)])
+
+  expect(entryStore.getSnapshot()).toHaveLength(1)
+})
+
+test('createEntryIfAbsent does not bring back a deleted entry', async () => {
+  const { entryStore, draft } = await openStoreWithDraft()
+  await entryStore.deleteEntry(draft)
+
+  await entryStore.createEntryIfAbsent(buildEdit({ id: 'entry-1' }))
+
+  expect(entryStore.getSnapshot()).toEqual([])
+})
+
+test('an entry is listed only under its latest date', async () => {
+  const { entryStore } = await openStoreWithDraft()
+
+  await entryStore.saveEntry(buildEdit({ id: 'entry-1', date: '2027-01-21' }))
+
+  expect(entryStore.getEntriesByDate('2027-01-22')).toEqual([])
+  expect(entryStore.getEntriesByDate('2027-01-21')).toMatchObject([{ id: 'entry-1' }])
+})
+
+test("a date's list keeps its identity when another date changes", async () => {
+  const { entryStore } = await openStoreWithDraft()
+  const entries = entryStore.getEntriesByDate('2027-01-22')
+
+  await entryStore.saveEntry(buildEdit({ date: '2027-01-21' }))
+
+  expect(entryStore.getEntriesByDate('2027-01-22')).toBe(entries)
+})
+
+test('a timer counts as stopped while a deleted entry refers to it', async () => {
+  const { entryStore, timerStore } = await openTestStores()
+  await timerStore.saveTimer(buildTimer({ id: 'timer-1' }))
+  await entryStore.saveEntry(buildEdit({ id: 'entry-1', timerId: 'timer-1' }))
+
+  await entryStore.deleteEntry(entryStore.getEntry('entry-1')!)
+
+  expect(timerStore.getSnapshot()).toEqual([])
+})
+
+test('an unreadable record is kept and reported without its text', async () => {
+  const { storage } = await openStoreWithDraft()
+  await storage.setItem('entry/entry-2', '{"narrative":"Privileged')
+  const reportError = jest.fn()
+
+  await openTestStores({ storage, reportError })
+
+  expect(await storage.getItem('entry/entry-2')).toBe('{"narrative":"Privileged')
+  expect(reportError).toHaveBeenCalledWith(
+    new Error('Stored entry or timer records failed to parse: 1'),
+  )
+})

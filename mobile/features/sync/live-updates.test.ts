@@ -1,0 +1,69 @@
+import { connectLiveUpdates } from './live-updates'
+
+class FakeSocket {
+  onopen: (() => void) | null = null
+  onmessage: (() => void) | null = null
+  onclose: ((event: CloseEvent) => void) | null = null
+  close = jest.fn(() => this.emitClose(1000))
+
+  emitClose(code: number): void {
+    this.onclose?.({ code } as CloseEvent)
+  }
+}
+
+function connect() {
+  const socket = new FakeSocket()
+  const createSocket = jest.fn(() => socket)
+  const onChange = jest.fn()
+  const options = { baseUrl: 'https://api.tenths.test', token: 'token-1', onChange, createSocket }
+  return { socket, createSocket, onChange, disconnect: connectLiveUpdates(options) }
+}
+
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
+test('sends the token as a subprotocol, not in the URL', () => {
+  const { createSocket } = connect()
+
+  expect(createSocket).toHaveBeenCalledWith('wss://api.tenths.test/events', [
+    'tenths',
+    'bearer.token-1',
+  ])
+})
+
+test.each(['onopen', 'onmessage'] as const)('asks for a sync %s', (handlerName) => {
+  const { socket, onChange } = connect()
+
+  socket[handlerName]?.()
+
+  expect(onChange).toHaveBeenCalledTimes(1)
+})
+
+test('reconnects after a delay when the connection drops', () => {
+  const { socket, createSocket } = connect()
+
+  socket.emitClose(1006)
+  expect(createSocket).toHaveBeenCalledTimes(1)
+  jest.advanceTimersByTime(2000)
+
+  expect(createSocket).toHaveBeenCalledTimes(2)
+})
+
+test('asks for a sync instead of reconnecting when the token is refused', () => {
+  const { socket, onChange } = connect()
+
+  socket.emitClose(4401)
+
+  expect(onChange).toHaveBeenCalledTimes(1)
+  expect(jest.getTimerCount()).toBe(0)
+})
+
+test('disconnecting closes the socket and cancels a pending reconnection', () => {
+  const { socket, disconnect } = connect()
+  socket.emitClose(1006)
+
+  disconnect()
+
+  expect(socket.close).toHaveBeenCalled()
+  expect(jest.getTimerCount()).toBe(0)
+})

@@ -1,0 +1,131 @@
+import { buildEdit, buildServerTimeEntry } from '@/test/builders'
+import { createMockPhone } from '@/test/mock-phone'
+import { loseRequest, type Interceptor } from '@/test/test-phone'
+
+async function createPhoneWithDraft() {
+  const context = await createMockPhone()
+  await context.phone.sync()
+  await context.phone.entryStore.saveEntry(buildEdit({ id: 'entry-1' }))
+  return context
+}
+
+const timeOut: Interceptor = async (request, sendRequest) => {
+  jest.advanceTimersByTime(15_000)
+  return sendRequest(request)
+}
+
+afterEach(() => jest.useRealTimers())
+
+test('the first successful run completes the first download', async () => {
+  const { phone } = await createMockPhone()
+  expect(phone.engine.status.getSnapshot().isFirstDownloadComplete).toBe(false)
+
+  expect(await phone.sync()).toMatchObject({
+    isFirstDownloadComplete: true,
+    lastSyncedAt: '2027-01-22T10:00:00.000Z',
+  })
+})
+
+test.each<[string, Interceptor]>([
+  ["a captive portal's 200", async () => new Response('<h1>Hotel Wi-Fi</h1>')],
+  ['a 503', async () => new Response('', { status: 503 })],
+  ['a 429', async () => Response.json({ reason: 'rate_limited', message: '' }, { status: 429 })],
+  ['a timeout', timeOut],
+])('%s counts as offline, and nothing leaves the queue', async (_name, interceptor) => {
+  const { phone } = await createPhoneWithDraft()
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] })
+  phone.interceptOnce('/entries/push', interceptor)
+
+  expect(await phone.sync()).toMatchObject({ isOffline: true, unsyncedEntryCount: 1 })
+})
+
+test('a response with no result for a mutation keeps it queued', async () => {
+  const { phone } = await createPhoneWithDraft()
+  phone.interceptOnce('/entries/push', async () => Response.json({ results: [] }))
+
+  expect(await phone.sync()).toMatchObject({ hasFailed: true, unsyncedEntryCount: 1 })
+})
+
+test('the retry delay doubles with each failure and resets after a success', async () => {
+  const { phone, mockApi } = await createMockPhone()
+  const random = jest.spyOn(Math, 'random').mockReturnValue(0)
+
+  for (const isOffline of [true, true, true, false, true]) {
+    mockApi.state.isOffline = isOffline
+    await phone.sync()
+  }
+
+  random.mockRestore()
+  expect(phone.retryDelaysMs).toEqual([1000, 2000, 4000, 1000])
+})
+
+test('after a 401 the status asks for sign-in, also once the network is gone', async () => {
+  const { phone, mockApi } = await createPhoneWithDraft()
+  mockApi.revokeTokens()
+  await phone.sync()
+  mockApi.state.isOffline = true
+
+  expect(await phone.sync()).toMatchObject({ needsSignIn: true, unsyncedEntryCount: 1 })
+})
+
+test('a lapsed licence is remembered at an offline launch', async () => {
+  const { phone, mockApi } = await createPhoneWithDraft()
+  mockApi.state.firm.licenceActive = false
+  await phone.sync()
+
+  await phone.relaunch()
+
+  expect(phone.engine.status.getSnapshot().isLicenceLapsed).toBe(true)
+})
+
+test('a storage failure that repeats is reported once', async () => {
+  const { phone } = await createPhoneWithDraft()
+  jest.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('Disk full'))
+
+  await phone.sync()
+  await phone.sync()
+
+  expect(phone.reportedErrors).toEqual([new Error('Disk full')])
+})
+
+test('requests made during a run share one follow-up run', async () => {
+  const { phone, mockApi } = await createMockPhone()
+  mockApi.state.isOffline = true
+  const followUps: Promise<void>[] = []
+  phone.interceptOnce('/settings', (request, sendRequest) => {
+    followUps.push(phone.engine.requestSync(), phone.engine.requestSync())
+    return loseRequest(request, sendRequest)
+  })
+
+  await phone.sync()
+  await Promise.all(followUps)
+
+  expect(phone.retryDelaysMs).toHaveLength(2)
+})
+
+test('a response that arrives after dispose is not stored', async () => {
+  const { phone, mockApi } = await createMockPhone()
+  await phone.sync()
+  mockApi.putEntries([buildServerTimeEntry()])
+  const setItem = jest.spyOn(phone.storage, 'setItem')
+  phone.interceptOnce('/entries', (request, sendRequest) => {
+    void phone.engine.dispose()
+    return sendRequest(request)
+  })
+
+  await phone.sync()
+
+  expect(setItem).not.toHaveBeenCalled()
+})
+
+test('an idle sync writes only the checkpoint', async () => {
+  const { phone } = await createPhoneWithDraft()
+  await phone.timerActions.startTimer()
+  await phone.sync()
+  phone.now = new Date('2027-01-22T11:00:00Z')
+  const setItem = jest.spyOn(phone.storage, 'setItem')
+
+  await phone.sync()
+
+  expect(new Set(setItem.mock.calls.map(([key]) => key))).toEqual(new Set(['sync-checkpoint']))
+})

@@ -1,0 +1,40 @@
+import { createObservable, deriveObservable } from './observable'
+
+test('notifies a listener of each change until it unsubscribes', () => {
+  const count = createObservable(0)
+  const listener = jest.fn()
+  const unsubscribe = count.subscribe(listener)
+
+  count.setSnapshot(1)
+  count.setSnapshot(1)
+  unsubscribe()
+  count.setSnapshot(2)
+
+  expect(listener).toHaveBeenCalledTimes(1)
+})
+
+test('computes a derived value once, on the first read after any number of changes', () => {
+  const count = createObservable(0)
+  const computeDouble = jest.fn(() => count.getSnapshot() * 2)
+  const double = deriveObservable([count], computeDouble)
+
+  count.setSnapshot(1)
+  count.setSnapshot(2)
+
+  expect([double.getSnapshot(), double.getSnapshot()]).toEqual([4, 4])
+  expect(computeDouble).toHaveBeenCalledTimes(1)
+})
+
+test('keeps the identity of a derived value that isEqual accepts', () => {
+  const count = createObservable(1)
+  const sign = deriveObservable(
+    [count],
+    () => ({ isPositive: count.getSnapshot() > 0 }),
+    (previous, next) => previous.isPositive === next.isPositive,
+  )
+  const firstSnapshot = sign.getSnapshot()
+
+  count.setSnapshot(2)
+
+  expect(sign.getSnapshot()).toBe(firstSnapshot)
+})

@@ -1,0 +1,84 @@
+import { addMinutes } from 'date-fns'
+import { closeMatter, rejectEntry } from '../support/firm-actions'
+import { createInterceptor, InjectedError } from './faults'
+import { selectItem, type Step, type StorageFault, type UserAction } from './schedule'
+import { performAction } from './user-actions'
+import type { Device, World } from './world'
+
+export async function performStep(world: World, device: Device, step: Step): Promise<unknown> {
+  const { firm, user, server } = world.account
+  switch (step.type) {
+    case 'act':
+      return runWithFault(device, step.storageFault, () =>
+        performAction(world, device, step.action),
+      )
+    case 'actDuringPush':
+      return actDuringPush(world, device, step.action)
+    case 'sync':
+      return syncWithFaults(world, device, step)
+    case 'syncAllAtOnce':
+      return Promise.all(world.devices.map(({ phone }) => phone.sync()))
+    case 'skewClock':
+      device.phone.now = addMinutes(device.phone.now, step.minutes)
+      return
+    case 'closeMatter':
+      return closeMatter(server.database, firm.id, firm.secondMatterId)
+    case 'deliverLateRequest': {
+      const request = selectItem(world.lateRequests, step.index)
+      return request && deliverRequest(request)
+    }
+    case 'rejectEntry': {
+      const entryId = selectItem([...world.releasedRows.keys()], step.index)
+      if (!entryId) return
+      world.releasedRows.delete(entryId)
+      return rejectEntry(server.database, user.id, entryId, 'Name the subject')
+    }
+  }
+}
+
+async function actDuringPush(world: World, device: Device, action: UserAction): Promise<void> {
+  let outcome: Promise<void> | undefined
+  const removeInterceptor = device.phone.interceptOnce('/entries/push', async (request, send) => {
+    outcome = performAction(world, device, action)
+    await outcome
+    return send(request)
+  })
+  await device.phone.sync()
+  removeInterceptor()
+  // The API client reports a failed action as a network error, so the action is awaited again.
+  await outcome
+}
+
+async function syncWithFaults(
+  { lateRequests }: World,
+  device: Device,
+  { networkFault, storageFault }: Extract<Step, { type: 'sync' }>,
+): Promise<void> {
+  const { phone } = device
+  const removeInterceptor =
+    networkFault &&
+    phone.interceptOnce(networkFault.path, createInterceptor(networkFault.type, lateRequests))
+  await runWithFault(device, storageFault, phone.sync)
+  removeInterceptor?.()
+  // Signing in again builds new stores and a new engine.
+  if (phone.engine.status.getSnapshot().needsSignIn) await phone.relaunch()
+}
+
+async function runWithFault(
+  { phone, storage }: Device,
+  fault: StorageFault | null,
+  operation: () => Promise<unknown>,
+): Promise<void> {
+  storage.setFault(fault)
+  try {
+    await operation()
+  } catch (error) {
+    if (!(error instanceof InjectedError)) throw error
+  }
+  if (storage.isKilled()) await phone.relaunch()
+  storage.setFault(null)
+}
+
+export async function deliverRequest(request: Request): Promise<void> {
+  await (await fetch(request.clone())).text()
+}
