@@ -43,7 +43,8 @@ export function applyCodeChange(
     }
   }
 
-  const isMatterKept = matterId === null || codes.getMatter(matterId)?.clientId === change.clientId
+  const matterClientId = codes.getMatter(matterId)?.clientId ?? clientId
+  const isMatterKept = matterId === null || matterClientId === change.clientId
   return isMatterKept
     ? { clientId: change.clientId, matterId, taskId }
     : { clientId: change.clientId, matterId: null, taskId: null }

@@ -178,6 +178,20 @@ describe('loading', () => {
     expect((await reopenStore(storage)).getSnapshot().isReady).toBe(true)
   })
 
+  it('downloads everything again when reading a chunk fails', async () => {
+    const { storage } = await downloadCodes(buildMatterPage(1))
+    const failingStorage: KeyValueStorage = {
+      ...storage,
+      getItem: (key) =>
+        key === 'codes/matters/0' ? Promise.reject(new Error('Row too big')) : storage.getItem(key),
+    }
+    const api = createCodeApi(buildMatterPage(1))
+
+    await createCodeStore({ storage: failingStorage }).pullCodes(api)
+
+    expect(api.listCodes).toHaveBeenCalledWith({ updatedSince: undefined })
+  })
+
   it('tries again after a storage error', async () => {
     const { storage } = await downloadCodes(buildMatterPage(1))
     const store = createCodeStore({ storage })

@@ -13,7 +13,7 @@ const CHECKPOINT_KEY = `${CODE_KEY_PREFIX}checkpoint`
 export interface Codes extends CodeQueries {
   /** Whether every code is in memory. Until then, a failed lookup does not mean an unknown id. */
   isReady: boolean
-  /** Whether the codes are not ready because the last load or download failed. */
+  /** Whether codes are still missing after the last load or download ended. */
   loadFailed: boolean
 }
 
@@ -44,26 +44,27 @@ export function createCodeStore({ storage }: { storage: KeyValueStorage }): Code
   let catalog = createCodeCatalog(storage, disposal.signal)
   let checkpoint: Checkpoint | null = null
   let pendingLoad: Promise<void> | null = null
-  const codes = createObservable(buildSnapshot({ hasFailed: false }))
+  const codes = createObservable(buildSnapshot({ isInProgress: true }))
   const downloadProgress = createObservable<DownloadProgress | null>(null)
 
-  function buildSnapshot({ hasFailed }: { hasFailed: boolean }): Codes {
+  function buildSnapshot({ isInProgress }: { isInProgress: boolean }): Codes {
     const isReady = checkpoint?.isComplete ?? false
-    return { ...catalog.buildQueries(), isReady, loadFailed: hasFailed && !isReady }
+    return { ...catalog.buildQueries(), isReady, loadFailed: !isReady && !isInProgress }
   }
 
   async function readStoredCodes(): Promise<void> {
     const stored = await readStoredValue(storage, CHECKPOINT_KEY, checkpointSchema)
-    if (stored.status !== 'found') return
-    // With an unreadable chunk the cursor is dropped. The rest stays searchable until the next pull.
-    if (await catalog.loadChunks(stored.value.chunkCounts)) checkpoint = stored.value
-    codes.setSnapshot(buildSnapshot({ hasFailed: false }))
+    // An unreadable chunk drops the cursor. The other chunks stay searchable until the next pull.
+    if (stored.status === 'found' && (await catalog.loadChunks(stored.value.chunkCounts))) {
+      checkpoint = stored.value
+    }
+    codes.setSnapshot(buildSnapshot({ isInProgress: false }))
   }
 
   function loadCodes(): Promise<void> {
     pendingLoad ??= readStoredCodes().catch((error: unknown) => {
       pendingLoad = null
-      codes.setSnapshot(buildSnapshot({ hasFailed: true }))
+      codes.setSnapshot(buildSnapshot({ isInProgress: false }))
       throw error
     })
     return pendingLoad
@@ -100,7 +101,7 @@ export function createCodeStore({ storage }: { storage: KeyValueStorage }): Code
     }
     await writeStoredValue(storage, CHECKPOINT_KEY, nextCheckpoint)
     checkpoint = nextCheckpoint
-    codes.setSnapshot(buildSnapshot({ hasFailed: false }))
+    codes.setSnapshot(buildSnapshot({ isInProgress: page.hasMore }))
   }
 
   async function downloadPages(api: CodeApi): Promise<void> {
@@ -109,7 +110,8 @@ export function createCodeStore({ storage }: { storage: KeyValueStorage }): Code
     while (hasMore && !disposal.signal.aborted) {
       const page = await fetchNextPage(api)
       const rowCount = countPageRows(page)
-      if (rowCount === 0 && checkpoint?.isComplete) return
+      const isUpToDate = rowCount === 0 && !page.hasMore && checkpoint?.isComplete
+      if (isUpToDate || disposal.signal.aborted) return
       await savePage(page)
       receivedCount += rowCount
       downloadProgress.setSnapshot({
@@ -125,7 +127,7 @@ export function createCodeStore({ storage }: { storage: KeyValueStorage }): Code
     try {
       await enqueueTask(() => downloadPages(api))
     } catch (error) {
-      if (!checkpoint?.isComplete) codes.setSnapshot(buildSnapshot({ hasFailed: true }))
+      if (!checkpoint?.isComplete) codes.setSnapshot(buildSnapshot({ isInProgress: false }))
       throw error
     } finally {
       downloadProgress.setSnapshot(null)

@@ -1,4 +1,4 @@
-const PREFIX_LENGTH = 3
+const PREFIX_LENGTH = 2
 
 export interface SearchDocument {
   id: string

@@ -52,19 +52,21 @@ function estimateCandidateCount(index: SearchIndex, token: string): number {
   )
 }
 
+function* filterByToken<Document extends SearchDocument>(
+  postingLists: readonly Document[][],
+  token: string,
+): Iterable<Document> {
+  const wordPrefix = ` ${token}`
+  for (const documents of postingLists) {
+    for (const document of documents) if (document.text.includes(wordPrefix)) yield document
+  }
+}
+
 /** Yields the matters that match `token` themselves, then those whose client matches it. */
 function* listCandidates(index: SearchIndex, token: string): MatterLists {
-  const wordPrefix = ` ${token}`
-
-  function hasWordPrefix(document: SearchDocument): boolean {
-    return document.text.includes(wordPrefix)
-  }
-
-  for (const matters of index.matterPrefixes.findPostingLists(token)) {
-    yield matters.filter(hasWordPrefix)
-  }
-  for (const clients of index.clientPrefixes.findPostingLists(token)) {
-    for (const client of clients.filter(hasWordPrefix)) yield client.matters
+  yield filterByToken(index.matterPrefixes.findPostingLists(token), token)
+  for (const client of filterByToken(index.clientPrefixes.findPostingLists(token), token)) {
+    yield client.matters
   }
 }
 

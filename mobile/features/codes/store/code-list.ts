@@ -48,6 +48,16 @@ export function createCodeList<Row extends CodeRow>({
     return `${CODE_KEY_PREFIX}${name}/${chunkIndex}`
   }
 
+  async function readChunkRows(chunkIndex: number): Promise<Row[] | null> {
+    try {
+      const stored = await readStoredValue(storage, buildChunkKey(chunkIndex), chunkSchema)
+      return stored.status === 'found' ? stored.value : null
+    } catch {
+      // Android rejects every read of an oversized value, so only a new download can recover.
+      return null
+    }
+  }
+
   function upsertRows(chunkIndex: number, rows: readonly Row[]): CodeChunk<Row> {
     const chunk = (chunks[chunkIndex] ??= createCodeChunk())
     chunk.upsertRows(rows)
@@ -84,8 +94,8 @@ export function createCodeList<Row extends CodeRow>({
       let isIntact = true
       for (let chunkIndex = 0; chunkIndex < chunkCount && !signal.aborted; chunkIndex++) {
         if (chunkIndex > 0) await yieldToEventLoop()
-        const stored = await readStoredValue(storage, buildChunkKey(chunkIndex), chunkSchema)
-        if (stored.status === 'found') upsertRows(chunkIndex, stored.value)
+        const rows = await readChunkRows(chunkIndex)
+        if (rows) upsertRows(chunkIndex, rows)
         else isIntact = false
       }
       return isIntact

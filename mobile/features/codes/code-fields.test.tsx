@@ -1,0 +1,163 @@
+import { screen } from '@testing-library/react-native'
+import {
+  buildClient,
+  buildExpenseCode,
+  buildGuidelines,
+  buildMatter,
+  buildServerExpenseEntry,
+  buildServerTimeEntry,
+  buildTask,
+} from '@/test/builders'
+import { getButton } from '@/test/queries'
+import { renderApp, type RenderAppOptions, type TestApp } from '@/test/render-app'
+
+const codes = {
+  clients: [
+    buildClient(),
+    buildClient({ id: 'client-2', number: '20871', name: 'Müller Systems' }),
+  ],
+  matters: [
+    buildMatter(),
+    buildMatter({ id: 'matter-2', clientId: 'client-2', number: '0003', name: 'Patent Appeal' }),
+    buildMatter({ id: 'matter-3', number: '0009', name: 'Depot Lease', open: false }),
+  ],
+}
+
+function listMatterNames() {
+  return screen
+    .queryAllByRole('button', { name: /, \d+-\d+ · / })
+    .map((row) => (row.props.accessibilityLabel as string).split(',')[0])
+}
+
+function renderNewTimer(options: RenderAppOptions = {}) {
+  return renderApp({ url: '/timer/new', codes, ...options })
+}
+
+async function selectAlder(app: TestApp) {
+  await app.user.press(getButton(/^Client/))
+  await app.user.press(getButton('Alder Logistics, 10234'))
+}
+
+async function searchMatters(app: TestApp, query: string) {
+  await app.user.press(getButton(/^Matter/))
+  await app.user.paste(screen.getByRole('searchbox'), query)
+}
+
+describe('matter search', () => {
+  it('lists open matters only', async () => {
+    await searchMatters(await renderNewTimer(), 'lease')
+
+    expect(listMatterNames()).toEqual(['Harbour Lease Dispute'])
+  })
+
+  it('underlines the match', async () => {
+    await searchMatters(await renderNewTimer(), 'muller')
+
+    expect(screen.getByText('Müller')).toHaveStyle({ textDecorationLine: 'underline' })
+  })
+
+  it('lists a recently used matter first', async () => {
+    const entries = [buildServerTimeEntry({ clientId: 'client-2', matterId: 'matter-2' })]
+
+    await searchMatters(await renderNewTimer({ entries }), '')
+
+    expect(listMatterNames()).toEqual(['Patent Appeal', 'Harbour Lease Dispute'])
+  })
+
+  it('does not list a matter of another client', async () => {
+    const app = await renderNewTimer()
+    await selectAlder(app)
+
+    await searchMatters(app, 'patent')
+
+    expect(screen.getByText('No matching open matters')).toBeOnTheScreen()
+  })
+
+  it('searches every client once the client chip is removed', async () => {
+    const app = await renderNewTimer()
+    await selectAlder(app)
+    await searchMatters(app, 'patent')
+
+    await app.user.press(getButton('Remove filter: Alder Logistics'))
+
+    expect(listMatterNames()).toEqual(['Patent Appeal'])
+  })
+
+  it('stores a pin in the user’s preferences', async () => {
+    const app = await renderNewTimer()
+    await searchMatters(app, 'patent')
+
+    await app.user.press(getButton('Pin Patent Appeal'))
+    await app.relaunch()
+
+    expect(getButton('Start timer: Patent Appeal')).toBeOnTheScreen()
+  })
+
+  it('explains missing codes and downloads them on Retry', async () => {
+    const app = await renderNewTimer({
+      isOnline: false,
+      prepareAccount: (account) => account.storage.setItem('codes/matters/0', 'unreadable'),
+    })
+    await searchMatters(app, 'patent')
+    expect(screen.getByText(/codes aren’t on this phone yet/)).toBeOnTheScreen()
+
+    app.server.state.isOffline = false
+    await app.user.press(getButton('Retry'))
+    await app.waitForIdle()
+
+    expect(listMatterNames()).toEqual(['Patent Appeal'])
+  })
+})
+
+describe('client field', () => {
+  it('clears the matter of the previous client', async () => {
+    const app = await renderNewTimer()
+    await searchMatters(app, 'patent')
+    await app.user.press(getButton(/^Patent Appeal/))
+
+    await selectAlder(app)
+
+    expect(getButton('Matter')).toHaveTextContent(/Choose/)
+  })
+})
+
+describe('task field', () => {
+  it('offers only the open tasks that the matter allows', async () => {
+    const entry = buildServerTimeEntry()
+    const app = await renderApp({
+      url: `/time/${entry.id}`,
+      entries: [entry],
+      codes: {
+        matters: [buildMatter({ allowedTaskIds: ['task-1', 'closed-task'] })],
+        tasks: [
+          buildTask(),
+          buildTask({ id: 'closed-task', code: 'L110', open: false }),
+          buildTask({ id: 'other-task', code: 'L120' }),
+        ],
+      },
+    })
+
+    await app.user.press(getButton(/^Task/))
+
+    expect(getButton(/^L\d{3}/)).toHaveTextContent('L330 Depositions')
+  })
+})
+
+describe('expense code field', () => {
+  it('does not offer a code that the client prohibits', async () => {
+    const expense = buildServerExpenseEntry({ expenseCodeId: null })
+    const guidelines = buildGuidelines({ prohibitedExpenseCodeIds: ['meals'] })
+    const app = await renderApp({
+      url: `/expense/${expense.id}`,
+      entries: [expense],
+      codes: {
+        clients: [buildClient({ guidelines })],
+        expenseCodes: [buildExpenseCode(), buildExpenseCode({ id: 'meals', code: 'E111' })],
+      },
+    })
+
+    await app.user.press(getButton(/^Expense code/))
+
+    expect(getButton(/^E\d{3}/)).toHaveTextContent('E107 Delivery')
+  })
+})
