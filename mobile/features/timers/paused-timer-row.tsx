@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { joinLabels } from '@/features/codes/code-labels'
 import type { LocalTimer } from '@/features/sync/timer-store'
+import { useIsCompact } from '@/lib/use-is-compact'
 import { formatElapsedTime } from './elapsed-time'
 import { hasStarted } from './timer-transitions'
 import { useTimerActions } from './use-timer-actions'
@@ -17,6 +18,7 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
   const { t } = useTranslation('timers')
   const { resumeTimer } = useTimerActions()
   const isReadOnly = useIsReadOnly()
+  const isCompact = useIsCompact()
   const { name, destination } = useTimerSummary(timer)
   const elapsedTime = formatElapsedTime(timer.accumulatedSeconds)
   const status = t(hasStarted(timer) ? 'status.paused' : 'status.notStarted')
@@ -40,13 +42,20 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
         <Text weight="semibold" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="small" color="muted" numberOfLines={1}>
-          {joinLabels([status, destination, timer.note.trim()])}
+        <Text variant="small" color="muted" numberOfLines={isCompact ? 2 : 1}>
+          {joinLabels([
+            isCompact ? elapsedTime : undefined,
+            status,
+            destination,
+            timer.note.trim(),
+          ])}
         </Text>
       </View>
-      <Text weight="semibold" color="muted">
-        {elapsedTime}
-      </Text>
+      {!isCompact && (
+        <Text weight="semibold" color="muted">
+          {elapsedTime}
+        </Text>
+      )}
     </RowFrame>
   )
 }

@@ -122,6 +122,8 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
     const draft =
       continuedEntryId && getContinuableDraft(stoppedTimer, entryStore.getEntry(continuedEntryId))
     if (draft) {
+      // The save replaces the draft's timerId, which may be the only record of an interrupted Stop.
+      await timerStore.finishStops()
       await entryStore.saveEntry(buildContinuedDraft(stoppedTimer, draft, context))
       return draft.id
     }

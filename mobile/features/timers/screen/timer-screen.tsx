@@ -52,6 +52,7 @@ export function TimerScreen({ id }: { id?: string }): ReactElement {
       subtitle={describeState(timer)}
       onBack={goBack}
       headerAction={
+        editor.isStored &&
         !isReadOnly && <DiscardTimerButton timer={timer} onDiscard={editor.discardTimer} />
       }
       footer={<TimerControls timer={timer} editor={editor} isReadOnly={isReadOnly} />}

@@ -16,6 +16,7 @@ import { useTimerActions } from '../use-timer-actions'
 export interface TimerEditor {
   /** Undefined once the timer has been stopped or discarded outside this screen. */
   timer: LocalTimer | undefined
+  isStored: boolean
   note: string
   changeNote(text: string): Promise<void>
   changeCodes(change: CodeChange): Promise<boolean>
@@ -71,6 +72,7 @@ export function useTimerEditor(timerId: string, isNew: boolean): TimerEditor {
 
   return {
     timer,
+    isStored: newTimer === undefined,
     note,
     changeCodes,
     runTimer,

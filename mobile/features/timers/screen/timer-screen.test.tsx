@@ -1,0 +1,185 @@
+import { screen } from '@testing-library/react-native'
+import { subMinutes } from 'date-fns'
+import type { LocalTimer } from '@/features/sync/timer-store'
+import { buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
+import { getButton } from '@/test/queries'
+import { renderApp, type RenderAppOptions } from '@/test/render-app'
+
+const NOW = new Date(2027, 0, 22, 14, 30)
+
+/** Opens a timer that has been running for 14 minutes. */
+function renderTimer(overrides: Partial<LocalTimer> = {}, options: RenderAppOptions = {}) {
+  const timer = buildTimer({ startedAt: subMinutes(NOW, 14).toISOString(), ...overrides })
+  return renderApp({ url: `/timer/${timer.id}`, timers: [timer], ...options })
+}
+
+describe('a new timer', () => {
+  it('starts without a matter', async () => {
+    const app = await renderApp({ url: '/timer/new' })
+
+    await app.user.press(getButton('Start'))
+    await app.advanceClock({ seconds: 65 })
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:01:05')
+  })
+
+  it('fills in the client of the chosen matter', async () => {
+    const app = await renderApp({ url: '/timer/new' })
+
+    await app.user.press(getButton('Matter'))
+    await app.user.press(getButton(/^Harbour Lease Dispute/))
+
+    expect(getButton('Client, Alder Logistics')).toBeOnTheScreen()
+  })
+
+  it('starts from the play button of a search result', async () => {
+    const app = await renderApp({ url: '/timer/new' })
+
+    await app.user.press(getButton('Matter'))
+    await app.user.press(getButton('Start timer: Harbour Lease Dispute'))
+    await app.waitForIdle()
+
+    expect(app.server.getTimers()).toMatchObject([{ matterId: 'matter-1', state: 'running' }])
+  })
+
+  it('is not stored if it is left unchanged', async () => {
+    const app = await renderApp({ url: '/timer/new' })
+
+    await app.user.press(getButton('Back'))
+    await app.waitForIdle()
+
+    expect(app.server.getTimers()).toEqual([])
+  })
+
+  it('keeps a note typed before Start when the app is killed', async () => {
+    const app = await renderApp({ url: '/timer/new', isOnline: false })
+
+    await app.user.type(screen.getByLabelText('Note'), 'Call', { skipBlur: true })
+    await app.relaunch()
+
+    expect(screen.getByText('Not started · Call')).toBeOnTheScreen()
+  })
+})
+
+describe('a running timer', () => {
+  it('does not count a pause', async () => {
+    const app = await renderTimer()
+
+    await app.user.press(getButton('Pause'))
+    await app.advanceClock({ minutes: 30 })
+    await app.user.press(getButton('Resume'))
+    await app.advanceClock({ minutes: 1 })
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:15:00')
+  })
+
+  it('opens the editor on Stop with the expanded note as the narrative', async () => {
+    const abbreviations = [{ shortcut: 'tcw', expansion: 'Telephone conference with' }]
+    const app = await renderTimer({}, { preferences: { abbreviations } })
+
+    await app.user.type(screen.getByLabelText('Note'), 'tcw Al')
+    await app.user.press(getButton('Stop'))
+
+    expect(await screen.findByLabelText('Narrative')).toHaveDisplayValue(
+      'Telephone conference with Al',
+    )
+  })
+
+  it('saves on Stop a note whose earlier write failed', async () => {
+    const app = await renderTimer()
+    const setItem = jest
+      .spyOn(app.services.storage, 'setItem')
+      .mockRejectedValue(new Error('storage full'))
+    await app.user.paste(screen.getByLabelText('Note'), 'Review lease')
+    setItem.mockRestore()
+
+    await app.user.press(getButton('Stop'))
+
+    expect(await screen.findByLabelText('Narrative')).toHaveDisplayValue('Review lease')
+  })
+
+  it('subtracts one rounding unit', async () => {
+    const app = await renderTimer()
+
+    await app.user.press(getButton('Subtract 6 minutes'))
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:08:00')
+  })
+
+  it('takes a typed elapsed time', async () => {
+    const app = await renderTimer({ accumulatedSeconds: 108_000 })
+
+    await app.user.press(getButton('Edit elapsed time'))
+    await app.user.paste(screen.getByLabelText('Elapsed time'), '1:30')
+    await app.user.press(getButton('Save'))
+
+    expect(screen.getByRole('timer')).toHaveTextContent('1:30:00')
+  })
+
+  it('says what to type for an unreadable elapsed time', async () => {
+    const app = await renderTimer()
+
+    await app.user.press(getButton('Edit elapsed time'))
+    await app.user.paste(screen.getByLabelText('Elapsed time'), 'abc')
+    await app.user.press(getButton('Save'))
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Type hours as 1.5, 1:30 or 90m.')
+  })
+
+  it('keeps its time on its own matter when another is started from search', async () => {
+    const matters = [buildMatter(), buildMatter({ id: 'matter-2', name: 'Patent Appeal' })]
+    const app = await renderTimer({}, { codes: { matters } })
+
+    await app.user.press(getButton(/^Matter/))
+    await app.user.press(getButton('Start timer: Patent Appeal'))
+
+    expect(getButton('Paused timer: Harbour Lease Dispute, 0:14:00')).toBeOnTheScreen()
+  })
+
+  it('says that it is dated by its first start', async () => {
+    await renderTimer({ date: '2027-01-21' })
+
+    expect(screen.getByText(/This timer started on Thursday,? 21 January/)).toBeOnTheScreen()
+  })
+
+  it('names the draft that it continues, and locks the matter', async () => {
+    const draft = buildServerTimeEntry()
+    await renderTimer({ continuedEntryId: draft.id }, { entries: [draft] })
+
+    expect(screen.getByText(/^Stop adds this time to your 1.0 h draft/)).toBeOnTheScreen()
+    expect(getButton(/^Matter/)).toBeDisabled()
+  })
+
+  it('names the elapsed time before it is discarded, and creates no entry', async () => {
+    const app = await renderTimer()
+
+    await app.user.press(getButton('Discard timer'))
+    expect(screen.getByText(/0:14:00 won’t be recorded/)).toBeOnTheScreen()
+    await app.user.press(getButton('Discard'))
+    await app.waitForIdle()
+
+    expect(app.server.getTimers()).toMatchObject([{ state: 'stopped' }])
+    expect(app.server.getEntries()).toEqual([])
+  })
+
+  it('can only be paused while the licence is lapsed', async () => {
+    const app = await renderTimer({}, { firm: { licenceActive: false } })
+
+    await app.user.press(getButton('Pause'))
+
+    expect(getButton('Resume')).toBeDisabled()
+    expect(getButton('Stop')).toBeDisabled()
+  })
+})
+
+describe('an ended timer', () => {
+  it('leads to its entry', async () => {
+    const { id: timerId } = buildTimer()
+    const entry = buildServerTimeEntry({ timerId })
+    const app = await renderApp({ url: `/timer/${timerId}`, entries: [entry] })
+
+    await app.user.press(getButton('Open its entry'))
+
+    expect(await screen.findByLabelText('Narrative')).toHaveDisplayValue(entry.narrative)
+  })
+})

@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native'
+import { subMinutes } from 'date-fns'
+import * as textModule from '@/components/ui/text'
+import { buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
+import { getButton } from '@/test/queries'
+import { renderApp } from '@/test/render-app'
+
+const NOW = new Date(2027, 0, 22, 14, 30)
+const runningTimer = buildTimer({
+  startedAt: subMinutes(NOW, 14).toISOString(),
+  note: 'Review lease',
+})
+const patentMatter = buildMatter({ id: 'matter-2', number: '0021', name: 'Patent Appeal' })
+const pinnedPatentMatter = {
+  codes: { matters: [buildMatter(), patentMatter] },
+  preferences: { pinnedMatters: [{ clientId: 'client-1', matterId: 'matter-2', labels: {} }] },
+}
+
+describe('timers on Today', () => {
+  it('shows the elapsed time and what it bills', async () => {
+    await renderApp({ timers: [runningTimer] })
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:14:00')
+    expect(screen.getByText('bills 0.3 h')).toBeOnTheScreen()
+  })
+
+  it('renders only the clock on a tick', async () => {
+    const renderText = jest.spyOn(textModule, 'Text')
+    const app = await renderApp({ timers: [runningTimer] })
+    renderText.mockClear()
+
+    await app.advanceClock({ seconds: 1 })
+
+    expect(renderText.mock.calls.map(([props]) => props.children)).toEqual([
+      '0:14:01',
+      'bills 0.3 h',
+    ])
+  })
+
+  it('stops and releases a timer in two taps', async () => {
+    const app = await renderApp({ timers: [runningTimer] })
+
+    await app.user.press(getButton('Stop timer'))
+    await app.user.press(await screen.findByRole('button', { name: 'Release' }))
+    await app.waitForIdle()
+
+    expect(app.server.getEntries()).toMatchObject([
+      { status: 'released', durationMinutes: 18, narrative: 'Review lease' },
+    ])
+  })
+
+  it('starts a pinned matter from the empty state in one tap, with haptic feedback', async () => {
+    const app = await renderApp(pinnedPatentMatter)
+
+    await app.user.press(getButton('Start timer: Patent Appeal'))
+
+    expect(getButton('Running timer: Patent Appeal')).toBeOnTheScreen()
+    expect(app.services.haptics.playImpact).toHaveBeenCalledTimes(1)
+  })
+
+  it('switches to a pinned matter in one tap', async () => {
+    const app = await renderApp({
+      ...pinnedPatentMatter,
+      timers: [runningTimer],
+      entries: [buildServerTimeEntry()],
+    })
+
+    await app.user.press(getButton('Start timer: Patent Appeal'))
+
+    expect(getButton('Running timer: Patent Appeal')).toBeOnTheScreen()
+    expect(getButton('Paused timer: Harbour Lease Dispute, 0:14:00')).toBeOnTheScreen()
+  })
+
+  it('records an activity event for a pause', async () => {
+    const app = await renderApp({ timers: [runningTimer] })
+
+    await app.user.press(getButton('Pause timer'))
+    await app.waitForIdle()
+
+    expect(app.server.getActivityEvents().map((event) => event.type)).toContain('timer_paused')
+  })
+
+  it('collapses 12 paused timers until the user asks for all', async () => {
+    const timers = Array.from({ length: 12 }, () =>
+      buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 60 }),
+    )
+    const app = await renderApp({ timers })
+    expect(screen.getAllByRole('button', { name: /^Paused timer/ })).toHaveLength(2)
+
+    await app.user.press(getButton('Show all 12 paused timers'))
+
+    expect(screen.getAllByRole('button', { name: /^Paused timer/ })).toHaveLength(12)
+  })
+
+  it('allows only Pause while the licence is lapsed', async () => {
+    const app = await renderApp({
+      ...pinnedPatentMatter,
+      timers: [runningTimer],
+      firm: { licenceActive: false },
+    })
+    expect(screen.queryByRole('button', { name: 'Stop timer' })).toBeNull()
+
+    await app.user.press(getButton('Pause timer'))
+
+    expect(getButton(/^Paused timer/)).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: /^(Resume|Start) timer:/ })).toBeNull()
+  })
+})
