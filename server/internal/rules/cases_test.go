@@ -34,7 +34,7 @@ type ruleCases struct {
 	Amounts []struct{ Quantity, UnitRate, Expected string }
 }
 
-func loadCases(t *testing.T) ruleCases {
+func loadCases(t testing.TB) ruleCases {
 	t.Helper()
 	data, err := os.ReadFile("../../api/rule-cases.json")
 	require.NoError(t, err)
@@ -44,7 +44,7 @@ func loadCases(t *testing.T) ruleCases {
 	return cases
 }
 
-func mergeObjects[Value any](t *testing.T, defaults, overrides jsonObject) Value {
+func mergeObjects[Value any](t testing.TB, defaults, overrides jsonObject) Value {
 	t.Helper()
 	merged := maps.Clone(defaults)
 	maps.Copy(merged, overrides)
@@ -63,7 +63,7 @@ func indexCodes[Code any](codes []Code, getID func(Code) string) map[string]*Cod
 	return codesByID
 }
 
-func buildContext(t *testing.T, cases ruleCases, test releaseCase) rules.ReleaseContext {
+func buildContext(t testing.TB, cases ruleCases, test releaseCase) rules.ReleaseContext {
 	t.Helper()
 	lookup := rules.CodeLookup{
 		Clients:       indexCodes(cases.Codes.Clients, func(code api.Client) string { return code.ID }),
