@@ -20,7 +20,7 @@ export function EntriesScreen(): ReactElement {
   const { t } = useTranslation(['entries', 'common'])
   const params = useLocalSearchParams<{ view?: string }>()
   const selection = useEntrySelection()
-  const [isSummaryOpen, setIsSummaryOpen] = useState(false)
+  const [releaseIds, setReleaseIds] = useState<string[] | null>(null)
   const { isSelecting, selectedIds, endSelection } = selection
   const viewName = params.view === 'calendar' ? 'calendar' : 'list'
 
@@ -41,7 +41,7 @@ export function EntriesScreen(): ReactElement {
           <Button
             label={t('selection.release')}
             isDisabled={selectedIds.size === 0}
-            onPress={() => setIsSummaryOpen(true)}
+            onPress={() => setReleaseIds([...selectedIds])}
           />
         )
       }
@@ -49,10 +49,10 @@ export function EntriesScreen(): ReactElement {
       isScrollable={false}
     >
       {viewName === 'calendar' ? <MonthCalendar /> : <EntryList selection={selection} />}
-      {isSummaryOpen && (
+      {releaseIds && (
         <ReleaseSheet
-          entryIds={[...selectedIds]}
-          onClose={() => setIsSummaryOpen(false)}
+          entryIds={releaseIds}
+          onClose={() => setReleaseIds(null)}
           onReleased={endSelection}
         />
       )}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
-import { router } from 'expo-router'
-import { useMemo, type ReactElement } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { router, useScrollToTop } from 'expo-router'
+import { useMemo, useRef, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { getListPosition, ListItem } from '@/components/data/list-item'
 import { SectionLabel } from '@/components/data/section-label'
@@ -27,6 +27,8 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
   const { isRefreshing, refreshEntries } = usePullToRefresh()
   const { formatDay } = useDateLabels()
   const { formatDuration } = useValueLabels()
+  const listRef = useRef<FlashListRef<DayGroupItem>>(null)
+  useScrollToTop(listRef)
 
   function renderEntry(entry: LocalEntry): ReactElement {
     const toggleEntry = (): void => selection.toggleEntry(entry.id)
@@ -63,6 +65,7 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
   return (
     <EntryActionsProvider onTimerStart={() => router.navigate('/')}>
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}

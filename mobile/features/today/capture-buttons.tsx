@@ -10,7 +10,7 @@ import type { WorkDate } from '@/lib/work-date'
 
 /** The window widths, at the default text size, that the three labels need in each layout. */
 const INLINE_MIN_WIDTH = 384
-const TILES_MIN_WIDTH = 200
+const TILES_MIN_WIDTH = 220
 
 /** New entries are dated `date`. A timer is always dated by its start. */
 export function CaptureButtons({ date }: { date: WorkDate }): ReactElement {
@@ -21,7 +21,7 @@ export function CaptureButtons({ date }: { date: WorkDate }): ReactElement {
   const sharedProps = {
     layout: isTiled ? 'tile' : 'dense',
     isDisabled: isReadOnly,
-    className: isTiled ? 'flex-1' : 'grow',
+    className: 'shrink grow',
   } as const
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { ListRow } from '@/components/data/list-row'
 import { Icon } from '@/components/ui/icon'
+import { joinLabels } from '@/features/codes/code-labels'
 import { useEntryDisplay } from '@/features/entries/row/use-entry-display'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useFormatters } from '@/lib/use-formatters'
@@ -13,7 +14,7 @@ interface NeedsActionRowProps {
 export function NeedsActionRow({ entry, onPress }: NeedsActionRowProps): ReactElement {
   const { formatShortDate } = useFormatters()
   const { title, value, reason } = useEntryDisplay(entry)
-  const dateAndValue = [formatShortDate(entry.date), value].filter(Boolean).join(' · ')
+  const dateAndValue = joinLabels([formatShortDate(entry.date), value])
 
   return (
     <ListRow

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useScrollToTop } from 'expo-router'
 import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -34,11 +35,14 @@ export function TodayScreen(): ReactElement {
   const timers = useTimers()
   const timesheet = useTimesheet(entries)
   const listRef = useRef<FlashListRef<LocalEntry>>(null)
+  useScrollToTop(listRef)
 
   const day = summarizeDay(date, timesheet)
   const dayEntries = sortNewestFirst(entries.filter((entry) => entry.date === date))
-  // With no timers or entries there is room to list pinned matters with their clients.
-  const isScreenEmpty = dayEntries.length === 0 && timers.length === 0
+  // An empty day has room to list pinned matters with their clients. The selected date is not
+  // used here, so that the week strip does not move when one of its days is tapped.
+  const isTodayEmpty =
+    timers.length === 0 && !entries.some((entry) => entry.date === timesheet.today)
 
   const listHeader = (
     <View className="gap-3 px-4 pt-1">
@@ -46,11 +50,10 @@ export function TodayScreen(): ReactElement {
       <NeedsActionBanner />
       <DayLimitBanner selectedDate={date} onSelectDate={selectDate} />
       <TimerList />
-      {!isScreenEmpty && <PinnedMatters layout="chips" />}
+      {!isTodayEmpty && <PinnedMatters layout="chips" />}
       <CaptureButtons date={date} />
       <WeekStrip selectedDate={date} timesheet={timesheet} onSelectDate={selectDate} />
       {dayEntries.length > 0 ? <DayEntriesHeading entries={dayEntries} /> : <EmptyDay day={day} />}
-      {isScreenEmpty && <PinnedMatters layout="list" />}
     </View>
   )
 
@@ -75,7 +78,11 @@ export function TodayScreen(): ReactElement {
             </View>
           )}
           ListHeaderComponent={listHeader}
-          contentContainerStyle={{ paddingBottom: 16 }}
+          ListFooterComponent={
+            <View className="px-4 pb-4 pt-3">
+              {isTodayEmpty && <PinnedMatters layout="list" />}
+            </View>
+          }
           maintainVisibleContentPosition={{ disabled: true }}
           refreshing={isRefreshing}
           onRefresh={refreshEntries}

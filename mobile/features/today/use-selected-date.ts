@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router'
+import type { BottomTabNavigationProp } from 'expo-router/js-tabs'
 import { useEffect, useRef } from 'react'
 import { useToday } from '@/lib/use-today'
 import { isWorkDate, type WorkDate } from '@/lib/work-date'
@@ -14,9 +15,18 @@ interface SelectedDate {
 export function useSelectedDate(): SelectedDate {
   const params = useLocalSearchParams<TodayParams>()
   // Unlike `router.setParams`, this targets Today even while another screen has the focus.
-  const navigation = useNavigation<{ setParams(params: TodayParams): void }>()
+  const navigation = useNavigation<BottomTabNavigationProp<{ index: TodayParams }>>()
   const today = useToday()
   const previousTodayRef = useRef(today)
+
+  // The tab is labelled Today, but its default action would restore the selected date.
+  useEffect(() => {
+    if (params.date === undefined) return undefined
+    return navigation.addListener('tabPress', (event) => {
+      event.preventDefault()
+      navigation.jumpTo('index', { date: undefined })
+    })
+  }, [navigation, params.date])
 
   // A day selected last night must not receive this morning's new entries.
   useEffect(() => {

@@ -73,7 +73,8 @@ function WeekStripDay({ day, isSelected, onPress }: WeekStripDayProps): ReactEle
     >
       <Text
         variant="caption"
-        color={isSelected ? 'link' : 'muted'}
+        weight={day.isToday ? 'semibold' : 'regular'}
+        color={isSelected || day.isToday ? 'link' : 'muted'}
         maxFontSizeMultiplier={DAY_MAX_FONT_SCALE}
         numberOfLines={1}
       >

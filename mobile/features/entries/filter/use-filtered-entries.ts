@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react'
+import { useMemo } from 'react'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useEntriesInRange, type ArchiveRequest } from '../archive/use-entries-in-range'
 import { searchEntries } from './search-entries'
@@ -15,12 +15,8 @@ export interface FilteredEntries {
 export function useFilteredEntries({ range, status, query }: EntryFilter): FilteredEntries {
   const needsArchive = includesReleased(status)
   const { entries: rangeEntries, archiveRequest } = useEntriesInRange(range, needsArchive)
-  const deferredQuery = useDeferredValue(query)
 
-  const matches = useMemo(
-    () => searchEntries(rangeEntries, deferredQuery),
-    [rangeEntries, deferredQuery],
-  )
+  const matches = useMemo(() => searchEntries(rangeEntries, query), [rangeEntries, query])
   const entries = useMemo(() => filterByStatus(matches, status), [matches, status])
   const statusCounts = useMemo(() => countByStatus(matches), [matches])
 

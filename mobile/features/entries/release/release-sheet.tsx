@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import { useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { useEntries, useIsReadOnly } from '@/features/account/account-hooks'
@@ -27,13 +27,13 @@ export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProp
   // Each entry stops being a draft as it is queued, so the confirmed summary is kept on screen.
   const [confirmedSummary, setConfirmedSummary] = useState<ReleaseSummary | null>(null)
 
-  function summarizeDrafts(): ReleaseSummary {
+  const summary = useMemo(() => {
+    if (confirmedSummary) return confirmedSummary
     const ids = new Set(entryIds)
     const drafts = entries.filter((entry) => ids.has(entry.id) && isEditableDraft(entry))
     return summarizeRelease(isReady ? checkEntries(sortNewestFirst(drafts)) : [])
-  }
+  }, [confirmedSummary, entryIds, entries, isReady, checkEntries])
 
-  const summary = confirmedSummary ?? summarizeDrafts()
   const validCount = summary.validChecks.length
   const totalCount = validCount + summary.invalidChecks.length
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { ActionSheet } from '@/components/ui/action-sheet'
+import { joinLabels } from '@/features/codes/code-labels'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useDateLabels } from '../use-date-labels'
 import { listActionNames } from './action-names'
@@ -21,7 +22,7 @@ export function EntryMenu({ entry, onClose }: EntryMenuProps): ReactElement {
     <ActionSheet
       isOpen
       title={title}
-      description={[value, formatDay(entry.date)].filter(Boolean).join(' · ')}
+      description={joinLabels([value, formatDay(entry.date)])}
       actions={listActionNames(entry).map((name) => createAction(name, entry))}
       onClose={onClose}
     />

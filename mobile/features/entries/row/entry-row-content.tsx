@@ -35,12 +35,16 @@ export function EntryRowContent({
     >
       {leading}
       <View className="flex-1 gap-px">
-        <View className="flex-row gap-3">
-          <Text weight="semibold" numberOfLines={isStacked ? 3 : 2} className="flex-1">
+        <View className={clsx('gap-x-3', !isStacked && 'flex-row')}>
+          <Text
+            weight="semibold"
+            numberOfLines={isStacked ? 4 : 2}
+            className={clsx(!isStacked && 'flex-1')}
+          >
             {title}
           </Text>
           <Text weight="semibold" color={value ? 'foreground' : 'muted'}>
-            {value ?? '–'}
+            {value || '–'}
           </Text>
         </View>
         <Text variant="small" color={text ? 'foreground' : 'muted'} numberOfLines={2}>

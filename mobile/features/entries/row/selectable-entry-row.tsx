@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react'
-import { Icon, type IconName } from '@/components/ui/icon'
+import { View } from 'react-native'
+import { Icon } from '@/components/ui/icon'
 import { isEditableDraft, isEntryLocked } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { EntryRowContent } from './entry-row-content'
 
-interface SelectableEntryRowProps {
+interface SelectionMarkProps {
   entry: LocalEntry
   isSelected: boolean
+}
+
+interface SelectableEntryRowProps extends SelectionMarkProps {
   onToggle(): void
 }
 
@@ -22,11 +26,9 @@ export function SelectableEntryRow({
       entry={entry}
       disabled={!isEditableDraft(entry)}
       leading={
-        <Icon
-          name={getIconName(entry, isSelected)}
-          size={24}
-          color={isSelected ? 'link' : 'muted'}
-        />
+        <View className="w-6 items-center">
+          <SelectionMark entry={entry} isSelected={isSelected} />
+        </View>
       }
       onPress={onToggle}
       className={isSelected ? 'bg-tint' : 'bg-card'}
@@ -34,7 +36,15 @@ export function SelectableEntryRow({
   )
 }
 
-function getIconName(entry: LocalEntry, isSelected: boolean): IconName {
-  if (isEditableDraft(entry)) return isSelected ? 'checkmark-circle' : 'ellipse-outline'
-  return isEntryLocked(entry) ? 'lock-closed-outline' : 'create-outline'
+/** An entry that cannot be selected shows why: it is locked, or it has to be edited first. */
+function SelectionMark({ entry, isSelected }: SelectionMarkProps): ReactElement {
+  if (isSelected) return <Icon name="checkmark-circle" size={24} color="link" />
+  if (isEditableDraft(entry)) return <Icon name="ellipse-outline" size={24} color="muted" />
+  return (
+    <Icon
+      name={isEntryLocked(entry) ? 'lock-closed-outline' : 'create-outline'}
+      size={18}
+      color="muted"
+    />
+  )
 }

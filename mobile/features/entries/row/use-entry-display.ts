@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import type { BadgeStatus } from '@/components/ui/status-badge'
 import { useFirmSettings } from '@/features/account/account-hooks'
+import { formatCode, joinLabels } from '@/features/codes/code-labels'
 import { calculateAmount } from '@/features/rules/amounts'
 import { getEntryText } from '@/features/rules/entry-text'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
@@ -19,8 +20,8 @@ const PROBLEM_BADGES: Record<EntryProblem, BadgeStatus> = {
 
 export interface EntryDisplay {
   title: string
-  /** The hours or the amount; null if a draft has none. */
-  value: string | null
+  /** The hours or the amount; empty if a draft has none. */
+  value: string
   /** The narrative or description on one line; empty if there is none. */
   text: string
   codes: string
@@ -36,12 +37,12 @@ export function useEntryDisplay(entry: LocalEntry): EntryDisplay {
   const getViolationMessage = useViolationMessage()
   const problem = findEntryProblem(entry, useFirmSettings())
 
-  function formatValue(): string | null {
+  function formatValue(): string {
     if (entry.kind === 'time') {
-      return entry.durationMinutes === null ? null : formatDuration(entry.durationMinutes)
+      return entry.durationMinutes === null ? '' : formatDuration(entry.durationMinutes)
     }
     const amount = calculateAmount(entry.quantity, entry.unitRate)
-    return amount === null ? null : formatAmount(amount)
+    return amount === null ? '' : formatAmount(amount)
   }
 
   function formatReason(): string | null {
@@ -62,9 +63,10 @@ export function useEntryDisplay(entry: LocalEntry): EntryDisplay {
 }
 
 function formatCodes({ kind, labels }: LocalEntry): string {
-  const codeParts =
+  return joinLabels([
+    labels.clientName,
     kind === 'time'
-      ? [labels.taskCode, labels.taskLabel]
-      : [labels.expenseCode, labels.expenseLabel]
-  return [labels.clientName, codeParts.filter(Boolean).join(' ')].filter(Boolean).join(' · ')
+      ? formatCode(labels.taskCode, labels.taskLabel)
+      : formatCode(labels.expenseCode, labels.expenseLabel),
+  ])
 }

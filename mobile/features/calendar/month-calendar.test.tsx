@@ -1,0 +1,143 @@
+import { screen } from '@testing-library/react-native'
+import { buildServerTimeEntry } from '@/test/builders'
+import { getButton } from '@/test/queries'
+import { renderApp, type RenderAppOptions, type TestApp } from '@/test/render-app'
+
+// Tuesday 19 January is empty and Wednesday 20 January is short.
+const ENTRIES = [
+  buildServerTimeEntry({ date: '2027-01-18', durationMinutes: 468 }),
+  buildServerTimeEntry({ date: '2027-01-20', durationMinutes: 246, billable: false }),
+  buildServerTimeEntry({ date: '2027-01-21', durationMinutes: 450 }),
+]
+const ARCHIVED_ENTRY = buildServerTimeEntry({ date: '2025-11-03', status: 'released' })
+
+function renderCalendar(options: RenderAppOptions = {}) {
+  return renderApp({ url: '/entries?view=calendar', entries: ENTRIES, ...options })
+}
+
+async function goBackMonths(app: TestApp, monthCount: number) {
+  const button = getButton('Previous month')
+  for (let index = 0; index < monthCount; index += 1) await app.user.press(button)
+  await app.waitForIdle()
+}
+
+describe('the month', () => {
+  it('opens from the Entries list with its total against the goal to date', async () => {
+    const app = await renderCalendar({ url: '/entries' })
+
+    await app.user.press(getButton('Calendar'))
+
+    expect(screen.getByLabelText('January so far, 19.4 h')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Goal to date, 37.5 h')).toBeOnTheScreen()
+  })
+
+  it('describes a short day in words', async () => {
+    await renderCalendar()
+
+    expect(getButton(/20 January, 4\.1 h recorded, 3\.4 h short$/)).toBeOnTheScreen()
+  })
+
+  it('shows the entries of a day in the list', async () => {
+    const app = await renderCalendar()
+
+    await app.user.press(getButton(/20 January, 4\.1 h recorded/))
+    await app.user.press(getButton('Show entries'))
+
+    expect(getButton('Dates, 20 Jan')).toBeOnTheScreen()
+    expect(getButton(/^Harbour Lease Dispute, 4\.1 h/)).toBeOnTheScreen()
+  })
+
+  it('fetches a month older than the retained entries', async () => {
+    const app = await renderCalendar({ entries: [ARCHIVED_ENTRY] })
+
+    await goBackMonths(app, 14)
+
+    expect(screen.getByLabelText('November, 1.0 h')).toBeOnTheScreen()
+  })
+
+  it('shows no figures for an old month that it cannot fetch', async () => {
+    const app = await renderCalendar({ entries: [ARCHIVED_ENTRY], isOnline: false })
+
+    await goBackMonths(app, 14)
+
+    expect(screen.getByLabelText('November, –')).toBeOnTheScreen()
+    expect(getButton('Retry')).toBeOnTheScreen()
+  })
+})
+
+describe('missing time', () => {
+  it('lists the empty and short working days before today', async () => {
+    await renderCalendar()
+
+    const labels = screen
+      .getAllByLabelText(/^Add time to/)
+      .map((link) => link.props.accessibilityLabel)
+    expect(labels).toEqual([
+      expect.stringContaining('19 January'),
+      expect.stringContaining('20 January'),
+    ])
+  })
+
+  it('adds time to the day that is short', async () => {
+    const app = await renderCalendar()
+
+    await app.user.press(getButton(/^Add time to Tuesday/))
+
+    expect(screen).toHavePathnameWithParams('/time/new?date=2027-01-19')
+  })
+
+  it('is absent for a new user', async () => {
+    await renderCalendar({ entries: [] })
+
+    expect(screen.queryByText('Missing time')).toBeNull()
+  })
+})
+
+describe('days off', () => {
+  it('removes a day from the goal when it is marked off, also offline', async () => {
+    const app = await renderCalendar({ isOnline: false })
+
+    await app.user.press(getButton(/19 January, Nothing recorded, 7\.5 h short$/))
+    await app.user.press(getButton('Mark as day off'))
+
+    expect(getButton(/19 January, Nothing recorded, day off$/)).toBeOnTheScreen()
+    expect(screen.getByLabelText('Goal to date, 30.0 h')).toBeOnTheScreen()
+  })
+
+  it('restores the goal when a day off is marked as working', async () => {
+    const app = await renderCalendar({ preferences: { daysOff: ['2027-01-19'] } })
+
+    await app.user.press(getButton(/19 January, Nothing recorded, day off$/))
+    await app.user.press(getButton('Mark as working day'))
+
+    expect(screen.getByLabelText('Goal to date, 37.5 h')).toBeOnTheScreen()
+  })
+})
+
+describe('the annual target', () => {
+  it('is compared with billable hours only', async () => {
+    await renderCalendar({ preferences: { annualTargetMinutes: 54_000 } })
+
+    expect(screen.getByText('15.3 h of 900 h')).toBeOnTheScreen()
+  })
+
+  it('can be set from the calendar', async () => {
+    const app = await renderCalendar()
+
+    await app.user.press(getButton('Set a target'))
+    await app.user.type(screen.getByDisplayValue(''), '900', { submitEditing: true })
+
+    expect(screen.getByText('884.7 h to go, about 3.6 h each working day')).toBeOnTheScreen()
+  })
+})
+
+describe('with a lapsed licence', () => {
+  it('offers no change to a day or to the target', async () => {
+    const app = await renderCalendar({ firm: { licenceActive: false } })
+
+    await app.user.press(getButton(/19 January, Nothing recorded, 7\.5 h short$/))
+
+    expect(getButton('Show entries')).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: /^(Add time|Mark as|Set a target)/ })).toBeNull()
+  })
+})

@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native'
+import { http, HttpResponse } from 'msw'
+import { buildServerTimeEntry } from '@/test/builders'
+import { getButton } from '@/test/queries'
+import { httpServer, renderApp } from '@/test/render-app'
+
+const ARCHIVED_ROW_NAME = /Released.*Negotiate the original lease$/
+const OPTIONS = {
+  url: '/entries?from=2025-03-01&to=2025-03-31',
+  entries: [
+    buildServerTimeEntry({
+      date: '2025-03-03',
+      status: 'released',
+      narrative: 'Negotiate the original lease',
+    }),
+  ],
+}
+
+/** Leaves the change feed, which has no `from` parameter, to the default handler. */
+function overrideRangeResponse(createResponse: () => Response | Promise<Response>) {
+  httpServer.use(
+    http.get('*/entries', ({ request }) =>
+      new URL(request.url).searchParams.has('from') ? createResponse() : undefined,
+    ),
+  )
+}
+
+describe('a range older than 13 months', () => {
+  it('is fetched from the server', async () => {
+    await renderApp(OPTIONS)
+
+    expect(screen.getByRole('heading', { name: '3 Mar 2025' })).toBeOnTheScreen()
+    expect(getButton(ARCHIVED_ROW_NAME)).toBeOnTheScreen()
+  })
+
+  it('opens a fetched entry in the editor', async () => {
+    const app = await renderApp(OPTIONS)
+
+    await app.user.press(getButton(ARCHIVED_ROW_NAME))
+
+    expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Negotiate the original lease')
+  })
+
+  it('shows a skeleton while it loads', async () => {
+    await renderApp({
+      ...OPTIONS,
+      prepareServices: () => overrideRangeResponse(() => new Promise(() => {})),
+    })
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
+  })
+
+  it('says that it needs a connection', async () => {
+    await renderApp({ ...OPTIONS, isOnline: false })
+
+    expect(
+      screen.getByRole('heading', { name: 'Older entries need a connection' }),
+    ).toBeOnTheScreen()
+  })
+
+  it('loads on Retry after a refusal', async () => {
+    const createResponse = jest
+      .fn()
+      .mockReturnValueOnce(
+        HttpResponse.json({ reason: 'forbidden', message: 'refused' }, { status: 403 }),
+      )
+    const app = await renderApp({
+      ...OPTIONS,
+      prepareServices: () => overrideRangeResponse(createResponse),
+    })
+
+    await app.user.press(getButton('Retry'))
+    await app.waitForIdle()
+
+    expect(getButton(ARCHIVED_ROW_NAME)).toBeOnTheScreen()
+  })
+
+  it('keeps the stored entries on screen offline, and says what the totals omit', async () => {
+    await renderApp({
+      url: '/entries?range=allDates',
+      entries: [...OPTIONS.entries, buildServerTimeEntry()],
+      isOnline: false,
+    })
+
+    expect(screen.getByLabelText('Billable, 1.0 h')).toBeOnTheScreen()
+    expect(
+      screen.getByText('Entries older than 13 months need a connection and aren’t included.'),
+    ).toBeOnTheScreen()
+  })
+})

@@ -1,0 +1,199 @@
+import { act, screen } from '@testing-library/react-native'
+import { BackHandler, Platform } from 'react-native'
+import {
+  buildClient,
+  buildGuidelines,
+  buildMatter,
+  buildServerExpenseEntry,
+  buildServerTimeEntry,
+} from '@/test/builders'
+import { getButton } from '@/test/queries'
+import { renderApp, type RenderAppOptions, type TestApp } from '@/test/render-app'
+
+const CODES_WITH_CLOSED_MATTER = {
+  matters: [buildMatter(), buildMatter({ id: 'closed-matter', number: '0018', open: false })],
+}
+
+function listServerStatuses(app: TestApp) {
+  return app.server.getEntries().map((entry) => entry.status)
+}
+
+async function selectAllDrafts(options: RenderAppOptions) {
+  const app = await renderApp({ url: '/entries', ...options })
+  await app.user.press(getButton('Select'))
+  await app.user.press(getButton('Select all'))
+  return app
+}
+
+async function openReleaseSummary(options: RenderAppOptions) {
+  const app = await selectAllDrafts(options)
+  await app.user.press(getButton('Release selected'))
+  return app
+}
+
+afterEach(() => jest.restoreAllMocks())
+
+describe('selection', () => {
+  it('starts with the row that is long-pressed', async () => {
+    const app = await renderApp({
+      url: '/entries',
+      entries: [buildServerTimeEntry(), buildServerExpenseEntry()],
+    })
+
+    await app.user.longPress(getButton(/1\.0 h, Draft/))
+
+    expect(screen.getByRole('checkbox', { name: /1\.0 h, Draft/ })).toBeChecked()
+    expect(screen.getByRole('checkbox', { name: /\$37\.50, Draft/ })).not.toBeChecked()
+  })
+
+  it('includes only drafts in Select all', async () => {
+    await selectAllDrafts({
+      entries: [
+        buildServerTimeEntry(),
+        buildServerTimeEntry({ status: 'released' }),
+        buildServerTimeEntry({ status: 'rejected' }),
+      ],
+    })
+
+    expect(screen.getByRole('heading', { name: '1 selected' })).toBeOnTheScreen()
+    expect(screen.getAllByRole('checkbox', { disabled: true })).toHaveLength(2)
+  })
+
+  it('disables Release selected when the last row is unchecked', async () => {
+    const app = await selectAllDrafts({ entries: [buildServerTimeEntry()] })
+
+    await app.user.press(screen.getByRole('checkbox'))
+
+    expect(getButton('Release selected')).toBeDisabled()
+  })
+
+  it('ends on Cancel', async () => {
+    const app = await selectAllDrafts({ entries: [buildServerTimeEntry()] })
+
+    await app.user.press(getButton('Cancel'))
+
+    expect(screen.queryByRole('checkbox')).toBeNull()
+  })
+
+  it('ends on the Back button of Android', async () => {
+    const app = await renderApp({ url: '/entries', entries: [buildServerTimeEntry()] })
+    jest.replaceProperty(Platform, 'OS', 'android')
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener')
+    await app.user.press(getButton('Select'))
+
+    act(() => void addEventListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }))
+
+    expect(screen.queryByRole('checkbox')).toBeNull()
+  })
+
+  it('drops an entry that another phone releases meanwhile', async () => {
+    const entry = buildServerTimeEntry()
+    const app = await selectAllDrafts({ entries: [entry, buildServerExpenseEntry()] })
+
+    app.server.putEntries([{ ...entry, status: 'released' }])
+    await app.returnToForeground()
+
+    expect(screen.getByRole('heading', { name: '1 selected' })).toBeOnTheScreen()
+  })
+
+  it('is not offered with a lapsed licence', async () => {
+    await renderApp({
+      url: '/entries',
+      entries: [buildServerTimeEntry()],
+      firm: { licenceActive: false },
+    })
+
+    expect(screen.queryByRole('button', { name: 'Select' })).toBeNull()
+  })
+})
+
+describe('the release summary', () => {
+  it('shows the count and the totals before anything is released', async () => {
+    const app = await openReleaseSummary({
+      entries: [buildServerTimeEntry(), buildServerExpenseEntry()],
+    })
+
+    expect(screen.getByRole('heading', { name: 'Release 2 entries?' })).toBeOnTheScreen()
+    expect(screen.getByLabelText('Total hours, 1.0')).toBeOnTheScreen()
+    expect(listServerStatuses(app)).toEqual(['draft', 'draft'])
+  })
+
+  describe('with an invalid entry', () => {
+    const invalidEntry = buildServerTimeEntry({ matterId: 'closed-matter' })
+    const options = {
+      codes: CODES_WITH_CLOSED_MATTER,
+      entries: [buildServerExpenseEntry(), invalidEntry],
+    }
+
+    it('says why it cannot be released', async () => {
+      await openReleaseSummary(options)
+
+      expect(screen.getByRole('heading', { name: 'Release 1 of 2 entries?' })).toBeOnTheScreen()
+      expect(screen.getByText(/^This matter is closed/)).toBeOnTheScreen()
+    })
+
+    it('releases the valid entries only', async () => {
+      const app = await openReleaseSummary(options)
+
+      await app.user.press(getButton('Release'))
+      await app.waitForIdle()
+
+      expect(listServerStatuses(app)).toEqual(['released', 'draft'])
+    })
+
+    it('opens it for correction', async () => {
+      const app = await openReleaseSummary(options)
+
+      await app.user.press(getButton(/This matter is closed/))
+
+      expect(screen).toHavePathname(`/time/${invalidEntry.id}`)
+    })
+
+    it('disables Release when no other entry is valid', async () => {
+      await openReleaseSummary({ ...options, entries: [invalidEntry] })
+
+      expect(getButton('Release')).toBeDisabled()
+    })
+  })
+
+  it('shows a guideline warning without blocking the release', async () => {
+    const guidelines = buildGuidelines({ enabledWarnings: ['missing_subject'] })
+    await openReleaseSummary({
+      codes: { clients: [buildClient({ guidelines })] },
+      entries: [buildServerTimeEntry({ narrative: 'Call with client' })],
+    })
+
+    expect(screen.getByText('Say what the call, email or meeting was about.')).toBeOnTheScreen()
+    expect(getButton('Release')).toBeEnabled()
+  })
+
+  it('discloses hours that a new rounding unit changes', async () => {
+    await openReleaseSummary({
+      firm: { roundingMinutes: 15 },
+      entries: [buildServerTimeEntry({ durationMinutes: 18, unroundedSeconds: 840 })],
+    })
+
+    expect(screen.getByText('Rounding has changed, so 0.3 h becomes 0.25 h.')).toBeOnTheScreen()
+  })
+
+  it('leaves the entries queued while offline', async () => {
+    const app = await openReleaseSummary({ entries: [buildServerTimeEntry()], isOnline: false })
+
+    await app.user.press(getButton('Release'))
+    await app.waitForIdle()
+
+    expect(getButton(/1\.0 h, Queued/)).toBeOnTheScreen()
+    expect(getButton('Queued 1')).toBeOnTheScreen()
+  })
+
+  it('stays open for a retry when storage fails', async () => {
+    const app = await openReleaseSummary({ entries: [buildServerTimeEntry()] })
+    jest.spyOn(app.services.storage, 'setItem').mockRejectedValue(new Error('storage is full'))
+
+    await app.user.press(getButton('Release'))
+    await app.waitForIdle()
+
+    expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen()
+    expect(getButton('Release')).toBeEnabled()
+  })
+})

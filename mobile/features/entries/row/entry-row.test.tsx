@@ -1,0 +1,78 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import type { Entry } from '@tenths/api-client'
+import { buildServerTimeEntry } from '@/test/builders'
+import { getButton } from '@/test/queries'
+import { renderApp } from '@/test/render-app'
+
+const ROW_NAME = /^Harbour Lease Dispute, 1\.0 h/
+
+async function runMenuAction(entry: Entry, actionLabel: string) {
+  const app = await renderApp({ url: '/entries', entries: [entry] })
+  await app.user.press(getButton('Actions for Harbour Lease Dispute'))
+  await app.user.press(getButton(actionLabel))
+  await app.waitForIdle()
+  return app
+}
+
+describe('an entry row', () => {
+  it('opens its editor', async () => {
+    const entry = buildServerTimeEntry()
+    const app = await renderApp({ url: '/entries', entries: [entry] })
+
+    await app.user.press(getButton(ROW_NAME))
+
+    expect(screen).toHavePathname(`/time/${entry.id}`)
+  })
+
+  it('asks for confirmation before a release', async () => {
+    await runMenuAction(buildServerTimeEntry(), 'Release')
+
+    expect(screen.getByRole('heading', { name: 'Release 1 entry?' })).toBeOnTheScreen()
+  })
+
+  it('deletes a draft', async () => {
+    const app = await runMenuAction(buildServerTimeEntry(), 'Delete')
+
+    expect(screen.queryByRole('button', { name: ROW_NAME })).toBeNull()
+    expect(app.server.getEntries()).toMatchObject([{ isDeleted: true }])
+  })
+
+  it('restores a deleted draft on Undo', async () => {
+    const app = await runMenuAction(buildServerTimeEntry(), 'Delete')
+
+    await app.user.press(getButton('Undo'))
+    await app.waitForIdle()
+
+    expect(getButton(ROW_NAME)).toBeOnTheScreen()
+    expect(app.server.getEntries()).toMatchObject([{ isDeleted: false }])
+  })
+
+  it('opens a duplicate of a released entry', async () => {
+    const entry = buildServerTimeEntry({ status: 'released' })
+    await runMenuAction(entry, 'Duplicate')
+
+    expect(screen).toHavePathnameWithParams(`/time/new?duplicateOf=${entry.id}`)
+  })
+
+  it('starts a timer on its matter and shows it on Today', async () => {
+    await runMenuAction(buildServerTimeEntry({ status: 'released' }), 'Start timer')
+
+    expect(getButton('Running timer: Harbour Lease Dispute')).toBeOnTheScreen()
+  })
+
+  it('continues a draft with a timer that is linked to it', async () => {
+    const entry = buildServerTimeEntry()
+    const app = await runMenuAction(entry, 'Continue')
+
+    expect(app.server.getTimers()).toMatchObject([{ state: 'running', continuedEntryId: entry.id }])
+  })
+
+  it('runs an action that a screen reader invokes', async () => {
+    const app = await renderApp({ url: '/entries', entries: [buildServerTimeEntry()] })
+
+    fireEvent(getButton(ROW_NAME), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } })
+    await app.waitForIdle()
+
+    expect(screen.queryByRole('button', { name: ROW_NAME })).toBeNull()
+  })
+})

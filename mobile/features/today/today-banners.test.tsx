@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native'
+import { getUserData } from '@/dev/api/mock-state'
+import { buildEdit, buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
+import { getButton } from '@/test/queries'
+import { renderApp } from '@/test/render-app'
+
+function buildRejectedEntry() {
+  return buildServerTimeEntry({
+    date: '2026-12-10',
+    status: 'rejected',
+    rejectReason: 'Name the subject of the call',
+  })
+}
+
+describe('the line for what needs action', () => {
+  it('is absent when every draft is complete', async () => {
+    await renderApp({ entries: [buildServerTimeEntry()] })
+
+    expect(screen.queryByRole('button', { name: 'Fix' })).toBeNull()
+  })
+
+  it('names a rejection on any date', async () => {
+    await renderApp({ entries: [buildRejectedEntry()] })
+
+    expect(screen.getByText('1 entry was rejected by billing')).toBeOnTheScreen()
+  })
+
+  it('opens a single entry directly', async () => {
+    const entry = buildRejectedEntry()
+    const app = await renderApp({ entries: [entry] })
+
+    await app.user.press(getButton('Fix'))
+
+    expect(screen).toHavePathname(`/time/${entry.id}`)
+  })
+
+  it('counts different problems in one line', async () => {
+    await renderApp({ entries: [buildRejectedEntry(), buildServerTimeEntry({ matterId: null })] })
+
+    expect(screen.getByText('2 entries need your attention')).toBeOnTheScreen()
+  })
+
+  it('lists several entries by reason and opens the one that is chosen', async () => {
+    const entry = buildRejectedEntry()
+    const app = await renderApp({ entries: [entry, buildServerTimeEntry({ matterId: null })] })
+
+    await app.user.press(getButton('Fix'))
+    await app.user.press(getButton(/Name the subject of the call/))
+
+    expect(screen).toHavePathname(`/time/${entry.id}`)
+  })
+
+  it('reports a queued release that the server refused', async () => {
+    await renderApp({
+      async prepareAccount(account, server) {
+        await account.entryStore.releaseEntry(buildEdit())
+        server.putCodes({ matters: [buildMatter({ open: false })] })
+      },
+    })
+
+    expect(screen.getByText('1 entry came back as a draft')).toBeOnTheScreen()
+    expect(getButton(/1\.0 h, Draft, This matter is closed/)).toBeOnTheScreen()
+  })
+
+  it('leads from a conflict to the choice between its versions', async () => {
+    const entry = buildServerTimeEntry()
+    const app = await renderApp({
+      entries: [entry],
+      async prepareAccount(account, server) {
+        await account.entryStore.saveEntry(buildEdit({ id: entry.id, narrative: 'This phone' }, 1))
+        server.putEntries([{ ...entry, narrative: 'Other phone' }])
+      },
+    })
+
+    await app.user.press(getButton('Fix'))
+
+    expect(screen).toHavePathname(`/conflict/${entry.id}`)
+  })
+
+  it('reports additional time on a timer that was stopped on another phone', async () => {
+    const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 600 })
+    await renderApp({
+      timers: [timer],
+      async prepareAccount(account, server) {
+        const userData = getUserData(server.state)
+        userData.changeCounter += 1
+        userData.timers.set(timer.id, {
+          ...timer,
+          state: 'stopped',
+          userId: userData.userId,
+          version: userData.changeCounter,
+        })
+        await account.timerStore.saveTimer({
+          ...timer,
+          accumulatedSeconds: 11_400,
+          updatedAt: '2027-01-22T13:00:00.000Z',
+        })
+      },
+    })
+
+    expect(screen.getByText('1 stopped timer has extra time')).toBeOnTheScreen()
+  })
+})
+
+describe('the flag for a date over the daily limit', () => {
+  const entries = [buildServerTimeEntry({ date: '2027-01-21', durationMinutes: 1800 })]
+
+  it('names the date, its total and the limit', async () => {
+    await renderApp({ entries })
+
+    expect(
+      screen.getByText(/21 January has 30\.0 hours, over the daily limit of 24\.0\.$/),
+    ).toBeOnTheScreen()
+  })
+
+  it('leads to the entries of that date', async () => {
+    const app = await renderApp({ entries })
+
+    await app.user.press(getButton('Review'))
+
+    expect(getButton(/^Harbour Lease Dispute, 30\.0 h/)).toBeOnTheScreen()
+  })
+})

@@ -1,0 +1,190 @@
+import { act, screen } from '@testing-library/react-native'
+import { Dimensions, RefreshControl } from 'react-native'
+import { buildServerExpenseEntry, buildServerTimeEntry, buildTimer } from '@/test/builders'
+import { getButton } from '@/test/queries'
+import { renderApp } from '@/test/render-app'
+import type { TestServices } from '@/test/test-services'
+
+const WEDNESDAY = /^Wednesday,? 20 January/
+
+function blockCodeReads({ storage }: TestServices) {
+  const { getItem, multiGet } = storage
+  const isCodeKey = (key: string) => key.includes('codes/')
+  const pendingRead = new Promise<never>(() => {})
+  storage.getItem = (key) => (isCodeKey(key) ? pendingRead : getItem(key))
+  storage.multiGet = (keys) => (keys.some(isCodeKey) ? pendingRead : multiGet(keys))
+}
+
+describe('the day', () => {
+  it('totals only the time of today against the goal', async () => {
+    await renderApp({
+      entries: [
+        buildServerTimeEntry({ durationMinutes: 144 }),
+        buildServerTimeEntry({ durationMinutes: 36, status: 'released' }),
+        buildServerTimeEntry({ date: '2027-01-21' }),
+        buildServerExpenseEntry(),
+      ],
+    })
+
+    expect(screen.getByLabelText('Total, 3.0 of 7.5 h')).toBeOnTheScreen()
+    expect(screen.getByRole('heading', { name: '3 entries' })).toBeOnTheScreen()
+  })
+
+  it('shows no goal on a day off', async () => {
+    await renderApp({ preferences: { daysOff: ['2027-01-22'] } })
+
+    expect(screen.getByLabelText('Total, 0.0 hours')).toBeOnTheScreen()
+  })
+
+  it('advances to the next date at midnight', async () => {
+    const app = await renderApp({
+      now: new Date(2027, 0, 22, 23, 59, 59),
+      entries: [buildServerTimeEntry()],
+    })
+
+    await app.advanceClock({ seconds: 2 })
+
+    expect(screen.getByText(/^Saturday,? 23 January$/)).toBeOnTheScreen()
+    expect(screen.getByText('No entries today — start a timer or add time.')).toBeOnTheScreen()
+  })
+
+  it('pulls new entries on pull to refresh', async () => {
+    const app = await renderApp()
+    app.server.putEntries([buildServerTimeEntry()])
+
+    act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+    await app.waitForIdle()
+
+    expect(getButton(/^Harbour Lease Dispute, 1\.0 h, Draft/)).toBeOnTheScreen()
+  })
+
+  it('releases the drafts of the day, and no others, in two taps', async () => {
+    const app = await renderApp({
+      entries: [
+        buildServerTimeEntry(),
+        buildServerExpenseEntry(),
+        buildServerTimeEntry({ date: '2027-01-21' }),
+      ],
+    })
+
+    await app.user.press(getButton('Release 2 drafts'))
+    await app.user.press(getButton('Release'))
+    await app.waitForIdle()
+
+    expect(app.server.getEntries().map((entry) => entry.status)).toEqual([
+      'released',
+      'released',
+      'draft',
+    ])
+  })
+})
+
+describe('before any code chunk is read', () => {
+  it('renders entries and timers with their labels', async () => {
+    await renderApp({
+      entries: [buildServerTimeEntry()],
+      timers: [buildTimer()],
+      prepareServices: blockCodeReads,
+    })
+
+    expect(getButton(/^Harbour Lease Dispute, 1\.0 h, Draft, Alder Logistics/)).toBeOnTheScreen()
+    expect(getButton('Running timer: Harbour Lease Dispute')).toBeOnTheScreen()
+  })
+
+  it('does not offer a release that it cannot validate', async () => {
+    const app = await renderApp({
+      entries: [buildServerTimeEntry()],
+      prepareServices: blockCodeReads,
+    })
+
+    await app.user.press(getButton('Release 1 draft'))
+
+    expect(screen.getByRole('heading', { name: 'Checking entries' })).toBeOnTheScreen()
+    expect(getButton('Release')).toBeDisabled()
+  })
+})
+
+describe('the week strip', () => {
+  it('shows the entries of the day that is tapped', async () => {
+    const app = await renderApp({
+      entries: [buildServerTimeEntry({ date: '2027-01-20', durationMinutes: 246 })],
+    })
+
+    await app.user.press(getButton(/20 January, 4\.1 h recorded, 3\.4 h short$/))
+
+    expect(screen.getByRole('heading', { name: 'Wednesday' })).toBeOnTheScreen()
+    expect(getButton(/^Harbour Lease Dispute, 4\.1 h/)).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['New time', '/time/new?date=2027-01-20'],
+    ['New expense', '/expense/new?date=2027-01-20'],
+  ])('dates %s by the selected day', async (buttonName, expectedUrl) => {
+    const app = await renderApp()
+
+    await app.user.press(getButton(WEDNESDAY))
+    await app.user.press(getButton(buttonName))
+
+    expect(screen).toHavePathnameWithParams(expectedUrl)
+  })
+
+  it('returns to today when the date changes', async () => {
+    const app = await renderApp()
+    await app.user.press(getButton(WEDNESDAY))
+
+    await app.advanceClock({ days: 1 })
+    await app.returnToForeground()
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
+  })
+
+  it('returns to today when the Today tab is tapped', async () => {
+    const app = await renderApp()
+    await app.user.press(getButton(WEDNESDAY))
+    await app.user.press(screen.getByText('Entries'))
+
+    await app.user.press(screen.getByText('Today'))
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
+  })
+
+  it('offers a way back from a linked date in another week', async () => {
+    const app = await renderApp({ url: '/?date=2027-01-05' })
+
+    await app.user.press(getButton('Back to today'))
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
+  })
+
+  it('ignores a linked date that does not exist', async () => {
+    await renderApp({ url: '/?date=2027-02-30' })
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
+  })
+})
+
+describe('the three buttons', () => {
+  it('put the icon beside the label at 390 points', async () => {
+    await renderApp()
+
+    expect(getButton('New expense')).toHaveStyle({ flexDirection: 'row' })
+  })
+
+  it('put the icon over the label at 320 points', async () => {
+    Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } })
+    await renderApp()
+
+    expect(getButton('New expense')).not.toHaveStyle({ flexDirection: 'row' })
+  })
+})
+
+describe('with a lapsed licence', () => {
+  it('offers no way to record or release', async () => {
+    await renderApp({ firm: { licenceActive: false }, entries: [buildServerTimeEntry()] })
+
+    expect(getButton('New time')).toBeDisabled()
+    expect(getButton('New expense')).toBeDisabled()
+    expect(getButton('Start timer')).toBeDisabled()
+    expect(screen.queryByRole('button', { name: /^(Release|Actions for)/ })).toBeNull()
+  })
+})
