@@ -1,4 +1,5 @@
-const PREFIX_LENGTH = 2
+/** With fewer characters, a rare word shares its list with common ones and looks as costly to scan. */
+const PREFIX_LENGTH = 3
 
 export interface SearchDocument {
   id: string
