@@ -62,6 +62,17 @@ test('releasing twice at once queues one release', async () => {
   expect(entryStore.getSnapshot()).toHaveLength(1)
 })
 
+test('releasing a batch notifies subscribers once', async () => {
+  const { entryStore } = await openTestStores()
+  const listener = jest.fn()
+  entryStore.subscribe(listener)
+
+  await entryStore.releaseEntries([buildEdit(), buildEdit()])
+
+  expect(entryStore.getSnapshot()).toMatchObject([{ isQueued: true }, { isQueued: true }])
+  expect(listener).toHaveBeenCalledTimes(1)
+})
+
 test('createEntryIfAbsent does not bring back a deleted entry', async () => {
   const { entryStore, draft } = await openStoreWithDraft()
   await entryStore.deleteEntry(draft)

@@ -35,6 +35,8 @@ export interface EntryStore extends Observable<readonly LocalEntry[]> {
   hasEntryForTimer: (timerId: string) => boolean
   saveEntry: (edit: EntryEdit) => Promise<void>
   releaseEntry: (edit: EntryEdit) => Promise<void>
+  /** Notifies once for the whole batch. After a failure, the earlier `edits` stay queued. */
+  releaseEntries: (edits: readonly EntryEdit[]) => Promise<void>
   /** Saves a draft unless an entry or tombstone already has its id. */
   createEntryIfAbsent: (draft: Pick<EntryEdit, 'entry' | 'labels'>) => Promise<void>
   deleteEntry: (entry: LocalEntry) => Promise<void>
@@ -118,6 +120,12 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
     hasEntryForTimer: (timerId) => findRecordForTimer(records, timerId) !== undefined,
     saveEntry: (edit) => writeEdit('save', edit),
     releaseEntry: (edit) => writeEdit('release', edit),
+    releaseEntries: (edits) =>
+      records
+        .updateRecords(
+          edits.map((edit) => [edit.entry.id, (record) => applyEdit(record, 'release', edit)]),
+        )
+        .finally(onEdit),
     createEntryIfAbsent: (draft) =>
       writeRecord(
         draft.entry.id,

@@ -2,7 +2,7 @@ import { isRefusal, type MutationResult } from '@tenths/api-client'
 import type { RecordStore, RecordUpdate } from './record-store'
 import { UNSYNCED_INDEX_KEY, type Change, type SyncRecord } from './sync-record'
 
-export const MAX_BATCH_SIZE = 50
+const MAX_BATCH_SIZE = 50
 
 type AnyRecord = SyncRecord<{ version: number }, Change>
 

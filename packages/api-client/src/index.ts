@@ -1,4 +1,3 @@
 export { createApiClient, type ApiClient, type ApiClientOptions } from './client'
 export { ApiRefusalError, ApiUnreachableError, isRefusal } from './errors'
 export type * from './schema'
-export { REQUEST_TIMEOUT_MS } from './send-request'

@@ -1,7 +1,7 @@
 import { ApiRefusalError, ApiUnreachableError } from './errors'
 import type { ErrorBody } from './schema'
 
-export const REQUEST_TIMEOUT_MS = 15_000
+const REQUEST_TIMEOUT_MS = 15_000
 
 interface FetchResult<Body> {
   data?: Body

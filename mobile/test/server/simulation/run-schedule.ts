@@ -9,7 +9,7 @@ import {
   checkTimers,
 } from './invariants'
 import type { Schedule } from './schedule'
-import { deliverRequest, performStep } from './steps'
+import { deliverLateRequest, performStep } from './steps'
 import { performAction } from './user-actions'
 import { createWorld, getDevice, type Device, type World } from './world'
 
@@ -29,7 +29,7 @@ export async function runSchedule(server: GoServer, schedule: Schedule): Promise
   }
 
   await drainQueues(world)
-  for (const request of world.lateRequests) await deliverRequest(request)
+  for (const request of world.lateRequests) await deliverLateRequest(world, request)
   await checkServer(world)
 
   for (const device of world.devices) await resolveConflicts(world, device, schedule.finalChoice)

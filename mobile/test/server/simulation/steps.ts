@@ -25,7 +25,7 @@ export async function performStep(world: World, device: Device, step: Step): Pro
       return closeMatter(server.database, firm.id, firm.secondMatterId)
     case 'deliverLateRequest': {
       const request = selectItem(world.lateRequests, step.index)
-      return request && deliverRequest(request)
+      return request && deliverLateRequest(world, request)
     }
     case 'rejectEntry': {
       const entryId = selectItem([...world.releasedRows.keys()], step.index)
@@ -79,6 +79,13 @@ async function runWithFault(
   storage.setFault(null)
 }
 
-export async function deliverRequest(request: Request): Promise<void> {
-  await (await fetch(request.clone())).text()
+/** The first delivery can be the request's first arrival. The second must change nothing. */
+export async function deliverLateRequest({ account }: World, request: Request): Promise<void> {
+  async function deliverAndReadRows() {
+    await (await fetch(request.clone())).text()
+    return Promise.all([account.listEntryRows(), account.listTimerRows()])
+  }
+
+  const expectedRows = await deliverAndReadRows()
+  expect({ rowsAfterRepeat: await deliverAndReadRows() }).toEqual({ rowsAfterRepeat: expectedRows })
 }
