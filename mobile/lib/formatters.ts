@@ -1,6 +1,6 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import { min } from 'date-fns/min'
-import { memoize } from './memoize'
+import { memoizeByArgument } from './memoize'
 import { parseWorkDate, type WorkDate } from './work-date'
 
 type WeekdayWidth = 'long' | 'short' | 'narrow'
@@ -26,10 +26,10 @@ export interface Formatters {
 
 export function createFormatters(languageTag: string): Formatters {
   // Constructing an Intl formatter is slow on Hermes, and lists format a value in every row.
-  const getDateFormat = memoize(
+  const getDateFormat = memoizeByArgument(
     (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(languageTag, options),
   )
-  const getNumberFormat = memoize(
+  const getNumberFormat = memoizeByArgument(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(languageTag, options),
   )
 

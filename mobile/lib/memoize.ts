@@ -1,5 +1,5 @@
 /** Caches the result of `compute` by the JSON of its argument. The cache is never evicted. */
-export function memoize<Argument, Result extends object>(
+export function memoizeByArgument<Argument, Result extends object>(
   compute: (argument: Argument) => Result,
 ): (argument: Argument) => Result {
   const results = new Map<string, Result>()

@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native'
+import { useSyncExternalStore } from 'react'
+import { Appearance } from 'react-native'
 import palettes from './colors.json'
 import fontFamilies from './font-families.json'
 
@@ -10,7 +11,17 @@ export const FONT_FAMILIES = fontFamilies
 
 export const MOTION_DURATION_MS = 180
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener)
+  return () => subscription.remove()
+}
+
+/** Subscribes once. react-native-web's useColorScheme resubscribes on each render and misses changes. */
+export function useIsDark(): boolean {
+  return useSyncExternalStore(subscribeToAppearance, () => Appearance.getColorScheme() === 'dark')
+}
+
 /** Returns the current palette, for props that take a colour value instead of a class name. */
 export function useColors(): Palette {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light
+  return useIsDark() ? palettes.dark : palettes.light
 }

@@ -1,8 +1,8 @@
 import { useServices } from '@/services/services-context'
 import { createFormatters, type Formatters } from './formatters'
-import { memoize } from './memoize'
+import { memoizeByArgument } from './memoize'
 
-const getFormatters = memoize(createFormatters)
+const getFormatters = memoizeByArgument(createFormatters)
 
 export function useFormatters(): Formatters {
   return getFormatters(useServices().locale.languageTag)

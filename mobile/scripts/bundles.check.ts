@@ -45,8 +45,11 @@ for (const platform of ['android', 'ios'] as const) {
     )
   })
 
-  test(`the ${platform} bundle contains only the fonts in use`, () => {
-    const fontPaths = listBundleSources(platform).filter((source) => source.endsWith('.ttf'))
+  test(`the app adds three fonts to the ${platform} bundle`, () => {
+    // expo-router always bundles Material Symbols on Android, for its native tabs.
+    const fontPaths = listBundleSources(platform).filter(
+      (source) => source.endsWith('.ttf') && !source.includes('MaterialSymbols'),
+    )
 
     assert.deepEqual(fontPaths.map((fontPath) => path.basename(fontPath)).sort(), [
       'IBMPlexSans_400Regular.ttf',

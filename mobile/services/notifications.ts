@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { i18n } from '@/lib/i18n/i18n'
-import type { LocalNotification, LocalNotifications } from './services'
+import type { LocalNotification, LocalNotifications, NotificationPermission } from './services'
 
 const REMINDER_CHANNEL_ID = 'reminders'
 const ONGOING_CHANNEL_ID = 'running-timer'
@@ -21,6 +21,15 @@ async function createChannels(): Promise<void> {
     sound: null,
     enableVibrate: false,
   })
+}
+
+/** Android 13 reports the status 'denied' before it has asked, so `canAskAgain` decides. */
+function toPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (granted) return 'granted'
+  return canAskAgain ? 'undetermined' : 'denied'
 }
 
 function buildRequest({
@@ -59,10 +68,10 @@ export function createLocalNotifications(): LocalNotifications {
   })
 
   return {
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     async requestPermission() {
       await createChannels()
-      return (await Notifications.requestPermissionsAsync()).status
+      return toPermission(await Notifications.requestPermissionsAsync())
     },
     openSettings,
     async scheduleNotification(notification) {

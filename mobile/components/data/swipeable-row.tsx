@@ -1,10 +1,15 @@
 import { clsx } from 'clsx'
-import { useRef, useState, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated from 'react-native-reanimated'
 import type { RowAction } from '../ui/action'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
+import { useSwipe } from './use-swipe'
+
+const ACTION_WIDTH_POINTS = 76
 
 interface SwipeableRowProps {
   /** Revealed by a swipe to the left. */
@@ -14,67 +19,66 @@ interface SwipeableRowProps {
   children: ReactNode
 }
 
-/** In a recycled list cell, key it by the item's id, or the next item appears swiped open. */
+/**
+ * In a recycled list cell, key it by the item's id, or the next item appears swiped open.
+ * It does not use ReanimatedSwipeable, whose right panel covers the buttons of its left panel.
+ */
 export function SwipeableRow({
   actions,
   leadingActions = [],
   children,
 }: SwipeableRowProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null)
-  const [isOpen, setIsOpen] = useState(false)
+  const { t } = useTranslation()
+  const { revealedSide, rowStyle, panGesture, closeRow } = useSwipe(
+    -actions.length * ACTION_WIDTH_POINTS,
+    leadingActions.length * ACTION_WIDTH_POINTS,
+  )
 
   function runAction(action: RowAction): void {
-    swipeableRef.current?.close()
+    closeRow()
     action.onPress()
   }
 
-  function renderActions(sideActions: readonly RowAction[]): ReactElement {
-    return (
-      <View aria-hidden={!isOpen} className="flex-row">
-        {sideActions.map((action) => (
-          <SwipeAction
-            key={action.label}
-            {...action}
-            isDisabled={!isOpen}
-            onPress={() => runAction(action)}
-          />
-        ))}
-      </View>
-    )
+  function renderAction(action: RowAction): ReactElement {
+    return <SwipeAction key={action.label} {...action} onPress={() => runAction(action)} />
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootLeft={false}
-      overshootRight={false}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
-      renderLeftActions={() => renderActions(leadingActions)}
-      renderRightActions={() => renderActions(actions)}
-    >
-      <View className="bg-card">{children}</View>
-    </Swipeable>
+    <View className="overflow-hidden">
+      {revealedSide === 'leading' && (
+        <View className="absolute inset-0 flex-row">{leadingActions.map(renderAction)}</View>
+      )}
+      {revealedSide === 'trailing' && (
+        <View className="absolute inset-0 flex-row justify-end">{actions.map(renderAction)}</View>
+      )}
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={rowStyle}>
+          <View className="bg-card">{children}</View>
+          {revealedSide && (
+            <Pressable
+              role="button"
+              aria-label={t('close')}
+              onPress={closeRow}
+              className="absolute inset-0"
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   )
 }
 
-function SwipeAction({
-  label,
-  icon,
-  isDestructive,
-  isDisabled,
-  onPress,
-}: RowAction & { isDisabled: boolean }): ReactElement {
+function SwipeAction({ label, icon, isDestructive, onPress }: RowAction): ReactElement {
   const color = isDestructive ? 'destructive' : 'link'
 
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={isDisabled}
       onPress={onPress}
+      style={{ width: ACTION_WIDTH_POINTS }}
       className={clsx(
-        'w-[76px] items-center justify-center gap-1 px-1 active:opacity-70',
+        'items-center justify-center gap-1 px-1 active:opacity-70',
         isDestructive ? 'bg-destructive-fill' : 'bg-tint',
       )}
     >

@@ -32,7 +32,7 @@ export function TotalsStrip({ totals }: { totals: readonly Total[] }): ReactElem
           <Text variant={isLine ? 'small' : 'caption'} color="muted" className="shrink">
             {label}
           </Text>
-          <Text variant={isLine ? 'small' : 'heading'} weight="semibold">
+          <Text variant={isLine ? 'small' : 'heading'} weight="semibold" className="shrink-0">
             {value}
           </Text>
         </View>

@@ -48,7 +48,7 @@ export function FormScrollView({
         viewport.current.height = nativeEvent.layout.height
       }}
     >
-      <View ref={contentRef} collapsable={false} className="grow gap-3 px-4 pb-4">
+      <View ref={contentRef} collapsable={false} className="grow gap-3 px-4 pb-4 pt-1">
         {children}
       </View>
     </ScrollView>

@@ -1,13 +1,12 @@
 import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { useMemo, type ReactElement, type ReactNode } from 'react'
-import { useColorScheme } from 'react-native'
-import { useColors } from '@/lib/theme'
+import { useColors, useIsDark } from '@/lib/theme'
 
 /** Applies the palette to what the router draws: screen backgrounds and the tab bar. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const colors = useColors()
-  const isDark = useColorScheme() === 'dark'
+  const isDark = useIsDark()
   const theme = useMemo(
     () => ({
       ...DefaultTheme,

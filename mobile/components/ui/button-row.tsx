@@ -6,7 +6,12 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
       {Children.map(children, (child) =>
-        child ? <View className="min-w-[36%] max-w-full grow">{child}</View> : null,
+        child ? (
+          <View className="max-w-full grow">
+            {/* A shared minimum gives short labels the same flex basis. */}
+            <View className="min-w-[108px]">{child}</View>
+          </View>
+        ) : null,
       )}
     </View>
   )

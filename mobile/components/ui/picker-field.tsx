@@ -2,6 +2,7 @@ import { clsx } from 'clsx'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Pressable, View } from 'react-native'
+import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import { getControlClassName } from './control-class-name'
 import { Field, type FieldProps } from './field'
 import { Icon, type IconName } from './icon'
@@ -25,6 +26,7 @@ export function PickerField({
   ...fieldProps
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation()
+  const hasLargeText = useIsCompact(TWO_COLUMN_MIN_WIDTH)
   const { label, error, isReadOnly } = fieldProps
   const emptyText = isReadOnly ? t('none') : (placeholder ?? t('choose'))
 
@@ -47,16 +49,20 @@ export function PickerField({
         )}
       >
         <View className="flex-1 flex-row items-center gap-1 px-2.5 py-1">
-          <Text
-            color={value ? 'foreground' : 'muted'}
-            numberOfLines={isReadOnly ? undefined : 1}
-            className="shrink"
-          >
-            {value || emptyText}
-          </Text>
-          <Text variant="small" color="muted" className="grow">
-            {detail}
-          </Text>
+          <View className="flex-1 flex-row items-baseline gap-1">
+            <Text
+              color={value ? 'foreground' : 'muted'}
+              numberOfLines={isReadOnly || hasLargeText ? undefined : 1}
+              className="shrink"
+            >
+              {value || emptyText}
+            </Text>
+            {detail ? (
+              <Text variant="small" color="muted">
+                {detail}
+              </Text>
+            ) : null}
+          </View>
           {!isReadOnly && <Icon name={icon} size={18} color="muted" />}
         </View>
       </Pressable>

@@ -56,10 +56,7 @@ export function SheetPanel({
             style={{ paddingBottom: insets.bottom }}
           >
             <GestureDetector gesture={dragGesture}>
-              <View
-                collapsable={false}
-                className={clsx('px-4 pt-2', description ? 'pb-0.5' : 'pb-3')}
-              >
+              <View collapsable={false} className={clsx('px-4 pt-2', !description && 'pb-3')}>
                 <View className="mb-3 h-[5px] w-12 self-center rounded-full bg-border" />
                 <View className="flex-row items-center gap-4">
                   <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
@@ -73,7 +70,7 @@ export function SheetPanel({
               {description ? <Text color="muted">{description}</Text> : null}
               {children}
             </SheetBody>
-            {footer && <View className="gap-2 px-4 pb-3">{footer}</View>}
+            {footer && <View className="gap-2 px-4 pb-3 pt-1">{footer}</View>}
           </View>
         </Animated.View>
       </KeyboardAvoidingArea>

@@ -51,7 +51,9 @@ export function TextControl({
           isEmphasized
             ? 'px-0 text-center font-sans-semibold text-field-large'
             : 'px-2.5 font-sans text-field',
-          inputProps.multiline ? 'max-h-48 min-h-16 py-2.5 leading-[21px]' : 'min-h-11 py-1',
+          inputProps.multiline ? 'min-h-16 py-2.5 leading-[21px]' : 'min-h-11 py-1',
+          // Android cannot scroll a read-only input, so that one grows to show all of its text.
+          !isReadOnly && 'max-h-48',
         )}
       />
       {trailing}

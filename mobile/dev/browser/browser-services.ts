@@ -3,6 +3,8 @@ import { getDevApiUrl } from '../dev-api-url'
 import { createFakeNotifications } from '../fake-notifications'
 import { TextDateTimePicker } from '../text-date-time-picker'
 
+// The end-to-end tests set this key to point one exported bundle at a server on a free port.
+const API_URL_KEY = 'dev.api-url'
 const TOKEN_KEY = 'dev.session-token'
 
 type BrowserServices = Pick<
@@ -16,7 +18,7 @@ export function createBrowserServices({
   storage,
 }: Pick<Services, 'locale' | 'storage'>): BrowserServices {
   return {
-    apiUrl: getDevApiUrl(window.location.host),
+    apiUrl: localStorage.getItem(API_URL_KEY) ?? getDevApiUrl(window.location.host),
     DateTimePicker: TextDateTimePicker,
     haptics: { playImpact() {}, playSelection() {}, playSuccess() {} },
     // Browsers differ in whether and how they report the first day of the week.

@@ -11,3 +11,8 @@ textarea {
 input::-webkit-search-cancel-button {
   display: none;
 }
+
+/* Tailwind's reset gives an empty input a light grey caret. */
+:placeholder-shown {
+  color: rgb(var(--color-foreground)) !important;
+}
