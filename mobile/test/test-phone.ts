@@ -6,6 +6,7 @@ import { createSyncEngine, type SyncEngine } from '@/features/sync/sync-engine'
 import type { SyncStatus } from '@/features/sync/sync-status'
 import { openSyncStores, type SyncStores } from '@/features/sync/sync-stores'
 import { createTimerActions, type TimerActions } from '@/features/timers/timer-actions'
+import type { Clock } from '@/lib/clock'
 import type { KeyValueStorage } from '@/lib/key-value-storage'
 import { buildFirmSettings } from './builders'
 import { createMemoryStorage } from './memory-storage'
@@ -54,7 +55,7 @@ export async function createTestPhone(options: TestPhoneOptions): Promise<TestPh
     reportedErrors: [] as unknown[],
     retryDelaysMs: [] as number[],
   }
-  const clock = (): Date => device.now
+  const clock: Clock = () => device.now
   const reportError = (error: unknown): void => void device.reportedErrors.push(error)
   let { token } = options
 

@@ -40,13 +40,13 @@ export function createMockSession(state: MockState, user: User): Session {
 
 export function createMockHandlers(state: MockState, baseUrl: string): HttpHandler[] {
   /** Wraps `respond` with the token and licence checks. An undefined result becomes a 204. */
-  function authenticate<Body, Result extends object | void>(
+  function requireSession<Body, Result extends object | void>(
     respond: (call: Call<Body>) => Result,
   ): (info: { request: Request }) => Promise<Response> {
     return async ({ request }) => {
       const user = state.usersByToken.get(getToken(request))
-      if (!user) return refuse(401, 'unauthorized')
-      if (!state.firm.licenceActive) return refuse(403, 'licence')
+      if (!user) return createRefusal(401, 'unauthorized')
+      if (!state.firm.licenceActive) return createRefusal(403, 'licence')
 
       const body: Body = request.method === 'GET' ? undefined : await request.json()
       const query = new URL(request.url).searchParams
@@ -60,7 +60,7 @@ export function createMockHandlers(state: MockState, baseUrl: string): HttpHandl
     http.get<{ id: string }>(`${baseUrl}/firms/:id`, ({ params }) => {
       const id = params.id.trim().toLowerCase()
       const firm = [state.firm, LAPSED_FIRM].find(({ firmId }) => firmId === id)
-      if (!firm) return refuse(404, 'not_found')
+      if (!firm) return createRefusal(404, 'not_found')
       const { firmId, firmName, licenceActive } = firm
       return HttpResponse.json<Firm>({ firmId, firmName, licenceActive })
     }),
@@ -68,22 +68,24 @@ export function createMockHandlers(state: MockState, baseUrl: string): HttpHandl
       const { code } = await request.json()
       const user = state.usersBySignInCode.get(code)
       state.usersBySignInCode.delete(code)
-      return user ? HttpResponse.json(createMockSession(state, user)) : refuse(400, 'invalid_grant')
+      return user
+        ? HttpResponse.json(createMockSession(state, user))
+        : createRefusal(400, 'invalid_grant')
     }),
     http.delete(`${baseUrl}/auth/token`, ({ request }) => {
-      if (!state.usersByToken.delete(getToken(request))) return refuse(401, 'unauthorized')
+      if (!state.usersByToken.delete(getToken(request))) return createRefusal(401, 'unauthorized')
       return new HttpResponse(null, { status: 204 })
     }),
     http.get(
       `${baseUrl}/settings`,
-      authenticate(({ user, data }): Settings => {
+      requireSession(({ user, data }): Settings => {
         const { firm, syncEpoch, receiptsEnabled } = state
         return { firm, user, preferences: data.preferences, syncEpoch, receiptsEnabled }
       }),
     ),
     http.patch(
       `${baseUrl}/preferences`,
-      authenticate(({ data, body }: Call<PreferencesUpdate>): Preferences => {
+      requireSession(({ data, body }: Call<PreferencesUpdate>): Preferences => {
         const values = body.updateMask.map((field) => [field, body.preferences[field]])
         data.preferences = { ...data.preferences, ...Object.fromEntries(values) }
         return data.preferences
@@ -91,22 +93,22 @@ export function createMockHandlers(state: MockState, baseUrl: string): HttpHandl
     ),
     http.get(
       `${baseUrl}/codes`,
-      authenticate(({ query }): CodePage => {
+      requireSession(({ query }): CodePage => {
         const cursor = String(state.codeVersion)
         const codes = query.get('updatedSince') === cursor ? NO_CODES : state.codes
         return { ...codes, totalCount: Object.values(codes).flat().length, cursor, hasMore: false }
       }),
     ),
-    http.get(`${baseUrl}/entries`, authenticate(listEntries)),
+    http.get(`${baseUrl}/entries`, requireSession(listEntries)),
     http.post(
       `${baseUrl}/entries/push`,
-      authenticate(({ data, body }: Call<EntryPush>): EntryPushResults => ({
+      requireSession(({ data, body }: Call<EntryPush>): EntryPushResults => ({
         results: body.mutations.map((mutation) => applyEntryMutation(state, data, mutation)),
       })),
     ),
     http.post(
       `${baseUrl}/timers/sync`,
-      authenticate(({ data, body }: Call<TimerSync>): TimerSyncResults => ({
+      requireSession(({ data, body }: Call<TimerSync>): TimerSyncResults => ({
         results: body.mutations.map((mutation) => applyTimerMutation(state, data, mutation)),
         timers: listChangedRows(data.timers, body.updatedSince),
         cursor: String(data.changeCounter),
@@ -115,7 +117,7 @@ export function createMockHandlers(state: MockState, baseUrl: string): HttpHandl
     ),
     http.post(
       `${baseUrl}/activity`,
-      authenticate(({ body }: Call<ActivityBatch>) => {
+      requireSession(({ body }: Call<ActivityBatch>) => {
         for (const event of body.events) state.activityEvents.set(event.id, event)
       }),
     ),
@@ -143,6 +145,6 @@ function getToken(request: Request): string {
   return request.headers.get('Authorization')?.replace('Bearer ', '') ?? ''
 }
 
-function refuse(status: number, reason: ErrorReason): Response {
+function createRefusal(status: number, reason: ErrorReason): Response {
   return HttpResponse.json<ErrorBody>({ reason, message: 'Refused by the mock API' }, { status })
 }

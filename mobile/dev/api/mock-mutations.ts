@@ -1,6 +1,5 @@
 import type {
   CodeLabels,
-  ConflictReason,
   Entry,
   EntryInput,
   EntryMutation,

@@ -11,7 +11,7 @@ class FakeSocket {
   }
 }
 
-function connect() {
+function connectFakeSocket() {
   const socket = new FakeSocket()
   const createSocket = jest.fn(() => socket)
   const onChange = jest.fn()
@@ -23,7 +23,7 @@ beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 test('sends the token as a subprotocol, not in the URL', () => {
-  const { createSocket } = connect()
+  const { createSocket } = connectFakeSocket()
 
   expect(createSocket).toHaveBeenCalledWith('wss://api.tenths.test/events', [
     'tenths',
@@ -32,7 +32,7 @@ test('sends the token as a subprotocol, not in the URL', () => {
 })
 
 test.each(['onopen', 'onmessage'] as const)('asks for a sync %s', (handlerName) => {
-  const { socket, onChange } = connect()
+  const { socket, onChange } = connectFakeSocket()
 
   socket[handlerName]?.()
 
@@ -40,7 +40,7 @@ test.each(['onopen', 'onmessage'] as const)('asks for a sync %s', (handlerName) 
 })
 
 test('reconnects after a delay when the connection drops', () => {
-  const { socket, createSocket } = connect()
+  const { socket, createSocket } = connectFakeSocket()
 
   socket.emitClose(1006)
   expect(createSocket).toHaveBeenCalledTimes(1)
@@ -50,7 +50,7 @@ test('reconnects after a delay when the connection drops', () => {
 })
 
 test('asks for a sync instead of reconnecting when the token is refused', () => {
-  const { socket, onChange } = connect()
+  const { socket, onChange } = connectFakeSocket()
 
   socket.emitClose(4401)
 
@@ -59,7 +59,7 @@ test('asks for a sync instead of reconnecting when the token is refused', () => 
 })
 
 test('disconnecting closes the socket and cancels a pending reconnection', () => {
-  const { socket, disconnect } = connect()
+  const { socket, disconnect } = connectFakeSocket()
   socket.emitClose(1006)
 
   disconnect()

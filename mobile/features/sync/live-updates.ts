@@ -25,7 +25,7 @@ export function connectLiveUpdates({
   const backoff = createBackoff(schedule)
   let socket: LiveSocket
 
-  function connect(): void {
+  function openSocket(): void {
     // The token travels as a subprotocol because proxies log URLs.
     socket = createSocket(url, ['tenths', `bearer.${token}`])
     socket.onopen = () => {
@@ -37,11 +37,11 @@ export function connectLiveUpdates({
     socket.onclose = ({ code }) => {
       // The sync gets a 401, which asks the user to sign in again.
       if (code === TOKEN_REFUSED_CLOSE_CODE) onChange()
-      else backoff.scheduleRetry(connect)
+      else backoff.scheduleRetry(openSocket)
     }
   }
 
-  connect()
+  openSocket()
   return () => {
     backoff.reset()
     socket.onopen = null

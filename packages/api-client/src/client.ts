@@ -49,22 +49,25 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     headers: options.token ? { Authorization: `Bearer ${options.token}` } : {},
   })
 
-  function send<Body>(operation: Operation<Body>): Promise<Body> {
+  function runOperation<Body>(operation: Operation<Body>): Promise<Body> {
     return sendRequest(operation, options.cancelSignal)
   }
 
   return {
     getFirm: (id) =>
-      send((signal) => client.GET('/firms/{id}', { params: { path: { id } }, signal })),
-    createToken: (body) => send((signal) => client.POST('/auth/token', { body, signal })),
-    revokeToken: () => send((signal) => client.DELETE('/auth/token', { signal })),
-    getSettings: () => send((signal) => client.GET('/settings', { signal })),
-    updatePreferences: (body) => send((signal) => client.PATCH('/preferences', { body, signal })),
-    listCodes: (query) => send((signal) => client.GET('/codes', { params: { query }, signal })),
-    listEntries: (query) => send((signal) => client.GET('/entries', { params: { query }, signal })),
-    pushEntries: (body) => send((signal) => client.POST('/entries/push', { body, signal })),
-    syncTimers: (body) => send((signal) => client.POST('/timers/sync', { body, signal })),
-    recordActivity: (body) => send((signal) => client.POST('/activity', { body, signal })),
+      runOperation((signal) => client.GET('/firms/{id}', { params: { path: { id } }, signal })),
+    createToken: (body) => runOperation((signal) => client.POST('/auth/token', { body, signal })),
+    revokeToken: () => runOperation((signal) => client.DELETE('/auth/token', { signal })),
+    getSettings: () => runOperation((signal) => client.GET('/settings', { signal })),
+    updatePreferences: (body) =>
+      runOperation((signal) => client.PATCH('/preferences', { body, signal })),
+    listCodes: (query) =>
+      runOperation((signal) => client.GET('/codes', { params: { query }, signal })),
+    listEntries: (query) =>
+      runOperation((signal) => client.GET('/entries', { params: { query }, signal })),
+    pushEntries: (body) => runOperation((signal) => client.POST('/entries/push', { body, signal })),
+    syncTimers: (body) => runOperation((signal) => client.POST('/timers/sync', { body, signal })),
+    recordActivity: (body) => runOperation((signal) => client.POST('/activity', { body, signal })),
     bindSignal: (cancelSignal) => createApiClient({ ...options, cancelSignal }),
   }
 }
