@@ -6,6 +6,7 @@ import (
 	"text/tabwriter"
 
 	"tenths/server/dev/seed"
+	"tenths/server/internal/console"
 )
 
 const previewURL = "http://localhost:8081"
@@ -14,6 +15,7 @@ func printBanner(output io.Writer, port string, logins seed.Logins) error {
 	table := tabwriter.NewWriter(output, 0, 0, 2, ' ', 0)
 	fmt.Fprintf(table, "Browser preview\t%s\n", previewURL)
 	fmt.Fprintf(table, "Server\thttp://localhost:%s\n", port)
+	fmt.Fprintf(table, "Console\thttp://localhost:%s%s\n", port, console.BasePath)
 	fmt.Fprintf(table, "Demo firm\t%s\n\n", logins.Timekeeper.FirmID)
 	fmt.Fprintln(table, "Firm\tEmail\tPassword\tAccount")
 	for _, login := range logins.ListAll() {

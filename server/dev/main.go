@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/url"
 	"os"
 	"os/signal"
 	"syscall"
@@ -66,6 +67,7 @@ func runServer(ctx context.Context, databaseURL, port string) (err error) {
 		Logger:            slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 		TokenSecret:       []byte(tokenSecret),
 		IsRedirectAllowed: isDevRedirect,
+		PublicURL:         url.URL{Scheme: "http", Host: "localhost:" + port},
 		Middleware:        []gin.HandlerFunc{allowLocalOrigins()},
 	})
 	if err != nil {

@@ -26,6 +26,11 @@ func WithPrincipal(ctx context.Context, principal Principal) context.Context {
 	return context.WithValue(ctx, principalKey{}, principal)
 }
 
+// HasPrincipal reports whether ctx belongs to an authenticated request.
+func HasPrincipal(ctx context.Context) bool {
+	return ctx.Value(principalKey{}) != nil
+}
+
 // GetPrincipal returns the caller. It panics on an unauthenticated route, so that a routing
 // mistake cannot run a query with an empty firm or user.
 func GetPrincipal(ctx context.Context) Principal {

@@ -2,6 +2,7 @@
 package firms
 
 import (
+	"fmt"
 	"regexp"
 	"strings"
 	"time"
@@ -58,6 +59,15 @@ func NewFirm(id, name string) Firm {
 
 func normalizeID(id string) string {
 	return strings.ToLower(strings.TrimSpace(id))
+}
+
+// LoadLocation returns the firm's time zone.
+func (f Firm) LoadLocation() (*time.Location, error) {
+	location, err := time.LoadLocation(f.TimeZone)
+	if err != nil {
+		return nil, fmt.Errorf("load time zone of firm %s: %w", f.ID, err)
+	}
+	return location, nil
 }
 
 // CheckLicence returns a licence error unless the firm's licence is active.

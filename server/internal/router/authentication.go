@@ -9,6 +9,7 @@ import (
 
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/auth"
+	"tenths/server/internal/web"
 )
 
 // authenticator checks the credential of one OpenAPI security scheme, and stores the caller in the
@@ -48,8 +49,7 @@ func newSessionAuthenticator(tokens *auth.TokenService) authenticator {
 			return err
 		}
 		c.Request = c.Request.WithContext(auth.WithPrincipal(c.Request.Context(), principal))
-		c.Set(logKeyFirmID, principal.Firm.ID)
-		c.Set(logKeyUserID, principal.User.ID.String())
+		web.SetLogIdentity(c, principal.Firm.ID, principal.User.ID.String())
 		// A user can sign out while the licence is lapsed.
 		if operationID == "revokeToken" {
 			return nil

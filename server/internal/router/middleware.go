@@ -11,12 +11,7 @@ import (
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
-)
-
-// Keys of the gin.Context values that an authenticator adds to the request log.
-const (
-	logKeyFirmID = "firm_id"
-	logKeyUserID = "user_id"
+	"tenths/server/internal/web"
 )
 
 // logRequests writes one line per request. It logs the route pattern instead of the URL, and a
@@ -32,7 +27,7 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 			slog.Int64("duration_ms", time.Since(startedAt).Milliseconds()),
 			slog.String("client_ip", c.ClientIP()),
 		}
-		for _, key := range []string{logKeyFirmID, logKeyUserID} {
+		for _, key := range []string{web.LogKeyFirmID, web.LogKeyUserID} {
 			if value := c.GetString(key); value != "" {
 				attributes = append(attributes, slog.String(key, value))
 			}

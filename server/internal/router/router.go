@@ -4,6 +4,8 @@ package router
 import (
 	"fmt"
 	"log/slog"
+	"net/url"
+	"strings"
 
 	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
@@ -11,6 +13,7 @@ import (
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/clock"
+	"tenths/server/internal/console"
 	"tenths/server/internal/events"
 	"tenths/server/internal/signin"
 	"tenths/server/internal/web"
@@ -25,6 +28,8 @@ type Dependencies struct {
 	Logger            *slog.Logger
 	TokenSecret       []byte
 	IsRedirectAllowed signin.RedirectPolicy
+	// PublicURL is the origin at which browsers reach the server. Links are built from it.
+	PublicURL url.URL
 	// TrustedProxies lists the IP addresses or CIDR ranges whose X-Forwarded-For is believed.
 	TrustedProxies []string
 	// Middleware runs before every route.
@@ -57,6 +62,7 @@ func New(dependencies Dependencies) (*Router, error) {
 
 	signInPage := signin.NewPageHandler(services.signIn, services.passwords, dependencies.IsRedirectAllowed)
 	signInPage.RegisterRoutes(engine.Group("", web.RejectCrossOrigin, limitBody(maxSignInBodyBytes)))
+	registerConsole(engine, dependencies, services)
 
 	err = registerOperations(engine, newAPIServer(dependencies, services), map[string]authenticator{
 		"sessionToken": newSessionAuthenticator(services.tokens),
@@ -82,8 +88,14 @@ func newEngine(dependencies Dependencies) (*gin.Engine, error) {
 	}
 	engine.Use(logRequests(dependencies.Logger), recoverPanics(), web.SetSecurityHeaders)
 	engine.Use(dependencies.Middleware...)
-	engine.NoRoute(func(c *gin.Context) {
-		apperror.Respond(c, apperror.New(api.ErrorReasonNotFound, "no route matches this method and path"))
-	})
+	engine.NoRoute(respondNotFound)
 	return engine, nil
+}
+
+func respondNotFound(c *gin.Context) {
+	if strings.HasPrefix(c.Request.URL.Path, console.BasePath) {
+		console.RenderError(c, console.ErrPageNotFound)
+		return
+	}
+	apperror.Respond(c, apperror.New(api.ErrorReasonNotFound, "no route matches this method and path"))
 }

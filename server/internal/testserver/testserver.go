@@ -5,6 +5,7 @@ import (
 	"context"
 	"log/slog"
 	"net"
+	"net/url"
 	"os"
 	"path/filepath"
 	"sync"
@@ -58,6 +59,7 @@ func Start(t testing.TB, overrides ...func(*router.Dependencies)) *Server {
 		Logger:            slog.New(slog.NewJSONHandler(logFile, &slog.HandlerOptions{Level: slog.LevelDebug})),
 		TokenSecret:       []byte(tokenSecret),
 		IsRedirectAllowed: signin.IsAppRedirect,
+		PublicURL:         url.URL{Scheme: "https", Host: "tenths.example"},
 	}
 	for _, override := range overrides {
 		override(&dependencies)

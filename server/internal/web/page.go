@@ -32,6 +32,11 @@ func MustParsePage(files fs.FS, functions template.FuncMap, patterns ...string) 
 	return Page{template: template.Must(document.ParseFS(files, patterns...))}
 }
 
+// MustExtend returns a copy of the page with the templates that match patterns added.
+func (p Page) MustExtend(files fs.FS, patterns ...string) Page {
+	return Page{template: template.Must(template.Must(p.template.Clone()).ParseFS(files, patterns...))}
+}
+
 // Render writes the page. The output is buffered, so that a template error sends no partial page.
 func (p Page) Render(c *gin.Context, status int, data any) {
 	var output bytes.Buffer

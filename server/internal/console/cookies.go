@@ -1,0 +1,56 @@
+package console
+
+import (
+	"net/http"
+	"time"
+
+	"github.com/gin-gonic/gin"
+)
+
+const (
+	// SessionCookieName names the cookie that holds the console's session token.
+	SessionCookieName = "tenths_session"
+	flashCookieName   = "tenths_flash"
+	firmCookieName    = "tenths_firm"
+
+	flashLifetime      = time.Minute
+	firmCookieLifetime = 365 * 24 * time.Hour
+	// A cookie with this lifetime is deleted when the browser closes.
+	browserSessionLifetime = 0
+)
+
+type secureCookiesKey struct{}
+
+// Redirect ends a successful POST. The page at path shows message once.
+func Redirect(c *gin.Context, path, message string) {
+	writeCookie(c, flashCookieName, message, flashLifetime)
+	c.Redirect(http.StatusSeeOther, path)
+}
+
+func takeFlash(c *gin.Context) string {
+	message := readCookie(c, flashCookieName)
+	if message != "" {
+		deleteCookie(c, flashCookieName)
+	}
+	return message
+}
+
+func (s *Shell) setCookiePolicy(c *gin.Context) {
+	c.Set(secureCookiesKey{}, s.publicURL.Scheme != "http")
+	c.SetSameSite(http.SameSiteLaxMode)
+}
+
+// readCookie returns the empty string for an absent cookie.
+func readCookie(c *gin.Context, name string) string {
+	value, _ := c.Cookie(name)
+	return value
+}
+
+func writeCookie(c *gin.Context, name, value string, lifetime time.Duration) {
+	const isHTTPOnly = true
+	c.SetCookie(name, value, int(lifetime.Seconds()), BasePath, "", c.GetBool(secureCookiesKey{}), isHTTPOnly)
+}
+
+func deleteCookie(c *gin.Context, name string) {
+	writeCookie(c, name, "", -time.Second)
+}

@@ -1,0 +1,69 @@
+package console
+
+import (
+	"cmp"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/auth"
+	"tenths/server/internal/web"
+)
+
+// ErrPageNotFound is the error for a path that names no page.
+var ErrPageNotFound = apperror.New(api.ErrorReasonNotFound, "no console page has this path")
+
+var errorPage = MustParsePage(templateFiles, nil, "templates/error.gohtml")
+
+var messageByReason = map[api.ErrorReason]web.Message{
+	api.ErrorReasonNotFound: {
+		Title: "Page not found",
+		Text:  "The link may be out of date, or the address may be mistyped.",
+	},
+	api.ErrorReasonLicence: {
+		Title: "Nothing was changed",
+		Text:  "Changes need an active licence. Try again once your firm has renewed it.",
+	},
+	api.ErrorReasonInvalidRequest: {
+		Title: "That request wasn’t valid",
+		Text:  "Nothing was changed. Go back, reload the page and try again.",
+	},
+	api.ErrorReasonTooLarge: {
+		Title: "That was too much to send at once",
+		Text:  "Nothing was changed. Go back, shorten the longest text and try again.",
+	},
+}
+
+type errorView struct {
+	web.Message
+	// RetryPath is set if loading the same page again can succeed.
+	RetryPath string
+}
+
+// RenderError aborts the request with the page for err's reason, and records err for the request log.
+func RenderError(c *gin.Context, err error) {
+	view := errorView{Message: cmp.Or(messageByReason[apperror.GetReason(err)], web.UnexpectedErrorMessage)}
+	if !auth.HasPrincipal(c.Request.Context()) {
+		web.RenderError(c, err, view.Message)
+		return
+	}
+	status := apperror.GetStatus(err)
+	if status >= http.StatusInternalServerError && c.Request.Method == http.MethodGet {
+		view.RetryPath = c.Request.URL.RequestURI()
+	}
+	_ = c.Error(err)
+	c.Abort()
+	errorPage.Render(c, status, view)
+}
+
+// ReadID returns the path parameter name as a UUID. A malformed one is uuid.Nil, which no row has.
+func ReadID(c *gin.Context, name string) uuid.UUID {
+	id, err := uuid.Parse(c.Param(name))
+	if err != nil {
+		return uuid.Nil
+	}
+	return id
+}

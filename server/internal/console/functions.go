@@ -1,0 +1,37 @@
+package console
+
+import (
+	"html/template"
+	"time"
+
+	"golang.org/x/text/language"
+	"golang.org/x/text/message"
+)
+
+// templateFunctions are available to every page. Each with… function is a pipeline step on a Field.
+var templateFunctions = template.FuncMap{
+	"formatCount":    FormatCount,
+	"formatQuantity": FormatQuantity,
+	"formatDate":     func(date time.Time) string { return date.Format("2 Jan 2006") },
+	"formatInstant": func(location *time.Location, instant time.Time) string {
+		return instant.In(location).Format("2 Jan 2006, 15:04")
+	},
+	"withHint":      func(hint string, field Field) Field { field.Hint = hint; return field },
+	"withType":      func(inputType string, field Field) Field { field.InputType = inputType; return field },
+	"withInputMode": func(inputMode string, field Field) Field { field.InputMode = inputMode; return field },
+	"withOptions":   func(options []Option, field Field) Field { field.Options = options; return field },
+	"withReadOnly":  func(isReadOnly bool, field Field) Field { field.IsReadOnly = isReadOnly; return field },
+}
+
+// FormatCount returns count with thousands separators.
+func FormatCount(count int) string {
+	return message.NewPrinter(language.English).Sprintf("%d", count)
+}
+
+// FormatQuantity returns count followed by the matching form of a noun, as in "1,200 matters".
+func FormatQuantity(count int, singular, plural string) string {
+	if count == 1 {
+		return "1 " + singular
+	}
+	return FormatCount(count) + " " + plural
+}

@@ -1,0 +1,84 @@
+package console
+
+import (
+	"embed"
+	"html/template"
+	"io/fs"
+	"maps"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/internal/auth"
+	"tenths/server/internal/web"
+)
+
+//go:embed templates
+var templateFiles embed.FS
+
+// Page is a console page inside the layout.
+type Page struct {
+	page web.Page
+}
+
+type layoutView struct {
+	auth.Principal
+	Navigation []navigationGroup
+	Path       string
+	Flash      string
+	Data       any
+}
+
+type navigationGroup struct {
+	Label string
+	Links []navigationLink
+}
+
+type navigationLink struct {
+	Label, Path, Icon string
+}
+
+var navigation = []navigationGroup{
+	{"Billing", []navigationLink{
+		{"Overview", BasePath, "overview"},
+		{"Review", BasePath + "/review", "review"},
+		{"Export", BasePath + "/exports", "download"},
+	}},
+	{"Firm", []navigationLink{
+		{"Codes", BasePath + "/codes", "codes"},
+		{"People", BasePath + "/people", "people"},
+		{"Settings", BasePath + "/settings", "settings"},
+		{"API keys", BasePath + "/api-keys", "key"},
+		{"Audit log", BasePath + "/audit", "audit"},
+	}},
+}
+
+// ContainsPath reports whether the page at path belongs to the link's section.
+func (l navigationLink) ContainsPath(path string) bool {
+	return path == l.Path || l.Path != BasePath && strings.HasPrefix(path, l.Path+"/")
+}
+
+// MustParsePage parses the files that match patterns. They define "heading" and "content", and
+// optionally "breadcrumb", "subheading", "actions" and "assets".
+func MustParsePage(files fs.FS, functions template.FuncMap, patterns ...string) Page {
+	allFunctions := maps.Clone(templateFunctions)
+	maps.Copy(allFunctions, functions)
+	layout := web.MustParsePage(templateFiles, allFunctions, "templates/partials/*.gohtml", "templates/layout.gohtml")
+	return Page{page: layout.MustExtend(files, patterns...)}
+}
+
+// MustParsePublicPage parses a web.Page that can use the console's partials but has no sidebar.
+func MustParsePublicPage(files fs.FS, patterns ...string) web.Page {
+	return web.MustParsePage(templateFiles, templateFunctions, "templates/partials/*.gohtml").MustExtend(files, patterns...)
+}
+
+// Render writes the page for the signed-in administrator. Its templates receive data.
+func (p Page) Render(c *gin.Context, status int, data any) {
+	p.page.Render(c, status, layoutView{
+		Principal:  auth.GetPrincipal(c.Request.Context()),
+		Navigation: navigation,
+		Path:       c.Request.URL.Path,
+		Flash:      takeFlash(c),
+		Data:       data,
+	})
+}

@@ -1,0 +1,89 @@
+package console
+
+import (
+	"cmp"
+	"fmt"
+	"net/http"
+	"net/url"
+	"regexp"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/auth"
+	"tenths/server/internal/firms"
+	"tenths/server/internal/users"
+)
+
+var signInPage = MustParsePublicPage(templateFiles, "templates/sign_in.gohtml")
+
+// The path admits no dot or backslash, so it cannot resolve to an address outside the console.
+var returnPathPattern = regexp.MustCompile(`^` + BasePath + `[a-z0-9/-]*(\?\S*)?$`)
+
+var signInErrorByReason = map[api.ErrorReason]string{
+	api.ErrorReasonUnauthorized: "That email and password don’t match. Check them and try again.",
+	api.ErrorReasonForbidden:    "The console is for your firm’s administrators. Record your time in the Tenths app.",
+	api.ErrorReasonRateLimited:  fmt.Sprintf("Too many attempts. Wait %.0f minutes, then try again.", auth.FailureWindow.Minutes()),
+}
+
+func showSignIn(c *gin.Context) {
+	firmID := cmp.Or(c.Query("firm"), readCookie(c, firmCookieName))
+	signInPage.Render(c, http.StatusOK, NewForm(url.Values{"firm": {firmID}}))
+}
+
+func (s *Shell) submitSignIn(c *gin.Context) {
+	form := ReadForm(c)
+	user, err := s.verifyAdministrator(c, form)
+	if err == nil {
+		s.StartSession(c, user, c.Query("next"))
+		return
+	}
+	form.Alert = signInErrorByReason[apperror.GetReason(err)]
+	if form.Alert == "" && !form.AddErrors(err) {
+		RenderError(c, err)
+		return
+	}
+	signInPage.Render(c, apperror.GetStatus(err), form)
+}
+
+func (s *Shell) verifyAdministrator(c *gin.Context, form Form) (users.User, error) {
+	// Form trims its values, and a password can start or end with a space.
+	password := c.PostForm("password")
+	form.Errors.Check(form.Get("firm") != "", "firm", "Enter your firm’s identifier.")
+	form.Errors.Check(form.Get("email") != "", "email", "Enter your work email.")
+	form.Errors.Check(password != "", "password", "Enter your password.")
+	if err := form.Errors.ToError(); err != nil {
+		return users.User{}, err
+	}
+	firm, err := firms.GetFirm(c.Request.Context(), s.db, form.Get("firm"))
+	if apperror.GetReason(err) == api.ErrorReasonNotFound {
+		return users.User{}, apperror.FieldErrors{"firm": "Firm not found. Use the identifier that you enter in the app."}
+	}
+	if err != nil {
+		return users.User{}, err
+	}
+	user, err := s.passwords.VerifyCredentials(c.Request.Context(), auth.Credentials{
+		FirmID: firm.ID, Email: form.Get("email"), Password: password, ClientIP: c.ClientIP(),
+	})
+	if err == nil && user.Role != users.RoleAdministrator {
+		return users.User{}, apperror.New(api.ErrorReasonForbidden, "user %s is not an administrator", user.ID)
+	}
+	return user, err
+}
+
+// StartSession sets the session cookie of a verified user. It then redirects to returnPath if that
+// is a console page, and to BasePath otherwise.
+func (s *Shell) StartSession(c *gin.Context, user users.User, returnPath string) {
+	token, err := s.tokens.IssueToken(c.Request.Context(), auth.AudienceConsole, user)
+	if err != nil {
+		RenderError(c, err)
+		return
+	}
+	writeCookie(c, SessionCookieName, token.Value, browserSessionLifetime)
+	writeCookie(c, firmCookieName, user.FirmID, firmCookieLifetime)
+	if !returnPathPattern.MatchString(returnPath) {
+		returnPath = BasePath
+	}
+	c.Redirect(http.StatusSeeOther, returnPath)
+}

@@ -1,0 +1,196 @@
+/* Surfaces and small controls of the console. */
+
+.icon {
+  flex: none;
+  width: 18px;
+  height: 18px;
+}
+
+.card {
+  border: 1px solid var(--border);
+  border-radius: var(--radius-card);
+  background: var(--card);
+}
+
+.card-body {
+  padding: 20px;
+}
+
+.card-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 4px 16px;
+  padding: 14px 16px;
+  border-bottom: 1px solid var(--border);
+}
+
+.card h2 {
+  font-size: 1rem;
+}
+
+.button-row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+
+.workspace .button {
+  padding-inline: 14px;
+  font-size: 0.875rem;
+  white-space: nowrap;
+}
+
+.button-destructive {
+  color: var(--destructive);
+}
+
+.button:disabled {
+  opacity: 0.5;
+  cursor: not-allowed;
+}
+
+.notice {
+  display: flex;
+  gap: 10px;
+  padding: 12px 16px;
+  border: 1px solid color-mix(in srgb, currentColor 22%, transparent);
+  border-radius: var(--radius-card);
+  background: var(--tint);
+  color: var(--link);
+  overflow-wrap: anywhere;
+}
+
+.notice .icon {
+  margin-top: 2px;
+}
+
+.badge {
+  display: inline-block;
+  padding: 2px 8px;
+  border-radius: 999px;
+  background: var(--surface);
+  color: var(--muted);
+  font-size: var(--text-caption);
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.badge-info {
+  background: var(--tint);
+  color: var(--link);
+}
+
+.badge-success,
+.notice-success {
+  background: var(--success-fill);
+  color: var(--success);
+}
+
+.badge-warning,
+.notice-warning {
+  background: var(--warning-fill);
+  color: var(--warning);
+}
+
+.badge-destructive {
+  background: var(--destructive-fill);
+  color: var(--destructive);
+}
+
+.secret {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 8px 8px 8px 14px;
+  border-radius: var(--radius);
+  background: var(--surface);
+  font-size: var(--text-small);
+  overflow-wrap: anywhere;
+}
+
+.secret code {
+  user-select: all;
+}
+
+.empty-state {
+  display: grid;
+  justify-items: center;
+  gap: 6px;
+  padding: 56px 20px;
+  text-align: center;
+  text-wrap: balance;
+  overflow-wrap: anywhere;
+}
+
+.empty-state > .icon {
+  width: 52px;
+  height: 52px;
+  margin-bottom: 8px;
+  padding: 14px;
+  border-radius: 16px;
+  background: var(--tint);
+  color: var(--link);
+}
+
+.empty-state > p {
+  max-width: 30rem;
+  margin-bottom: 10px;
+  color: var(--muted);
+}
+
+.tabs {
+  display: flex;
+  gap: 24px;
+  overflow-x: auto;
+  box-shadow: inset 0 -1px var(--border);
+}
+
+.tabs a,
+.segments a {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  color: var(--muted);
+  font-size: 0.875rem;
+  font-weight: 600;
+  text-decoration: none;
+  white-space: nowrap;
+  outline-offset: -2px;
+}
+
+.tabs a:hover,
+.segments a:hover {
+  color: var(--foreground);
+}
+
+.tabs a {
+  min-height: 44px;
+}
+
+.tabs a[aria-current] {
+  box-shadow: inset 0 -2px var(--primary);
+  color: var(--link);
+}
+
+.segments {
+  display: flex;
+  min-height: var(--control-height);
+  border-radius: var(--radius);
+  background: var(--surface);
+}
+
+.segments a {
+  flex: auto;
+  padding: 0 14px;
+  border-radius: var(--radius);
+}
+
+.segments a[aria-current] {
+  background: var(--tint);
+  box-shadow: inset 0 0 0 1px var(--primary);
+  color: var(--link);
+}

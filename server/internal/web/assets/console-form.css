@@ -1,0 +1,160 @@
+/* A form page: sections with their explanation on the left and their fields on the right. */
+
+.form-section {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-items: start;
+  gap: 16px 40px;
+  padding: 24px 20px;
+}
+
+.form-section + .form-section {
+  border-top: 1px solid var(--border);
+}
+
+.form-section > header p {
+  margin-top: 4px;
+  color: var(--muted);
+  font-size: var(--text-small);
+}
+
+.form-footer {
+  position: sticky;
+  bottom: 0;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  padding: 12px 20px;
+  border-top: 1px solid var(--border);
+  border-radius: 0 0 var(--radius-card) var(--radius-card);
+  background: var(--card);
+}
+
+.form-footer .align-end {
+  margin-left: auto;
+}
+
+/* A focused field scrolls clear of the sticky footer. */
+html:has(.form-footer) {
+  scroll-padding-bottom: 8rem;
+}
+
+.field-row {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr));
+  gap: 16px;
+}
+
+.workspace .field {
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+}
+
+.workspace fieldset {
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+
+.field legend {
+  margin-bottom: 6px;
+  padding: 0;
+  color: var(--muted);
+  font-size: var(--text-small);
+  font-weight: 600;
+}
+
+textarea.input {
+  padding-block: 9px;
+  resize: vertical;
+}
+
+select.input {
+  padding-right: 32px;
+  background: var(--card) url('chevron.svg') no-repeat right 10px center / 16px;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
+.input[readonly] {
+  border-color: var(--border);
+  background: var(--surface);
+}
+
+.input[type='file'] {
+  padding: 24px 16px;
+  border-style: dashed;
+  background: var(--workspace);
+  cursor: pointer;
+}
+
+.input::file-selector-button {
+  min-height: var(--control-height);
+  margin-right: 12px;
+  padding: 0 14px;
+  border: 1px solid var(--border);
+  border-radius: var(--radius);
+  background: var(--card);
+  color: inherit;
+  font: inherit;
+  font-weight: 600;
+}
+
+.choice {
+  display: flex;
+  gap: 10px;
+  font-size: 0.875rem;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+
+.workspace :is([type='checkbox'], [type='radio']) {
+  flex: none;
+  width: 18px;
+  height: 18px;
+  margin: 1px 0 0;
+  accent-color: var(--primary);
+}
+
+.choice small {
+  display: block;
+  color: var(--muted);
+  font-size: var(--text-small);
+}
+
+.choice-list,
+.scroll-box {
+  max-height: 26rem;
+  overflow-y: auto;
+  border: 1px solid var(--border);
+  border-radius: var(--radius);
+}
+
+.choice-list:not(:has(.choice)) {
+  display: none;
+}
+
+.choice-list .choice {
+  padding: 12px;
+}
+
+.choice-list .choice + .choice {
+  border-top: 1px solid var(--border);
+}
+
+.choice-list .choice:has(:checked) {
+  background: var(--tint);
+}
+
+@media (pointer: fine) {
+  .workspace .input {
+    font-size: 0.875rem;
+  }
+}
+
+@media (width >= 68rem) {
+  .form-section {
+    grid-template-columns: 15rem minmax(0, 40rem);
+  }
+}

@@ -1,0 +1,28 @@
+// Enhancements only: every console page also works with scripts disabled.
+
+document.addEventListener('submit', (event) => {
+  const question = event.submitter?.dataset.confirm
+  if (question && !window.confirm(question)) event.preventDefault()
+})
+
+for (const button of document.querySelectorAll('[data-copy]')) {
+  button.hidden = !navigator.clipboard
+  button.addEventListener('click', async () => {
+    await navigator.clipboard.writeText(button.dataset.copy)
+    button.textContent = 'Copied'
+  })
+}
+
+// The size is checked here too, so that an oversized file is refused before it is sent.
+for (const input of document.querySelectorAll('[data-max-bytes]')) {
+  input.addEventListener('change', () => {
+    const isTooLarge = input.files[0]?.size > Number(input.dataset.maxBytes)
+    input.setCustomValidity(isTooLarge ? input.dataset.sizeError : '')
+    input.reportValidity()
+  })
+}
+
+document
+  .querySelector('.tabs [aria-current]')
+  ?.scrollIntoView({ block: 'nearest', inline: 'center' })
+document.querySelector('[aria-invalid="true"]')?.focus()
