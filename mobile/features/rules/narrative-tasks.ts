@@ -12,6 +12,7 @@ const TASK_OPENERS = [
   'attend(?:ed)?',
   'attention to',
   'call(?:s|ed)?',
+  'cite-check(?:ed)?',
   'confer(?:red|ences?)?',
   'correspond(?:ed|ence)? (?:with|to)',
   'draft(?:ed)?',
@@ -24,6 +25,7 @@ const TASK_OPENERS = [
   '(?:meet|meeting|met) with',
   'negotiated?',
   'organi[sz]ed?',
+  'outlined?',
   'photocopy',
   'prepared?',
   '(?:return )?travel(?:l?ed)?',
@@ -31,6 +33,7 @@ const TASK_OPENERS = [
   'revised?',
   'scan',
   '(?:tele)?phoned?',
+  't/c',
   'teleconference',
   'work(?:ed)? on',
   'write',
@@ -41,10 +44,6 @@ const ITEMISED_HOURS = /\s?[([](\d{0,2}[.,]\d{1,2}) ?(?:h|hrs?)?[)\]]$/i
 // A full stop ends a clause only after a whole word, so "Mr. Call" and "J. Draft" stay intact.
 const CLAUSE_BOUNDARY = /[;\n]|(?<=[a-z]{4})\. |(?<=[.,]\d{1,2}[)\]])[.,]? /
 const LEADING_CONJUNCTION = /^(?:and|then) /i
-// "Review and revise" is one task, so "and" divides a clause only before a conversation or an
-// appearance, and only after a verb with an object.
-const JOINED_TASKS =
-  /^(?!prepared? for )(\S+ (?!and |to and )\S.*?)(?<!meet),? and ((?:attend|(?:call|confer|meet|telephone conference) with) .+)$/i
 const MIN_COMMA_LIST_LENGTH = 3
 
 /** Divides a narrative into its separate tasks. A doubtful clause stays with the task before it. */
@@ -68,13 +67,13 @@ function isContinuation(previous: NarrativeTask, task: NarrativeTask): boolean {
   return !isTask(task.text) || /(?<!\bre): /i.test(previous.text)
 }
 
+// "And" never divides a clause: it joins the verbs of one task too often, as in "Review and revise".
 function splitClauses(narrative: string): string[] {
   return narrative
     .split(CLAUSE_BOUNDARY)
     .map(trimClause)
     .filter((clause) => clause !== '')
     .flatMap(splitCommaList)
-    .flatMap((clause) => JOINED_TASKS.exec(clause)?.slice(1) ?? [clause])
 }
 
 function splitCommaList(clause: string): string[] {

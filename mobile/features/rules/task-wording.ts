@@ -9,7 +9,7 @@ const INCLUDED_TRAVEL =
   /^(?:attend|appear|meet|met).*\b(?:including|incl\.?|plus) (?:return )?travel(?: time)?(?:\)?$| to | from )/i
 
 const COMMUNICATION =
-  /^(?:(?:tele)?phone |video |conference |office |attend |draft |exchange )?(?:call(?:s|ed)?|(?:tele)?conferences?|confer|e-?mail(?:s|ed)?|meet(?:ings?)?|met|correspond(?:ence)?)\b( (?:with|to|from)\b)?(.*)$/i
+  /^(?:(?:tele)?phone |video |conference |office |attend |draft |exchange )?(?:call(?:s|ed)?|t\/c|(?:tele)?conferences?|confer|e-?mail(?:s|ed)?|meet(?:ings?)?|met|correspond(?:ence)?)\b( (?:with|to|from)\b)?(.*)$/i
 const PARTY_WORD =
   /^(?:the|and|with|&|clients?|(?:co-)?counsel|opposing|general|local|outside|in-house|other|side|team|partner|associate|paralegal|experts?|witness|court|clerk|adjuster|insurer)$/i
 const NAME_WORD = /^(?!Re\b|Regarding|About|On\b)\p{Lu}(?:['’]\p{Lu})?\p{Ll}*\.?$/u

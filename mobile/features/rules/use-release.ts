@@ -14,9 +14,9 @@ interface Release {
   /** False until the code lists are loaded. Before that, every code is reported as unknown. */
   isReady: boolean
   checkEntries: (entries: readonly LocalEntry[]) => ReleaseCheck[]
-  /** Queues the checks without violations, and returns how many were queued. */
+  /** Queues the checks without violations, and returns their count, or 0 on a failure. */
   releaseEntries: (checks: readonly ReleaseCheck[]) => Promise<number>
-  /** Queues edits that the caller has validated, and returns how many were queued. */
+  /** Queues edits that the caller has validated, and returns their count, or 0 on a failure. */
   releaseEdits: (edits: readonly EntryEdit[]) => Promise<number>
 }
 
@@ -35,19 +35,16 @@ export function useRelease(): Release {
   )
 
   async function releaseEdits(edits: readonly EntryEdit[]): Promise<number> {
-    let count = 0
+    const count = edits.length
+    if (count === 0) return 0
     try {
-      for (const edit of edits) {
-        await entryStore.releaseEntry(edit)
-        activityQueue.recordEvent('entry_released')
-        count += 1
-      }
+      await entryStore.releaseEntries(edits)
     } catch (error) {
       reportSaveFailure(error)
-      return count
+      return 0
     }
-    if (count === 0) return 0
 
+    activityQueue.recordEvent('entry_released')
     const { isOffline, needsSignIn } = syncEngine.status.getSnapshot()
     haptics.playSuccess()
     showToast({
