@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { ButtonRow } from '@/components/ui/button-row'
-import { useEditor } from './editor-context'
 import type { EditorMode } from './editor-mode'
 import { EditorTotal } from './editor-total'
 import type { EditorActions } from './use-editor-actions'
@@ -10,11 +9,12 @@ import type { EditorActions } from './use-editor-actions'
 interface EditorFooterProps {
   mode: EditorMode
   actions: EditorActions
+  /** False while another version of the entry would make the server refuse the release. */
+  canRelease: boolean
 }
 
-export function EditorFooter({ mode, actions }: EditorFooterProps): ReactElement {
+export function EditorFooter({ mode, actions, canRelease }: EditorFooterProps): ReactElement {
   const { t } = useTranslation('editor', { keyPrefix: 'actions' })
-  const hasConflict = Boolean(useEditor().entry?.conflict)
 
   return (
     <>
@@ -22,7 +22,7 @@ export function EditorFooter({ mode, actions }: EditorFooterProps): ReactElement
       {mode === 'editable' && (
         <ButtonRow>
           <Button label={t('saveDraft')} variant="secondary" onPress={() => actions.saveDraft()} />
-          <Button label={t('release')} onPress={actions.releaseEntry} isDisabled={hasConflict} />
+          <Button label={t('release')} onPress={actions.releaseEntry} isDisabled={!canRelease} />
         </ButtonRow>
       )}
       {mode === 'locked' && (

@@ -56,6 +56,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactElemen
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={t('actions.more')}
+        description={t('actions.moreDescription')}
         actions={sheetActions}
       />
     </View>

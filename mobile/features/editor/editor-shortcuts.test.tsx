@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import {
   buildClient,
   buildGuidelines,
@@ -37,6 +37,12 @@ it('stops a timer and releases it in two taps', async () => {
   await pressButtons(app, 'Stop timer', 'Release')
 
   expect(app.server.getEntries()).toMatchObject([{ status: 'released', durationMinutes: 18 }])
+})
+
+it('starts on the matter that a link names, also at launch', async () => {
+  await renderApp({ url: '/time/new?matterId=matter-1' })
+
+  expect(screen.getByRole('button', { name: /^Client, Alder Logistics/ })).toBeOnTheScreen()
 })
 
 it('expands an abbreviation while typing', async () => {
@@ -107,6 +113,16 @@ describe('with client guidelines', () => {
     )
   })
 
+  it('warns once typing pauses', async () => {
+    await openEntry(buildServerTimeEntry(), { codes })
+
+    await fillField('Narrative', blockBilled.narrative)
+    expect(screen.queryByText(/one task per entry/)).not.toBeOnTheScreen()
+
+    await act(() => jest.advanceTimersByTimeAsync(700))
+    expect(screen.getByText(/one task per entry/)).toBeOnTheScreen()
+  })
+
   it('warns without blocking the release', async () => {
     const app = await openEntry(blockBilled, { codes })
     expect(screen.getByText('Alder Logistics asks for one task per entry.')).toBeOnTheScreen()
@@ -143,6 +159,16 @@ describe('Split', () => {
       { matterId: 'matter-1', durationMinutes: 60 },
       { matterId: 'matter-2', durationMinutes: 60 },
     ])
+  })
+
+  it('leaves the draft whole when an edited split is discarded', async () => {
+    const draft = buildServerTimeEntry()
+    const app = await openEntry(draft)
+
+    await pressButtons(app, 'More actions', 'Split', 'Add another entry', 'Back', 'Discard changes')
+
+    expect(screen).toHavePathname(`/time/${draft.id}`)
+    expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 60 }])
   })
 
   it('shows a total that rounding raises before it is confirmed', async () => {

@@ -74,7 +74,13 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
           subtitle={getSubtitle()}
           onBack={goBack}
           headerAction={mode === 'editable' && <EditorMenu actions={actions} />}
-          footer={<EditorFooter mode={mode} actions={actions} />}
+          footer={
+            <EditorFooter
+              mode={mode}
+              actions={actions}
+              canRelease={!isOutdated && !entry?.conflict}
+            />
+          }
           scrollViewRef={scrollViewRef}
         >
           <EditorNotice

@@ -15,7 +15,7 @@ const UDF_DEFS: UdfDef[] = [
     options: ['Office'],
   },
   { key: 'pages', label: 'Pages', type: 'number', required: false, appliesTo: 'both' },
-  { key: 'order', label: 'Order number', type: 'text', required: false, appliesTo: 'both' },
+  { key: 'constructor', label: 'Constructor', type: 'text', required: false, appliesTo: 'both' },
 ]
 
 function listErrors() {
@@ -58,7 +58,7 @@ describe('hours', () => {
     await openEntry(entry, { firm: { roundingMinutes: 15 } })
 
     expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.25')
-    expect(screen.getByText('Was 0.3 h. Now rounds up to 15 min.')).toBeOnTheScreen()
+    expect(screen.getByText('Was 0.3 h. Now billed in 15-minute units.')).toBeOnTheScreen()
   })
 })
 
@@ -91,7 +91,9 @@ describe('Save draft', () => {
 
     await fillField('Hours', '1.0')
     await pressButtons(app, 'Save draft')
-    expect(listErrors()).toEqual(['This makes 24.5 h for the day. The limit is 24 h.'])
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'This makes 24.5 h for the day. The limit is 24 h.',
+    )
 
     await pressButtons(app, 'See that day', /^Harbour Lease Dispute/)
     expect(screen).toHavePathname(`/time/${longEntry.id}`)
@@ -102,10 +104,14 @@ describe('Save draft', () => {
 
     await pressButtons(app, 'Work location', 'Office')
     await fillField('Pages', '12')
-    await fillField('Order number', 'PO-7')
+    await fillField('Constructor', 'Kiln Ltd')
     await pressButtons(app, 'Save draft')
 
-    expect(app.server.getEntries()[0]?.udf).toEqual({ site: 'Office', pages: '12', order: 'PO-7' })
+    expect(app.server.getEntries()[0]?.udf).toEqual({
+      site: 'Office',
+      pages: '12',
+      constructor: 'Kiln Ltd',
+    })
   })
 
   it('saves once when tapped twice', async () => {

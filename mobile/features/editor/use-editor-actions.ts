@@ -1,13 +1,14 @@
 import { useRouter } from 'expo-router'
 import isDeepEqual from 'fast-deep-equal'
-import { useAccount } from '@/features/account/account-context'
+import { useTranslation } from 'react-i18next'
+import { useToast } from '@/components/ui/toast'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useTimerActions } from '@/features/timers/use-timer-actions'
 import { useGoBack } from '@/lib/use-go-back'
 import { useServices } from '@/services/services-context'
 import { getDuplicateHref, getEntryHref } from './entry-routes'
+import type { FormValues } from './form/form-values'
 import { copyValues } from './form/new-values'
-import type { SubmitAction } from './form/validate-form'
 import type { FormBase } from './unsaved-form-store'
 import { useDeleteEntry } from './use-delete-entry'
 import type { EntryForm } from './use-entry-form'
@@ -41,26 +42,29 @@ interface EditorActionOptions {
 
 export function useEditorActions(options: EditorActionOptions): EditorActions {
   const { form, base, entry, submitEntry, loadEntry, runAction } = options
+  const { t } = useTranslation('editor')
   const router = useRouter()
   const goBack = useGoBack()
   const { crypto } = useServices()
-  const { activityQueue } = useAccount()
+  const showToast = useToast()
   const timerActions = useTimerActions()
   const deleteEntry = useDeleteEntry()
 
-  function submitForm(action: SubmitAction): Promise<LocalEntry | undefined> {
-    return submitEntry(form.state.values, action, base.version ?? 0)
-  }
+  const baseVersion = base.version ?? 0
 
-  function submitAndLeave(action: SubmitAction, navigate: Navigate): void {
-    void runAction(async () => (await submitForm(action)) && navigate)
+  function saveAndLeave(values: FormValues, version: number, navigate: Navigate): void {
+    void runAction(async () => {
+      if (!(await submitEntry(values, 'save', version))) return undefined
+      showToast({ message: t('toasts.saved') })
+      return navigate
+    })
   }
 
   /** Saves the form if it differs from the stored entry, then acts on that entry. */
   function actOnStoredEntry(act: (stored: LocalEntry) => Promise<Navigate | void>): void {
     void runAction(async () => {
       const isStored = entry && isDeepEqual(form.state.values, base.values)
-      const stored = isStored ? entry : await submitForm('save')
+      const stored = isStored ? entry : await submitEntry(form.state.values, 'save', baseVersion)
       if (!stored) return undefined
       loadEntry(stored)
       return act(stored)
@@ -75,26 +79,27 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
   }
 
   return {
-    saveDraft: (navigate = goBack) => submitAndLeave('save', navigate),
+    saveDraft: (navigate = goBack) => saveAndLeave(form.state.values, baseVersion, navigate),
     discardChanges: (navigate) => void runAction(async () => navigate),
-    releaseEntry: () => submitAndLeave('release', goBack),
+    releaseEntry() {
+      void runAction(async () =>
+        (await submitEntry(form.state.values, 'release', baseVersion)) ? goBack : undefined,
+      )
+    },
     deleteDraft() {
       void runAction(async () => (entry && (await deleteEntry(entry)) ? goBack : undefined))
     },
     saveAndNew() {
       const { kind, date } = form.state.values
-      submitAndLeave('save', () => router.replace(`/${kind}/new?date=${date}`))
+      saveAndLeave(form.state.values, baseVersion, () =>
+        router.replace(`/${kind}/new?date=${date}`),
+      )
     },
     saveAsNewDraft(navigate = goBack) {
-      const values = copyValues(form.state.values, crypto.createUuid())
-      void runAction(async () => (await submitEntry(values, 'save', 0)) && navigate)
+      saveAndLeave(copyValues(form.state.values, crypto.createUuid()), 0, navigate)
     },
-    duplicateEntry() {
-      actOnStoredEntry(async (stored) => {
-        activityQueue.recordEvent('entry_duplicated')
-        return () => router.replace(getDuplicateHref(stored))
-      })
-    },
+    duplicateEntry: () =>
+      actOnStoredEntry(async (stored) => () => router.replace(getDuplicateHref(stored))),
     startTimer: () => startTimerAndLeave(timerActions.startTimerFromEntry),
     continueDraft: () =>
       startTimerAndLeave(

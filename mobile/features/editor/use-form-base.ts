@@ -1,7 +1,9 @@
 import isDeepEqual from 'fast-deep-equal'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffectEvent, useLayoutEffect, useState } from 'react'
 import { hasSameContent } from '@/features/sync/entry-record'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import { createObservable } from '@/lib/observable'
+import { useObservable } from '@/lib/use-observable'
 import { buildEntry } from './form/build-entry'
 import { convertToFormValues, type FormValues } from './form/form-values'
 import { mergeValues } from './form/merge-values'
@@ -24,13 +26,15 @@ export function useFormBase(
   entry: LocalEntry | undefined,
 ): FormBaseState {
   const context = useFormContext()
-  const [base, setBase] = useState(initialBase)
+  // An external store like the form's own, so that no render pairs new values with the old base.
+  const [baseStore] = useState(() => createObservable(initialBase))
+  const base = useObservable(baseStore)
   const latestValues = entry && convertToFormValues(entry, context.decimalSeparator)
   const isOutdated = latestValues !== undefined && !isDeepEqual(latestValues, base.values)
 
   function rebaseForm(latest: LocalEntry, values?: FormValues): void {
     const baseValues = convertToFormValues(latest, context.decimalSeparator)
-    setBase({ values: baseValues, version: latest.baseVersion })
+    baseStore.setSnapshot({ values: baseValues, version: latest.baseVersion })
     replaceValues(form, values ?? baseValues)
   }
 
@@ -43,7 +47,8 @@ export function useFormBase(
     if (hasSameContent(buildEntry(values, context), latest)) rebaseForm(latest)
   })
 
-  useEffect(() => {
+  // Runs before paint, so that a change which merges never shows as outdated.
+  useLayoutEffect(() => {
     if (entry) mergeEntry(entry)
   }, [entry])
 

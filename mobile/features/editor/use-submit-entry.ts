@@ -54,7 +54,6 @@ export function useSubmitEntry(
     } else {
       await entryStore.saveEntry(edit)
       activityQueue.recordEvent('entry_saved')
-      showToast({ message: t('toasts.saved') })
     }
     return entryStore.getEntry(entry.id)
   }

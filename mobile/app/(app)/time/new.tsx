@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { NewEntryScreen } from '@/features/editor/editor-screens'
+import { NewEntryScreen } from '@/features/editor/new-entry-screen'
 
 export default function NewTimeRoute(): ReactElement {
   return <NewEntryScreen kind="time" />

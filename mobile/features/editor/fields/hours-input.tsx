@@ -9,6 +9,7 @@ import { formatHours, getMinimumMinutes, getRoundingMinutes } from '@/features/r
 import { useRuleContext } from '@/features/rules/use-rule-context'
 import { useServices } from '@/services/services-context'
 import { resolveDuration, stepHours, type DurationValues } from '../form/duration-input'
+import { MAX_INPUT_LENGTH } from '../form/form-values'
 
 // The decimal pads lack the colon and the letters of `1:15` and `30m`; these open on digits too.
 const HOURS_KEYBOARD = Platform.select({
@@ -67,6 +68,7 @@ export function HoursInput({
       error={isFocused && durationMinutes === null ? undefined : error}
       keyboardType={HOURS_KEYBOARD}
       returnKeyType="done"
+      maxLength={MAX_INPUT_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
       selectTextOnFocus

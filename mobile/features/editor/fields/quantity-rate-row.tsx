@@ -7,6 +7,7 @@ import { useFirmSettings } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
 import { useFormatters } from '@/lib/use-formatters'
 import { useEntryField, useFormSelector } from '../editor-context'
+import { MAX_INPUT_LENGTH } from '../form/form-values'
 import { FormRow } from './form-row'
 
 export function QuantityRateRow(): ReactElement {
@@ -35,6 +36,7 @@ export function QuantityRateRow(): ReactElement {
           isReadOnly={quantity.isReadOnly || isQuantityFixed}
           keyboardType="decimal-pad"
           returnKeyType="done"
+          maxLength={MAX_INPUT_LENGTH}
           onChangeText={setQuantity}
         />
         <TextField
@@ -42,6 +44,7 @@ export function QuantityRateRow(): ReactElement {
           label={t('fields.unitRate')}
           keyboardType="decimal-pad"
           returnKeyType="done"
+          maxLength={MAX_INPUT_LENGTH}
           onChangeText={setUnitRate}
           leading={
             !unitRate.value.includes(currencySymbol) && (

@@ -4,6 +4,7 @@ import { TextField } from '@/components/ui/text-field'
 import { usePreferences } from '@/features/account/account-hooks'
 import { expandAbbreviation } from '@/features/rules/abbreviations'
 import { useEntryField } from '../editor-context'
+import { MAX_INPUT_LENGTH } from '../form/form-values'
 import { FormRow } from './form-row'
 import { RecentTexts } from './recent-texts'
 import { WarningBanners } from './warning-banners'
@@ -24,6 +25,7 @@ export function TextRow({ name, onSplit }: TextRowProps): ReactElement {
       <TextField
         {...field}
         multiline
+        maxLength={MAX_INPUT_LENGTH}
         label={t(`fields.${name}`)}
         placeholder={field.isReadOnly ? undefined : t(`placeholders.${name}`)}
         onChangeText={(text) => onChange(expandAbbreviation(field.value, text, abbreviations))}

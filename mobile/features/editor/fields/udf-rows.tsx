@@ -5,8 +5,9 @@ import { OptionSheet } from '@/components/ui/option-sheet'
 import { PickerField } from '@/components/ui/picker-field'
 import { TextField } from '@/components/ui/text-field'
 import { useFirmSettings } from '@/features/account/account-hooks'
-import { listUdfDefs } from '@/features/rules/udf-rules'
-import { useEditor, useEntryField } from '../editor-context'
+import { getUdfValue, listUdfDefs } from '@/features/rules/udf-rules'
+import { useEditor, useEntryField, useFormSelector } from '../editor-context'
+import { MAX_INPUT_LENGTH } from '../form/form-values'
 import { FormRow } from './form-row'
 
 // The iOS number pads have no minus sign.
@@ -27,7 +28,8 @@ export function UdfRows({ kind }: Pick<EntryInput, 'kind'>): ReactElement[] {
 function UdfField({ definition }: { definition: UdfDef }): ReactElement {
   const { key, label, type, options = [] } = definition
   const { form } = useEditor()
-  const { value = '', error, isReadOnly } = useEntryField(`udf.${key}`)
+  const { error, isReadOnly } = useEntryField(`udf.${key}`)
+  const value = useFormSelector(({ udf }) => getUdfValue(udf, key))
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const fieldProps = { label, value, error, isReadOnly }
 
@@ -44,6 +46,7 @@ function UdfField({ definition }: { definition: UdfDef }): ReactElement {
         {...fieldProps}
         keyboardType={keyboardType}
         returnKeyType="done"
+        maxLength={MAX_INPUT_LENGTH}
         onChangeText={setValue}
       />
     )

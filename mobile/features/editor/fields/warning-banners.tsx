@@ -6,14 +6,18 @@ import { getEntryMinutes } from '@/features/rules/day-totals'
 import { findWarnings } from '@/features/rules/warnings'
 import { useFormSelector } from '../editor-context'
 import { buildEntry } from '../form/build-entry'
+import { useDebouncedValue } from '../use-debounced-value'
 import { useFormContext } from '../use-form-context'
 
+// "Call with client" lacks a subject only if the user stops typing there.
+const WARNING_DELAY_MS = 700
 const WARNINGS_FIXED_BY_SPLIT: readonly WarningType[] = ['block_billing', 'travel_combined']
 
 export function WarningBanners({ onSplit }: { onSplit?: () => void }): ReactElement[] {
   const { t } = useTranslation(['rules', 'editor'])
   const context = useFormContext()
-  const entry = useFormSelector((values) => buildEntry(values, context))
+  const typedEntry = useFormSelector((values) => buildEntry(values, context))
+  const entry = useDebouncedValue(typedEntry, WARNING_DELAY_MS)
   const client = context.codes.getClient(entry.clientId)
   const canSplit = onSplit && getEntryMinutes(entry) > 0
   const splitAction = canSplit ? { label: t('editor:actions.split'), onPress: onSplit } : undefined

@@ -1,7 +1,7 @@
 import type { EntryInput } from '@tenths/api-client'
 import { removeNulCharacters } from '@/features/rules/limits'
 import { parseDecimal } from '@/features/rules/parse-decimal'
-import { listUdfDefs } from '@/features/rules/udf-rules'
+import { getUdfValue, listUdfDefs } from '@/features/rules/udf-rules'
 import { resolveDuration } from './duration-input'
 import type { FormContext } from './form-context'
 import type { FormValues } from './form-values'
@@ -32,7 +32,7 @@ export function buildEntry(values: FormValues, context: FormContext): EntryInput
 // The values of fields that the firm has removed are dropped, which also bounds their number.
 function buildUdfValues({ kind, udf }: FormValues, { firm }: FormContext): EntryInput['udf'] {
   const pairs = listUdfDefs(firm, kind).map(({ key, type }) => {
-    const value = cleanText(udf[key] ?? '')
+    const value = cleanText(getUdfValue(udf, key))
     return [key, type === 'number' ? value.replace(',', '.') : value] as const
   })
   return Object.fromEntries(pairs.filter(([, value]) => value !== ''))

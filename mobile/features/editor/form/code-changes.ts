@@ -1,6 +1,6 @@
 import { applyCodeChange, findUsableTaskId, type CodeChange } from '@/features/codes/code-selection'
 import { findLastUsedValues, type LastUsedValues } from '@/features/rules/last-used'
-import { checkUdf, listUdfDefs } from '@/features/rules/udf-rules'
+import { checkUdf, getUdfValue, listUdfDefs } from '@/features/rules/udf-rules'
 import type { FormContext } from './form-context'
 import { formatRateInput, type ExpenseFormValues, type FormValues } from './form-values'
 
@@ -69,10 +69,11 @@ function suggestValues({ id, kind, matterId }: FormValues, context: FormContext)
   const lastUsed = findLastUsedValues(otherEntries, matterId, kind)
   const activity = codes.getActivityCode(lastUsed?.activityCodeId ?? null)
 
+  const lastUdf = lastUsed?.udf ?? {}
   const udf: LastUsedValues['udf'] = {}
   for (const definition of listUdfDefs(firm, kind)) {
-    const value = lastUsed?.udf[definition.key]
-    if (value && !checkUdf(definition, lastUsed.udf)) udf[definition.key] = value
+    const value = getUdfValue(lastUdf, definition.key)
+    if (value && !checkUdf(definition, lastUdf)) udf[definition.key] = value
   }
   return {
     taskId: findUsableTaskId([lastUsed?.taskId, defaultTaskId], codes.getMatter(matterId), codes),

@@ -2,6 +2,12 @@ import type { EntryInput, TimeEntryInput } from '@tenths/api-client'
 import { z } from 'zod'
 import { formatDecimalInput } from '@/features/rules/parse-decimal'
 
+/**
+ * Bounds what a paste can put in a field, because unsaved input is stored and Android reads at most
+ * 2 MB per value. It is far above every field's own limit, so truncated text always shows an error.
+ */
+export const MAX_INPUT_LENGTH = 20_000
+
 const CURRENCY_PLACES = 2
 
 const codeIdSchema = z.string().nullable()

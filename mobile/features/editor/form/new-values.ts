@@ -18,7 +18,9 @@ export interface NewEntryOptions {
 export function createNewValues(options: NewEntryOptions, context: FormContext): FormValues {
   const { id, date, matterId = null, original } = options
   if (original) {
-    return { ...copyValues(convertToFormValues(original, context.decimalSeparator), id), date }
+    // A duplicate repeats the billed hours, not the seconds that the original's timer measured.
+    const source = original.kind === 'time' ? { ...original, unroundedSeconds: null } : original
+    return { ...copyValues(convertToFormValues(source, context.decimalSeparator), id), date }
   }
 
   const values = createEmptyValues(options, context)

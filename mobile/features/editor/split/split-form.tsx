@@ -54,9 +54,12 @@ export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement
   const entries = plan.map((part) => part.entry)
   const hours = formatHours(getEntryMinutes(original))
   const totalHours = formatHours(sumMinutes(entries))
-  const total = {
-    label: t(totalHours === hours ? 'split.total' : 'split.changedTotal', { hours }),
-    value: t('common:hours', { hours: totalHours }),
+  const total = { label: getTotalLabel(), value: t('common:hours', { hours: totalHours }) }
+
+  function getTotalLabel(): string {
+    // The last entry's own error can be scrolled out of view.
+    if (sumMinutes(entries.slice(-1)) === 0) return t('split.overAllocated', { hours })
+    return totalHours === hours ? t('split.total') : t('split.changedTotal', { hours })
   }
 
   async function confirmSplit(): Promise<() => void> {
@@ -68,7 +71,8 @@ export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement
     await storeSplit(account, original, drafts)
     account.activityQueue.recordEvent('entry_split')
     showToast({ message: t('split.done', { count: drafts.length }) })
-    return () => router.dismissAll()
+    // Closes the original's editor as well, which is the screen beneath this one.
+    return () => router.dismiss(2)
   }
 
   return (

@@ -6,6 +6,7 @@ import { LinkButton } from '@/components/ui/link-button'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { usePreferences } from '@/features/account/account-hooks'
+import { ActivityCodeField } from '@/features/codes/activity-code-field'
 import { MatterField } from '@/features/codes/matter-field'
 import { TaskField } from '@/features/codes/task-field'
 import { expandAbbreviation } from '@/features/rules/abbreviations'
@@ -48,20 +49,37 @@ export function SplitPartCard({
 
   return (
     <View className="gap-3 rounded-control border border-border bg-card p-3">
-      <View className="flex-row items-center justify-between">
-        <Text role="heading" weight="semibold">
-          {t('split.part', { number })}
-        </Text>
-        {onRemove && (
-          <LinkButton
-            label={t('split.remove')}
-            accessibilityLabel={t('split.removePart', { number })}
-            color="destructive"
-            size="small"
-            onPress={onRemove}
+      <FieldRow>
+        <View className="items-start gap-3">
+          <Text role="heading" variant="heading">
+            {t('split.part', { number })}
+          </Text>
+          {onRemove && (
+            <LinkButton
+              label={t('split.remove')}
+              accessibilityLabel={t('split.removePart', { number })}
+              color="destructive"
+              size="small"
+              onPress={onRemove}
+            />
+          )}
+        </View>
+        {isLast ? (
+          <TextField
+            isEmphasized
+            isReadOnly
+            label={t('split.remainder')}
+            value={formatHours(minutes)}
+            error={minutes === 0 ? t('split.noRemainder') : getError('durationMinutes')}
+          />
+        ) : (
+          <HoursInput
+            values={values}
+            error={getError('durationMinutes')}
+            onChangeText={(text) => onChange({ ...values, duration: { source: 'text', text } })}
           />
         )}
-      </View>
+      </FieldRow>
       <TextField
         multiline
         label={t('fields.narrative')}
@@ -85,21 +103,10 @@ export function SplitPartCard({
           matterId={values.matterId}
           onChange={(taskId) => onChange({ ...values, taskId })}
         />
-        {isLast ? (
-          <TextField
-            isEmphasized
-            isReadOnly
-            label={t('split.remainder')}
-            value={formatHours(minutes)}
-            error={minutes === 0 ? t('split.noRemainder') : getError('durationMinutes')}
-          />
-        ) : (
-          <HoursInput
-            values={values}
-            error={getError('durationMinutes')}
-            onChangeText={(text) => onChange({ ...values, duration: { source: 'text', text } })}
-          />
-        )}
+        <ActivityCodeField
+          value={values.activityCodeId}
+          onChange={(activityCodeId) => onChange({ ...values, activityCodeId })}
+        />
       </FieldRow>
     </View>
   )

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react'
+
+/** Follows `value` once it has stayed the same for `delayMs`. */
+export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value)
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setDebouncedValue(value), delayMs)
+    return () => clearTimeout(timeout)
+  }, [delayMs, value])
+
+  return debouncedValue
+}
