@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { connectFirm, fillField, findFirm, pressButton } from './app-actions'
 import { buildClient, buildMatter, buildServerTimeEntry } from './builders'
+import { getButton } from './queries'
 import { renderApp, type TestApp } from './render-app'
 
 const TWO_CLIENTS = {
@@ -24,10 +25,6 @@ async function startTimer(app: TestApp, matterName: string) {
   await chooseMatter(app, matterName)
   await pressButton(app, 'Start')
   await pressButton(app, 'Back')
-}
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name })
 }
 
 test('acceptance 1: an unknown firm shows "Firm not found" and stays on Firm connect', async () => {

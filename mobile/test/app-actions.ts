@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native'
+import { getButton } from './queries'
 import type { TestApp } from './render-app'
 
 /** Presses the button and waits for the writes and the sync that it starts. */
 export async function pressButton(app: TestApp, name: string | RegExp): Promise<void> {
-  await app.user.press(screen.getByRole('button', { name }))
+  await app.user.press(getButton(name))
   await app.waitForIdle()
 }
 

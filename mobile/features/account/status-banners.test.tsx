@@ -24,10 +24,11 @@ describe('offline', () => {
 
   test('the banner disappears on reconnect', async () => {
     const app = await renderWithDraft({ isOnline: false })
+    const bannerTitle = screen.getByText('You’re offline.')
 
     await app.goOnline()
 
-    expect(screen.queryByText('You’re offline.')).toBeNull()
+    expect(bannerTitle).not.toBeOnTheScreen()
   })
 
   test('a captive portal shows the banner', async () => {

@@ -5,7 +5,7 @@ import type { Services } from '@/services/services'
 
 const STORAGE_KEY = 'auth/authorization-request'
 
-const requestSchema = z.object({ state: z.string(), codeVerifier: z.string() })
+const requestSchema = z.object({ firmId: z.string(), state: z.string(), codeVerifier: z.string() })
 
 /**
  * Returns the URL of the hosted sign-in page (RFC 8252, PKCE S256). The verifier is stored, because
@@ -17,7 +17,7 @@ export async function createAuthorizationUrl(
 ): Promise<string> {
   const state = crypto.createRandomToken()
   const codeVerifier = crypto.createRandomToken()
-  await writeStoredValue(storage, STORAGE_KEY, { state, codeVerifier })
+  await writeStoredValue(storage, STORAGE_KEY, { firmId, state, codeVerifier })
 
   const query = new URLSearchParams({
     firm_id: firmId,
@@ -29,13 +29,15 @@ export async function createAuthorizationUrl(
   return `${apiUrl}/auth/sign-in?${query}`
 }
 
-/** Returns and removes the verifier stored with `state`. Any other `state` gives null and removes nothing. */
+/** Returns and removes the verifier stored with `firmId` and `state`, or returns null on a mismatch. */
 export async function takeCodeVerifier(
   storage: KeyValueStorage,
+  firmId: string,
   state: string,
 ): Promise<string | null> {
   const stored = await readStoredValue(storage, STORAGE_KEY, requestSchema)
-  if (stored.status !== 'found' || stored.value.state !== state) return null
+  if (stored.status !== 'found') return null
+  if (stored.value.firmId !== firmId || stored.value.state !== state) return null
   await storage.removeItem(STORAGE_KEY)
   return stored.value.codeVerifier
 }

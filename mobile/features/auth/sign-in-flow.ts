@@ -51,9 +51,9 @@ export function createSignInFlow(sessionStore: SessionStore, services: Services)
   }
 
   async function exchangeCode({ code, state }: RedirectParameters): Promise<SignInState> {
-    const codeVerifier = await takeCodeVerifier(storage, state)
     const { firm } = sessionStore.getSnapshot()
-    if (!codeVerifier || !firm) return { status: 'failed', failure: 'refused' }
+    const codeVerifier = firm && (await takeCodeVerifier(storage, firm.firmId, state))
+    if (!firm || !codeVerifier) return { status: 'failed', failure: 'refused' }
 
     const api = createApiClient({ baseUrl: apiUrl })
     const session = await api.createToken({

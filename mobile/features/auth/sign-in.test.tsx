@@ -3,7 +3,7 @@ import type { TokenRequest } from '@tenths/api-client'
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { http, HttpResponse } from 'msw'
-import { connectFirm, pressButton } from '@/test/app-actions'
+import { connectFirm, findFirm, pressButton } from '@/test/app-actions'
 import { httpServer, renderApp, type TestApp } from '@/test/render-app'
 
 const REFUSED_MESSAGE = 'That sign-in didn’t go through. Please sign in again.'
@@ -121,6 +121,20 @@ test('a redirect with another state is refused without an exchange', async () =>
   await deliverLink(app, `/auth/callback?code=${app.server.issueSignInCode()}&state=other`)
 
   expect(tokenRequests).toEqual([])
+  expect(screen.getByText(REFUSED_MESSAGE)).toBeOnTheScreen()
+})
+
+test('a redirect from the previous firm’s page is refused after Change firm', async () => {
+  const { app, openSignIn } = await renderSignIn()
+  openSignIn.mockResolvedValue(null)
+  await pressButton(app, 'Sign in')
+  app.server.state.firm.firmId = 'southgate'
+  await pressButton(app, 'Change firm')
+  await findFirm(app, 'southgate')
+  await pressButton(app, 'Continue to sign in')
+
+  await deliverLink(app, getCallbackPath(app.createRedirectUrl(getAuthorizationUrl(app))))
+
   expect(screen.getByText(REFUSED_MESSAGE)).toBeOnTheScreen()
 })
 
