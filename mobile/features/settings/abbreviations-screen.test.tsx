@@ -63,6 +63,17 @@ test.each([
   },
 )
 
+test('closing the editor with changes asks before discarding them', async () => {
+  const app = await renderAbbreviations([])
+  await pressButton(app, 'Add abbreviation')
+  await fillField(app, 'Shortcut', 'tcw')
+
+  await pressButton(app, 'Cancel')
+  await pressButton(app, 'Keep editing')
+
+  expect(screen.getByLabelText('Shortcut')).toHaveDisplayValue('tcw')
+})
+
 test('a deletion can be undone', async () => {
   const app = await renderAbbreviations([TELEPHONE])
   await pressButton(app, /^tcw/)
