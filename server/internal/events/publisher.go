@@ -33,15 +33,16 @@ func (p *Publisher) Run(ctx context.Context) {
 	for {
 		select {
 		case <-p.pending.ready:
-			p.sendPending(ctx)
+			p.SendPending(ctx)
 		case <-ctx.Done():
-			p.sendPending(ctx)
+			p.SendPending(ctx)
 			return
 		}
 	}
 }
 
-func (p *Publisher) sendPending(ctx context.Context) {
+// SendPending sends the queued events and waits. A one-shot command calls it instead of Run.
+func (p *Publisher) SendPending(ctx context.Context) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), notifyTimeout)
 	defer cancel()
 	if err := Notify(ctx, p.db, p.pending.takeItems()...); err != nil {

@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
@@ -44,4 +45,10 @@ func GetFirm(ctx context.Context, db *gorm.DB, id string) (Firm, error) {
 		return Firm{}, fmt.Errorf("load firm %s: %w", id, err)
 	}
 	return firm, nil
+}
+
+// LockFirm returns the firm and holds its row lock until tx ends, which orders changes to its codes,
+// people and settings. The lock does not block foreign key checks, so phones keep syncing.
+func LockFirm(tx *gorm.DB, id string) (Firm, error) {
+	return GetFirm(tx.Statement.Context, tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), id)
 }

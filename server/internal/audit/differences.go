@@ -1,0 +1,44 @@
+package audit
+
+import (
+	"fmt"
+	"reflect"
+)
+
+// Difference is one changed field, in an administrator's words. Old and New are both empty for a
+// field whose values are too long to record.
+type Difference struct {
+	Label string `json:"label"`
+	Old   string `json:"old"`
+	New   string `json:"new"`
+}
+
+// Differences is the "differences" value of an event's Details.
+type Differences []Difference
+
+// Compare records the field label with both values, if they differ.
+func (d *Differences) Compare(label string, oldValue, newValue any) {
+	if difference := (Difference{label, formatValue(oldValue), formatValue(newValue)}); difference.Old != difference.New {
+		*d = append(*d, difference)
+	}
+}
+
+// CompareWithoutValues records only the field label, if the values differ.
+func (d *Differences) CompareWithoutValues(label string, oldValue, newValue any) {
+	if formatValue(oldValue) != formatValue(newValue) {
+		*d = append(*d, Difference{Label: label})
+	}
+}
+
+func formatValue(value any) string {
+	dereferenced := reflect.Indirect(reflect.ValueOf(value))
+	switch {
+	case !dereferenced.IsValid() || value == "":
+		return "none"
+	case value == true:
+		return "yes"
+	case value == false:
+		return "no"
+	}
+	return fmt.Sprint(dereferenced)
+}
