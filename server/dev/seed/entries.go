@@ -61,7 +61,7 @@ func (t timekeeper) addEntry(ctx context.Context, service *entries.Service, date
 	_, err = service.RejectEntries(ctx, entries.Rejection{
 		FirmID: t.principal.Firm.ID,
 		Actor:  audit.Actor{Label: "Billing system"},
-		Keys:   []entries.Key{{UserID: t.principal.User.ID, ID: id}},
+		Keys:   []entries.Key{{UserID: t.principal.User.ID, ID: id, ReleaseNumber: 1}},
 		Reason: template.rejectReason,
 	})
 	return err

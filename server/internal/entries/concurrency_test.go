@@ -84,7 +84,7 @@ func TestRejectionsThatNameUsersInOppositeOrderDoNotDeadlock(t *testing.T) {
 	for range 20 {
 		colleague, entry := h.addColleague(), h.BuildTimeEntry()
 		colleague.syncEntry(releaseAction, 0, entry)
-		key := entries.Key{UserID: colleague.User.ID, ID: entry.ID}
+		key := entries.Key{UserID: colleague.User.ID, ID: entry.ID, ReleaseNumber: 1}
 		forward.Keys = append(forward.Keys, key)
 		backward.Keys = slices.Insert(backward.Keys, 0, key)
 	}

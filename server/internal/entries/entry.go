@@ -31,6 +31,8 @@ type Entry struct {
 	CreatedAt       time.Time
 	UpdatedAt       time.Time `gorm:"autoUpdateTime:false"`
 	ReleasedAt      *time.Time
+	// ExportBatchNumber is the batch that holds the latest release. An edit resets it.
+	ExportBatchNumber *int
 }
 
 func (e *Entry) toAPI(lookup rules.CodeLookup) (api.Entry, error) {

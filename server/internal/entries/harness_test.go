@@ -87,7 +87,7 @@ func (h *harness) buildReleases(count, minutes int) []api.EntryMutation {
 func (h *harness) buildRejection(ids ...uuid.UUID) entries.Rejection {
 	rejection := entries.Rejection{FirmID: h.Firm.ID, Actor: audit.Actor{Label: "Billing"}, Reason: "Too vague"}
 	for _, id := range ids {
-		rejection.Keys = append(rejection.Keys, entries.Key{UserID: h.User.ID, ID: id})
+		rejection.Keys = append(rejection.Keys, entries.Key{UserID: h.User.ID, ID: id, ReleaseNumber: 1})
 	}
 	return rejection
 }

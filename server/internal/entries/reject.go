@@ -25,10 +25,12 @@ const (
 	MaxRejectCount        = 1000
 )
 
-// Key identifies an entry within a firm. An id alone is unique only for one user.
+// Key identifies one release of an entry. An id alone is unique only for one user, and a
+// correction keeps its id.
 type Key struct {
-	UserID uuid.UUID
-	ID     uuid.UUID
+	UserID        uuid.UUID
+	ID            uuid.UUID
+	ReleaseNumber int
 }
 
 // Rejection returns released entries to their authors.
@@ -39,12 +41,12 @@ type Rejection struct {
 	Reason string
 }
 
-// RejectEntries rejects those of rejection.Keys that are released entries of the firm, and returns
-// them. It ignores other keys, so a repeated request changes nothing.
+// RejectEntries rejects those of rejection.Keys that are current releases of the firm, and returns
+// their entries. It ignores other keys, so a repeated request cannot reject a correction.
 func (s *Service) RejectEntries(ctx context.Context, rejection Rejection) ([]Entry, error) {
 	rejection.Reason = strings.TrimSpace(rejection.Reason)
 	if rejection.Reason == "" || rules.CheckText(rejection.Reason, MaxRejectReasonLength) != nil {
-		return nil, apperror.New(api.ErrorReasonInvalidRequest, "reason must be text of 1 to %d characters", MaxRejectReasonLength)
+		return nil, apperror.FieldErrors{"reason": fmt.Sprintf("Enter a reason of up to %d characters.", MaxRejectReasonLength)}
 	}
 	if len(rejection.Keys) > MaxRejectCount {
 		return nil, apperror.New(api.ErrorReasonInvalidRequest, "at most %d entries can be rejected at once", MaxRejectCount)
@@ -53,7 +55,13 @@ func (s *Service) RejectEntries(ctx context.Context, rejection Rejection) ([]Ent
 	var rejected []Entry
 	now := s.clock.Now()
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if err := LockReleasedEntries(tx, rejection.FirmID); err != nil {
+			return err
+		}
 		if rejected, err = rejectReleasedEntries(tx, rejection, now); err != nil || len(rejected) == 0 {
+			return err
+		}
+		if err := queueReversals(tx, rejected); err != nil {
 			return err
 		}
 		entryIDs := make([]uuid.UUID, len(rejected))
@@ -79,10 +87,10 @@ func (s *Service) RejectEntries(ctx context.Context, rejection Rejection) ([]Ent
 
 func rejectReleasedEntries(tx *gorm.DB, rejection Rejection, now time.Time) ([]Entry, error) {
 	var requestedUserIDs []uuid.UUID
-	entryIDsByUser := map[uuid.UUID][]uuid.UUID{}
+	releasesByUser := map[uuid.UUID][][]any{}
 	for _, key := range rejection.Keys {
 		requestedUserIDs = append(requestedUserIDs, key.UserID)
-		entryIDsByUser[key.UserID] = append(entryIDsByUser[key.UserID], key.ID)
+		releasesByUser[key.UserID] = append(releasesByUser[key.UserID], []any{key.ID, key.ReleaseNumber})
 	}
 	// Counters are taken in id order, so that two rejections cannot deadlock.
 	var userIDs []uuid.UUID
@@ -100,7 +108,7 @@ func rejectReleasedEntries(tx *gorm.DB, rejection Rejection, now time.Time) ([]E
 		}
 		var updated []Entry
 		err = tx.Model(&updated).Clauses(clause.Returning{}).
-			Where("user_id = ? AND id IN ? AND status = 'released'", userID, entryIDsByUser[userID]).
+			Where("user_id = ? AND (id, release_count) IN ? AND status = 'released'", userID, releasesByUser[userID]).
 			Updates(map[string]any{
 				"status":        api.EntryStatusRejected,
 				"was_rejected":  true,

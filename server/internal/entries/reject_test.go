@@ -111,3 +111,14 @@ func TestReleasingACorrectionCountsASecondRelease(t *testing.T) {
 
 	assert.Equal(t, 2, h.loadEntry(entry.ID).ReleaseCount)
 }
+
+func TestARepeatedRejectionLeavesTheCorrectionReleased(t *testing.T) {
+	h := newHarness(t)
+	entry := h.BuildTimeEntry()
+	h.syncEntry(releaseAction, h.createRejectedEntry(entry), editNarrative(entry, "Corrected"))
+
+	_, err := h.service.RejectEntries(t.Context(), h.buildRejection(entry.ID))
+
+	require.NoError(t, err)
+	assert.Equal(t, api.EntryStatusReleased, h.loadEntry(entry.ID).Status)
+}
