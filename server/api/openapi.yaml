@@ -178,9 +178,175 @@ paths:
       responses:
         '204': { description: The events are recorded. }
         default: { $ref: '#/components/responses/Failure' }
+  /integration/clients:
+    post:
+      operationId: upsertClients
+      tags: [integration]
+      summary: Create or update clients, matched by `number`.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: array
+              maxItems: 5000
+              items: { $ref: '#/components/schemas/ClientUpsert' }
+      responses:
+        '200': { $ref: '#/components/responses/Upserted' }
+        default: { $ref: '#/components/responses/Failure' }
+  /integration/matters:
+    post:
+      operationId: upsertMatters
+      tags: [integration]
+      summary: Create or update matters, matched by `clientNumber` and `number`.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: array
+              maxItems: 5000
+              items: { $ref: '#/components/schemas/MatterUpsert' }
+      responses:
+        '200': { $ref: '#/components/responses/Upserted' }
+        default: { $ref: '#/components/responses/Failure' }
+  /integration/tasks:
+    post:
+      operationId: upsertTasks
+      tags: [integration]
+      summary: Create or update tasks, matched by `code`.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: array
+              maxItems: 5000
+              items: { $ref: '#/components/schemas/LabelledCodeUpsert' }
+      responses:
+        '200': { $ref: '#/components/responses/Upserted' }
+        default: { $ref: '#/components/responses/Failure' }
+  /integration/activity-codes:
+    post:
+      operationId: upsertActivityCodes
+      tags: [integration]
+      summary: Create or update activity codes, matched by `code`.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: array
+              maxItems: 5000
+              items: { $ref: '#/components/schemas/LabelledCodeUpsert' }
+      responses:
+        '200': { $ref: '#/components/responses/Upserted' }
+        default: { $ref: '#/components/responses/Failure' }
+  /integration/expense-codes:
+    post:
+      operationId: upsertExpenseCodes
+      tags: [integration]
+      summary: Create or update expense codes, matched by `code`.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: array
+              maxItems: 5000
+              items: { $ref: '#/components/schemas/ExpenseCodeUpsert' }
+      responses:
+        '200': { $ref: '#/components/responses/Upserted' }
+        default: { $ref: '#/components/responses/Failure' }
+  /integration/batches:
+    post:
+      operationId: createExportBatch
+      tags: [integration]
+      summary: Move every pending reversal and unexported release into the next batch.
+      description: If the response is lost, `listExportBatches` still returns the batch.
+      security: [{ apiKey: [] }]
+      parameters:
+        - name: throughDate
+          in: query
+          description: Leaves entries with a later work date for a later batch.
+          schema: { type: string, format: date }
+      responses:
+        '201':
+          description: The new batch.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ExportBatch' }
+        '204': { description: Nothing is pending. No batch was created. }
+        default: { $ref: '#/components/responses/Failure' }
+    get:
+      operationId: listExportBatches
+      tags: [integration]
+      summary: Page through the firm's batches by number, including those created in the console.
+      security: [{ apiKey: [] }]
+      parameters:
+        - name: after
+          in: query
+          description: The `number` of the last batch received.
+          schema: { type: integer, minimum: 0, maximum: 2147483647, default: 0 }
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 500, default: 100 }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ExportBatchPage' }
+        default: { $ref: '#/components/responses/Failure' }
+  /integration/batches/{number}/rows:
+    get:
+      operationId: listExportRows
+      tags: [integration]
+      summary: Page through the rows of a batch by line number. They never change.
+      security: [{ apiKey: [] }]
+      parameters:
+        - { name: number, in: path, required: true, schema: { type: integer, format: int32 } }
+        - name: after
+          in: query
+          description: The `lineNumber` of the last row received.
+          schema: { type: integer, minimum: 0, maximum: 2147483647, default: 0 }
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 2000, default: 500 }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ExportRowPage' }
+        default: { $ref: '#/components/responses/Failure' }
+  /integration/rejections:
+    post:
+      operationId: rejectEntries
+      tags: [integration]
+      summary: Return released entries to their timekeepers. A repeated request changes nothing.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Rejection' }
+      responses:
+        '200':
+          description: Each requested release is in one of the two lists.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RejectionResult' }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
     sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
+    apiKey: { type: http, scheme: bearer, description: An API key issued in the console. }
   parameters:
     UpdatedSince:
       name: updatedSince
@@ -188,6 +354,13 @@ components:
       description: An opaque `cursor` from an earlier page. Omit it to start from the beginning.
       schema: { type: string, maxLength: 512 }
   responses:
+    Upserted:
+      description: |
+        Every row was applied, in one transaction. An omitted property keeps its stored value.
+        If any row is invalid, the status is 400 and nothing is written.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/UpsertResult' }
     Failure:
       description: The request was refused or failed.
       content:
@@ -698,7 +871,8 @@ components:
         - `refused`: applied as a draft, with `violations`. An unknown code id is stored as null.
         - `unstorable`: not applied, because a value is malformed or past a limit.
         - `version_mismatch`: not applied, because the stored version differs from `baseVersion`.
-          For a timer, the stored action is also the later one.
+          For a timer, the stored action is also the later one. A stop never gets this reason: it
+          applies even over a later resume.
         - `already_released`, `already_deleted`, `already_stopped`: not applied.
       enum:
         - refused
@@ -834,3 +1008,169 @@ components:
           type: array
           maxItems: 200
           items: { $ref: '#/components/schemas/ActivityEvent' }
+
+    ClientUpsert:
+      type: object
+      additionalProperties: false
+      required: [number]
+      properties:
+        number: { type: string }
+        name: { type: string, description: Required for a new client. }
+        open: { type: boolean }
+    MatterUpsert:
+      type: object
+      additionalProperties: false
+      required: [clientNumber, number]
+      properties:
+        clientNumber: { type: string }
+        clientName: { type: string, description: Creates or renames the client. }
+        number: { type: string }
+        name: { type: string, description: Required for a new matter. }
+        open: { type: boolean }
+        billable: { type: boolean }
+        allowedTaskCodes:
+          type: array
+          description: Codes of existing tasks. An empty array allows every task.
+          items: { type: string }
+    LabelledCodeUpsert:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        code: { type: string }
+        label: { type: string, description: Required for a new code. }
+        open: { type: boolean }
+    ExpenseCodeUpsert:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        code: { type: string }
+        label: { type: string, description: Required for a new code. }
+        open: { type: boolean }
+        unitRate: { type: string, description: An empty string removes the rate. }
+        requiresQuantity: { type: boolean }
+    UpsertResult:
+      type: object
+      required: [createdCount, updatedCount, unchangedCount]
+      properties:
+        createdCount: { type: integer }
+        updatedCount: { type: integer }
+        unchangedCount: { type: integer }
+
+    ExportBatch:
+      type: object
+      required:
+        [number, createdAt, createdBy, entryCount, reversalCount, minutes, hours, amount, currency]
+      properties:
+        number: { type: integer, description: Counts from 1 within the firm and has no gaps. }
+        createdAt: { type: string, format: date-time }
+        createdBy: { type: string }
+        entryCount: { type: integer }
+        reversalCount: { type: integer }
+        minutes: { type: integer, description: The sum of the rows' `minutes`. }
+        hours: { type: string, description: Derived from `minutes`. }
+        amount: { type: string, description: The sum of the rows' `amount`. }
+        currency: { type: string }
+    ExportBatchPage:
+      type: object
+      required: [batches, hasMore]
+      properties:
+        batches: { type: array, items: { $ref: '#/components/schemas/ExportBatch' } }
+        hasMore: { type: boolean }
+    ReleaseKey:
+      type: object
+      description: Identifies one release. A correction keeps `entryId` and has the next `releaseNumber`.
+      required: [timekeeperId, entryId, releaseNumber]
+      properties:
+        timekeeperId: { type: string, format: uuid }
+        entryId: { type: string, format: uuid }
+        releaseNumber: { type: integer, minimum: 1, maximum: 2147483647 }
+    ExportRow:
+      description: |
+        A release as it was when its batch was created. A `reversal` repeats an earlier row with
+        `minutes`, `hours`, `quantity` and `amount` negated. Properties of the other kind are null.
+      allOf:
+        - $ref: '#/components/schemas/ReleaseKey'
+        - type: object
+          required:
+            - lineNumber
+            - rowType
+            - kind
+            - date
+            - releasedAt
+            - timekeeperName
+            - timekeeperEmail
+            - clientNumber
+            - clientName
+            - matterNumber
+            - matterName
+            - taskCode
+            - taskLabel
+            - activityCode
+            - activityLabel
+            - expenseCode
+            - expenseLabel
+            - billable
+            - narrative
+            - udf
+            - minutes
+            - hours
+            - quantity
+            - unitRate
+            - amount
+            - currency
+            - rejectReason
+          properties:
+            lineNumber: { type: integer }
+            rowType: { type: string, enum: [entry, reversal] }
+            kind: { type: string, enum: [time, expense] }
+            date: { type: string, example: '2027-01-22' }
+            releasedAt: { type: string, format: date-time }
+            timekeeperName: { type: string }
+            timekeeperEmail: { type: string }
+            clientNumber: { type: string }
+            clientName: { type: string }
+            matterNumber: { type: string }
+            matterName: { type: string }
+            taskCode: { type: string, nullable: true }
+            taskLabel: { type: string, nullable: true }
+            activityCode: { type: string, nullable: true }
+            activityLabel: { type: string, nullable: true }
+            expenseCode: { type: string, nullable: true }
+            expenseLabel: { type: string, nullable: true }
+            billable: { type: boolean, description: An expense has the value of its matter. }
+            narrative: { type: string, description: Also the description of an expense. }
+            udf: { type: object, additionalProperties: { type: string } }
+            minutes: { type: integer, nullable: true }
+            hours: { type: string, nullable: true, description: Derived from `minutes`. }
+            quantity: { type: string, nullable: true }
+            unitRate: { type: string, nullable: true }
+            amount: { type: string, nullable: true }
+            currency: { type: string, nullable: true }
+            rejectReason: { type: string, nullable: true, description: Set in a reversal. }
+    ExportRowPage:
+      type: object
+      required: [rows, hasMore]
+      properties:
+        rows: { type: array, items: { $ref: '#/components/schemas/ExportRow' } }
+        hasMore: { type: boolean }
+    Rejection:
+      type: object
+      required: [reason, releases]
+      properties:
+        reason: { type: string, minLength: 1, maxLength: 500, description: Shown on the phone. }
+        releases:
+          type: array
+          minItems: 1
+          maxItems: 1000
+          items: { $ref: '#/components/schemas/ReleaseKey' }
+    RejectionResult:
+      type: object
+      required: [rejected, ignored]
+      properties:
+        rejected: { type: array, items: { $ref: '#/components/schemas/ReleaseKey' } }
+        ignored:
+          type: array
+          description: Releases that are unknown to the firm or were already rejected.
+          items: { $ref: '#/components/schemas/ReleaseKey' }

@@ -5,6 +5,7 @@ import (
 	"tenths/server/internal/codes"
 	"tenths/server/internal/entries"
 	"tenths/server/internal/firms"
+	"tenths/server/internal/integration"
 	"tenths/server/internal/preferences"
 	"tenths/server/internal/settings"
 	"tenths/server/internal/signin"
@@ -17,6 +18,7 @@ type (
 	codesHandler       = codes.Handler
 	entriesHandler     = entries.Handler
 	firmsHandler       = firms.Handler
+	integrationHandler = integration.Handler
 	preferencesHandler = preferences.Handler
 	settingsHandler    = settings.Handler
 	signInHandler      = signin.Handler
@@ -29,6 +31,7 @@ type apiServer struct {
 	*codesHandler
 	*entriesHandler
 	*firmsHandler
+	*integrationHandler
 	*preferencesHandler
 	*settingsHandler
 	*signInHandler
@@ -41,6 +44,7 @@ func newAPIServer(dependencies Dependencies, services services) apiServer {
 		codesHandler:       codes.NewHandler(services.codes),
 		entriesHandler:     entries.NewHandler(services.entries),
 		firmsHandler:       firms.NewHandler(dependencies.DB),
+		integrationHandler: integration.NewHandler(services.codeEditor, services.exports, services.entries),
 		preferencesHandler: preferences.NewHandler(services.preferences),
 		settingsHandler:    settings.NewHandler(services.preferences, false),
 		signInHandler:      signin.NewHandler(services.signIn),

@@ -7,6 +7,7 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
 
+	"tenths/server/internal/apikeys"
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/auth"
 	"tenths/server/internal/web"
@@ -55,6 +56,18 @@ func newSessionAuthenticator(tokens *auth.TokenService) authenticator {
 			return nil
 		}
 		return principal.Firm.CheckLicence()
+	}
+}
+
+func newAPIKeyAuthenticator(keys *apikeys.Service) authenticator {
+	return func(c *gin.Context, _ string) error {
+		principal, err := keys.Authenticate(c.Request.Context(), getBearerToken(c))
+		if err != nil {
+			return err
+		}
+		c.Request = c.Request.WithContext(apikeys.WithPrincipal(c.Request.Context(), principal))
+		web.SetLogIdentity(c, principal.Firm.ID, "api-key:"+principal.Key.ID.String())
+		return nil
 	}
 }
 

@@ -66,6 +66,7 @@ func New(dependencies Dependencies) (*Router, error) {
 
 	err = registerOperations(engine, newAPIServer(dependencies, services), map[string]authenticator{
 		"sessionToken": newSessionAuthenticator(services.tokens),
+		"apiKey":       newAPIKeyAuthenticator(services.apiKeys),
 	})
 	if err != nil {
 		return nil, err

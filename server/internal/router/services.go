@@ -4,11 +4,16 @@ import (
 	"context"
 
 	"tenths/server/internal/activity"
+	"tenths/server/internal/apikeys"
 	"tenths/server/internal/auth"
+	"tenths/server/internal/changes"
 	"tenths/server/internal/codes"
 	"tenths/server/internal/entries"
 	"tenths/server/internal/events"
+	"tenths/server/internal/exports"
+	"tenths/server/internal/overview"
 	"tenths/server/internal/preferences"
+	"tenths/server/internal/review"
 	"tenths/server/internal/signin"
 	"tenths/server/internal/timers"
 )
@@ -22,15 +27,22 @@ type services struct {
 	signIn      *signin.Service
 	preferences *preferences.Service
 	codes       *codes.Service
+	codeEditor  *codes.Editor
 	entries     *entries.Service
 	timers      *timers.Service
 	activity    *activity.Service
+	overview    *overview.Service
+	review      *review.Service
+	exports     *exports.Service
+	apiKeys     *apikeys.Service
 }
 
 func newServices(dependencies Dependencies) services {
 	db, clock := dependencies.DB, dependencies.Clock
 	publisher := events.NewPublisher(db, dependencies.Logger)
 	tokens := auth.NewTokenService(db, clock, dependencies.TokenSecret)
+	committer := changes.NewCommitter(db, clock, publisher)
+	codeEditor := codes.NewEditor(db, committer)
 	return services{
 		publisher:   publisher,
 		hub:         newHub(dependencies, tokens),
@@ -39,9 +51,14 @@ func newServices(dependencies Dependencies) services {
 		signIn:      signin.NewService(db, clock, tokens, publisher),
 		preferences: preferences.NewService(db, publisher),
 		codes:       codes.NewService(db),
+		codeEditor:  codeEditor,
 		entries:     entries.NewService(db, clock, publisher),
 		timers:      timers.NewService(db, publisher),
 		activity:    activity.NewService(db),
+		overview:    overview.NewService(db),
+		review:      review.NewService(db),
+		exports:     exports.NewService(db, clock),
+		apiKeys:     apikeys.NewService(db, clock),
 	}
 }
 

@@ -1,0 +1,93 @@
+package billingpages_test
+
+import (
+	"io"
+	"net/http"
+	"net/url"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/internal/auth"
+	"tenths/server/internal/console"
+	"tenths/server/internal/fixtures"
+)
+
+func TestACreatedBatchIsListedWithItsAuthorAndTotals(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	h.ReleaseEntry(t, h.db, h.BuildExpense())
+
+	h.PostForm(t, "/console/exports", nil)
+
+	assert.Equal(t, []string{"Batch 1 22 Jan 2027, 10:00 · Ada Admin 2 1.0 USD 37.50 CSV XLSX"}, h.readTexts("/console/exports", "tbody tr"))
+}
+
+func TestAThroughDateBeforeAllWorkCreatesNoBatch(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+
+	response := h.PostForm(t, "/console/exports", url.Values{"throughDate": {"2027-01-21"}})
+
+	assert.Equal(t, []string{"No batch was created: every released entry for those dates is already in a batch."}, response.ListTexts(t, ".alert"))
+}
+
+func TestAnInvalidThroughDateCreatesNoBatch(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+
+	response := h.PostForm(t, "/console/exports", url.Values{"throughDate": {"0027-01-22"}})
+
+	assert.Equal(t, []string{"Enter a date from 2000 to 2099.", "No batches yet"}, response.ListTexts(t, ".field-error, .empty-state h2"))
+}
+
+func TestABatchDownloadsAsANamedAttachment(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	h.CreateBatch(t, h.db)
+
+	response := h.GetPage(t, "/console/exports/1/xlsx")
+
+	assert.Equal(t, "attachment; filename=tenths-"+h.Firm.ID+"-batch-0001.xlsx", response.Header.Get("Content-Disposition"))
+}
+
+func TestAnUnknownBatchOrFormatIsNotFound(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	h.CreateBatch(t, h.db)
+
+	for _, path := range []string{"2/csv", "99999999999/csv", "one/csv", "1/pdf"} {
+		assert.Equal(t, http.StatusNotFound, h.GetPage(t, "/console/exports/"+path).Status, path)
+	}
+}
+
+func TestAnotherFirmsBatchIsNeitherListedNorDownloadable(t *testing.T) {
+	h := newHarness(t)
+	other := fixtures.CreateTenant(t, h.db)
+	other.ReleaseTime(t, h.db)
+	other.CreateBatch(t, h.db)
+
+	assert.Empty(t, h.readTexts("/console/exports", "tbody tr"))
+	assert.Equal(t, http.StatusNotFound, h.GetPage(t, "/console/exports/1/csv").Status)
+}
+
+func TestAReadFailureAbortsTheDownloadInsteadOfTruncatingIt(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	fixtures.CopyEntries(t, h.db, 1000)
+	h.CreateBatch(t, h.db)
+	require.NoError(t, h.db.Exec(`UPDATE export_rows SET udf = '"unreadable"' WHERE line_number = 1001`).Error)
+	token, err := h.server.Tokens.IssueToken(t.Context(), auth.AudienceConsole, h.Administrator)
+	require.NoError(t, err)
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, h.server.URL+"/console/exports/1/csv", nil)
+	require.NoError(t, err)
+	request.AddCookie(&http.Cookie{Name: console.SessionCookieName, Value: token.Value})
+
+	response, err := http.DefaultClient.Do(request)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	_, err = io.ReadAll(response.Body)
+
+	assert.ErrorIs(t, err, io.ErrUnexpectedEOF)
+}

@@ -1,0 +1,93 @@
+package billingpages
+
+import (
+	"errors"
+	"fmt"
+	"net/http"
+	"strconv"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/console"
+	"tenths/server/internal/entries"
+	"tenths/server/internal/review"
+)
+
+// submitRejection also receives the list's filters, so that the same page is shown afterwards.
+func (h Handler) submitRejection(c *gin.Context) error {
+	form, list := console.ReadForm(c), console.ReadList(c)
+	list.Filters.Del("entry")
+	list.Filters.Del("reason")
+	keys, err := parseKeys(form.Values["entry"])
+	if err != nil {
+		return err
+	}
+	if len(keys) == 0 {
+		form.Alert = "Select the entries to reject."
+		return h.renderReview(c, http.StatusBadRequest, list, form)
+	}
+
+	rejected, err := h.Entries.RejectEntries(c.Request.Context(), entries.Rejection{
+		FirmID: console.GetFirm(c).ID,
+		Actor:  console.GetActor(c),
+		Keys:   keys,
+		Reason: form.Get("reason"),
+	})
+	if form.AddErrors(err) {
+		return h.renderReview(c, http.StatusBadRequest, list, form)
+	}
+	if err != nil {
+		return err
+	}
+	console.Redirect(c, list.BuildURL("page", form.Get("page")), describeRejection(len(keys), rejected))
+	return nil
+}
+
+func describeRejection(selectedCount int, rejected []entries.Entry) string {
+	var sentences []string
+	if len(rejected) > 0 {
+		sentences = append(sentences, formatEntryCount(len(rejected))+" rejected and returned for correction.")
+	}
+	reversalCount := 0
+	for _, entry := range rejected {
+		if entry.ExportBatchNumber != nil {
+			reversalCount++
+		}
+	}
+	if reversalCount > 0 {
+		sentences = append(sentences, "The next batch will have "+console.FormatQuantity(reversalCount, "reversal", "reversals")+" for this.")
+	}
+	if ignoredCount := selectedCount - len(rejected); ignoredCount > 0 {
+		sentences = append(sentences, formatEntryCount(ignoredCount)+" had already been rejected.")
+	}
+	return strings.Join(sentences, " ")
+}
+
+func formatEntryCount(count int) string {
+	return console.FormatQuantity(count, "entry", "entries")
+}
+
+// formatKey returns the value of a row's checkbox, which parseKeys reads.
+func formatKey(row review.Row) string {
+	return fmt.Sprintf("%s:%s:%d", row.UserID, row.ID, row.ReleaseCount)
+}
+
+func parseKeys(values []string) ([]entries.Key, error) {
+	keys := make([]entries.Key, len(values))
+	for index, value := range values {
+		userPart, rest, _ := strings.Cut(value, ":")
+		entryPart, releasePart, _ := strings.Cut(rest, ":")
+		userID, userErr := uuid.Parse(userPart)
+		entryID, entryErr := uuid.Parse(entryPart)
+		releaseNumber, releaseErr := strconv.ParseInt(releasePart, 10, 32)
+		if err := errors.Join(userErr, entryErr, releaseErr); err != nil {
+			return nil, apperror.New(api.ErrorReasonInvalidRequest, "parse entry key at index %d: %v", index, err)
+		}
+		keys[index] = entries.Key{UserID: userID, ID: entryID, ReleaseNumber: int(releaseNumber)}
+	}
+	return keys, nil
+}

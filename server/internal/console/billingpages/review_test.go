@@ -1,0 +1,117 @@
+package billingpages_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/internal/codes"
+	"tenths/server/internal/fixtures"
+	"tenths/server/internal/users"
+)
+
+// releaseTwoEntries releases "Alder" for the tenant, and "Birch" for another user, client and date.
+func (h harness) releaseTwoEntries() {
+	h.t.Helper()
+	h.ReleaseTime(h.t, h.db, fixtures.WithTime("2027-01-05", 60), fixtures.WithNarrative("Alder"))
+	other := h.Tenant
+	other.User = fixtures.CreateUser(h.t, h.db, h.Firm.ID, func(user *users.User) { user.Name = "Sam O’Neill" })
+	other.Client = fixtures.CreateClient(h.t, h.db, h.Firm.ID, func(client *codes.Client) { client.Number, client.Name = "110234", "Birch Mills" })
+	other.Matter = fixtures.CreateMatter(h.t, h.db, other.Client, func(matter *codes.Matter) { matter.Name = "Sawmill Sale" })
+	other.ReleaseTime(h.t, h.db, fixtures.WithTime("2027-01-06", 120), fixtures.WithNarrative("Birch"))
+}
+
+func TestReviewListsTheFirmsReleasesOfThisMonth(t *testing.T) {
+	h := newHarness(t)
+	h.releaseTwoEntries()
+	h.ReleaseTime(t, h.db, fixtures.WithTime("2026-12-31", 60))
+	h.RejectEntries(t, h.db, h.ReleaseTime(t, h.db))
+	fixtures.CreateTenant(t, h.db).ReleaseTime(t, h.db)
+
+	assert.Equal(t, []string{"Birch", "Alder"}, h.readTexts("/console/review", ".narrative"))
+}
+
+func TestEachReviewFilterSelectsItsEntries(t *testing.T) {
+	h := newHarness(t)
+	h.releaseTwoEntries()
+	h.CreateBatch(t, h.db)
+	h.ReleaseTime(t, h.db, fixtures.WithTime("2026-12-31", 60), fixtures.WithNarrative("December"))
+
+	for query, expected := range map[string][]string{
+		"from=2027-01-06":    {"Birch"},
+		"to=2027-01-05":      {"Alder", "December"},
+		"timekeeper=o'neill": {"Birch"},
+		"client=birch":       {"Birch"},
+		"client=10234":       {"Alder"},
+		"client=1023":        {"Birch", "Alder"},
+		"client=%25":         {},
+		"matter=10234-0017":  {"Alder"},
+		"matter=sale+saw":    {"Birch"},
+		"show=unexported":    {"December"},
+		"show=exported":      {"Birch", "Alder"},
+		"show=time":          {"Birch", "Alder"},
+		"show=expenses":      {},
+		"show=warnings":      {},
+	} {
+		assert.Equal(t, expected, h.readTexts("/console/review?"+query, ".narrative"), query)
+	}
+}
+
+func TestReviewTotalsCoverEveryPage(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	h.ReleaseEntry(t, h.db, h.BuildExpense())
+	fixtures.CopyEntries(t, h.db, 29)
+
+	assert.Equal(t, []string{"30.0", "30.0", "1,125.00", "0 of 60", "51–60 of 60"}, h.readTexts("/console/review?page=2", ".totals dd, .pager p"))
+}
+
+func TestEachGroupingSumsHoursAndLinksToItsEntries(t *testing.T) {
+	h := newHarness(t)
+	h.releaseTwoEntries()
+
+	for group, expected := range map[string][]string{
+		"date":       {"Wed 6 Jan 2027", "2.0", "Tue 5 Jan 2027", "1.0"},
+		"timekeeper": {"Sam O’Neill", "2.0", "Test User", "1.0"},
+		"client":     {"Birch Mills", "2.0", "Alder Logistics", "1.0"},
+		"matter":     {"Sawmill Sale", "2.0", "Harbour Lease Dispute", "1.0"},
+	} {
+		page := h.GetPage(t, "/console/review?group="+group)
+
+		assert.Equal(t, expected, page.ListTexts(t, ".row-link, tbody strong"), group)
+		assert.Equal(t, []string{"Alder"}, h.readTexts(page.FindElements(t, ".row-link").Last().AttrOr("href", ""), ".narrative"), group)
+	}
+}
+
+func TestReviewShowsTheWarningsThatAnEntryWasReleasedWith(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	require.NoError(t, h.db.Exec(`UPDATE entries SET release_warnings = '["block_billing", "vague_wording"]'`).Error)
+
+	assert.Equal(t, []string{"Several tasks in one entry", "Vague wording"}, h.readTexts("/console/review?show=warnings", ".badge"))
+}
+
+func TestAnInvalidPeriodIsExplainedBesideItsField(t *testing.T) {
+	h := newHarness(t)
+
+	for query, expected := range map[string]string{
+		"from=yesterday":                "Enter a date from 2000 to 2099.",
+		"from=2027-01-06&to=2027-01-05": "Enter the From date or a later one.",
+	} {
+		assert.Equal(t, []string{expected}, h.GetPage(t, "/console/review?"+query).ListTexts(t, ".field-error"), query)
+	}
+}
+
+func TestReviewDistinguishesAnEmptyMonthFromNoMatch(t *testing.T) {
+	h := newHarness(t)
+
+	assert.Equal(t, []string{"Nothing released for this month yet"}, h.readTexts("/console/review", ".empty-state h2"))
+	assert.Equal(t, []string{"Nothing matches"}, h.readTexts("/console/review?client=birch", ".empty-state h2"))
+}
+
+func TestAPagePastTheEndRedirectsToTheFirst(t *testing.T) {
+	h := newHarness(t)
+
+	assert.Equal(t, "/console/review?show=unexported", h.GetPage(t, "/console/review?show=unexported&page=2").Header.Get("Location"))
+}

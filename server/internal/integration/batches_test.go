@@ -1,0 +1,87 @@
+package integration_test
+
+import (
+	"fmt"
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"tenths/server/api"
+	"tenths/server/internal/fixtures"
+	"tenths/server/internal/testserver"
+)
+
+func TestCreatingABatchWithNothingPendingAnswers204(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+
+	assert.Equal(t, http.StatusNoContent, h.sendPost("/integration/batches?throughDate=2027-01-21", nil).Status)
+}
+
+func TestBatchesArePagedByNumber(t *testing.T) {
+	h := newHarness(t)
+	for range 3 {
+		h.ReleaseTime(t, h.db)
+		h.CreateBatch(t, h.db)
+	}
+
+	var numbers []int
+	for hasMore := true; hasMore; {
+		page := testserver.DecodeBody[api.ExportBatchPage](t, h.sendGet(fmt.Sprintf("/integration/batches?limit=2&after=%d", len(numbers))))
+		for _, batch := range page.Batches {
+			numbers = append(numbers, batch.Number)
+		}
+		hasMore = page.HasMore
+	}
+
+	assert.Equal(t, []int{1, 2, 3}, numbers)
+}
+
+func TestRowsArePagedByLineNumber(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	fixtures.CopyEntries(t, h.db, 4)
+	h.CreateBatch(t, h.db)
+
+	var lineNumbers []int
+	for hasMore := true; hasMore; {
+		page := testserver.DecodeBody[api.ExportRowPage](t, h.sendGet(fmt.Sprintf("/integration/batches/1/rows?limit=2&after=%d", len(lineNumbers))))
+		for _, row := range page.Rows {
+			lineNumbers = append(lineNumbers, row.LineNumber)
+		}
+		hasMore = page.HasMore
+	}
+
+	assert.Equal(t, []int{1, 2, 3, 4, 5}, lineNumbers)
+}
+
+func TestANarrativeIsNotEscapedInJSON(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db, fixtures.WithNarrative("=1+1"))
+	h.CreateBatch(t, h.db)
+
+	page := testserver.DecodeBody[api.ExportRowPage](t, h.sendGet("/integration/batches/1/rows"))
+
+	assert.Equal(t, "=1+1", page.Rows[0].Narrative)
+}
+
+func TestAKeyCannotReadAnotherFirmsBatch(t *testing.T) {
+	h := newHarness(t)
+	other := fixtures.CreateTenant(t, h.db)
+	other.ReleaseTime(t, h.db)
+	other.CreateBatch(t, h.db)
+
+	assert.JSONEq(t, `{"batches": [], "hasMore": false}`, h.sendGet("/integration/batches").Body)
+	h.sendGet("/integration/batches/1/rows").RequireError(t, http.StatusNotFound, api.ErrorReasonNotFound)
+}
+
+func TestARejectionIgnoresAnotherFirmsRelease(t *testing.T) {
+	h := newHarness(t)
+	key := fixtures.CreateTenant(t, h.db).ReleaseTime(t, h.db)
+	releases := []api.ReleaseKey{{TimekeeperID: key.UserID, EntryID: key.ID, ReleaseNumber: 1}}
+
+	response := h.sendPost("/integration/rejections", api.Rejection{Reason: "Too vague", Releases: releases})
+
+	assert.Equal(t, api.RejectionResult{Rejected: []api.ReleaseKey{}, Ignored: releases}, testserver.DecodeBody[api.RejectionResult](t, response))
+}

@@ -1,0 +1,171 @@
+/* The Review, Export and API keys pages. */
+
+.workspace {
+  /* The height of a field's label, by which a button is offset to align with the input. */
+  --label-offset: calc(var(--text-small) * 1.45 + 6px);
+}
+
+.section-header {
+  align-items: center;
+  row-gap: 12px;
+}
+
+.card-note {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 20px 16px;
+  color: var(--muted);
+}
+
+.totals small {
+  color: var(--muted);
+  font-size: var(--text-small);
+  font-weight: 400;
+}
+
+.pending-totals {
+  border-bottom: 1px solid var(--border);
+}
+
+.row-actions {
+  justify-content: end;
+}
+
+.inline-form {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: start;
+  gap: 12px;
+  padding: 16px;
+}
+
+.inline-form .field {
+  flex: 0 1 22rem;
+}
+
+.review-filters {
+  align-items: start;
+  column-gap: 8px;
+}
+
+.review-filters .input::placeholder {
+  color: var(--muted);
+}
+
+.review-filters a {
+  padding: 12px 4px;
+  font-size: var(--text-small);
+  line-height: 1;
+}
+
+.group-heading {
+  text-transform: capitalize;
+}
+
+.selection {
+  container-type: inline-size;
+}
+
+.selection:not(:has(tbody :checked)) .selection-footer {
+  display: none;
+}
+
+.selection-footer {
+  box-shadow: 0 -8px 16px -12px rgb(0 0 0 / 30%);
+}
+
+.selection-footer .field {
+  flex-grow: 1;
+}
+
+.entry-table td {
+  padding-block: 12px;
+  vertical-align: top;
+  overflow-wrap: anywhere;
+}
+
+.entry-table tbody tr:has(:checked) {
+  background: var(--tint);
+}
+
+.entry-table .select-cell {
+  width: 48px;
+  padding: 0;
+}
+
+.entry-table .select-cell + * {
+  padding-left: 0;
+}
+
+.select-cell label {
+  display: grid;
+  place-items: center;
+  width: 48px;
+  height: 44px;
+  cursor: pointer;
+}
+
+.narrative {
+  white-space: pre-line;
+}
+
+.entry-details span:not(:last-child)::after {
+  content: ' ·';
+}
+
+.badges:has(*) {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+  margin-top: 6px;
+}
+
+@media (width >= 40rem) {
+  .inline-form > .button,
+  .review-filters .button-row {
+    margin-top: var(--label-offset);
+  }
+}
+
+@container (width >= 52rem) {
+  .date-cell {
+    width: 9.5rem;
+  }
+
+  .matter-cell {
+    width: 25%;
+  }
+}
+
+/* Each row becomes a block: the checkbox, then the text, then the hours. */
+@container (width < 52rem) {
+  .entry-table :is(thead, tbody) tr {
+    display: grid;
+    grid-template-columns: 48px minmax(0, 1fr) auto;
+    height: auto;
+  }
+
+  .entry-table thead th:not(.select-cell) {
+    position: absolute;
+    clip-path: inset(50%);
+  }
+
+  .entry-table td:not(.select-cell) {
+    grid-column: 2 / -1;
+    padding: 0 16px 10px 0;
+  }
+
+  .entry-table td:is(.matter-cell, .numeric) {
+    grid-area: 1 / 2;
+    padding-top: 12px;
+  }
+
+  .entry-table td.numeric {
+    grid-column: 3;
+  }
+
+  .entry-table .date-cell small {
+    display: inline;
+  }
+}
