@@ -20,13 +20,15 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactElemen
     (values) => values.kind === 'time' && !isDurationEmpty(values.duration),
   )
   const isDraft = entry !== undefined && isEditableDraft(entry)
+  // A separate timer would leave a draft without hours behind.
+  const startTimer = isTime && !hasHours ? actions.continueDraft : actions.startTimer
 
   const sheetActions: RowAction[] = [
     { label: t('actions.saveAndNew'), icon: 'add-circle-outline', onPress: actions.saveAndNew },
     { label: t('actions.duplicate'), icon: 'copy-outline', onPress: actions.duplicateEntry },
-    { label: t('actions.startTimer'), icon: 'play-outline', onPress: actions.startTimer },
+    { label: t('actions.startTimer'), icon: 'play-outline', onPress: startTimer },
   ]
-  if (isTime && isDraft) {
+  if (hasHours && isDraft) {
     sheetActions.push({
       label: t('actions.continue'),
       icon: 'play-forward-outline',

@@ -73,8 +73,8 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
 
   function startTimerAndLeave(startTimer: (stored: LocalEntry) => Promise<boolean>): void {
     actOnStoredEntry(async (stored) => {
-      const isStarted = await startTimer(stored)
-      return isStarted ? () => router.dismissTo('/') : undefined
+      // Not returned as the exit: an unsaved editor beneath this one can cancel the navigation.
+      if (await startTimer(stored)) router.dismissTo('/')
     })
   }
 

@@ -1,6 +1,9 @@
-import type { EntryInput } from '@tenths/api-client'
+import type { EntryInput, FirmSettings } from '@tenths/api-client'
+import type { CodeLookup } from '@/features/codes/code-lookup'
+import { findUsableTaskId } from '@/features/codes/code-selection'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { getEntryText } from './entry-text'
+import { checkUdf, getUdfValue, listUdfDefs } from './udf-rules'
 
 const MAX_RECENT_TEXT_COUNT = 8
 
@@ -8,6 +11,34 @@ export interface LastUsedValues {
   taskId: string | null
   activityCodeId: string | null
   udf: EntryInput['udf']
+}
+
+export interface SuggestionContext {
+  firm: FirmSettings
+  codes: CodeLookup
+  entries: readonly LocalEntry[]
+  defaultTaskId: string | null
+}
+
+/** Returns the values last used on `matterId` that are still valid, or else the default task. */
+export function suggestValues(
+  { kind, matterId }: Pick<EntryInput, 'kind' | 'matterId'>,
+  { firm, codes, entries, defaultTaskId }: SuggestionContext,
+): LastUsedValues {
+  const lastUsed = findLastUsedValues(entries, matterId, kind)
+  const activity = codes.getActivityCode(lastUsed?.activityCodeId ?? null)
+
+  const lastUdf = lastUsed?.udf ?? {}
+  const udf: LastUsedValues['udf'] = {}
+  for (const definition of listUdfDefs(firm, kind)) {
+    const value = getUdfValue(lastUdf, definition.key)
+    if (value && !checkUdf(definition, lastUdf)) udf[definition.key] = value
+  }
+  return {
+    taskId: findUsableTaskId([lastUsed?.taskId, defaultTaskId], codes.getMatter(matterId), codes),
+    activityCodeId: activity?.open ? activity.id : null,
+    udf,
+  }
 }
 
 /** Returns the codes and user-defined fields of the newest entry on `matterId`. */

@@ -1,6 +1,5 @@
-import { applyCodeChange, findUsableTaskId, type CodeChange } from '@/features/codes/code-selection'
-import { findLastUsedValues, type LastUsedValues } from '@/features/rules/last-used'
-import { checkUdf, getUdfValue, listUdfDefs } from '@/features/rules/udf-rules'
+import { applyCodeChange, type CodeChange } from '@/features/codes/code-selection'
+import { suggestValues } from '@/features/rules/last-used'
 import type { FormContext } from './form-context'
 import { formatRateInput, type ExpenseFormValues, type FormValues } from './form-values'
 
@@ -23,8 +22,9 @@ export function changeClientOrMatter<Values extends FormValues>(
   )
   if (matterId === values.matterId) return { ...values, clientId }
 
-  const previous = suggestValues(values, context)
-  const next = suggestValues({ ...values, matterId }, context)
+  const entries = context.entries.filter((entry) => entry.id !== values.id)
+  const previous = suggestValues(values, { ...context, entries })
+  const next = suggestValues({ ...values, matterId }, { ...context, entries })
   const chosenUdf = Object.entries(values.udf).filter(([key, value]) => value !== previous.udf[key])
   const udf = { ...next.udf, ...Object.fromEntries(chosenUdf) }
   if (values.kind === 'expense') return { ...values, clientId, matterId, udf }
@@ -59,25 +59,5 @@ export function changeExpenseCode(
     expenseCodeId,
     quantity: code?.requiresQuantity === false ? '1' : values.quantity,
     unitRate: code?.unitRate ? formatRateInput(code.unitRate, decimalSeparator) : typedRate,
-  }
-}
-
-/** Returns the last-used values of the form's matter that are still valid. */
-function suggestValues({ id, kind, matterId }: FormValues, context: FormContext): LastUsedValues {
-  const { codes, firm, entries, defaultTaskId } = context
-  const otherEntries = entries.filter((entry) => entry.id !== id)
-  const lastUsed = findLastUsedValues(otherEntries, matterId, kind)
-  const activity = codes.getActivityCode(lastUsed?.activityCodeId ?? null)
-
-  const lastUdf = lastUsed?.udf ?? {}
-  const udf: LastUsedValues['udf'] = {}
-  for (const definition of listUdfDefs(firm, kind)) {
-    const value = getUdfValue(lastUdf, definition.key)
-    if (value && !checkUdf(definition, lastUdf)) udf[definition.key] = value
-  }
-  return {
-    taskId: findUsableTaskId([lastUsed?.taskId, defaultTaskId], codes.getMatter(matterId), codes),
-    activityCodeId: activity?.open ? activity.id : null,
-    udf,
   }
 }

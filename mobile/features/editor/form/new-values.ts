@@ -1,7 +1,6 @@
 import type { EntryInput } from '@tenths/api-client'
 import { findUsableTaskId } from '@/features/codes/code-selection'
 import type { WorkDate } from '@/lib/work-date'
-import { changeClientOrMatter } from './code-changes'
 import type { FormContext } from './form-context'
 import { convertToFormValues, type FormValues } from './form-values'
 
@@ -9,24 +8,18 @@ export interface NewEntryOptions {
   id: string
   kind: EntryInput['kind']
   date: WorkDate
-  matterId?: string
   /** The entry to duplicate. */
   original?: EntryInput
 }
 
 /** Returns the values that the editor of a new entry starts with. */
 export function createNewValues(options: NewEntryOptions, context: FormContext): FormValues {
-  const { id, date, matterId = null, original } = options
-  if (original) {
-    // A duplicate repeats the billed hours, not the seconds that the original's timer measured.
-    const source = original.kind === 'time' ? { ...original, unroundedSeconds: null } : original
-    return { ...copyValues(convertToFormValues(source, context.decimalSeparator), id), date }
-  }
+  const { id, date, original } = options
+  if (!original) return createEmptyValues(options, context)
 
-  const values = createEmptyValues(options, context)
-  return context.codes.getMatter(matterId)
-    ? changeClientOrMatter(values, { matterId }, context)
-    : values
+  // A duplicate repeats the billed hours, not the seconds that the original's timer measured.
+  const source = original.kind === 'time' ? { ...original, unroundedSeconds: null } : original
+  return { ...copyValues(convertToFormValues(source, context.decimalSeparator), id), date }
 }
 
 /** Returns `values` as those of another entry. A timer and a receipt each belong to one entry. */
