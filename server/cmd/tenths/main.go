@@ -32,6 +32,10 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(
 		newServeCommand(),
 		newMigrateCommand(),
+		newCreateFirmCommand(),
+		newSetLicenceCommand(),
+		newImportCodesCommand(),
+		newIssuePasswordLinkCommand(),
 		newResetSyncCommand(),
 	)
 	return root

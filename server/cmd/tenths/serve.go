@@ -19,8 +19,8 @@ func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
 		Short: "Run the HTTP server",
-		Long: "Runs the HTTP server until SIGINT or SIGTERM. It requires DATABASE_URL, TOKEN_SECRET, and either\n" +
-			"TLS_CERT_FILE with TLS_KEY_FILE, or TLS_PROXIES. PORT, LISTEN_HOST and LOG_LEVEL are optional.",
+		Long: "Runs the HTTP server until SIGINT or SIGTERM. It requires DATABASE_URL, TOKEN_SECRET, PUBLIC_URL, and\n" +
+			"either TLS_CERT_FILE with TLS_KEY_FILE, or TLS_PROXIES. PORT, LISTEN_HOST and LOG_LEVEL are optional.",
 		Args: cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			settings, err := config.LoadServer()
@@ -42,6 +42,7 @@ func runServer(command *cobra.Command, settings config.Server, db *gorm.DB) erro
 		Logger:            slog.New(slog.NewJSONHandler(command.OutOrStdout(), &slog.HandlerOptions{Level: settings.LogLevel})),
 		TokenSecret:       []byte(settings.TokenSecret),
 		IsRedirectAllowed: signin.IsAppRedirect,
+		PublicURL:         settings.Public.URL,
 		TrustedProxies:    settings.TLSProxies,
 	})
 	if err != nil {

@@ -50,6 +50,7 @@ func startServeCommand(t *testing.T) string {
 	t.Setenv("DATABASE_URL", testdb.Create(t))
 	t.Setenv("TOKEN_SECRET", rand.Text()+rand.Text())
 	t.Setenv("LISTEN_HOST", "127.0.0.1")
+	t.Setenv("PUBLIC_URL", "https://tenths.example")
 	t.Setenv("PORT", "0")
 	logReader, logWriter := io.Pipe()
 	defer logReader.Close()

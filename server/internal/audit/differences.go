@@ -23,9 +23,10 @@ func (d *Differences) Compare(label string, oldValue, newValue any) {
 	}
 }
 
-// CompareWithoutValues records only the field label, if the values differ.
+// CompareWithoutValues records only the field label, if two collections of strings differ.
+// They are compared as text, so that a nil collection equals an empty one.
 func (d *Differences) CompareWithoutValues(label string, oldValue, newValue any) {
-	if formatValue(oldValue) != formatValue(newValue) {
+	if fmt.Sprintf("%q", oldValue) != fmt.Sprintf("%q", newValue) {
 		*d = append(*d, Difference{Label: label})
 	}
 }

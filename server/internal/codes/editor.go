@@ -3,6 +3,8 @@ package codes
 import (
 	"context"
 
+	"golang.org/x/text/language"
+	"golang.org/x/text/message"
 	"gorm.io/gorm"
 
 	"tenths/server/internal/audit"
@@ -21,6 +23,8 @@ type Batch struct {
 	FileName string
 	// IsCreateOnly refuses an input that matches a stored code.
 	IsCreateOnly bool
+	// IsNameRequired refuses an empty Name, instead of keeping the stored one.
+	IsNameRequired bool
 }
 
 // Result counts the effects of a batch. The client counts are those of a batch of matters.
@@ -32,6 +36,16 @@ type Result struct {
 // HasChanges reports whether the batch differs from the stored codes.
 func (r Result) HasChanges() bool {
 	return r != Result{UnchangedCount: r.UnchangedCount}
+}
+
+// String summarises the result in an administrator's words.
+func (r Result) String() string {
+	printer := message.NewPrinter(language.English)
+	summary := printer.Sprintf("%d added, %d updated, %d unchanged", r.CreatedCount, r.UpdatedCount, r.UnchangedCount)
+	if r.CreatedClientCount+r.RenamedClientCount > 0 {
+		summary += printer.Sprintf("; clients: %d added, %d renamed", r.CreatedClientCount, r.RenamedClientCount)
+	}
+	return summary
 }
 
 // Editor is how the console, imports and the integration API change a firm's codes.

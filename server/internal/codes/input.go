@@ -64,12 +64,17 @@ func (e *InputErrors) Add(rowNumber int, field Field, message string) {
 	}
 }
 
+// SortByRow orders the errors by row number.
+func (e InputErrors) SortByRow() {
+	slices.SortStableFunc(e, func(left, right InputError) int { return cmp.Compare(left.RowNumber, right.RowNumber) })
+}
+
 // ToError returns the errors in row order, or nil if there are none.
 func (e InputErrors) ToError() error {
 	if len(e) == 0 {
 		return nil
 	}
-	slices.SortStableFunc(e, func(left, right InputError) int { return cmp.Compare(left.RowNumber, right.RowNumber) })
+	e.SortByRow()
 	return e
 }
 

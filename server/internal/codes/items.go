@@ -45,6 +45,17 @@ type ItemCounts struct {
 	TotalCount, OpenCount, ClosedCount int
 }
 
+// SelectCount returns the count of the codes that an ItemFilter with this IsOpen selects.
+func (c ItemCounts) SelectCount(isOpen *bool) int {
+	switch {
+	case isOpen == nil:
+		return c.TotalCount
+	case *isOpen:
+		return c.OpenCount
+	}
+	return c.ClosedCount
+}
+
 // itemQuery reads one type of code as Item rows.
 type itemQuery struct {
 	rows                       *gorm.DB

@@ -82,7 +82,9 @@ func (p *plan) addInput(input *Input) {
 func (p *plan) applyInput(input *Input, stored *Code) *Code {
 	hasRate := input.UnitRate != nil && *input.UnitRate != ""
 	code := *cmp.Or(stored, &Code{Number: input.Number, IsOpen: true, IsBillable: true, RequiresQuantity: hasRate})
-	code.Name = cmp.Or(input.Name, code.Name)
+	if input.Name != "" || p.batch.IsNameRequired {
+		code.Name = input.Name
+	}
 	assignIfPresent(&code.IsOpen, input.IsOpen)
 	assignIfPresent(&code.IsBillable, input.IsBillable)
 	assignIfPresent(&code.RequiresQuantity, input.RequiresQuantity)

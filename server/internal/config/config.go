@@ -5,7 +5,9 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net/url"
 	"slices"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -20,9 +22,16 @@ type Database struct {
 	URL string `env:"DATABASE_URL,notEmpty"`
 }
 
+// Public is the configuration of the commands that build links.
+type Public struct {
+	// URL is the origin at which browsers reach the server.
+	URL url.URL `env:"PUBLIC_URL,notEmpty"`
+}
+
 // Server is the configuration of `tenths serve`.
 type Server struct {
 	Database Database
+	Public   Public
 	// Host is the address to bind. Empty selects every interface.
 	Host        string `env:"LISTEN_HOST"`
 	Port        string `env:"PORT" envDefault:"8080"`
@@ -39,13 +48,29 @@ func LoadDatabase() (Database, error) {
 	return env.ParseAs[Database]()
 }
 
+// LoadPublicURL reads and validates PUBLIC_URL.
+func LoadPublicURL() (url.URL, error) {
+	public, err := env.ParseAs[Public]()
+	if err != nil {
+		return url.URL{}, err
+	}
+	return public.URL, public.validateURL()
+}
+
+func (p Public) validateURL() error {
+	if p.URL.Host == "" || strings.TrimSuffix(p.URL.String(), "/") != "https://"+p.URL.Host {
+		return errors.New("PUBLIC_URL must be an https origin with no path, such as https://time.example.com")
+	}
+	return nil
+}
+
 // LoadServer reads and validates the Server configuration.
 func LoadServer() (Server, error) {
 	server, err := env.ParseAs[Server]()
 	if err != nil {
 		return Server{}, err
 	}
-	return server, errors.Join(validateTokenSecret(server.TokenSecret), server.validateTLS())
+	return server, errors.Join(validateTokenSecret(server.TokenSecret), server.validateTLS(), server.Public.validateURL())
 }
 
 func validateTokenSecret(secret string) error {

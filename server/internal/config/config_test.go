@@ -18,6 +18,7 @@ func loadServer(t *testing.T, overrides environment) (config.Server, error) {
 	variables := environment{
 		"DATABASE_URL":  "postgres://localhost/tenths",
 		"TOKEN_SECRET":  "0123456789abcdef0123456789abcdef",
+		"PUBLIC_URL":    "https://tenths.example",
 		"TLS_CERT_FILE": "certificate.pem",
 		"TLS_KEY_FILE":  "key.pem",
 		"TLS_PROXIES":   "",
@@ -54,6 +55,9 @@ func TestUnsafeConfigurationIsRefusedByVariableName(t *testing.T) {
 		"short secret":            {environment{"TOKEN_SECRET": "0123456789abcdef0123456789abcde"}, "TOKEN_SECRET"},
 		"repetitive secret":       {environment{"TOKEN_SECRET": strings.Repeat("changeme", 8)}, "TOKEN_SECRET"},
 		"certificate without key": {environment{"TLS_KEY_FILE": ""}, "TLS_KEY_FILE"},
+		"no public URL":           {environment{"PUBLIC_URL": ""}, "PUBLIC_URL"},
+		"plain HTTP public URL":   {environment{"PUBLIC_URL": "http://tenths.example"}, "PUBLIC_URL"},
+		"public URL with a path":  {environment{"PUBLIC_URL": "https://tenths.example/time"}, "PUBLIC_URL"},
 		"no TLS":                  {environment{"TLS_CERT_FILE": "", "TLS_KEY_FILE": ""}, "TLS_PROXIES"},
 	}
 	for name, testCase := range cases {

@@ -1,0 +1,106 @@
+package imports
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+
+	"golang.org/x/text/unicode/norm"
+
+	"tenths/server/internal/codes"
+)
+
+var (
+	trueWords  = []string{"yes", "y", "true", "t", "1"}
+	falseWords = []string{"no", "n", "false", "f", "0"}
+
+	trueWordsByField = map[codes.Field][]string{
+		codes.FieldOpen:     {"open", "o", "active"},
+		codes.FieldBillable: {"billable"},
+	}
+	falseWordsByField = map[codes.Field][]string{
+		codes.FieldOpen:     {"closed", "c", "inactive", "archived"},
+		codes.FieldBillable: {"non-billable", "nonbillable", "non billable", "not billable"},
+	}
+
+	invisibleCharacterRemover = strings.NewReplacer("\uFEFF", "", "\u200B", "")
+)
+
+// normalizeCells collapses each cell's whitespace, and drops the empty cells that end the row.
+func normalizeCells(cells []string) []string {
+	length := 0
+	for index, cell := range cells {
+		cell = strings.Join(strings.Fields(invisibleCharacterRemover.Replace(norm.NFC.String(cell))), " ")
+		// Systems export ="0017" so that Excel keeps the leading zeros.
+		if text, isFormula := strings.CutPrefix(cell, `="`); isFormula && strings.HasSuffix(text, `"`) {
+			cell = strings.TrimSuffix(text, `"`)
+		}
+		if cells[index] = cell; cell != "" {
+			length = index + 1
+		}
+	}
+	return cells[:length]
+}
+
+// rowParser converts rows to inputs, and collects the errors of their cells.
+type rowParser struct {
+	header  []string
+	mapping Mapping
+	errors  codes.InputErrors
+}
+
+func (p *rowParser) parseRow(row row) codes.Input {
+	if len(row.cells) > len(p.header) {
+		p.errors.Add(row.number, "", fmt.Sprintf(
+			"The row has %d values but the header has %d. Give every column a header, and put quotes around a value that contains a comma.",
+			len(row.cells), len(p.header)))
+	}
+	input := codes.Input{
+		RowNumber:        row.number,
+		ClientNumber:     p.getCell(row.cells, codes.FieldClientNumber),
+		ClientName:       p.getCell(row.cells, codes.FieldClientName),
+		Number:           p.getCell(row.cells, codes.FieldNumber),
+		Name:             p.getCell(row.cells, codes.FieldName),
+		IsOpen:           p.parseBoolean(row, codes.FieldOpen, "Open or Closed"),
+		IsBillable:       p.parseBoolean(row, codes.FieldBillable, "Yes or No"),
+		RequiresQuantity: p.parseBoolean(row, codes.FieldRequiresQuantity, "Yes or No"),
+	}
+	if p.mapping.hasField(codes.FieldAllowedTaskCodes) {
+		input.AllowedTaskCodes = new(splitList(p.getCell(row.cells, codes.FieldAllowedTaskCodes)))
+	}
+	if p.mapping.hasField(codes.FieldUnitRate) {
+		input.UnitRate = new(selectRateText(p.getCell(row.cells, codes.FieldUnitRate), p.getCell(row.unformattedCells, codes.FieldUnitRate)))
+	}
+	return input
+}
+
+func (p *rowParser) getCell(cells []string, field codes.Field) string {
+	if index, isMapped := p.mapping[field]; isMapped && index >= 0 && index < len(cells) {
+		return cells[index]
+	}
+	return ""
+}
+
+// parseBoolean returns nil for an empty cell.
+func (p *rowParser) parseBoolean(row row, field codes.Field, expectedWords string) *bool {
+	cell := p.getCell(row.cells, field)
+	switch word := strings.ToLower(cell); {
+	case slices.Contains(trueWords, word) || slices.Contains(trueWordsByField[field], word):
+		return new(true)
+	case slices.Contains(falseWords, word) || slices.Contains(falseWordsByField[field], word):
+		return new(false)
+	case word != "":
+		p.errors.Add(row.number, field, fmt.Sprintf("%.40s is “%.40s”. Use %s.", p.getCell(p.header, field), cell, expectedWords))
+	}
+	return nil
+}
+
+func splitList(cell string) []string {
+	items := []string{}
+	for item := range strings.FieldsFuncSeq(cell, func(character rune) bool { return strings.ContainsRune(",;|", character) }) {
+		if item = strings.TrimSpace(item); item != "" {
+			items = append(items, item)
+		}
+	}
+	return items
+}

@@ -1,0 +1,91 @@
+package imports
+
+import (
+	"fmt"
+	"regexp"
+	"strconv"
+	"strings"
+
+	"github.com/shopspring/decimal"
+
+	"tenths/server/internal/codes"
+)
+
+// A spreadsheet stores binary floats, of which only 15 significant digits are meant.
+const spreadsheetPrecision = 15
+
+// notation is a way to write a number.
+type notation struct {
+	pattern  *regexp.Regexp
+	replacer *strings.Replacer
+}
+
+var (
+	pointNotation = notation{regexp.MustCompile(`^([1-9]\d{0,2}(,\d{3}){1,6}|\d{0,20})(\.\d{1,20})?$`), strings.NewReplacer(",", "")}
+	commaNotation = notation{regexp.MustCompile(`^([1-9]\d{0,2}(\.\d{3}){1,6}|\d{0,20})(,\d{1,20})?$`), strings.NewReplacer(".", "", ",", ".")}
+
+	// A currency's symbol or code, or a space or apostrophe between thousands.
+	decorationPattern = regexp.MustCompile(`^[A-Z]{3}|[A-Z]{3}$|[\p{Sc} '’]`)
+)
+
+func (n notation) parseNumber(text string) (number string, isValid bool) {
+	text = decorationPattern.ReplaceAllString(text, "")
+	if !n.pattern.MatchString(text) {
+		return "", false
+	}
+	value, err := decimal.NewFromString(n.replacer.Replace(text))
+	return value.String(), err == nil
+}
+
+// selectRateText prefers a spreadsheet's stored number, because its format can show 0.655 as 0.66.
+func selectRateText(formatted, unformatted string) string {
+	number, err := strconv.ParseFloat(unformatted, 64)
+	if err != nil {
+		return formatted
+	}
+	return strconv.FormatFloat(number, 'g', spreadsheetPrecision, 64)
+}
+
+// normalizeRates rewrites each unit rate with a decimal point. A rate such as 1,250 is valid in both
+// notations, so it follows the file's other rates. If they do not decide, only a point is trusted.
+func normalizeRates(inputs []codes.Input) codes.InputErrors {
+	var inputErrors codes.InputErrors
+	usesPoint, usesComma := findNotations(inputs)
+	for _, input := range inputs {
+		if input.UnitRate == nil || *input.UnitRate == "" {
+			continue
+		}
+		text := *input.UnitRate
+		pointNumber, isPoint := pointNotation.parseNumber(text)
+		commaNumber, isComma := commaNotation.parseNumber(text)
+		message := "isn’t a number. Use a figure such as 0.655."
+		if isPoint && isComma && pointNumber != commaNumber {
+			isPoint = !usesComma && (usesPoint || strings.Contains(text, "."))
+			isComma = usesComma && !usesPoint
+			message = fmt.Sprintf("could mean %s or %s. Write it without a thousands separator, or with 4 decimal places.", pointNumber, commaNumber)
+		}
+		switch {
+		case isPoint:
+			*input.UnitRate = pointNumber
+		case isComma:
+			*input.UnitRate = commaNumber
+		default:
+			*input.UnitRate = ""
+			inputErrors.Add(input.RowNumber, codes.FieldUnitRate, fmt.Sprintf("The unit rate “%.40s” %s", text, message))
+		}
+	}
+	return inputErrors
+}
+
+// findNotations reports the notations of the rates that are valid in only one.
+func findNotations(inputs []codes.Input) (usesPoint, usesComma bool) {
+	for _, input := range inputs {
+		if input.UnitRate != nil {
+			_, isPoint := pointNotation.parseNumber(*input.UnitRate)
+			_, isComma := commaNotation.parseNumber(*input.UnitRate)
+			usesPoint = usesPoint || isPoint && !isComma
+			usesComma = usesComma || isComma && !isPoint
+		}
+	}
+	return usesPoint, usesComma
+}

@@ -1,0 +1,110 @@
+package imports
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+
+	"tenths/server/internal/codes"
+)
+
+// maxHeaderDepth is the count of non-empty rows among which the header is searched.
+const maxHeaderDepth = 30
+
+// table is a source and its header row.
+type table struct {
+	source
+	header  row
+	mapping Mapping
+}
+
+// findTable returns the first row that names the most columns, which selects the sheet or the
+// delimiter as well. Among equals the widest wins, so that unknown headers can be mapped by hand.
+func findTable(sources []source, columns []Column) (table, error) {
+	var best table
+	var readError error
+	for _, source := range sources {
+		depth := 0
+		for row, err := range source.rows {
+			if depth++; err != nil || depth > maxHeaderDepth {
+				readError = cmp.Or(readError, err)
+				break
+			}
+			if candidate := (table{source, row, matchHeader(columns, row.cells)}); compareHeaders(candidate, best) > 0 {
+				best = candidate
+			}
+		}
+	}
+	if best.rows == nil {
+		return table{}, cmp.Or(readError, errEmptyFile)
+	}
+	return best, nil
+}
+
+func compareHeaders(left, right table) int {
+	return cmp.Or(
+		cmp.Compare(left.countRecognizedColumns(), right.countRecognizedColumns()),
+		cmp.Compare(len(left.header.cells), len(right.header.cells)),
+	)
+}
+
+// countRecognizedColumns ignores a row that has no key column, because "Open" and "Billable" are
+// also values in a data row.
+func (t table) countRecognizedColumns() int {
+	if !t.mapping.hasField(codes.FieldNumber) && !t.mapping.hasField(codes.FieldClientNumber) {
+		return 0
+	}
+	return len(t.mapping)
+}
+
+func (m Mapping) hasField(field codes.Field) bool {
+	_, isMapped := m[field]
+	return isMapped
+}
+
+func parseSources(sources []source, codeType codes.Type, mapping Mapping) (File, error) {
+	table, err := findTable(sources, ListColumns(codeType))
+	if err != nil {
+		return File{}, err
+	}
+	if mapping != nil {
+		table.mapping = mapping
+	}
+	file := File{SheetName: table.sheetName, Header: table.header.cells, Mapping: table.mapping, headerRowNumber: table.header.number}
+	for _, column := range ListColumns(codeType) {
+		if column.IsKey && !file.Mapping.hasField(column.Field) {
+			file.addMissingColumn(column)
+		}
+	}
+	if len(file.Errors) > 0 {
+		return file, nil
+	}
+	file.Inputs, file.Errors, err = table.parseRows()
+	return file, err
+}
+
+func (f *File) addMissingColumn(column Column) {
+	f.Errors.Add(f.headerRowNumber, column.Field, fmt.Sprintf("Missing column: the header has no “%s”.", column.Title))
+}
+
+func (t table) parseRows() ([]codes.Input, codes.InputErrors, error) {
+	var inputs []codes.Input
+	parser := rowParser{header: t.header.cells, mapping: t.mapping}
+	for row, err := range t.rows {
+		if err != nil {
+			return nil, nil, err
+		}
+		// A paged report repeats its header.
+		if row.number <= t.header.number || slices.Equal(row.cells, t.header.cells) {
+			continue
+		}
+		if len(inputs) == MaxRowCount {
+			return nil, nil, errTooManyRows
+		}
+		inputs = append(inputs, parser.parseRow(row))
+	}
+	if len(inputs) == 0 {
+		return nil, nil, errEmptyFile
+	}
+	return inputs, append(parser.errors, normalizeRates(inputs)...), nil
+}

@@ -1,0 +1,75 @@
+package settings
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"tenths/server/api"
+	"tenths/server/internal/audit"
+	"tenths/server/internal/firms"
+	"tenths/server/internal/rules"
+)
+
+func compareFirms(stored, updated firms.Firm) audit.Differences {
+	var differences audit.Differences
+	differences.Compare("Firm name", stored.Name, updated.Name)
+	differences.Compare("Licence active", stored.LicenceActive, updated.LicenceActive)
+	differences.Compare("Currency", stored.Currency, updated.Currency)
+	differences.Compare("Time zone", stored.TimeZone, updated.TimeZone)
+	differences.Compare("Rounding unit", stored.RoundingMinutes, updated.RoundingMinutes)
+	differences.Compare("Shortest entry", stored.MinEntryHours, updated.MinEntryHours)
+	differences.Compare("Daily limit", stored.MaxDayHours, updated.MaxDayHours)
+	differences.Compare("Narrative required", stored.NarrativeRequired, updated.NarrativeRequired)
+	differences.Compare("Lock date", FormatLockDate(stored), FormatLockDate(updated))
+	differences.Compare("Working days", formatWorkingDays(stored), formatWorkingDays(updated))
+	differences.Compare("Daily goal", rules.FormatHours(stored.DailyGoalMinutes), rules.FormatHours(updated.DailyGoalMinutes))
+	differences.Compare("PIN required", stored.RequirePIN, updated.RequirePIN)
+	differences.Compare("Encryption required", stored.RequireEncryption, updated.RequireEncryption)
+	return append(differences, compareUDFDefs(stored.UDFDefs, updated.UDFDefs)...)
+}
+
+func compareUDFDefs(stored, updated []api.UDFDef) audit.Differences {
+	var differences audit.Differences
+	for _, definition := range stored {
+		if FindUDFIndex(updated, definition.Key) < 0 {
+			differences.Compare("Field "+definition.Key, definition.Label, nil)
+		}
+	}
+	for _, definition := range updated {
+		label := "Field " + definition.Key
+		index := FindUDFIndex(stored, definition.Key)
+		if index < 0 {
+			differences.Compare(label, nil, definition.Label)
+			continue
+		}
+		differences.Compare(label, stored[index].Label, definition.Label)
+		differences.Compare(label+", type", stored[index].Type, definition.Type)
+		differences.Compare(label+", shown on", stored[index].AppliesTo, definition.AppliesTo)
+		differences.Compare(label+", required", stored[index].Required, definition.Required)
+		differences.CompareWithoutValues(label+", choices", stored[index].Options, definition.Options)
+	}
+	return differences
+}
+
+// FormatLockDate returns the firm's lock date as YYYY-MM-DD, or the empty string if it has none.
+func FormatLockDate(firm firms.Firm) string {
+	if firm.LockDate == nil {
+		return ""
+	}
+	return firm.LockDate.Format(time.DateOnly)
+}
+
+// FormatWeekday returns the three-letter name of an ISO weekday number.
+func FormatWeekday(isoWeekday int) string {
+	return fmt.Sprintf("%.3s", time.Weekday(isoWeekday%DaysPerWeek))
+}
+
+func formatWorkingDays(firm firms.Firm) string {
+	var names []string
+	for _, day := range slices.Sorted(slices.Values(firm.WorkingDays)) {
+		names = append(names, FormatWeekday(day))
+	}
+	return strings.Join(names, ", ")
+}
