@@ -4,13 +4,17 @@ import (
 	"errors"
 	"net/http"
 	"net/url"
+	"regexp"
 	"slices"
+	"strconv"
 	"strings"
 
 	"github.com/gin-gonic/gin"
 
 	"tenths/server/internal/apperror"
 )
+
+var decimalCommaPattern = regexp.MustCompile(`^(\d*),(\d{1,2})$`)
 
 // Form holds a form's values as typed, so that a refused form is shown again unchanged.
 type Form struct {
@@ -40,8 +44,7 @@ func NewForm(values url.Values) Form {
 	return Form{Values: values, Errors: apperror.FieldErrors{}}
 }
 
-// ReadForm returns the posted form, or the query parameters of a GET. Values are trimmed, and
-// bytes that PostgreSQL cannot store are removed.
+// ReadForm returns the posted form, or the query parameters of a GET. Each value is sanitised.
 func ReadForm(c *gin.Context) Form {
 	submitted := c.Request.PostForm
 	if c.Request.Method == http.MethodGet {
@@ -50,10 +53,15 @@ func ReadForm(c *gin.Context) Form {
 	form := NewForm(url.Values{})
 	for name, values := range submitted {
 		for _, value := range values {
-			form.Add(name, strings.TrimSpace(strings.ReplaceAll(strings.ToValidUTF8(value, ""), "\x00", "")))
+			form.Add(name, SanitizeText(value))
 		}
 	}
 	return form
+}
+
+// SanitizeText trims value, and removes the bytes that PostgreSQL cannot store.
+func SanitizeText(value string) string {
+	return strings.TrimSpace(strings.ReplaceAll(strings.ToValidUTF8(value, ""), "\x00", ""))
 }
 
 // AddErrors copies the field errors in err to the form. It returns false for any other error.
@@ -70,6 +78,46 @@ func (f Form) SetChecked(name string, isChecked bool) {
 	if isChecked {
 		f.Set(name, "on")
 	}
+}
+
+// GetInteger returns the field name as an integer. Any other text gives -1, so that the
+// range check that follows reports it with the field's one message.
+func (f Form) GetInteger(name string) int {
+	value, err := strconv.Atoi(f.Get(name))
+	if err != nil {
+		return -1
+	}
+	return value
+}
+
+// GetDecimal returns the field name with .5 and 0,5 rewritten as 0.5. Any other text is unchanged,
+// including 1,250, whose comma can be either separator.
+func (f Form) GetDecimal(name string) string {
+	text := decimalCommaPattern.ReplaceAllString(f.Get(name), "$1.$2")
+	if strings.HasPrefix(text, ".") {
+		return "0" + text
+	}
+	return text
+}
+
+// GetLines returns the distinct non-empty lines of the field name.
+func (f Form) GetLines(name string) []string {
+	var lines []string
+	isSeen := map[string]bool{"": true}
+	for line := range strings.Lines(f.Get(name)) {
+		if line = strings.TrimSpace(line); !isSeen[line] {
+			lines, isSeen[line] = append(lines, line), true
+		}
+	}
+	return lines
+}
+
+// GetStatus returns the HTTP status with which to show the form.
+func (f Form) GetStatus() int {
+	if len(f.Errors) > 0 || f.Alert != "" {
+		return http.StatusBadRequest
+	}
+	return http.StatusOK
 }
 
 // BuildField returns the field name with its value and error.

@@ -2,6 +2,7 @@ package console
 
 import (
 	"html/template"
+	"strings"
 	"time"
 
 	"golang.org/x/text/language"
@@ -10,6 +11,7 @@ import (
 
 // templateFunctions are available to every page. Each with… function is a pipeline step on a Field.
 var templateFunctions = template.FuncMap{
+	"capitalize":     Capitalize,
 	"formatCount":    FormatCount,
 	"formatQuantity": FormatQuantity,
 	"formatDate":     func(date time.Time) string { return date.Format("2 Jan 2006") },
@@ -21,6 +23,12 @@ var templateFunctions = template.FuncMap{
 	"withInputMode": func(inputMode string, field Field) Field { field.InputMode = inputMode; return field },
 	"withOptions":   func(options []Option, field Field) Field { field.Options = options; return field },
 	"withReadOnly":  func(isReadOnly bool, field Field) Field { field.IsReadOnly = isReadOnly; return field },
+}
+
+// Capitalize returns an ASCII phrase with its first letter in upper case.
+func Capitalize(phrase string) string {
+	length := min(1, len(phrase))
+	return strings.ToUpper(phrase[:length]) + phrase[length:]
 }
 
 // FormatCount returns count with thousands separators.

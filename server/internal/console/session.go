@@ -10,6 +10,7 @@ import (
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/audit"
 	"tenths/server/internal/auth"
+	"tenths/server/internal/changes"
 	"tenths/server/internal/firms"
 	"tenths/server/internal/users"
 	"tenths/server/internal/web"
@@ -23,6 +24,11 @@ func GetFirm(c *gin.Context) firms.Firm {
 // GetActor returns the signed-in administrator, for the audit log.
 func GetActor(c *gin.Context) audit.Actor {
 	return audit.Actor{UserID: new(auth.GetPrincipal(c.Request.Context()).User.ID)}
+}
+
+// GetAuthor returns the signed-in administrator and firm, for a change.
+func GetAuthor(c *gin.Context) changes.Author {
+	return changes.Author{FirmID: GetFirm(c).ID, Actor: GetActor(c)}
 }
 
 // requireAdministrator reads the role on every request, so a demotion takes effect at once.

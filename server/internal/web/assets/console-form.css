@@ -21,6 +21,7 @@
 .form-footer {
   position: sticky;
   bottom: 0;
+  z-index: 2;
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
@@ -41,8 +42,16 @@ html:has(.form-footer) {
 
 .field-row {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(14rem, 1fr));
   gap: 16px;
+}
+
+.field-row-dense {
+  grid-template-columns: repeat(auto-fill, minmax(12rem, 1fr));
+}
+
+form:not(:has([value='code']:checked)) .code-type-only {
+  display: none;
 }
 
 .workspace .field {
@@ -101,50 +110,20 @@ select.input {
   font-weight: 600;
 }
 
-.choice {
+.action-row {
   display: flex;
-  gap: 10px;
-  font-size: 0.875rem;
-  overflow-wrap: anywhere;
-  cursor: pointer;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 24px;
 }
 
-.workspace :is([type='checkbox'], [type='radio']) {
-  flex: none;
-  width: 18px;
-  height: 18px;
-  margin: 1px 0 0;
-  accent-color: var(--primary);
+.action-row > div {
+  flex: 1 1 16rem;
 }
 
-.choice small {
-  display: block;
-  color: var(--muted);
-  font-size: var(--text-small);
-}
-
-.choice-list,
-.scroll-box {
-  max-height: 26rem;
-  overflow-y: auto;
-  border: 1px solid var(--border);
-  border-radius: var(--radius);
-}
-
-.choice-list:not(:has(.choice)) {
-  display: none;
-}
-
-.choice-list .choice {
-  padding: 12px;
-}
-
-.choice-list .choice + .choice {
+.action-row + .action-row {
+  padding-top: 16px;
   border-top: 1px solid var(--border);
-}
-
-.choice-list .choice:has(:checked) {
-  background: var(--tint);
 }
 
 @media (pointer: fine) {

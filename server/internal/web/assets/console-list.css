@@ -139,6 +139,29 @@
   background: var(--workspace);
 }
 
+.bar {
+  display: block;
+  width: 100%;
+  height: 8px;
+  border: 0;
+  background: none;
+  appearance: none;
+}
+
+.bar::-webkit-progress-bar {
+  background: none;
+}
+
+.bar::-webkit-progress-value {
+  border-radius: 4px;
+  background: var(--primary);
+}
+
+.bar::-moz-progress-bar {
+  border-radius: 4px;
+  background: var(--primary);
+}
+
 .pager {
   display: flex;
   align-items: center;
@@ -154,12 +177,20 @@
 }
 
 @media (width >= 40rem) {
+  .filter-line-compact .field {
+    flex: 0 1 10.5rem;
+  }
+
   .workspace .narrow-only {
     display: none;
   }
 }
 
 @media (width < 40rem) {
+  .totals:has(> :nth-child(3):last-child) {
+    grid-template-columns: repeat(3, auto);
+  }
+
   .workspace .wide-only {
     display: none;
   }

@@ -26,3 +26,12 @@ document
   .querySelector('.tabs [aria-current]')
   ?.scrollIntoView({ block: 'nearest', inline: 'center' })
 document.querySelector('[aria-invalid="true"]')?.focus()
+
+for (const form of document.querySelectorAll('[data-submit-on-change]')) {
+  form.addEventListener('change', () => form.requestSubmit())
+}
+
+for (const list of document.querySelectorAll('datalist[data-intl-values]')) {
+  list.append(...Intl.supportedValuesOf(list.dataset.intlValues).map((value) => new Option(value)))
+  document.getElementById(list.dataset.intlValues).setAttribute('list', list.id)
+}

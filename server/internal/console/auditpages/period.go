@@ -1,0 +1,54 @@
+package auditpages
+
+import (
+	"cmp"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/internal/console"
+)
+
+const defaultPeriodDays = 30
+
+// period is a range of whole days in the firm's time zone.
+type period struct {
+	Location *time.Location
+	// Form holds the fields "from" and "to".
+	Form       console.Form
+	start, end time.Time
+}
+
+func (h Handler) withPeriod(next func(*gin.Context, period) error) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		location, err := console.GetFirm(c).LoadLocation()
+		if err == nil {
+			err = next(c, readPeriod(console.ReadForm(c), h.Clock.Now().In(location)))
+		}
+		if err != nil {
+			console.RenderError(c, err)
+		}
+	}
+}
+
+// readPeriod returns an empty period if the form has an error.
+func readPeriod(form console.Form, now time.Time) period {
+	lastDay := readDate(form, "to", now)
+	firstDay := readDate(form, "from", lastDay.AddDate(0, 0, 1-defaultPeriodDays))
+	form.Errors.Check(!lastDay.Before(firstDay), "to", "Choose a date on or after From.")
+	if len(form.Errors) > 0 {
+		return period{Location: now.Location(), Form: form}
+	}
+	return period{Location: now.Location(), Form: form, start: firstDay, end: lastDay.AddDate(0, 0, 1)}
+}
+
+// readDate returns the midnight that starts the field's date, and fills an empty field with defaultDate.
+func readDate(form console.Form, name string, defaultDate time.Time) time.Time {
+	form.Set(name, cmp.Or(form.Get(name), defaultDate.Format(time.DateOnly)))
+	date, err := time.ParseInLocation(time.DateOnly, form.Get(name), defaultDate.Location())
+	if err != nil {
+		form.Errors.Add(name, "Enter a date.")
+		return defaultDate
+	}
+	return date
+}

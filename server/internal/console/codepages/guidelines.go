@@ -1,0 +1,79 @@
+package codepages
+
+import (
+	"slices"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/api"
+	"tenths/server/internal/codes"
+	"tenths/server/internal/console"
+	"tenths/server/internal/firms"
+)
+
+var guidelinesPage = console.MustParsePage(templateFiles, nil, "templates/guidelines.gohtml")
+
+var warningOptions = []console.Option{
+	{Value: string(api.WarningTypeBlockBilling), Label: "Block billing", Hint: "Several tasks in one entry of over half an hour."},
+	{Value: string(api.WarningTypeTravelCombined), Label: "Travel with other work", Hint: "Travel shares an entry with another task."},
+	{Value: string(api.WarningTypeMissingSubject), Label: "No subject", Hint: "A call, email or meeting doesn’t say what it was about."},
+	{Value: string(api.WarningTypeVagueWording), Label: "Vague wording", Hint: "The narrative doesn’t say what was done."},
+	{Value: string(api.WarningTypeClericalWork), Label: "Clerical work", Hint: "Work that clients treat as the firm’s overhead."},
+	{Value: string(api.WarningTypeLikelyDuplicate), Label: "Likely duplicate", Hint: "The entry repeats another one."},
+}
+
+type guidelinesView struct {
+	Client         codes.Item
+	Firm           firms.Firm
+	Form           console.Form
+	ExpenseCodes   []codes.Item
+	WarningOptions []console.Option
+}
+
+func (h Handler) showGuidelines(c *gin.Context, client codes.Item) {
+	h.renderGuidelines(c, client, newGuidelinesForm(client.Guidelines))
+}
+
+func (h Handler) submitGuidelines(c *gin.Context, client codes.Item) {
+	form := console.ReadForm(c)
+	err := h.Editor.SetGuidelines(c.Request.Context(), console.GetAuthor(c), console.ReadID(c, "id"), readGuidelines(form))
+	switch {
+	case form.AddErrors(err):
+		h.renderGuidelines(c, client, form)
+	case err != nil:
+		console.RenderError(c, err)
+	default:
+		redirectToClient(c, client, "Saved the billing guidelines.")
+	}
+}
+
+func (h Handler) submitGuidelinesRemoval(c *gin.Context, client codes.Item) {
+	if err := h.Editor.SetGuidelines(c.Request.Context(), console.GetAuthor(c), console.ReadID(c, "id"), nil); err != nil {
+		console.RenderError(c, err)
+		return
+	}
+	redirectToClient(c, client, "Removed the billing guidelines.")
+}
+
+func redirectToClient(c *gin.Context, client codes.Item, message string) {
+	console.Redirect(c, newSection(codes.TypeClients).Path+"/"+client.ID, message)
+}
+
+func (h Handler) renderGuidelines(c *gin.Context, client codes.Item, form console.Form) {
+	firm := console.GetFirm(c)
+	expenseCodes, err := codes.ListAllItems(c.Request.Context(), h.DB, firm.ID, codes.TypeExpenseCodes)
+	if err != nil {
+		console.RenderError(c, err)
+		return
+	}
+	// Codes with a rule come first, so that they are visible without scrolling.
+	var restrictedCodes, otherCodes []codes.Item
+	for _, code := range expenseCodes {
+		if form.Get(rateCapPrefix+code.ID) != "" || slices.Contains(form.Values["prohibitedExpenseCodeIds"], code.ID) {
+			restrictedCodes = append(restrictedCodes, code)
+		} else {
+			otherCodes = append(otherCodes, code)
+		}
+	}
+	guidelinesPage.Render(c, form.GetStatus(), guidelinesView{client, firm, form, slices.Concat(restrictedCodes, otherCodes), warningOptions})
+}

@@ -1,0 +1,127 @@
+package peoplepages
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"net/url"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/changes"
+	"tenths/server/internal/console"
+	"tenths/server/internal/people"
+	"tenths/server/internal/users"
+)
+
+var (
+	personPage = console.MustParsePage(templateFiles, nil, "templates/person.gohtml", "templates/status.gohtml")
+	linkPage   = console.MustParsePage(templateFiles, nil, "templates/link.gohtml")
+)
+
+var roleOptions = []console.Option{
+	{Value: string(users.RoleTimekeeper), Label: "Timekeeper", Hint: "Records and releases their own time and expenses in the app."},
+	{Value: string(users.RoleAdministrator), Label: "Administrator", Hint: "Also uses this console, and sees everyone’s released entries."},
+}
+
+type personView struct {
+	// Person is nil for a new person.
+	Person      *people.Person
+	Form        console.Form
+	RoleOptions []console.Option
+}
+
+type linkView struct {
+	people.Invitation
+	Location *time.Location
+}
+
+func (h Handler) withPerson(next func(*gin.Context, *people.Person)) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		person, err := people.GetPerson(c.Request.Context(), h.DB, console.GetFirm(c).ID, console.ReadID(c, "id"), h.Clock.Now())
+		if err != nil {
+			console.RenderError(c, err)
+			return
+		}
+		next(c, &person)
+	}
+}
+
+func showNewPerson(c *gin.Context) {
+	personPage.Render(c, http.StatusOK, personView{nil, newProfileForm(users.User{Role: users.RoleTimekeeper}), roleOptions})
+}
+
+func showPerson(c *gin.Context, person *people.Person) {
+	personPage.Render(c, http.StatusOK, personView{person, newProfileForm(person.User), roleOptions})
+}
+
+func (h Handler) submitNewPerson(c *gin.Context) {
+	form := console.ReadForm(c)
+	invitation, err := h.People.AddPerson(c.Request.Context(), console.GetAuthor(c), readProfile(form))
+	if err != nil {
+		renderRefusal(c, nil, form, err)
+		return
+	}
+	renderLink(c, invitation)
+}
+
+func (h Handler) submitPerson(c *gin.Context, person *people.Person) {
+	form := console.ReadForm(c)
+	if err := h.People.UpdatePerson(c.Request.Context(), console.GetAuthor(c), person.ID, readProfile(form)); err != nil {
+		renderRefusal(c, person, form, err)
+		return
+	}
+	console.Redirect(c, listPath, fmt.Sprintf("Saved %s.", form.Get("name")))
+}
+
+func (h Handler) submitLinkRequest(c *gin.Context, person *people.Person) {
+	invitation, err := h.People.IssueLink(c.Request.Context(), console.GetAuthor(c), person.ID)
+	if err != nil {
+		renderRefusal(c, person, newProfileForm(person.User), err)
+		return
+	}
+	renderLink(c, invitation)
+}
+
+// handleAction serves a button of a person's page. messageFormat takes the person's name.
+func (h Handler) handleAction(action func(context.Context, changes.Author, uuid.UUID) error, messageFormat string) gin.HandlerFunc {
+	return h.withPerson(func(c *gin.Context, person *people.Person) {
+		if err := action(c.Request.Context(), console.GetAuthor(c), person.ID); err != nil {
+			renderRefusal(c, person, newProfileForm(person.User), err)
+			return
+		}
+		console.Redirect(c, listPath+"/"+person.ID.String(), fmt.Sprintf(messageFormat, person.Name))
+	})
+}
+
+func newProfileForm(user users.User) console.Form {
+	return console.NewForm(url.Values{"name": {user.Name}, "email": {user.Email}, "role": {string(user.Role)}})
+}
+
+func readProfile(form console.Form) people.Profile {
+	return people.Profile{Name: form.Get("name"), Email: form.Get("email"), Role: users.Role(form.Get("role"))}
+}
+
+func renderRefusal(c *gin.Context, person *people.Person, form console.Form, err error) {
+	if apperror.GetReason(err) == api.ErrorReasonInvalidState {
+		form.Alert = apperror.GetMessage(err)
+	} else if !form.AddErrors(err) {
+		console.RenderError(c, err)
+		return
+	}
+	personPage.Render(c, apperror.GetStatus(err), personView{person, form, roleOptions})
+}
+
+// renderLink answers the POST itself, because a redirect would have to carry the link in a URL or cookie.
+func renderLink(c *gin.Context, invitation people.Invitation) {
+	location, err := console.GetFirm(c).LoadLocation()
+	if err != nil {
+		console.RenderError(c, err)
+		return
+	}
+	linkPage.Render(c, http.StatusOK, linkView{invitation, location})
+}

@@ -1,0 +1,82 @@
+package peoplepages
+
+import (
+	"errors"
+	"fmt"
+	"net/http"
+	"net/url"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/console"
+	"tenths/server/internal/passwordlinks"
+	"tenths/server/internal/users"
+	"tenths/server/internal/web"
+)
+
+var (
+	setPasswordPage = console.MustParsePublicPage(templateFiles, "templates/set_password.gohtml")
+	passwordSetPage = console.MustParsePublicPage(templateFiles, "templates/password_set.gohtml")
+)
+
+var invalidLinkMessage = web.Message{
+	Title: "This link no longer works",
+	Text:  "It has been used, replaced or has expired. Ask your firm’s administrator for a new one.",
+}
+
+// PasswordHandler serves the page that a set-password link opens. The link is its only credential.
+type PasswordHandler struct {
+	Links *passwordlinks.Service
+}
+
+type setPasswordView struct {
+	User      users.User
+	Form      console.Form
+	MinLength int
+}
+
+// RegisterRoutes adds the page to routes. The form posts to its own URL, query included.
+func (h PasswordHandler) RegisterRoutes(routes gin.IRoutes) {
+	routes.GET(passwordlinks.PagePath, h.withLink(func(c *gin.Context, view setPasswordView) {
+		setPasswordPage.Render(c, http.StatusOK, view)
+	}))
+	routes.POST(passwordlinks.PagePath, h.withLink(h.submitPassword))
+}
+
+func (h PasswordHandler) withLink(next func(*gin.Context, setPasswordView)) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		// The page's own address holds the token, so its requests for assets must not name it.
+		c.Header("Referrer-Policy", "strict-origin")
+		user, err := h.Links.GetUser(c.Request.Context(), c.Query("token"))
+		if err != nil {
+			renderLinkError(c, err)
+			return
+		}
+		next(c, setPasswordView{User: user, Form: console.NewForm(url.Values{}), MinLength: users.MinPasswordLength})
+	}
+}
+
+func (h PasswordHandler) submitPassword(c *gin.Context, view setPasswordView) {
+	password := c.PostForm("password")
+	err := h.Links.SetPassword(c.Request.Context(), c.Query("token"), password)
+	switch {
+	case apperror.GetReason(err) == api.ErrorReasonInvalidRequest:
+		view.Form.Errors.Check(len(password) <= users.MaxPasswordBytes, "password", "That password is too long. Choose a shorter one.")
+		view.Form.Errors.Add("password", fmt.Sprintf("That password is too short. Use at least %d characters.", view.MinLength))
+		setPasswordPage.Render(c, http.StatusBadRequest, view)
+	case err != nil:
+		renderLinkError(c, err)
+	default:
+		passwordSetPage.Render(c, http.StatusOK, view.User)
+	}
+}
+
+func renderLinkError(c *gin.Context, err error) {
+	message := web.UnexpectedErrorMessage
+	if errors.Is(err, passwordlinks.ErrInvalidLink) {
+		message = invalidLinkMessage
+	}
+	web.RenderError(c, err, message)
+}

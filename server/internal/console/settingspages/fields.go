@@ -1,0 +1,125 @@
+package settingspages
+
+import (
+	"net/http"
+	"net/url"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/api"
+	"tenths/server/internal/console"
+	"tenths/server/internal/settings"
+)
+
+var (
+	fieldsPage = console.MustParsePage(templateFiles, nil, "templates/fields.gohtml")
+	fieldPage  = console.MustParsePage(templateFiles, nil, "templates/field.gohtml")
+)
+
+type fieldOptions struct {
+	TypeOptions, AppliesToOptions []console.Option
+}
+
+var options = fieldOptions{
+	TypeOptions: []console.Option{
+		{Value: string(api.UDFDefTypeText), Label: "Text"},
+		{Value: string(api.UDFDefTypeNumber), Label: "Number"},
+		{Value: string(api.UDFDefTypeCode), Label: "List of choices"},
+	},
+	AppliesToOptions: []console.Option{
+		{Value: string(api.UDFDefAppliesToBoth), Label: "Time and expenses"},
+		{Value: string(api.UDFDefAppliesToTime), Label: "Time"},
+		{Value: string(api.UDFDefAppliesToExpense), Label: "Expenses"},
+	},
+}
+
+type fieldsView struct {
+	fieldOptions
+	Tabs        []console.Tab
+	Definitions []api.UDFDef
+}
+
+type fieldView struct {
+	fieldOptions
+	// Key is empty for a new field.
+	Key  string
+	Form console.Form
+}
+
+func showFields(c *gin.Context) {
+	fieldsPage.Render(c, http.StatusOK, fieldsView{options, buildTabs(fieldsPath), console.GetFirm(c).UDFDefs})
+}
+
+func showNewField(c *gin.Context) {
+	renderField(c, newFieldForm(api.UDFDef{Type: api.UDFDefTypeText, AppliesTo: api.UDFDefAppliesToBoth}))
+}
+
+func showField(c *gin.Context) {
+	definitions := console.GetFirm(c).UDFDefs
+	index := settings.FindUDFIndex(definitions, c.Param("key"))
+	if index < 0 {
+		console.RenderError(c, settings.ErrUDFNotFound)
+		return
+	}
+	renderField(c, newFieldForm(definitions[index]))
+}
+
+func (h Handler) submitNewField(c *gin.Context) {
+	form := console.ReadForm(c)
+	respondToSave(c, form, h.Editor.AddUDF(c.Request.Context(), console.GetAuthor(c), readDefinition(form)))
+}
+
+func (h Handler) submitField(c *gin.Context) {
+	form := console.ReadForm(c)
+	form.Set("key", c.Param("key"))
+	respondToSave(c, form, h.Editor.UpdateUDF(c.Request.Context(), console.GetAuthor(c), readDefinition(form)))
+}
+
+func (h Handler) submitFieldRemoval(c *gin.Context) {
+	if err := h.Editor.RemoveUDF(c.Request.Context(), console.GetAuthor(c), c.Param("key")); err != nil {
+		console.RenderError(c, err)
+		return
+	}
+	console.Redirect(c, fieldsPath, "Removed the field.")
+}
+
+func respondToSave(c *gin.Context, form console.Form, err error) {
+	switch {
+	case form.AddErrors(err):
+		renderField(c, form)
+	case err != nil:
+		console.RenderError(c, err)
+	default:
+		console.Redirect(c, fieldsPath, "Saved "+form.Get("label")+".")
+	}
+}
+
+func renderField(c *gin.Context, form console.Form) {
+	fieldPage.Render(c, form.GetStatus(), fieldView{options, c.Param("key"), form})
+}
+
+func newFieldForm(definition api.UDFDef) console.Form {
+	form := console.NewForm(url.Values{
+		"key": {definition.Key}, "label": {definition.Label}, "type": {string(definition.Type)}, "appliesTo": {string(definition.AppliesTo)},
+	})
+	form.SetChecked("required", definition.Required)
+	if definition.Options != nil {
+		form.Set("options", strings.Join(*definition.Options, "\n"))
+	}
+	return form
+}
+
+func readDefinition(form console.Form) api.UDFDef {
+	definition := api.UDFDef{
+		Key:       form.Get("key"),
+		Label:     form.Get("label"),
+		Type:      api.UDFDefType(form.Get("type")),
+		AppliesTo: api.UDFDefAppliesTo(form.Get("appliesTo")),
+		Required:  form.Has("required"),
+	}
+	if definition.Type == api.UDFDefTypeCode {
+		definition.Options = new(form.GetLines("options"))
+	}
+	return definition
+}

@@ -1,0 +1,128 @@
+package settingspages
+
+import (
+	"net/url"
+	"slices"
+	"strconv"
+	"strings"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"github.com/shopspring/decimal"
+
+	"tenths/server/internal/console"
+	"tenths/server/internal/firms"
+	"tenths/server/internal/rules"
+	"tenths/server/internal/settings"
+)
+
+// Hours are stored as numeric(4, 2).
+const (
+	hoursDigitCount = 2
+	hoursScale      = 2
+)
+
+var settingsPage = console.MustParsePage(templateFiles, nil, "templates/settings.gohtml")
+
+type settingsView struct {
+	Firm       firms.Firm
+	Form       console.Form
+	Tabs       []console.Tab
+	DayOptions []console.Option
+}
+
+func showSettings(c *gin.Context) {
+	firm := console.GetFirm(c)
+	form := console.NewForm(url.Values{
+		"firmName":        {firm.Name},
+		"currency":        {firm.Currency},
+		"timeZone":        {firm.TimeZone},
+		"roundingMinutes": {strconv.Itoa(firm.RoundingMinutes)},
+		"minEntryHours":   {firm.MinEntryHours.String()},
+		"maxDayHours":     {firm.MaxDayHours.String()},
+		"dailyGoal":       {rules.FormatHours(firm.DailyGoalMinutes)},
+		"lockDate":        {settings.FormatLockDate(firm)},
+	})
+	form.SetChecked("narrativeRequired", firm.NarrativeRequired)
+	form.SetChecked("requirePin", firm.RequirePIN)
+	form.SetChecked("requireEncryption", firm.RequireEncryption)
+	for _, day := range firm.WorkingDays {
+		form.Add("workingDays", strconv.Itoa(day))
+	}
+	renderSettings(c, form)
+}
+
+func (h Handler) submitSettings(c *gin.Context) {
+	form := console.ReadForm(c)
+	err := h.Editor.UpdateFirm(c.Request.Context(), console.GetAuthor(c), func(firm *firms.Firm) error {
+		applyForm(form, firm)
+		// Validated here too, so that unreadable and out-of-range values are reported together.
+		form.AddErrors(settings.ValidateFirm(*firm))
+		return form.Errors.ToError()
+	})
+	switch {
+	case form.AddErrors(err):
+		renderSettings(c, form)
+	case err != nil:
+		console.RenderError(c, err)
+	default:
+		console.Redirect(c, settingsPath, "Saved the settings.")
+	}
+}
+
+func applyForm(form console.Form, firm *firms.Firm) {
+	firm.Name = form.Get("firmName")
+	firm.Currency = strings.ToUpper(form.Get("currency"))
+	firm.TimeZone = form.Get("timeZone")
+	firm.RoundingMinutes = form.GetInteger("roundingMinutes")
+	firm.NarrativeRequired = form.Has("narrativeRequired")
+	firm.RequirePIN = form.Has("requirePin")
+	firm.RequireEncryption = form.Has("requireEncryption")
+	if hours, isValid := readHours(form, "minEntryHours"); isValid {
+		firm.MinEntryHours = hours
+	}
+	if hours, isValid := readHours(form, "maxDayHours"); isValid {
+		firm.MaxDayHours = hours
+	}
+	if hours, isValid := readHours(form, "dailyGoal"); isValid {
+		firm.DailyGoalMinutes = rules.ConvertToMinutes(hours)
+	}
+	firm.WorkingDays = readWorkingDays(form)
+	firm.LockDate = readLockDate(form)
+}
+
+func readHours(form console.Form, name string) (hours decimal.Decimal, isValid bool) {
+	text := form.GetDecimal(name)
+	if rules.CheckDecimal(&text, hoursDigitCount) != nil {
+		form.Errors.Add(name, "Enter hours such as 7.5, up to 24.")
+		return decimal.Zero, false
+	}
+	return decimal.RequireFromString(text).Round(hoursScale), true
+}
+
+func readWorkingDays(form console.Form) []int {
+	var days []int
+	for day := 1; day <= settings.DaysPerWeek; day++ {
+		if slices.Contains(form.Values["workingDays"], strconv.Itoa(day)) {
+			days = append(days, day)
+		}
+	}
+	return days
+}
+
+func readLockDate(form console.Form) *time.Time {
+	if form.Get("lockDate") == "" {
+		return nil
+	}
+	date, violation := rules.ParseWorkDate(form.Get("lockDate"))
+	form.Errors.Check(violation == nil, "lockDate", "Enter a date from 2000 to 2099, or leave this empty.")
+	return &date
+}
+
+func renderSettings(c *gin.Context, form console.Form) {
+	view := settingsView{Firm: console.GetFirm(c), Form: form, Tabs: buildTabs(settingsPath)}
+	for day := 1; day <= settings.DaysPerWeek; day++ {
+		view.DayOptions = append(view.DayOptions, console.Option{Value: strconv.Itoa(day), Label: settings.FormatWeekday(day)})
+	}
+	settingsPage.Render(c, form.GetStatus(), view)
+}

@@ -1,0 +1,86 @@
+/* Checkboxes and radio buttons: alone, in lists and in tables. */
+
+.choice {
+  display: flex;
+  gap: 10px;
+  font-size: 0.875rem;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+
+.workspace :is([type='checkbox'], [type='radio']) {
+  flex: none;
+  width: 18px;
+  height: 18px;
+  margin: 1px 0 0;
+  accent-color: var(--primary);
+}
+
+.choice small {
+  display: block;
+  color: var(--muted);
+  font-size: var(--text-small);
+}
+
+.choice-list,
+.scroll-box {
+  max-height: 26rem;
+  overflow-y: auto;
+  border: 1px solid var(--border);
+  border-radius: var(--radius);
+}
+
+.choice-list:not(:has(.choice)) {
+  display: none;
+}
+
+.choice-list .choice {
+  padding: 12px;
+}
+
+.choice-list .choice + .choice {
+  border-top: 1px solid var(--border);
+}
+
+.choice-list .choice:has(:checked) {
+  background: var(--tint);
+}
+
+.inline-choices .choice-list {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  border: 0;
+}
+
+.inline-choices .choice-list .choice {
+  border: 1px solid var(--border);
+  border-radius: var(--radius);
+}
+
+.scroll-box {
+  position: relative;
+}
+
+.scroll-box.unbounded {
+  max-height: none;
+}
+
+.cell-choice {
+  display: grid;
+  place-items: center;
+  min-height: var(--control-height);
+  cursor: pointer;
+}
+
+.scroll-box thead th {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  background: var(--surface);
+}
+
+.scroll-box .input {
+  min-width: 5rem;
+  max-width: 8rem;
+}
