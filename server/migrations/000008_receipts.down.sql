@@ -1,0 +1,2 @@
+DROP INDEX entries_with_receipts;
+DROP TABLE receipts;
