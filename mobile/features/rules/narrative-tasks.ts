@@ -1,4 +1,5 @@
-import { convertHoursToMinutes } from './hours'
+import { secondsInMinute } from 'date-fns/constants'
+import { parseHours } from './parse-hours'
 
 export interface NarrativeTask {
   text: string
@@ -15,10 +16,10 @@ const TASK_OPENERS = [
   'cite-check(?:ed)?',
   'confer(?:red|ences?)?',
   'correspond(?:ed|ence)? (?:with|to)',
-  'draft(?:ed)?',
+  'draft(?:ed|ing)?',
   'drive',
   'edit(?:ed)?',
-  'e-?mail(?:s|ed)?',
+  'e-?mail(?:s|ed)?(?! from)',
   'finali[sz]ed?',
   'interview(?:ed)?',
   '(?:legal )?research(?:ed)?',
@@ -27,10 +28,10 @@ const TASK_OPENERS = [
   'organi[sz]ed?',
   'outlined?',
   'photocopy',
-  'prepared?',
+  'prepar(?:e|ed|ing|ation (?:of|for))',
   '(?:return )?travel(?:l?ed)?',
-  'review(?:ed)?',
-  'revised?',
+  'review(?:ed|ing)?',
+  'revis(?:e|ed|ing)',
   'scan',
   '(?:tele)?phoned?',
   't/c',
@@ -39,10 +40,22 @@ const TASK_OPENERS = [
   'write',
 ]
 const TASK_OPENER = new RegExp(`^(?:${TASK_OPENERS.join('|')})\\b`, 'i')
+// These add to the task before them: "Reviewed by J. Smith", "Research shows...", "revise same".
+const FOLLOW_ON_CLAUSE =
+  /^\S+ (?:by|show(?:s|ed)|indicate[sd]|confirm(?:s|ed)|focused) |^\S+(?: and \S+)? (?:the )?same$/i
 
-const ITEMISED_HOURS = /\s?[([](\d{0,2}[.,]\d{1,2}) ?(?:h|hrs?)?[)\]]$/i
-// A full stop ends a clause only after a whole word, so "Mr. Call" and "J. Draft" stay intact.
-const CLAUSE_BOUNDARY = /[;\n]|(?<=[a-z]{4})\. |(?<=[.,]\d{1,2}[)\]])[.,]? /
+const HOURS_UNIT = 'h|hrs?|hours?'
+const DURATION = `\\d{0,2}[.,]\\d{1,2} ?(?:${HOURS_UNIT})?|\\d{1,3} ?(?:${HOURS_UNIT}|mins?|minutes)`
+const ITEMISED_DURATION = new RegExp(`(?:\\s?[([]| [-–—] )(${DURATION})\\.?[)\\]]?$`, 'i')
+
+const CLAUSE_BOUNDARIES = [
+  /[;\n]/,
+  // A full stop ends a clause only after a whole word, so "Mr. Call" and "J. Draft" stay intact.
+  /(?<=[a-z]{4})\. /,
+  // Without punctuation, a bracketed figure ends one only before another: "clause (4.2) of lease".
+  /(?<=[.,]\d{1,2}[)\]])(?:[.,] | (?=[^;]*[.,]\d{1,2}[)\]]))/,
+]
+const CLAUSE_BOUNDARY = new RegExp(CLAUSE_BOUNDARIES.map(({ source }) => source).join('|'))
 const LEADING_CONJUNCTION = /^(?:and|then) /i
 const MIN_COMMA_LIST_LENGTH = 3
 
@@ -64,6 +77,7 @@ export function findNarrativeTasks(narrative: string): NarrativeTask[] {
 // After a colon, semicolons separate the items of a list.
 function isContinuation(previous: NarrativeTask, task: NarrativeTask): boolean {
   if (previous.itemisedMinutes !== null) return false
+  if (FOLLOW_ON_CLAUSE.test(task.text)) return true
   return !isTask(task.text) || /(?<!\bre): /i.test(previous.text)
 }
 
@@ -90,9 +104,10 @@ function isTask(clause: string): boolean {
 }
 
 function parseTask(clause: string): NarrativeTask {
-  const hours = ITEMISED_HOURS.exec(clause)?.[1]
+  const duration = ITEMISED_DURATION.exec(clause)?.[1]
+  const seconds = duration ? parseHours(duration, 1) : null
   return {
-    text: clause.replace(ITEMISED_HOURS, ''),
-    itemisedMinutes: hours ? convertHoursToMinutes(hours.replace(',', '.')) : null,
+    text: clause.replace(ITEMISED_DURATION, ''),
+    itemisedMinutes: seconds && Math.round(seconds / secondsInMinute),
   }
 }

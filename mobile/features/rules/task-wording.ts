@@ -2,17 +2,20 @@
 // patterns are anchored to the start or the whole of the task, and miss a doubtful case.
 
 const TRAVEL =
-  /^(?:(?:return )?travel(?:l?ed|l?ing)?(?: time)?|drive|drove|fly|flew) (?:to|from|back)\b/i
+  /^(?:(?:return )?travel(?:l?ed|l?ing)?(?: time)?|drive|drove|fly|flew) (?:to|from|back)\b|^return travel$/i
 const WORK_AFTER_TRAVEL =
-  /(?:\band|,) (?:attend|appear|argue|conduct|defend|meet|prepare|review)(?:e?d)? /i
+  /(?:\band|,) (?:attend|appear|argue|conduct|defend|inspect|meet|prepare|review)(?:e?d)? /i
 const INCLUDED_TRAVEL =
   /^(?:attend|appear|meet|met).*\b(?:including|incl\.?|plus) (?:return )?travel(?: time)?(?:\)?$| to | from )/i
 
 const COMMUNICATION =
-  /^(?:(?:tele)?phone |video |conference |office |attend |draft |exchange )?(?:call(?:s|ed)?|t\/c|(?:tele)?conferences?|confer|e-?mail(?:s|ed)?|meet(?:ings?)?|met|correspond(?:ence)?)\b( (?:with|to|from)\b)?(.*)$/i
+  /^(?:(?:tele)?phone |video |conference |office |internal |team |attend |draft |exchange )?(?:call(?:s|ed)?|t\/c|(?:tele)?conferences?|confer|e-?mail(?:s|ed)?|meet(?:ings?)?|met|spoke|correspond(?:ence)?)\b( (?:with|to and from|to|from)\b)?(.*)$/i
 const PARTY_WORD =
   /^(?:the|and|with|&|clients?|(?:co-)?counsel|opposing|general|local|outside|in-house|other|side|team|partner|associate|paralegal|experts?|witness|court|clerk|adjuster|insurer)$/i
-const NAME_WORD = /^(?!Re\b|Regarding|About|On\b)\p{Lu}(?:['’]\p{Lu})?\p{Ll}*\.?$/u
+// In a narrative that capitalises every word, only these tell a subject from a name.
+const SUBJECT_WORD = /^(?:re\.?|about|on|discuss|approve|confirm|request|review|\w{5,}ing)$/i
+const INITIAL = /^\p{Lu}\.$/u
+const NAME_WORD = /^\p{Lu}(?:['’]\p{Lu})?\p{Ll}*\.?$/u
 const MAX_NAME_WORD_COUNT = 3
 
 const GENERIC_OBJECT =
@@ -60,8 +63,10 @@ export function isMissingSubject(task: string): boolean {
   const otherWords = remainder.split(/[\s,]+/).filter((word) => word && !PARTY_WORD.test(word))
   // Without a preposition, capitals can name a document: "Email client Settlement Agreement".
   if (!preposition) return otherWords.length === 0
+  const nameWords = otherWords.filter((word) => !INITIAL.test(word))
   return (
-    otherWords.length <= MAX_NAME_WORD_COUNT && otherWords.every((word) => NAME_WORD.test(word))
+    nameWords.length <= MAX_NAME_WORD_COUNT &&
+    nameWords.every((word) => NAME_WORD.test(word) && !SUBJECT_WORD.test(word))
   )
 }
 
