@@ -31,7 +31,6 @@ test('acceptance 2: the security check blocks until a PIN is set', async ({ phon
 
   await phone.tapButton('Open phone settings')
   await page.getByRole('switch', { name: 'PIN set' }).click()
-  await phone.tapButton('Close')
   await phone.tapButton('Retry')
 
   await expect(phone.getHeading('Today')).toBeVisible()
