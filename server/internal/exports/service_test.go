@@ -102,20 +102,34 @@ func TestRejectingAnUnexportedCorrectionAddsNoSecondReversal(t *testing.T) {
 	assert.Equal(t, [][]string{{"reversal", "1"}}, h.exportColumns("Row Type", "Release Number"))
 }
 
-func TestPendingTotalsAreThoseOfTheNextBatch(t *testing.T) {
+// addPendingRows leaves a reversal of 30 minutes, a release of 120 minutes and an expense of 37.50.
+func (h harness) addPendingRows() {
+	h.t.Helper()
+	key := h.ReleaseTime(h.t, h.db, fixtures.WithTime("2027-01-21", 30))
+	h.CreateBatch(h.t, h.db)
+	h.RejectEntries(h.t, h.db, key)
+	h.ReleaseTime(h.t, h.db, fixtures.WithTime("2027-01-22", 120))
+	h.ReleaseEntry(h.t, h.db, h.BuildExpense())
+}
+
+func TestABatchsTotalsAreNetOfReversals(t *testing.T) {
 	h := newHarness(t)
-	key := h.ReleaseTime(t, h.db, fixtures.WithTime("2027-01-21", 30))
-	h.CreateBatch(t, h.db)
-	h.RejectEntries(t, h.db, key)
-	h.ReleaseTime(t, h.db, fixtures.WithTime("2027-01-22", 120))
-	h.ReleaseEntry(t, h.db, h.BuildExpense())
+	h.addPendingRows()
+
+	assert.Equal(t, exports.Totals{EntryCount: 2, ReversalCount: 1, Minutes: 90, Amount: decimal.RequireFromString("37.50")},
+		h.CreateBatch(t, h.db).Totals)
+}
+
+func TestPendingReleasesAndReversalsAreSummedSeparately(t *testing.T) {
+	h := newHarness(t)
+	h.addPendingRows()
 
 	pending, err := h.service.SumPending(t.Context(), h.Firm.ID)
 
 	require.NoError(t, err)
-	expected := exports.Totals{EntryCount: 2, ReversalCount: 1, Minutes: 90, Amount: decimal.RequireFromString("37.50")}
-	assert.Equal(t, expected, pending)
-	assert.Equal(t, expected, h.CreateBatch(t, h.db).Totals)
+	assert.Equal(t, exports.Pending{
+		EntryCount: 2, Minutes: 120, Amount: decimal.RequireFromString("37.50"), ReversalCount: 1, ReversedMinutes: 30,
+	}, pending)
 }
 
 func TestCreatingAndDownloadingABatchAreAudited(t *testing.T) {

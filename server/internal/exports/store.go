@@ -12,27 +12,6 @@ import (
 	"tenths/server/internal/listing"
 )
 
-const sumPendingQuery = `
-	SELECT count(*) FILTER (WHERE NOT is_reversal) AS entry_count, count(*) FILTER (WHERE is_reversal) AS reversal_count,
-		coalesce(sum(minutes), 0) AS minutes, coalesce(sum(amount), 0) AS amount
-	FROM (
-		SELECT false AS is_reversal, duration_minutes AS minutes, amount FROM entries
-		WHERE firm_id = @firmID AND status = 'released' AND export_batch_number IS NULL
-		UNION ALL
-		SELECT true, -minutes, -amount
-		FROM pending_reversals JOIN export_rows USING (firm_id, user_id, entry_id, release_number)
-		WHERE firm_id = @firmID
-	) pending`
-
-// SumPending returns the totals that a batch created now would have.
-func (s *Service) SumPending(ctx context.Context, firmID string) (Totals, error) {
-	var totals Totals
-	if err := s.db.WithContext(ctx).Raw(sumPendingQuery, map[string]any{"firmID": firmID}).Scan(&totals).Error; err != nil {
-		return Totals{}, fmt.Errorf("sum pending export rows of firm %s: %w", firmID, err)
-	}
-	return totals, nil
-}
-
 // GetBatch returns the firm's batch with number.
 func (s *Service) GetBatch(ctx context.Context, firmID string, number int32) (Batch, error) {
 	var batch Batch

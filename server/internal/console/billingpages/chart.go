@@ -30,6 +30,7 @@ type chart struct {
 
 type bar struct {
 	overview.Day
+	DayX, DayWidth            fraction
 	X, CenterX, Width         fraction
 	Y, Height                 fraction
 	BillableY, BillableHeight fraction
@@ -61,7 +62,8 @@ func buildChart(days []overview.Day) chart {
 		centerX, width := (fraction(index)+0.5)*dayWidth, dayWidth*barWidthRatio
 		height, billableHeight := scaleMinutes(day.Minutes), scaleMinutes(day.BillableMinutes)
 		result.Bars = append(result.Bars, bar{
-			Day: day, X: centerX - width/2, CenterX: centerX, Width: width,
+			Day: day, DayX: centerX - dayWidth/2, DayWidth: dayWidth,
+			X: centerX - width/2, CenterX: centerX, Width: width,
 			Y: 1 - height, Height: height, BillableY: 1 - billableHeight, BillableHeight: billableHeight,
 		})
 	}

@@ -20,7 +20,7 @@ var exportsPage = mustParsePage("exports.gohtml")
 type exportsView struct {
 	Currency string
 	Location *time.Location
-	Pending  exports.Totals
+	Pending  exports.Pending
 	Form     console.Form
 	List     console.List
 	Batches  []exports.Batch

@@ -18,7 +18,7 @@ type overviewView struct {
 	Today           time.Time
 	Month           overview.Period
 	Currency        string
-	Pending         exports.Totals
+	Pending         exports.Pending
 	Chart           chart
 	List            console.List
 	Outstanding     []overview.OutstandingTime

@@ -59,7 +59,7 @@ func describeRejection(selectedCount int, rejected []entries.Entry) string {
 		}
 	}
 	if reversalCount > 0 {
-		sentences = append(sentences, "The next batch will have "+console.FormatQuantity(reversalCount, "reversal", "reversals")+" for this.")
+		sentences = append(sentences, formatEntryCount(reversalCount)+" had been exported, and will be reversed in the next batch.")
 	}
 	if ignoredCount := selectedCount - len(rejected); ignoredCount > 0 {
 		sentences = append(sentences, formatEntryCount(ignoredCount)+" had already been rejected.")

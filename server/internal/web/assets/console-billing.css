@@ -53,6 +53,10 @@
   color: var(--muted);
 }
 
+.review-filters .button-row {
+  margin-top: var(--label-offset);
+}
+
 .review-filters a {
   padding: 12px 4px;
   font-size: var(--text-small);
@@ -122,8 +126,7 @@
 }
 
 @media (width >= 40rem) {
-  .inline-form > .button,
-  .review-filters .button-row {
+  .inline-form > .button {
     margin-top: var(--label-offset);
   }
 }
@@ -151,6 +154,14 @@
     clip-path: inset(50%);
   }
 
+  .entry-table thead label {
+    grid-template-columns: 48px max-content;
+  }
+
+  .entry-table thead label::after {
+    content: 'Select all' / '';
+  }
+
   .entry-table td:not(.select-cell) {
     grid-column: 2 / -1;
     padding: 0 16px 10px 0;
@@ -167,5 +178,6 @@
 
   .entry-table .date-cell small {
     display: inline;
+    margin-left: 4px;
   }
 }

@@ -24,6 +24,7 @@
 }
 
 .hero .button {
+  flex-grow: 1;
   border-color: color-mix(in srgb, var(--hero-muted) 50%, transparent);
   background: none;
   color: var(--hero-foreground);
@@ -105,7 +106,7 @@
 }
 
 .non-working {
-  color: color-mix(in srgb, var(--muted) 9%, transparent);
+  color: color-mix(in srgb, var(--muted) 6%, transparent);
 }
 
 .chart-legend {

@@ -1,0 +1,42 @@
+package exports
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/shopspring/decimal"
+)
+
+// Pending sums what the firm's next batch would hold.
+type Pending struct {
+	// EntryCount, Minutes and Amount sum the unexported releases.
+	EntryCount      int
+	Minutes         int
+	Amount          decimal.Decimal
+	ReversalCount   int
+	ReversedMinutes int
+}
+
+const sumPendingQuery = `
+	SELECT * FROM (
+		SELECT count(*) AS entry_count, coalesce(sum(duration_minutes), 0) AS minutes, coalesce(sum(amount), 0) AS amount
+		FROM entries WHERE firm_id = @firmID AND status = 'released' AND export_batch_number IS NULL
+	) releases, (
+		SELECT count(*) AS reversal_count, coalesce(sum(minutes), 0) AS reversed_minutes
+		FROM pending_reversals JOIN export_rows USING (firm_id, user_id, entry_id, release_number)
+		WHERE firm_id = @firmID
+	) reversals`
+
+// HasRows reports whether a batch can be created.
+func (p Pending) HasRows() bool {
+	return p.EntryCount+p.ReversalCount > 0
+}
+
+// SumPending returns the firm's unexported releases and pending reversals.
+func (s *Service) SumPending(ctx context.Context, firmID string) (Pending, error) {
+	var pending Pending
+	if err := s.db.WithContext(ctx).Raw(sumPendingQuery, map[string]any{"firmID": firmID}).Scan(&pending).Error; err != nil {
+		return Pending{}, fmt.Errorf("sum pending export rows of firm %s: %w", firmID, err)
+	}
+	return pending, nil
+}
