@@ -849,6 +849,12 @@ components:
           format: int64
           description: The version that the user was editing; 0 for a new entry.
         entry: { $ref: '#/components/schemas/EntryInput' }
+        createdAt:
+          type: string
+          format: date-time
+          description: |
+            When the entry was first saved on the phone. A new entry stores it, unless it is in the
+            future or before the year 2000.
         warnings:
           type: array
           description: For a release, the warnings that the user was shown.

@@ -12,6 +12,8 @@ import (
 	"tenths/server/internal/rules"
 )
 
+const minCreationYear = 2000
+
 func (p *push) applyMutations() {
 	for _, mutation := range p.mutations {
 		p.batch.ApplyOnce(mutation.MutationID, func() mutations.Decision { return p.applyMutation(mutation) })
@@ -36,12 +38,20 @@ func (p *push) applyMutation(mutation parsedMutation) mutations.Decision {
 	}
 
 	entry := p.writeDraft(mutation.content, stored)
+	// The phone's time keeps the order of entries that were created offline and pushed together.
+	if stored == nil && p.isPlausibleInstant(mutation.CreatedAt) {
+		entry.CreatedAt = mutation.CreatedAt.Truncate(time.Microsecond)
+	}
 	violations := p.lookup.ClearUnknownCodes(&entry.CodeIDs)
 	if mutation.Action == api.EntryActionRelease {
 		violations = p.releaseEntry(mutation, entry)
 	}
 	entry.Violations = append(entry.Violations, violations...)
 	return mutations.NewApplied(violations...)
+}
+
+func (p *push) isPlausibleInstant(instant *time.Time) bool {
+	return instant != nil && instant.Year() >= minCreationYear && !instant.After(p.now)
 }
 
 // findConflict returns why mutation cannot replace stored, or "" if it can.
@@ -58,7 +68,7 @@ func findConflict(mutation parsedMutation, stored *Entry) api.ConflictReason {
 	case stored.IsDeleted:
 		return api.ConflictReasonAlreadyDeleted
 	// Two phones that stop the same timer write the same draft, so there is nothing to choose.
-	case !stored.WasRejected && reflect.DeepEqual(stored.EntryContent, mutation.content):
+	case mutation.BaseVersion == 0 && !stored.WasRejected && reflect.DeepEqual(stored.EntryContent, mutation.content):
 		return ""
 	}
 	return api.ConflictReasonVersionMismatch

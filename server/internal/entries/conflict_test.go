@@ -32,6 +32,18 @@ func TestTheSameDraftFromTwoPhonesIsOneEntryAndNoConflict(t *testing.T) {
 	assert.Equal(t, 1, h.countEntries("draft"))
 }
 
+// Otherwise the same split on two phones would add its new draft twice.
+func TestTheSameEditFromTwoPhonesAppliesOnlyOnce(t *testing.T) {
+	h := newHarness(t)
+	entry := h.BuildTimeEntry()
+	version := h.syncEntry(saveAction, 0, entry)
+	h.syncEntry(saveAction, version, editNarrative(entry, "First part"))
+
+	result := h.pushEntry(saveAction, version, editNarrative(entry, "First part"))
+
+	assert.Equal(t, "version_mismatch", describeResult(result))
+}
+
 func TestDifferentDurationsFromOneTimerConflict(t *testing.T) {
 	h := newHarness(t)
 	entry := h.BuildTimeEntry(func(entry *api.TimeEntryInput) { entry.TimerID = &entry.ID })
