@@ -148,6 +148,40 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/EntryPushResults' }
         default: { $ref: '#/components/responses/Failure' }
+  /receipts/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        description: Chosen by the app, and listed in an expense's `receiptIds`.
+        schema: { type: string, format: uuid }
+    put:
+      operationId: uploadReceipt
+      tags: [app]
+      summary: Store a JPEG or PNG image of at most 1,048,576 bytes as a receipt of the user.
+      description: |
+        `Content-Length` is required, and the type is detected from the content. A stored receipt
+        never changes, so the request can be repeated. The reason is `invalid_state` if the server
+        has no object store, and `unavailable` while the store is down.
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema: { type: string, format: binary }
+      responses:
+        '204': { description: The receipt is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+    get:
+      operationId: downloadReceipt
+      tags: [app]
+      summary: Get one of the user's own receipts.
+      responses:
+        '200':
+          description: The image.
+          content:
+            image/*:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
   /timers/sync:
     post:
       operationId: syncTimers

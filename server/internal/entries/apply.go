@@ -120,10 +120,12 @@ func (p *push) deleteEntry(mutation parsedMutation, stored *Entry) {
 func (p *push) releaseEntry(mutation parsedMutation, entry *Entry) rules.Violations {
 	date := entry.WorkDate.Format(time.DateOnly)
 	violations := rules.ValidateRelease(mutation.content, rules.ReleaseContext{
-		Firm:            p.principal.Firm,
-		Codes:           p.lookup,
-		ReleasedMinutes: p.releasedMinutesByDate[date],
-		WasRejected:     entry.WasRejected,
+		Firm:             p.principal.Firm,
+		Codes:            p.lookup,
+		ReleasedMinutes:  p.releasedMinutesByDate[date],
+		WasRejected:      entry.WasRejected,
+		ReceiptsEnabled:  p.receiptsEnabled,
+		StoredReceiptIDs: p.storedReceiptIDs,
 	})
 	if len(violations) > 0 {
 		return violations

@@ -13,6 +13,7 @@ import (
 	"tenths/server/internal/auth"
 	"tenths/server/internal/codes"
 	"tenths/server/internal/mutations"
+	"tenths/server/internal/receipts"
 	"tenths/server/internal/rules"
 )
 
@@ -25,14 +26,16 @@ type parsedMutation struct {
 
 // push is the state of one request. It is loaded once, changed in memory, and saved once.
 type push struct {
-	principal auth.Principal
-	now       time.Time
-	mutations []parsedMutation
+	principal       auth.Principal
+	now             time.Time
+	mutations       []parsedMutation
+	receiptsEnabled bool
 
 	batch                 *mutations.Batch
 	lookup                rules.CodeLookup
 	entriesByID           map[uuid.UUID]*Entry
 	releasedMinutesByDate map[string]int
+	storedReceiptIDs      []uuid.UUID
 
 	changedEntries map[uuid.UUID]*Entry
 	releasedIDs    []uuid.UUID
@@ -48,7 +51,7 @@ func newPush(principal auth.Principal, requested []api.EntryMutation, now time.T
 }
 
 func (p *push) loadState(tx *gorm.DB) error {
-	var mutationIDs, entryIDs []uuid.UUID
+	var mutationIDs, entryIDs, receiptIDs []uuid.UUID
 	var references []rules.CodeIDs
 	var releaseDates []time.Time
 	for _, mutation := range p.mutations {
@@ -57,6 +60,7 @@ func (p *push) loadState(tx *gorm.DB) error {
 		references = append(references, mutation.content.CodeIDs)
 		if mutation.Action == api.EntryActionRelease {
 			releaseDates = append(releaseDates, mutation.content.WorkDate)
+			receiptIDs = append(receiptIDs, mutation.content.ReceiptIDs...)
 		}
 	}
 
@@ -69,6 +73,9 @@ func (p *push) loadState(tx *gorm.DB) error {
 		return err
 	}
 	if p.releasedMinutesByDate, err = sumReleasedMinutes(tx, user.ID, releaseDates); err != nil {
+		return err
+	}
+	if p.storedReceiptIDs, err = receipts.FindStoredIDs(tx, user.ID, receiptIDs); err != nil {
 		return err
 	}
 	// A conflict returns the stored entry, which needs the labels of its own codes.

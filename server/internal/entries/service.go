@@ -29,6 +29,9 @@ type Publisher interface {
 
 // Service reads and writes entries.
 type Service struct {
+	// ReceiptsEnabled is whether a client's guidelines can require a receipt.
+	ReceiptsEnabled bool
+
 	db        *gorm.DB
 	clock     clock.Clock
 	publisher Publisher
@@ -47,6 +50,7 @@ func (s *Service) PushEntries(ctx context.Context, principal auth.Principal, req
 	}
 	// PostgreSQL stores microseconds, and a result must equal the row that a later pull returns.
 	push := newPush(principal, request.Mutations, s.clock.Now().Truncate(time.Microsecond))
+	push.receiptsEnabled = s.ReceiptsEnabled
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := push.loadState(tx); err != nil {
 			return err

@@ -7,6 +7,7 @@ import (
 	"tenths/server/internal/firms"
 	"tenths/server/internal/integration"
 	"tenths/server/internal/preferences"
+	"tenths/server/internal/receipts"
 	"tenths/server/internal/settings"
 	"tenths/server/internal/signin"
 	"tenths/server/internal/timers"
@@ -20,6 +21,7 @@ type (
 	firmsHandler       = firms.Handler
 	integrationHandler = integration.Handler
 	preferencesHandler = preferences.Handler
+	receiptsHandler    = receipts.Handler
 	settingsHandler    = settings.Handler
 	signInHandler      = signin.Handler
 	timersHandler      = timers.Handler
@@ -33,6 +35,7 @@ type apiServer struct {
 	*firmsHandler
 	*integrationHandler
 	*preferencesHandler
+	*receiptsHandler
 	*settingsHandler
 	*signInHandler
 	*timersHandler
@@ -46,7 +49,8 @@ func newAPIServer(dependencies Dependencies, services services) apiServer {
 		firmsHandler:       firms.NewHandler(dependencies.DB),
 		integrationHandler: integration.NewHandler(services.codeEditor, services.exports, services.entries),
 		preferencesHandler: preferences.NewHandler(services.preferences),
-		settingsHandler:    settings.NewHandler(services.preferences, false),
+		receiptsHandler:    receipts.NewHandler(services.receipts),
+		settingsHandler:    settings.NewHandler(services.preferences, services.receipts.IsEnabled()),
 		signInHandler:      signin.NewHandler(services.signIn),
 		timersHandler:      timers.NewHandler(services.timers),
 	}

@@ -4,7 +4,12 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"tenths/server/internal/console"
+	"tenths/server/internal/console/auditpages"
 	"tenths/server/internal/console/billingpages"
+	"tenths/server/internal/console/codepages"
+	"tenths/server/internal/console/peoplepages"
+	"tenths/server/internal/console/settingspages"
+	"tenths/server/internal/imports"
 )
 
 func registerConsole(engine *gin.Engine, dependencies Dependencies, services services) {
@@ -14,8 +19,18 @@ func registerConsole(engine *gin.Engine, dependencies Dependencies, services ser
 		Clock:    dependencies.Clock,
 		Overview: services.overview,
 		Review:   services.review,
+		Receipts: services.receipts,
 		Entries:  services.entries,
 		Exports:  services.exports,
 		APIKeys:  services.apiKeys,
 	}.RegisterRoutes(routes)
+	codepages.Handler{
+		DB:      dependencies.DB,
+		Editor:  services.codeEditor,
+		Imports: imports.NewService(services.codeEditor),
+		Uploads: imports.NewUploadStore(dependencies.DB, dependencies.Clock),
+	}.RegisterRoutes(routes)
+	peoplepages.Handler{DB: dependencies.DB, Clock: dependencies.Clock, People: services.people}.RegisterRoutes(routes)
+	settingspages.Handler{Editor: services.settingsEditor}.RegisterRoutes(routes)
+	auditpages.Handler{DB: dependencies.DB, Clock: dependencies.Clock}.RegisterRoutes(routes)
 }

@@ -11,6 +11,7 @@ import (
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
+	"tenths/server/internal/receipts"
 )
 
 const (
@@ -21,7 +22,8 @@ const (
 
 // maxBodyBytesByOperation overrides defaultMaxBodyBytes.
 var maxBodyBytesByOperation = map[string]int64{
-	"createToken": maxSignInBodyBytes,
+	"createToken":   maxSignInBodyBytes,
+	"uploadReceipt": receipts.MaxSizeBytes,
 }
 
 var ginPathReplacer = strings.NewReplacer("{", ":", "}", "")
@@ -55,7 +57,8 @@ func registerOperations(engine *gin.Engine, server api.StrictServerInterface, au
 		authenticateRequests(operations, authenticatorByScheme),
 		limitOperationBodies(operations),
 		validateRequests(operations),
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes)),
+		// Receipts are already compressed.
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/receipts/"})),
 		// While a panic unwinds, the gzip middleware would send status 200.
 		recoverPanics(),
 	)

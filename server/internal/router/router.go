@@ -14,7 +14,9 @@ import (
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/clock"
 	"tenths/server/internal/console"
+	"tenths/server/internal/console/peoplepages"
 	"tenths/server/internal/events"
+	"tenths/server/internal/receipts"
 	"tenths/server/internal/signin"
 	"tenths/server/internal/web"
 )
@@ -30,6 +32,8 @@ type Dependencies struct {
 	IsRedirectAllowed signin.RedirectPolicy
 	// PublicURL is the origin at which browsers reach the server. Links are built from it.
 	PublicURL url.URL
+	// ObjectStore holds receipts. If it is nil, the app does not offer them.
+	ObjectStore receipts.ObjectStore
 	// TrustedProxies lists the IP addresses or CIDR ranges whose X-Forwarded-For is believed.
 	TrustedProxies []string
 	// Middleware runs before every route.
@@ -61,7 +65,9 @@ func New(dependencies Dependencies) (*Router, error) {
 	engine.GET("/events", services.hub.ServeEvents)
 
 	signInPage := signin.NewPageHandler(services.signIn, services.passwords, dependencies.IsRedirectAllowed)
-	signInPage.RegisterRoutes(engine.Group("", web.RejectCrossOrigin, limitBody(maxSignInBodyBytes)))
+	hostedPages := engine.Group("", web.RejectCrossOrigin, limitBody(maxSignInBodyBytes))
+	signInPage.RegisterRoutes(hostedPages)
+	peoplepages.PasswordHandler{Links: services.passwordLinks}.RegisterRoutes(hostedPages)
 	registerConsole(engine, dependencies, services)
 
 	err = registerOperations(engine, newAPIServer(dependencies, services), map[string]authenticator{

@@ -12,29 +12,37 @@ import (
 	"tenths/server/internal/events"
 	"tenths/server/internal/exports"
 	"tenths/server/internal/overview"
+	"tenths/server/internal/passwordlinks"
+	"tenths/server/internal/people"
 	"tenths/server/internal/preferences"
+	"tenths/server/internal/receipts"
 	"tenths/server/internal/review"
+	"tenths/server/internal/settings"
 	"tenths/server/internal/signin"
 	"tenths/server/internal/timers"
 )
 
 // services holds one instance of each service, which every transport shares.
 type services struct {
-	publisher   *events.Publisher
-	hub         *events.Hub
-	tokens      *auth.TokenService
-	passwords   *auth.PasswordVerifier
-	signIn      *signin.Service
-	preferences *preferences.Service
-	codes       *codes.Service
-	codeEditor  *codes.Editor
-	entries     *entries.Service
-	timers      *timers.Service
-	activity    *activity.Service
-	overview    *overview.Service
-	review      *review.Service
-	exports     *exports.Service
-	apiKeys     *apikeys.Service
+	publisher      *events.Publisher
+	hub            *events.Hub
+	tokens         *auth.TokenService
+	passwords      *auth.PasswordVerifier
+	signIn         *signin.Service
+	preferences    *preferences.Service
+	codes          *codes.Service
+	codeEditor     *codes.Editor
+	settingsEditor *settings.Editor
+	passwordLinks  *passwordlinks.Service
+	people         *people.Service
+	entries        *entries.Service
+	receipts       *receipts.Service
+	timers         *timers.Service
+	activity       *activity.Service
+	overview       *overview.Service
+	review         *review.Service
+	exports        *exports.Service
+	apiKeys        *apikeys.Service
 }
 
 func newServices(dependencies Dependencies) services {
@@ -42,23 +50,30 @@ func newServices(dependencies Dependencies) services {
 	publisher := events.NewPublisher(db, dependencies.Logger)
 	tokens := auth.NewTokenService(db, clock, dependencies.TokenSecret)
 	committer := changes.NewCommitter(db, clock, publisher)
-	codeEditor := codes.NewEditor(db, committer)
+	passwordLinks := passwordlinks.NewService(db, clock, committer, dependencies.PublicURL)
+	receiptService := receipts.NewService(db, clock, dependencies.ObjectStore)
+	entryService := entries.NewService(db, clock, publisher)
+	entryService.ReceiptsEnabled = receiptService.IsEnabled()
 	return services{
-		publisher:   publisher,
-		hub:         newHub(dependencies, tokens),
-		tokens:      tokens,
-		passwords:   auth.NewPasswordVerifier(db, clock),
-		signIn:      signin.NewService(db, clock, tokens, publisher),
-		preferences: preferences.NewService(db, publisher),
-		codes:       codes.NewService(db),
-		codeEditor:  codeEditor,
-		entries:     entries.NewService(db, clock, publisher),
-		timers:      timers.NewService(db, publisher),
-		activity:    activity.NewService(db),
-		overview:    overview.NewService(db),
-		review:      review.NewService(db),
-		exports:     exports.NewService(db, clock),
-		apiKeys:     apikeys.NewService(db, clock),
+		publisher:      publisher,
+		hub:            newHub(dependencies, tokens),
+		tokens:         tokens,
+		passwords:      auth.NewPasswordVerifier(db, clock),
+		signIn:         signin.NewService(db, clock, tokens, publisher),
+		preferences:    preferences.NewService(db, publisher),
+		codes:          codes.NewService(db),
+		codeEditor:     codes.NewEditor(db, committer),
+		settingsEditor: settings.NewEditor(committer),
+		passwordLinks:  passwordLinks,
+		people:         people.NewService(clock, committer, passwordLinks),
+		entries:        entryService,
+		receipts:       receiptService,
+		timers:         timers.NewService(db, publisher),
+		activity:       activity.NewService(db),
+		overview:       overview.NewService(db),
+		review:         review.NewService(db),
+		exports:        exports.NewService(db, clock),
+		apiKeys:        apikeys.NewService(db, clock),
 	}
 }
 

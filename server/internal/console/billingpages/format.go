@@ -13,10 +13,11 @@ import (
 )
 
 var templateFunctions = template.FuncMap{
-	"formatHours":   func(minutes int) string { return groupDigits(rules.FormatHours(minutes)) },
-	"formatAmount":  func(amount decimal.Decimal) string { return groupDigits(amount.StringFixed(2)) },
-	"formatWarning": func(warning api.WarningType) string { return labelsByWarning[warning] },
-	"formatKey":     formatKey,
+	"formatReceiptName": formatReceiptName,
+	"formatHours":       func(minutes int) string { return groupDigits(rules.FormatHours(minutes)) },
+	"formatAmount":      func(amount decimal.Decimal) string { return groupDigits(amount.StringFixed(2)) },
+	"formatWarning":     func(warning api.WarningType) string { return labelsByWarning[warning] },
+	"formatKey":         formatKey,
 }
 
 var labelsByWarning = map[api.WarningType]string{

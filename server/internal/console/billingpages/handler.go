@@ -14,6 +14,7 @@ import (
 	"tenths/server/internal/entries"
 	"tenths/server/internal/exports"
 	"tenths/server/internal/overview"
+	"tenths/server/internal/receipts"
 	"tenths/server/internal/review"
 	"tenths/server/internal/rules"
 )
@@ -26,6 +27,7 @@ type Handler struct {
 	Clock    clock.Clock
 	Overview *overview.Service
 	Review   *review.Service
+	Receipts *receipts.Service
 	Entries  *entries.Service
 	Exports  *exports.Service
 	APIKeys  *apikeys.Service
@@ -36,6 +38,7 @@ func (h Handler) RegisterRoutes(routes console.Routes) {
 	routes.GET("", handleErrors(h.showOverview))
 	routes.GET("/review", handleErrors(h.showReview))
 	routes.POST("/review", handleErrors(h.submitRejection))
+	routes.GET("/review/receipts/:userID/:id", handleErrors(h.showReceipt))
 	routes.GET("/exports", handleErrors(h.showExports))
 	routes.LicenceExempt.POST("/exports", handleErrors(h.submitBatch))
 	routes.GET("/exports/:number/:format", handleErrors(h.downloadBatch))
