@@ -7,6 +7,7 @@ import { DateTimePicker } from './date-time-picker'
 import { haptics } from './haptics'
 import { readDeviceLocale } from './locale'
 import { network } from './network'
+import { photoPicker } from './photo-picker'
 import type { Services } from './services'
 import { tokenStore } from './token-store'
 
@@ -25,6 +26,7 @@ export function createDeviceServices(): DeviceServices {
     haptics,
     locale: readDeviceLocale(),
     network,
+    photoPicker,
     storage: AsyncStorage,
     tokenStore,
   }

@@ -19,6 +19,7 @@ export interface Services {
   locale: DeviceLocale
   network: NetworkMonitor
   notifications: LocalNotifications
+  photoPicker: PhotoPicker
   storage: KeyValueStorage
   tokenStore: TokenStore
 }
@@ -108,6 +109,24 @@ export interface LocalNotifications {
 
 export interface NetworkMonitor {
   subscribe(listener: (isConnected: boolean) => void): () => void
+}
+
+export interface JpegOptions {
+  /** A larger photo is scaled down to this area. */
+  maxPixelCount: number
+  /** From 0 to 1. */
+  quality: number
+}
+
+/** `takePhoto` and `choosePhotos` resolve to temporary URIs, or to none if the user cancels. */
+export interface PhotoPicker {
+  /** Prompts if the system still allows it, and resolves to whether the camera may be used. */
+  requestCameraPermission(): Promise<boolean>
+  openSettings(): Promise<void>
+  takePhoto(): Promise<string[]>
+  choosePhotos(maxCount: number): Promise<string[]>
+  /** Resolves to base64. The photo's metadata, including its location, is not copied. */
+  encodeJpeg(uri: string, options: JpegOptions): Promise<string>
 }
 
 export interface TokenStore {

@@ -10,6 +10,7 @@ import type {
   CrashReporter,
   Haptics,
   NetworkMonitor,
+  PhotoPicker,
   Services,
   TokenStore,
 } from '@/services/services'
@@ -23,6 +24,7 @@ export interface TestServices extends Services {
   haptics: jest.Mocked<Haptics>
   network: NetworkMonitor & { setConnected(isConnected: boolean): void }
   notifications: FakeNotifications
+  photoPicker: jest.Mocked<PhotoPicker>
   setNow(now: Date): void
 }
 
@@ -73,6 +75,13 @@ export function createTestServices(overrides: Partial<Services> = {}): TestServi
       subscribe: (listener) => isConnected.subscribe(() => listener(isConnected.getSnapshot())),
     },
     notifications: createFakeNotifications(),
+    photoPicker: {
+      requestCameraPermission: jest.fn().mockResolvedValue(true),
+      openSettings: jest.fn().mockResolvedValue(undefined),
+      takePhoto: jest.fn().mockResolvedValue(['file:///camera.jpg']),
+      choosePhotos: jest.fn().mockResolvedValue(['file:///library.jpg']),
+      encodeJpeg: jest.fn().mockResolvedValue('/9j/4AAQ'),
+    },
     setNow: now.setSnapshot,
     storage: createMemoryStorage(),
     tokenStore: createMemoryTokenStore(),

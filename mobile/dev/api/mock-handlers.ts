@@ -106,6 +106,20 @@ export function createMockHandlers(state: MockState, baseUrl: string): HttpHandl
         results: body.mutations.map((mutation) => applyEntryMutation(state, data, mutation)),
       })),
     ),
+    http.put<{ id: string }>(`${baseUrl}/receipts/:id`, async ({ request, params }) => {
+      const user = state.usersByToken.get(getToken(request))
+      if (!user) return createRefusal(401, 'unauthorized')
+      if (!state.receiptsEnabled) return createRefusal(409, 'invalid_state')
+      getUserData(state, user.id).receipts.set(params.id, await request.arrayBuffer())
+      return new HttpResponse(null, { status: 204 })
+    }),
+    http.get<{ id: string }>(`${baseUrl}/receipts/:id`, ({ request, params }) => {
+      const user = state.usersByToken.get(getToken(request))
+      if (!user) return createRefusal(401, 'unauthorized')
+      const image = getUserData(state, user.id).receipts.get(params.id)
+      if (!image) return createRefusal(404, 'not_found')
+      return HttpResponse.arrayBuffer(image, { headers: { 'Content-Type': 'image/jpeg' } })
+    }),
     http.post(
       `${baseUrl}/timers/sync`,
       requireSession(({ data, body }: Call<TimerSync>): TimerSyncResults => ({

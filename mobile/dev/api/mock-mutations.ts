@@ -17,7 +17,7 @@ import type { CodeLists, MockState, UserData } from './mock-state'
 
 type Outcome = Pick<MutationResult, 'appliedVersion' | 'reason'> & { violations?: Violation[] }
 
-/** Of the release rules, only "the matter is open" is checked. */
+/** Of the release rules, only "the matter is open" and "each receipt is stored" are checked. */
 export function applyEntryMutation(
   state: MockState,
   data: UserData,
@@ -56,9 +56,9 @@ function writeEntry(state: MockState, data: UserData, mutation: EntryMutation): 
     return { reason: stored.isDeleted ? 'already_deleted' : 'version_mismatch' }
   }
 
-  const isRefused = action === 'release' && !findCode(state.codes.matters, entry.matterId)?.open
+  const violations = action === 'release' ? findViolations(state, data, entry) : []
+  const isRefused = violations.length > 0
   const isReleased = action === 'release' && !isRefused
-  const violations: Violation[] = isRefused ? [{ field: 'matterId', reason: 'closed' }] : []
   const now = state.clock().toISOString()
   data.changeCounter += 1
   const row = addDerivedFields({
@@ -78,6 +78,16 @@ function writeEntry(state: MockState, data: UserData, mutation: EntryMutation): 
   data.entries.set(entry.id, row)
   const reason = isRefused ? 'refused' : undefined
   return { appliedVersion: data.changeCounter, reason, violations }
+}
+
+function findViolations(state: MockState, data: UserData, entry: EntryInput): Violation[] {
+  if (!findCode(state.codes.matters, entry.matterId)?.open) {
+    return [{ field: 'matterId', reason: 'closed' }]
+  }
+  if (entry.kind === 'expense' && !entry.receiptIds.every((id) => data.receipts.has(id))) {
+    return [{ field: 'receiptIds', reason: 'unknown_code' }]
+  }
+  return []
 }
 
 function writeTimer(state: MockState, data: UserData, mutation: TimerMutation): Outcome {

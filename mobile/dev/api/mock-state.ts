@@ -18,6 +18,7 @@ export interface UserData {
   changeCounter: number
   entries: Map<string, Entry>
   timers: Map<string, Timer>
+  receipts: Map<string, ArrayBuffer>
   resultsByMutationId: Map<string, MutationResult>
   preferences: Preferences
 }
@@ -90,6 +91,7 @@ export function getUserData(state: MockState, userId: string = MOCK_USER.id): Us
     changeCounter: 0,
     entries: new Map(),
     timers: new Map(),
+    receipts: new Map(),
     resultsByMutationId: new Map(),
     preferences: DEFAULT_PREFERENCES,
   }

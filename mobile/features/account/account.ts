@@ -4,8 +4,11 @@ import { openActivityQueue, type ActivityQueue } from '@/features/activity/activ
 import { createCodeStore, type CodeStore } from '@/features/codes/code-store'
 import { completePendingSplit } from '@/features/editor/split/store-split'
 import { openUnsavedFormStore, type UnsavedFormStore } from '@/features/editor/unsaved-form-store'
+import { openReceiptStore, type ReceiptStore } from '@/features/receipts/receipt-store'
+import { createReceiptUploader } from '@/features/receipts/receipt-uploader'
 import type { AccountSettings } from '@/features/sync/settings-store'
 import { createSyncEngine, type SyncEngine } from '@/features/sync/sync-engine'
+import { countUnsynced } from '@/features/sync/sync-status'
 import { openSyncStores, type SyncStores } from '@/features/sync/sync-stores'
 import { createTimerActions, type TimerActions } from '@/features/timers/timer-actions'
 import type { KeyValueStorage } from '@/lib/key-value-storage'
@@ -25,6 +28,7 @@ export interface Account extends AccountCredentials, Omit<SyncStores, 'internals
   storage: KeyValueStorage
   codeStore: CodeStore
   unsavedFormStore: UnsavedFormStore
+  receiptStore: ReceiptStore
   activityQueue: ActivityQueue
   timerActions: TimerActions
   syncEngine: SyncEngine
@@ -44,13 +48,20 @@ export async function openAccount(
   const storage = createClosableStorage(createScopedStorage(services.storage, credentials))
   const api = createApiClient({ baseUrl: apiUrl, token: credentials.token ?? undefined })
 
-  const [stores, activityQueue, unsavedFormStore] = await Promise.all([
+  const [stores, activityQueue, unsavedFormStore, receiptStore] = await Promise.all([
     openSyncStores({ storage, clock, createId, reportError }),
     openActivityQueue({ storage, clock, createId, reportError }),
     openUnsavedFormStore(storage),
+    openReceiptStore(storage),
   ])
   const { entryStore, timerStore, settingsStore, preferenceStore } = stores
   await completePendingSplit({ storage, entryStore }).catch(reportError)
+  // Only at launch can no Undo restore a receipt. An unreadable entry may still reference one.
+  if (countUnsynced(stores).unreadableEntryCount === 0) {
+    const formValues = unsavedFormStore.listForms().map((form) => form.values)
+    const owners = [...entryStore.getSnapshot(), ...entryStore.listUnsyncedInputs(), ...formValues]
+    await receiptStore.deleteOrphans(owners).catch(reportError)
+  }
 
   const codeStore = createCodeStore({ storage })
   const timerActions = createTimerActions({
@@ -62,12 +73,21 @@ export async function openAccount(
     clock,
     generateId: createId,
   })
-  const syncEngine = createSyncEngine({
+  const receiptUploader = createReceiptUploader({
+    api,
+    entryStore,
+    receiptStore,
+    reportError,
+    onSettled: () => void syncEngine.requestSync(),
+  })
+  const startUploads = async (): Promise<void> => void receiptUploader.requestUpload()
+  const syncEngine: SyncEngine = createSyncEngine({
     stores,
     api,
     clock,
     reportError,
-    extraSteps: [codeStore.pullCodes, activityQueue.flushEvents],
+    isReleaseDeferred: receiptUploader.hasPendingReceipts,
+    extraSteps: [startUploads, codeStore.pullCodes, activityQueue.flushEvents],
   })
   const queryClient = new QueryClient()
 
@@ -78,12 +98,13 @@ export async function openAccount(
     storage,
     codeStore,
     unsavedFormStore,
+    receiptStore,
     activityQueue,
     timerActions,
     syncEngine,
     queryClient,
     async dispose() {
-      await Promise.all([syncEngine.dispose(), codeStore.dispose()])
+      await Promise.all([syncEngine.dispose(), receiptUploader.dispose(), codeStore.dispose()])
       await storage.close()
       queryClient.clear()
     },

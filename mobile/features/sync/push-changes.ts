@@ -10,6 +10,8 @@ interface PushOptions<Stored extends AnyRecord, Result extends MutationResult> {
   records: RecordStore<Stored>
   /** Whether the record's `localChange` must wait for the user. */
   isBlocked: (record: Stored) => boolean
+  /** Whether a change, even one that was sent before, must wait for a later run. */
+  isDeferred?: (change: NonNullable<Stored['sentMutation']>) => boolean
   sendMutations: (mutations: NonNullable<Stored['sentMutation']>[]) => Promise<Result[]>
   applyResult: (record: Stored | undefined, result: Result | MutationResult) => Stored | undefined
 }
@@ -18,12 +20,12 @@ interface PushOptions<Stored extends AnyRecord, Result extends MutationResult> {
 export async function pushChanges<Stored extends AnyRecord, Result extends MutationResult>(
   options: PushOptions<Stored, Result>,
 ): Promise<void> {
-  const { records, isBlocked, sendMutations, applyResult } = options
+  const { records, isBlocked, isDeferred, sendMutations, applyResult } = options
   const answeredIds = new Set<string>()
 
   function isSendable(record: Stored): boolean {
     const change = record.sentMutation ?? (isBlocked(record) ? undefined : record.localChange)
-    return change !== undefined && !answeredIds.has(change.mutationId)
+    return change !== undefined && !answeredIds.has(change.mutationId) && !isDeferred?.(change)
   }
 
   function markAsSent(record: Stored | undefined): Stored | undefined {

@@ -4,6 +4,7 @@ import { adoptEpoch } from './adopt-epoch'
 import type { CheckpointStore } from './checkpoint-store'
 import { pruneEntries } from './retention'
 import { accountSettingsSchema } from './settings-store'
+import type { SyncContext } from './sync-context'
 import { syncEntries } from './sync-entries'
 import { syncPreferences } from './sync-preferences'
 import type { SyncStores } from './sync-stores'
@@ -19,16 +20,32 @@ export interface SyncRunOptions {
   reportError: (error: unknown) => void
   /** Run in order after entries and timers, so a long code download delays no entry. */
   extraSteps?: readonly SyncStep[]
+  /** While it returns true, the entry's release stays queued and everything else syncs. */
+  isReleaseDeferred?: SyncContext['isReleaseDeferred']
 }
 
 /** Runs every step once. Any step can be interrupted and repeated. */
 export async function runSync(options: SyncRunOptions, isFirstRun: boolean): Promise<void> {
-  const { stores, api, clock, reportError, extraSteps = [] } = options
+  const {
+    stores,
+    api,
+    clock,
+    reportError,
+    extraSteps = [],
+    isReleaseDeferred = () => false,
+  } = options
   const { checkpoint, entryRecords } = stores.internals
 
   const settings = await fetchSettings(api, checkpoint)
   await stores.settingsStore.updateValue(() => accountSettingsSchema.parse(settings))
-  const context = { ...stores.internals, api, clock, reportError, syncEpoch: settings.syncEpoch }
+  const context = {
+    ...stores.internals,
+    api,
+    clock,
+    reportError,
+    isReleaseDeferred,
+    syncEpoch: settings.syncEpoch,
+  }
 
   await adoptEpoch(context)
   if (isFirstRun && entryRecords.countUnreadable() > 0) {

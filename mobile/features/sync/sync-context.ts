@@ -1,4 +1,4 @@
-import type { ApiClient } from '@tenths/api-client'
+import type { ApiClient, EntryInput } from '@tenths/api-client'
 import type { Clock } from '@/lib/clock'
 import type { SyncInternals } from './sync-stores'
 
@@ -6,6 +6,7 @@ import type { SyncInternals } from './sync-stores'
 export interface SyncContext extends SyncInternals {
   api: ApiClient
   clock: Clock
+  isReleaseDeferred: (entry: EntryInput) => boolean
   reportError: (error: Error) => void
   /** The server's epoch at the start of the run. */
   syncEpoch: string

@@ -6,6 +6,7 @@ import common from './en/common.json'
 import editor from './en/editor.json'
 import entries from './en/entries.json'
 import notifications from './en/notifications.json'
+import receipts from './en/receipts.json'
 import rules from './en/rules.json'
 import security from './en/security.json'
 import settings from './en/settings.json'
@@ -22,6 +23,7 @@ export const ENGLISH_RESOURCES = {
   editor,
   entries,
   notifications,
+  receipts,
   rules,
   security,
   settings,

@@ -1,3 +1,4 @@
+import { fromByteArray, toByteArray } from 'base64-js'
 import createClient from 'openapi-fetch'
 import type {
   ActivityBatch,
@@ -17,6 +18,9 @@ import type {
   TokenRequest,
 } from './schema'
 import { sendRequest, type Operation } from './send-request'
+
+// Long enough for 1 MB at 100 kbit/s.
+const RECEIPT_TIMEOUT_MS = 90_000
 
 export interface ApiClientOptions {
   baseUrl: string
@@ -38,8 +42,18 @@ export interface ApiClient {
   pushEntries(body: EntryPush): Promise<EntryPushResults>
   syncTimers(body: TimerSync): Promise<TimerSyncResults>
   recordActivity(body: ActivityBatch): Promise<void>
+  uploadReceipt(id: string, base64Image: string): Promise<void>
+  /** Resolves to a `data:` URI. */
+  downloadReceipt(id: string): Promise<string>
   /** Returns a copy of this client with the given `cancelSignal`. */
   bindSignal(cancelSignal: AbortSignal): ApiClient
+}
+
+/** Returns undefined if `response` is not an image, such as a proxy's sign-in page. */
+function buildImageUri(content: ArrayBuffer, response: Response): string | undefined {
+  const contentType = response.headers.get('Content-Type')
+  if (!contentType?.startsWith('image/')) return undefined
+  return `data:${contentType};base64,${fromByteArray(new Uint8Array(content))}`
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -49,8 +63,30 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     headers: options.token ? { Authorization: `Bearer ${options.token}` } : {},
   })
 
-  function runOperation<Body>(operation: Operation<Body>): Promise<Body> {
-    return sendRequest(operation, options.cancelSignal)
+  function runOperation<Body>(operation: Operation<Body>, timeoutMs?: number): Promise<Body> {
+    return sendRequest(operation, options.cancelSignal, timeoutMs)
+  }
+
+  function uploadReceipt(id: string, base64Image: string): Promise<void> {
+    const request = {
+      params: { path: { id } },
+      headers: { 'Content-Type': 'application/octet-stream' },
+      body: base64Image,
+      // React Native cannot build a Blob from bytes, so FormData cannot carry the image.
+      bodySerializer: toByteArray,
+    }
+    return runOperation(
+      (signal) => client.PUT('/receipts/{id}', { ...request, signal }),
+      RECEIPT_TIMEOUT_MS,
+    )
+  }
+
+  function downloadReceipt(id: string): Promise<string> {
+    return runOperation(async (signal) => {
+      const params = { path: { id } }
+      const result = await client.GET('/receipts/{id}', { params, parseAs: 'arrayBuffer', signal })
+      return { ...result, data: result.data && buildImageUri(result.data, result.response) }
+    }, RECEIPT_TIMEOUT_MS)
   }
 
   return {
@@ -68,6 +104,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     pushEntries: (body) => runOperation((signal) => client.POST('/entries/push', { body, signal })),
     syncTimers: (body) => runOperation((signal) => client.POST('/timers/sync', { body, signal })),
     recordActivity: (body) => runOperation((signal) => client.POST('/activity', { body, signal })),
+    uploadReceipt,
+    downloadReceipt,
     bindSignal: (cancelSignal) => createApiClient({ ...options, cancelSignal }),
   }
 }

@@ -15,8 +15,9 @@ export type Operation<Body> = (signal: AbortSignal) => Promise<FetchResult<Body>
 export async function sendRequest<Body>(
   operation: Operation<Body>,
   cancelSignal?: AbortSignal,
+  timeoutMs: number = REQUEST_TIMEOUT_MS,
 ): Promise<Body> {
-  const { data, error, response } = await runWithTimeout(operation, cancelSignal)
+  const { data, error, response } = await runWithTimeout(operation, timeoutMs, cancelSignal)
   if (response.ok && (data !== undefined || response.status === 204)) return data as Body
   throw createResponseError(response.status, error)
 }
@@ -24,13 +25,14 @@ export async function sendRequest<Body>(
 /** `operation` resolves after the body is read, so the timeout also covers a stalled body. */
 async function runWithTimeout<Body>(
   operation: Operation<Body>,
+  timeoutMs: number,
   cancelSignal?: AbortSignal,
 ): Promise<FetchResult<Body>> {
   if (cancelSignal?.aborted) throw new ApiUnreachableError('request cancelled')
 
   const controller = new AbortController()
   const abortRequest = (): void => controller.abort()
-  const timeoutId = setTimeout(abortRequest, REQUEST_TIMEOUT_MS)
+  const timeoutId = setTimeout(abortRequest, timeoutMs)
   cancelSignal?.addEventListener('abort', abortRequest)
   try {
     return await operation(controller.signal)

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { Banner } from '@/components/ui/banner'
 import { FieldRow } from '@/components/ui/field-row'
 import { ExpenseCodeField } from '@/features/codes/expense-code-field'
+import { ReceiptsField } from '@/features/receipts/receipts-field'
 import { useEditor, useEntryField, useFormSelector } from '../editor-context'
 import { changeExpenseCode } from '../form/code-changes'
 import { replaceValues } from '../use-entry-form'
@@ -54,10 +54,18 @@ function DateCodeRow(): ReactElement {
 }
 
 function ReceiptsRow(): ReactElement {
-  const { error } = useEntryField('receiptIds')
+  const { form, entry } = useEditor()
+  const { value, error, isReadOnly } = useEntryField('receiptIds')
+
   return (
     <FormRow fieldNames={['receiptIds']}>
-      {error ? <Banner tone="destructive" message={error} /> : null}
+      <ReceiptsField
+        receiptIds={value}
+        error={error}
+        isReadOnly={isReadOnly}
+        isReleaseQueued={entry?.isQueued ?? false}
+        onUpdate={(updater) => form.setFieldValue('receiptIds', updater)}
+      />
     </FormRow>
   )
 }

@@ -37,7 +37,10 @@ export async function startGoServer({ port }: { port?: number } = {}): Promise<G
     temporaryDirectory,
     async start() {
       binaryPath ??= await buildGoBinary('./dev', temporaryDirectory)
-      stopProcess = await spawnServer(binaryPath, listenPort, { DATABASE_URL: databaseUrl })
+      stopProcess = await spawnServer(binaryPath, listenPort, {
+        DATABASE_URL: databaseUrl,
+        DATA_DIRECTORY: temporaryDirectory,
+      })
     },
     async stop(signal = 'SIGTERM') {
       await stopProcess?.(signal)

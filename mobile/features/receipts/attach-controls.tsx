@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/ui/banner'
+import { Button } from '@/components/ui/button'
+import { ButtonRow } from '@/components/ui/button-row'
+import { Text } from '@/components/ui/text'
+import { useAnnouncement } from '@/components/ui/use-announcement'
+import { useServices } from '@/services/services-context'
+import { MAX_RECEIPT_COUNT } from './receipt-ids'
+import { useAttachPhotos, type UpdateReceiptIds } from './use-attach-photos'
+
+interface AttachControlsProps {
+  receiptCount: number
+  onUpdate: UpdateReceiptIds
+}
+
+export function AttachControls({ receiptCount, onUpdate }: AttachControlsProps): ReactElement {
+  const { t } = useTranslation('receipts')
+  const { photoPicker, crashReporter } = useServices()
+  const remainingCount = MAX_RECEIPT_COUNT - receiptCount
+  const { problem, takePhoto, choosePhotos } = useAttachPhotos(remainingCount, onUpdate)
+  const message = problem ? t(`problems.${problem}`) : undefined
+  const settingsAction = {
+    label: t('openSettings'),
+    onPress: () => void photoPicker.openSettings().catch(crashReporter.recordError),
+  }
+  useAnnouncement(message)
+
+  return (
+    <>
+      {message ? (
+        <Banner
+          tone="warning"
+          message={message}
+          action={problem === 'cameraDenied' ? settingsAction : undefined}
+        />
+      ) : null}
+      {remainingCount > 0 ? (
+        <ButtonRow>
+          <Button
+            label={t('takePhoto')}
+            icon="camera-outline"
+            variant="secondary"
+            onPress={takePhoto}
+          />
+          <Button
+            label={t('choosePhoto')}
+            icon="images-outline"
+            variant="secondary"
+            onPress={choosePhotos}
+          />
+        </ButtonRow>
+      ) : (
+        <Text variant="small" color="muted">
+          {t('limitReached', { limit: MAX_RECEIPT_COUNT })}
+        </Text>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,17 @@
+const REFUSALS = ['tooLarge', 'unreadable', 'notAccepted'] as const
+
+export type ReceiptRefusal = (typeof REFUSALS)[number]
+
+/** The state of a receipt on the phone. `delayed` is `queued` after a failure that is retried. */
+export type ReceiptStatus = 'preparing' | 'queued' | 'delayed' | 'uploaded' | ReceiptRefusal
+
+export type ReceiptStatuses = ReadonlyMap<string, ReceiptStatus>
+
+export function isRefused(status: ReceiptStatus | undefined): status is ReceiptRefusal {
+  return REFUSALS.some((refusal) => refusal === status)
+}
+
+/** Returns whether the server has neither accepted nor refused the receipt. */
+export function isPending(status: ReceiptStatus | undefined): boolean {
+  return status === 'preparing' || status === 'queued' || status === 'delayed'
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod'
+import type { KeyValueStorage } from '@/lib/key-value-storage'
+import { createObservable, type Observable } from '@/lib/observable'
+import { readStoredValue, writeStoredValue } from '@/lib/stored-value'
+import { createTaskQueue } from '@/lib/task-queue'
+import { collectReceiptIds, type ReceiptOwner } from './receipt-ids'
+import type { ReceiptStatus, ReceiptStatuses } from './receipt-status'
+
+const KEY_PREFIX = 'receipt/'
+
+/**
+ * The receipts that the phone holds, one base64 image per key. Statuses are not stored: after a
+ * launch every receipt is `queued` again, which is safe because an upload can be repeated.
+ */
+export interface ReceiptStore extends Observable<ReceiptStatuses> {
+  /** The receipt is `preparing` from this call until its image is stored. */
+  addReceipt: (id: string, encodeImage: () => Promise<string>) => Promise<void>
+  readImage: (id: string) => Promise<string | undefined>
+  setStatus: (id: string, status: ReceiptStatus) => void
+  deleteReceipt: (id: string) => Promise<void>
+  /** Deletes every receipt that none of `owners` references. */
+  deleteOrphans: (owners: readonly ReceiptOwner[]) => Promise<void>
+}
+
+export async function openReceiptStore(storage: KeyValueStorage): Promise<ReceiptStore> {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX))
+  const { subscribe, getSnapshot, setSnapshot } = createObservable<ReceiptStatuses>(
+    new Map(keys.map((key) => [key.slice(KEY_PREFIX.length), 'queued'])),
+  )
+  // A decoded photo takes tens of megabytes, so photos are encoded one at a time.
+  const enqueueTask = createTaskQueue()
+
+  function setStatus(id: string, status: ReceiptStatus): void {
+    setSnapshot(new Map(getSnapshot()).set(id, status))
+  }
+
+  function deleteStatus(id: string): void {
+    setSnapshot(new Map([...getSnapshot()].filter(([otherId]) => otherId !== id)))
+  }
+
+  async function deleteReceipt(id: string): Promise<void> {
+    await storage.removeItem(KEY_PREFIX + id)
+    deleteStatus(id)
+  }
+
+  return {
+    subscribe,
+    getSnapshot,
+    setStatus,
+    deleteReceipt,
+    async addReceipt(id, encodeImage) {
+      setStatus(id, 'preparing')
+      try {
+        await writeStoredValue(storage, KEY_PREFIX + id, await enqueueTask(encodeImage))
+      } catch (error) {
+        deleteStatus(id)
+        throw error
+      }
+      setStatus(id, 'queued')
+    },
+    async readImage(id) {
+      const stored = await readStoredValue(storage, KEY_PREFIX + id, z.string())
+      return stored.status === 'found' ? stored.value : undefined
+    },
+    async deleteOrphans(owners) {
+      const referencedIds = collectReceiptIds(owners)
+      for (const id of getSnapshot().keys()) {
+        if (!referencedIds.has(id)) await deleteReceipt(id)
+      }
+    },
+  }
+}

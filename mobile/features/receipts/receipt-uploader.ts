@@ -1,0 +1,56 @@
+import { ApiUnreachableError, isRefusal, type EntryInput } from '@tenths/api-client'
+import { createBackoff, type Scheduler } from '@/features/sync/backoff'
+import { createTaskQueue } from '@/lib/task-queue'
+import { isPending } from './receipt-status'
+import { uploadReceipts, type UploadContext } from './upload-receipts'
+
+export interface ReceiptUploader {
+  /** Resolves when a run that began after this call has ended. It never rejects. */
+  requestUpload: () => Promise<void>
+  hasPendingReceipts: (entry: EntryInput) => boolean
+  /** Aborts the current upload. Once this resolves, nothing more is written. */
+  dispose: () => Promise<void>
+}
+
+interface ReceiptUploaderOptions extends UploadContext {
+  reportError: (error: unknown) => void
+  /** Schedules retries. Defaults to `setTimeout`. */
+  schedule?: Scheduler
+}
+
+/** It runs beside the sync engine, so a slow upload or a failed object store delays no sync. */
+export function createReceiptUploader(options: ReceiptUploaderOptions): ReceiptUploader {
+  const { receiptStore, reportError } = options
+  const disposal = new AbortController()
+  const context = { ...options, api: options.api.bindSignal(disposal.signal) }
+  const backoff = createBackoff(options.schedule)
+  const enqueueTask = createTaskQueue()
+  let waitingRun: Promise<void> | undefined
+
+  function requestUpload(): Promise<void> {
+    waitingRun ??= enqueueTask(async () => {
+      waitingRun = undefined
+      if (!disposal.signal.aborted) await uploadReceipts(context).then(backoff.reset, handleFailure)
+    })
+    return waitingRun
+  }
+
+  function handleFailure(error: unknown): void {
+    // After a refused session or licence, the next successful sync starts the next run.
+    if (disposal.signal.aborted || isRefusal(error)) return
+    if (!(error instanceof ApiUnreachableError)) reportError(error)
+    backoff.scheduleRetry(requestUpload)
+  }
+
+  return {
+    requestUpload,
+    hasPendingReceipts: (entry) =>
+      entry.kind === 'expense' &&
+      entry.receiptIds.some((id) => isPending(receiptStore.getSnapshot().get(id))),
+    dispose() {
+      disposal.abort()
+      backoff.reset()
+      return enqueueTask(() => Promise.resolve())
+    },
+  }
+}

@@ -1,0 +1,143 @@
+import { screen } from '@testing-library/react-native'
+import { getUserData } from '@/dev/api/mock-state'
+import { buildClient, buildGuidelines, buildServerExpenseEntry } from '@/test/builders'
+import { openEntry, pressButtons } from '@/test/editor-driver'
+import { listStoredReceipts, openExpense } from '@/test/receipt-driver'
+import { renderApp } from '@/test/render-app'
+
+function countThumbnails(): number {
+  return screen.queryAllByRole('button', { name: /^Receipt \d/ }).length
+}
+
+it('offers no receipts if the server has no object store', async () => {
+  await openEntry(buildServerExpenseEntry(), { receiptsEnabled: false })
+
+  expect(screen.queryByText('Receipts')).toBeNull()
+})
+
+it('shows a photographed receipt in full', async () => {
+  const app = await openExpense()
+
+  await pressButtons(app, 'Take photo', 'Receipt 1, not uploaded yet')
+
+  expect(screen.getByRole('img', { name: 'Receipt' })).toHaveProp('source', {
+    uri: 'data:image/jpeg;base64,/9j/4AAQ',
+  })
+})
+
+it('leads to Settings if the camera is not allowed', async () => {
+  const app = await openExpense()
+  app.services.photoPicker.requestCameraPermission.mockResolvedValue(false)
+
+  await pressButtons(app, 'Take photo', 'Open Settings')
+
+  expect(app.services.photoPicker.openSettings).toHaveBeenCalledTimes(1)
+  expect(app.services.photoPicker.takePhoto).not.toHaveBeenCalled()
+})
+
+it('attaches ten photos at most', async () => {
+  const app = await openExpense()
+  app.services.photoPicker.choosePhotos.mockResolvedValue(Array(11).fill('file:///photo.jpg'))
+
+  await pressButtons(app, 'Choose photo')
+
+  expect(countThumbnails()).toBe(10)
+  expect(screen.getByText('Some of the photos you chose weren’t attached.')).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Choose photo' })).toBeNull()
+})
+
+it('attaches the other photos if one cannot be read', async () => {
+  const app = await openExpense()
+  app.services.photoPicker.choosePhotos.mockResolvedValue(['file:///a.jpg', 'file:///b.jpg'])
+  app.services.photoPicker.encodeJpeg.mockRejectedValueOnce(new Error('Corrupt image'))
+
+  await pressButtons(app, 'Choose photo')
+
+  expect(countThumbnails()).toBe(1)
+  expect(screen.getByText(/^A photo couldn’t be attached/)).toBeOnTheScreen()
+})
+
+it('saves an expense without its removed receipt', async () => {
+  const app = await openExpense({ receiptIds: ['receipt-1', 'receipt-2'] })
+
+  await pressButtons(app, 'Receipt 1', 'Next receipt', 'Remove receipt', 'Save draft')
+
+  expect(app.server.getEntries()).toMatchObject([{ receiptIds: ['receipt-1'] }])
+})
+
+it('restores a removed receipt on Undo', async () => {
+  const app = await openExpense()
+
+  await pressButtons(app, 'Take photo', /^Receipt 1/, 'Remove receipt', 'Undo')
+
+  expect(countThumbnails()).toBe(1)
+})
+
+it('cannot change the receipts of a released expense', async () => {
+  const app = await openExpense({ status: 'released', receiptIds: ['receipt-1'] })
+
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull()
+  await pressButtons(app, 'Receipt 1')
+  expect(screen.queryByRole('button', { name: 'Remove receipt' })).toBeNull()
+})
+
+it('downloads a receipt on Retry once another phone has uploaded it', async () => {
+  const app = await openExpense({ receiptIds: ['receipt-1'] })
+  getUserData(app.server.state).receipts.set('receipt-1', Uint8Array.of(0xff, 0xd8, 0xff).buffer)
+
+  await pressButtons(app, 'Receipt 1', 'Retry')
+
+  expect(screen.getByRole('img', { name: 'Receipt' })).toHaveProp('source', {
+    uri: 'data:image/jpeg;base64,/9j/',
+  })
+})
+
+it('says that a synced receipt needs a connection', async () => {
+  const app = await openExpense({ receiptIds: ['receipt-1'] }, { isOnline: false })
+
+  await pressButtons(app, 'Receipt 1')
+
+  expect(screen.getByText('We couldn’t load this receipt')).toBeOnTheScreen()
+})
+
+it('asks for a receipt above the client’s threshold', async () => {
+  const clients = [buildClient({ guidelines: buildGuidelines({ receiptRequiredAbove: '25' }) })]
+  const app = await openExpense({}, { codes: { clients } })
+
+  await pressButtons(app, 'Release')
+
+  expect(
+    screen.getByText('This client needs a receipt for expenses over $25.00.'),
+  ).toBeOnTheScreen()
+})
+
+it('does not copy receipts to a duplicate', async () => {
+  const entry = buildServerExpenseEntry({ receiptIds: ['receipt-1'] })
+
+  await renderApp({
+    entries: [entry],
+    receiptsEnabled: true,
+    url: `/expense/new?duplicateOf=${entry.id}`,
+  })
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue(entry.description)
+  expect(countThumbnails()).toBe(0)
+})
+
+it('keeps the receipt of an unsaved expense when the app is killed', async () => {
+  const app = await openExpense()
+  await pressButtons(app, 'Take photo')
+
+  await app.relaunch()
+
+  expect(screen.getByRole('button', { name: 'Receipt 1, not uploaded yet' })).toBeOnTheScreen()
+})
+
+it('deletes a discarded receipt at the next launch', async () => {
+  const app = await openExpense()
+  await pressButtons(app, 'Take photo', /^Receipt 1/, 'Remove receipt')
+
+  await app.relaunch()
+
+  expect(await listStoredReceipts(app)).toEqual([])
+})

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Field } from '@/components/ui/field'
+import { useToast } from '@/components/ui/toast'
+import { useAccount } from '@/features/account/account-context'
+import { useSettings } from '@/features/account/account-hooks'
+import { useObservable } from '@/lib/use-observable'
+import { AttachControls } from './attach-controls'
+import { MAX_RECEIPT_COUNT } from './receipt-ids'
+import { isPending, isRefused } from './receipt-status'
+import { ReceiptThumbnail } from './receipt-thumbnail'
+import { ReceiptViewer } from './receipt-viewer'
+import type { UpdateReceiptIds } from './use-attach-photos'
+
+interface ReceiptsFieldProps {
+  receiptIds: readonly string[]
+  error: string | undefined
+  isReadOnly: boolean
+  isReleaseQueued: boolean
+  onUpdate: UpdateReceiptIds
+}
+
+export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
+  const { receiptIds, error, isReadOnly, isReleaseQueued, onUpdate } = props
+  const { t } = useTranslation(['receipts', 'common'])
+  const statusById = useObservable(useAccount().receiptStore)
+  const canAttach = useSettings().receiptsEnabled && !isReadOnly
+  const showToast = useToast()
+  const [shownId, setShownId] = useState<string>()
+  if (receiptIds.length === 0 && !canAttach) return null
+
+  const statuses = receiptIds.map((id) => statusById.get(id))
+  const refusal = statuses.find(isRefused)
+  const isReleaseWaiting = isReleaseQueued && statuses.some(isPending)
+
+  function removeReceipt(id: string): void {
+    const restoreReceipt = (): void => onUpdate((ids) => [...ids, id].slice(0, MAX_RECEIPT_COUNT))
+    setShownId(undefined)
+    onUpdate((ids) => ids.filter((otherId) => otherId !== id))
+    showToast({
+      message: t('removed'),
+      action: { label: t('common:undo'), onPress: restoreReceipt },
+    })
+  }
+
+  return (
+    <Field
+      label={t('label')}
+      error={refusal ? t(`refusals.${refusal}`) : error}
+      hint={isReleaseWaiting ? t('releaseWaiting', { count: receiptIds.length }) : undefined}
+    >
+      <View className="gap-2">
+        {receiptIds.length > 0 && (
+          <View className="flex-row flex-wrap gap-2">
+            {receiptIds.map((id, index) => (
+              <ReceiptThumbnail
+                key={id}
+                id={id}
+                number={index + 1}
+                status={statuses[index]}
+                onPress={() => setShownId(id)}
+              />
+            ))}
+          </View>
+        )}
+        {canAttach && <AttachControls receiptCount={receiptIds.length} onUpdate={onUpdate} />}
+      </View>
+      {shownId !== undefined && receiptIds.includes(shownId) && (
+        <ReceiptViewer
+          receiptIds={receiptIds}
+          shownId={shownId}
+          status={statusById.get(shownId)}
+          onShow={setShownId}
+          onRemove={isReadOnly ? undefined : () => removeReceipt(shownId)}
+          onClose={() => setShownId(undefined)}
+        />
+      )}
+    </Field>
+  )
+}

@@ -1,0 +1,68 @@
+import { useRef, useState } from 'react'
+import { useAccount } from '@/features/account/account-context'
+import { useServices } from '@/services/services-context'
+import { scalePhoto } from './scale-photo'
+
+export type AttachProblem = 'cameraDenied' | 'pickerFailed' | 'photoFailed' | 'tooMany'
+
+export type UpdateReceiptIds = (updater: (receiptIds: string[]) => string[]) => void
+
+interface AttachPhotos {
+  /** What went wrong in the last attempt. */
+  problem: AttachProblem | null
+  takePhoto: () => void
+  choosePhotos: () => void
+}
+
+export function useAttachPhotos(maxCount: number, updateIds: UpdateReceiptIds): AttachPhotos {
+  const { photoPicker, crypto, crashReporter } = useServices()
+  const { receiptStore, syncEngine } = useAccount()
+  const [problem, setProblem] = useState<AttachProblem | null>(null)
+  const isPickerOpen = useRef(false)
+
+  function reportProblem(failure: AttachProblem): void {
+    // The original error is not recorded, because its message can hold the photo's file name.
+    crashReporter.recordError(new Error(`Attaching a receipt failed: ${failure}`))
+    setProblem(failure)
+  }
+
+  async function attachPhoto(uri: string): Promise<void> {
+    const id = crypto.createUuid()
+    // The form gets the id first, so an expense saved while the photo is scaled still includes it.
+    updateIds((ids) => [...ids, id])
+    try {
+      await receiptStore.addReceipt(id, () => scalePhoto(uri, photoPicker.encodeJpeg))
+    } catch {
+      updateIds((ids) => ids.filter((otherId) => otherId !== id))
+      reportProblem('photoFailed')
+    }
+    void syncEngine.requestSync()
+  }
+
+  async function attachPhotos(pickPhotos: () => Promise<string[]>): Promise<void> {
+    if (isPickerOpen.current) return
+    isPickerOpen.current = true
+    setProblem(null)
+    try {
+      const uris = await pickPhotos()
+      // The picker of older Android versions ignores the selection limit.
+      if (uris.length > maxCount) setProblem('tooMany')
+      for (const uri of uris.slice(0, maxCount)) void attachPhoto(uri)
+    } catch {
+      reportProblem('pickerFailed')
+    }
+    isPickerOpen.current = false
+  }
+
+  async function openCamera(): Promise<string[]> {
+    if (await photoPicker.requestCameraPermission()) return photoPicker.takePhoto()
+    setProblem('cameraDenied')
+    return []
+  }
+
+  return {
+    problem,
+    takePhoto: () => void attachPhotos(openCamera),
+    choosePhotos: () => void attachPhotos(() => photoPicker.choosePhotos(maxCount)),
+  }
+}

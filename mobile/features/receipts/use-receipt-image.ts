@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query'
+import { isRefusal } from '@tenths/api-client'
+import { useAccount } from '@/features/account/account-context'
+import { useObservable } from '@/lib/use-observable'
+
+export type ReceiptImage =
+  | { state: 'loading' }
+  | { state: 'loaded'; uri: string }
+  | { state: 'missing' | 'failed'; retry: () => void }
+
+/** Reads the phone's copy of a receipt, or else downloads it. */
+export function useReceiptImage(id: string): ReceiptImage {
+  const { api, receiptStore } = useAccount()
+  const status = useObservable(receiptStore).get(id)
+  const { data, error, refetch } = useQuery({
+    queryKey: ['receipt', id],
+    async queryFn() {
+      const image = await receiptStore.readImage(id)
+      return image ? `data:image/jpeg;base64,${image}` : api.downloadReceipt(id)
+    },
+    enabled: status !== 'preparing',
+    networkMode: 'always',
+    retry: false,
+    staleTime: Infinity,
+  })
+
+  if (data) return { state: 'loaded', uri: data }
+  if (!error) return { state: 'loading' }
+  return {
+    state: isRefusal(error, 'not_found') ? 'missing' : 'failed',
+    retry: () => void refetch(),
+  }
+}
