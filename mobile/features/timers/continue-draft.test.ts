@@ -2,7 +2,7 @@ import type { TimeEntryInput } from '@tenths/api-client'
 import { convertToEdit } from '@/features/sync/entry-store'
 import type { LocalTimeEntry } from '@/features/sync/local-entry'
 import { buildEdit } from '@/test/builders'
-import { openTestTimers } from '@/test/open-test-timers'
+import { openTestTimers, TEST_MATTER } from '@/test/open-test-timers'
 
 /** Continues a 2-minute draft, shown as 0.1 h, for another 3 minutes. */
 async function continueDraft(overrides: Partial<TimeEntryInput> = {}) {
@@ -43,6 +43,25 @@ describe('continuing a draft', () => {
     const { actions, draft, timerId } = await continueDraft()
 
     expect(await actions.continueDraft(draft)).toBe(timerId)
+  })
+
+  it('is resumed by a switch to the draft’s matter', async () => {
+    const { actions, timerId } = await continueDraft()
+
+    expect(await actions.switchToMatter(TEST_MATTER)).toBe(timerId)
+  })
+
+  it('is not resumed by a switch if the draft has an earlier date', async () => {
+    const { actions, timerId } = await continueDraft({ date: '2027-01-21' })
+
+    expect(await actions.switchToMatter(TEST_MATTER)).not.toBe(timerId)
+  })
+
+  it('is not resumed by a switch to a matter that the draft no longer has', async () => {
+    const { actions, entryStore, draft, timerId } = await continueDraft()
+    await entryStore.saveEntry(convertToEdit({ ...draft, matterId: 'matter-2' }))
+
+    expect(await actions.switchToMatter(TEST_MATTER)).not.toBe(timerId)
   })
 
   it('adds the time once when the app is killed between the writes', async () => {

@@ -6,7 +6,6 @@ import { HeroCard } from '@/components/ui/hero-card'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { useIsReadOnly } from '@/features/account/account-hooks'
-import { formatMatterNumber, joinLabels } from '@/features/codes/code-labels'
 import { formatHours } from '@/features/rules/hours'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { formatElapsedTime, WIDE_CLOCK_SECONDS } from './elapsed-time'
@@ -18,8 +17,7 @@ export function RunningTimerCard({ timer }: { timer: LocalTimer }): ReactElement
   const { t } = useTranslation('timers')
   const { pauseTimer, stopTimer } = useTimerActions()
   const isReadOnly = useIsReadOnly()
-  const { name, destination } = useTimerSummary(timer)
-  const codeDetail = joinLabels([timer.labels.clientName, formatMatterNumber(timer.labels)])
+  const { name, codeDetail, destination } = useTimerSummary(timer)
 
   function openTimer(): void {
     router.navigate(`/timer/${timer.id}`)

@@ -1,3 +1,4 @@
+import type { UdfDef } from '@tenths/api-client'
 import type { Duration } from 'date-fns'
 import { buildClient, buildEdit, buildGuidelines, buildMatter } from '@/test/builders'
 import { openTestTimers, TEST_MATTER } from '@/test/open-test-timers'
@@ -6,6 +7,14 @@ import type { TimerDetails } from './timer-actions'
 type TestTimers = Awaited<ReturnType<typeof openTestTimers>>
 
 const QUARTER_HOUR_CLIENT = buildClient({ guidelines: buildGuidelines({ roundingMinutes: 15 }) })
+const LOCATION_FIELD: UdfDef = {
+  key: 'location',
+  label: 'Work location',
+  type: 'code',
+  required: false,
+  appliesTo: 'time',
+  options: ['Court'],
+}
 
 async function recordDraft(
   app: TestTimers,
@@ -48,11 +57,23 @@ describe('the draft from a stopped timer', () => {
   })
 
   it('has the task, activity and user-defined fields last used with the matter', async () => {
-    const app = await openTestTimers({ preferences: { defaultTaskId: 'task-2' } })
+    const app = await openTestTimers({
+      firm: { udfDefs: [LOCATION_FIELD] },
+      preferences: { defaultTaskId: 'task-2' },
+    })
     const lastUsed = { taskId: 'task-1', activityCodeId: 'activity-1', udf: { location: 'Court' } }
     await app.entryStore.saveEntry(buildEdit(lastUsed))
 
     expect(await recordDraft(app, { minutes: 6 })).toMatchObject(lastUsed)
+  })
+
+  it('omits a last-used option that the firm has removed', async () => {
+    const app = await openTestTimers({ firm: { udfDefs: [LOCATION_FIELD] } })
+    await app.entryStore.saveEntry(buildEdit({ udf: { location: 'Annex' } }))
+
+    const draft = await recordDraft(app, { minutes: 6 })
+
+    expect(draft?.udf).toEqual({})
   })
 
   it('has the default task on a matter with no entries', async () => {

@@ -70,6 +70,16 @@ describe('starting and switching', () => {
 })
 
 describe('elapsed time', () => {
+  it('dates a prepared timer by the day on which time is first added to it', async () => {
+    const { actions, timerStore, advanceClock } = await openTestTimers()
+    await actions.createTimer('timer-1')
+    advanceClock({ days: 1 })
+
+    await actions.adjustTimer('timer-1', 360)
+
+    expect(timerStore.getTimer('timer-1')?.date).toBe('2027-01-23')
+  })
+
   it('includes the time that the app was not running', async () => {
     const { actions, advanceClock, launchApp, getNow } = await openTestTimers()
     const timerId = await actions.startTimer()

@@ -38,7 +38,7 @@ export interface TimerActions {
   /** Stores a timer that has not started, unless `id` exists. */
   createTimer(id: string): Promise<void>
   startTimer(details?: TimerDetails): Promise<string>
-  /** Resumes today's latest timer on the matter, or starts a new one. */
+  /** Resumes the latest timer that bills the matter for today, or starts a new one. */
   switchToMatter(matter: PinnedMatter): Promise<string>
   /** Starts a new timer with the codes and narrative of `entry`. */
   startTimerFromEntry(entry: LocalEntry): Promise<string>
@@ -103,6 +103,11 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
     })
   }
 
+  function findContinuedDraft(timer: LocalTimer): LocalTimeEntry | undefined {
+    if (!timer.continuedEntryId) return undefined
+    return getContinuableDraft(timer, entryStore.getEntry(timer.continuedEntryId))
+  }
+
   /** A draft needs the client's rounding unit, and large code lists take seconds to load at launch. */
   async function pauseUntilCodesLoad(id: string, now: Date): Promise<void> {
     const timer = timerStore.getTimer(id)
@@ -118,9 +123,7 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
       entries: entryStore.getSnapshot(),
       defaultTaskId: dependencies.getPreferences().defaultTaskId,
     }
-    const { continuedEntryId } = stoppedTimer
-    const draft =
-      continuedEntryId && getContinuableDraft(stoppedTimer, entryStore.getEntry(continuedEntryId))
+    const draft = findContinuedDraft(stoppedTimer)
     if (draft) {
       // The save replaces the draft's timerId, which may be the only record of an interrupted Stop.
       await timerStore.finishStops()
@@ -138,10 +141,10 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
       }),
     startTimer: (details = {}) => resumeOrStart(details),
     switchToMatter: ({ clientId, matterId, labels }) =>
-      resumeOrStart(
-        { clientId, matterId, labels },
-        (timer, newTimer) => timer.matterId === matterId && timer.date === newTimer.date,
-      ),
+      resumeOrStart({ clientId, matterId, labels }, (timer, newTimer) => {
+        const destination = findContinuedDraft(timer) ?? timer
+        return destination.matterId === matterId && destination.date === newTimer.date
+      }),
     startTimerFromEntry: (entry) =>
       resumeOrStart({
         ...copyEntryCodes(entry),

@@ -1,23 +1,15 @@
-import type { FirmSettings, TimeEntryInput } from '@tenths/api-client'
+import type { TimeEntryInput } from '@tenths/api-client'
 import { buildCodeLabels, pickMatterLabels } from '@/features/codes/code-labels'
-import type { CodeLookup } from '@/features/codes/code-lookup'
 import { findUsableTaskId } from '@/features/codes/code-selection'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import { roundTimerSeconds } from '@/features/rules/hours'
-import { findLastUsedValues } from '@/features/rules/last-used'
+import { suggestValues, type SuggestionContext } from '@/features/rules/last-used'
 import { countCodePoints, MAX_TEXT_LENGTH } from '@/features/rules/limits'
 import { getUnroundedSeconds } from '@/features/rules/round-entry'
 import type { EntryEdit } from '@/features/sync/entry-store'
 import type { LocalEntry, LocalTimeEntry } from '@/features/sync/local-entry'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { clampSeconds } from './elapsed-time'
-
-export interface StopContext {
-  firm: FirmSettings
-  codes: CodeLookup
-  entries: readonly LocalEntry[]
-  defaultTaskId: string | null
-}
 
 function appendNote(narrative: string, note: string): string {
   const parts = [narrative.trim(), note.trim()].filter(Boolean)
@@ -41,7 +33,7 @@ export function getContinuableDraft(
 export function buildContinuedDraft(
   stoppedTimer: LocalTimer,
   draft: LocalTimeEntry,
-  { firm, codes }: StopContext,
+  { firm, codes }: Pick<SuggestionContext, 'firm' | 'codes'>,
 ): EntryEdit {
   const seconds = clampSeconds(getUnroundedSeconds(draft) + stoppedTimer.accumulatedSeconds)
   const entry: TimeEntryInput = {
@@ -56,14 +48,12 @@ export function buildContinuedDraft(
 }
 
 /** Converts a stopped timer to a draft, filled in so that it can be released without editing. */
-export function buildNewDraft(
-  stoppedTimer: LocalTimer,
-  { firm, codes, entries, defaultTaskId }: StopContext,
-): EntryEdit {
+export function buildNewDraft(stoppedTimer: LocalTimer, context: SuggestionContext): EntryEdit {
+  const { firm, codes } = context
   const { id, date, clientId, matterId, accumulatedSeconds } = stoppedTimer
   const matter = codes.getMatter(matterId)
-  const lastUsed = findLastUsedValues(entries, matterId)
-  const activityCodeIds = [stoppedTimer.activityCodeId, lastUsed?.activityCodeId ?? null]
+  const activity = codes.getActivityCode(stoppedTimer.activityCodeId)
+  const suggested = suggestValues({ kind: 'time', matterId }, context)
   const entry: TimeEntryInput = {
     kind: 'time',
     id,
@@ -71,9 +61,9 @@ export function buildNewDraft(
     date,
     clientId,
     matterId,
-    taskId: findUsableTaskId([stoppedTimer.taskId, lastUsed?.taskId, defaultTaskId], matter, codes),
-    activityCodeId: activityCodeIds.find((codeId) => codes.getActivityCode(codeId)?.open) ?? null,
-    udf: lastUsed?.udf ?? {},
+    taskId: findUsableTaskId([stoppedTimer.taskId, suggested.taskId], matter, codes),
+    activityCodeId: activity?.open ? activity.id : suggested.activityCodeId,
+    udf: suggested.udf,
     unroundedSeconds: accumulatedSeconds,
     durationMinutes: roundTimerSeconds(accumulatedSeconds, firm, codes.getClient(clientId)),
     billable: matter?.billable ?? true,

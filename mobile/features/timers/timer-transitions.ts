@@ -1,7 +1,7 @@
 import type { TimerInput } from '@tenths/api-client'
 import { min, subSeconds } from 'date-fns'
 import type { LocalTimer } from '@/features/sync/timer-store'
-import { toWorkDate } from '@/lib/work-date'
+import { toWorkDate, type WorkDate } from '@/lib/work-date'
 import { calculateElapsedSeconds, clampSeconds } from './elapsed-time'
 
 /** A timer that has not started is stored as paused with no elapsed time. */
@@ -27,6 +27,11 @@ export function hasStarted(timer: TimerInput): boolean {
   return timer.state === 'running' || timer.accumulatedSeconds > 0
 }
 
+/** The first recorded time, whether from a start or an adjustment, fixes the work date. */
+function getWorkDate(timer: TimerInput, at: Date): WorkDate {
+  return hasStarted(timer) ? timer.date : toWorkDate(at)
+}
+
 export function toPausedTimer<Timer extends TimerInput>(timer: Timer, at: Date): Timer {
   return {
     ...timer,
@@ -37,13 +42,12 @@ export function toPausedTimer<Timer extends TimerInput>(timer: Timer, at: Date):
   }
 }
 
-/** The first start fixes the work date. */
 export function toRunningTimer<Timer extends TimerInput>(timer: Timer, at: Date): Timer {
   return {
     ...toPausedTimer(timer, at),
     state: 'running',
     startedAt: at.toISOString(),
-    date: hasStarted(timer) ? timer.date : toWorkDate(at),
+    date: getWorkDate(timer, at),
   }
 }
 
@@ -67,6 +71,7 @@ export function toAdjustedTimer<Timer extends TimerInput>(
     ...timer,
     startedAt,
     accumulatedSeconds: clampSeconds(accumulatedSeconds),
+    date: getWorkDate(timer, at),
     updatedAt: at.toISOString(),
   }
 }

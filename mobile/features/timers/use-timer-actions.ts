@@ -11,13 +11,17 @@ export type TimerCommands = {
 }
 
 interface TimerActionOptions {
-  /** How Stop opens the editor. The Timer screen replaces itself, so that Back leads to Today. */
-  editorNavigation?: 'push' | 'replace'
+  /** Called with the draft that holds a stopped timer's time. The default opens its editor. */
+  onStopped?(entryId: string): void
+}
+
+function openEditor(entryId: string): void {
+  router.push(`/time/${entryId}`)
 }
 
 /** The account's timer actions, with haptics, activity events, failure toasts and navigation. */
 export function useTimerActions({
-  editorNavigation = 'push',
+  onStopped = openEditor,
 }: TimerActionOptions = {}): TimerCommands {
   const reportSaveFailure = useReportSaveFailure()
   const { haptics } = useServices()
@@ -40,9 +44,9 @@ export function useTimerActions({
     return true
   }
 
-  async function stopAndOpenEditor(id: string): Promise<void> {
+  async function stopTimer(id: string): Promise<void> {
     const entryId = await actions.stopTimer(id)
-    if (entryId) router[editorNavigation](`/time/${entryId}`)
+    if (entryId) onStopped(entryId)
   }
 
   return {
@@ -63,6 +67,6 @@ export function useTimerActions({
     updateTimer: (id, details) => reportOutcome(actions.updateTimer(id, details)),
     adjustTimer: (id, deltaSeconds) => reportOutcome(actions.adjustTimer(id, deltaSeconds)),
     discardTimer: (id) => reportOutcome(actions.discardTimer(id), 'timer_discarded'),
-    stopTimer: (id) => reportOutcome(stopAndOpenEditor(id), 'timer_stopped'),
+    stopTimer: (id) => reportOutcome(stopTimer(id), 'timer_stopped'),
   }
 }

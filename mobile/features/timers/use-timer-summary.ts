@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { formatMatterNumber, joinLabels } from '@/features/codes/code-labels'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
@@ -7,6 +8,8 @@ import { useContinuedDraft } from './use-timer-reading'
 
 interface TimerSummary {
   name: string
+  /** The client and the full matter number. */
+  codeDetail: string
   /** Where the time goes, if not to a new entry of today. */
   destination: string | undefined
 }
@@ -16,6 +19,8 @@ export function useTimerSummary(timer: LocalTimer): TimerSummary {
   const { formatShortDate } = useFormatters()
   const today = useToday()
   const draft = useContinuedDraft(timer)
+  // The draft's matter can change while its timer exists, and Stop bills the draft's matter.
+  const { labels } = draft ?? timer
 
   function describeDestination(): string | undefined {
     if (draft) return t('status.continuing')
@@ -23,5 +28,9 @@ export function useTimerSummary(timer: LocalTimer): TimerSummary {
     return t('status.dated', { date: formatShortDate(timer.date) })
   }
 
-  return { name: timer.labels.matterName ?? t('noMatter'), destination: describeDestination() }
+  return {
+    name: labels.matterName ?? t('noMatter'),
+    codeDetail: joinLabels([labels.clientName, formatMatterNumber(labels)]),
+    destination: describeDestination(),
+  }
 }

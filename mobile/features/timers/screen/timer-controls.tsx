@@ -8,7 +8,7 @@ import type { TimerEditor } from './use-timer-editor'
 
 interface TimerControlsProps {
   timer: LocalTimer
-  editor: Pick<TimerEditor, 'runTimer' | 'pauseTimer' | 'stopTimer'>
+  editor: Pick<TimerEditor, 'isClosing' | 'runTimer' | 'pauseTimer' | 'stopTimer'>
   /** Pause stays available, so that a lapsed licence cannot leave a timer running. */
   isReadOnly: boolean
 }
@@ -35,7 +35,13 @@ export function TimerControls({ timer, editor, isReadOnly }: TimerControlsProps)
           isDisabled={isReadOnly}
         />
       )}
-      <Button label={t('stop')} icon="stop" onPress={editor.stopTimer} isDisabled={isReadOnly} />
+      <Button
+        label={t('stop')}
+        icon="stop"
+        onPress={editor.stopTimer}
+        isDisabled={isReadOnly}
+        isLoading={editor.isClosing}
+      />
     </ButtonRow>
   )
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
@@ -28,7 +29,16 @@ export function TimerNotice({ timer, isReadOnly }: TimerNoticeProps): ReactEleme
       hours: formatHours(draft.durationMinutes ?? 0),
       date: formatLongDate(draft.date),
     }
-    return <Banner icon="add-circle-outline" message={t('notice.continuing', values)} />
+    return (
+      <Banner
+        icon="add-circle-outline"
+        message={t('notice.continuing', values)}
+        action={{
+          label: t('notice.openDraft'),
+          onPress: () => router.navigate(`/time/${draft.id}`),
+        }}
+      />
+    )
   }
   if (timer.continuedEntryId) {
     return <Banner icon="information-circle-outline" message={t('notice.draftUnavailable')} />

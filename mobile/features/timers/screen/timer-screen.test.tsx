@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns'
 import type { LocalTimer } from '@/features/sync/timer-store'
+import { pressButton } from '@/test/app-actions'
 import { buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp, type RenderAppOptions } from '@/test/render-app'
@@ -85,6 +86,24 @@ describe('a running timer', () => {
     )
   })
 
+  it('does not show Release under the second tap of a double tap on Stop', async () => {
+    const app = await renderTimer()
+
+    await app.user.press(getButton('Stop'))
+    await act(() => jest.advanceTimersByTimeAsync(150))
+
+    expect(screen.queryByRole('button', { name: 'Release' })).toBeNull()
+  })
+
+  it('stays on Today if the user goes back before the editor opens', async () => {
+    const app = await renderTimer()
+    await app.user.press(getButton('Stop'))
+
+    await pressButton(app, 'Back')
+
+    expect(screen).toHavePathname('/')
+  })
+
   it('saves on Stop a note whose earlier write failed', async () => {
     const app = await renderTimer()
     const setItem = jest
@@ -142,14 +161,6 @@ describe('a running timer', () => {
     expect(screen.getByText(/This timer started on Thursday,? 21 January/)).toBeOnTheScreen()
   })
 
-  it('names the draft that it continues, and locks the matter', async () => {
-    const draft = buildServerTimeEntry()
-    await renderTimer({ continuedEntryId: draft.id }, { entries: [draft] })
-
-    expect(screen.getByText(/^Stop adds this time to your 1.0 h draft/)).toBeOnTheScreen()
-    expect(getButton(/^Matter/)).toBeDisabled()
-  })
-
   it('names the elapsed time before it is discarded, and creates no entry', async () => {
     const app = await renderTimer()
 
@@ -169,6 +180,47 @@ describe('a running timer', () => {
 
     expect(getButton('Resume')).toBeDisabled()
     expect(getButton('Stop')).toBeDisabled()
+  })
+})
+
+describe('a timer that continues a draft', () => {
+  const codes = { matters: [buildMatter(), buildMatter({ id: 'matter-2', name: 'Patent Appeal' })] }
+
+  it('names the draft and locks the matter', async () => {
+    const draft = buildServerTimeEntry()
+    await renderTimer({ continuedEntryId: draft.id }, { entries: [draft] })
+
+    expect(screen.getByText(/^Stop adds this time to your 1.0 h draft/)).toBeOnTheScreen()
+    expect(getButton(/^Matter/)).toBeDisabled()
+  })
+
+  it('shows the matter that the draft was moved to', async () => {
+    const draft = buildServerTimeEntry({ matterId: 'matter-2' })
+    await renderTimer(
+      { matterId: 'matter-1', continuedEntryId: draft.id },
+      { entries: [draft], codes },
+    )
+
+    expect(getButton('Matter, Patent Appeal')).toBeOnTheScreen()
+  })
+
+  it('leads to the draft, where the matter can be changed', async () => {
+    const draft = buildServerTimeEntry()
+    const app = await renderTimer({ continuedEntryId: draft.id }, { entries: [draft] })
+
+    await pressButton(app, 'Open draft')
+
+    expect(screen).toHavePathname(`/time/${draft.id}`)
+  })
+
+  it('no longer continues a released draft once another matter is chosen', async () => {
+    const entry = buildServerTimeEntry({ status: 'released' })
+    const app = await renderTimer({ continuedEntryId: entry.id }, { entries: [entry], codes })
+
+    await app.user.press(getButton(/^Matter/))
+    await pressButton(app, /^Patent Appeal/)
+
+    expect(app.server.getTimers()).toMatchObject([{ matterId: 'matter-2', continuedEntryId: null }])
   })
 })
 

@@ -29,7 +29,7 @@ export function TimerScreen({ id }: { id?: string }): ReactElement {
   const editor = useTimerEditor(timerId, id === undefined)
   const { timer } = editor
   const isReadOnly = useIsReadOnly()
-  const isContinuingDraft = useContinuedDraft(timer) !== undefined
+  const continuedDraft = useContinuedDraft(timer)
 
   function describeState(shownTimer: LocalTimer): string {
     const { startedAt, accumulatedSeconds } = shownTimer
@@ -46,6 +46,9 @@ export function TimerScreen({ id }: { id?: string }): ReactElement {
     )
   }
 
+  const { clientId, matterId, labels } = continuedDraft ?? timer
+  const areCodesLocked = isReadOnly || continuedDraft !== undefined
+
   return (
     <Screen
       title={t('title')}
@@ -60,18 +63,18 @@ export function TimerScreen({ id }: { id?: string }): ReactElement {
       <TimerNotice timer={timer} isReadOnly={isReadOnly} />
       <TimerDial timer={timer} isReadOnly={isReadOnly} onAdjust={editor.adjustTimer} />
       <ClientField
-        value={timer.clientId}
-        labels={timer.labels}
-        onChange={(clientId) => editor.changeCodes({ clientId })}
-        isReadOnly={isReadOnly || isContinuingDraft}
+        value={clientId}
+        labels={labels}
+        onChange={(selectedId) => editor.changeCodes({ clientId: selectedId })}
+        isReadOnly={areCodesLocked}
       />
       <MatterField
-        value={timer.matterId}
-        clientId={timer.clientId}
-        labels={timer.labels}
-        onChange={(matterId) => editor.changeCodes({ matterId })}
+        value={matterId}
+        clientId={clientId}
+        labels={labels}
+        onChange={(selectedId) => editor.changeCodes({ matterId: selectedId })}
         onStartTimer={editor.startOnMatter}
-        isReadOnly={isReadOnly || isContinuingDraft}
+        isReadOnly={areCodesLocked}
       />
       <TextField
         label={t('note.label')}

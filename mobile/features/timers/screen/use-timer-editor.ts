@@ -12,11 +12,14 @@ import { useServices } from '@/services/services-context'
 import type { TimerDetails } from '../timer-actions'
 import { buildUnstartedTimer, hasStarted } from '../timer-transitions'
 import { useTimerActions } from '../use-timer-actions'
+import { useOpenDraft } from './use-open-draft'
 
 export interface TimerEditor {
   /** Undefined once the timer has been stopped or discarded outside this screen. */
   timer: LocalTimer | undefined
   isStored: boolean
+  /** Whether Stop or Discard has been pressed and the screen is about to close. */
+  isClosing: boolean
   note: string
   changeNote(text: string): Promise<void>
   changeCodes(change: CodeChange): Promise<boolean>
@@ -32,7 +35,8 @@ export interface TimerEditor {
 export function useTimerEditor(timerId: string, isNew: boolean): TimerEditor {
   const goBack = useGoBack()
   const { clock } = useServices()
-  const actions = useTimerActions({ editorNavigation: 'replace' })
+  const openDraft = useOpenDraft()
+  const actions = useTimerActions({ onStopped: openDraft })
   const codes = useCodes()
   const { abbreviations } = usePreferences()
   const storedTimer = useTimers().find(({ id }) => id === timerId)
@@ -62,7 +66,12 @@ export function useTimerEditor(timerId: string, isNew: boolean): TimerEditor {
   async function changeCodes(change: CodeChange): Promise<boolean> {
     if (!timer) return false
     const selection = applyCodeChange(timer, change, codes)
-    return saveDetails({ ...selection, labels: buildCodeLabels({ ...timer, ...selection }, codes) })
+    return saveDetails({
+      ...selection,
+      labels: buildCodeLabels({ ...timer, ...selection }, codes),
+      // A draft that becomes editable again must not receive the time of another matter.
+      continuedEntryId: null,
+    })
   }
 
   async function runTimer(): Promise<void> {
@@ -73,6 +82,7 @@ export function useTimerEditor(timerId: string, isNew: boolean): TimerEditor {
   return {
     timer,
     isStored: newTimer === undefined,
+    isClosing: closingTimer !== undefined,
     note,
     changeCodes,
     runTimer,
