@@ -10,6 +10,7 @@ import {
 } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp, type RenderAppOptions, type TestApp } from '@/test/render-app'
+import type { TestServices } from '@/test/test-services'
 
 const codes = {
   clients: [
@@ -31,6 +32,12 @@ function listMatterNames() {
 
 function renderNewTimer(options: RenderAppOptions = {}) {
   return renderApp({ url: '/timer/new', codes, ...options })
+}
+
+function blockMatterChunkReads({ storage }: TestServices) {
+  const { getItem } = storage
+  storage.getItem = (key) =>
+    key.includes('codes/matters/') ? new Promise(() => undefined) : getItem(key)
 }
 
 async function selectAlder(app: TestApp) {
@@ -62,6 +69,24 @@ describe('matter search', () => {
     await searchMatters(await renderNewTimer({ entries }), '')
 
     expect(listMatterNames()).toEqual(['Patent Appeal', 'Harbour Lease Dispute'])
+  })
+
+  it('lists a recently used matter first among those of a typed client number', async () => {
+    const matters = [buildMatter(), buildMatter({ id: 'matter-2', number: '0021', name: 'Depot' })]
+    const entries = [buildServerTimeEntry({ matterId: 'matter-2' })]
+
+    await searchMatters(await renderNewTimer({ entries, codes: { matters } }), '10234')
+
+    expect(listMatterNames()).toEqual(['Depot', 'Harbour Lease Dispute'])
+  })
+
+  it('says that codes are loading instead of reporting no match', async () => {
+    const app = await renderNewTimer({ prepareServices: blockMatterChunkReads })
+
+    await searchMatters(app, 'patent')
+
+    expect(screen.getByText('Loading your firm’s codes…')).toBeOnTheScreen()
+    expect(screen.queryByText('No matching open matters')).toBeNull()
   })
 
   it('does not list a matter of another client', async () => {
@@ -122,6 +147,18 @@ describe('client field', () => {
 })
 
 describe('task field', () => {
+  it('explains missing tasks while offline', async () => {
+    const app = await renderApp({
+      url: '/time/new',
+      isOnline: false,
+      prepareAccount: (account) => account.storage.setItem('codes/tasks/0', 'unreadable'),
+    })
+
+    await app.user.press(getButton(/^Task/))
+
+    expect(screen.getByText(/codes aren’t on this phone yet/)).toBeOnTheScreen()
+  })
+
   it('offers only the open tasks that the matter allows', async () => {
     const entry = buildServerTimeEntry()
     const app = await renderApp({

@@ -57,6 +57,20 @@ describe('downloading', () => {
     ])
   })
 
+  it('counts the stored rows in the progress of a resumed download', async () => {
+    const { pullCodes, downloadProgress } = createCodeStore({ storage: createMemoryStorage() })
+    const firstPage = buildCodePage({ tasks: [buildTask()], totalCount: 4, hasMore: true })
+    await expect(pullCodes(createCodeApi(firstPage, new Error('offline')))).rejects.toThrow(
+      'offline',
+    )
+    const reports: unknown[] = []
+    downloadProgress.subscribe(() => reports.push(downloadProgress.getSnapshot()))
+
+    await pullCodes(createCodeApi(buildMatterPage(2, { totalCount: 4 })))
+
+    expect(reports).toEqual([{ receivedCount: 4, totalCount: 4 }, null])
+  })
+
   it('is not ready after an interrupted first download', async () => {
     const store = createCodeStore({ storage: createMemoryStorage() })
     const api = createCodeApi(buildMatterPage(1, { hasMore: true }), new Error('offline'))

@@ -105,7 +105,8 @@ export function createCodeStore({ storage }: { storage: KeyValueStorage }): Code
   }
 
   async function downloadPages(api: CodeApi): Promise<void> {
-    let receivedCount = 0
+    const isResumed = checkpoint !== null && !checkpoint.isComplete
+    let receivedCount = isResumed ? catalog.countRows() : 0
     let hasMore = true
     while (hasMore && !disposal.signal.aborted) {
       const page = await fetchNextPage(api)

@@ -59,7 +59,7 @@ export function ClientSearch({ selectedId, onSelect }: ClientSearchProps): React
       <ResultList
         query={query}
         sections={[
-          { label: t('sections.exact'), ids: results.ids.slice(0, results.exactMatchCount) },
+          { label: t('sections.exact'), ids: results.exactIds },
           { label: t('sections.recent'), ids: recentResults.ids.slice(0, MAX_RECENT_COUNT) },
           { label: t('client.open'), ids: results.ids },
         ]}

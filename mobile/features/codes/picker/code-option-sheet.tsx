@@ -24,7 +24,8 @@ export function CodeOptionSheet({
   ...sheetProps
 }: CodeOptionSheetProps): ReactElement {
   const { t } = useTranslation('codes')
-  const { isReady } = useCodes()
+  const { isReady, loadFailed } = useCodes()
+  const notReadyMessage = t(loadFailed ? 'loadFailed' : 'loading')
 
   return (
     <OptionSheet
@@ -36,7 +37,7 @@ export function CodeOptionSheet({
       selectedValue={value}
       onSelect={onChange}
       onClear={value ? () => onChange(null) : undefined}
-      emptyMessage={isReady ? t(`${kind}.noMatches`) : t('loading')}
+      emptyMessage={isReady ? t(`${kind}.noMatches`) : notReadyMessage}
     />
   )
 }

@@ -76,7 +76,10 @@ export function MatterSearch({
       <ResultList
         query={query}
         sections={[
-          { label: t('sections.exact'), ids: results.ids.slice(0, results.exactMatchCount) },
+          {
+            label: t('sections.exact'),
+            ids: [...recentResults.exactIds, ...pinnedResults.exactIds, ...results.exactIds],
+          },
           { label: t('sections.recent'), ids: recentResults.ids.slice(0, MAX_RECENT_COUNT) },
           { label: t('sections.pinned'), ids: pinnedResults.ids },
           { label: t('matter.open'), ids: results.ids },

@@ -44,6 +44,9 @@ describe('searchMatters', () => {
     ['aero', 'Ærø Ferry'],
     ['jp mercer', 'J.P. Mercer Loan'],
     ['j.p. mercer', 'JP Mercer Loan'],
+    ['j.p. mercer', 'J. P. Mercer Loan'],
+    ['h&m', 'H & M Lease'],
+    ['obrien', 'J. O’Brien Trust'],
     ['smithjones', 'Smith-Jones Merger'],
     ['dispute, harb', 'Harbour Lease Dispute'],
     ['аренд', 'Договор аренды'],
@@ -103,6 +106,15 @@ describe('searchMatters', () => {
     ])
 
     expect(searchMatters(index, 'lease').ids).toEqual(['first', 'second', 'third'])
+  })
+
+  it('orders the matters of an exact client number by matter number', () => {
+    const index = buildIndex([
+      { id: 'second', number: '0017' },
+      { id: 'first', number: '0003' },
+    ])
+
+    expect(searchMatters(index, '10234').ids).toEqual(['first', 'second'])
   })
 
   it('returns 50 results and reports that more match', () => {

@@ -15,7 +15,7 @@ const MIN_UNSEPARATED_NUMBER_LENGTH = 3
 export interface MatterFilter {
   /** Restricts the results to one client's matters. */
   clientId?: string | null
-  /** Restricts the results to these matters, in this order. */
+  /** Restricts the results to these matters: exact numbers first, and otherwise in this order. */
   matterIds?: readonly string[]
 }
 
@@ -77,7 +77,11 @@ function compareNumbers(first: SearchDocument, second: SearchDocument): number {
   )
 }
 
-/** Finds open matters of open clients: exact numbers first, then in number order. */
+function compareFullNumbers(first: MatterDocument, second: MatterDocument): number {
+  return compareNumbers(first.client, second.client) || compareNumbers(first, second)
+}
+
+/** Finds open matters of open clients: exact numbers first, then the others, each in number order. */
 export function searchMatters(
   index: SearchIndex,
   query: string,
@@ -104,15 +108,16 @@ export function searchMatters(
   }
 
   if (matterIds) {
-    const listedMatters = matterIds.flatMap((id) => index.matters.get(id) ?? [])
-    return buildSearchResults([], listedMatters.filter(isMatch))
+    const matches = matterIds.flatMap((id) => index.matters.get(id) ?? []).filter(isMatch)
+    const queryKey = buildNumberKey(query)
+    const exactMatches = matches.filter(
+      ({ numberKey, client }) => numberKey === queryKey || client.numberKey === queryKey,
+    )
+    return buildSearchResults(exactMatches, matches)
   }
 
-  const otherMatches = collectMatches(selectCandidates(), isMatch).sort(
-    (first, second) => compareNumbers(first.client, second.client) || compareNumbers(first, second),
-  )
   return buildSearchResults(
-    collectMatches(listExactMatches(index, query), isSelectable),
-    otherMatches,
+    collectMatches(listExactMatches(index, query), isSelectable).sort(compareFullNumbers),
+    collectMatches(selectCandidates(), isMatch).sort(compareFullNumbers),
   )
 }

@@ -5,7 +5,7 @@ export const MAX_RESULT_COUNT = 50
 export interface SearchResults {
   /** Exact number matches first. */
   ids: string[]
-  exactMatchCount: number
+  exactIds: string[]
   /** Whether more than `MAX_RESULT_COUNT` rows match. */
   hasMore: boolean
 }
@@ -33,7 +33,7 @@ export function buildSearchResults(
   const ids = [...new Set([...exactMatches, ...otherMatches].map((match) => match.id))]
   return {
     ids: ids.slice(0, MAX_RESULT_COUNT),
-    exactMatchCount: Math.min(exactMatches.length, MAX_RESULT_COUNT),
+    exactIds: exactMatches.slice(0, MAX_RESULT_COUNT).map((match) => match.id),
     hasMore: ids.length > MAX_RESULT_COUNT,
   }
 }

@@ -18,7 +18,8 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
 const TYPOGRAPHIC_APOSTROPHES = /[‘’ʼ´]/g
 const WORDS = /[\p{L}\p{M}\p{N}]+/gu
 const ASCII_WORDS = /[a-z0-9]+/g
-const PUNCTUATED_WORDS = /\b[a-z0-9]+(?:['.&/-][a-z0-9]+)+/g
+/** Words such as `o'brien`, and spaced initials such as `j. p.` or `h & m`. */
+const PUNCTUATED_WORDS = /\b(?:[a-z0-9]+(?:['.&/-][a-z0-9]+)+|[a-z](?:[ .&]+[a-z]\b(?!'))+)/g
 const LEADING_ZEROS = / 0+/g
 /** An apostrophe, or the punctuation inside an initialism such as `j.p.` or `at&t`. */
 const QUERY_JOINERS = /'|([a-z])[.&](?=[a-z]\b)/g

@@ -28,6 +28,7 @@ export interface CodeCatalog {
   /** Resolves to false if a chunk is missing or unreadable. */
   loadChunks(chunkCounts: Checkpoint['chunkCounts']): Promise<boolean>
   savePage(page: CodePage): Promise<void>
+  countRows(): number
   countChunks(): Checkpoint['chunkCounts']
   buildQueries(): CodeQueries
 }
@@ -73,6 +74,7 @@ export function createCodeCatalog(storage: KeyValueStorage, signal: AbortSignal)
       await clients.saveRows(page.clients)
       await matters.saveRows(page.matters)
     },
+    countRows: () => lists.reduce((rowCount, list) => rowCount + list.countRows(), 0),
     countChunks: () => Object.fromEntries(lists.map((list) => [list.name, list.countChunks()])),
     buildQueries: () => ({
       getClient: clients.getRow,

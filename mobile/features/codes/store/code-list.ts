@@ -21,6 +21,7 @@ export interface CodeList<Row extends CodeRow> {
   name: string
   getRow(id: string | null): Row | undefined
   listRows(): Row[]
+  countRows(): number
   countChunks(): number
   /** Resolves to false if a chunk is missing or unreadable. The other chunks are still loaded. */
   loadChunks(chunkCount: number): Promise<boolean>
@@ -89,6 +90,7 @@ export function createCodeList<Row extends CodeRow>({
       return chunkIndex === undefined ? undefined : chunks[chunkIndex]?.getRow(id)
     },
     listRows: () => chunks.flatMap((chunk) => chunk.listRows()),
+    countRows: () => chunkIndexById.size,
     countChunks: () => chunks.length,
     async loadChunks(chunkCount) {
       let isIntact = true
