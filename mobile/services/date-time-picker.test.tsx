@@ -35,6 +35,15 @@ test('the Android dialog confirms the selected date', () => {
   expect(props.onConfirm).toHaveBeenCalledWith(SELECTED_DATE)
 })
 
+test('an Android dialog that fails to open is cancelled', () => {
+  const props = buildProps()
+  renderWithServices(<AndroidDateTimePicker {...props} />)
+
+  jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onError?.(new Error('no activity'))
+
+  expect(props.onCancel).toHaveBeenCalledTimes(1)
+})
+
 test('a re-render does not reopen the Android dialog', () => {
   renderWithServices(<AndroidDateTimePicker {...buildProps()} />)
 

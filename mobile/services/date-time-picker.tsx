@@ -31,6 +31,8 @@ export function AndroidDateTimePicker({
       value: initialValue,
       onValueChange: (_event, selectedValue) => confirmValue(selectedValue),
       onDismiss: () => cancelPicker(),
+      // Otherwise the owner keeps this mounted, and its field never opens the dialog again.
+      onError: () => cancelPicker(),
     })
     return () => void DateTimePickerAndroid.dismiss(mode)
   }, [initialValue, mode])
@@ -58,7 +60,8 @@ export function IosDateTimePicker({
       onConfirm={() => onConfirm(selectedValue)}
       onClose={onCancel}
     >
-      <View className="items-center">
+      {/* The inline calendar is 320 points wide, so it needs the page padding too. */}
+      <View className="-mx-4 items-center">
         <NativeDateTimePicker
           {...DATE_BOUNDS}
           mode={mode}

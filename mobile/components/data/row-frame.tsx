@@ -7,7 +7,6 @@ export interface RowFrameProps {
   /** Controls of their own. They are outside the row's press area, which screen readers merge. */
   trailing?: ReactNode
   onPress?(): void
-  onLongPress?(): void
   isSelected?: boolean
   accessibilityLabel?: string
 }
@@ -16,7 +15,6 @@ export interface RowFrameProps {
 export function RowFrame({
   trailing,
   onPress,
-  onLongPress,
   isSelected,
   accessibilityLabel,
   children,
@@ -34,7 +32,6 @@ export function RowFrame({
           aria-label={accessibilityLabel}
           {...getSelectionProps(isSelected)}
           onPress={() => onPress()}
-          onLongPress={onLongPress}
           className={clsx(contentClassName, 'active:bg-surface')}
         >
           {children}

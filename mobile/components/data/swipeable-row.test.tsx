@@ -5,11 +5,11 @@ import { renderWithServices } from '@/test/render-with-services'
 import { Text } from '../ui/text'
 import { SwipeableRow } from './swipeable-row'
 
-function renderRow(onPress = jest.fn()) {
-  renderWithServices(
-    <SwipeableRow actions={[{ label: 'Delete', icon: 'trash-outline', onPress }]}>
+function Row({ itemId = 'entry-1', onPress = jest.fn() }) {
+  return (
+    <SwipeableRow itemId={itemId} actions={[{ label: 'Delete', icon: 'trash-outline', onPress }]}>
       <Text>Patent Appeal</Text>
-    </SwipeableRow>,
+    </SwipeableRow>
   )
 }
 
@@ -29,14 +29,14 @@ beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 test('a closed row has no action buttons', () => {
-  renderRow()
+  renderWithServices(<Row />)
 
   expect(screen.queryByRole('button')).not.toBeOnTheScreen()
 })
 
 test('a swipe reveals an action that can be pressed', async () => {
   const onPress = jest.fn()
-  renderRow(onPress)
+  renderWithServices(<Row onPress={onPress} />)
 
   await swipeRow(-60)
   fireEvent.press(screen.getByRole('button', { name: 'Delete' }))
@@ -45,9 +45,36 @@ test('a swipe reveals an action that can be pressed', async () => {
 })
 
 test('a short swipe leaves the row closed', async () => {
-  renderRow()
+  renderWithServices(<Row />)
 
   await swipeRow(-20)
+
+  expect(screen.queryByRole('button')).not.toBeOnTheScreen()
+})
+
+test('a swipe back closes the row', async () => {
+  renderWithServices(<Row />)
+  await swipeRow(-60)
+
+  await swipeRow(20)
+
+  expect(screen.queryByRole('button')).not.toBeOnTheScreen()
+})
+
+test('a further short swipe leaves the row open', async () => {
+  renderWithServices(<Row />)
+  await swipeRow(-60)
+
+  await swipeRow(-20)
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen()
+})
+
+test('a row that is reused for another item is closed', async () => {
+  renderWithServices(<Row itemId="entry-1" />)
+  await swipeRow(-60)
+
+  screen.rerender(<Row itemId="entry-2" />)
 
   expect(screen.queryByRole('button')).not.toBeOnTheScreen()
 })

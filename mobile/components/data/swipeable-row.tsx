@@ -2,7 +2,7 @@ import { clsx } from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
-import { GestureDetector } from 'react-native-gesture-handler'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 import type { RowAction } from '../ui/action'
 import { Icon } from '../ui/icon'
@@ -12,27 +12,36 @@ import { useSwipe } from './use-swipe'
 const ACTION_WIDTH_POINTS = 76
 
 interface SwipeableRowProps {
+  /** A change closes the row, because a list reuses it for another item. */
+  itemId: string
   /** Revealed by a swipe to the left. */
   actions: readonly RowAction[]
   /** Revealed by a swipe to the right. */
   leadingActions?: readonly RowAction[]
+  onLongPress?(): void
   children: ReactNode
 }
 
-/**
- * In a recycled list cell, key it by the item's id, or the next item appears swiped open.
- * It does not use ReanimatedSwipeable, whose right panel covers the buttons of its left panel.
- */
+/** Does not use ReanimatedSwipeable, whose right panel covers the buttons of its left panel. */
 export function SwipeableRow({
+  itemId,
   actions,
   leadingActions = [],
+  onLongPress,
   children,
 }: SwipeableRowProps): ReactElement {
   const { t } = useTranslation()
   const { revealedSide, rowStyle, panGesture, closeRow } = useSwipe(
+    itemId,
     -actions.length * ACTION_WIDTH_POINTS,
     leadingActions.length * ACTION_WIDTH_POINTS,
   )
+
+  const longPressGesture = Gesture.LongPress()
+    .withTestId('row-long-press')
+    .enabled(onLongPress !== undefined && revealedSide === null)
+    .runOnJS(true)
+    .onStart(() => onLongPress?.())
 
   function runAction(action: RowAction): void {
     closeRow()
@@ -51,7 +60,7 @@ export function SwipeableRow({
       {revealedSide === 'trailing' && (
         <View className="absolute inset-0 flex-row justify-end">{actions.map(renderAction)}</View>
       )}
-      <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <GestureDetector gesture={Gesture.Race(panGesture, longPressGesture)} touchAction="pan-y">
         <Animated.View style={rowStyle}>
           <View className="bg-card">{children}</View>
           {revealedSide && (

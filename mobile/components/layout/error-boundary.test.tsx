@@ -1,22 +1,28 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { renderWithServices } from '@/test/render-with-services'
+import { fireEvent, render, screen } from '@testing-library/react-native'
+import { ServicesContext } from '@/services/services-context'
 import { createTestServices } from '@/test/test-services'
 import { ErrorBoundary } from './error-boundary'
+
+/** The boundary replaces the root layout, so the layout's providers are absent. */
+function renderBoundary({ services = createTestServices(), retry = jest.fn() }) {
+  render(
+    <ServicesContext value={services}>
+      <ErrorBoundary error={new Error('render failed')} retry={retry} />
+    </ServicesContext>,
+  )
+}
 
 test('a render error is sent to the crash reporter', () => {
   const services = createTestServices()
 
-  renderWithServices(
-    <ErrorBoundary error={new Error('render failed')} retry={jest.fn()} />,
-    services,
-  )
+  renderBoundary({ services })
 
   expect(services.crashReporter.recordError).toHaveBeenCalledWith(new Error('render failed'))
 })
 
 test('Retry renders the app again', () => {
   const retry = jest.fn()
-  renderWithServices(<ErrorBoundary error={new Error('render failed')} retry={retry} />)
+  renderBoundary({ retry })
 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }))
 

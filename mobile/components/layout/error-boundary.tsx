@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { useServices } from '@/services/services-context'
 import { Button } from '../ui/button'
 import { IconTile } from '../ui/icon-tile'
+import { ToastProvider } from '../ui/toast'
 import { Intro } from './intro'
 import { Screen } from './screen'
 
-/** expo-router shows this in place of the root layout when rendering throws. */
+/** expo-router shows this in place of the root layout, providers included, when rendering throws. */
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation()
   const { crashReporter } = useServices()
@@ -17,12 +18,14 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
   }, [crashReporter, error])
 
   return (
-    <Screen footer={<Button label={t('retry')} onPress={retry} />}>
-      <Intro
-        graphic={<IconTile icon="alert-circle-outline" />}
-        title={t('crash.title')}
-        message={t('crash.message')}
-      />
-    </Screen>
+    <ToastProvider>
+      <Screen footer={<Button label={t('retry')} onPress={retry} />}>
+        <Intro
+          graphic={<IconTile icon="alert-circle-outline" />}
+          title={t('crash.title')}
+          message={t('crash.message')}
+        />
+      </Screen>
+    </ToastProvider>
   )
 }

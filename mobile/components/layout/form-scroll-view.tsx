@@ -1,5 +1,13 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react'
-import { Keyboard, ScrollView, TextInput, View, type ScrollViewProps } from 'react-native'
+import {
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react'
+import { ScrollView, View, type ScrollViewProps } from 'react-native'
+import { RevealInputContext, type RevealInput } from './reveal-input-context'
 
 // Leaves room for the focused field's inline error.
 const FIELD_MARGIN_POINTS = 32
@@ -16,23 +24,20 @@ export function FormScrollView({
 }: FormScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null)
   const contentRef = useRef<View>(null)
-  const viewport = useRef({ offset: 0, height: 0 })
+  const scrollOffsetRef = useRef(0)
+  const [viewportHeight, setViewportHeight] = useState(Infinity)
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current)
 
-  // The keyboard shrinks the viewport, and iOS does not scroll a multiline field back into it.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+  const revealInput = useCallback<RevealInput>(
+    (input) => {
       if (!contentRef.current) return
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        contentRef.current,
-        (_x, top, _width, height) => {
-          const minOffset = top + height + FIELD_MARGIN_POINTS - viewport.current.height
-          if (viewport.current.offset < minOffset) scrollViewRef.current?.scrollTo({ y: minOffset })
-        },
-      )
-    })
-    return () => subscription.remove()
-  }, [])
+      input.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const minOffset = top + height + FIELD_MARGIN_POINTS - viewportHeight
+        if (scrollOffsetRef.current < minOffset) scrollViewRef.current?.scrollTo({ y: minOffset })
+      })
+    },
+    [viewportHeight],
+  )
 
   return (
     <ScrollView
@@ -40,16 +45,14 @@ export function FormScrollView({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
-      scrollEventThrottle={100}
+      scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
-        viewport.current.offset = nativeEvent.contentOffset.y
+        scrollOffsetRef.current = nativeEvent.contentOffset.y
       }}
-      onLayout={({ nativeEvent }) => {
-        viewport.current.height = nativeEvent.layout.height
-      }}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
       <View ref={contentRef} collapsable={false} className="grow gap-3 px-4 pb-4 pt-1">
-        {children}
+        <RevealInputContext value={revealInput}>{children}</RevealInputContext>
       </View>
     </ScrollView>
   )

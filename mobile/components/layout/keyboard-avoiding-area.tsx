@@ -1,18 +1,24 @@
 import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+interface KeyboardAvoidingAreaProps {
+  /** The height of the empty space that ends `children`, which the keyboard may cover. */
+  bottomInset: number
+  children: ReactNode
+}
 
 /**
  * Shrinks a full-screen area to the space above the keyboard. Edge-to-edge Android does not resize
- * the window, so it needs padding just as iOS does. The keyboard may cover the bottom inset.
+ * the window, so it needs padding just as iOS does.
  */
-export function KeyboardAvoidingArea({ children }: { children: ReactNode }): ReactElement {
-  const insets = useSafeAreaInsets()
-
+export function KeyboardAvoidingArea({
+  bottomInset,
+  children,
+}: KeyboardAvoidingAreaProps): ReactElement {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={-bottomInset}
       className="flex-1"
     >
       {children}

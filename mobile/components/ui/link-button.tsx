@@ -4,7 +4,14 @@ import { Pressable } from 'react-native'
 import type { Action } from './action'
 import { Text, type TextColor } from './text'
 
+// A field's control starts 6 points below its label, so a link there extends upwards instead.
+const TARGET_CLASS_NAMES = {
+  inline: '-my-[13px] py-[13px]',
+  fieldLabel: '-mb-1.5 -mt-5 pb-1.5 pt-5',
+}
+
 interface LinkButtonProps extends Action {
+  placement?: keyof typeof TARGET_CLASS_NAMES
   color?: TextColor
   size?: 'body' | 'small'
   isDisabled?: boolean
@@ -16,6 +23,7 @@ interface LinkButtonProps extends Action {
 export function LinkButton({
   label,
   onPress,
+  placement = 'inline',
   color = 'link',
   size = 'body',
   isDisabled = false,
@@ -29,7 +37,8 @@ export function LinkButton({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
-        '-mx-3 -my-[13px] min-w-11 items-center px-3 py-[13px] active:opacity-60',
+        '-mx-3 min-w-11 items-center px-3 active:opacity-60',
+        TARGET_CLASS_NAMES[placement],
         isDisabled && 'opacity-40',
         className,
       )}

@@ -42,7 +42,7 @@ export function SheetPanel({
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <View className="flex-1 bg-black/45" />
       </Animated.View>
-      <KeyboardAvoidingArea>
+      <KeyboardAvoidingArea bottomInset={insets.bottom}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -74,7 +74,7 @@ export function SheetPanel({
           </View>
         </Animated.View>
       </KeyboardAvoidingArea>
-      <ToastOutlet edge="top" />
+      <ToastOutlet position={{ top: insets.top }} />
     </>
   )
 }

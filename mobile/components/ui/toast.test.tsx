@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
-import { Modal } from 'react-native'
+import { KeyboardAvoidingView, Modal } from 'react-native'
 import { renderWithServices } from '@/test/render-with-services'
+import { Screen } from '../layout/screen'
 import { Button } from './button'
 import { Sheet } from './sheet'
 import { useToast } from './toast'
@@ -11,6 +12,10 @@ function ToastButton(toast: Toast) {
   return <Button label="Show" onPress={() => showToast(toast)} />
 }
 
+function renderScreen(toast: Toast) {
+  renderWithServices(<Screen footer={<ToastButton {...toast} />} />)
+}
+
 function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }))
 }
@@ -19,7 +24,7 @@ beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 test('a toast disappears after its timeout', () => {
-  renderWithServices(<ToastButton message="Draft saved" />)
+  renderScreen({ message: 'Draft saved' })
   pressButton('Show')
   const toast = screen.getByRole('alert', { name: 'Draft saved' })
 
@@ -29,9 +34,7 @@ test('a toast disappears after its timeout', () => {
 })
 
 test('a toast with an action stays longer', () => {
-  renderWithServices(
-    <ToastButton message="Deleted" action={{ label: 'Undo', onPress: jest.fn() }} />,
-  )
+  renderScreen({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } })
   pressButton('Show')
 
   act(() => jest.advanceTimersByTime(7_000))
@@ -41,13 +44,22 @@ test('a toast with an action stays longer', () => {
 
 test('pressing the action runs it and hides the toast', () => {
   const onPress = jest.fn()
-  renderWithServices(<ToastButton message="Deleted" action={{ label: 'Undo', onPress }} />)
+  renderScreen({ message: 'Deleted', action: { label: 'Undo', onPress } })
   pressButton('Show')
 
   pressButton('Undo')
 
   expect(onPress).toHaveBeenCalledTimes(1)
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen()
+})
+
+test('a toast stays above the keyboard', () => {
+  renderScreen({ message: 'Not saved', tone: 'error' })
+
+  pressButton('Show')
+
+  const keyboardAvoidingArea = within(screen.UNSAFE_getByType(KeyboardAvoidingView))
+  expect(keyboardAvoidingArea.getByRole('alert')).toHaveTextContent('Not saved')
 })
 
 test('a toast appears above an open sheet', () => {

@@ -6,7 +6,6 @@ import {
   type Toast,
   type ToastControls,
 } from './toast-context'
-import { ToastOutlet } from './toast-outlet'
 import { useAnnouncement } from './use-announcement'
 
 const SHORT_TIMEOUT_MS = 3_500
@@ -45,7 +44,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastControlsContext value={controls}>
       <ToastStateContext value={{ toast, activeOutletId: outletIds.at(-1) }}>
         {children}
-        <ToastOutlet edge="bottom" />
       </ToastStateContext>
     </ToastControlsContext>
   )

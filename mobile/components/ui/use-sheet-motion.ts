@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 import { useWindowDimensions, type ViewStyle } from 'react-native'
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
 import { MOTION_DURATION_MS } from '@/lib/theme'
 
 const DISMISS_DISTANCE_POINTS = 80
@@ -29,11 +30,11 @@ export function useSheetMotion(onDismiss: () => void): SheetMotion {
   }))
   const scrimStyle = useAnimatedStyle<ViewStyle>(() => ({ opacity: 1 - offset.get() / height }))
   const dragGesture = Gesture.Pan()
-    .runOnJS(true)
+    .withTestId('sheet-drag')
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE_POINTS) onDismiss()
+      if (translationY > DISMISS_DISTANCE_POINTS) scheduleOnRN(onDismiss)
       // The owner may keep the sheet open, for example to ask about unsaved input.
       offset.set(withTiming(0, TIMING))
     })

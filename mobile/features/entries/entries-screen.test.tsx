@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { BackHandler, Platform } from 'react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import {
   buildClient,
   buildGuidelines,
@@ -31,19 +32,31 @@ async function openReleaseSummary(options: RenderAppOptions) {
   return app
 }
 
+function longPressRow() {
+  act(() => fireGestureHandler(getByGestureTestId('row-long-press')))
+}
+
 afterEach(() => jest.restoreAllMocks())
 
 describe('selection', () => {
   it('starts with the row that is long-pressed', async () => {
-    const app = await renderApp({
-      url: '/entries',
-      entries: [buildServerTimeEntry(), buildServerExpenseEntry()],
-    })
+    await renderApp({ url: '/entries', entries: [buildServerTimeEntry()] })
 
-    await app.user.longPress(getButton(/1\.0 h, Draft/))
+    longPressRow()
 
     expect(screen.getByRole('checkbox', { name: /1\.0 h, Draft/ })).toBeChecked()
-    expect(screen.getByRole('checkbox', { name: /\$37\.50, Draft/ })).not.toBeChecked()
+  })
+
+  it('does not start on a released row, which opens its menu instead', async () => {
+    const app = await renderApp({
+      url: '/entries',
+      entries: [buildServerTimeEntry({ status: 'released' })],
+    })
+
+    await app.user.longPress(getButton(/1\.0 h, Released/))
+
+    expect(screen.queryByRole('checkbox')).toBeNull()
+    expect(getButton('Duplicate')).toBeOnTheScreen()
   })
 
   it('includes only drafts in Select all', async () => {

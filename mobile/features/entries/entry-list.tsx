@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { getListPosition, ListItem } from '@/components/data/list-item'
 import { SectionLabel } from '@/components/data/section-label'
 import { useIsReadOnly } from '@/features/account/account-hooks'
+import { isEditableDraft } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { groupByDay, type DayGroupItem } from './day-groups'
 import { EntryListEmpty } from './entry-list-empty'
@@ -32,6 +33,7 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
 
   function renderEntry(entry: LocalEntry): ReactElement {
     const toggleEntry = (): void => selection.toggleEntry(entry.id)
+    const isSelectable = isEditableDraft(entry) && !isReadOnly
     return selection.isSelecting ? (
       <SelectableEntryRow
         entry={entry}
@@ -39,7 +41,7 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
         onToggle={toggleEntry}
       />
     ) : (
-      <EntryRow entry={entry} onLongPress={isReadOnly ? undefined : toggleEntry} />
+      <EntryRow entry={entry} onSelect={isSelectable ? toggleEntry : undefined} />
     )
   }
 

@@ -62,9 +62,15 @@ export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
         label={t(`${goal}.label`)}
         accessory={
           storedMinutes !== null && (
-            <LinkButton label={t(`${goal}.reset`)} size="small" onPress={() => saveGoal(null)} />
+            <LinkButton
+              label={t(`${goal}.reset`)}
+              size="small"
+              placement="fieldLabel"
+              onPress={() => saveGoal(null)}
+            />
           )
         }
+        placeholder={goal === 'dailyGoal' ? firmHours : undefined}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitText}

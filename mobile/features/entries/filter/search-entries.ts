@@ -1,9 +1,12 @@
 import { buildSearchText, tokenizeQuery } from '@/features/codes/search/tokenize'
 import { getEntryText } from '@/features/rules/entry-text'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import { memoizeByIdentity } from '@/features/sync/memoize'
 
 /** The store replaces an entry's object when it changes, so each version is normalised once. */
-const searchTextCache = new WeakMap<LocalEntry, string>()
+const getSearchText = memoizeByIdentity((entry: LocalEntry) =>
+  buildSearchText([getEntryText(entry), ...Object.values(entry.labels)].join(' ')),
+)
 
 /** Keeps entries whose text or code labels contain every word of `query` as a word prefix. */
 export function searchEntries(
@@ -16,13 +19,4 @@ export function searchEntries(
     const searchText = getSearchText(entry)
     return prefixes.every((prefix) => searchText.includes(prefix))
   })
-}
-
-function getSearchText(entry: LocalEntry): string {
-  let searchText = searchTextCache.get(entry)
-  if (searchText === undefined) {
-    searchText = buildSearchText([getEntryText(entry), ...Object.values(entry.labels)].join(' '))
-    searchTextCache.set(entry, searchText)
-  }
-  return searchText
 }

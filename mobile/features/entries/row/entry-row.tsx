@@ -13,12 +13,12 @@ import { EntryRowContent } from './entry-row-content'
 
 interface EntryRowProps {
   entry: LocalEntry
-  /** Replaces the default, which opens the menu. */
-  onLongPress?(): void
+  /** Called on a long press, which otherwise opens the menu. */
+  onSelect?(): void
 }
 
 /** Opens its entry, and offers the same actions by swipe, by menu and to a screen reader. */
-export function EntryRow({ entry, onLongPress }: EntryRowProps): ReactElement {
+export function EntryRow({ entry, onSelect }: EntryRowProps): ReactElement {
   const { t } = useTranslation('entries')
   const { createAction, openMenu } = useEntryActions()
   const actionNames = useIsReadOnly() ? [] : listActionNames(entry)
@@ -32,9 +32,10 @@ export function EntryRow({ entry, onLongPress }: EntryRowProps): ReactElement {
 
   return (
     <SwipeableRow
-      key={entry.id}
+      itemId={entry.id}
       leadingActions={leading.map((name) => createAction(name, entry))}
       actions={trailing.map((name) => createAction(name, entry))}
+      onLongPress={onSelect}
     >
       <EntryRowContent
         role="button"
@@ -43,7 +44,7 @@ export function EntryRow({ entry, onLongPress }: EntryRowProps): ReactElement {
         accessibilityActions={actionNames.map((name) => ({ name, label: t(`actions.${name}`) }))}
         onAccessibilityAction={runAccessibilityAction}
         onPress={() => router.navigate(getEntryHref(entry))}
-        onLongPress={onLongPress ?? (hasActions ? () => openMenu(entry) : undefined)}
+        onLongPress={hasActions && !onSelect ? () => openMenu(entry) : undefined}
       />
       {hasActions && (
         <IconButton
