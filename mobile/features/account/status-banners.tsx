@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { useAuth } from '@/features/auth/session-context'
 import { SignInFailureBanner } from '@/features/auth/sign-in-failure-banner'
+import { DelayedReceiptsBanner } from '@/features/receipts/delayed-receipts-banner'
 import { useAccount } from './account-context'
 import { useSyncStatus } from './account-hooks'
 import { getSyncProblem } from './sync-problem'
@@ -54,6 +55,7 @@ export function StatusBanners(): ReactElement {
           action={{ label: t('common:retry'), onPress: syncEngine.requestSync }}
         />
       )}
+      {!problem && !status.isLicenceLapsed && <DelayedReceiptsBanner />}
       {status.unreadableEntryCount > 0 && (
         <Banner
           tone="destructive"

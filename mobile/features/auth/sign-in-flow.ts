@@ -1,4 +1,5 @@
 import { ApiUnreachableError, createApiClient, isRefusal, type Session } from '@tenths/api-client'
+import { listUnsentReceipts } from '@/features/receipts/unsent-receipts'
 import { createObservable, type Observable } from '@/lib/observable'
 import type { Services } from '@/services/services'
 import { createAuthorizationUrl, takeCodeVerifier } from './authorization-request'
@@ -115,7 +116,8 @@ export function isSignInPending({ status }: SignInState): boolean {
 
 function wouldDiscardWork(current: SessionState, session: Session): boolean {
   if (current.status !== 'signedIn' || isSameUser(current.account, session)) return false
-  return listUnsyncedWork(current.account.syncEngine.status.getSnapshot()).length > 0
+  const status = current.account.syncEngine.status.getSnapshot()
+  return listUnsyncedWork(status, listUnsentReceipts(current.account).length).length > 0
 }
 
 function classifyError(error: unknown): SignInFailure {

@@ -7,6 +7,7 @@ import type { UnsyncedWork } from './unsynced-work'
 const ICONS = {
   entries: 'document-text-outline',
   releases: 'paper-plane-outline',
+  receipts: 'receipt-outline',
   timers: 'stopwatch-outline',
 } as const
 

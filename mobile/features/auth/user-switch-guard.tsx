@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/screen'
 import { Button } from '@/components/ui/button'
 import { IconTile } from '@/components/ui/icon-tile'
 import { useSyncStatus } from '@/features/account/account-hooks'
+import { useUnsentReceipts } from '@/features/receipts/use-unsent-receipts'
 import { useAuth, useSignInState } from './session-context'
 import { listUnsyncedWork } from './unsynced-work'
 import { UnsyncedWorkList } from './unsynced-work-list'
@@ -40,7 +41,7 @@ function UserSwitchScreen({
 }: UserSwitchScreenProps): ReactElement {
   const { t } = useTranslation('auth')
   const { signInFlow } = useAuth()
-  const work = listUnsyncedWork(useSyncStatus())
+  const work = listUnsyncedWork(useSyncStatus(), useUnsentReceipts().length)
 
   return (
     <Screen
