@@ -13,6 +13,8 @@ export interface EntryChange extends EntryMutation {
   labels: CodeLabels
   /** When the entry was first saved. */
   createdAt: string
+  /** The drafts that took over part of this entry's time. They are sent once this change applies. */
+  splitDraftIds?: string[]
 }
 
 const conflictReasonSchema = z.enum([
@@ -50,6 +52,7 @@ const entryChangeSchema: z.ZodType<EntryChange> = z.object({
     .optional(),
   labels: codeLabelsSchema,
   createdAt: z.string(),
+  splitDraftIds: z.array(z.string()).optional(),
 })
 
 export const entryRecordSchema: z.ZodType<EntryRecord> = z.object({

@@ -24,7 +24,10 @@ export function applyEntryResult(
     const ownVersions = extendOwnVersions(record.ownVersions, sentMutation, result)
     if (!isEditedSinceSent) return discardLocalChange({ ...answered, ownVersions })
     const baseVersion = advanceBaseVersion(localChange.baseVersion, ownVersions)
-    return { ...answered, ownVersions, localChange: { ...localChange, baseVersion } }
+    const splitDraftIds = localChange.splitDraftIds?.filter(
+      (draftId) => !sentMutation.splitDraftIds?.includes(draftId),
+    )
+    return { ...answered, ownVersions, localChange: { ...localChange, baseVersion, splitDraftIds } }
   }
   if (result.reason === 'unstorable') {
     return isEditedSinceSent ? answered : markUnstorable(answered, localChange, result.violations)
@@ -39,6 +42,8 @@ export function settleRedundantConflict(
 ): EntryRecord | undefined {
   const { id, serverRow, localChange, conflictReason } = record
   if (!localChange || !conflictReason) return record
+  // Two phones that make the same split agree on this entry, but each has its own new drafts.
+  if (conflictReason === 'changed_elsewhere' && localChange.splitDraftIds?.length) return record
 
   const liveRow = serverRow?.isDeleted ? undefined : serverRow
   const isReleased = liveRow?.status === 'released'

@@ -12,6 +12,7 @@ import { deriveLocalEntry, type LocalEntry } from './local-entry'
 import { memoizeByIdentity } from './memoize'
 import type { RecordStore, RecordUpdater } from './record-store'
 import { resolveConflict, type ConflictChoice } from './resolve-conflict'
+import { getSplitIndexKey, listSplitDraftIds } from './split-drafts'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
 
 export interface EntryEdit {
@@ -21,6 +22,8 @@ export interface EntryEdit {
   baseVersion: number
   /** For a release, the warnings that the user was shown. */
   warnings?: WarningType[]
+  /** For a split, the new drafts that take the time that this edit removes. */
+  splitDraftIds?: string[]
 }
 
 /**
@@ -33,6 +36,10 @@ export interface EntryStore extends Observable<readonly LocalEntry[]> {
   getEntriesByDate: (date: string) => readonly LocalEntry[]
   /** Returns whether an entry or tombstone has `timerId` as its id or its timer. */
   hasEntryForTimer: (timerId: string) => boolean
+  /** Returns the drafts that are not sent until the server accepts the split of entry `id`. */
+  listSplitDraftIds: (id: string) => string[]
+  /** Returns the content of every save and release that the server has not applied. */
+  listUnsyncedInputs: () => EntryInput[]
   saveEntry: (edit: EntryEdit) => Promise<void>
   releaseEntry: (edit: EntryEdit) => Promise<void>
   /** Notifies once for the whole batch. After a failure, the earlier `edits` stay queued. */
@@ -62,6 +69,7 @@ export function getEntryIndexKeys(record: EntryRecord): string[] {
   for (const entry of [serverRow, localChange?.entry]) {
     if (entry?.kind === 'time' && entry.timerId) indexKeys.push(`timer/${entry.timerId}`)
   }
+  for (const draftId of localChange?.splitDraftIds ?? []) indexKeys.push(getSplitIndexKey(draftId))
   return indexKeys
 }
 
@@ -82,7 +90,7 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
   function applyEdit(
     record: EntryRecord | undefined,
     action: EntryAction,
-    { entry, labels, baseVersion, warnings }: EntryEdit,
+    { entry, labels, baseVersion, warnings, splitDraftIds = [] }: EntryEdit,
   ): EntryRecord | undefined {
     if (record?.localChange?.action === 'release' && !record.conflictReason) {
       if (action === 'release' && hasSameContent(entry, record.localChange.entry)) return record
@@ -96,6 +104,7 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
       warnings,
       labels,
       createdAt: (record?.serverRow ?? record?.localChange)?.createdAt ?? clock().toISOString(),
+      splitDraftIds: [...(record?.localChange?.splitDraftIds ?? []), ...splitDraftIds],
     }
     const edited = { ...record, id: entry.id, localChange, violations: undefined }
     return settleRedundantConflict(edited, createId)
@@ -118,6 +127,13 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
     },
     getEntriesByDate: (date) => getLocalEntries(records.findRecords(`date/${date}`)),
     hasEntryForTimer: (timerId) => findRecordForTimer(records, timerId) !== undefined,
+    listSplitDraftIds: (id) => listSplitDraftIds(records, id),
+    listUnsyncedInputs: () =>
+      records
+        .findRecords(UNSYNCED_INDEX_KEY)
+        .flatMap(({ localChange }) =>
+          localChange && localChange.action !== 'delete' ? [localChange.entry] : [],
+        ),
     saveEntry: (edit) => writeEdit('save', edit),
     releaseEntry: (edit) => writeEdit('release', edit),
     releaseEntries: (edits) =>

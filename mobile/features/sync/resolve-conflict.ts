@@ -3,6 +3,7 @@ import { extractEntryInput, type EntryChange, type EntryRecord } from './entry-r
 import { discardLocalChange } from './entry-results'
 import { deriveLocalEntry, type LocalEntry } from './local-entry'
 import type { RecordStore } from './record-store'
+import { listSplitDraftIds } from './split-drafts'
 
 export interface ConflictChoice {
   keep: 'phone' | 'server'
@@ -17,7 +18,8 @@ interface ResolveContext {
 
 /**
  * Ends the conflict that the user saw as `shownEntry`. The phone's version is always kept as a
- * draft, never released, and as a new entry if the server's is released or deleted.
+ * draft, never released, and as a new entry if the server's is released or deleted. Drafts
+ * split from it are kept or discarded with it, because the server's version includes their time.
  */
 export async function resolveConflict(
   { records, createId }: ResolveContext,
@@ -41,6 +43,13 @@ export async function resolveConflict(
     })
   }
 
+  const updateDraft = choice.keep === 'server' ? discardLocalChange : cancelQueuedRelease
+  await records.updateRecords(
+    listSplitDraftIds(records, id).map((draftId) => [
+      draftId,
+      (draft) => draft && updateDraft(draft),
+    ]),
+  )
   if (choice.keep === 'server') return endConflict()
 
   const { serverRow, localChange } = record
@@ -60,6 +69,11 @@ export async function resolveConflict(
     await records.updateRecord(draftId, (draft) => draft ?? copyAsNewDraft(keptChange, draftId))
   }
   return endConflict()
+}
+
+function cancelQueuedRelease(record: EntryRecord): EntryRecord {
+  if (record.localChange?.action !== 'release') return record
+  return { ...record, localChange: { ...record.localChange, action: 'save' } }
 }
 
 function copyAsNewDraft(change: EntryChange, id: string): EntryRecord {

@@ -3,6 +3,7 @@ import type { EntryChange, EntryRecord } from './entry-record'
 import { applyEntryResult, settleRedundantConflict } from './entry-results'
 import { pushChanges } from './push-changes'
 import { getRetentionStartDate } from './retention'
+import { isSplitPending } from './split-drafts'
 import type { SyncContext } from './sync-context'
 import { selectNewerRow, UNSYNCED_INDEX_KEY } from './sync-record'
 
@@ -17,7 +18,11 @@ function pushEntries(context: SyncContext): Promise<void> {
   const { api, entryRecords, syncEpoch, createId } = context
   return pushChanges({
     records: entryRecords,
-    isBlocked: (record) => record.conflictReason !== undefined || record.violations !== undefined,
+    isBlocked: (record) =>
+      record.conflictReason !== undefined ||
+      record.violations !== undefined ||
+      isSplitPending(entryRecords, record.id),
+    isDeferred: ({ action, entry }) => action === 'release' && context.isReleaseDeferred(entry),
     async sendMutations(changes) {
       const mutations = changes.map(convertToMutation)
       return (await api.pushEntries({ syncEpoch, mutations })).results
@@ -66,6 +71,6 @@ function applyPulledEntry(record: EntryRecord | undefined, entry: Entry): EntryR
 }
 
 function convertToMutation(change: EntryChange): EntryMutation {
-  const { mutationId, action, baseVersion, entry, warnings } = change
-  return { mutationId, action, baseVersion, entry, warnings }
+  const { mutationId, action, baseVersion, entry, warnings, createdAt } = change
+  return { mutationId, action, baseVersion, entry, warnings, createdAt }
 }

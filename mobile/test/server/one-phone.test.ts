@@ -184,3 +184,15 @@ test('a first download pages through more entries than one response holds', asyn
 
   expect(newPhone.entryStore.getSnapshot()).toHaveLength(450)
 })
+
+test('an entry saved offline keeps the time at which it was created', async () => {
+  const account = await createTestAccount(getServer())
+  const phone = await account.createPhone()
+  const edit = account.buildEdit()
+  phone.now = new Date('2024-03-04T09:15:00Z')
+  await phone.entryStore.saveEntry(edit)
+
+  await phone.sync()
+
+  expect(phone.getEntry(edit.entry.id).createdAt).toBe('2024-03-04T09:15:00Z')
+})

@@ -39,13 +39,18 @@ export async function storeSplit(
   // A retry after a failure past the commit point has just been completed from its journal.
   if (!hasDuration(stores.entryStore, original.id, originalSeconds)) return
 
+  const newDrafts = drafts.filter((draft) => draft !== shortened)
   await writeStoredValue(stores.storage, JOURNAL_KEY, {
     originalId: original.id,
     originalSeconds,
-    newDrafts: drafts.filter((draft) => draft !== shortened),
+    newDrafts,
   })
   try {
-    await stores.entryStore.saveEntry({ ...shortened, baseVersion: original.baseVersion })
+    await stores.entryStore.saveEntry({
+      ...shortened,
+      baseVersion: original.baseVersion,
+      splitDraftIds: newDrafts.map(({ entry }) => entry.id),
+    })
   } finally {
     await completePendingSplit(stores)
   }

@@ -147,6 +147,24 @@ test('a released entry that a restore lost carries a billing warning and returns
   expect(app.server.getEntries()).toMatchObject([{ id: ORIGINAL.id, status: 'draft' }])
 })
 
+test('a split lists the parts that depend on the choice', async () => {
+  const part = buildEdit({ narrative: 'Call with client on exhibits' })
+  await renderApp({
+    url: CONFLICT_URL,
+    entries: [ORIGINAL],
+    async prepareAccount({ entryStore, syncEngine }, server) {
+      const shortened = buildEdit({ id: ORIGINAL.id }, 1)
+      await entryStore.saveEntry({ ...shortened, splitDraftIds: [part.entry.id] })
+      await entryStore.saveEntry(part)
+      server.putEntries([{ ...ORIGINAL, status: 'released' }])
+      await syncEngine.requestSync()
+    },
+  })
+
+  expect(screen.getByText(/Its other part is kept only if/)).toBeOnTheScreen()
+  expect(screen.getByText('Call with client on exhibits')).toBeOnTheScreen()
+})
+
 test('an entry with no conflict has nothing to decide', async () => {
   await renderApp({ url: CONFLICT_URL, entries: [ORIGINAL] })
 

@@ -13,6 +13,7 @@ import { useGoBack } from '@/lib/use-go-back'
 import type { EntryConflict, LocalEntry } from '../local-entry'
 import { ChoiceFooter, OfferFooter } from './conflict-footers'
 import { ConflictSummary } from './conflict-summary'
+import { SplitDraftList } from './split-draft-list'
 import { useRoundedConflict } from './use-rounded-conflict'
 import { VersionList, type Side } from './version-list'
 
@@ -72,6 +73,7 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
       {conflict.wasReleased && (
         <Banner tone="warning" title={t('wasReleased.title')} message={t('wasReleased.message')} />
       )}
+      <SplitDraftList entryId={entry.id} />
       <VersionList
         conflict={conflict}
         selectedSide={selectedSide}
