@@ -72,6 +72,14 @@ it('duplicates a released entry as a draft for today', async () => {
   })
 })
 
+it('names the date that a duplicate was saved on', async () => {
+  const app = await openEntry(earlierEntry)
+
+  await pressButtons(app, 'Duplicate', 'Save draft')
+
+  expect(screen.getByText(/^Draft saved for Fri,? 22 Jan$/)).toBeOnTheScreen()
+})
+
 it.each([
   ['Start timer', null],
   ['Continue', earlierEntry.id],
@@ -99,17 +107,16 @@ it('adds the time to the same draft when a timer starts from one without hours',
   ])
 })
 
-it('stays usable when an unsaved editor beneath it cancels the return to Today', async () => {
+it('returns to an unsaved editor beneath after Start timer and Keep editing', async () => {
   const fullDay = buildServerTimeEntry({ durationMinutes: 1410, unroundedSeconds: 84_600 })
   const app = await renderApp({ url: '/time/new', entries: [fullDay] })
   await fillField('Hours', '1')
   await pressButtons(app, 'See that day', /^Harbour Lease Dispute/)
 
-  await pressButtons(app, 'More actions', 'Start timer')
-  await app.user.press(screen.getByText('Keep editing', { includeHiddenElements: true }))
-  await pressButtons(app, 'Release')
+  await pressButtons(app, 'More actions', 'Start timer', 'Keep editing')
 
-  expect(app.server.getEntries()).toMatchObject([{ status: 'released' }])
+  expect(screen).toHavePathname('/time/new')
+  expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1.0')
 })
 
 describe('with client guidelines', () => {

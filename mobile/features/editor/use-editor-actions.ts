@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useToast } from '@/components/ui/toast'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useTimerActions } from '@/features/timers/use-timer-actions'
+import { useFormatters } from '@/lib/use-formatters'
 import { useGoBack } from '@/lib/use-go-back'
 import { useServices } from '@/services/services-context'
 import { getDuplicateHref, getEntryHref } from './entry-routes'
@@ -43,6 +44,7 @@ interface EditorActionOptions {
 export function useEditorActions(options: EditorActionOptions): EditorActions {
   const { form, base, entry, submitEntry, loadEntry, runAction } = options
   const { t } = useTranslation('editor')
+  const { formatShortDate } = useFormatters()
   const router = useRouter()
   const goBack = useGoBack()
   const { crypto } = useServices()
@@ -55,7 +57,8 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
   function saveAndLeave(values: FormValues, version: number, navigate: Navigate): void {
     void runAction(async () => {
       if (!(await submitEntry(values, 'save', version))) return undefined
-      showToast({ message: t('toasts.saved') })
+      // The list beneath can show another date, where a missing row invites a second entry.
+      showToast({ message: t('toasts.saved', { date: formatShortDate(values.date) }) })
       return navigate
     })
   }
@@ -73,8 +76,8 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
 
   function startTimerAndLeave(startTimer: (stored: LocalEntry) => Promise<boolean>): void {
     actOnStoredEntry(async (stored) => {
-      // Not returned as the exit: an unsaved editor beneath this one can cancel the navigation.
-      if (await startTimer(stored)) router.dismissTo('/')
+      const isStarted = await startTimer(stored)
+      return isStarted ? () => router.dismissTo('/') : undefined
     })
   }
 

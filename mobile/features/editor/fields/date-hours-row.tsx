@@ -1,5 +1,7 @@
+import { clsx } from 'clsx'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { FieldRow } from '@/components/ui/field-row'
 import { LinkButton } from '@/components/ui/link-button'
 import { TextField } from '@/components/ui/text-field'
@@ -43,34 +45,38 @@ export function DateHoursRow(): ReactElement {
 
   return (
     <FormRow fieldNames={['date', 'duration']}>
-      <FieldRow>
-        <EntryDateField />
-        {isReadOnly ? (
-          <TextField
-            label={t('label')}
-            value={formatHours(entry ? getEntryMinutes(entry) : 0)}
-            isEmphasized
-            isReadOnly
-          />
-        ) : (
-          <HoursInput
-            values={values}
-            error={error}
-            errorAction={isDayFull ? viewDayAction : undefined}
-            accessory={
-              <LinkButton
-                label={t(isRangeShown ? 'hideRange' : 'showRange')}
-                size="small"
-                onPress={() => setIsRangeShown(!isRangeShown)}
-              />
-            }
-            onChangeText={(text) => {
-              setIsRangeShown(false)
-              onChange({ source: 'text', text })
-            }}
-          />
-        )}
-      </FieldRow>
+      {/* The padding contains the link's 44-point target, which the scroll view would clip. */}
+      <View className={clsx(!isReadOnly && 'pt-4')}>
+        <FieldRow>
+          <EntryDateField />
+          {isReadOnly ? (
+            <TextField
+              label={t('label')}
+              value={formatHours(entry ? getEntryMinutes(entry) : 0)}
+              isEmphasized
+              isReadOnly
+            />
+          ) : (
+            <HoursInput
+              values={values}
+              error={error}
+              errorAction={isDayFull ? viewDayAction : undefined}
+              accessory={
+                <LinkButton
+                  label={t(isRangeShown ? 'hideRange' : 'showRange')}
+                  size="small"
+                  placement="fieldLabel"
+                  onPress={() => setIsRangeShown(!isRangeShown)}
+                />
+              }
+              onChangeText={(text) => {
+                setIsRangeShown(false)
+                onChange({ source: 'text', text })
+              }}
+            />
+          )}
+        </FieldRow>
+      </View>
       {isRangeShown && !isReadOnly && <TimeRangeFields duration={duration} onChange={onChange} />}
       <DayEntriesSheet
         isOpen={isDayOpen}
