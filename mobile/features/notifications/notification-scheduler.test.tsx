@@ -26,6 +26,12 @@ test('permission is first requested when a timer starts', async () => {
   expect(await app.services.notifications.getPermission()).toBe('granted')
 })
 
+test('a reminder that was turned on from another phone is scheduled on this one', async () => {
+  const app = await renderApp({ preferences: { eveningReminderTime: '18:00' } })
+
+  expect(app.services.notifications.scheduled.has(TODAY_REMINDER_ID)).toBe(true)
+})
+
 test('nothing is scheduled when permission is denied', async () => {
   const app = await renderApp({
     timers: [buildTimer()],

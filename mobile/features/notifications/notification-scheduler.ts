@@ -30,7 +30,8 @@ export function NotificationScheduler(): null {
   const preferences = usePreferences()
   const isReadOnly = useIsReadOnly()
   const timerStartedAt = useTimers().find(({ state }) => state === 'running')?.startedAt
-  const shouldRequestPermission = permission === 'undetermined' && Boolean(timerStartedAt)
+  const hasNotifications = Boolean(timerStartedAt ?? preferences.eveningReminderTime)
+  const shouldRequestPermission = permission === 'undetermined' && hasNotifications
 
   useEffect(() => {
     if (shouldRequestPermission) void requestPermission()
