@@ -5,6 +5,8 @@ import (
 	"slices"
 
 	"gorm.io/gorm"
+
+	"tenths/server/internal/rules"
 )
 
 // clientPlan holds the clients that a batch of matters refers to, creates or renames.
@@ -32,6 +34,8 @@ func (p *clientPlan) addMatters(inputs []*Input) InputErrors {
 	for _, input := range inputs {
 		if input.ClientName != "" && namingInputByNumber[input.ClientNumber] == nil {
 			namingInputByNumber[input.ClientNumber] = input
+			inputErrors.Add(input.RowNumber, FieldClientName,
+				rules.DescribeTextViolation(TypeClients.GetNouns().Name, input.ClientName, maxNameLength))
 			p.setName(input.ClientNumber, input.ClientName)
 		}
 	}

@@ -30,7 +30,7 @@ type change struct {
 }
 
 func buildPlan(db *gorm.DB, batch Batch) (*plan, error) {
-	inputs, inputErrors := validateInputs(batch.Type, batch.Inputs)
+	inputs, inputErrors := validateKeys(batch.Type, batch.Inputs)
 	p := &plan{batch: batch, errors: inputErrors}
 	if err := p.loadStoredCodes(db, inputs); err != nil {
 		return nil, err
@@ -90,13 +90,21 @@ func (p *plan) applyInput(input *Input, stored *Code) *Code {
 	assignIfPresent(&code.RequiresQuantity, input.RequiresQuantity)
 	assignIfPresent(&code.UnitRate, input.UnitRate)
 	if hasRate {
-		// Without trailing zeros, so that 0.50 equals a stored 0.5.
-		code.UnitRate = decimal.RequireFromString(code.UnitRate).String()
+		code.UnitRate = p.normalizeRate(input)
 	}
 	if input.AllowedTaskCodes != nil {
 		code.AllowedTaskIDs = p.resolveTaskIDs(input)
 	}
 	return &code
+}
+
+// normalizeRate removes trailing zeros, so that 0.50 equals a stored 0.5.
+func (p *plan) normalizeRate(input *Input) string {
+	if rules.CheckDecimal(input.UnitRate, rules.MaxUnitRateDigitCount) != nil {
+		p.errors.Add(input.RowNumber, FieldUnitRate, "The unit rate isn’t valid. "+rules.RateMessage)
+		return ""
+	}
+	return decimal.RequireFromString(*input.UnitRate).String()
 }
 
 func (p *plan) resolveTaskIDs(input *Input) []string {

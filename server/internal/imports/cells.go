@@ -2,6 +2,7 @@ package imports
 
 import (
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -22,6 +23,9 @@ var (
 		codes.FieldOpen:     {"closed", "c", "inactive", "archived"},
 		codes.FieldBillable: {"non-billable", "nonbillable", "non billable", "not billable"},
 	}
+
+	// Excel shows a number of 12 or more digits in this form, and saves it to CSV that way.
+	shortenedNumberPattern = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
 
 	invisibleCharacterRemover = strings.NewReplacer("\uFEFF", "", "\u200B", "")
 )
@@ -57,9 +61,9 @@ func (p *rowParser) parseRow(row row) codes.Input {
 	}
 	input := codes.Input{
 		RowNumber:        row.number,
-		ClientNumber:     p.getCell(row.cells, codes.FieldClientNumber),
+		ClientNumber:     p.parseKey(row, codes.FieldClientNumber),
 		ClientName:       p.getCell(row.cells, codes.FieldClientName),
-		Number:           p.getCell(row.cells, codes.FieldNumber),
+		Number:           p.parseKey(row, codes.FieldNumber),
 		Name:             p.getCell(row.cells, codes.FieldName),
 		IsOpen:           p.parseBoolean(row, codes.FieldOpen, "Open or Closed"),
 		IsBillable:       p.parseBoolean(row, codes.FieldBillable, "Yes or No"),
@@ -79,6 +83,18 @@ func (p *rowParser) getCell(cells []string, field codes.Field) string {
 		return cells[index]
 	}
 	return ""
+}
+
+func (p *rowParser) parseKey(row row, field codes.Field) string {
+	key := p.getCell(row.cells, field)
+	if !shortenedNumberPattern.MatchString(key) {
+		return key
+	}
+	if storedKey := p.getCell(row.unformattedCells, field); storedKey != "" && !shortenedNumberPattern.MatchString(storedKey) {
+		return storedKey
+	}
+	p.errors.Add(row.number, field, fmt.Sprintf("A spreadsheet has shortened the number to %.40s. Export it again as text.", key))
+	return key
 }
 
 // parseBoolean returns nil for an empty cell.

@@ -21,8 +21,8 @@ type notation struct {
 }
 
 var (
-	pointNotation = notation{regexp.MustCompile(`^([1-9]\d{0,2}(,\d{3}){1,6}|\d{0,20})(\.\d{1,20})?$`), strings.NewReplacer(",", "")}
-	commaNotation = notation{regexp.MustCompile(`^([1-9]\d{0,2}(\.\d{3}){1,6}|\d{0,20})(,\d{1,20})?$`), strings.NewReplacer(".", "", ",", ".")}
+	pointNotation = notation{regexp.MustCompile(`^([1-9]\d{0,2}(,\d{3}){1,6}|\d{0,20})(\.\d{1,20})?([Ee][+-]?\d\d?)?$`), strings.NewReplacer(",", "")}
+	commaNotation = notation{regexp.MustCompile(`^([1-9]\d{0,2}(\.\d{3}){1,6}|\d{0,20})(,\d{1,20})?([Ee][+-]?\d\d?)?$`), strings.NewReplacer(".", "", ",", ".")}
 
 	// A currency's symbol or code, or a space or apostrophe between thousands.
 	decorationPattern = regexp.MustCompile(`^[A-Z]{3}|[A-Z]{3}$|[\p{Sc} '’]`)
@@ -40,7 +40,7 @@ func (n notation) parseNumber(text string) (number string, isValid bool) {
 // selectRateText prefers a spreadsheet's stored number, because its format can show 0.655 as 0.66.
 func selectRateText(formatted, unformatted string) string {
 	number, err := strconv.ParseFloat(unformatted, 64)
-	if err != nil {
+	if err != nil || unformatted == formatted {
 		return formatted
 	}
 	return strconv.FormatFloat(number, 'g', spreadsheetPrecision, 64)
@@ -48,7 +48,8 @@ func selectRateText(formatted, unformatted string) string {
 
 // normalizeRates rewrites each unit rate with a decimal point. A rate such as 1,250 is valid in both
 // notations, so it follows the file's other rates. If they do not decide, only a point is trusted.
-func normalizeRates(inputs []codes.Input) codes.InputErrors {
+// In a sheet, 1.250 can also be a stored number, so decimal commas elsewhere do not decide it.
+func normalizeRates(inputs []codes.Input, isSheet bool) codes.InputErrors {
 	var inputErrors codes.InputErrors
 	usesPoint, usesComma := findNotations(inputs)
 	for _, input := range inputs {
@@ -60,8 +61,9 @@ func normalizeRates(inputs []codes.Input) codes.InputErrors {
 		commaNumber, isComma := commaNotation.parseNumber(text)
 		message := "isn’t a number. Use a figure such as 0.655."
 		if isPoint && isComma && pointNumber != commaNumber {
-			isPoint = !usesComma && (usesPoint || strings.Contains(text, "."))
-			isComma = usesComma && !usesPoint
+			hasPoint := strings.Contains(text, ".")
+			isPoint = !usesComma && (usesPoint || hasPoint)
+			isComma = usesComma && !usesPoint && (!isSheet || !hasPoint)
 			message = fmt.Sprintf("could mean %s or %s. Write it without a thousands separator, or with 4 decimal places.", pointNumber, commaNumber)
 		}
 		switch {

@@ -106,5 +106,5 @@ func (t table) parseRows() ([]codes.Input, codes.InputErrors, error) {
 	if len(inputs) == 0 {
 		return nil, nil, errEmptyFile
 	}
-	return inputs, append(parser.errors, normalizeRates(inputs)...), nil
+	return inputs, append(parser.errors, normalizeRates(inputs, t.sheetName != "")...), nil
 }

@@ -3,6 +3,7 @@ package imports
 import (
 	"bytes"
 	"iter"
+	"slices"
 
 	"github.com/xuri/excelize/v2"
 )
@@ -23,17 +24,15 @@ func openWorkbook(content []byte) (*excelize.File, error) {
 }
 
 // listSheetSources reads cells as Excel shows them, which keeps the leading zeros of a number format.
-func listSheetSources(workbook *excelize.File, needsUnformattedCells bool) []source {
+func listSheetSources(workbook *excelize.File, hasRates bool) []source {
 	var sources []source
 	for _, sheetName := range workbook.GetSheetList() {
 		if isVisible, err := workbook.GetSheetVisible(sheetName); err != nil || !isVisible {
 			continue
 		}
-		rows := readSheetRows(workbook, sheetName, excelize.Options{})
-		if needsUnformattedCells {
-			rows = addUnformattedCells(rows, readSheetRows(workbook, sheetName, excelize.Options{RawCellValue: true}))
-		}
-		sources = append(sources, source{sheetName: sheetName, rows: rows})
+		formattedRows := readSheetRows(workbook, sheetName, excelize.Options{})
+		unformattedRows := readSheetRows(workbook, sheetName, excelize.Options{RawCellValue: true})
+		sources = append(sources, source{sheetName: sheetName, rows: addUnformattedCells(formattedRows, unformattedRows, hasRates)})
 	}
 	return sources
 }
@@ -62,14 +61,16 @@ func readSheetRows(workbook *excelize.File, sheetName string, options excelize.O
 	}
 }
 
-func addUnformattedCells(formattedRows, unformattedRows iter.Seq2[row, error]) iter.Seq2[row, error] {
+// addUnformattedCells reads unformattedRows only for rates and for shortened numbers, because that
+// parses the sheet a second time.
+func addUnformattedCells(formattedRows, unformattedRows iter.Seq2[row, error], hasRates bool) iter.Seq2[row, error] {
 	return func(yield func(row, error) bool) {
 		readUnformattedRow, stop := iter.Pull2(unformattedRows)
 		defer stop()
 		for formatted, err := range formattedRows {
-			// A number format can hide a whole row, which is then absent from formattedRows.
+			isNeeded := hasRates || slices.ContainsFunc(formatted.cells, shortenedNumberPattern.MatchString)
 			unformatted, hasRow := row{}, true
-			for err == nil && hasRow && unformatted.number < formatted.number {
+			for isNeeded && err == nil && hasRow && unformatted.number < formatted.number {
 				unformatted, err, hasRow = readUnformattedRow()
 			}
 			formatted.unformattedCells = unformatted.cells

@@ -1,6 +1,9 @@
 package testserver
 
 import (
+	"bytes"
+	"maps"
+	"mime/multipart"
 	"net/http"
 	"net/url"
 	"strings"
@@ -20,6 +23,21 @@ type ConsoleSession struct {
 	Administrator users.User
 	server        *Server
 	token         string
+}
+
+// TenantConsole is a running server, one tenant, and that tenant's signed-in administrator.
+type TenantConsole struct {
+	ConsoleSession
+	fixtures.Tenant
+	Server *Server
+}
+
+// StartConsole returns a TenantConsole on a new server.
+func StartConsole(t testing.TB) TenantConsole {
+	t.Helper()
+	server := Start(t)
+	tenant := fixtures.CreateTenant(t, server.DB)
+	return TenantConsole{ConsoleSession: server.OpenConsole(t, tenant.Firm.ID), Tenant: tenant, Server: server}
 }
 
 // OpenConsole adds the administrator Ada Admin to the firm, and signs her in.
@@ -58,6 +76,27 @@ func (c ConsoleSession) GetPage(t testing.TB, path string) Response {
 func (c ConsoleSession) PostForm(t testing.TB, path string, form url.Values) Response {
 	t.Helper()
 	return c.SendRequest(t, Request{Method: http.MethodPost, Path: path, Body: form})
+}
+
+// EditForm loads the form at path, replaces the fields in overrides, and submits it.
+func (c ConsoleSession) EditForm(t testing.TB, path string, overrides url.Values) Response {
+	t.Helper()
+	form := c.GetPage(t, path).ReadFormValues(t)
+	maps.Copy(form, overrides)
+	return c.PostForm(t, path, form)
+}
+
+// BuildUpload returns a multipart POST whose field "file" holds content.
+func BuildUpload(t testing.TB, path, fileName, content string) Request {
+	t.Helper()
+	var body bytes.Buffer
+	writer := multipart.NewWriter(&body)
+	part, err := writer.CreateFormFile("file", fileName)
+	require.NoError(t, err)
+	_, err = part.Write([]byte(content))
+	require.NoError(t, err)
+	require.NoError(t, writer.Close())
+	return Request{Method: http.MethodPost, Path: path, Body: &body, Headers: map[string]string{"Content-Type": writer.FormDataContentType()}}
 }
 
 // FindElements returns the elements of an HTML response that match a CSS selector.

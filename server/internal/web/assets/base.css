@@ -80,7 +80,7 @@ a {
   gap: 6px;
 }
 
-.field label {
+.field > label {
   color: var(--muted);
   font-size: var(--text-small);
   font-weight: 600;

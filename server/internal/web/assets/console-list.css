@@ -114,7 +114,7 @@
 }
 
 .table .compact {
-  width: 1%;
+  width: 1px;
   white-space: nowrap;
 }
 
@@ -200,7 +200,7 @@
     flex: 1 1 100%;
   }
 
-  .table :is(th, td) + :is(th, td) {
+  .table tr > :not(.wide-only) ~ * {
     padding-left: 0;
   }
 }

@@ -1,0 +1,91 @@
+package auditpages_test
+
+import (
+	"net/url"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/api"
+	"tenths/server/internal/activity"
+	"tenths/server/internal/audit"
+	"tenths/server/internal/fixtures"
+	"tenths/server/internal/testserver"
+	"tenths/server/internal/users"
+)
+
+// startWithChanges returns a console in which a code, a person and a setting were changed, in that order.
+func startWithChanges(t *testing.T) testserver.TenantConsole {
+	t.Helper()
+	console := testserver.StartConsole(t)
+	console.EditForm(t, "/console/codes/matters/"+console.Matter.ID, url.Values{"status": {"closed"}})
+	console.EditForm(t, "/console/people/"+console.User.ID.String(), url.Values{"role": {"administrator"}})
+	console.EditForm(t, "/console/settings", url.Values{"roundingMinutes": {"15"}})
+	return console
+}
+
+func listEvents(t *testing.T, session testserver.ConsoleSession, query string) []string {
+	t.Helper()
+	response := session.GetPage(t, "/console/audit?"+query)
+	require.Equal(t, []string{"Audit log"}, response.ListTexts(t, "h1"))
+	return response.ListTexts(t, "tbody p")
+}
+
+func TestTheLogDescribesEachChangeNewestFirst(t *testing.T) {
+	assert.Equal(t, []string{
+		"Changed the settings Rounding unit: 6 → 15",
+		"Changed the profile of Test User Role: timekeeper → administrator",
+		"Closed matter 10234-0017",
+	}, listEvents(t, startWithChanges(t).ConsoleSession, ""))
+}
+
+func TestTheLogIsFiltered(t *testing.T) {
+	console := startWithChanges(t)
+	for _, query := range []string{"category=codes", "search=ada+10234"} {
+		assert.Equal(t, []string{"Closed matter 10234-0017"}, listEvents(t, console.ConsoleSession, query), query)
+	}
+}
+
+func TestTheLogOmitsOtherFirms(t *testing.T) {
+	server := startWithChanges(t).Server
+
+	assert.Empty(t, listEvents(t, server.OpenConsole(t, fixtures.CreateFirm(t, server.DB).ID), ""))
+}
+
+func TestSavingAnUnchangedFormIsNotLogged(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.EditForm(t, "/console/settings", nil)
+	console.EditForm(t, "/console/codes/matters/"+console.Matter.ID, nil)
+
+	assert.Empty(t, listEvents(t, console.ConsoleSession, ""))
+}
+
+func TestThePeriodUsesTheFirmsTimeZone(t *testing.T) {
+	console := testserver.StartConsole(t)
+	require.NoError(t, console.Server.DB.Model(&console.Firm).Update("time_zone", "America/New_York").Error)
+	require.NoError(t, audit.RecordEvent(console.Server.DB, audit.Event{
+		FirmID: console.Firm.ID, Actor: audit.Actor{Label: "Test"}, Action: "firm_created",
+		CreatedAt: time.Date(2026, time.July, 15, 0, 29, 0, 0, time.UTC),
+	}))
+
+	assert.Equal(t, []string{"Created the firm"}, listEvents(t, console.ConsoleSession, "from=2026-07-14&to=2026-07-14"))
+}
+
+func TestActivityCountsTheFirmsEventsAndPeopleInThePeriod(t *testing.T) {
+	console := testserver.StartConsole(t)
+	recordEvent := func(user users.User, at time.Time) {
+		event := api.ActivityEvent{ID: uuid.New(), Type: "timer_started", At: at}
+		require.NoError(t, activity.NewService(console.Server.DB).RecordActivity(t.Context(), user, []api.ActivityEvent{event}))
+	}
+	recordEvent(console.User, fixtures.Now)
+	recordEvent(console.User, fixtures.Now)
+	recordEvent(console.Administrator, fixtures.Now)
+	recordEvent(console.User, fixtures.Now.AddDate(0, 0, -30))
+	recordEvent(fixtures.CreateTenant(t, console.Server.DB).User, fixtures.Now)
+
+	assert.Equal(t, []string{"Timer started 3 2"}, console.GetPage(t, "/console/audit/activity").ListTexts(t, "tbody tr"))
+}

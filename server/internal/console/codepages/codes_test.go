@@ -1,0 +1,109 @@
+package codepages_test
+
+import (
+	"fmt"
+	"net/url"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"tenths/server/api"
+	"tenths/server/internal/codes"
+	"tenths/server/internal/fixtures"
+	"tenths/server/internal/testserver"
+)
+
+func pullCodes(t *testing.T, console testserver.TenantConsole) api.CodePage {
+	t.Helper()
+	request := testserver.Request{Path: "/codes", Token: console.Server.IssueToken(t, console.User)}
+	return testserver.DecodeBody[api.CodePage](t, console.Server.SendRequest(t, request))
+}
+
+func TestTheMatterListIsFiltered(t *testing.T) {
+	console := testserver.StartConsole(t)
+	fixtures.CreateTenant(t, console.Server.DB)
+	client := fixtures.CreateClient(t, console.Server.DB, console.Firm.ID, func(client *codes.Client) { client.Number, client.Name = "20001", "O’Brien" })
+	fixtures.CreateMatter(t, console.Server.DB, client, func(matter *codes.Matter) { matter.Name, matter.IsOpen = "50% Stake", false })
+	expectedNamesByQuery := map[string][]string{
+		"":                    {"Harbour Lease Dispute", "50% Stake"},
+		"search=LEASE+alder":  {"Harbour Lease Dispute"},
+		"search=10234-0017":   {"Harbour Lease Dispute"},
+		"search=o'brien":      {"50% Stake"},
+		"search=%25":          {"50% Stake"},
+		"search=%00%FFstake":  {"50% Stake"},
+		"status=closed":       {"50% Stake"},
+		"client=" + client.ID: {"50% Stake"},
+	}
+	for query, expectedNames := range expectedNamesByQuery {
+		assert.Equal(t, expectedNames, console.GetPage(t, "/console/codes/matters?"+query).ListTexts(t, ".row-link"), query)
+	}
+}
+
+func TestTheNextPageKeepsTheSearch(t *testing.T) {
+	console := testserver.StartConsole(t)
+	clients := make([]codes.Client, 51)
+	for index := range clients {
+		clients[index] = codes.Client{Number: fmt.Sprintf("%03d", index), Name: fmt.Sprint("Birch ", index), IsOpen: true}
+	}
+	fixtures.WriteCodes(t, console.Server.DB, console.Firm.ID, (*codes.Writer).UpsertClients, clients...)
+
+	nextPath := console.GetPage(t, "/console/codes/clients?search=birch").FindElements(t, "[rel=next]").AttrOr("href", "")
+
+	assert.Equal(t, []string{"Birch 50"}, console.GetPage(t, nextPath).ListTexts(t, ".row-link"))
+}
+
+func TestASearchWithoutHitsShowsTheNoMatchState(t *testing.T) {
+	response := testserver.StartConsole(t).GetPage(t, "/console/codes/tasks?search=zebra")
+
+	assert.Equal(t, []string{"Nothing matches “zebra”"}, response.ListTexts(t, "h2"))
+}
+
+func TestAFirmWithoutCodesShowsTheEmptyState(t *testing.T) {
+	server := testserver.Start(t)
+
+	response := server.OpenConsole(t, fixtures.CreateFirm(t, server.DB).ID).GetPage(t, "/console/codes/expense-codes")
+
+	assert.Equal(t, []string{"No expense codes yet"}, response.ListTexts(t, "h2"))
+}
+
+func TestAnEditedMatterReachesThePhone(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.EditForm(t, "/console/codes/matters/"+console.Matter.ID, url.Values{"name": {"Appeal"}, "billable": nil, "allowedTaskCodes": {"L330"}})
+
+	assert.Equal(t, []api.Matter{{
+		ID: console.Matter.ID, ClientID: console.Client.ID, Number: "0017", Name: "Appeal", Open: true, AllowedTaskIDs: []string{console.Task.ID},
+	}}, pullCodes(t, console).Matters)
+}
+
+func TestAClosedCodeCanBeReopened(t *testing.T) {
+	console := testserver.StartConsole(t)
+	path := "/console/codes/activity-codes/" + console.ActivityCode.ID
+
+	console.EditForm(t, path, url.Values{"status": {"closed"}})
+	assert.False(t, pullCodes(t, console).ActivityCodes[0].Open)
+
+	console.EditForm(t, path, url.Values{"status": {"open"}})
+	assert.True(t, pullCodes(t, console).ActivityCodes[0].Open)
+}
+
+func TestARefusedCodeKeepsItsInputAndShowsEveryError(t *testing.T) {
+	form := url.Values{"number": {"E107"}, "name": {""}, "unitRate": {"abc"}, "requiresQuantity": {"on"}}
+
+	response := testserver.StartConsole(t).PostForm(t, "/console/codes/expense-codes/new", form)
+
+	assert.Equal(t, form, response.ReadFormValues(t))
+	assert.Equal(t, []string{
+		"The firm already has expense code E107.",
+		"Enter the description.",
+		"The unit rate isn’t valid. Enter an amount such as 0.655, below 100,000,000 and with up to 4 decimal places.",
+	}, response.ListTexts(t, ".field-error"))
+}
+
+func TestLoadingUTBMSAddsTheMissingCodes(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.PostForm(t, "/console/codes/tasks/utbms", nil)
+
+	assert.Len(t, pullCodes(t, console).ExpenseCodes, 24)
+}

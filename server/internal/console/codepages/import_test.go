@@ -1,0 +1,84 @@
+package codepages_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/internal/imports"
+	"tenths/server/internal/router"
+	"tenths/server/internal/testserver"
+)
+
+const importPath = "/console/codes/clients/import"
+
+// uploadClients returns the path of the file's preview.
+func uploadClients(t *testing.T, console testserver.TenantConsole, content string) string {
+	t.Helper()
+	response := console.SendRequest(t, testserver.BuildUpload(t, importPath, "clients.csv", content))
+	require.Equal(t, http.StatusSeeOther, response.Status, response.Body)
+	return response.Header.Get("Location")
+}
+
+func TestThePreviewCountsChangesWithoutMakingThem(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.GetPage(t, uploadClients(t, console, "Number,Name\n10234,Alder Group\n2,Birch\n3,Cedar\n"))
+
+	assert.Equal(t, []string{"2", "1", "0"}, response.ListTexts(t, ".totals dd"))
+	assert.Len(t, pullCodes(t, console).Clients, 1)
+}
+
+func TestAnotherReplicaImportsTheUpload(t *testing.T) {
+	console := testserver.StartConsole(t)
+	previewPath := uploadClients(t, console, "Number,Name\n2,Birch\n")
+	replica := testserver.Start(t, func(dependencies *router.Dependencies) { dependencies.DB = console.Server.DB })
+	console.Server.Stop()
+	console.Server.URL = replica.URL
+
+	console.PostForm(t, previewPath, nil)
+
+	assert.Len(t, pullCodes(t, console).Clients, 2)
+}
+
+func TestTheImportUsesThePreviewedMapping(t *testing.T) {
+	console := testserver.StartConsole(t)
+	previewPath := uploadClients(t, console, "Mandant,Kennung\nAlder Group,10234\n")
+
+	console.EditForm(t, previewPath+"?number=1&name=0", nil)
+
+	assert.Equal(t, "Alder Group", pullCodes(t, console).Clients[0].Name)
+}
+
+func TestAFileWithErrorsShowsThemByRowInsteadOfImporting(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.PostForm(t, uploadClients(t, console, "Number,Name\n2,Birch\n2,Cedar\n"), nil)
+
+	assert.Equal(t, []string{"3", "Duplicate client number: 2 is also on row 2."}, response.ListTexts(t, "#problems td"))
+	assert.Len(t, pullCodes(t, console).Clients, 1)
+}
+
+func TestAnExpiredPreviewAsksForTheFileAgain(t *testing.T) {
+	console := testserver.StartConsole(t)
+	previewPath := uploadClients(t, console, "Number,Name\n2,Birch\n")
+	console.Server.Clock.Advance(time.Hour)
+
+	response := console.PostForm(t, previewPath, nil)
+
+	assert.Equal(t, []string{"That file has already been imported, or its preview has expired."}, response.ListTexts(t, "#file-note"))
+}
+
+func TestAnOversizedUploadIsRefusedBeforeItIsSent(t *testing.T) {
+	request := testserver.BuildUpload(t, importPath, "clients.csv", strings.Repeat("a", imports.MaxFileBytes+1<<20))
+	request.Headers["Expect"] = "100-continue"
+
+	response := testserver.StartConsole(t).SendRequest(t, request)
+
+	assert.Equal(t, http.StatusRequestEntityTooLarge, response.Status)
+	assert.Equal(t, []string{"The file is larger than 25 MB. Split it into smaller files."}, response.ListTexts(t, "#file-note"))
+}

@@ -1,0 +1,100 @@
+package peoplepages_test
+
+import (
+	"net/http"
+	"net/url"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"tenths/server/internal/fixtures"
+	"tenths/server/internal/testserver"
+	"tenths/server/internal/users"
+)
+
+func getPersonPath(user users.User) string {
+	return "/console/people/" + user.ID.String()
+}
+
+func requestSettingsStatus(t *testing.T, console testserver.TenantConsole, appToken string) int {
+	t.Helper()
+	return console.Server.SendRequest(t, testserver.Request{Path: "/settings", Token: appToken}).Status
+}
+
+func TestAnAddedPersonIsFoundByEmail(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.EditForm(t, "/console/people/new", url.Values{"name": {"Priya Raman"}, "email": {"PR@Firm.example"}})
+
+	assert.Equal(t, []string{"Priya Raman"}, console.GetPage(t, "/console/people?search=pr@firm").ListTexts(t, ".row-link"))
+}
+
+func TestAnInvalidEmailIsExplainedBesideItsField(t *testing.T) {
+	console := testserver.StartConsole(t)
+	expectedMessageByEmail := map[string]string{
+		"":                 "Enter the email address.",
+		"priya":            "Enter an address such as name@firm.com.",
+		console.User.Email: "Someone at the firm already has this email address.",
+	}
+	for email, expectedMessage := range expectedMessageByEmail {
+		response := console.EditForm(t, "/console/people/new", url.Values{"name": {"Priya Raman"}, "email": {email}})
+
+		assert.Equal(t, []string{expectedMessage}, response.ListTexts(t, "#email-note"))
+	}
+}
+
+func TestTheOnlyAdministratorCannotBecomeATimekeeper(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.EditForm(t, getPersonPath(console.Administrator), url.Values{"role": {"timekeeper"}})
+
+	assert.Equal(t, http.StatusConflict, response.Status)
+	assert.Contains(t, response.Body, "The firm would have no administrator who can sign in.")
+}
+
+func TestAnAdministratorWithoutAPasswordDoesNotReplaceTheLastOne(t *testing.T) {
+	console := testserver.StartConsole(t)
+	fixtures.CreateUser(t, console.Server.DB, console.Firm.ID, func(user *users.User) { user.Role = users.RoleAdministrator })
+
+	response := console.PostForm(t, getPersonPath(console.Administrator)+"/deactivate", nil)
+
+	assert.Equal(t, http.StatusConflict, response.Status)
+}
+
+func TestADemotedAdministratorLosesTheConsoleAtOnce(t *testing.T) {
+	console := testserver.StartConsole(t)
+	colleague := console.Server.OpenConsole(t, console.Firm.ID)
+
+	console.EditForm(t, getPersonPath(colleague.Administrator), url.Values{"role": {"timekeeper"}})
+
+	assert.Equal(t, http.StatusSeeOther, colleague.GetPage(t, "/console/people").Status)
+}
+
+func TestSigningAPersonOutRevokesTheirPhone(t *testing.T) {
+	console := testserver.StartConsole(t)
+	appToken := console.Server.IssueToken(t, console.User)
+
+	console.PostForm(t, getPersonPath(console.User)+"/sign-out", nil)
+
+	assert.Equal(t, http.StatusUnauthorized, requestSettingsStatus(t, console, appToken))
+}
+
+func TestReactivationAdmitsOnlyNewSessions(t *testing.T) {
+	console := testserver.StartConsole(t)
+	oldToken := console.Server.IssueToken(t, console.User)
+	console.PostForm(t, getPersonPath(console.User)+"/deactivate", nil)
+
+	console.PostForm(t, getPersonPath(console.User)+"/reactivate", nil)
+
+	assert.Equal(t, http.StatusUnauthorized, requestSettingsStatus(t, console, oldToken))
+	assert.Equal(t, http.StatusOK, requestSettingsStatus(t, console, console.Server.IssueToken(t, console.User)))
+}
+
+func TestADeactivatedPersonIsListedSeparately(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.PostForm(t, getPersonPath(console.User)+"/deactivate", nil)
+
+	assert.Equal(t, []string{"Ada Admin"}, console.GetPage(t, "/console/people").ListTexts(t, ".row-link"))
+	assert.Equal(t, []string{"Test User"}, console.GetPage(t, "/console/people?status=deactivated").ListTexts(t, ".row-link"))
+}

@@ -1,0 +1,98 @@
+package peoplepages_test
+
+import (
+	"net/http"
+	"net/url"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/internal/testdb"
+	"tenths/server/internal/testserver"
+)
+
+// issueLink returns the path and query of a new link for the tenant's timekeeper.
+func issueLink(t *testing.T, console testserver.TenantConsole) string {
+	t.Helper()
+	link := console.PostForm(t, getPersonPath(console.User)+"/password-link", nil).FindElements(t, ".secret code").Text()
+	path, hasPublicURL := strings.CutPrefix(link, "https://tenths.example")
+	require.True(t, hasPublicURL, link)
+	return path
+}
+
+func setPassword(t *testing.T, console testserver.TenantConsole, linkPath, password string) testserver.Response {
+	t.Helper()
+	return console.Server.SendRequest(t, testserver.Request{Method: http.MethodPost, Path: linkPath, Body: url.Values{"password": {password}}})
+}
+
+func TestAnOpenedLinkSetsThePasswordForTheApp(t *testing.T) {
+	console := testserver.StartConsole(t)
+	linkPath := issueLink(t, console)
+	require.Equal(t, http.StatusOK, console.GetPage(t, linkPath).Status)
+
+	setPassword(t, console, linkPath, testserver.Password)
+
+	assert.NotEmpty(t, console.Server.RequestSignInCode(t, console.User))
+}
+
+func TestSettingAPasswordEndsExistingSessions(t *testing.T) {
+	console := testserver.StartConsole(t)
+	appToken := console.Server.IssueToken(t, console.User)
+
+	setPassword(t, console, issueLink(t, console), testserver.Password)
+
+	assert.Equal(t, http.StatusUnauthorized, requestSettingsStatus(t, console, appToken))
+}
+
+func TestARefusedPasswordDoesNotConsumeTheLink(t *testing.T) {
+	console := testserver.StartConsole(t)
+	linkPath := issueLink(t, console)
+
+	refusal := setPassword(t, console, linkPath, "short")
+
+	assert.Equal(t, []string{"That password is too short. Use at least 12 characters."}, refusal.ListTexts(t, ".field-error"))
+	assert.Equal(t, http.StatusOK, setPassword(t, console, linkPath, testserver.Password).Status)
+}
+
+func TestALinkStopsWorking(t *testing.T) {
+	invalidatorByName := map[string]func(t *testing.T, console testserver.TenantConsole, linkPath string){
+		"once used": func(t *testing.T, console testserver.TenantConsole, linkPath string) {
+			setPassword(t, console, linkPath, testserver.Password)
+		},
+		"after seven days": func(_ *testing.T, console testserver.TenantConsole, _ string) {
+			console.Server.Clock.Advance(7 * 24 * time.Hour)
+		},
+		"once replaced": func(t *testing.T, console testserver.TenantConsole, _ string) { issueLink(t, console) },
+		"once its user is signed out": func(t *testing.T, console testserver.TenantConsole, _ string) {
+			console.PostForm(t, getPersonPath(console.User)+"/sign-out", nil)
+		},
+		"once the email changes": func(t *testing.T, console testserver.TenantConsole, _ string) {
+			console.EditForm(t, getPersonPath(console.User), url.Values{"email": {"corrected@firm.example"}})
+		},
+	}
+	for name, invalidateLink := range invalidatorByName {
+		t.Run(name, func(t *testing.T) {
+			console := testserver.StartConsole(t)
+			linkPath := issueLink(t, console)
+			invalidateLink(t, console, linkPath)
+
+			response := setPassword(t, console, linkPath, testserver.Password)
+
+			assert.Equal(t, []string{"This link no longer works"}, response.ListTexts(t, "h1"))
+		})
+	}
+}
+
+func TestALinkIsNeitherStoredNorLogged(t *testing.T) {
+	console := testserver.StartConsole(t)
+	linkPath := issueLink(t, console)
+	_, token, _ := strings.Cut(linkPath, "token=")
+
+	console.GetPage(t, linkPath)
+
+	assert.NotContains(t, strings.Join(testdb.DumpRows(t, console.Server.DB), "\n"), token)
+	assert.NotContains(t, console.Server.StopAndReadLog(t), token)
+}

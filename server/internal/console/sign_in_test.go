@@ -1,0 +1,100 @@
+package console_test
+
+import (
+	"net/http"
+	"net/url"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/internal/fixtures"
+	"tenths/server/internal/testserver"
+	"tenths/server/internal/users"
+)
+
+func buildSignInForm(user users.User, password string) url.Values {
+	return url.Values{"firm": {user.FirmID}, "email": {user.Email}, "password": {password}}
+}
+
+func TestSignInSetsACookieThatScriptsAndOtherSitesCannotUse(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.PostForm(t, "/console/sign-in", buildSignInForm(console.Administrator, testserver.Password))
+
+	assert.Regexp(t, `^tenths_session=[\w.-]+; Path=/console; HttpOnly; Secure; SameSite=Lax$`, response.Header.Get("Set-Cookie"))
+}
+
+func TestSignInReturnsOnlyToAConsolePage(t *testing.T) {
+	console := testserver.StartConsole(t)
+	expectedLocationByNext := map[string]string{
+		"/console/codes/matters?search=lease": "/console/codes/matters?search=lease",
+		"https://other.example/console":       "/console",
+		`/console/../\other.example`:          "/console",
+	}
+	for next, expectedLocation := range expectedLocationByNext {
+		form := buildSignInForm(console.Administrator, testserver.Password)
+
+		response := console.PostForm(t, "/console/sign-in?next="+url.QueryEscape(next), form)
+
+		assert.Equal(t, expectedLocation, response.Header.Get("Location"))
+	}
+}
+
+func TestAWrongPasswordKeepsTheOtherFields(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.PostForm(t, "/console/sign-in", buildSignInForm(console.Administrator, "wrong password"))
+
+	assert.Equal(t, http.StatusUnauthorized, response.Status)
+	assert.Equal(t, buildSignInForm(console.Administrator, ""), response.ReadFormValues(t))
+}
+
+func TestATimekeeperCannotSignIn(t *testing.T) {
+	console := testserver.StartConsole(t)
+	timekeeper := fixtures.CreateUser(t, console.Server.DB, console.Firm.ID, testserver.WithPassword(t))
+
+	response := console.PostForm(t, "/console/sign-in", buildSignInForm(timekeeper, testserver.Password))
+
+	assert.Equal(t, http.StatusForbidden, response.Status)
+	assert.Empty(t, response.Header.Get("Set-Cookie"))
+}
+
+func TestSignOutRevokesTheSession(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.PostForm(t, "/console/sign-out", nil)
+
+	assert.Equal(t, "/console/sign-in?next=%2Fconsole%2Fpeople", console.GetPage(t, "/console/people").Header.Get("Location"))
+}
+
+func TestEveryConsolePostRefusesACrossSiteRequest(t *testing.T) {
+	console := testserver.StartConsole(t)
+	for _, route := range console.Server.Router.ListRoutes() {
+		if route.Method == http.MethodPost && strings.HasPrefix(route.Path, "/console") {
+			headers := map[string]string{"Sec-Fetch-Site": "cross-site"}
+
+			response := console.SendRequest(t, testserver.Request{Method: route.Method, Path: route.Path, Headers: headers})
+
+			assert.Equal(t, []string{"That request was blocked"}, response.ListTexts(t, "h1"), route.Path)
+		}
+	}
+}
+
+func TestAFailedQueryShowsTheErrorPageWithRetry(t *testing.T) {
+	console := testserver.StartConsole(t)
+	require.NoError(t, console.Server.DB.Exec("ALTER TABLE tasks RENAME TO unavailable_tasks").Error)
+
+	response := console.GetPage(t, "/console/codes/tasks")
+
+	assert.Equal(t, http.StatusInternalServerError, response.Status)
+	assert.Equal(t, []string{"Retry"}, response.ListTexts(t, `main a[href="/console/codes/tasks"]`))
+}
+
+func TestALapsedLicenceShowsANotice(t *testing.T) {
+	console := testserver.StartConsole(t)
+	require.NoError(t, console.Server.DB.Model(&console.Firm).Update("licence_active", false).Error)
+
+	assert.Equal(t, []string{"Your firm has no active licence."}, console.GetPage(t, "/console/people").ListTexts(t, ".notice strong"))
+}

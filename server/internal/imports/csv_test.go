@@ -1,0 +1,167 @@
+package imports_test
+
+import (
+	"fmt"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/text/encoding"
+	"golang.org/x/text/encoding/charmap"
+	"golang.org/x/text/encoding/unicode"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/codes"
+	"tenths/server/internal/imports"
+)
+
+const (
+	matterHeader = "Client Number,Client Name,Matter Number,Matter Name,Status,Billable\n"
+	matterRow    = "00412,O’Brien,0017,Café Lease,Closed,Yes\n"
+	cleanFile    = matterHeader + matterRow
+)
+
+var expectedMatter = codes.Input{
+	ClientNumber: "00412", ClientName: "O’Brien", Number: "0017", Name: "Café Lease", IsOpen: new(false), IsBillable: new(true),
+}
+
+var encodingByName = map[string]encoding.Encoding{
+	"UTF-8":            unicode.UTF8,
+	"UTF-8 with a BOM": unicode.UTF8BOM,
+	"UTF-16LE":         unicode.UTF16(unicode.LittleEndian, unicode.UseBOM),
+	"UTF-16BE":         unicode.UTF16(unicode.BigEndian, unicode.UseBOM),
+	"Windows-1252":     charmap.Windows1252,
+}
+
+// parseInputs requires a file without errors, and returns its inputs without their row numbers.
+func parseInputs(t *testing.T, codeType codes.Type, content string) []codes.Input {
+	t.Helper()
+	file, err := imports.ParseFile([]byte(content), codeType, nil)
+	require.NoError(t, err)
+	require.Empty(t, file.Errors)
+	for index := range file.Inputs {
+		file.Inputs[index].RowNumber = 0
+	}
+	return file.Inputs
+}
+
+func encodeText(t *testing.T, encodingName, text string) string {
+	t.Helper()
+	content, err := encodingByName[encodingName].NewEncoder().String(text)
+	require.NoError(t, err)
+	return content
+}
+
+func TestLayoutsGiveTheSameResultAsACleanFile(t *testing.T) {
+	contentByName := map[string]string{
+		"semicolons":          strings.ReplaceAll(cleanFile, ",", ";"),
+		"tabs":                strings.ReplaceAll(cleanFile, ",", "\t"),
+		"padded cells":        strings.ReplaceAll(cleanFile, ",", " ,\u00a0"),
+		"CRLF":                strings.ReplaceAll(cleanFile, "\n", "\r\n"),
+		"CR":                  strings.ReplaceAll(cleanFile, "\n", "\r"),
+		"a title":             "Matters, by client\nPrinted 8 January\n" + strings.ReplaceAll(cleanFile, ",", ";"),
+		"empty rows":          "\n" + matterHeader + ",,,,,\n\n" + matterRow + "\n",
+		"a repeated header":   cleanFile + matterHeader,
+		"upper-case headers":  strings.ToUpper(matterHeader) + matterRow,
+		"synonyms":            "ClientId,Client,MatterNo,Description,Active,Chargeable\n" + matterRow,
+		"more synonyms":       "Client Code,client_name,Matter #,Matter,Matter Status,Billable (Y/N)\n" + matterRow,
+		"1 and 0":             strings.Replace(cleanFile, "Closed,Yes", "0,1", 1),
+		"a zero-keeping cell": strings.Replace(cleanFile, "0017", `="0017"`, 1),
+		"an unknown column":   "Partner," + matterHeader + "HM," + matterRow,
+	}
+	for name, content := range contentByName {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, []codes.Input{expectedMatter}, parseInputs(t, codes.TypeMatters, content))
+		})
+	}
+}
+
+func TestEncodingsGiveTheSameResultAsACleanFile(t *testing.T) {
+	for name := range encodingByName {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, []codes.Input{expectedMatter}, parseInputs(t, codes.TypeMatters, encodeText(t, name, cleanFile)))
+		})
+	}
+}
+
+func TestAnOnlyAccentedLetterAtTheEndOfRow5000IsDecoded(t *testing.T) {
+	text := "Number,Name\n" + strings.Repeat("1,Estate of the late John Smith\n", 4998) + "2,Café"
+	for name := range encodingByName {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, "Café", parseInputs(t, codes.TypeClients, encodeText(t, name, text))[4998].Name)
+		})
+	}
+}
+
+func TestQuotationMarksInsideAnUnquotedCellAreText(t *testing.T) {
+	assert.Equal(t, `Project "Atlas"`, parseInputs(t, codes.TypeClients, "Number\tName\n1\tProject \"Atlas\"\n")[0].Name)
+}
+
+func TestALineBreakInsideAQuotedCellBecomesASpace(t *testing.T) {
+	assert.Equal(t, "Alder Logistics", parseInputs(t, codes.TypeClients, "Number,Name\n1,\"Alder\nLogistics\"\n")[0].Name)
+}
+
+func TestAnExplicitMappingReadsUnknownHeaders(t *testing.T) {
+	mapping := imports.Mapping{codes.FieldNumber: 1, codes.FieldName: 0}
+
+	file, err := imports.ParseFile([]byte("Liste\nMandant;Kennung;Stand\nAlder;007;Open\n"), codes.TypeClients, mapping)
+
+	require.NoError(t, err)
+	assert.Equal(t, []codes.Input{{RowNumber: 3, Number: "007", Name: "Alder"}}, file.Inputs)
+}
+
+func TestUnusableFilesAreRefusedWithTheirCause(t *testing.T) {
+	contentByExpectedMessage := map[string]string{
+		"The file has no rows to import.":                     "Number,Name\n",
+		"The file can’t be read.":                             "\xD0\xCF\x11\xE0\x00\x00",
+		"as XLSX without a password":                          "PK\x03\x04 truncated",
+		"Row 2: a quotation mark is opened but never closed.": "Number,Name\n1,\"Alder\n2,Birch\n",
+		"more than 150,000 rows":                              "Number,Name\n" + strings.Repeat("1,A\n", imports.MaxRowCount+1),
+	}
+	for expectedMessage, content := range contentByExpectedMessage {
+		t.Run(expectedMessage, func(t *testing.T) {
+			_, err := imports.ParseFile([]byte(content), codes.TypeClients, nil)
+
+			assert.ErrorContains(t, err, expectedMessage)
+		})
+	}
+}
+
+func TestContentPastTheSizeLimitIsRefused(t *testing.T) {
+	_, err := imports.ReadContent(strings.NewReader(strings.Repeat("a", imports.MaxFileBytes+1)))
+
+	assert.ErrorIs(t, err, imports.ErrFileTooLarge)
+}
+
+func TestRatesAreReadInEitherNotation(t *testing.T) {
+	cases := []struct{ rate, otherRate, expected string }{
+		{"0,655", "", "0.655"},
+		{"12,50 €", "", "12.5"},
+		{"$1,250.00", "", "1250"},
+		{"1.250,00", "", "1250"},
+		{".5", "", "0.5"},
+		{"1.25E+03", "", "1250"},
+		{"1.125", "", "1.125"},
+		{"1,250", "0,15", "1.25"},
+		{"1,250", "0.15", "1250"},
+		{"1.250", "0,15", "1250"},
+	}
+	for _, testCase := range cases {
+		t.Run(testCase.rate+" beside "+testCase.otherRate, func(t *testing.T) {
+			content := fmt.Sprintf("Code;Rate\nE1;%s\nE2;%s\n", testCase.rate, testCase.otherRate)
+
+			assert.Equal(t, testCase.expected, *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate)
+		})
+	}
+}
+
+func FuzzParseFileReportsOnlyUserErrors(f *testing.F) {
+	f.Add([]byte("Code;Rate;Status\nE1;1,250;Open\n\"E2\";0.5;x\n"))
+	f.Fuzz(func(t *testing.T, content []byte) {
+		_, err := imports.ParseFile(content, codes.TypeExpenseCodes, nil)
+
+		assert.NotEqual(t, api.ErrorReasonInternal, apperror.GetReason(err))
+	})
+}

@@ -1,0 +1,58 @@
+package imports_test
+
+import (
+	"fmt"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
+
+	"tenths/server/internal/codes"
+	"tenths/server/internal/imports"
+)
+
+// buildWorkbook returns a cover sheet followed by a sheet of rows, whose column B has numberFormat.
+func buildWorkbook(t *testing.T, numberFormat string, rows ...[]any) string {
+	t.Helper()
+	workbook := excelize.NewFile()
+	require.NoError(t, workbook.SetCellValue("Sheet1", "A1", "Exported on 8 January"))
+	_, err := workbook.NewSheet("Data")
+	require.NoError(t, err)
+	for index, row := range rows {
+		require.NoError(t, workbook.SetSheetRow("Data", fmt.Sprint("A", index+1), &row))
+	}
+	style, err := workbook.NewStyle(&excelize.Style{CustomNumFmt: &numberFormat})
+	require.NoError(t, err)
+	require.NoError(t, workbook.SetColStyle("Data", "B", style))
+	content, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+	return content.String()
+}
+
+func TestANumberFormatKeepsLeadingZeros(t *testing.T) {
+	content := buildWorkbook(t, "00000", []any{"Name", "Number"}, []any{"Alder", 412})
+
+	assert.Equal(t, []codes.Input{{Number: "00412", Name: "Alder"}}, parseInputs(t, codes.TypeClients, content))
+}
+
+func TestALongNumberIsNotShortenedToAnExponent(t *testing.T) {
+	content := buildWorkbook(t, "General", []any{"Name", "Number"}, []any{"Alder", 202701080001234})
+
+	assert.Equal(t, "202701080001234", parseInputs(t, codes.TypeClients, content)[0].Number)
+}
+
+func TestANumberFormatDoesNotRoundARate(t *testing.T) {
+	content := buildWorkbook(t, `"$"0.00`, []any{"Code", "Rate"}, []any{"E109", 0.655})
+
+	assert.Equal(t, "0.655", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate)
+}
+
+func TestASheetThatMixesNumbersAndDecimalCommasNamesTheAmbiguousRow(t *testing.T) {
+	content := buildWorkbook(t, "General", []any{"Code", "Rate"}, []any{"E1", "0,15"}, []any{}, []any{"E2", "1.250"})
+
+	file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
+
+	require.NoError(t, err)
+	assert.ErrorContains(t, file.Errors, "Row 4: The unit rate “1.250” could mean 1.25 or 1250.")
+}
