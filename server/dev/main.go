@@ -68,6 +68,7 @@ func runServer(ctx context.Context, databaseURL, port string) (err error) {
 		TokenSecret:       []byte(tokenSecret),
 		IsRedirectAllowed: isDevRedirect,
 		PublicURL:         url.URL{Scheme: "http", Host: "localhost:" + port},
+		ObjectStore:       directoryStore{directory: cmp.Or(os.Getenv("DATA_DIRECTORY"), defaultDataDirectory)},
 		Middleware:        []gin.HandlerFunc{allowLocalOrigins()},
 	})
 	if err != nil {

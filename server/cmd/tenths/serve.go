@@ -20,7 +20,8 @@ func newServeCommand() *cobra.Command {
 		Use:   "serve",
 		Short: "Run the HTTP server",
 		Long: "Runs the HTTP server until SIGINT or SIGTERM. It requires DATABASE_URL, TOKEN_SECRET, PUBLIC_URL, and\n" +
-			"either TLS_CERT_FILE with TLS_KEY_FILE, or TLS_PROXIES. PORT, LISTEN_HOST and LOG_LEVEL are optional.",
+			"either TLS_CERT_FILE with TLS_KEY_FILE, or TLS_PROXIES. PORT, LISTEN_HOST and LOG_LEVEL are optional.\n" +
+			"S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY enable receipts.",
 		Args: cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			settings, err := config.LoadServer()
@@ -43,6 +44,7 @@ func runServer(command *cobra.Command, settings config.Server, db *gorm.DB) erro
 		TokenSecret:       []byte(settings.TokenSecret),
 		IsRedirectAllowed: signin.IsAppRedirect,
 		PublicURL:         settings.Public.URL,
+		ObjectStore:       newObjectStore(settings.ObjectStore),
 		TrustedProxies:    settings.TLSProxies,
 	})
 	if err != nil {

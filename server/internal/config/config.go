@@ -30,8 +30,9 @@ type Public struct {
 
 // Server is the configuration of `tenths serve`.
 type Server struct {
-	Database Database
-	Public   Public
+	Database    Database
+	Public      Public
+	ObjectStore ObjectStore
 	// Host is the address to bind. Empty selects every interface.
 	Host        string `env:"LISTEN_HOST"`
 	Port        string `env:"PORT" envDefault:"8080"`
@@ -70,7 +71,8 @@ func LoadServer() (Server, error) {
 	if err != nil {
 		return Server{}, err
 	}
-	return server, errors.Join(validateTokenSecret(server.TokenSecret), server.validateTLS(), server.Public.validateURL())
+	return server, errors.Join(validateTokenSecret(server.TokenSecret), server.validateTLS(),
+		server.ObjectStore.validateVariables(), server.Public.validateURL())
 }
 
 func validateTokenSecret(secret string) error {

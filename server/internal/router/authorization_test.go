@@ -15,7 +15,7 @@ import (
 )
 
 // matrix has one row for every route of the server.
-var matrix = slices.Concat(publicRows, appRows, consoleRows, integrationRows, billingPageRows)
+var matrix = slices.Concat(publicRows, appRows, receiptRows, consoleRows, integrationRows, billingPageRows)
 
 type requestBuilder func(t *testing.T, s session) testserver.Request
 
@@ -92,7 +92,7 @@ func TestEveryOperationHasAMatrixRowWithItsSecurityScheme(t *testing.T) {
 }
 
 func TestMatrixAcceptsPermittedCallers(t *testing.T) {
-	server := testserver.Start(t)
+	server := testserver.Start(t, withObjectStore(t))
 	for _, row := range matrix {
 		for _, caller := range row.policy.accepted {
 			t.Run(row.route+" with "+caller.name, func(t *testing.T) {
@@ -108,7 +108,8 @@ func TestMatrixRefusesOtherCallersAndChangesNothing(t *testing.T) {
 	for _, row := range matrix {
 		for _, refusal := range row.policy.refused {
 			t.Run(row.route, func(t *testing.T) {
-				server := testserver.Start(t)
+				t.Parallel()
+				server := testserver.Start(t, withObjectStore(t))
 				for _, caller := range refusal.callers {
 					t.Run(caller.name, func(t *testing.T) {
 						request := row.buildRequestAs(t, server, caller)

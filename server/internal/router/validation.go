@@ -25,13 +25,13 @@ func validateRequests(operations operationIndex) gin.HandlerFunc {
 	}
 	options.WithCustomSchemaErrorFunc(formatSchemaError)
 	return func(c *gin.Context) {
-		if err := validateRequest(c, operations.getRoute(c), options); err != nil {
+		if err := validateRequest(c, operations.getRoute(c), *options); err != nil {
 			apperror.Respond(c, err)
 		}
 	}
 }
 
-func validateRequest(c *gin.Context, route *routers.Route, options *openapi3filter.Options) error {
+func validateRequest(c *gin.Context, route *routers.Route, options openapi3filter.Options) error {
 	if body := route.Operation.RequestBody; body != nil && body.Value.Content.Get(c.ContentType()) == nil {
 		return apperror.New(api.ErrorReasonUnsupportedMediaType, "Content-Type %q is not supported", c.ContentType())
 	}
@@ -39,11 +39,18 @@ func validateRequest(c *gin.Context, route *routers.Route, options *openapi3filt
 	for _, param := range c.Params {
 		pathParams[param.Key] = param.Value
 	}
+	request := c.Request
+	if c.ContentType() == "application/octet-stream" {
+		// The validator would buffer a body that the handler streams.
+		request = c.Request.Clone(c.Request.Context())
+		request.Body = http.NoBody
+		options.ExcludeRequestBody = true
+	}
 	err := openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
-		Request:    c.Request,
+		Request:    request,
 		PathParams: pathParams,
 		Route:      route,
-		Options:    options,
+		Options:    &options,
 	})
 	if err != nil {
 		return convertRequestError(err)
