@@ -20,6 +20,7 @@ export interface EntryChange extends EntryMutation {
 const conflictReasonSchema = z.enum([
   'changed_elsewhere',
   'timer_stopped_elsewhere',
+  'timer_already_recorded',
   'server_restored',
   'server_restored_after_release',
 ])

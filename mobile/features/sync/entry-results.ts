@@ -32,7 +32,9 @@ export function applyEntryResult(
   if (result.reason === 'unstorable') {
     return isEditedSinceSent ? answered : markUnstorable(answered, localChange, result.violations)
   }
-  return settleRedundantConflict({ ...answered, conflictReason: 'changed_elsewhere' }, createId)
+  const conflictReason =
+    result.reason === 'already_stopped' ? 'timer_already_recorded' : 'changed_elsewhere'
+  return settleRedundantConflict({ ...answered, conflictReason }, createId)
 }
 
 /** Resolves a conflict that leaves the user nothing to choose; returns any other unchanged. */

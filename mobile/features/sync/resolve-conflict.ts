@@ -53,12 +53,13 @@ export async function resolveConflict(
   if (choice.keep === 'server') return endConflict()
 
   const { serverRow, localChange } = record
+  const entry = extractEntryInput(choice.entry ?? localChange.entry)
   const keptChange: EntryChange = {
     ...localChange,
     mutationId: createId(),
     action: localChange.action === 'delete' ? 'delete' : 'save',
     baseVersion: serverRow?.version ?? 0,
-    entry: extractEntryInput(choice.entry ?? localChange.entry),
+    entry: record.conflictReason === 'timer_already_recorded' ? detachTimer(entry) : entry,
   }
   const isServerRowFinal = serverRow?.status === 'released' || serverRow?.isDeleted
   if (!isServerRowFinal) return endConflict(keptChange)
@@ -76,8 +77,12 @@ function cancelQueuedRelease(record: EntryRecord): EntryRecord {
   return { ...record, localChange: { ...record.localChange, action: 'save' } }
 }
 
+/** The server allows one entry per timer. */
+function detachTimer(entry: EntryInput): EntryInput {
+  return entry.kind === 'time' ? { ...entry, timerId: null } : entry
+}
+
 function copyAsNewDraft(change: EntryChange, id: string): EntryRecord {
-  const entry =
-    change.entry.kind === 'time' ? { ...change.entry, id, timerId: null } : { ...change.entry, id }
+  const entry = { ...detachTimer(change.entry), id }
   return { id, localChange: { ...change, baseVersion: 0, entry } }
 }

@@ -178,3 +178,36 @@ test('a timer stopped at different times on two phones gives one entry and a con
     { conflict: { phoneVersion: { durationMinutes: 60 }, serverVersion: { durationMinutes: 30 } } },
   ])
 })
+
+describe('a timer that A adds to its draft while offline B stops it as a new entry', () => {
+  async function stopOnBothPhones() {
+    const context = await createPhones()
+    const { account, phoneA, phoneB, setTime, syncBoth } = context
+    const edit = account.buildEdit()
+    await phoneA.entryStore.saveEntry(edit)
+    const id = await phoneA.timerActions.startTimer({ continuedEntryId: edit.entry.id })
+    await syncBoth()
+    setTime('10:30')
+    await phoneA.timerActions.stopTimer(id)
+    await phoneB.entryStore.deleteEntry(phoneB.getEntry(edit.entry.id))
+    await phoneB.timerActions.stopTimer(id)
+    await syncBoth()
+    return { ...context, id }
+  }
+
+  test('is recorded once, and is a conflict on B', async () => {
+    const { account, phoneB, id } = await stopOnBothPhones()
+
+    expect(await account.listEntryRows()).toMatchObject([{ durationMinutes: 90 }])
+    expect(phoneB.getEntry(id).conflict?.kind).toBe('timer_already_recorded')
+  })
+
+  test('syncs as a separate draft if the user keeps it', async () => {
+    const { phoneB, id } = await stopOnBothPhones()
+
+    await phoneB.entryStore.resolveConflict(phoneB.getEntry(id), { keep: 'phone' })
+    await phoneB.sync()
+
+    expect(phoneB.getEntry(id)).toMatchObject({ syncState: 'synced', durationMinutes: 30 })
+  })
+})

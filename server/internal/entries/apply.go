@@ -36,6 +36,9 @@ func (p *push) applyMutation(mutation parsedMutation) mutations.Decision {
 	if stored != nil && stored.Kind != mutation.content.Kind {
 		return mutations.NewConflict(api.ConflictReasonUnstorable, api.Violation{Field: "kind", Reason: api.ViolationReasonInvalid})
 	}
+	if p.isTimerRecorded(mutation.content) {
+		return mutations.NewConflict(api.ConflictReasonAlreadyStopped)
+	}
 
 	entry := p.writeDraft(mutation.content, stored)
 	// The phone's time keeps the order of entries that were created offline and pushed together.

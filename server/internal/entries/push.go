@@ -72,6 +72,9 @@ func (p *push) loadState(tx *gorm.DB) error {
 	if p.entriesByID, err = loadEntries(tx, user.ID, entryIDs); err != nil {
 		return err
 	}
+	if err = p.loadTimerEntries(tx); err != nil {
+		return err
+	}
 	if p.releasedMinutesByDate, err = sumReleasedMinutes(tx, user.ID, releaseDates); err != nil {
 		return err
 	}

@@ -35,6 +35,12 @@ describe('two versions of a draft', () => {
     expect(screen.getAllByText('Hours')).toHaveLength(2)
   })
 
+  test('warns of double counting if the other version has fewer hours', async () => {
+    await renderConflict({ durationMinutes: 30 })
+
+    expect(screen.getByText(/counts that time twice/)).toBeOnTheScreen()
+  })
+
   test('selects neither until the user does', async () => {
     await renderConflict({ narrative: 'Other wording' })
 

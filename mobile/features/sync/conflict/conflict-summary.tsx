@@ -11,6 +11,7 @@ const ICONS: Record<ConflictKind, IconName> = {
   released_elsewhere: 'lock-closed-outline',
   deleted_elsewhere: 'trash-outline',
   timer_stopped_elsewhere: 'stopwatch-outline',
+  timer_already_recorded: 'stopwatch-outline',
   missing_after_restore: 'cloud-offline-outline',
   differs_after_restore: 'swap-horizontal',
 }

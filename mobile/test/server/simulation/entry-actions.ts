@@ -1,6 +1,6 @@
 import type { EntryInput } from '@tenths/api-client'
 import { convertToEdit, type EntryEdit } from '@/features/sync/entry-store'
-import type { LocalEntry } from '@/features/sync/local-entry'
+import type { EntryConflict, LocalEntry } from '@/features/sync/local-entry'
 import { getHistory, recordWriter } from './ledger'
 import type { Device, World } from './world'
 
@@ -65,6 +65,11 @@ export async function undoDelete(world: World, device: Device, entry: LocalEntry
   history.supersededCount -= 1
 }
 
+/** In a timer conflict, the phones disagree about a timer rather than about this entry. */
+export function isTimerConflict({ kind }: EntryConflict): boolean {
+  return kind === 'timer_stopped_elsewhere' || kind === 'timer_already_recorded'
+}
+
 export async function chooseVersion(
   world: World,
   device: Device,
@@ -72,7 +77,7 @@ export async function chooseVersion(
   keep: 'phone' | 'server',
 ): Promise<void> {
   if (!entry.conflict) return
-  const { kind, phoneVersion, serverVersion } = entry.conflict
+  const { phoneVersion, serverVersion } = entry.conflict
   const resolveConflict = () => device.phone.entryStore.resolveConflict(entry, { keep })
   recordWriter(world.ledger, entry.id, device.index)
 
@@ -83,11 +88,11 @@ export async function chooseVersion(
 
   const history = phoneVersion && getHistory(world.ledger, phoneVersion)
   if (history) history.isSavedAgain = true
-  if (kind === 'edited_elsewhere') {
+  if (serverVersion && serverVersion.status !== 'released') {
     return supersedeVersion(world, device, serverVersion, resolveConflict)
   }
   history?.copyKeys.add(`${device.index}/${entry.id}`)
-  if (kind !== 'timer_stopped_elsewhere') history?.copiedEntryIds.add(entry.id)
+  if (!isTimerConflict(entry.conflict)) history?.copiedEntryIds.add(entry.id)
   await resolveConflict()
   if (history) history.isConfirmed = true
 }

@@ -1,4 +1,5 @@
 import type { EntryRow, TimerRow } from '../support/rows'
+import { isTimerConflict } from './entry-actions'
 import { InjectedError } from './faults'
 import { getFingerprint, type VersionHistory } from './ledger'
 import type { World } from './world'
@@ -28,7 +29,7 @@ export function checkReleasedEntries({ releasedRows }: World, rows: EntryRow[]):
 export function checkConflictsAreReal({ devices, ledger }: World): void {
   const falseConflicts = devices
     .flatMap(({ phone }) => phone.entryStore.getSnapshot())
-    .filter(({ conflict }) => conflict && conflict.kind !== 'timer_stopped_elsewhere')
+    .filter(({ conflict }) => conflict && !isTimerConflict(conflict))
     .filter(({ id }) => (ledger.phonesByEntryId.get(id)?.size ?? 0) < 2)
   expectNone('conflicts on entries that only one phone wrote', falseConflicts)
 }

@@ -72,7 +72,8 @@ async function resolveConflicts(
   for (let index = 0; index < conflictCount; index += 1) {
     await performAction(world, device, { type, index: 0 })
   }
-  if (conflictCount > 0) await syncWithoutFault(device)
+  // A kept version can raise a second conflict, about its timer.
+  if (conflictCount > 0) await resolveConflicts(world, device, type)
 }
 
 async function checkServer(world: World): Promise<void> {
