@@ -4,7 +4,6 @@ import { Sheet } from '@/components/ui/sheet'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { TimeField } from '@/components/ui/time-field'
 import { usePreferences } from '@/features/account/account-hooks'
-import { useNotificationPermission } from '@/features/notifications/use-notification-permission'
 import { ReminderPermissionBanner } from './reminder-permission-banner'
 import { useUpdatePreferences } from './use-update-preferences'
 
@@ -19,11 +18,9 @@ export function ReminderSheet({ isOpen, onClose }: ReminderSheetProps): ReactEle
   const { t } = useTranslation('settings')
   const { eveningReminderTime } = usePreferences()
   const updatePreferences = useUpdatePreferences()
-  const { permission, requestPermission } = useNotificationPermission()
 
-  async function setReminderEnabled(isEnabled: boolean): Promise<void> {
-    await updatePreferences({ eveningReminderTime: isEnabled ? DEFAULT_REMINDER_TIME : null })
-    if (isEnabled && permission === 'undetermined') await requestPermission()
+  function setReminderEnabled(isEnabled: boolean): void {
+    void updatePreferences({ eveningReminderTime: isEnabled ? DEFAULT_REMINDER_TIME : null })
   }
 
   return (

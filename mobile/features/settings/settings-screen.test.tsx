@@ -112,6 +112,14 @@ describe('goals', () => {
 })
 
 describe('evening reminder', () => {
+  function renderWithDeniedPermission() {
+    return renderSettings({
+      preferences: { eveningReminderTime: '18:00' },
+      prepareServices: ({ notifications }) =>
+        jest.spyOn(notifications, 'getPermission').mockResolvedValue('denied'),
+    })
+  }
+
   test('turning it on requests permission and schedules it for 18:00', async () => {
     const app = await renderSettings()
     await pressButton(app, 'Evening reminder, Off')
@@ -135,11 +143,7 @@ describe('evening reminder', () => {
   })
 
   test('a denied permission leads to the phone’s settings', async () => {
-    const app = await renderSettings({
-      preferences: { eveningReminderTime: '18:00' },
-      prepareServices: ({ notifications }) =>
-        jest.spyOn(notifications, 'getPermission').mockResolvedValue('denied'),
-    })
+    const app = await renderWithDeniedPermission()
     const openSettings = jest.spyOn(app.services.notifications, 'openSettings')
 
     await pressButton(app, 'Turn on')
@@ -148,8 +152,8 @@ describe('evening reminder', () => {
   })
 
   test('a permission granted in the phone’s settings applies on return to the app', async () => {
-    const app = await renderSettings({ preferences: { eveningReminderTime: '18:00' } })
-    await app.services.notifications.requestPermission()
+    const app = await renderWithDeniedPermission()
+    jest.spyOn(app.services.notifications, 'getPermission').mockResolvedValue('granted')
 
     await app.returnToForeground()
 
