@@ -34,6 +34,7 @@ func listTextSources(content []byte) ([]source, error) {
 
 // decodeText returns content as UTF-8. DetermineEncoding examines only 1,024 bytes, so its input
 // starts at the first byte that is not ASCII. It ignores the last character, so one is appended.
+// Statistical detectors read a whole file, but take UTF-8 with few accented letters for Latin-1.
 func decodeText(content []byte) ([]byte, error) {
 	sample := bytes.TrimLeftFunc(content, func(character rune) bool { return character < utf8.RuneSelf })
 	encoding, _, _ := charset.DetermineEncoding(append(sample, '\n'), "text/csv")

@@ -80,6 +80,10 @@
   background: var(--surface);
 }
 
+.scroll-box .field-error {
+  margin-top: 6px;
+}
+
 .scroll-box .input {
   min-width: 5rem;
   max-width: 8rem;

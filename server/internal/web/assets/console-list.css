@@ -46,6 +46,17 @@
   flex: 1 1 8.5rem;
 }
 
+/* An error is taken out of the flow, so that the controls stay on one line. */
+.filter-line:has(.field-error) {
+  position: relative;
+  padding-bottom: 36px;
+}
+
+.filter-line .field-error {
+  position: absolute;
+  inset: auto 16px 10px;
+}
+
 .search-field {
   position: relative;
   flex: 0 1 20rem;
