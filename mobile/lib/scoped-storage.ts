@@ -31,7 +31,5 @@ export function createScopedStorage(
 }
 
 export async function clearStorage(storage: KeyValueStorage): Promise<void> {
-  const keys = await storage.getAllKeys()
-  // AsyncStorage rejects an empty key list.
-  if (keys.length > 0) await storage.multiRemove(keys)
+  await storage.multiRemove(await storage.getAllKeys())
 }
