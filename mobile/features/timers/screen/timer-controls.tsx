@@ -2,8 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { ButtonRow } from '@/components/ui/button-row'
+import { useDebouncedValue } from '@/features/editor/use-debounced-value'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { hasStarted } from '../timer-transitions'
+import { DOUBLE_TAP_INTERVAL_MS } from './use-open-draft'
 import type { TimerEditor } from './use-timer-editor'
 
 interface TimerControlsProps {
@@ -15,8 +17,10 @@ interface TimerControlsProps {
 
 export function TimerControls({ timer, editor, isReadOnly }: TimerControlsProps): ReactElement {
   const { t } = useTranslation('timers')
+  // Pause and Stop appear at the position of Start, so they wait until a double tap is over.
+  const isStarted = useDebouncedValue(hasStarted(timer), DOUBLE_TAP_INTERVAL_MS)
 
-  if (!hasStarted(timer)) {
+  if (!isStarted) {
     return (
       <Button label={t('start')} icon="play" onPress={editor.runTimer} isDisabled={isReadOnly} />
     )

@@ -24,6 +24,16 @@ describe('a new timer', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('0:01:05')
   })
 
+  it('does not show Stop under the second tap of a double tap on Start', async () => {
+    const app = await renderApp({ url: '/timer/new' })
+
+    await app.user.press(getButton('Start'))
+    await act(() => jest.advanceTimersByTimeAsync(150))
+
+    expect(screen.getByText('Started 14:30')).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Stop' })).toBeNull()
+  })
+
   it('fills in the client of the chosen matter', async () => {
     const app = await renderApp({ url: '/timer/new' })
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useEffect, useState } from 'react'
 
-const DOUBLE_TAP_INTERVAL_MS = 300
+export const DOUBLE_TAP_INTERVAL_MS = 300
 
 /**
  * Returns a function that replaces the Timer screen with a draft's editor, unless the user has left.
