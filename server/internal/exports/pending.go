@@ -17,10 +17,19 @@ type Pending struct {
 	ReversedMinutes int
 }
 
+const unexportedPredicate = "firm_id = @firmID AND status = 'released' AND export_batch_number IS NULL"
+
+// UnexportedCondition selects the released entries of @firmID that are in no batch. The date range
+// excludes nothing. Without it the planner assumes that these rows are spread over the whole table,
+// and scans the firm's history instead of the partial index.
+const UnexportedCondition = unexportedPredicate + `
+	AND work_date BETWEEN (SELECT min(work_date) FROM entries WHERE ` + unexportedPredicate + `)
+		AND (SELECT max(work_date) FROM entries WHERE ` + unexportedPredicate + `)`
+
 const sumPendingQuery = `
 	SELECT * FROM (
 		SELECT count(*) AS entry_count, coalesce(sum(duration_minutes), 0) AS minutes, coalesce(sum(amount), 0) AS amount
-		FROM entries WHERE firm_id = @firmID AND status = 'released' AND export_batch_number IS NULL
+		FROM entries WHERE ` + UnexportedCondition + `
 	) releases, (
 		SELECT count(*) AS reversal_count, coalesce(sum(minutes), 0) AS reversed_minutes
 		FROM pending_reversals JOIN export_rows USING (firm_id, user_id, entry_id, release_number)

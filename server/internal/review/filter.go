@@ -2,11 +2,14 @@ package review
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"time"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
+	"tenths/server/internal/exports"
 	"tenths/server/internal/listing"
 )
 
@@ -34,7 +37,7 @@ const (
 )
 
 var conditionsBySubset = map[Subset]string{
-	SubsetUnexported: "export_batch_number IS NULL",
+	SubsetUnexported: exports.UnexportedCondition,
 	SubsetExported:   "export_batch_number IS NOT NULL",
 	SubsetWarnings:   "release_warnings <> '[]'",
 	SubsetTime:       "kind = 'time'",
@@ -76,7 +79,7 @@ func (s *Service) SelectEntries(ctx context.Context, filter Filter) (Selection, 
 		query = query.Where("work_date <= ?", filter.To)
 	}
 	if condition, isKnown := conditionsBySubset[filter.Subset]; isKnown {
-		query = query.Where(condition)
+		query = query.Where(clause.NamedExpr{SQL: condition, Vars: []any{sql.Named("firmID", filter.FirmID)}})
 	}
 	for dimension, reference := range referencesByDimension {
 		if search := filter.SearchByDimension[dimension]; search != "" {
