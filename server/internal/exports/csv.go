@@ -15,21 +15,21 @@ var (
 	numberPattern  = regexp.MustCompile(`^[+-]?[0-9]*\.?[0-9]+$`)
 )
 
-func writeCSV(output io.Writer, columns []column, forEachRow rowSource) error {
+func writeCSV(output io.Writer, content table) error {
 	if _, err := io.WriteString(output, byteOrderMark); err != nil {
 		return err
 	}
 	// UseCRLF stays off, because it also rewrites the line breaks inside a narrative.
 	writer := csv.NewWriter(output)
-	record := make([]string, len(columns))
-	for index, column := range columns {
+	record := make([]string, len(content.columns))
+	for index, column := range content.columns {
 		record[index] = formatCSVField(&column.header)
 	}
 	if err := writer.Write(record); err != nil {
 		return err
 	}
-	err := forEachRow(func(row *Row) error {
-		for index, column := range columns {
+	err := content.forEachRow(func(row *Row) error {
+		for index, column := range content.columns {
 			record[index] = formatCSVField(column.getValue(row))
 		}
 		return writer.Write(record)

@@ -27,9 +27,16 @@ const (
 // rowSource calls visitRow for each row of a batch, in order, until it returns an error.
 type rowSource func(visitRow func(row *Row) error) error
 
+// table is the content of a file, in no format yet.
+type table struct {
+	columns    []column
+	rowCount   int
+	forEachRow rowSource
+}
+
 type encoder struct {
 	contentType string
-	writeFile   func(output io.Writer, columns []column, forEachRow rowSource) error
+	writeFile   func(output io.Writer, content table) error
 }
 
 var encodersByFormat = map[Format]encoder{
@@ -63,7 +70,7 @@ func (s *Service) OpenFile(ctx context.Context, batch Batch, format Format, acto
 		Name:        fmt.Sprintf("tenths-%s-batch-%04d.%s", batch.FirmID, batch.Number, format),
 		ContentType: encoder.contentType,
 		WriteContent: func(output io.Writer) error {
-			return encoder.writeFile(output, listColumns(batch), s.newRowSource(ctx, batch))
+			return encoder.writeFile(output, table{columns: listColumns(batch), rowCount: batch.CountRows(), forEachRow: s.newRowSource(ctx, batch)})
 		},
 	}, nil
 }

@@ -86,6 +86,16 @@ func TestXLSXStoresDatesAndHoursInNumberCells(t *testing.T) {
 	assert.Equal(t, xlsxCell{"1.1", excelize.CellTypeUnset}, readCell(h, batch, "N2"))
 }
 
+func TestXLSXDeclaresTheRangeOfAllItsCells(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+
+	dimension, err := openWorkbook(h, h.CreateBatch(t, h.db)).GetSheetDimension("Sheet1")
+
+	require.NoError(t, err)
+	assert.Equal(t, "A1:AC2", dimension)
+}
+
 func TestAFileIsIdenticalAfterItsEntryAndCodesChange(t *testing.T) {
 	h := newHarness(t)
 	entry := h.BuildTimeEntry()
@@ -127,11 +137,17 @@ type xlsxCell struct {
 	cellType excelize.CellType
 }
 
-func readCell(h harness, batch exports.Batch, cellName string) xlsxCell {
+func openWorkbook(h harness, batch exports.Batch) *excelize.File {
 	h.t.Helper()
 	workbook, err := excelize.OpenReader(bytes.NewReader(h.downloadFile(batch, exports.FormatXLSX)))
 	require.NoError(h.t, err)
-	defer workbook.Close()
+	h.t.Cleanup(func() { require.NoError(h.t, workbook.Close()) })
+	return workbook
+}
+
+func readCell(h harness, batch exports.Batch, cellName string) xlsxCell {
+	h.t.Helper()
+	workbook := openWorkbook(h, batch)
 	value, err := workbook.GetCellValue("Sheet1", cellName)
 	require.NoError(h.t, err)
 	cellType, err := workbook.GetCellType("Sheet1", cellName)

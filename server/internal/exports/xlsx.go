@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"errors"
 	"io"
+	"slices"
 	"strconv"
 	"time"
 
@@ -16,20 +17,23 @@ var columnWidthsByHeader = map[string]float64{"Timekeeper": 22, "Client Name": 2
 
 // writeXLSX stores text as string cells, which a spreadsheet never evaluates, so nothing is escaped.
 // The stream writer moves a large sheet to a temporary file; only the compressed workbook is in memory.
-func writeXLSX(output io.Writer, columns []column, forEachRow rowSource) (err error) {
+func writeXLSX(output io.Writer, content table) (err error) {
 	workbook := excelize.NewFile()
 	defer func() { err = errors.Join(err, workbook.Close()) }()
 	dateStyleID, err := workbook.NewStyle(&excelize.Style{CustomNumFmt: new("yyyy-mm-dd")})
 	if err != nil {
 		return err
 	}
-	sheet, err := startSheet(workbook, columns)
+	if err := setDimension(workbook, content); err != nil {
+		return err
+	}
+	sheet, err := startSheet(workbook, content.columns)
 	if err != nil {
 		return err
 	}
-	cells := make([]any, len(columns))
-	err = forEachRow(func(row *Row) (err error) {
-		for index, column := range columns {
+	cells := make([]any, len(content.columns))
+	err = content.forEachRow(func(row *Row) (err error) {
+		for index, column := range content.columns {
 			if cells[index], err = buildCell(column.cellType, column.getValue(row), dateStyleID); err != nil {
 				return err
 			}
@@ -43,6 +47,15 @@ func writeXLSX(output io.Writer, columns []column, forEachRow rowSource) (err er
 		return err
 	}
 	return workbook.Write(output)
+}
+
+// setDimension replaces the default range A1, beyond which some streaming readers return no cell.
+func setDimension(workbook *excelize.File, content table) error {
+	lastCellName, err := excelize.CoordinatesToCellName(len(content.columns), content.rowCount+1)
+	if err != nil {
+		return err
+	}
+	return workbook.SetSheetDimension(workbook.GetSheetName(0), "A1:"+lastCellName)
 }
 
 // startSheet sets the column widths and writes a frozen header row.
@@ -59,7 +72,8 @@ func startSheet(workbook *excelize.File, columns []column) (*excelize.StreamWrit
 		return nil, err
 	}
 	headers := make([]any, len(columns))
-	for index, column := range columns {
+	// SetColWidth prepends each width, so this order stores them in ascending order.
+	for index, column := range slices.Backward(columns) {
 		headers[index] = excelize.Cell{StyleID: headerStyleID, Value: column.header}
 		if err := sheet.SetColWidth(index+1, index+1, cmp.Or(columnWidthsByHeader[column.header], defaultColumnWidth)); err != nil {
 			return nil, err
