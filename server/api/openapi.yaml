@@ -913,7 +913,8 @@ components:
         - `version_mismatch`: not applied, because the stored version differs from `baseVersion`.
           For a timer, the stored action is also the later one. A stop never gets this reason: it
           applies even over a later resume.
-        - `already_released`, `already_deleted`, `already_stopped`: not applied.
+        - `already_released`, `already_deleted`, `already_stopped`: not applied. An entry gets
+          `already_stopped` if another entry that is not deleted has its `timerId`.
       enum:
         - refused
         - unstorable
