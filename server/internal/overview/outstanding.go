@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"tenths/server/internal/firms"
 	"tenths/server/internal/listing"
@@ -74,6 +75,17 @@ const outstandingTimeQuery = `
 func (s *Service) ListOutstandingTime(
 	ctx context.Context, firm firms.Firm, period Period, today time.Time, query listing.Query,
 ) ([]OutstandingTime, error) {
+	return s.findOutstandingTime(ctx, firm, period, today, query.MatchSearch("name || ' ' || email"), query.SelectPage)
+}
+
+// ListAllOutstandingTime returns every page of ListOutstandingTime.
+func (s *Service) ListAllOutstandingTime(ctx context.Context, firm firms.Firm, period Period, today time.Time) ([]OutstandingTime, error) {
+	return s.findOutstandingTime(ctx, firm, period, today)
+}
+
+func (s *Service) findOutstandingTime(
+	ctx context.Context, firm firms.Firm, period Period, today time.Time, scopes ...func(*gorm.DB) *gorm.DB,
+) ([]OutstandingTime, error) {
 	if !period.To.Before(today) {
 		period.To = today.AddDate(0, 0, -1)
 	}
@@ -88,8 +100,7 @@ func (s *Service) ListOutstandingTime(
 	})
 	var rows []OutstandingTime
 	err := s.db.WithContext(ctx).Table("(?) outstanding", outstanding).Select("*, count(*) OVER () AS total_count").
-		Scopes(query.MatchSearch("name || ' ' || email"), query.SelectPage).
-		Order("missing_minutes DESC NULLS LAST, name, user_id").Find(&rows).Error
+		Scopes(scopes...).Order("missing_minutes DESC NULLS LAST, name, user_id").Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list outstanding time of firm %s: %w", firm.ID, err)
 	}
