@@ -20,7 +20,8 @@ export function discardTimer(world: World, device: Device, timer: LocalTimer): P
 export function stopTimer(world: World, device: Device, timer: LocalTimer): Promise<void> {
   const { entryStore, timerActions } = device.phone
   const continuedEntry = entryStore.getEntry(timer.continuedEntryId ?? timer.id)
-  const replacedEntry = continuedEntry?.isEditable ? continuedEntry : undefined
+  const isContinued = continuedEntry?.isEditable && continuedEntry.status === 'draft'
+  const replacedEntry = isContinued ? continuedEntry : undefined
   recordWriter(world.ledger, replacedEntry?.id ?? timer.id, device.index)
 
   async function writeStop(): Promise<void> {
