@@ -19,7 +19,7 @@ linters:
             - '!$test'
             - '!${base-path}/dev/**'
             - '!${base-path}/internal/fixtures/**'
-            - '!${base-path}/internal/testserver/**'
+            - '!${base-path}/internal/test*/**'
           deny:
             - pkg: tenths/server/dev
               desc: demo data and stand-ins stay out of the production binary
@@ -40,3 +40,5 @@ issues:
   max-same-issues: 0
 run:
   allow-serial-runners: true
+  build-tags:
+    - redis

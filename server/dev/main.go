@@ -15,11 +15,13 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"golang.org/x/sync/errgroup"
 
 	"tenths/server/dev/seed"
 	"tenths/server/internal/clock"
 	"tenths/server/internal/database"
 	"tenths/server/internal/router"
+	"tenths/server/internal/worker"
 )
 
 const (
@@ -59,16 +61,21 @@ func runServer(ctx context.Context, databaseURL, port string) (err error) {
 		return err
 	}
 
+	// Request lines would scroll the logins and Expo's QR code out of the terminal.
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
+	publicURL := url.URL{Scheme: "http", Host: "localhost:" + port}
+	objectStore := directoryStore{directory: cmp.Or(os.Getenv("DATA_DIRECTORY"), defaultDataDirectory)}
+	queue := make(memoryQueue, queueCapacity)
 	server, err := router.New(router.Dependencies{
-		DB:          db,
-		DatabaseURL: databaseURL,
-		Clock:       clock.System{},
-		// Request lines would scroll the logins and Expo's QR code out of the terminal.
-		Logger:            slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		DB:                db,
+		DatabaseURL:       databaseURL,
+		Clock:             clock.System{},
+		Logger:            logger,
 		TokenSecret:       []byte(tokenSecret),
 		IsRedirectAllowed: isDevRedirect,
-		PublicURL:         url.URL{Scheme: "http", Host: "localhost:" + port},
-		ObjectStore:       directoryStore{directory: cmp.Or(os.Getenv("DATA_DIRECTORY"), defaultDataDirectory)},
+		PublicURL:         publicURL,
+		ObjectStore:       objectStore,
+		Queue:             queue,
 		Middleware:        []gin.HandlerFunc{allowLocalOrigins()},
 	})
 	if err != nil {
@@ -82,5 +89,17 @@ func runServer(ctx context.Context, databaseURL, port string) (err error) {
 	if err := printBanner(os.Stdout, port, logins); err != nil {
 		return err
 	}
-	return server.Serve(ctx, listener)
+	background := worker.Worker{
+		DB:          db,
+		Clock:       clock.System{},
+		Logger:      logger,
+		PublicURL:   publicURL,
+		Queue:       queue,
+		Sender:      printingSender{output: os.Stdout},
+		ObjectStore: objectStore,
+	}
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return server.Serve(ctx, listener) })
+	group.Go(func() error { return background.Run(ctx) })
+	return group.Wait()
 }

@@ -3,6 +3,7 @@ package main
 
 import (
 	"context"
+	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
@@ -31,12 +32,19 @@ func newRootCommand() *cobra.Command {
 	root.SetOut(os.Stdout)
 	root.AddCommand(
 		newServeCommand(),
+		newWorkerCommand(),
 		newMigrateCommand(),
 		newCreateFirmCommand(),
 		newSetLicenceCommand(),
 		newImportCodesCommand(),
 		newIssuePasswordLinkCommand(),
+		newSetSSOCommand(),
+		newRemoveSSOCommand(),
 		newResetSyncCommand(),
 	)
 	return root
+}
+
+func newLogger(command *cobra.Command, level slog.Level) *slog.Logger {
+	return slog.New(slog.NewJSONHandler(command.OutOrStdout(), &slog.HandlerOptions{Level: level}))
 }

@@ -3,7 +3,6 @@ package main
 import (
 	"crypto/tls"
 	"fmt"
-	"log/slog"
 	"net"
 
 	"github.com/spf13/cobra"
@@ -11,8 +10,10 @@ import (
 
 	"tenths/server/internal/clock"
 	"tenths/server/internal/config"
+	"tenths/server/internal/jobs"
 	"tenths/server/internal/router"
 	"tenths/server/internal/signin"
+	"tenths/server/internal/worker"
 )
 
 func newServeCommand() *cobra.Command {
@@ -21,7 +22,8 @@ func newServeCommand() *cobra.Command {
 		Short: "Run the HTTP server",
 		Long: "Runs the HTTP server until SIGINT or SIGTERM. It requires DATABASE_URL, TOKEN_SECRET, PUBLIC_URL, and\n" +
 			"either TLS_CERT_FILE with TLS_KEY_FILE, or TLS_PROXIES. PORT, LISTEN_HOST and LOG_LEVEL are optional.\n" +
-			"S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY enable receipts.",
+			"S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY enable receipts.\n" +
+			"REDIS_URL enables mail, which `tenths worker` sends.",
 		Args: cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			settings, err := config.LoadServer()
@@ -29,22 +31,23 @@ func newServeCommand() *cobra.Command {
 				return err
 			}
 			return withDatabase(command.Context(), func(db *gorm.DB) error {
-				return runServer(command, settings, db)
+				return withQueue(settings.Queue, func(queue worker.Queue) error { return runServer(command, settings, db, queue) })
 			})
 		},
 	}
 }
 
-func runServer(command *cobra.Command, settings config.Server, db *gorm.DB) error {
+func runServer(command *cobra.Command, settings config.Server, db *gorm.DB, queue jobs.Queue) error {
 	server, err := router.New(router.Dependencies{
 		DB:                db,
 		DatabaseURL:       settings.Database.URL,
 		Clock:             clock.System{},
-		Logger:            slog.New(slog.NewJSONHandler(command.OutOrStdout(), &slog.HandlerOptions{Level: settings.LogLevel})),
+		Logger:            newLogger(command, settings.LogLevel),
 		TokenSecret:       []byte(settings.TokenSecret),
 		IsRedirectAllowed: signin.IsAppRedirect,
 		PublicURL:         settings.Public.URL,
 		ObjectStore:       newObjectStore(settings.ObjectStore),
+		Queue:             queue,
 		TrustedProxies:    settings.TLSProxies,
 	})
 	if err != nil {

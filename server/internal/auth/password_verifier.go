@@ -10,6 +10,7 @@ import (
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/clock"
+	"tenths/server/internal/firms"
 	"tenths/server/internal/ratelimit"
 	"tenths/server/internal/users"
 )
@@ -26,6 +27,9 @@ const (
 )
 
 var errInvalidCredentials = apperror.New(api.ErrorReasonUnauthorized, "email or password is incorrect")
+
+// ErrPasswordsDisabled is returned for a firm that signs in only through its identity provider.
+var ErrPasswordsDisabled = apperror.New(api.ErrorReasonInvalidState, "the firm has disabled passwords")
 
 // Credentials is one sign-in attempt.
 type Credentials struct {
@@ -49,6 +53,13 @@ func NewPasswordVerifier(db *gorm.DB, clock clock.Clock) *PasswordVerifier {
 // VerifyCredentials returns the active user that credentials identify. An unknown email, a wrong
 // password and a deactivated user give the same unauthorized error and count as the same failure.
 func (v *PasswordVerifier) VerifyCredentials(ctx context.Context, credentials Credentials) (users.User, error) {
+	firm, err := firms.GetFirm(ctx, v.db, credentials.FirmID)
+	if err != nil {
+		return users.User{}, err
+	}
+	if firm.PasswordsDisabled {
+		return users.User{}, ErrPasswordsDisabled
+	}
 	limits := buildLimits(credentials)
 	if err := v.limiter.ConsumeAttempt(ctx, limits...); err != nil {
 		return users.User{}, err

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/url"
+	"os"
 	"slices"
 	"strings"
 
@@ -33,6 +34,7 @@ type Server struct {
 	Database    Database
 	Public      Public
 	ObjectStore ObjectStore
+	Queue       Queue
 	// Host is the address to bind. Empty selects every interface.
 	Host        string `env:"LISTEN_HOST"`
 	Port        string `env:"PORT" envDefault:"8080"`
@@ -73,6 +75,12 @@ func LoadServer() (Server, error) {
 	}
 	return server, errors.Join(validateTokenSecret(server.TokenSecret), server.validateTLS(),
 		server.ObjectStore.validateVariables(), server.Public.validateURL())
+}
+
+// LoadTokenSecret reads and validates TOKEN_SECRET.
+func LoadTokenSecret() ([]byte, error) {
+	secret := os.Getenv("TOKEN_SECRET")
+	return []byte(secret), validateTokenSecret(secret)
 }
 
 func validateTokenSecret(secret string) error {

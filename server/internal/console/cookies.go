@@ -11,6 +11,7 @@ const (
 	// SessionCookieName names the cookie that holds the console's session token.
 	SessionCookieName = "tenths_session"
 	flashCookieName   = "tenths_flash"
+	warningCookieName = "tenths_warning"
 	firmCookieName    = "tenths_firm"
 
 	flashLifetime      = time.Minute
@@ -27,10 +28,15 @@ func Redirect(c *gin.Context, path, message string) {
 	c.Redirect(http.StatusSeeOther, path)
 }
 
-func takeFlash(c *gin.Context) string {
-	message := readCookie(c, flashCookieName)
+// SetWarning makes the page after a redirect show message once.
+func SetWarning(c *gin.Context, message string) {
+	writeCookie(c, warningCookieName, message, flashLifetime)
+}
+
+func takeFlash(c *gin.Context, cookieName string) string {
+	message := readCookie(c, cookieName)
 	if message != "" {
-		deleteCookie(c, flashCookieName)
+		deleteCookie(c, cookieName)
 	}
 	return message
 }

@@ -26,6 +26,7 @@ type layoutView struct {
 	Navigation []navigationGroup
 	Path       string
 	Flash      string
+	Warning    string
 	Data       any
 }
 
@@ -78,7 +79,8 @@ func (p Page) Render(c *gin.Context, status int, data any) {
 		Principal:  auth.GetPrincipal(c.Request.Context()),
 		Navigation: navigation,
 		Path:       c.Request.URL.Path,
-		Flash:      takeFlash(c),
+		Flash:      takeFlash(c, flashCookieName),
+		Warning:    takeFlash(c, warningCookieName),
 		Data:       data,
 	})
 }

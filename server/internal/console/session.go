@@ -47,7 +47,7 @@ func (s *Shell) requireAdministrator(c *gin.Context) {
 }
 
 func redirectToSignIn(c *gin.Context) {
-	location := signInPath
+	location := SignInPath
 	if c.Request.Method == http.MethodGet && c.Request.URL.Path != BasePath {
 		location += "?next=" + url.QueryEscape(c.Request.URL.RequestURI())
 	}
@@ -68,5 +68,5 @@ func (s *Shell) submitSignOut(c *gin.Context) {
 		return
 	}
 	deleteCookie(c, SessionCookieName)
-	c.Redirect(http.StatusSeeOther, signInPath)
+	c.Redirect(http.StatusSeeOther, SignInPath)
 }

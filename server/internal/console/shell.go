@@ -17,8 +17,11 @@ import (
 
 const (
 	// BasePath is the prefix of every console route.
-	BasePath   = "/console"
-	signInPath = BasePath + "/sign-in"
+	BasePath = "/console"
+	// SignInPath is the path of the password form. Package signin serves ResetPath and SSOPath.
+	SignInPath = BasePath + "/sign-in"
+	ResetPath  = BasePath + "/reset-password"
+	SSOPath    = BasePath + "/sso"
 
 	maxFormBytes = 1 << 20
 )
@@ -50,19 +53,20 @@ func NewShell(db *gorm.DB, tokens *auth.TokenService, passwords *auth.PasswordVe
 func (s *Shell) RegisterRoutes(router gin.IRouter) Routes {
 	public := router.Group(BasePath, web.RejectCrossOrigin, s.setCookiePolicy)
 	public.GET("/sign-in", showSignIn)
-	public.POST("/sign-in", parseForm, s.submitSignIn)
+	public.POST("/sign-in", ParseForm, s.submitSignIn)
 
 	authenticated := public.Group("", s.requireAdministrator)
 	authenticated.POST("/sign-out", s.submitSignOut)
 	return Routes{
-		IRoutes:       authenticated.Group("", requireLicenceForChanges, parseForm),
-		LicenceExempt: authenticated.Group("", parseForm),
+		IRoutes:       authenticated.Group("", requireLicenceForChanges, ParseForm),
+		LicenceExempt: authenticated.Group("", ParseForm),
 		Upload:        authenticated.Group("", requireLicenceForChanges),
 	}
 }
 
-// parseForm refuses an unreadable body, which a handler would take for a form with empty fields.
-func parseForm(c *gin.Context) {
+// ParseForm is the middleware that ReadForm needs. It refuses an unreadable body, which a handler
+// would take for a form with empty fields.
+func ParseForm(c *gin.Context) {
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxFormBytes)
 	if c.Request.ContentLength > maxFormBytes {
 		RenderError(c, apperror.New(api.ErrorReasonTooLarge, "form exceeds %d bytes", maxFormBytes))

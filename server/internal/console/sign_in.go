@@ -14,6 +14,7 @@ import (
 	"tenths/server/internal/auth"
 	"tenths/server/internal/firms"
 	"tenths/server/internal/users"
+	"tenths/server/internal/web"
 )
 
 var signInPage = MustParsePublicPage(templateFiles, "templates/sign_in.gohtml")
@@ -24,12 +25,35 @@ var returnPathPattern = regexp.MustCompile(`^` + BasePath + `[a-z0-9/-]*(\?\S*)?
 var signInErrorByReason = map[api.ErrorReason]string{
 	api.ErrorReasonUnauthorized: "That email and password don’t match. Check them and try again.",
 	api.ErrorReasonForbidden:    "The console is for your firm’s administrators. Record your time in the Tenths app.",
+	api.ErrorReasonInvalidState: "Your firm doesn’t use passwords. Use single sign-on.",
 	api.ErrorReasonRateLimited:  fmt.Sprintf("Too many attempts. Wait %.0f minutes, then try again.", auth.FailureWindow.Minutes()),
 }
 
+type signInView struct {
+	Form
+	ResetPath, SSOPath string
+}
+
+// NewFirmForm returns a form whose field "firm" is taken from the query or from the last sign-in.
+func NewFirmForm(c *gin.Context) Form {
+	return NewForm(url.Values{"firm": {cmp.Or(c.Query("firm"), readCookie(c, firmCookieName))}})
+}
+
+// FindFirm returns the firm that the field "firm" names, or a field error.
+func (s *Shell) FindFirm(c *gin.Context, form Form) (firms.Firm, error) {
+	firm, err := firms.GetFirm(c.Request.Context(), s.db, form.Get("firm"))
+	if apperror.GetReason(err) == api.ErrorReasonNotFound {
+		return firms.Firm{}, apperror.FieldErrors{"firm": "Firm not found. Use the identifier that you enter in the app."}
+	}
+	return firm, err
+}
+
 func showSignIn(c *gin.Context) {
-	firmID := cmp.Or(c.Query("firm"), readCookie(c, firmCookieName))
-	signInPage.Render(c, http.StatusOK, NewForm(url.Values{"firm": {firmID}}))
+	renderSignIn(c, http.StatusOK, NewFirmForm(c))
+}
+
+func renderSignIn(c *gin.Context, status int, form Form) {
+	signInPage.Render(c, status, signInView{Form: form, ResetPath: web.AppendQuery(c, ResetPath), SSOPath: web.AppendQuery(c, SSOPath)})
 }
 
 func (s *Shell) submitSignIn(c *gin.Context) {
@@ -44,7 +68,7 @@ func (s *Shell) submitSignIn(c *gin.Context) {
 		RenderError(c, err)
 		return
 	}
-	signInPage.Render(c, apperror.GetStatus(err), form)
+	renderSignIn(c, apperror.GetStatus(err), form)
 }
 
 func (s *Shell) verifyAdministrator(c *gin.Context, form Form) (users.User, error) {
@@ -56,10 +80,7 @@ func (s *Shell) verifyAdministrator(c *gin.Context, form Form) (users.User, erro
 	if err := form.Errors.ToError(); err != nil {
 		return users.User{}, err
 	}
-	firm, err := firms.GetFirm(c.Request.Context(), s.db, form.Get("firm"))
-	if apperror.GetReason(err) == api.ErrorReasonNotFound {
-		return users.User{}, apperror.FieldErrors{"firm": "Firm not found. Use the identifier that you enter in the app."}
-	}
+	firm, err := s.FindFirm(c, form)
 	if err != nil {
 		return users.User{}, err
 	}
@@ -80,6 +101,8 @@ func (s *Shell) StartSession(c *gin.Context, user users.User, returnPath string)
 		RenderError(c, err)
 		return
 	}
+	// The single sign-on callback is outside the group that sets the policy.
+	s.setCookiePolicy(c)
 	writeCookie(c, SessionCookieName, token.Value, browserSessionLifetime)
 	writeCookie(c, firmCookieName, user.FirmID, firmCookieLifetime)
 	if !returnPathPattern.MatchString(returnPath) {

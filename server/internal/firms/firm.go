@@ -36,6 +36,11 @@ type Firm struct {
 	SyncEpoch         string
 	CreatedAt         time.Time
 	UpdatedAt         time.Time
+
+	WeeklyReminderEnabled bool
+	// SSOEnabled reports whether the operator has set an identity provider. PasswordsDisabled requires it.
+	SSOEnabled        bool `gorm:"column:sso_enabled"`
+	PasswordsDisabled bool
 }
 
 // NewFirm returns a licensed firm with the default settings.

@@ -5,6 +5,7 @@ import (
 	"tenths/server/internal/codes"
 	"tenths/server/internal/entries"
 	"tenths/server/internal/exports"
+	"tenths/server/internal/notifications"
 )
 
 // Handler implements the operations tagged `integration`.
@@ -12,9 +13,10 @@ type Handler struct {
 	codeEditor *codes.Editor
 	exports    *exports.Service
 	entries    *entries.Service
+	mail       *notifications.Enqueuer
 }
 
 // NewHandler returns a Handler.
-func NewHandler(codeEditor *codes.Editor, exports *exports.Service, entries *entries.Service) *Handler {
-	return &Handler{codeEditor: codeEditor, exports: exports, entries: entries}
+func NewHandler(codeEditor *codes.Editor, exports *exports.Service, entries *entries.Service, mail *notifications.Enqueuer) *Handler {
+	return &Handler{codeEditor: codeEditor, exports: exports, entries: entries, mail: mail}
 }

@@ -20,6 +20,8 @@ func (h *Handler) RejectEntries(ctx context.Context, request api.RejectEntriesRe
 	if err != nil {
 		return nil, err
 	}
+	// The rejection is committed and reaches the app without the mail, so its failure is only logged.
+	_ = h.mail.EnqueueRejectionNotices(ctx, rejected)
 
 	isRejected := map[entries.Key]bool{}
 	for _, entry := range rejected {

@@ -10,7 +10,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
@@ -39,9 +38,9 @@ type Link struct {
 }
 
 type passwordLink struct {
-	UserID    uuid.UUID `gorm:"primaryKey"`
+	UserID    uuid.UUID
 	FirmID    string
-	TokenHash string
+	TokenHash string `gorm:"primaryKey"`
 	ExpiresAt time.Time
 }
 
@@ -58,11 +57,19 @@ func NewService(db *gorm.DB, clock clock.Clock, committer *changes.Committer, pu
 	return &Service{db: db, clock: clock, committer: committer, publicURL: publicURL}
 }
 
-// CreateLink issues a link for user in tx, and invalidates the user's previous link.
+// CreateLink issues a link for user in tx, and invalidates the user's previous links.
 func (s *Service) CreateLink(tx *gorm.DB, user users.User, lifetime time.Duration) (Link, error) {
+	if err := DeleteLinks(tx, user); err != nil {
+		return Link{}, err
+	}
+	return s.AddLink(tx, user, lifetime)
+}
+
+// AddLink issues a link for user in tx. The user's other links stay valid until any of them is used.
+func (s *Service) AddLink(tx *gorm.DB, user users.User, lifetime time.Duration) (Link, error) {
 	token, tokenHash := auth.GenerateSecret()
 	row := passwordLink{UserID: user.ID, FirmID: user.FirmID, TokenHash: tokenHash, ExpiresAt: s.clock.Now().Add(lifetime)}
-	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
+	if err := tx.Create(&row).Error; err != nil {
 		return Link{}, fmt.Errorf("save password link of user %s: %w", user.ID, err)
 	}
 	address := s.publicURL.JoinPath(PagePath)
@@ -70,8 +77,8 @@ func (s *Service) CreateLink(tx *gorm.DB, user users.User, lifetime time.Duratio
 	return Link{URL: address.String(), ExpiresAt: row.ExpiresAt}, nil
 }
 
-// DeleteLink invalidates user's link, if there is one.
-func DeleteLink(tx *gorm.DB, user users.User) error {
+// DeleteLinks invalidates every link of user.
+func DeleteLinks(tx *gorm.DB, user users.User) error {
 	if err := tx.Where("user_id = ?", user.ID).Delete(&passwordLink{}).Error; err != nil {
 		return fmt.Errorf("delete password link of user %s: %w", user.ID, err)
 	}
@@ -113,7 +120,7 @@ func (s *Service) SetPassword(ctx context.Context, token, password string) error
 			return nil, err
 		}
 		return &changes.Change{Action: ActionPasswordSet, Topic: events.TopicSessions, UserID: user.ID}, errors.Join(
-			DeleteLink(tx, user),
+			DeleteLinks(tx, user),
 			tx.Model(&user).Update("password_hash", passwordHash).Error,
 			auth.RevokeUserTokens(ctx, tx, user, s.clock.Now()),
 		)

@@ -3,7 +3,6 @@ package people
 import (
 	"errors"
 	"fmt"
-	"net/mail"
 	"strings"
 
 	"gorm.io/gorm"
@@ -16,10 +15,7 @@ import (
 	"tenths/server/internal/users"
 )
 
-const (
-	maxNameLength  = 200
-	maxEmailLength = 254
-)
+const maxNameLength = 200
 
 var errLastAdministrator = apperror.New(api.ErrorReasonInvalidState,
 	"The firm would have no administrator who can sign in. Make someone who has set a password an administrator first.")
@@ -47,9 +43,8 @@ func compareProfiles(stored, updated users.User) audit.Differences {
 func validateProfile(tx *gorm.DB, user users.User) error {
 	fieldErrors := apperror.FieldErrors{}
 	fieldErrors.Add("name", rules.DescribeTextViolation("person’s name", user.Name, maxNameLength))
-	fieldErrors.Add("email", rules.DescribeTextViolation("email address", user.Email, maxEmailLength))
-	address, err := mail.ParseAddress(user.Email)
-	fieldErrors.Check(err == nil && address.Address == user.Email, "email", "Enter an address such as name@firm.com.")
+	fieldErrors.Add("email", rules.DescribeTextViolation("email address", user.Email, users.MaxEmailLength))
+	fieldErrors.Check(users.IsValidEmail(user.Email), "email", "Enter an address such as name@firm.com.")
 	fieldErrors.Check(user.Role == users.RoleTimekeeper || user.Role == users.RoleAdministrator, "role", "Choose a role.")
 	if fieldErrors["email"] == "" {
 		owner, err := users.GetUserByEmail(tx.Statement.Context, tx, user.FirmID, user.Email)
@@ -72,7 +67,7 @@ func saveProfile(tx *gorm.DB, stored, updated users.User) error {
 	}
 	// A link that was sent to a mistyped address must stop working.
 	if updated.Email != stored.Email {
-		if err := passwordlinks.DeleteLink(tx, stored); err != nil {
+		if err := passwordlinks.DeleteLinks(tx, stored); err != nil {
 			return err
 		}
 	}
@@ -90,7 +85,7 @@ func checkAdministratorRemains(tx *gorm.DB, user users.User) error {
 	}
 	var otherCount int64
 	err := tx.Model(&users.User{}).
-		Where("firm_id = ? AND id <> ? AND role = ? AND active AND password_hash IS NOT NULL", user.FirmID, user.ID, user.Role).
+		Where("firm_id = ? AND id <> ? AND role = ? AND active AND "+hasCredential, user.FirmID, user.ID, user.Role).
 		Count(&otherCount).Error
 	if err != nil {
 		return fmt.Errorf("count administrators of firm %s: %w", user.FirmID, err)

@@ -31,6 +31,7 @@ const (
 	ActionReactivated audit.Action = "person_reactivated"
 	ActionSignedOut   audit.Action = "person_signed_out"
 	ActionLinkIssued  audit.Action = "password_link_issued"
+	ActionUnlinked    audit.Action = "sso_account_unlinked"
 )
 
 var errDeactivated = apperror.New(api.ErrorReasonInvalidState, "Reactivate this person before creating a link.")
@@ -111,6 +112,17 @@ func (s *Service) SignOutPerson(ctx context.Context, author changes.Author, id u
 	})
 }
 
+// UnlinkPerson ends a user's sessions, and lets the next single sign-on with the user's email bind its subject.
+func (s *Service) UnlinkPerson(ctx context.Context, author changes.Author, id uuid.UUID) error {
+	return s.changePerson(ctx, author, id, func(tx *gorm.DB, user users.User) (*changes.Change, error) {
+		if user.SSOSubject == nil {
+			return nil, nil
+		}
+		return newChange(ActionUnlinked, user, events.TopicSessions),
+			errors.Join(tx.Model(&user).Update("sso_subject", nil).Error, s.revokeAccess(ctx, tx, user))
+	})
+}
+
 // IssueLink returns a new set-password link for an active user. The current password stays valid until it is used.
 func (s *Service) IssueLink(ctx context.Context, author changes.Author, id uuid.UUID) (Invitation, error) {
 	var invitation Invitation
@@ -125,9 +137,9 @@ func (s *Service) IssueLink(ctx context.Context, author changes.Author, id uuid.
 	return invitation, err
 }
 
-// revokeAccess also invalidates the user's link, which the mail on a lost phone can hold.
+// revokeAccess also invalidates the user's links, which the mail on a lost phone can hold.
 func (s *Service) revokeAccess(ctx context.Context, tx *gorm.DB, user users.User) error {
-	return errors.Join(auth.RevokeUserTokens(ctx, tx, user, s.clock.Now()), passwordlinks.DeleteLink(tx, user))
+	return errors.Join(auth.RevokeUserTokens(ctx, tx, user, s.clock.Now()), passwordlinks.DeleteLinks(tx, user))
 }
 
 func (s *Service) changePerson(

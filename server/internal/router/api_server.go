@@ -47,7 +47,7 @@ func newAPIServer(dependencies Dependencies, services services) apiServer {
 		codesHandler:       codes.NewHandler(services.codes),
 		entriesHandler:     entries.NewHandler(services.entries),
 		firmsHandler:       firms.NewHandler(dependencies.DB),
-		integrationHandler: integration.NewHandler(services.codeEditor, services.exports, services.entries),
+		integrationHandler: integration.NewHandler(services.codeEditor, services.exports, services.entries, services.mail),
 		preferencesHandler: preferences.NewHandler(services.preferences),
 		receiptsHandler:    receipts.NewHandler(services.receipts),
 		settingsHandler:    settings.NewHandler(services.preferences, services.receipts.IsEnabled()),

@@ -13,6 +13,7 @@ import (
 	"tenths/server/api"
 	"tenths/server/internal/codes"
 	"tenths/server/internal/firms"
+	"tenths/server/internal/fixtures"
 	"tenths/server/internal/imports"
 	"tenths/server/internal/passwordlinks"
 	"tenths/server/internal/testdb"
@@ -78,6 +79,8 @@ var recordConsoleRows = []matrixRow{
 	{"GET /console/people/:id", consolePolicy, buildRecordGet(createPersonPath, ""), http.StatusOK},
 	{"POST /console/people/:id", licensedConsolePolicy, buildRecordPost(createPersonPath, "", personForm), http.StatusSeeOther},
 	{"POST /console/people/:id/password-link", licensedConsolePolicy, buildRecordPost(createPersonPath, "/password-link", nil), http.StatusOK},
+	{"POST /console/people/:id/invitation", licensedConsolePolicy, buildRecordPost(createInvitedPersonPath, "/invitation", nil), http.StatusSeeOther},
+	{"POST /console/people/:id/unlink", licensedConsolePolicy, buildRecordPost(createPersonPath, "/unlink", nil), http.StatusSeeOther},
 	{"POST /console/people/:id/reactivate", licensedConsolePolicy, buildRecordPost(createPersonPath, "/reactivate", nil), http.StatusSeeOther},
 	{"POST /console/people/:id/deactivate", consolePolicy, buildRecordPost(createPersonPath, "/deactivate", nil), http.StatusSeeOther},
 	{"POST /console/people/:id/sign-out", consolePolicy, buildRecordPost(createPersonPath, "/sign-out", nil), http.StatusSeeOther},
@@ -122,6 +125,10 @@ func getClientPath(_ *testing.T, s session) string {
 
 func createPersonPath(t *testing.T, s session) string {
 	return "/console/people/" + s.createColleague(t).User.ID.String()
+}
+
+func createInvitedPersonPath(t *testing.T, s session) string {
+	return "/console/people/" + fixtures.CreateUser(t, s.server.DB, s.Firm.ID).ID.String()
 }
 
 func createFieldPath(t *testing.T, s session) string {

@@ -15,7 +15,7 @@ import (
 )
 
 // matrix has one row for every route of the server.
-var matrix = slices.Concat(publicRows, appRows, receiptRows, consoleRows, integrationRows, billingPageRows)
+var matrix = slices.Concat(publicRows, signInRows, appRows, receiptRows, consoleRows, integrationRows, billingPageRows)
 
 type requestBuilder func(t *testing.T, s session) testserver.Request
 

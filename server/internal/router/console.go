@@ -1,8 +1,6 @@
 package router
 
 import (
-	"github.com/gin-gonic/gin"
-
 	"tenths/server/internal/console"
 	"tenths/server/internal/console/auditpages"
 	"tenths/server/internal/console/billingpages"
@@ -12,9 +10,7 @@ import (
 	"tenths/server/internal/imports"
 )
 
-func registerConsole(engine *gin.Engine, dependencies Dependencies, services services) {
-	shell := console.NewShell(dependencies.DB, services.tokens, services.passwords, dependencies.PublicURL)
-	routes := shell.RegisterRoutes(engine)
+func registerConsole(routes console.Routes, dependencies Dependencies, services services) {
 	billingpages.Handler{
 		Clock:    dependencies.Clock,
 		Overview: services.overview,
@@ -23,6 +19,7 @@ func registerConsole(engine *gin.Engine, dependencies Dependencies, services ser
 		Entries:  services.entries,
 		Exports:  services.exports,
 		APIKeys:  services.apiKeys,
+		Mail:     services.mail,
 	}.RegisterRoutes(routes)
 	codepages.Handler{
 		DB:      dependencies.DB,
@@ -30,7 +27,7 @@ func registerConsole(engine *gin.Engine, dependencies Dependencies, services ser
 		Imports: imports.NewService(services.codeEditor),
 		Uploads: imports.NewUploadStore(dependencies.DB, dependencies.Clock),
 	}.RegisterRoutes(routes)
-	peoplepages.Handler{DB: dependencies.DB, Clock: dependencies.Clock, People: services.people}.RegisterRoutes(routes)
-	settingspages.Handler{Editor: services.settingsEditor}.RegisterRoutes(routes)
+	peoplepages.Handler{DB: dependencies.DB, Clock: dependencies.Clock, People: services.people, Mail: services.mail}.RegisterRoutes(routes)
+	settingspages.Handler{Editor: services.settingsEditor, IsMailEnabled: services.mail.IsEnabled()}.RegisterRoutes(routes)
 	auditpages.Handler{DB: dependencies.DB, Clock: dependencies.Clock}.RegisterRoutes(routes)
 }

@@ -4,6 +4,7 @@ package router
 import (
 	"fmt"
 	"log/slog"
+	"net/http"
 	"net/url"
 	"strings"
 
@@ -14,8 +15,8 @@ import (
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/clock"
 	"tenths/server/internal/console"
-	"tenths/server/internal/console/peoplepages"
 	"tenths/server/internal/events"
+	"tenths/server/internal/jobs"
 	"tenths/server/internal/receipts"
 	"tenths/server/internal/signin"
 	"tenths/server/internal/web"
@@ -34,6 +35,10 @@ type Dependencies struct {
 	PublicURL url.URL
 	// ObjectStore holds receipts. If it is nil, the app does not offer them.
 	ObjectStore receipts.ObjectStore
+	// Queue takes mail to a worker. If it is nil, pages say that no mail is sent.
+	Queue jobs.Queue
+	// ProviderTransport reaches the firms' identity providers. Nil selects http.DefaultTransport.
+	ProviderTransport http.RoundTripper
 	// TrustedProxies lists the IP addresses or CIDR ranges whose X-Forwarded-For is believed.
 	TrustedProxies []string
 	// Middleware runs before every route.
@@ -64,11 +69,9 @@ func New(dependencies Dependencies) (*Router, error) {
 	web.RegisterAssets(engine)
 	engine.GET("/events", services.hub.ServeEvents)
 
-	signInPage := signin.NewPageHandler(services.signIn, services.passwords, dependencies.IsRedirectAllowed)
-	hostedPages := engine.Group("", web.RejectCrossOrigin, limitBody(maxSignInBodyBytes))
-	signInPage.RegisterRoutes(hostedPages)
-	peoplepages.PasswordHandler{Links: services.passwordLinks}.RegisterRoutes(hostedPages)
-	registerConsole(engine, dependencies, services)
+	shell := console.NewShell(dependencies.DB, services.tokens, services.passwords, dependencies.PublicURL)
+	registerHostedPages(engine, shell, dependencies, services)
+	registerConsole(shell.RegisterRoutes(engine), dependencies, services)
 
 	err = registerOperations(engine, newAPIServer(dependencies, services), map[string]authenticator{
 		"sessionToken": newSessionAuthenticator(services.tokens),

@@ -11,6 +11,7 @@ import (
 	"tenths/server/internal/entries"
 	"tenths/server/internal/events"
 	"tenths/server/internal/exports"
+	"tenths/server/internal/notifications"
 	"tenths/server/internal/overview"
 	"tenths/server/internal/passwordlinks"
 	"tenths/server/internal/people"
@@ -19,6 +20,7 @@ import (
 	"tenths/server/internal/review"
 	"tenths/server/internal/settings"
 	"tenths/server/internal/signin"
+	"tenths/server/internal/sso"
 	"tenths/server/internal/timers"
 )
 
@@ -43,6 +45,8 @@ type services struct {
 	review         *review.Service
 	exports        *exports.Service
 	apiKeys        *apikeys.Service
+	mail           *notifications.Enqueuer
+	sso            *sso.Service
 }
 
 func newServices(dependencies Dependencies) services {
@@ -74,7 +78,20 @@ func newServices(dependencies Dependencies) services {
 		review:         review.NewService(db),
 		exports:        exports.NewService(db, clock),
 		apiKeys:        apikeys.NewService(db, clock),
+		mail:           notifications.NewEnqueuer(dependencies.Queue, dependencies.Logger),
+		sso:            newSSOService(dependencies, committer),
 	}
+}
+
+func newSSOService(dependencies Dependencies, committer *changes.Committer) *sso.Service {
+	return sso.NewService(sso.Config{
+		DB:          dependencies.DB,
+		Clock:       dependencies.Clock,
+		Committer:   committer,
+		PublicURL:   dependencies.PublicURL,
+		TokenSecret: dependencies.TokenSecret,
+		Transport:   dependencies.ProviderTransport,
+	})
 }
 
 func newHub(dependencies Dependencies, tokens *auth.TokenService) *events.Hub {

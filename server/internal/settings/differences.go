@@ -27,6 +27,8 @@ func compareFirms(stored, updated firms.Firm) audit.Differences {
 	differences.Compare("Daily goal", rules.FormatHours(stored.DailyGoalMinutes), rules.FormatHours(updated.DailyGoalMinutes))
 	differences.Compare("PIN required", stored.RequirePIN, updated.RequirePIN)
 	differences.Compare("Encryption required", stored.RequireEncryption, updated.RequireEncryption)
+	differences.Compare("Weekly reminder", stored.WeeklyReminderEnabled, updated.WeeklyReminderEnabled)
+	differences.Compare("Passwords allowed", !stored.PasswordsDisabled, !updated.PasswordsDisabled)
 	return append(differences, compareUDFDefs(stored.UDFDefs, updated.UDFDefs)...)
 }
 

@@ -9,12 +9,15 @@ import (
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/auth"
+	"tenths/server/internal/firms"
 	"tenths/server/internal/web"
 )
 
 // formView is the data of page.gohtml. It has no password field, so none is ever echoed.
 type formView struct {
-	FirmName      string
+	Firm          firms.Firm
+	ResetPath     string
+	SSOPath       string
 	Email         string
 	EmailError    string
 	PasswordError string
@@ -24,6 +27,7 @@ type formView struct {
 // formErrorByReason holds the failures after which the form is shown again.
 var formErrorByReason = map[api.ErrorReason]string{
 	api.ErrorReasonUnauthorized: "That email and password don’t match. Check them and try again.",
+	api.ErrorReasonInvalidState: "Your firm no longer uses passwords. Continue with single sign-on.",
 	api.ErrorReasonRateLimited: fmt.Sprintf("Too many attempts. Wait %.0f minutes, then try again.",
 		auth.FailureWindow.Minutes()),
 }
@@ -53,8 +57,12 @@ func readCredentials(c *gin.Context, firmID string) auth.Credentials {
 	}
 }
 
-func validateForm(firmName string, credentials auth.Credentials) (view formView, isValid bool) {
-	view = formView{FirmName: firmName, Email: credentials.Email}
+func newFormView(c *gin.Context, firm firms.Firm) formView {
+	return formView{Firm: firm, ResetPath: web.AppendQuery(c, appResetPath), SSOPath: web.AppendQuery(c, appSSOPath)}
+}
+
+func validateForm(view formView, credentials auth.Credentials) (validated formView, isValid bool) {
+	view.Email = credentials.Email
 	if credentials.Email == "" {
 		view.EmailError = "Enter your work email."
 	}

@@ -3,48 +3,70 @@ package signin
 import (
 	"embed"
 	"net/http"
+	"net/url"
 	"strings"
 
 	"github.com/gin-gonic/gin"
 
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/auth"
+	"tenths/server/internal/console"
 	"tenths/server/internal/firms"
+	"tenths/server/internal/sso"
+	"tenths/server/internal/users"
 	"tenths/server/internal/web"
 )
 
-//go:embed page.gohtml
+// The pages of the app's flow. Each takes the authorization request as its query.
+const (
+	appSignInPath = "/auth/sign-in"
+	appResetPath  = "/auth/reset-password"
+	appSSOPath    = "/auth/sso"
+)
+
+//go:embed templates
 var templateFiles embed.FS
 
-var formPage = web.MustParsePage(templateFiles, nil, "page.gohtml")
+var formPage = web.MustParsePage(templateFiles, nil, "templates/sign_in.gohtml")
 
-// PageHandler serves the hosted sign-in page.
+// PageHandler serves the hosted sign-in page. It also serves password reset and single sign-on, for
+// both the app and the console.
 type PageHandler struct {
-	service           *Service
-	passwords         *auth.PasswordVerifier
-	isRedirectAllowed RedirectPolicy
+	Service           *Service
+	Passwords         *auth.PasswordVerifier
+	Resets            ResetService
+	SSO               *sso.Service
+	Console           *console.Shell
+	PublicURL         url.URL
+	IsRedirectAllowed RedirectPolicy
 }
 
-// NewPageHandler returns a PageHandler.
-func NewPageHandler(service *Service, passwords *auth.PasswordVerifier, isRedirectAllowed RedirectPolicy) *PageHandler {
-	return &PageHandler{service: service, passwords: passwords, isRedirectAllowed: isRedirectAllowed}
-}
+// RegisterRoutes adds the pages to routes. Each form posts to its own URL, query included.
+func (h PageHandler) RegisterRoutes(routes gin.IRoutes) {
+	routes.GET(appSignInPath, h.withRequest(showForm))
+	routes.POST(appSignInPath, h.withRequest(h.submitForm))
 
-// RegisterRoutes adds the page to routes. The form posts to its own URL, query included.
-func (h *PageHandler) RegisterRoutes(routes gin.IRoutes) {
-	routes.GET("/auth/sign-in", h.withRequest(showForm))
-	routes.POST("/auth/sign-in", h.withRequest(h.submitForm))
+	routes.GET(appResetPath, h.requireMail(appSignInPath), h.withRequest(showAppReset))
+	routes.POST(appResetPath, h.requireMail(appSignInPath), console.ParseForm, h.withRequest(h.submitAppReset))
+	routes.GET(console.ResetPath, h.requireMail(console.SignInPath), showConsoleReset)
+	routes.POST(console.ResetPath, h.requireMail(console.SignInPath), console.ParseForm, h.submitConsoleReset)
+
+	// This is a link, because a form could not follow a provider's redirects under the page's CSP.
+	routes.GET(appSSOPath, h.withRequest(h.startAppSSO))
+	routes.GET(console.SSOPath, showConsoleSSO)
+	routes.POST(console.SSOPath, console.ParseForm, h.startConsoleSSO)
+	routes.GET(sso.CallbackPath, h.finishSSO)
 }
 
 // withRequest calls next only for a valid authorization request to a licensed firm.
-func (h *PageHandler) withRequest(next func(*gin.Context, AuthorizationRequest, firms.Firm)) gin.HandlerFunc {
+func (h PageHandler) withRequest(next func(*gin.Context, AuthorizationRequest, firms.Firm)) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		request, err := parseAuthorizationRequest(c.Request.URL.Query(), h.isRedirectAllowed)
+		request, err := parseAuthorizationRequest(c.Request.URL.Query(), h.IsRedirectAllowed)
 		if err != nil {
 			renderError(c, err)
 			return
 		}
-		firm, err := h.service.GetLicensedFirm(c.Request.Context(), request.FirmID)
+		firm, err := h.Service.GetLicensedFirm(c.Request.Context(), request.FirmID)
 		if err != nil {
 			renderError(c, err)
 			return
@@ -56,17 +78,17 @@ func (h *PageHandler) withRequest(next func(*gin.Context, AuthorizationRequest, 
 }
 
 func showForm(c *gin.Context, _ AuthorizationRequest, firm firms.Firm) {
-	formPage.Render(c, http.StatusOK, formView{FirmName: firm.Name})
+	formPage.Render(c, http.StatusOK, newFormView(c, firm))
 }
 
-func (h *PageHandler) submitForm(c *gin.Context, request AuthorizationRequest, firm firms.Firm) {
+func (h PageHandler) submitForm(c *gin.Context, request AuthorizationRequest, firm firms.Firm) {
 	credentials := readCredentials(c, firm.ID)
-	view, isValid := validateForm(firm.Name, credentials)
+	view, isValid := validateForm(newFormView(c, firm), credentials)
 	if !isValid {
 		formPage.Render(c, http.StatusBadRequest, view)
 		return
 	}
-	user, err := h.passwords.VerifyCredentials(c.Request.Context(), credentials)
+	user, err := h.Passwords.VerifyCredentials(c.Request.Context(), credentials)
 	if formError, canRetry := formErrorByReason[apperror.GetReason(err)]; canRetry {
 		view.FormError = formError
 		formPage.Render(c, apperror.GetStatus(err), view)
@@ -76,7 +98,11 @@ func (h *PageHandler) submitForm(c *gin.Context, request AuthorizationRequest, f
 		renderError(c, err)
 		return
 	}
-	code, err := h.service.IssueCode(c.Request.Context(), user, request)
+	h.redirectToApp(c, user, request)
+}
+
+func (h PageHandler) redirectToApp(c *gin.Context, user users.User, request AuthorizationRequest) {
+	code, err := h.Service.IssueCode(c.Request.Context(), user, request)
 	if err != nil {
 		renderError(c, err)
 		return

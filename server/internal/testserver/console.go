@@ -99,6 +99,18 @@ func BuildUpload(t testing.TB, path, fileName, content string) Request {
 	return Request{Method: http.MethodPost, Path: path, Body: &body, Headers: map[string]string{"Content-Type": writer.FormDataContentType()}}
 }
 
+// FollowRedirect requests the page that redirect names, with the cookies that it sets.
+func (c ConsoleSession) FollowRedirect(t testing.TB, redirect Response) Response {
+	t.Helper()
+	request := Request{Path: redirect.Header.Get("Location")}
+	SetSessionCookie(&request, c.token)
+	for _, header := range redirect.Header.Values("Set-Cookie") {
+		cookie, _, _ := strings.Cut(header, ";")
+		request.Headers["Cookie"] += "; " + cookie
+	}
+	return c.server.SendRequest(t, request)
+}
+
 // FindElements returns the elements of an HTML response that match a CSS selector.
 func (r Response) FindElements(t testing.TB, selector string) *goquery.Selection {
 	t.Helper()

@@ -33,6 +33,24 @@ func WithPassword(t testing.TB) func(*users.User) {
 
 // BuildSignInPath returns the path with which the app opens the hosted sign-in page.
 func BuildSignInPath(firmID string, overrides url.Values) string {
+	return "/auth/sign-in?" + encodeAuthorizationRequest(firmID, overrides)
+}
+
+// BuildSSOPath returns the link from the hosted sign-in page to the firm's identity provider.
+func BuildSSOPath(firmID string) string {
+	return "/auth/sso?" + encodeAuthorizationRequest(firmID, nil)
+}
+
+// BuildResetRequest returns a submission of the hosted password reset form.
+func BuildResetRequest(firmID, email string) Request {
+	return Request{
+		Method: http.MethodPost,
+		Path:   "/auth/reset-password?" + encodeAuthorizationRequest(firmID, nil),
+		Body:   url.Values{"email": {email}},
+	}
+}
+
+func encodeAuthorizationRequest(firmID string, overrides url.Values) string {
 	query := url.Values{
 		"firm_id":               {firmID},
 		"redirect_uri":          {signin.AppRedirectURI},
@@ -41,7 +59,7 @@ func BuildSignInPath(firmID string, overrides url.Values) string {
 		"code_challenge_method": {"S256"},
 	}
 	maps.Copy(query, overrides)
-	return "/auth/sign-in?" + query.Encode()
+	return query.Encode()
 }
 
 // BuildSignInRequest returns a submission of the hosted sign-in form.

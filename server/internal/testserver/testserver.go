@@ -20,10 +20,13 @@ import (
 	"tenths/server/internal/router"
 	"tenths/server/internal/signin"
 	"tenths/server/internal/testdb"
+	"tenths/server/internal/testoidc"
 	"tenths/server/internal/users"
 )
 
 const tokenSecret = "tenths-test-secret"
+
+var publicURL = url.URL{Scheme: "https", Host: "tenths.example"}
 
 // Server is a running server and the handles that a test needs on it.
 type Server struct {
@@ -32,6 +35,7 @@ type Server struct {
 	DB     *gorm.DB
 	Clock  *clocktest.Clock
 	Tokens *auth.TokenService
+	Queue  *Queue
 	// Stop shuts the server down and waits for it. It also runs when the test ends.
 	Stop func()
 
@@ -45,6 +49,7 @@ func Start(t testing.TB, overrides ...func(*router.Dependencies)) *Server {
 	server := &Server{
 		DB:      testdb.Connect(t, databaseURL),
 		Clock:   clocktest.New(fixtures.Now),
+		Queue:   &Queue{},
 		logPath: filepath.Join(t.TempDir(), "server.log"),
 	}
 	server.Tokens = auth.NewTokenService(server.DB, server.Clock, []byte(tokenSecret))
@@ -59,7 +64,9 @@ func Start(t testing.TB, overrides ...func(*router.Dependencies)) *Server {
 		Logger:            slog.New(slog.NewJSONHandler(logFile, &slog.HandlerOptions{Level: slog.LevelDebug})),
 		TokenSecret:       []byte(tokenSecret),
 		IsRedirectAllowed: signin.IsAppRedirect,
-		PublicURL:         url.URL{Scheme: "https", Host: "tenths.example"},
+		PublicURL:         publicURL,
+		Queue:             server.Queue,
+		ProviderTransport: testoidc.Transport,
 	}
 	for _, override := range overrides {
 		override(&dependencies)

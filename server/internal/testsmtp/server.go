@@ -3,11 +3,9 @@ package testsmtp
 
 import (
 	"crypto/tls"
-	"crypto/x509"
 	"io"
 	"log"
 	"net"
-	"net/http/httptest"
 	"net/url"
 	"slices"
 	"sync"
@@ -17,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tenths/server/internal/mail"
+	"tenths/server/internal/testtls"
 )
 
 // The password needs percent-encoding in a URL.
@@ -58,7 +57,7 @@ func Start(t testing.TB, encryption Encryption) *Server {
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil }))
 	smtpServer.ErrorLog = log.New(io.Discard, "", 0)
 
-	tlsConfig, rootCAs := loadCertificate()
+	tlsConfig := testtls.NewServerConfig()
 	address := url.URL{Scheme: "smtp", User: url.UserPassword(username, password), Host: listener.Addr().String()}
 	switch encryption {
 	case StartTLS:
@@ -68,20 +67,11 @@ func Start(t testing.TB, encryption Encryption) *Server {
 	case NoTLS:
 		smtpServer.AllowInsecureAuth = true
 	}
-	server.Config = mail.SMTPConfig{URL: address.String(), From: "Tenths <tenths@firm.example>", RootCAs: rootCAs}
+	server.Config = mail.SMTPConfig{URL: address.String(), From: "Tenths <tenths@firm.example>", RootCAs: testtls.NewRootCAs()}
 	server.Stop = sync.OnceFunc(func() { _, _ = listener.Close(), smtpServer.Close() })
 	go func() { _ = smtpServer.Serve(listener) }()
 	t.Cleanup(server.Stop)
 	return server
-}
-
-// loadCertificate borrows the loopback certificate of net/http/httptest.
-func loadCertificate() (*tls.Config, *x509.CertPool) {
-	httpServer := httptest.NewTLSServer(nil)
-	defer httpServer.Close()
-	rootCAs := x509.NewCertPool()
-	rootCAs.AddCert(httpServer.Certificate())
-	return &tls.Config{Certificates: httpServer.TLS.Certificates}, rootCAs
 }
 
 // NewSender returns the production sender for Config.

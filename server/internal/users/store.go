@@ -42,6 +42,11 @@ func GetUserByEmail(ctx context.Context, db *gorm.DB, firmID, email string) (Use
 	return loadUser(db.WithContext(ctx).Where("firm_id = ? AND email = ?", firmID, NormalizeEmail(email)))
 }
 
+// GetUserBySSOSubject returns the firm's user who is bound to subject.
+func GetUserBySSOSubject(ctx context.Context, db *gorm.DB, firmID, subject string) (User, error) {
+	return loadUser(db.WithContext(ctx).Where("firm_id = ? AND sso_subject = ?", firmID, subject))
+}
+
 func loadUser(query *gorm.DB) (User, error) {
 	var user User
 	err := query.Take(&user).Error

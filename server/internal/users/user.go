@@ -2,13 +2,18 @@
 package users
 
 import (
+	"net/mail"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 
 	"tenths/server/api"
 )
+
+// MaxEmailLength is the limit of RFC 5321.
+const MaxEmailLength = 254
 
 // Role determines what a user may do outside the app. In the app every user is a timekeeper.
 type Role string
@@ -29,8 +34,10 @@ type User struct {
 	Active bool
 	// PasswordHash is nil until the user sets a password.
 	PasswordHash *string
-	CreatedAt    time.Time
-	UpdatedAt    time.Time
+	// SSOSubject is the user's id at the firm's identity provider. It is nil until the first single sign-on.
+	SSOSubject *string `gorm:"column:sso_subject"`
+	CreatedAt  time.Time
+	UpdatedAt  time.Time
 }
 
 // NewUser returns an active user with no password.
@@ -48,6 +55,17 @@ func NewUser(firmID, email, name string, role Role) User {
 // NormalizeEmail returns the form in which an address is stored and compared.
 func NormalizeEmail(email string) string {
 	return strings.ToLower(strings.TrimSpace(email))
+}
+
+// IsValidEmail reports whether email is a bare address of at most MaxEmailLength characters.
+func IsValidEmail(email string) bool {
+	address, err := mail.ParseAddress(email)
+	return err == nil && address.Address == email && utf8.RuneCountInString(email) <= MaxEmailLength
+}
+
+// HasCredential reports whether the user has set a password or used single sign-on.
+func (u User) HasCredential() bool {
+	return u.PasswordHash != nil || u.SSOSubject != nil
 }
 
 // ToAPI returns the fields that the app receives.

@@ -51,6 +51,13 @@ func (p Page) Render(c *gin.Context, status int, data any) {
 type Message struct {
 	Title string
 	Text  string
+	// Link is shown as a button unless its URL is empty.
+	Link Link
+}
+
+// Link is a labelled address.
+type Link struct {
+	Label, URL string
 }
 
 // UnexpectedErrorMessage is the Message for a failure that the user cannot correct.

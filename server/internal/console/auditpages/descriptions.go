@@ -14,6 +14,7 @@ import (
 	"tenths/server/internal/passwordlinks"
 	"tenths/server/internal/people"
 	"tenths/server/internal/settings"
+	"tenths/server/internal/sso"
 )
 
 // details holds the fields of every action's audit.Event.Details.
@@ -41,9 +42,11 @@ var categories = []struct {
 	{"people", "People", []audit.Action{
 		people.ActionAdded, people.ActionChanged, people.ActionDeactivated, people.ActionReactivated,
 		people.ActionSignedOut, people.ActionLinkIssued, passwordlinks.ActionPasswordSet,
+		sso.ActionAccountLinked, people.ActionUnlinked,
 	}},
 	{"settings", "Settings and API keys", []audit.Action{
 		settings.ActionFirmCreated, settings.ActionSettingsChanged, apikeys.ActionCreated, apikeys.ActionRevoked,
+		sso.ActionProviderSet, sso.ActionProviderRemoved,
 	}},
 }
 
@@ -68,6 +71,10 @@ var sentenceByAction = map[audit.Action]string{
 	people.ActionSignedOut:          "Signed {name} out everywhere",
 	people.ActionLinkIssued:         "Created a set-password link for {name}",
 	passwordlinks.ActionPasswordSet: "Set their password",
+	sso.ActionAccountLinked:         "Linked their work account",
+	people.ActionUnlinked:           "Unlinked the work account of {name}",
+	sso.ActionProviderSet:           "Set up single sign-on",
+	sso.ActionProviderRemoved:       "Removed single sign-on",
 	settings.ActionFirmCreated:      "Created the firm",
 	settings.ActionSettingsChanged:  "Changed the settings",
 	apikeys.ActionCreated:           "Created the API key {name}",

@@ -13,6 +13,7 @@ import (
 	"tenths/server/internal/console"
 	"tenths/server/internal/entries"
 	"tenths/server/internal/exports"
+	"tenths/server/internal/notifications"
 	"tenths/server/internal/overview"
 	"tenths/server/internal/receipts"
 	"tenths/server/internal/review"
@@ -31,6 +32,7 @@ type Handler struct {
 	Entries  *entries.Service
 	Exports  *exports.Service
 	APIKeys  *apikeys.Service
+	Mail     *notifications.Enqueuer
 }
 
 // RegisterRoutes adds the pages to routes.

@@ -14,6 +14,7 @@ import (
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/console"
 	"tenths/server/internal/entries"
+	"tenths/server/internal/notifications"
 	"tenths/server/internal/review"
 )
 
@@ -42,6 +43,9 @@ func (h Handler) submitRejection(c *gin.Context) error {
 	}
 	if err != nil {
 		return err
+	}
+	if err := h.Mail.EnqueueRejectionNotices(c.Request.Context(), rejected); err != nil {
+		console.SetWarning(c, notifications.DescribeFailure(err)+" People still see the rejection in the app.")
 	}
 	console.Redirect(c, list.BuildURL("page", form.Get("page")), describeRejection(len(keys), rejected))
 	return nil

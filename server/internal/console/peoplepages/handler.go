@@ -10,6 +10,7 @@ import (
 
 	"tenths/server/internal/clock"
 	"tenths/server/internal/console"
+	"tenths/server/internal/notifications"
 	"tenths/server/internal/people"
 )
 
@@ -27,6 +28,7 @@ type Handler struct {
 	DB     *gorm.DB
 	Clock  clock.Clock
 	People *people.Service
+	Mail   *notifications.Enqueuer
 }
 
 // RegisterRoutes adds the pages to the console.
@@ -37,6 +39,8 @@ func (h Handler) RegisterRoutes(routes console.Routes) {
 	routes.GET("/people/:id", h.withPerson(showPerson))
 	routes.POST("/people/:id", h.withPerson(h.submitPerson))
 	routes.POST("/people/:id/password-link", h.withPerson(h.submitLinkRequest))
+	routes.POST("/people/:id/invitation", h.withPerson(h.submitInvitation))
+	routes.POST("/people/:id/unlink", h.handleAction(h.People.UnlinkPerson, "%s is signed out, and can link another work account."))
 	routes.POST("/people/:id/reactivate", h.handleAction(h.People.ReactivatePerson, "%s can sign in again."))
 	routes.LicenceExempt.POST("/people/:id/deactivate", h.handleAction(h.People.DeactivatePerson, "%s is deactivated and signed out."))
 	routes.LicenceExempt.POST("/people/:id/sign-out", h.handleAction(h.People.SignOutPerson, "%s is signed out everywhere."))

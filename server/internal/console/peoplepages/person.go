@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
-	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -14,14 +13,12 @@ import (
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/changes"
 	"tenths/server/internal/console"
+	"tenths/server/internal/firms"
 	"tenths/server/internal/people"
 	"tenths/server/internal/users"
 )
 
-var (
-	personPage = console.MustParsePage(templateFiles, nil, "templates/person.gohtml", "templates/status.gohtml")
-	linkPage   = console.MustParsePage(templateFiles, nil, "templates/link.gohtml")
-)
+var personPage = console.MustParsePage(templateFiles, nil, "templates/person.gohtml", "templates/status.gohtml")
 
 var roleOptions = []console.Option{
 	{Value: string(users.RoleTimekeeper), Label: "Timekeeper", Hint: "Records and releases their own time and expenses in the app."},
@@ -33,11 +30,7 @@ type personView struct {
 	Person      *people.Person
 	Form        console.Form
 	RoleOptions []console.Option
-}
-
-type linkView struct {
-	people.Invitation
-	Location *time.Location
+	Firm        firms.Firm
 }
 
 func (h Handler) withPerson(next func(*gin.Context, *people.Person)) gin.HandlerFunc {
@@ -52,11 +45,11 @@ func (h Handler) withPerson(next func(*gin.Context, *people.Person)) gin.Handler
 }
 
 func showNewPerson(c *gin.Context) {
-	personPage.Render(c, http.StatusOK, personView{nil, newProfileForm(users.User{Role: users.RoleTimekeeper}), roleOptions})
+	renderPerson(c, http.StatusOK, nil, newProfileForm(users.User{Role: users.RoleTimekeeper}))
 }
 
 func showPerson(c *gin.Context, person *people.Person) {
-	personPage.Render(c, http.StatusOK, personView{person, newProfileForm(person.User), roleOptions})
+	renderPerson(c, http.StatusOK, person, newProfileForm(person.User))
 }
 
 func (h Handler) submitNewPerson(c *gin.Context) {
@@ -66,7 +59,7 @@ func (h Handler) submitNewPerson(c *gin.Context) {
 		renderRefusal(c, nil, form, err)
 		return
 	}
-	renderLink(c, invitation)
+	h.inviteNewPerson(c, invitation)
 }
 
 func (h Handler) submitPerson(c *gin.Context, person *people.Person) {
@@ -76,15 +69,6 @@ func (h Handler) submitPerson(c *gin.Context, person *people.Person) {
 		return
 	}
 	console.Redirect(c, listPath, fmt.Sprintf("Saved %s.", form.Get("name")))
-}
-
-func (h Handler) submitLinkRequest(c *gin.Context, person *people.Person) {
-	invitation, err := h.People.IssueLink(c.Request.Context(), console.GetAuthor(c), person.ID)
-	if err != nil {
-		renderRefusal(c, person, newProfileForm(person.User), err)
-		return
-	}
-	renderLink(c, invitation)
 }
 
 // handleAction serves a button of a person's page. messageFormat takes the person's name.
@@ -113,15 +97,9 @@ func renderRefusal(c *gin.Context, person *people.Person, form console.Form, err
 		console.RenderError(c, err)
 		return
 	}
-	personPage.Render(c, apperror.GetStatus(err), personView{person, form, roleOptions})
+	renderPerson(c, apperror.GetStatus(err), person, form)
 }
 
-// renderLink answers the POST itself, because a redirect would have to carry the link in a URL or cookie.
-func renderLink(c *gin.Context, invitation people.Invitation) {
-	location, err := console.GetFirm(c).LoadLocation()
-	if err != nil {
-		console.RenderError(c, err)
-		return
-	}
-	linkPage.Render(c, http.StatusOK, linkView{invitation, location})
+func renderPerson(c *gin.Context, status int, person *people.Person, form console.Form) {
+	personPage.Render(c, status, personView{Person: person, Form: form, RoleOptions: roleOptions, Firm: console.GetFirm(c)})
 }

@@ -18,12 +18,13 @@ var templateFiles embed.FS
 
 // Handler serves the pages.
 type Handler struct {
-	Editor *settings.Editor
+	Editor        *settings.Editor
+	IsMailEnabled bool
 }
 
 // RegisterRoutes adds the pages to the console.
 func (h Handler) RegisterRoutes(routes console.Routes) {
-	routes.GET("/settings", showSettings)
+	routes.GET("/settings", h.showSettings)
 	routes.POST("/settings", h.submitSettings)
 	routes.GET("/settings/fields", showFields)
 	// This path is outside /fields/, because "new" is a valid key.

@@ -10,10 +10,12 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/shopspring/decimal"
 
+	"tenths/server/internal/auth"
 	"tenths/server/internal/console"
 	"tenths/server/internal/firms"
 	"tenths/server/internal/rules"
 	"tenths/server/internal/settings"
+	"tenths/server/internal/users"
 )
 
 // Hours are stored as numeric(4, 2).
@@ -25,13 +27,14 @@ const (
 var settingsPage = console.MustParsePage(templateFiles, nil, "templates/settings.gohtml")
 
 type settingsView struct {
-	Firm       firms.Firm
-	Form       console.Form
-	Tabs       []console.Tab
-	DayOptions []console.Option
+	Firm          firms.Firm
+	Form          console.Form
+	Tabs          []console.Tab
+	DayOptions    []console.Option
+	IsMailEnabled bool
 }
 
-func showSettings(c *gin.Context) {
+func (h Handler) showSettings(c *gin.Context) {
 	firm := console.GetFirm(c)
 	form := console.NewForm(url.Values{
 		"firmName":        {firm.Name},
@@ -46,23 +49,26 @@ func showSettings(c *gin.Context) {
 	form.SetChecked("narrativeRequired", firm.NarrativeRequired)
 	form.SetChecked("requirePin", firm.RequirePIN)
 	form.SetChecked("requireEncryption", firm.RequireEncryption)
+	form.SetChecked("weeklyReminder", firm.WeeklyReminderEnabled)
+	form.SetChecked("passwordsDisabled", firm.PasswordsDisabled)
 	for _, day := range firm.WorkingDays {
 		form.Add("workingDays", strconv.Itoa(day))
 	}
-	renderSettings(c, form)
+	h.renderSettings(c, form)
 }
 
 func (h Handler) submitSettings(c *gin.Context) {
 	form := console.ReadForm(c)
 	err := h.Editor.UpdateFirm(c.Request.Context(), console.GetAuthor(c), func(firm *firms.Firm) error {
 		applyForm(form, firm)
+		applySignInPolicy(form, firm, auth.GetPrincipal(c.Request.Context()).User)
 		// Validated here too, so that unreadable and out-of-range values are reported together.
 		form.AddErrors(settings.ValidateFirm(*firm))
 		return form.Errors.ToError()
 	})
 	switch {
 	case form.AddErrors(err):
-		renderSettings(c, form)
+		h.renderSettings(c, form)
 	case err != nil:
 		console.RenderError(c, err)
 	default:
@@ -78,6 +84,7 @@ func applyForm(form console.Form, firm *firms.Firm) {
 	firm.NarrativeRequired = form.Has("narrativeRequired")
 	firm.RequirePIN = form.Has("requirePin")
 	firm.RequireEncryption = form.Has("requireEncryption")
+	firm.WeeklyReminderEnabled = form.Has("weeklyReminder")
 	if hours, isValid := readHours(form, "minEntryHours"); isValid {
 		firm.MinEntryHours = hours
 	}
@@ -89,6 +96,15 @@ func applyForm(form console.Form, firm *firms.Firm) {
 	}
 	firm.WorkingDays = readWorkingDays(form)
 	firm.LockDate = readLockDate(form)
+}
+
+// applySignInPolicy lets only an administrator who has used single sign-on turn passwords off, which
+// proves that the console stays reachable.
+func applySignInPolicy(form console.Form, firm *firms.Firm, administrator users.User) {
+	isRequested := form.Has("passwordsDisabled")
+	form.Errors.Check(!isRequested || firm.PasswordsDisabled || firm.SSOEnabled && administrator.SSOSubject != nil,
+		"passwordsDisabled", "Sign in once with single sign-on first, so that you can’t be locked out.")
+	firm.PasswordsDisabled = isRequested
 }
 
 func readHours(form console.Form, name string) (hours decimal.Decimal, isValid bool) {
@@ -119,8 +135,8 @@ func readLockDate(form console.Form) *time.Time {
 	return &date
 }
 
-func renderSettings(c *gin.Context, form console.Form) {
-	view := settingsView{Firm: console.GetFirm(c), Form: form, Tabs: buildTabs(settingsPath)}
+func (h Handler) renderSettings(c *gin.Context, form console.Form) {
+	view := settingsView{Firm: console.GetFirm(c), Form: form, Tabs: buildTabs(settingsPath), IsMailEnabled: h.IsMailEnabled}
 	for day := 1; day <= settings.DaysPerWeek; day++ {
 		view.DayOptions = append(view.DayOptions, console.Option{Value: strconv.Itoa(day), Label: settings.FormatWeekday(day)})
 	}

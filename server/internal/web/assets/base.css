@@ -169,6 +169,32 @@ a {
   filter: brightness(0.85);
 }
 
+.text-link {
+  display: inline-flex;
+  align-items: center;
+  min-height: 44px;
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.text-link:hover,
+.text-link:active {
+  text-decoration: underline;
+}
+
+.divider {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+.divider::before,
+.divider::after {
+  flex: 1;
+  border-top: 1px solid var(--border);
+  content: '';
+}
+
 .alert {
   display: flex;
   gap: 10px;
@@ -202,6 +228,11 @@ a {
   gap: 8px;
   text-align: center;
   text-wrap: balance;
+}
+
+/* A link's touch target already provides the spacing. */
+.panel footer:has(.text-link) {
+  margin-block: -12px;
 }
 
 .panel header img {

@@ -1,0 +1,65 @@
+package signin
+
+import (
+	"errors"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/sso"
+	"tenths/server/internal/web"
+)
+
+var errNotAdministrator = apperror.New(api.ErrorReasonForbidden, "the user is not an administrator")
+
+var messageBySSOError = map[error]web.Message{
+	sso.ErrNotConfigured: {
+		Title: "Your firm doesn’t use single sign-on",
+		Text:  "Sign in with your email and password.",
+	},
+	sso.ErrProviderUnavailable: {
+		Title: "Single sign-on isn’t working",
+		Text:  "Tenths couldn’t confirm who you are with your firm’s sign-in service. Try again, and tell your administrator if it keeps happening.",
+	},
+	sso.ErrInvalidAttempt: {
+		Title: "That sign-in has expired",
+		Text:  "It took too long, or began in another browser. Start again from the Tenths app or the console.",
+	},
+	sso.ErrDenied: {
+		Title: "You weren’t signed in",
+		Text:  "The sign-in was cancelled, or your firm hasn’t given your work account access to Tenths.",
+	},
+	sso.ErrEmailNotVerified: {
+		Title: "Your email isn’t verified",
+		Text:  "Your firm’s sign-in service didn’t confirm your email address. Verify it there, or ask your administrator.",
+	},
+	sso.ErrNoAccount: {
+		Title: "You have no Tenths account",
+		Text:  "No active account at this firm matches your work account. Ask your administrator to add you.",
+	},
+	sso.ErrLinkedToOther: {
+		Title: "That’s a different work account",
+		Text:  "Your Tenths account is linked to another work account. Use that one, or ask your administrator to unlink it.",
+	},
+	errNotAdministrator: {
+		Title: "The console is for administrators",
+		Text:  "Record your time in the Tenths app.",
+	},
+}
+
+// renderSSOError links back to signInPath unless it is empty.
+func renderSSOError(c *gin.Context, err error, signInPath string) {
+	message := web.UnexpectedErrorMessage
+	for knownError, knownMessage := range messageBySSOError {
+		if errors.Is(err, knownError) {
+			message = knownMessage
+		}
+	}
+	message.Link = buildBackLink(signInPath)
+	web.RenderError(c, err, message)
+}
+
+func buildBackLink(signInPath string) web.Link {
+	return web.Link{Label: "Back to sign-in", URL: signInPath}
+}

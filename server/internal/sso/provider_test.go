@@ -1,0 +1,58 @@
+package sso_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/internal/sso"
+	"tenths/server/internal/testdb"
+	"tenths/server/internal/testoidc"
+)
+
+func TestStoresTheClientSecretEncrypted(t *testing.T) {
+	h := newHarness(t)
+
+	rows := strings.Join(testdb.DumpRows(t, h.DB), "\n")
+
+	assert.Contains(t, rows, h.provider.ClientID)
+	assert.NotContains(t, rows, h.provider.ClientSecret)
+}
+
+func TestAnInvalidRegistrationChangesNothing(t *testing.T) {
+	h := newHarness(t)
+	expectedRows := testdb.DumpRows(t, h.DB)
+
+	for expectedText, changeRegistration := range map[string]func(*sso.Registration){
+		"expected an https URL": func(value *sso.Registration) { value.Issuer = strings.Replace(value.Issuer, "https", "http", 1) },
+		"404 Not Found":         func(value *sso.Registration) { value.Issuer += "/mistyped" },
+		"must not be empty":     func(value *sso.Registration) { value.ClientSecret = "" },
+	} {
+		registration := h.provider.Registration
+		changeRegistration(&registration)
+		assert.ErrorContains(t, h.SetProvider(t, h.user.FirmID, registration), expectedText)
+	}
+
+	assert.Equal(t, expectedRows, testdb.DumpRows(t, h.DB))
+}
+
+func TestANewClientSecretKeepsUsersBound(t *testing.T) {
+	h := newHarness(t)
+	h.updateUser("sso_subject", "subject-1")
+	h.provider.ClientSecret, h.provider.Registration.ClientSecret = "rotated", "rotated"
+
+	require.NoError(t, h.SetProvider(t, h.user.FirmID, h.provider.Registration))
+
+	h.requireSignedIn(h.signIn(testoidc.Claims{"email": nil}))
+}
+
+func TestASubjectOfThePreviousIssuerNoLongerMatches(t *testing.T) {
+	h := newHarness(t)
+	h.requireSignedIn(h.signIn(nil))
+
+	h.provider = h.StartProvider(t, h.user.FirmID)
+
+	assertRefused(t, h.signIn(testoidc.Claims{"email": "stranger@firm.example"}), noAccountTitle)
+}
