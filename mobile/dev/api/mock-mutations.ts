@@ -71,7 +71,7 @@ function writeEntry(state: MockState, data: UserData, mutation: EntryMutation): 
     rejectReason: null,
     violations,
     labels: findLabels(state.codes, entry),
-    createdAt: stored?.createdAt ?? now,
+    createdAt: stored?.createdAt ?? mutation.createdAt ?? now,
     updatedAt: now,
     releasedAt: isReleased ? now : null,
   })

@@ -40,7 +40,7 @@ export interface Account extends AccountCredentials, Omit<SyncStores, 'internals
 /** Reads what Today needs from storage. It loads no code list and sends no request. */
 export async function openAccount(
   credentials: AccountCredentials,
-  services: Services,
+  services: Pick<Services, 'apiUrl' | 'clock' | 'crashReporter' | 'crypto' | 'storage'>,
 ): Promise<Account> {
   const { apiUrl, clock } = services
   const createId = services.crypto.createUuid

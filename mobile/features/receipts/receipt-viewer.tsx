@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator, ScrollView, View } from 'react-native'
 import { ErrorState } from '@/components/data/error-state'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
@@ -78,10 +78,12 @@ function ViewerImage({ id, label }: { id: string; label: string }): ReactElement
     return <ActivityIndicator aria-label={t('common:loading')} size="large" color={colors.muted} />
   }
   return (
-    <ErrorState
-      title={t(`viewer.${image.state}.title`)}
-      message={t(`viewer.${image.state}.message`)}
-      onRetry={image.retry}
-    />
+    <ScrollView contentContainerClassName="grow justify-center">
+      <ErrorState
+        title={t(`viewer.${image.state}.title`)}
+        message={t(`viewer.${image.state}.message`)}
+        onRetry={image.retry}
+      />
+    </ScrollView>
   )
 }

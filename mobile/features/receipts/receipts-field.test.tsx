@@ -83,9 +83,10 @@ it('cannot change the receipts of a released expense', async () => {
 
 it('downloads a receipt on Retry once another phone has uploaded it', async () => {
   const app = await openExpense({ receiptIds: ['receipt-1'] })
+  await pressButtons(app, 'Receipt 1')
   getUserData(app.server.state).receipts.set('receipt-1', Uint8Array.of(0xff, 0xd8, 0xff).buffer)
 
-  await pressButtons(app, 'Receipt 1', 'Retry')
+  await pressButtons(app, 'Retry')
 
   expect(screen.getByRole('img', { name: 'Receipt' })).toHaveProp('source', {
     uri: 'data:image/jpeg;base64,/9j/',

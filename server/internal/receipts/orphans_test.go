@@ -1,0 +1,116 @@
+package receipts_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/api"
+	"tenths/server/internal/receipts"
+)
+
+const day = 24 * time.Hour
+
+func (h harness) newService() *receipts.Service {
+	return receipts.NewService(h.server.DB, h.server.Clock, h.objects)
+}
+
+// deleteOrphansAfter advances the clock by delay, runs the cleanup, and returns its count.
+func (h harness) deleteOrphansAfter(delay time.Duration) int {
+	h.t.Helper()
+	h.server.Clock.Advance(delay)
+	deletedCount, err := h.newService().DeleteOrphans(h.t.Context())
+	require.NoError(h.t, err)
+	return deletedCount
+}
+
+// createOrphan returns a receipt that the cleanup has just found unreferenced.
+func (h harness) createOrphan() uuid.UUID {
+	h.t.Helper()
+	id := h.createReceipt(jpegImage)
+	h.deleteOrphansAfter(0)
+	return id
+}
+
+func TestAnOrphanIsDeletedAfterThirtyDays(t *testing.T) {
+	h := newHarness(t)
+	h.createOrphan()
+
+	assert.Equal(t, 0, h.deleteOrphansAfter(29*day))
+	assert.Equal(t, 1, h.deleteOrphansAfter(day))
+	assert.Empty(t, h.bucket.ListKeys(t))
+}
+
+func TestTheReceiptsOfDraftsAndReleasesAreKept(t *testing.T) {
+	h := newHarness(t)
+	h.pushExpense(api.EntryActionSave, h.createOrphan())
+	h.pushExpense(api.EntryActionRelease, h.createOrphan())
+
+	h.deleteOrphansAfter(365 * day)
+
+	assert.Len(t, h.bucket.ListKeys(t), 2)
+}
+
+func TestTheReceiptOfADeletedEntryIsAnOrphan(t *testing.T) {
+	h := newHarness(t)
+	h.pushExpense(api.EntryActionDelete, h.createOrphan())
+
+	assert.Equal(t, 1, h.deleteOrphansAfter(30*day))
+}
+
+func TestAColleaguesReferenceDoesNotKeepAReceipt(t *testing.T) {
+	h := newHarness(t)
+	h.createColleague().pushExpense(api.EntryActionSave, h.createOrphan())
+
+	assert.Equal(t, 1, h.deleteOrphansAfter(30*day))
+}
+
+func TestARepeatedUploadRestartsTheRetentionPeriod(t *testing.T) {
+	h := newHarness(t)
+	id := h.createOrphan()
+	h.server.Clock.Advance(29 * day)
+
+	h.uploadReceipt(id, jpegImage)
+
+	assert.Equal(t, 0, h.deleteOrphansAfter(2*day))
+}
+
+func TestADeletedOrphanCanBeUploadedAgain(t *testing.T) {
+	h := newHarness(t)
+	id := h.createOrphan()
+	h.deleteOrphansAfter(30 * day)
+
+	h.uploadReceipt(id, jpegImage)
+
+	assert.Equal(t, jpegImage, h.downloadReceipt(id).Body)
+}
+
+func TestAFailedUploadIsDeletedWithoutItsSuccessfulRetry(t *testing.T) {
+	h, id := newHarness(t), uuid.New()
+	h.bucket.IsDown.Store(true)
+	h.uploadReceipt(id, jpegImage)
+	h.bucket.IsDown.Store(false)
+	h.uploadReceipt(id, jpegImage)
+	h.pushExpense(api.EntryActionRelease, id)
+	h.deleteOrphansAfter(0)
+
+	assert.Equal(t, 1, h.deleteOrphansAfter(30*day))
+	assert.Equal(t, jpegImage, h.downloadReceipt(id).Body)
+}
+
+func TestTheNextRunFinishesADeletionThatFailed(t *testing.T) {
+	h := newHarness(t)
+	h.createOrphan()
+	h.server.Clock.Advance(30 * day)
+	h.bucket.IsDown.Store(true)
+	_, err := h.newService().DeleteOrphans(t.Context())
+	require.Error(t, err)
+
+	h.bucket.IsDown.Store(false)
+
+	assert.Equal(t, 1, h.deleteOrphansAfter(day))
+	assert.Empty(t, h.bucket.ListKeys(t))
+}
