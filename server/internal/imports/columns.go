@@ -82,22 +82,40 @@ func combineWords(subjects []string, suffixes ...string) []string {
 	return words
 }
 
-// matchHeader maps each column to the header cell with its best synonym. A cell is used once.
 func matchHeader(columns []Column, header []string) Mapping {
 	names := make([]string, len(header))
 	for index, cell := range header {
 		names[index] = normalizeHeader(cell)
 	}
-	mapping := Mapping{}
+	mapping := matchNames(columns, names)
+	if !mapping.hasField(codes.FieldClientNumber) {
+		return mapping
+	}
+	// In "Client No, Name, Status, Matter No, Description", Name and Status describe the client.
+	for index := mapping[codes.FieldClientNumber]; index < mapping[codes.FieldNumber]; index++ {
+		if names[index] == "name" || names[index] == "status" {
+			names[index] = "client" + names[index]
+		}
+	}
+	return matchNames(columns, names)
+}
+
+// matchNames maps each column to the normalised header with its best synonym. A header is used once.
+func matchNames(columns []Column, names []string) Mapping {
+	mapping, unusedNames := Mapping{}, slices.Clone(names)
 	for _, column := range columns {
 		for _, synonym := range column.synonyms {
-			if index := slices.Index(names, synonym); index >= 0 && synonym != "" {
-				mapping[column.Field], names[index] = index, ""
+			if index := slices.Index(unusedNames, synonym); index >= 0 && synonym != "" {
+				mapping[column.Field], unusedNames[index] = index, ""
 				break
 			}
 		}
 	}
 	return mapping
+}
+
+func isMatterNumberHeader(cell string) bool {
+	return slices.Contains(listNumberSynonyms("matter"), normalizeHeader(cell))
 }
 
 // normalizeHeader reduces both "Matter #" and "MATTER_NUMBER (required)" to "matternumber".

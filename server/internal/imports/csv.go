@@ -6,9 +6,12 @@ import (
 	"errors"
 	"io"
 	"iter"
+	"strings"
 	"unicode/utf8"
 
-	"golang.org/x/net/html/charset"
+	"golang.org/x/text/encoding/charmap"
+	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
@@ -25,6 +28,8 @@ func listTextSources(content []byte) ([]source, error) {
 	if bytes.IndexByte(text, '\n') < 0 {
 		text = bytes.ReplaceAll(text, []byte("\r"), []byte("\n"))
 	}
+	// A final line break lets an unclosed quote in the last row be found like any other.
+	text = append(text, '\n')
 	sources := make([]source, len(delimiters))
 	for index, delimiter := range delimiters {
 		sources[index].rows = readTextRows(text, delimiter)
@@ -32,22 +37,24 @@ func listTextSources(content []byte) ([]source, error) {
 	return sources, nil
 }
 
-// decodeText returns content as UTF-8. DetermineEncoding examines only 1,024 bytes, so its input
-// starts at the first byte that is not ASCII. It ignores the last character, so one is appended.
-// Statistical detectors read a whole file, but take UTF-8 with few accented letters for Latin-1.
+// decodeText returns content as UTF-8, without a byte order mark.
 func decodeText(content []byte) ([]byte, error) {
-	sample := bytes.TrimLeftFunc(content, func(character rune) bool { return character < utf8.RuneSelf })
-	encoding, _, _ := charset.DetermineEncoding(append(sample, '\n'), "text/csv")
-	text, err := encoding.NewDecoder().Bytes(content)
-	return bytes.TrimPrefix(text, []byte("\uFEFF")), err
+	defaultEncoding := unicode.UTF8
+	if !utf8.Valid(content) {
+		defaultEncoding = charmap.Windows1252
+	}
+	text, _, err := transform.Bytes(unicode.BOMOverride(defaultEncoding.NewDecoder()), content)
+	return text, err
 }
 
+// readTextRows numbers rows as a spreadsheet does: a line break inside a cell starts no row.
 func readTextRows(text []byte, delimiter rune) iter.Seq2[row, error] {
 	return func(yield func(row, error) bool) {
 		reader := csv.NewReader(bytes.NewReader(text))
 		reader.Comma, reader.FieldsPerRecord, reader.LazyQuotes = delimiter, -1, true
 		// With tabs, trimming would also remove the delimiter that follows an empty cell.
 		reader.TrimLeadingSpace = delimiter != '\t'
+		totalLineBreakCount := 0
 		for {
 			startOffset := reader.InputOffset()
 			cells, err := reader.Read()
@@ -59,25 +66,25 @@ func readTextRows(text []byte, delimiter rune) iter.Seq2[row, error] {
 				return
 			}
 			lineNumber, _ := reader.FieldPos(0)
-			if hasUnclosedQuote(text[startOffset:reader.InputOffset()], delimiter) {
-				yield(row{}, apperror.New(api.ErrorReasonInvalidRequest, "Row %d: a quotation mark is opened but never closed.", lineNumber))
+			rowNumber := lineNumber - totalLineBreakCount
+			lineBreakCount := strings.Count(strings.Join(cells, ""), "\n")
+			totalLineBreakCount += lineBreakCount
+			// LazyQuotes accepts a name such as 5" Pipe, but also lets an unclosed quote absorb what follows.
+			if lineBreakCount > 0 && !isStrictRecord(text[startOffset:reader.InputOffset()], delimiter) {
+				yield(row{}, apperror.New(api.ErrorReasonInvalidRequest,
+					"Row %d: a value starts with a quotation mark but doesn’t end with one.", rowNumber))
 				return
 			}
-			if cells = normalizeCells(cells); len(cells) > 0 && !yield(row{number: lineNumber, cells: cells}, nil) {
+			if cells = normalizeCells(cells); len(cells) > 0 && !yield(row{number: rowNumber, cells: cells}, nil) {
 				return
 			}
 		}
 	}
 }
 
-// hasUnclosedQuote reports whether record spans lines without being strictly valid. LazyQuotes
-// accepts a name such as 5" Pipe, but alone it would let an open quote absorb the rows that follow.
-func hasUnclosedQuote(record []byte, delimiter rune) bool {
-	if bytes.IndexByte(bytes.TrimSpace(record), '\n') < 0 {
-		return false
-	}
+func isStrictRecord(record []byte, delimiter rune) bool {
 	strictReader := csv.NewReader(bytes.NewReader(record))
 	strictReader.Comma, strictReader.TrimLeadingSpace = delimiter, true
 	_, err := strictReader.Read()
-	return err != nil
+	return err == nil
 }

@@ -95,6 +95,38 @@ func TestAnOnlyAccentedLetterAtTheEndOfRow5000IsDecoded(t *testing.T) {
 	}
 }
 
+func TestWindows1252IsDecodedWhenItsFirstAccentedLettersAreAlsoValidUTF8(t *testing.T) {
+	text := "Number,Name\n1,JOSÉ’S\n" + strings.Repeat("2,Estate of the late John Smith\n", 100) + "3,Müller\n"
+
+	assert.Equal(t, "JOSÉ’S", parseInputs(t, codes.TypeClients, encodeText(t, "Windows-1252", text))[0].Name)
+}
+
+func TestNameAndStatusBetweenTheClientAndMatterNumbersDescribeTheClient(t *testing.T) {
+	content := "Client No,Name,Status,Matter No,Description,Status,Billable\n00412,O’Brien,Open,0017,Café Lease,Closed,Yes\n"
+
+	assert.Equal(t, []codes.Input{expectedMatter}, parseInputs(t, codes.TypeMatters, content))
+}
+
+func TestAReportsParametersAreNotTakenForTheHeader(t *testing.T) {
+	content := "Client:,All,Status:,Open\nClientId,Description\n007,Alder\n"
+
+	assert.Equal(t, []codes.Input{{Number: "007", Name: "Alder"}}, parseInputs(t, codes.TypeClients, content))
+}
+
+func TestAMattersFileIsNotReadAsClients(t *testing.T) {
+	file, err := imports.ParseFile([]byte(cleanFile), codes.TypeClients, nil)
+
+	require.NoError(t, err)
+	assert.EqualError(t, file.Errors, "Row 1: The file has a column of matter numbers. Import it as matters, or remove that column.")
+}
+
+func TestALineBreakInsideACellDoesNotCountAsARow(t *testing.T) {
+	file, err := imports.ParseFile([]byte("Number,Name,Address\n1,Alder,\"1 Quay\nLeith\"\n\n2,Birch\n"), codes.TypeClients, nil)
+
+	require.NoError(t, err)
+	assert.Equal(t, 4, file.Inputs[1].RowNumber)
+}
+
 func TestQuotationMarksInsideAnUnquotedCellAreText(t *testing.T) {
 	assert.Equal(t, `Project "Atlas"`, parseInputs(t, codes.TypeClients, "Number\tName\n1\tProject \"Atlas\"\n")[0].Name)
 }
@@ -114,11 +146,12 @@ func TestAnExplicitMappingReadsUnknownHeaders(t *testing.T) {
 
 func TestUnusableFilesAreRefusedWithTheirCause(t *testing.T) {
 	contentByExpectedMessage := map[string]string{
-		"The file has no rows to import.":                     "Number,Name\n",
-		"The file can’t be read.":                             "\xD0\xCF\x11\xE0\x00\x00",
-		"as XLSX without a password":                          "PK\x03\x04 truncated",
-		"Row 2: a quotation mark is opened but never closed.": "Number,Name\n1,\"Alder\n2,Birch\n",
-		"more than 150,000 rows":                              "Number,Name\n" + strings.Repeat("1,A\n", imports.MaxRowCount+1),
+		"The file has no rows to import.":             "Number,Name\n",
+		"The file can’t be read.":                     "\xD0\xCF\x11\xE0\x00\x00",
+		"as XLSX without a password":                  "PK\x03\x04 truncated",
+		"Row 2: a value starts with a quotation mark": "Number,Name\n1,\"Alder\n2,Birch\n",
+		"Row 3: a value starts with a quotation mark": "Number,Name,Status\n1,Alder,Open\n2,\"Birch\" Ltd,Closed",
+		"more than 150,000 rows":                      "Number,Name\n" + strings.Repeat("1,A\n", imports.MaxRowCount+1),
 	}
 	for expectedMessage, content := range contentByExpectedMessage {
 		t.Run(expectedMessage, func(t *testing.T) {

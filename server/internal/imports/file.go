@@ -5,6 +5,8 @@ import (
 	"bytes"
 	"io"
 	"iter"
+	"maps"
+	"slices"
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
@@ -52,6 +54,18 @@ type File struct {
 	Errors codes.InputErrors
 
 	headerRowNumber int
+}
+
+// ListIgnoredHeaders returns the headers of the columns that supply no field.
+func (f File) ListIgnoredHeaders() []string {
+	mappedIndexes := slices.Collect(maps.Values(f.Mapping))
+	var headers []string
+	for index, header := range f.Header {
+		if header != "" && !slices.Contains(mappedIndexes, index) {
+			headers = append(headers, header)
+		}
+	}
+	return headers
 }
 
 // ReadContent returns a file's bytes. It stops reading at MaxFileBytes, and returns ErrFileTooLarge.

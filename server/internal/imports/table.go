@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"fmt"
 	"slices"
+	"strings"
 
 	"tenths/server/internal/codes"
 )
@@ -30,6 +31,9 @@ func findTable(sources []source, columns []Column) (table, error) {
 				readError = cmp.Or(readError, err)
 				break
 			}
+			if isParameterRow(row.cells) {
+				continue
+			}
 			if candidate := (table{source, row, matchHeader(columns, row.cells)}); compareHeaders(candidate, best) > 0 {
 				best = candidate
 			}
@@ -39,6 +43,11 @@ func findTable(sources []source, columns []Column) (table, error) {
 		return table{}, cmp.Or(readError, errEmptyFile)
 	}
 	return best, nil
+}
+
+// isParameterRow reports whether cells are a report's labels and values, as in "Client:", "All".
+func isParameterRow(cells []string) bool {
+	return strings.HasSuffix(cells[0], ":") && !strings.HasSuffix(cells[len(cells)-1], ":")
 }
 
 func compareHeaders(left, right table) int {
@@ -75,6 +84,10 @@ func parseSources(sources []source, codeType codes.Type, mapping Mapping) (File,
 		if column.IsKey && !file.Mapping.hasField(column.Field) {
 			file.addMissingColumn(column)
 		}
+	}
+	// Read as clients, a matters file would give each client the description and status of a matter.
+	if codeType == codes.TypeClients && slices.ContainsFunc(file.Header, isMatterNumberHeader) {
+		file.Errors.Add(file.headerRowNumber, "", "The file has a column of matter numbers. Import it as matters, or remove that column.")
 	}
 	if len(file.Errors) > 0 {
 		return file, nil
