@@ -56,7 +56,7 @@ func (h Handler) submitGuidelinesRemoval(c *gin.Context, client codes.Item) {
 }
 
 func redirectToClient(c *gin.Context, client codes.Item, message string) {
-	console.Redirect(c, newSection(codes.TypeClients).Path+"/"+client.ID, message)
+	console.Redirect(c, buildListPath(codes.TypeClients)+"/"+client.ID, message)
 }
 
 func (h Handler) renderGuidelines(c *gin.Context, client codes.Item, form console.Form) {

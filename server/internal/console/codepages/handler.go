@@ -25,7 +25,7 @@ type Handler struct {
 
 // RegisterRoutes adds the pages to the console.
 func (h Handler) RegisterRoutes(routes console.Routes) {
-	routes.GET("/codes", func(c *gin.Context) { h.showList(c, newSection(codes.TypeClients)) })
+	routes.GET("/codes", func(c *gin.Context) { h.showList(c, newSection(c, codes.TypeClients)) })
 	routes.GET("/codes/:type", withSection(h.showList))
 	routes.POST("/codes/:type/utbms", withSection(h.submitUTBMS))
 
@@ -49,10 +49,16 @@ type section struct {
 	Type  codes.Type
 	Nouns codes.Nouns
 	Path  string
+	// IsReadOnly is set while the firm's licence is lapsed.
+	IsReadOnly bool
 }
 
-func newSection(codeType codes.Type) section {
-	return section{Type: codeType, Nouns: codeType.GetNouns(), Path: console.BasePath + "/codes/" + string(codeType)}
+func newSection(c *gin.Context, codeType codes.Type) section {
+	return section{Type: codeType, Nouns: codeType.GetNouns(), Path: buildListPath(codeType), IsReadOnly: !console.GetFirm(c).LicenceActive}
+}
+
+func buildListPath(codeType codes.Type) string {
+	return console.BasePath + "/codes/" + string(codeType)
 }
 
 // HasUTBMSCodes reports whether the UTBMS set has codes of this type.
@@ -67,7 +73,7 @@ func withSection(next func(*gin.Context, section)) gin.HandlerFunc {
 			console.RenderError(c, console.ErrPageNotFound)
 			return
 		}
-		next(c, newSection(codeType))
+		next(c, newSection(c, codeType))
 	}
 }
 

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -28,7 +29,7 @@ type previewView struct {
 	Columns       []imports.Column
 	MappingForm   console.Form
 	HeaderOptions []console.Option
-	FirstInputs   []codes.Input
+	SampleInputs  []codes.Input
 	FirstErrors   codes.InputErrors
 }
 
@@ -93,7 +94,7 @@ func newPreviewView(section section, upload imports.Upload, report imports.Repor
 		Columns:       imports.ListColumns(section.Type),
 		MappingForm:   console.NewForm(url.Values{}),
 		HeaderOptions: []console.Option{{Label: "Not imported"}},
-		FirstInputs:   report.Inputs[:min(len(report.Inputs), maxPreviewRowCount)],
+		SampleInputs:  selectSampleInputs(report.Inputs),
 		FirstErrors:   report.Errors[:min(len(report.Errors), maxPreviewErrorCount)],
 	}
 	for field, index := range report.Mapping {
@@ -103,6 +104,14 @@ func newPreviewView(section section, upload imports.Upload, report imports.Repor
 		view.HeaderOptions = append(view.HeaderOptions, console.Option{Value: strconv.Itoa(index), Label: fmt.Sprintf("%d · %.40s", index+1, header)})
 	}
 	return view
+}
+
+// selectSampleInputs includes the last rows, because a report's footer can be read as a code.
+func selectSampleInputs(inputs []codes.Input) []codes.Input {
+	if len(inputs) <= maxPreviewRowCount {
+		return inputs
+	}
+	return slices.Concat(inputs[:maxPreviewRowCount/2], inputs[len(inputs)-maxPreviewRowCount/2:])
 }
 
 // formatField returns one parsed value as the preview shows it.

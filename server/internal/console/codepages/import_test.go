@@ -33,6 +33,23 @@ func TestThePreviewCountsChangesWithoutMakingThem(t *testing.T) {
 	assert.Len(t, pullCodes(t, console).Clients, 1)
 }
 
+func TestThePreviewNamesTheColumnsThatAreNotImported(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.GetPage(t, uploadClients(t, console, "Number,Partner,Name,Closed\n2,HM,Birch,Yes\n"))
+
+	assert.Equal(t, []string{"Columns not imported: “Partner”, “Closed”"}, response.ListTexts(t, "#ignored-columns"))
+}
+
+func TestThePreviewShowsTheFirstAndLastRows(t *testing.T) {
+	console := testserver.StartConsole(t)
+	content := "Number,Name\n1,A\n2,B\n3,C\n4,D\n5,E\n6,F\n7,G\n8,H\n9,I\n10,J\nTotal,10\n"
+
+	response := console.GetPage(t, uploadClients(t, console, content))
+
+	assert.Equal(t, []string{"1", "2", "3", "4", "5", "7", "8", "9", "10", "Total"}, response.ListTexts(t, "td:nth-child(2)"))
+}
+
 func TestAnotherReplicaImportsTheUpload(t *testing.T) {
 	console := testserver.StartConsole(t)
 	previewPath := uploadClients(t, console, "Number,Name\n2,Birch\n")

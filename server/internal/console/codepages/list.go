@@ -40,7 +40,7 @@ func (h Handler) showList(c *gin.Context, section section) {
 
 func (h Handler) loadList(c *gin.Context, section section) (view listView, err error) {
 	ctx, list := c.Request.Context(), console.ReadList(c)
-	view = listView{section: section, Tabs: buildTabs(section), Segments: list.BuildSegments("status", statusOptions), List: list}
+	view = listView{section: section, Tabs: buildTabs(section.Type), Segments: list.BuildSegments("status", statusOptions), List: list}
 	filter := codes.ItemFilter{
 		Query: list.Query, FirmID: console.GetFirm(c).ID, Type: section.Type, IsOpen: isOpenByStatus[list.Filters.Get("status")],
 	}
@@ -56,11 +56,10 @@ func (h Handler) loadList(c *gin.Context, section section) (view listView, err e
 	return view, err
 }
 
-func buildTabs(current section) []console.Tab {
+func buildTabs(currentType codes.Type) []console.Tab {
 	tabs := make([]console.Tab, len(codes.Types))
 	for index, codeType := range codes.Types {
-		section := newSection(codeType)
-		tabs[index] = console.Tab{Label: console.Capitalize(section.Nouns.Plural), URL: section.Path, IsCurrent: section == current}
+		tabs[index] = console.Tab{Label: console.Capitalize(codeType.GetNouns().Plural), URL: buildListPath(codeType), IsCurrent: codeType == currentType}
 	}
 	return tabs
 }
