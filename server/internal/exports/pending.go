@@ -15,6 +15,7 @@ type Pending struct {
 	Amount          decimal.Decimal
 	ReversalCount   int
 	ReversedMinutes int
+	ReversedAmount  decimal.Decimal
 }
 
 const unexportedPredicate = "firm_id = @firmID AND status = 'released' AND export_batch_number IS NULL"
@@ -31,7 +32,7 @@ const sumPendingQuery = `
 		SELECT count(*) AS entry_count, coalesce(sum(duration_minutes), 0) AS minutes, coalesce(sum(amount), 0) AS amount
 		FROM entries WHERE ` + UnexportedCondition + `
 	) releases, (
-		SELECT count(*) AS reversal_count, coalesce(sum(minutes), 0) AS reversed_minutes
+		SELECT count(*) AS reversal_count, coalesce(sum(minutes), 0) AS reversed_minutes, coalesce(sum(amount), 0) AS reversed_amount
 		FROM pending_reversals JOIN export_rows USING (firm_id, user_id, entry_id, release_number)
 		WHERE firm_id = @firmID
 	) reversals`

@@ -128,7 +128,8 @@ func TestPendingReleasesAndReversalsAreSummedSeparately(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, exports.Pending{
-		EntryCount: 2, Minutes: 120, Amount: decimal.RequireFromString("37.50"), ReversalCount: 1, ReversedMinutes: 30,
+		EntryCount: 2, Minutes: 120, Amount: decimal.RequireFromString("37.50"),
+		ReversalCount: 1, ReversedMinutes: 30, ReversedAmount: decimal.RequireFromString("0"),
 	}, pending)
 }
 

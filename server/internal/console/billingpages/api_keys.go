@@ -13,11 +13,12 @@ import (
 var keysPage = mustParsePage("api_keys.gohtml")
 
 type keysView struct {
-	Location  *time.Location
-	Form      console.Form
-	IssuedKey *apikeys.IssuedKey
-	List      console.List
-	Keys      []apikeys.Key
+	Location   *time.Location
+	IsReadOnly bool
+	Form       console.Form
+	IssuedKey  *apikeys.IssuedKey
+	List       console.List
+	Keys       []apikeys.Key
 }
 
 func (h Handler) showKeys(c *gin.Context) error {
@@ -26,6 +27,7 @@ func (h Handler) showKeys(c *gin.Context) error {
 
 func (h Handler) renderKeys(c *gin.Context, status int, view keysView) (err error) {
 	firm := console.GetFirm(c)
+	view.IsReadOnly = !firm.LicenceActive
 	if view.Location, err = firm.LoadLocation(); err != nil {
 		return err
 	}

@@ -24,6 +24,16 @@ func TestACreatedBatchIsListedWithItsAuthorAndTotals(t *testing.T) {
 	assert.Equal(t, []string{"Batch 1 22 Jan 2027, 10:00 · Ada Admin 2 1.0 USD 37.50 CSV XLSX"}, h.readTexts("/console/exports", "tbody tr"))
 }
 
+func TestAPendingReversalShowsItsAmount(t *testing.T) {
+	h := newHarness(t)
+	key := h.ReleaseEntry(t, h.db, h.BuildExpense())
+	h.CreateBatch(t, h.db)
+
+	h.RejectEntries(t, h.db, key)
+
+	assert.Equal(t, []string{"taking back 0.0 h and USD 37.50"}, h.readTexts("/console/exports", ".pending-totals small"))
+}
+
 func TestAThroughDateBeforeAllWorkCreatesNoBatch(t *testing.T) {
 	h := newHarness(t)
 	h.ReleaseTime(t, h.db)
