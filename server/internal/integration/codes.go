@@ -2,6 +2,7 @@ package integration
 
 import (
 	"context"
+	"strings"
 
 	"tenths/server/api"
 	"tenths/server/internal/apikeys"
@@ -47,7 +48,7 @@ func upsertCodes[Row any](
 ) (api.UpsertedJSONResponse, error) {
 	inputs := make([]codes.Input, len(rows))
 	for index, row := range rows {
-		inputs[index] = convertRow(row)
+		inputs[index] = trimInput(convertRow(row))
 		inputs[index].RowNumber = index + 1
 	}
 	principal := apikeys.GetPrincipal(ctx)
@@ -57,6 +58,19 @@ func upsertCodes[Row any](
 		UpdatedCount:   result.UpdatedCount,
 		UnchangedCount: result.UnchangedCount,
 	}, err
+}
+
+// trimInput removes padding, which would make " 10234" a second client 10234.
+func trimInput(input codes.Input) codes.Input {
+	for _, text := range []*string{&input.Number, &input.Name, &input.ClientNumber, &input.ClientName} {
+		*text = strings.TrimSpace(*text)
+	}
+	if input.AllowedTaskCodes != nil {
+		for index, code := range *input.AllowedTaskCodes {
+			(*input.AllowedTaskCodes)[index] = strings.TrimSpace(code)
+		}
+	}
+	return input
 }
 
 func convertClient(client api.ClientUpsert) codes.Input {

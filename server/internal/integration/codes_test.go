@@ -66,3 +66,12 @@ func TestAMisspelledPropertyIsRefused(t *testing.T) {
 
 	response.RequireError(t, http.StatusBadRequest, api.ErrorReasonInvalidRequest)
 }
+
+func TestPaddedValuesMatchTheStoredCode(t *testing.T) {
+	h := newHarness(t)
+	h.upsertCodes("matters", `[{"clientNumber": "10234", "number": "1", "name": "Lease", "allowedTaskCodes": ["L330"]}]`)
+
+	result := h.upsertCodes("matters", `[{"clientNumber": " 10234 ", "number": "1  ", "name": "Lease ", "allowedTaskCodes": ["L330 "]}]`)
+
+	assert.Equal(t, api.UpsertResult{UnchangedCount: 1}, result)
+}
