@@ -47,6 +47,7 @@ type errorView struct {
 func RenderError(c *gin.Context, err error) {
 	view := errorView{Message: cmp.Or(messageByReason[apperror.GetReason(err)], web.UnexpectedErrorMessage)}
 	if !auth.HasPrincipal(c.Request.Context()) {
+		view.Link = web.Link{Label: "Go to the console", URL: BasePath}
 		web.RenderError(c, err, view.Message)
 		return
 	}

@@ -47,10 +47,11 @@ func (h Handler) RegisterRoutes(routes console.Routes) {
 }
 
 type listView struct {
-	List     console.List
-	Segments []console.Tab
-	People   []people.Person
-	Counts   people.Counts
+	List       console.List
+	Segments   []console.Tab
+	People     []people.Person
+	Counts     people.Counts
+	IsReadOnly bool
 }
 
 func (h Handler) showList(c *gin.Context) {
@@ -65,5 +66,11 @@ func (h Handler) showList(c *gin.Context) {
 	if filter.IsActive {
 		list.TotalCount = counts.ActiveCount
 	}
-	listPage.Render(c, http.StatusOK, listView{list, list.BuildSegments("status", statusOptions), rows, counts})
+	listPage.Render(c, http.StatusOK, listView{
+		List:       list,
+		Segments:   list.BuildSegments("status", statusOptions),
+		People:     rows,
+		Counts:     counts,
+		IsReadOnly: !console.GetFirm(c).LicenceActive,
+	})
 }

@@ -23,7 +23,7 @@ var (
 
 var invalidLinkMessage = web.Message{
 	Title: "This link no longer works",
-	Text:  "It has been used, replaced or has expired. Ask your firm’s administrator for a new one.",
+	Text:  "It has been used, replaced or has expired. For a new one, choose “Forgot your password?” when you sign in.",
 }
 
 // PasswordHandler serves the page that a set-password link opens. The link is its only credential.

@@ -38,17 +38,20 @@ type fieldsView struct {
 	fieldOptions
 	Tabs        []console.Tab
 	Definitions []api.UDFDef
+	IsReadOnly  bool
 }
 
 type fieldView struct {
 	fieldOptions
 	// Key is empty for a new field.
-	Key  string
-	Form console.Form
+	Key        string
+	Form       console.Form
+	IsReadOnly bool
 }
 
 func showFields(c *gin.Context) {
-	fieldsPage.Render(c, http.StatusOK, fieldsView{options, buildTabs(fieldsPath), console.GetFirm(c).UDFDefs})
+	firm := console.GetFirm(c)
+	fieldsPage.Render(c, http.StatusOK, fieldsView{options, buildTabs(fieldsPath), firm.UDFDefs, !firm.LicenceActive})
 }
 
 func showNewField(c *gin.Context) {
@@ -96,7 +99,7 @@ func respondToSave(c *gin.Context, form console.Form, err error) {
 }
 
 func renderField(c *gin.Context, form console.Form) {
-	fieldPage.Render(c, form.GetStatus(), fieldView{options, c.Param("key"), form})
+	fieldPage.Render(c, form.GetStatus(), fieldView{options, c.Param("key"), form, !console.GetFirm(c).LicenceActive})
 }
 
 func newFieldForm(definition api.UDFDef) console.Form {

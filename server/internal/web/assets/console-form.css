@@ -59,6 +59,11 @@ form:not(:has([value='code']:checked)) .code-type-only {
   align-content: start;
 }
 
+.input:disabled {
+  opacity: 0.6;
+  cursor: not-allowed;
+}
+
 .workspace fieldset {
   min-width: 0;
   margin: 0;

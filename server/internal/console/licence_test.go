@@ -1,0 +1,38 @@
+package console_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"tenths/server/internal/firms"
+	"tenths/server/internal/fixtures"
+	"tenths/server/internal/testserver"
+)
+
+const enabledButtonSelector = "main form[method=post] button:not([disabled], fieldset[disabled] *), main a.button-primary"
+
+func openUnlicensedConsole(t *testing.T) testserver.ConsoleSession {
+	t.Helper()
+	server := testserver.Start(t)
+	return server.OpenConsole(t, fixtures.CreateFirm(t, server.DB, func(firm *firms.Firm) { firm.LicenceActive = false }).ID)
+}
+
+func TestALapsedLicenceDisablesPeopleAndSettings(t *testing.T) {
+	administrator := openUnlicensedConsole(t)
+
+	for _, path := range []string{"/people", "/people/new", "/settings", "/settings/fields", "/settings/new-field"} {
+		page := administrator.GetPage(t, "/console"+path)
+		assert.Equal(t, http.StatusOK, page.Status, path)
+		assert.Empty(t, page.ListTexts(t, enabledButtonSelector), path)
+	}
+}
+
+func TestALapsedLicenceStillOffersToRemoveAPersonsAccess(t *testing.T) {
+	administrator := openUnlicensedConsole(t)
+
+	page := administrator.GetPage(t, "/console/people/"+administrator.Administrator.ID.String())
+
+	assert.Equal(t, []string{"Sign out everywhere", "Deactivate"}, page.ListTexts(t, enabledButtonSelector))
+}
