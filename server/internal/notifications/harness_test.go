@@ -17,6 +17,7 @@ type harness struct {
 
 func newHarness(t *testing.T, overrides ...func(*router.Dependencies)) harness {
 	t.Helper()
+	t.Parallel()
 	server := testserver.Start(t, overrides...)
 	return harness{Server: server, Tenant: fixtures.CreateTenant(t, server.DB)}
 }

@@ -18,7 +18,7 @@ import (
 const maxNameLength = 200
 
 var errLastAdministrator = apperror.New(api.ErrorReasonInvalidState,
-	"The firm would have no administrator who can sign in. Make someone who has set a password an administrator first.")
+	"The firm would have no administrator who can sign in. Make someone who can an administrator first.")
 
 // Profile is what an administrator enters about a person.
 type Profile struct {
@@ -85,7 +85,8 @@ func checkAdministratorRemains(tx *gorm.DB, user users.User) error {
 	}
 	var otherCount int64
 	err := tx.Model(&users.User{}).
-		Where("firm_id = ? AND id <> ? AND role = ? AND active AND "+hasCredential, user.FirmID, user.ID, user.Role).
+		Where("firm_id = ? AND id <> ? AND role = ? AND active", user.FirmID, user.ID, user.Role).
+		Where("sso_subject IS NOT NULL OR password_hash IS NOT NULL AND NOT (SELECT passwords_disabled FROM firms WHERE firms.id = firm_id)").
 		Count(&otherCount).Error
 	if err != nil {
 		return fmt.Errorf("count administrators of firm %s: %w", user.FirmID, err)

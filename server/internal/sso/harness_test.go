@@ -26,6 +26,7 @@ type harness struct {
 
 func newHarness(t *testing.T) harness {
 	t.Helper()
+	t.Parallel()
 	server := testserver.Start(t)
 	user := fixtures.CreateUser(t, server.DB, fixtures.CreateFirm(t, server.DB).ID, testserver.WithPassword(t))
 	return harness{Server: server, t: t, provider: server.StartProvider(t, user.FirmID), user: user}

@@ -89,3 +89,16 @@ func findSessionCookie(response testserver.Response) string {
 	}
 	return ""
 }
+
+func TestAnAdministratorWithOnlyAPasswordDoesNotReplaceTheLastOneWhilePasswordsAreOff(t *testing.T) {
+	h := newHarness(t)
+	h.updateUser("role", users.RoleAdministrator)
+	h.DisablePasswords(t, h.user.FirmID)
+	administrator := h.OpenConsole(t, h.user.FirmID)
+	deactivationPath := "/console/people/" + administrator.Administrator.ID.String() + "/deactivate"
+	assert.Equal(t, http.StatusConflict, administrator.PostForm(t, deactivationPath, nil).Status)
+
+	h.requireSignedIn(h.signIn(nil))
+
+	assert.Equal(t, http.StatusSeeOther, administrator.PostForm(t, deactivationPath, nil).Status)
+}
