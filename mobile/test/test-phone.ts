@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { createApiClient } from '@tenths/api-client'
 import { createCodeStore } from '@/features/codes/code-store'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import type { SyncStep } from '@/features/sync/run-sync'
 import { createSyncEngine, type SyncEngine } from '@/features/sync/sync-engine'
 import type { SyncStatus } from '@/features/sync/sync-status'
 import { openSyncStores, type SyncStores } from '@/features/sync/sync-stores'
@@ -44,10 +45,11 @@ export interface TestPhoneOptions {
   sendRequest?: SendRequest
   storage?: KeyValueStorage
   createId?: () => string
+  extraSteps?: readonly SyncStep[]
 }
 
 export async function createTestPhone(options: TestPhoneOptions): Promise<TestPhone> {
-  const { baseUrl, sendRequest = fetch, createId = randomUUID } = options
+  const { baseUrl, sendRequest = fetch, createId = randomUUID, extraSteps } = options
   const interceptors = new Map<string, Interceptor>()
   const device = {
     storage: options.storage ?? createMemoryStorage(),
@@ -77,7 +79,14 @@ export async function createTestPhone(options: TestPhoneOptions): Promise<TestPh
     const api = createApiClient({ baseUrl, token, fetch: routeRequest })
     return {
       ...stores,
-      engine: createSyncEngine({ stores, api, clock, reportError, schedule: recordRetry }),
+      engine: createSyncEngine({
+        stores,
+        api,
+        clock,
+        reportError,
+        extraSteps,
+        schedule: recordRetry,
+      }),
       timerActions: createTimerActions({
         ...stores,
         codeStore: createCodeStore({ storage }),

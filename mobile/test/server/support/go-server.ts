@@ -17,7 +17,9 @@ export interface GoServer {
   stop: (signal?: NodeJS.Signals) => Promise<void>
   /** Starts the process again, on the same port and database. */
   start: () => Promise<void>
-  /** Stops the process and drops its database. */
+  /** Starts another process on the same database, and returns its base URL. */
+  startReplica: () => Promise<string>
+  /** Stops every process and drops the database. */
   dispose: () => Promise<void>
 }
 
@@ -29,6 +31,15 @@ export async function startGoServer({ port }: { port?: number } = {}): Promise<G
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tenths-'))
   let binaryPath: string | undefined
   let stopProcess: StopProcess | undefined
+  const stopReplicas: StopProcess[] = []
+
+  async function startProcess(processPort: number): Promise<StopProcess> {
+    binaryPath ??= await buildGoBinary('./dev', temporaryDirectory)
+    return spawnServer(binaryPath, processPort, {
+      DATABASE_URL: databaseUrl,
+      DATA_DIRECTORY: temporaryDirectory,
+    })
+  }
 
   const server: GoServer = {
     baseUrl: `http://localhost:${listenPort}`,
@@ -36,17 +47,19 @@ export async function startGoServer({ port }: { port?: number } = {}): Promise<G
     database,
     temporaryDirectory,
     async start() {
-      binaryPath ??= await buildGoBinary('./dev', temporaryDirectory)
-      stopProcess = await spawnServer(binaryPath, listenPort, {
-        DATABASE_URL: databaseUrl,
-        DATA_DIRECTORY: temporaryDirectory,
-      })
+      stopProcess = await startProcess(listenPort)
+    },
+    async startReplica() {
+      const replicaPort = await findFreePort()
+      stopReplicas.push(await startProcess(replicaPort))
+      return `http://localhost:${replicaPort}`
     },
     async stop(signal = 'SIGTERM') {
       await stopProcess?.(signal)
     },
     async dispose() {
       await server.stop()
+      for (const stopReplica of stopReplicas) await stopReplica('SIGTERM')
       await database.end()
       await dropDatabase(databaseUrl)
       await rm(temporaryDirectory, { recursive: true })
