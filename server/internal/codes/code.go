@@ -2,9 +2,12 @@ package codes
 
 import (
 	"fmt"
+	"slices"
 
 	"gorm.io/gorm"
 )
+
+const maxFilterValueCount = 5000
 
 // Code holds the editable values of a code of any type. The fields of other types are zero.
 type Code struct {
@@ -42,17 +45,27 @@ func (t table) listColumns() []string {
 	return append([]string{"stored.id", t.numberColumn + " AS number", t.nameColumn + " AS name", "stored.is_open"}, t.otherColumns...)
 }
 
-// loadCodes returns at least the firm's codes that have one of numbers. For a long list it reads
-// all of them, which needs no parameter per number.
+// loadCodes returns at least the firm's codes that have one of numbers, ignoring leading zeros.
 func loadCodes(db *gorm.DB, firmID string, codeType Type, numbers []string) ([]*Code, error) {
+	unpaddedNumbers := make([]string, len(numbers))
+	for index, number := range numbers {
+		unpaddedNumbers[index] = trimLeadingZeros(number)
+	}
 	table := tableByType[codeType]
 	query := table.selectRows(db, firmID).Select(table.listColumns())
-	if len(numbers) <= upsertBatchSize {
-		query = query.Where(table.numberColumn+" IN ?", numbers)
-	}
 	var codes []*Code
-	if err := query.Find(&codes).Error; err != nil {
+	if err := narrowQuery(query, "ltrim("+table.numberColumn+", '0')", unpaddedNumbers).Find(&codes).Error; err != nil {
 		return nil, fmt.Errorf("load %s of firm %s: %w", codeType, firmID, err)
 	}
 	return codes, nil
+}
+
+// narrowQuery keeps the rows in which sqlExpression has one of values. For a long list it keeps all
+// rows, which needs no parameter per value.
+func narrowQuery(query *gorm.DB, sqlExpression string, values []string) *gorm.DB {
+	distinctValues := slices.Compact(slices.Sorted(slices.Values(values)))
+	if len(distinctValues) > maxFilterValueCount {
+		return query
+	}
+	return query.Where(sqlExpression+" IN ?", distinctValues)
 }

@@ -3,6 +3,7 @@ package codes
 import (
 	"cmp"
 	"fmt"
+	"maps"
 	"reflect"
 	"slices"
 
@@ -38,6 +39,9 @@ func buildPlan(db *gorm.DB, batch Batch) (*plan, error) {
 	if batch.Type == TypeMatters {
 		p.errors = append(p.errors, p.clients.addMatters(inputs)...)
 	}
+	if batch.FileName != "" {
+		p.checkLeadingZeros(inputs)
+	}
 	for _, input := range inputs {
 		p.addInput(input)
 	}
@@ -56,6 +60,7 @@ func (p *plan) loadStoredCodes(db *gorm.DB, inputs []*Input) (err error) {
 		if p.taskIDByCode, err = LoadIDs[Task](db, p.batch.FirmID, "code"); err != nil {
 			return err
 		}
+		db = narrowQuery(db, "client_id", slices.Collect(maps.Keys(p.clients.numberByID)))
 	}
 	storedCodes, err := loadCodes(db, p.batch.FirmID, p.batch.Type, numbers)
 	p.storedByKey = make(map[codeKey]*Code, len(storedCodes))

@@ -1,0 +1,50 @@
+package imports_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tenths/server/internal/codes"
+)
+
+const shortHeader = "Client Number,Client Name,Matter Number,Matter Name\n"
+
+func TestANumberThatLostItsLeadingZerosIsRefused(t *testing.T) {
+	const advice = ". Has a spreadsheet removed the leading zeros? Restore them and save the column as text."
+	cases := map[string]struct {
+		codeType        codes.Type
+		content         string
+		expectedField   codes.Field
+		expectedMessage string
+	}{
+		"matter": {
+			codes.TypeMatters, shortHeader + "00412,Birch,17,Appeal\n",
+			codes.FieldNumber, "The firm already has this matter as 00412-0017" + advice,
+		},
+		"client of a matter": {
+			codes.TypeMatters, shortHeader + "412,Birch,17,Appeal\n",
+			codes.FieldClientNumber, "The firm already has this client as 00412" + advice,
+		},
+		"client": {
+			codes.TypeClients, "Number,Name\n412,Birch\n",
+			codes.FieldNumber, "The firm already has this client as 00412" + advice,
+		},
+	}
+	h := newHarness(t)
+	require.Empty(t, h.importFile(t, codes.TypeMatters, shortHeader+"00412,Birch,0017,Appeal\n").Errors)
+	for name, testCase := range cases {
+		t.Run(name, func(t *testing.T) {
+			report := h.importFile(t, testCase.codeType, testCase.content)
+
+			assert.Equal(t, codes.InputErrors{{RowNumber: 2, Field: testCase.expectedField, Message: testCase.expectedMessage}}, report.Errors)
+		})
+	}
+}
+
+func TestAnUnpaddedNumberWithAnotherNameIsANewCode(t *testing.T) {
+	report := newHarness(t).importFile(t, codes.TypeMatters, shortHeader+"10234,,17,Appeal\n")
+
+	assert.Equal(t, codes.Result{CreatedCount: 1}, report.Result)
+}
