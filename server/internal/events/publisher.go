@@ -8,7 +8,10 @@ import (
 	"gorm.io/gorm"
 )
 
-const notifyTimeout = 5 * time.Second
+const (
+	notifyTimeout    = 5 * time.Second
+	notifyRetryDelay = time.Second
+)
 
 // Publisher sends events in the background. Events that arrive during one NOTIFY share the next,
 // so requests do not wait for its lock.
@@ -42,10 +45,17 @@ func (p *Publisher) Run(ctx context.Context) {
 }
 
 // SendPending sends the queued events and waits. A one-shot command calls it instead of Run.
+// After a failure, such as a long wait for a connection, the events return to the queue.
 func (p *Publisher) SendPending(ctx context.Context) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), notifyTimeout)
 	defer cancel()
-	if err := Notify(ctx, p.db, p.pending.takeItems()...); err != nil {
+	events := p.pending.takeItems()
+	if err := Notify(ctx, p.db, events...); err != nil {
 		p.logger.WarnContext(ctx, "events were not published", "error", err)
+		time.AfterFunc(notifyRetryDelay, func() {
+			for _, event := range events {
+				p.Publish(event)
+			}
+		})
 	}
 }
