@@ -20,7 +20,7 @@ func newSetSSOCommand() *cobra.Command {
 		Use:   "set-sso",
 		Short: "Connect a firm to its OpenID Connect provider",
 		Long: "Sets a firm's identity provider, or replaces its client secret. It requires PUBLIC_URL and TOKEN_SECRET.\n" +
-			"Register PUBLIC_URL" + sso.CallbackPath + " with the provider as the redirect URI.",
+			"Register PUBLIC_URL" + sso.CallbackPath + "/FIRM with the provider as the redirect URI.",
 		Args: cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			// The secret is not an argument, because other users of the host can read arguments.
@@ -52,7 +52,7 @@ func setProvider(command *cobra.Command, operation operation, registration sso.R
 		return err
 	}
 	command.Printf("%s now offers single sign-on through %s.\nRedirect URI: %s\n",
-		operation.author.FirmID, registration.Issuer, publicURL.JoinPath(sso.CallbackPath))
+		operation.author.FirmID, registration.Issuer, sso.BuildRedirectURI(publicURL, operation.author.FirmID))
 	return nil
 }
 

@@ -30,7 +30,7 @@ var signInRows = []matrixRow{
 		return buildPost("/console/sso", url.Values{"firm": {s.Firm.ID}})(t, s)
 	}, http.StatusSeeOther},
 	// The callback's credential is its attempt. The tests of package sso cover each refusal.
-	{"GET /auth/sso/callback", publicPolicy, func(t *testing.T, s session) testserver.Request {
+	{"GET /auth/sso/callback/:firm", publicPolicy, func(t *testing.T, s session) testserver.Request {
 		provider := s.server.StartProvider(t, s.Firm.ID)
 		redirect := s.server.SendRequest(t, testserver.Request{Path: testserver.BuildSSOPath(s.Firm.ID)})
 		return testserver.BuildSSOCallback(t, provider, redirect, testoidc.Claims{"sub": "1", "email": s.User.Email, "email_verified": true})

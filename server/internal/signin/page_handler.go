@@ -55,7 +55,7 @@ func (h PageHandler) RegisterRoutes(routes gin.IRoutes) {
 	routes.GET(appSSOPath, h.withRequest(h.startAppSSO))
 	routes.GET(console.SSOPath, showConsoleSSO)
 	routes.POST(console.SSOPath, console.ParseForm, h.startConsoleSSO)
-	routes.GET(sso.CallbackPath, h.finishSSO)
+	routes.GET(sso.CallbackPath+"/:firm", h.finishSSO)
 }
 
 // withRequest calls next only for a valid authorization request to a licensed firm.

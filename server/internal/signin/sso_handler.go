@@ -69,7 +69,7 @@ func (h PageHandler) finishSSO(c *gin.Context) {
 		renderSSOError(c, err, "")
 		return
 	}
-	user, err := h.SSO.FinishAttempt(c.Request.Context(), attempt, c.Request.URL.Query())
+	user, err := h.SSO.FinishAttempt(c.Request.Context(), attempt, c.Param("firm"), c.Request.URL.Query())
 	if err == nil {
 		err = h.startSession(c, user, attempt)
 	}

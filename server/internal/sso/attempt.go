@@ -64,7 +64,12 @@ func (s *Service) DecryptAttempt(encryptedAttempt string) (Attempt, error) {
 }
 
 // FinishAttempt returns the active user whom the provider's callback parameters identify.
-func (s *Service) FinishAttempt(ctx context.Context, attempt Attempt, callback url.Values) (users.User, error) {
+// callbackFirmID is the firm whose redirect URI received them.
+func (s *Service) FinishAttempt(ctx context.Context, attempt Attempt, callbackFirmID string, callback url.Values) (users.User, error) {
+	// The code of one firm's provider must not be sent to another firm's token endpoint.
+	if callbackFirmID != attempt.FirmID {
+		return users.User{}, ErrInvalidAttempt
+	}
 	if callback.Get("state") != attempt.State || !s.clock.Now().Before(attempt.ExpiresAt) {
 		return users.User{}, ErrInvalidAttempt
 	}
@@ -75,7 +80,7 @@ func (s *Service) FinishAttempt(ctx context.Context, attempt Attempt, callback u
 	if err != nil {
 		return users.User{}, err
 	}
-	// RFC 9207: firms share the callback, so one provider's code must not be sent to another.
+	// RFC 9207. Not every provider sends this parameter.
 	if callback.Has("iss") && callback.Get("iss") != client.issuer {
 		return users.User{}, ErrInvalidAttempt
 	}

@@ -53,6 +53,22 @@ func TestRefusesACallbackThatDoesNotMatchTheAttempt(t *testing.T) {
 	}
 }
 
+func TestRefusesAResponseAtAnotherFirmsRedirectURI(t *testing.T) {
+	h := newHarness(t)
+	otherFirmID := fixtures.CreateFirm(t, h.DB).ID
+	otherProvider := h.StartProvider(t, otherFirmID)
+	otherRedirect := h.SendRequest(t, testserver.Request{Path: testserver.BuildSSOPath(otherFirmID)})
+	// This firm's provider forwards the browser, with this attempt's state, to the other firm's provider.
+	redirect := h.startAttempt()
+	state := parseLocation(t, redirect).Query().Get("state")
+	redirect.Header.Set("Location", setParameter(t, otherRedirect.Header.Get("Location"), "state", state))
+
+	response := h.SendRequest(t, testserver.BuildSSOCallback(t, otherProvider, redirect, nil))
+
+	assertRefused(t, response, expiredTitle)
+	assert.NotContains(t, h.StopAndReadLog(t), "token endpoint")
+}
+
 func TestRefusesARepeatedCallback(t *testing.T) {
 	h := newHarness(t)
 	callback := h.buildCallback(h.startAttempt(), nil)

@@ -3,6 +3,7 @@ package sso
 import (
 	"context"
 	"errors"
+	"strings"
 
 	"gorm.io/gorm"
 
@@ -32,6 +33,11 @@ func (s *Service) bindSubject(ctx context.Context, firmID string, claims identit
 	user, err := users.GetUserByEmail(ctx, s.db, firmID, claims.Email)
 	if err != nil {
 		return users.User{}, err
+	}
+	// The lookup lowercases the email, which also maps U+212A to k and U+0130 to i. An address with
+	// those characters belongs to someone else.
+	if strings.ToUpper(claims.Email) != strings.ToUpper(user.Email) { //nolint:staticcheck // EqualFold equates U+212A with k.
+		return users.User{}, ErrNoAccount
 	}
 	author := changes.Author{FirmID: firmID, Actor: audit.Actor{UserID: &user.ID}}
 	return user, s.committer.CommitChange(ctx, author, func(tx *gorm.DB, _ firms.Firm) (*changes.Change, error) {

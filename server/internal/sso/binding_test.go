@@ -33,6 +33,20 @@ func TestMatchesTheEmailInAnyLetterCase(t *testing.T) {
 	h.requireSignedIn(h.signIn(testoidc.Claims{"email": strings.ToUpper(h.user.Email)}))
 }
 
+func TestRefusesAnEmailThatOnlyLowercasesToAUsersEmail(t *testing.T) {
+	for name, email := range map[string]string{
+		"Kelvin sign":      "\u212aate@firm.example",
+		"dotted capital I": "kate@f\u0130rm.example",
+	} {
+		t.Run(name, func(t *testing.T) {
+			h := newHarness(t)
+			h.updateUser("email", "kate@firm.example")
+
+			assertRefused(t, h.signIn(testoidc.Claims{"email": email}), noAccountTitle)
+		})
+	}
+}
+
 func TestDoesNotBindAnUnverifiedEmail(t *testing.T) {
 	h := newHarness(t)
 	expectedRows := testdb.DumpRows(t, h.DB)

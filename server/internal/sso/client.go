@@ -49,7 +49,7 @@ func (s *Service) loadClient(ctx context.Context, firmID string) (*client, error
 			ClientID:     stored.ClientID,
 			ClientSecret: string(clientSecret),
 			Endpoint:     provider.Endpoint(),
-			RedirectURL:  s.redirectURI,
+			RedirectURL:  BuildRedirectURI(s.publicURL, firmID),
 			Scopes:       []string{oidc.ScopeOpenID, "email"},
 		},
 		verifier: provider.Verifier(&oidc.Config{ClientID: stored.ClientID, Now: s.clock.Now}),

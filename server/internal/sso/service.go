@@ -15,8 +15,14 @@ import (
 	"tenths/server/internal/clock"
 )
 
-// CallbackPath is the path of the redirect URI that every firm registers with its provider.
+// CallbackPath is the parent path of every firm's redirect URI.
 const CallbackPath = "/auth/sso/callback"
+
+// BuildRedirectURI returns the address that a firm registers with its provider. Each firm has its
+// own, so that a callback shows which provider sent it (RFC 9700, section 4.4).
+func BuildRedirectURI(publicURL url.URL, firmID string) string {
+	return publicURL.JoinPath(CallbackPath, firmID).String()
+}
 
 const requestTimeout = 10 * time.Second
 
@@ -55,7 +61,7 @@ type Service struct {
 	db          *gorm.DB
 	clock       clock.Clock
 	committer   *changes.Committer
-	redirectURI string
+	publicURL   url.URL
 	secrets     encrypter
 	attempts    encrypter
 	httpClient  *http.Client
@@ -68,7 +74,7 @@ func NewService(config Config) *Service {
 		db:          config.DB,
 		clock:       config.Clock,
 		committer:   config.Committer,
-		redirectURI: config.PublicURL.JoinPath(CallbackPath).String(),
+		publicURL:   config.PublicURL,
 		secrets:     encrypter{config.TokenSecret, "sso client secret"},
 		attempts:    encrypter{config.TokenSecret, "sso attempt"},
 		httpClient:  &http.Client{Transport: config.Transport, Timeout: requestTimeout},
