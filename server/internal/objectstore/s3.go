@@ -16,7 +16,7 @@ import (
 	awshttp "github.com/aws/aws-sdk-go-v2/aws/transport/http"
 	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
-	"github.com/aws/aws-sdk-go-v2/service/s3/types"
+	"github.com/aws/smithy-go"
 
 	"tenths/server/internal/config"
 )
@@ -69,7 +69,7 @@ func (s *S3) PutObject(ctx context.Context, key, contentType string, body io.Rea
 // OpenObject returns the content of key, or an error that wraps fs.ErrNotExist.
 func (s *S3) OpenObject(ctx context.Context, key string) (io.ReadCloser, error) {
 	output, err := s.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &s.bucket, Key: &key})
-	if _, isMissing := errors.AsType[*types.NoSuchKey](err); isMissing {
+	if isMissingKey(err) {
 		err = fs.ErrNotExist
 	}
 	if err != nil {
@@ -80,8 +80,15 @@ func (s *S3) OpenObject(ctx context.Context, key string) (io.ReadCloser, error) 
 
 // DeleteObject deletes key, if it exists.
 func (s *S3) DeleteObject(ctx context.Context, key string) error {
-	if _, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &s.bucket, Key: &key}); err != nil {
+	_, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &s.bucket, Key: &key})
+	// AWS answers 204 for a missing key, but Google Cloud Storage answers NoSuchKey.
+	if err != nil && !isMissingKey(err) {
 		return fmt.Errorf("delete object %s: %w", key, err)
 	}
 	return nil
+}
+
+func isMissingKey(err error) bool {
+	apiError, ok := errors.AsType[smithy.APIError](err)
+	return ok && apiError.ErrorCode() == "NoSuchKey"
 }
