@@ -110,6 +110,10 @@ func (s *TokenService) RevokeToken(ctx context.Context, principal Principal) err
 // RevokeUserTokens ends every session of user. db may be a transaction; after it commits, the
 // caller publishes events.TopicSessions, which closes the user's WebSockets.
 func RevokeUserTokens(ctx context.Context, db *gorm.DB, user users.User, now time.Time) error {
+	// An unused code could be exchanged for a new session after the revocation.
+	if err := db.WithContext(ctx).Exec("DELETE FROM sign_in_codes WHERE user_id = ?", user.ID).Error; err != nil {
+		return fmt.Errorf("delete sign-in codes of user %s: %w", user.ID, err)
+	}
 	if err := selectUnrevokedTokens(ctx, db, user).Update("revoked_at", now).Error; err != nil {
 		return fmt.Errorf("revoke session tokens of user %s: %w", user.ID, err)
 	}

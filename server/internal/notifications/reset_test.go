@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tenths/server/api"
 	"tenths/server/internal/fixtures"
 	"tenths/server/internal/testserver"
 	"tenths/server/internal/users"
@@ -59,6 +60,16 @@ func TestAResetRevokesTokensOnlyOnceTheLinkIsUsed(t *testing.T) {
 	h.setPassword(t, linkPath)
 
 	assert.Equal(t, http.StatusUnauthorized, h.SendRequest(t, request).Status)
+}
+
+func TestAResetInvalidatesACodeObtainedWithTheOldPassword(t *testing.T) {
+	h := newHarness(t)
+	h.User = fixtures.CreateUser(t, h.DB, h.Firm.ID, testserver.WithPassword(t))
+	code := h.RequestSignInCode(t, h.User)
+
+	h.setPassword(t, h.receiveResetLink(t))
+
+	h.SendRequest(t, testserver.BuildTokenRequest(code)).RequireError(t, http.StatusBadRequest, api.ErrorReasonInvalidGrant)
 }
 
 func TestAResetLinkWorksOnce(t *testing.T) {
