@@ -10,7 +10,9 @@ import (
 	netmail "net/mail"
 	"net/url"
 	"strconv"
+	"strings"
 
+	"github.com/google/uuid"
 	gomail "github.com/wneessen/go-mail"
 )
 
@@ -104,6 +106,9 @@ func (s *SMTPSender) encodeMessage(message Message) (*gomail.Msg, error) {
 	encoded.FromMailAddress(s.from)
 	encoded.ToMailAddress(&netmail.Address{Name: message.RecipientName, Address: message.RecipientAddress})
 	encoded.Subject(message.Subject)
+	// The default ends in the worker's host name, which is private and often not a domain name.
+	senderDomain := s.from.Address[strings.LastIndex(s.from.Address, "@")+1:]
+	encoded.SetMessageIDWithValue(uuid.NewString() + "@" + senderDomain)
 	// RFC 3834: suppresses out-of-office replies.
 	encoded.SetGenHeader("Auto-Submitted", "auto-generated")
 	encoded.SetBodyString(gomail.TypeTextPlain, text)

@@ -45,6 +45,14 @@ func TestKeepsANameWithPunctuationAndLineBreaksInOneHeader(t *testing.T) {
 	assert.Empty(t, header.Get("Bcc"))
 }
 
+func TestTheMessageIDEndsInTheSendersDomain(t *testing.T) {
+	server := testsmtp.Start(t, testsmtp.StartTLS)
+
+	require.NoError(t, server.NewSender(t).SendMessage(t.Context(), buildMessage()))
+
+	assert.Regexp(t, `^<[^@]+@firm\.example>$`, server.GetOnlyMessage(t).Header.Get("Message-ID"))
+}
+
 func TestSendsNothingToAServerWithoutTLS(t *testing.T) {
 	server := testsmtp.Start(t, testsmtp.NoTLS)
 
