@@ -73,6 +73,9 @@ func LoadServer() (Server, error) {
 	if err != nil {
 		return Server{}, err
 	}
+	for index, proxy := range server.TLSProxies {
+		server.TLSProxies[index] = strings.TrimSpace(proxy)
+	}
 	return server, errors.Join(validateTokenSecret(server.TokenSecret), server.validateTLS(),
 		server.ObjectStore.validateVariables(), server.Public.validateURL())
 }

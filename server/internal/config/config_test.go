@@ -45,6 +45,13 @@ func TestNamedProxiesReplaceTheCertificate(t *testing.T) {
 	assert.Equal(t, []string{"192.0.2.0/24", "::1"}, server.TLSProxies)
 }
 
+func TestSpacesBetweenProxiesAreIgnored(t *testing.T) {
+	server, err := loadServer(t, environment{"TLS_PROXIES": "192.0.2.0/24, ::1"})
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"192.0.2.0/24", "::1"}, server.TLSProxies)
+}
+
 func TestUnsafeConfigurationIsRefusedByVariableName(t *testing.T) {
 	cases := map[string]struct {
 		overrides        environment
