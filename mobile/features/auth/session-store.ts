@@ -84,8 +84,9 @@ export function createSessionStore(services: Services): SessionStore {
       }),
     signOut: () =>
       changeSession(async (state) => {
-        await devicePolicy.removeAdmin().catch(crashReporter.recordError)
         if (state.status === 'signedIn') await endSession(state)
+        // The administrator enforces the firm's policy, so it stays for as long as the data does.
+        await devicePolicy.removeAdmin().catch(crashReporter.recordError)
       }),
   }
 }

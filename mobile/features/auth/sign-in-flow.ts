@@ -116,8 +116,13 @@ export function isSignInPending({ status }: SignInState): boolean {
 
 function wouldDiscardWork(current: SessionState, session: Session): boolean {
   if (current.status !== 'signedIn' || isSameUser(current.account, session)) return false
-  const status = current.account.syncEngine.status.getSnapshot()
-  return listUnsyncedWork(status, listUnsentReceipts(current.account).length).length > 0
+  const { account } = current
+  const work = listUnsyncedWork({
+    status: account.syncEngine.status.getSnapshot(),
+    unsentReceiptCount: listUnsentReceipts(account).length,
+    unsavedFormCount: account.unsavedFormStore.listForms().length,
+  })
+  return work.length > 0
 }
 
 function classifyError(error: unknown): SignInFailure {

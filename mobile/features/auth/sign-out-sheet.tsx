@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { useToast } from '@/components/ui/toast'
-import { useSyncStatus, useTimers } from '@/features/account/account-hooks'
-import { useUnsentReceipts } from '@/features/receipts/use-unsent-receipts'
+import { useTimers } from '@/features/account/account-hooks'
 import { useServices } from '@/services/services-context'
 import { useAuth } from './session-context'
-import { listUnsyncedWork } from './unsynced-work'
 import { UnsyncedWorkList } from './unsynced-work-list'
+import { useUnsyncedWork } from './use-unsynced-work'
 
 interface SignOutSheetProps {
   isOpen: boolean
@@ -20,7 +19,7 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactEleme
   const { crashReporter } = useServices()
   const { sessionStore } = useAuth()
   const showToast = useToast()
-  const work = listUnsyncedWork(useSyncStatus(), useUnsentReceipts().length)
+  const work = useUnsyncedWork()
   const timerCount = useTimers().length
   const [isSigningOut, setIsSigningOut] = useState(false)
   const variant = work.length > 0 ? 'unsynced' : 'synced'

@@ -1,12 +1,28 @@
 import { screen } from '@testing-library/react-native'
 import { http } from 'msw'
+import { convertToTimeValues } from '@/features/editor/form/form-values'
 import { pressButton } from '@/test/app-actions'
-import { buildEdit, buildServerTimeEntry, buildTimer } from '@/test/builders'
+import { buildEdit, buildServerTimeEntry, buildTimeInput, buildTimer } from '@/test/builders'
 import { httpServer, renderApp, type TestApp } from '@/test/render-app'
 
 async function signOut(app: TestApp) {
   await pressButton(app, 'Sign out')
   await pressButton(app, /^(Yes, sign out|Sign out anyway)$/)
+}
+
+function renderManagedPhone() {
+  return renderApp({
+    url: '/settings',
+    prepareServices: ({ devicePolicy }) => devicePolicy.updateResults({ isAdminActive: true }),
+  })
+}
+
+async function interruptSignOut(app: TestApp) {
+  const multiRemove = jest
+    .spyOn(app.services.storage, 'multiRemove')
+    .mockRejectedValue(new Error('I/O error'))
+  await signOut(app)
+  multiRemove.mockRestore()
 }
 
 test('the warning counts unsynced entries, queued releases and timers', async () => {
@@ -26,6 +42,22 @@ test('the warning counts unsynced entries, queued releases and timers', async ()
   expect(screen.getByText('2 unsynced entries')).toBeOnTheScreen()
   expect(screen.getByText('1 queued release')).toBeOnTheScreen()
   expect(screen.getByText('1 unsynced timer')).toBeOnTheScreen()
+})
+
+test('the warning counts unsaved editor input behind the Security check', async () => {
+  const values = convertToTimeValues(buildTimeInput())
+  const app = await renderApp({
+    firm: { requirePin: true },
+    prepareAccount: ({ unsavedFormStore }) =>
+      unsavedFormStore.saveForm({
+        base: { values, version: null },
+        values: { ...values, narrative: 'Review lease' },
+      }),
+  })
+
+  await pressButton(app, 'Sign out')
+
+  expect(screen.getByText('1 entry with unsaved changes')).toBeOnTheScreen()
 })
 
 test('the warning mentions a synced timer that has not been stopped', async () => {
@@ -58,12 +90,26 @@ test('signing out revokes the token', async () => {
 })
 
 test('signing out removes the device administrator', async () => {
-  const app = await renderApp({
-    url: '/settings',
-    prepareServices: ({ devicePolicy }) => devicePolicy.updateResults({ isAdminActive: true }),
-  })
+  const app = await renderManagedPhone()
 
   await signOut(app)
+
+  expect(await app.services.devicePolicy.isAdminActive()).toBe(false)
+})
+
+test('the device administrator stays while the data is on the phone', async () => {
+  const app = await renderManagedPhone()
+
+  await interruptSignOut(app)
+
+  expect(await app.services.devicePolicy.isAdminActive()).toBe(true)
+})
+
+test('the launch that finishes a sign-out removes the device administrator', async () => {
+  const app = await renderManagedPhone()
+  await interruptSignOut(app)
+
+  await app.relaunch()
 
   expect(await app.services.devicePolicy.isAdminActive()).toBe(false)
 })
@@ -87,11 +133,7 @@ test('a sync in flight writes nothing after sign-out', async () => {
 
 test('the next launch finishes an interrupted sign-out', async () => {
   const app = await renderApp({ url: '/settings', entries: [buildServerTimeEntry()] })
-  const multiRemove = jest
-    .spyOn(app.services.storage, 'multiRemove')
-    .mockRejectedValue(new Error('I/O error'))
-  await signOut(app)
-  multiRemove.mockRestore()
+  await interruptSignOut(app)
 
   await app.relaunch()
 

@@ -12,7 +12,7 @@ import {
 // The secure store and AsyncStorage cannot be written atomically. The order of the writes here
 // ensures that a kill at any point never pairs one user's data with another user's token.
 
-type SessionServices = Pick<Services, 'storage' | 'tokenStore' | 'crashReporter'>
+type SessionServices = Pick<Services, 'storage' | 'tokenStore' | 'devicePolicy' | 'crashReporter'>
 
 export interface StoredSession {
   firm: ConnectedFirm | null
@@ -29,6 +29,7 @@ export async function restoreSession(services: SessionServices): Promise<StoredS
   }
   if (record.isSigningOut) {
     await clearSession(services, record.firm, record.user)
+    await services.devicePolicy.removeAdmin().catch(services.crashReporter.recordError)
     return { firm: null, user: null, token: null }
   }
   return { firm: record.firm, user: record.user, token: await readToken(services) }

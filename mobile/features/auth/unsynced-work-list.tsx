@@ -6,6 +6,7 @@ import type { UnsyncedWork } from './unsynced-work'
 
 const ICONS = {
   entries: 'document-text-outline',
+  forms: 'create-outline',
   releases: 'paper-plane-outline',
   receipts: 'receipt-outline',
   timers: 'stopwatch-outline',

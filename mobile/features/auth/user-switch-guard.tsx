@@ -4,11 +4,9 @@ import { Intro } from '@/components/layout/intro'
 import { Screen } from '@/components/layout/screen'
 import { Button } from '@/components/ui/button'
 import { IconTile } from '@/components/ui/icon-tile'
-import { useSyncStatus } from '@/features/account/account-hooks'
-import { useUnsentReceipts } from '@/features/receipts/use-unsent-receipts'
 import { useAuth, useSignInState } from './session-context'
-import { listUnsyncedWork } from './unsynced-work'
 import { UnsyncedWorkList } from './unsynced-work-list'
+import { useUnsyncedWork } from './use-unsynced-work'
 
 interface UserSwitchGuardProps {
   userName: string
@@ -41,7 +39,7 @@ function UserSwitchScreen({
 }: UserSwitchScreenProps): ReactElement {
   const { t } = useTranslation('auth')
   const { signInFlow } = useAuth()
-  const work = listUnsyncedWork(useSyncStatus(), useUnsentReceipts().length)
+  const work = useUnsyncedWork()
 
   return (
     <Screen
