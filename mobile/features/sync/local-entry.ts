@@ -25,7 +25,7 @@ export type EntryVersion = EntryInput & { labels: CodeLabels }
 export interface EntryConflict {
   kind: ConflictKind
   /** Null if the entry was deleted on this phone. */
-  phoneVersion: EntryVersion | null
+  phoneVersion: (EntryVersion & { baseVersion: number }) | null
   /** Null if the server has no such entry, or only its tombstone. */
   serverVersion: Entry | null
   /** Whether the entry had been released before the server was restored from a backup. */
@@ -105,9 +105,10 @@ export function deriveLocalEntry(record: EntryRecord): LocalEntry | undefined {
 }
 
 function describeConflict(record: EntryRecord, change: EntryChange): EntryConflict {
+  const { action, entry, labels, baseVersion } = change
   return {
     kind: getConflictKind(record),
-    phoneVersion: change.action === 'delete' ? null : { ...change.entry, labels: change.labels },
+    phoneVersion: action === 'delete' ? null : { ...entry, labels, baseVersion },
     serverVersion: record.serverRow && !record.serverRow.isDeleted ? record.serverRow : null,
     wasReleased: record.conflictReason === 'server_restored_after_release',
   }

@@ -38,7 +38,24 @@ describe('two versions of a draft', () => {
   test('warns of double counting if the other version has fewer hours', async () => {
     await renderConflict({ durationMinutes: 30 })
 
-    expect(screen.getByText(/counts that time twice/)).toBeOnTheScreen()
+    expect(screen.getByText(/could count 0\.5 h twice/)).toBeOnTheScreen()
+  })
+
+  test("lists the newer entries of the day that can hold the other version's missing hours", async () => {
+    await renderApp({
+      url: CONFLICT_URL,
+      entries: [buildServerTimeEntry({ narrative: 'Earlier work' }), ORIGINAL],
+      async prepareAccount({ entryStore, syncEngine }, server) {
+        const baseVersion = entryStore.getEntry(ORIGINAL.id)?.baseVersion
+        await entryStore.saveEntry(buildEdit({ id: ORIGINAL.id }, baseVersion))
+        const part = buildServerTimeEntry({ durationMinutes: 24, narrative: 'Call with client' })
+        server.putEntries([{ ...ORIGINAL, durationMinutes: 36 }, part])
+        await syncEngine.requestSync()
+      },
+    })
+
+    expect(screen.getByText('Call with client')).toBeOnTheScreen()
+    expect(screen.queryByText('Earlier work')).not.toBeOnTheScreen()
   })
 
   test('selects neither until the user does', async () => {

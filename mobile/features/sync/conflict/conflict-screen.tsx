@@ -9,12 +9,12 @@ import { useAccount } from '@/features/account/account-context'
 import { useEntry, useIsReadOnly } from '@/features/account/account-hooks'
 import { useExclusiveAction, type ExclusiveAction } from '@/features/editor/use-exclusive-action'
 import { useFrozenValue } from '@/features/editor/use-frozen-value'
-import { getEntryMinutes } from '@/features/rules/day-totals'
 import { useGoBack } from '@/lib/use-go-back'
 import type { EntryConflict, LocalEntry } from '../local-entry'
 import { ChoiceFooter, OfferFooter } from './conflict-footers'
 import { ConflictSummary } from './conflict-summary'
 import { SplitDraftList } from './split-draft-list'
+import { SplitElsewhereWarning } from './split-elsewhere-warning'
 import { useRoundedConflict } from './use-rounded-conflict'
 import { VersionList, type Side } from './version-list'
 
@@ -74,7 +74,7 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
       {conflict.wasReleased && (
         <Banner tone="warning" title={t('wasReleased.title')} message={t('wasReleased.message')} />
       )}
-      {hasFewerHoursElsewhere(conflict) && <Banner tone="warning" message={t('fewerHours')} />}
+      <SplitElsewhereWarning conflict={conflict} />
       <SplitDraftList entryId={entry.id} />
       <VersionList
         conflict={conflict}
@@ -83,13 +83,6 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
       />
     </Screen>
   )
-}
-
-/** The server's version does not say whether its other hours were split into new drafts. */
-function hasFewerHoursElsewhere({ kind, phoneVersion, serverVersion }: EntryConflict): boolean {
-  const isEditConflict = kind === 'edited_elsewhere' || kind === 'released_elsewhere'
-  if (!isEditConflict || !phoneVersion || !serverVersion) return false
-  return getEntryMinutes(serverVersion) < getEntryMinutes(phoneVersion)
 }
 
 function SettledConflict(): ReactElement {

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ListGroup } from '@/components/data/list-group'
-import { ListRow } from '@/components/data/list-row'
 import { Banner } from '@/components/ui/banner'
 import { useAccount } from '@/features/account/account-context'
 import { useEntries } from '@/features/account/account-hooks'
-import { useEntryDisplay } from '@/features/entries/row/use-entry-display'
-import type { LocalEntry } from '../local-entry'
+import { EntrySummaryList } from './entry-summary-list'
 
 /** The drafts split from `entryId`, which are kept or discarded with the phone's version of it. */
 export function SplitDraftList({ entryId }: { entryId: string }): ReactElement | null {
@@ -23,16 +20,7 @@ export function SplitDraftList({ entryId }: { entryId: string }): ReactElement |
         title={t('split.title')}
         message={t('split.message', { count: drafts.length })}
       />
-      <ListGroup>
-        {drafts.map((draft) => (
-          <SplitDraftRow key={draft.id} draft={draft} />
-        ))}
-      </ListGroup>
+      <EntrySummaryList entries={drafts} />
     </>
   )
-}
-
-function SplitDraftRow({ draft }: { draft: LocalEntry }): ReactElement {
-  const { title, text, value } = useEntryDisplay(draft)
-  return <ListRow title={title} subtitle={text} value={value} />
 }

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/ui/banner'
+import { useEntries } from '@/features/account/account-hooks'
+import { getEntryMinutes } from '@/features/rules/day-totals'
+import { formatHours } from '@/features/rules/hours'
+import type { EntryConflict } from '../local-entry'
+import { EntrySummaryList } from './entry-summary-list'
+
+interface SplitElsewhereWarningProps {
+  conflict: EntryConflict
+}
+
+/**
+ * Warns if the server's version has fewer hours. An entry does not name the one that it was split
+ * from, so this lists the time entries of that date that the server has stored since the edit began.
+ */
+export function SplitElsewhereWarning(props: SplitElsewhereWarningProps): ReactElement | null {
+  const { t } = useTranslation('sync')
+  const entries = useEntries()
+  const { kind, phoneVersion, serverVersion } = props.conflict
+  const isEditConflict = kind === 'edited_elsewhere' || kind === 'released_elsewhere'
+  if (!isEditConflict || !phoneVersion || !serverVersion) return null
+
+  const missingMinutes = getEntryMinutes(phoneVersion) - getEntryMinutes(serverVersion)
+  if (missingMinutes <= 0) return null
+
+  const possibleParts = entries
+    .filter(({ kind, date }) => kind === 'time' && date === serverVersion.date)
+    .filter(
+      ({ id, baseVersion }) => id !== serverVersion.id && baseVersion > phoneVersion.baseVersion,
+    )
+
+  return (
+    <>
+      <Banner
+        tone="warning"
+        icon="git-branch-outline"
+        title={t('splitElsewhere.title', { hours: formatHours(missingMinutes) })}
+        message={t('splitElsewhere.message', { count: possibleParts.length })}
+      />
+      {possibleParts.length > 0 && <EntrySummaryList entries={possibleParts} />}
+    </>
+  )
+}
