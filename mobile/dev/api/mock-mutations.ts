@@ -94,9 +94,7 @@ function writeTimer(state: MockState, data: UserData, mutation: TimerMutation): 
   const { baseVersion, timer } = mutation
   const stored = data.timers.get(timer.id)
   if (stored?.state === 'stopped') return { reason: 'already_stopped' }
-  if (stored && stored.version !== baseVersion && stored.updatedAt >= timer.updatedAt) {
-    return { reason: 'version_mismatch' }
-  }
+  if (stored && stored.version !== baseVersion) return { reason: 'version_mismatch' }
 
   data.changeCounter += 1
   const labels = findLabels(state.codes, timer)

@@ -1,14 +1,15 @@
+import { findTimeBeyondStop, type TimerStop } from './additional-time'
 import type { EntryRecord } from './entry-record'
 import { findRecordForTimer } from './entry-store'
 import type { SyncContext } from './sync-context'
 import {
+  appendAdditionalTime,
   applyTimerEdit,
   deriveActiveTimer,
   type AdditionalTime,
   type LocalTimer,
   type TimerRecord,
 } from './timer-record'
-import { findAdditionalTime, type TimerStop } from './timer-results'
 
 type StopContext = Pick<SyncContext, 'timerRecords' | 'entryRecords' | 'clock' | 'createId'>
 
@@ -17,7 +18,7 @@ type StopContext = Pick<SyncContext, 'timerRecords' | 'entryRecords' | 'clock' |
  * this phone or another is interrupted between the two writes of Stop.
  */
 export async function finishStops(context: StopContext): Promise<void> {
-  const { timerRecords, entryRecords, createId } = context
+  const { timerRecords, entryRecords, clock, createId } = context
 
   function finishStop(record: TimerRecord | undefined): TimerRecord | undefined {
     const timer = record && deriveActiveTimer(record)
@@ -30,10 +31,12 @@ export async function finishStops(context: StopContext): Promise<void> {
 
     const stop = inferStop(timer, entryRecord)
     const stoppedTimer: LocalTimer = { ...timer, ...stop, state: 'stopped', startedAt: null }
-    return {
-      ...applyTimerEdit(record, stoppedTimer, createId()),
-      additionalTime: isStoppedHere ? undefined : findAdditionalTime(record, stop, context),
-    }
+    const stopped = applyTimerEdit(record, stoppedTimer, createId())
+    if (isStoppedHere) return stopped
+
+    // The other phone's stop does not derive from this phone's base, so it overrides no time.
+    const inferred = { ...stopped, baseTimer: undefined, overriddenTime: undefined }
+    return appendAdditionalTime(inferred, findTimeBeyondStop(record, stop, clock()))
   }
 
   await timerRecords.updateRecords(timerRecords.listRecords().map(({ id }) => [id, finishStop]))
@@ -42,15 +45,17 @@ export async function finishStops(context: StopContext): Promise<void> {
 /** Moves each timer's additional time to an entry in conflict, where the user accepts or drops it. */
 export async function offerAdditionalTime(context: SyncContext): Promise<void> {
   const { timerRecords, entryRecords } = context
-  for (const { id, additionalTime } of timerRecords.listRecords()) {
-    if (!additionalTime) continue
-    await entryRecords.updateRecord(
-      additionalTime.entryId,
-      (record) => record ?? createOfferRecord(additionalTime, context),
+  for (const { id, additionalTimes } of timerRecords.listRecords()) {
+    if (!additionalTimes) continue
+    await entryRecords.updateRecords(
+      additionalTimes.map((time) => [
+        time.entryId,
+        (record) => record ?? createOfferRecord(time, context),
+      ]),
     )
     await timerRecords.updateRecord(id, (record) =>
       record?.serverRow || record?.localChange
-        ? { ...record, additionalTime: undefined }
+        ? { ...record, additionalTimes: undefined }
         : undefined,
     )
   }

@@ -44,7 +44,7 @@ export function reconcileEntry(
   return settleRedundantConflict(conflictRecord, createId)
 }
 
-/** A timer that differs is resent with no base version, so the server keeps the later action. */
+/** A timer that differs is resent with no base version, so the later action stands. */
 export function reconcileTimer(
   record: TimerRecord | undefined,
   restoredRow: Timer | undefined,
@@ -54,9 +54,9 @@ export function reconcileTimer(
   // A stop is final in any epoch. The next pull applies it.
   if (restoredRow?.state === 'stopped') return record
 
-  const { id, serverRow, localChange, additionalTime } = record
+  const { id, serverRow, localChange, additionalTimes } = record
   const timer = localChange ? { ...localChange.timer, labels: localChange.labels } : serverRow
-  return { id, additionalTime, localChange: createTimerChange(timer, createId(), 0) }
+  return { id, additionalTimes, localChange: createTimerChange(timer, createId(), 0) }
 }
 
 function hasSameState(left: Entry, right: Entry): boolean {

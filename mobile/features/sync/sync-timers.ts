@@ -9,8 +9,7 @@ export async function syncTimers(context: SyncContext): Promise<void> {
   await pushTimers(context)
   await pullTimers(context)
   await finishStops(context)
-  await offerAdditionalTime(context)
-  await pushTimers(context)
+  await pushTimers(context).finally(() => offerAdditionalTime(context))
 }
 
 function pushTimers(context: SyncContext): Promise<void> {

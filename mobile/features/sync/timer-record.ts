@@ -9,7 +9,7 @@ export interface TimerChange extends TimerMutation {
   labels: CodeLabels
 }
 
-/** Time that this phone recorded on a timer beyond what another phone stopped it at. */
+/** Time that one phone recorded on a timer, and that another phone's action left out. */
 export interface AdditionalTime {
   /** The id of the draft that offers the time to the user. */
   entryId: string
@@ -21,8 +21,12 @@ export interface AdditionalTime {
 export interface TimerRecord extends SyncRecord<Timer, TimerChange> {
   /** The server cannot store `localChange`, so the timer stays on this phone until it is edited. */
   isUnstorable?: boolean
-  /** Stored with the stop in one write, then moved to an entry record. */
-  additionalTime?: AdditionalTime
+  /** The timer at `localChange.baseVersion`. */
+  baseTimer?: TimerInput
+  /** The time that the server's timer loses if `localChange` applies. */
+  overriddenTime?: AdditionalTime
+  /** Stored with the server's answer in one write, then moved to entry records. */
+  additionalTimes?: AdditionalTime[]
 }
 
 const timerInputSchema = z.object({
@@ -49,15 +53,21 @@ const timerChangeSchema = z.object({
   labels: codeLabelsSchema,
 })
 
+const additionalTimeSchema = z.object({
+  entryId: z.string(),
+  seconds: z.number(),
+  timer: localTimerSchema,
+})
+
 export const timerRecordSchema: z.ZodType<TimerRecord> = z.object({
   id: z.string(),
   serverRow: localTimerSchema.extend({ userId: z.string(), version: z.number() }).optional(),
   localChange: timerChangeSchema.optional(),
   sentMutation: timerChangeSchema.optional(),
   isUnstorable: z.boolean().optional(),
-  additionalTime: z
-    .object({ entryId: z.string(), seconds: z.number(), timer: localTimerSchema })
-    .optional(),
+  baseTimer: timerInputSchema.optional(),
+  overriddenTime: additionalTimeSchema.optional(),
+  additionalTimes: z.array(additionalTimeSchema).optional(),
 })
 
 export function createTimerChange(
@@ -76,7 +86,8 @@ export function applyTimerEdit(
 ): TimerRecord {
   const baseVersion = record?.localChange?.baseVersion ?? record?.serverRow?.version ?? 0
   const localChange = createTimerChange(timer, mutationId, baseVersion)
-  return { ...record, id: timer.id, localChange, isUnstorable: undefined }
+  const baseTimer = record?.localChange ? record.baseTimer : record?.serverRow
+  return { ...record, id: timer.id, localChange, baseTimer, isUnstorable: undefined }
 }
 
 /** Returns the timer as this phone knows it, or undefined if it is stopped. */
@@ -85,4 +96,11 @@ export function deriveActiveTimer({ serverRow, localChange }: TimerRecord): Loca
     ? { ...localChange.timer, labels: localChange.labels }
     : serverRow && localTimerSchema.parse(serverRow)
   return timer?.state === 'stopped' ? undefined : timer
+}
+
+export function appendAdditionalTime(
+  record: TimerRecord,
+  time: AdditionalTime | undefined,
+): TimerRecord {
+  return time ? { ...record, additionalTimes: [...(record.additionalTimes ?? []), time] } : record
 }

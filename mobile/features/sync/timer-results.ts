@@ -1,22 +1,11 @@
-import type { Timer, TimerInput, TimerMutationResult } from '@tenths/api-client'
-import { isAfter } from 'date-fns'
-import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
+import type { Timer, TimerMutationResult } from '@tenths/api-client'
+import { findTimeBeyondStop } from './additional-time'
+import { resolveTimerConflict } from './resolve-timer-conflict'
 import type { SyncContext } from './sync-context'
 import { selectNewerRow } from './sync-record'
-import {
-  deriveActiveTimer,
-  type AdditionalTime,
-  type TimerChange,
-  type TimerRecord,
-} from './timer-record'
-
-/** A smaller difference is treated as clock skew between two phones. */
-const MIN_ADDITIONAL_SECONDS = 60
+import { appendAdditionalTime, type TimerChange, type TimerRecord } from './timer-record'
 
 type ResultContext = Pick<SyncContext, 'clock' | 'createId'>
-
-/** When a timer was stopped, and at what elapsed time. */
-export type TimerStop = Pick<TimerInput, 'accumulatedSeconds' | 'updatedAt'>
 
 /** Returns `record` after the server's answer to its `sentMutation`. */
 export function applyTimerResult(
@@ -26,37 +15,53 @@ export function applyTimerResult(
 ): TimerRecord | undefined {
   if (!record?.localChange || record.sentMutation?.mutationId !== result.mutationId) return record
 
-  if (result.timer?.state !== 'stopped') return applyOutcome(record, record.localChange, result)
-
-  // On a retry, the other phone can have stopped the timer after seeing this very mutation.
   const { sentMutation, localChange } = record
-  const knownRecord = result.isApplied
-    ? {
-        ...record,
-        serverRow: { ...result.timer, ...sentMutation.timer },
-        localChange: localChange.mutationId === result.mutationId ? undefined : localChange,
-      }
-    : record
-  return closeRecord(knownRecord, result.timer, context)
-}
+  const answered = { ...record, sentMutation: undefined }
+  const current =
+    result.appliedVersion === undefined
+      ? answered
+      : confirmMutation(answered, sentMutation, result.appliedVersion)
 
-function applyOutcome(
-  record: TimerRecord,
-  localChange: TimerChange,
-  result: TimerMutationResult,
-): TimerRecord | undefined {
-  const serverRow = selectNewerRow(record.serverRow, result.timer)
-  const answered = { ...record, serverRow, sentMutation: undefined }
-  if (localChange.mutationId !== result.mutationId) {
-    const baseVersion = result.appliedVersion ?? localChange.baseVersion
-    return { ...answered, localChange: { ...localChange, baseVersion } }
+  if (result.timer?.state === 'stopped') {
+    // On a retry, the other phone can have stopped the timer after seeing this very mutation.
+    const serverRow = result.isApplied ? { ...result.timer, ...sentMutation.timer } : undefined
+    return closeRecord({ ...current, serverRow }, result.timer, context)
   }
 
-  const isActive = localChange.timer.state !== 'stopped'
-  if (isActive && result.reason === 'unstorable') return { ...answered, isUnstorable: true }
+  const updated = { ...current, serverRow: selectNewerRow(record.serverRow, result.timer) }
+  const isEditedSinceSent = localChange.mutationId !== result.mutationId
+  if (result.isApplied || isEditedSinceSent) return updated
+  return applyRefusal(updated, localChange, result, context)
+}
+
+/** Makes `mutation` the base of any later edit, and offers the time that it has overridden. */
+function confirmMutation(record: TimerRecord, mutation: TimerChange, version: number): TimerRecord {
+  const { localChange, overriddenTime } = record
+  const laterChange = localChange?.mutationId === mutation.mutationId ? undefined : localChange
+  return {
+    ...appendAdditionalTime(record, overriddenTime),
+    overriddenTime: undefined,
+    localChange: laterChange && { ...laterChange, baseVersion: version },
+    baseTimer: mutation.timer,
+  }
+}
+
+function applyRefusal(
+  record: TimerRecord,
+  change: TimerChange,
+  { reason, timer }: TimerMutationResult,
+  context: ResultContext,
+): TimerRecord | undefined {
+  if (reason === 'version_mismatch' && timer) {
+    return resolveTimerConflict(record, change, timer, context)
+  }
+
+  const isActive = change.timer.state !== 'stopped'
+  if (isActive && reason === 'unstorable') return { ...record, isUnstorable: true }
   // The server has the timer's entry but not yet its stop; `finishStops` handles that case.
-  if (isActive && result.reason === 'already_stopped') return answered
-  return serverRow || record.additionalTime ? { ...answered, localChange: undefined } : undefined
+  if (isActive && reason === 'already_stopped') return record
+  const isNeeded = record.serverRow ?? record.additionalTimes
+  return isNeeded && { ...record, localChange: undefined, overriddenTime: undefined }
 }
 
 export function applyPulledTimer(
@@ -69,35 +74,12 @@ export function applyPulledTimer(
   return serverRow === record?.serverRow ? record : { ...record, id: timer.id, serverRow }
 }
 
-/** Returns the time on this phone's timer that `stop` does not include, if there is any. */
-export function findAdditionalTime(
-  record: TimerRecord,
-  stop: TimerStop,
-  { clock, createId }: ResultContext,
-): AdditionalTime | undefined {
-  const timer = deriveActiveTimer(record)
-  if (!timer) return undefined
-
-  // The other phone stopped an older state if this phone's last action had not synced, came after
-  // the stop, or added nothing to the stop's elapsed time.
-  const isUnknownToStop =
-    record.localChange !== undefined ||
-    isAfter(timer.updatedAt, stop.updatedAt) ||
-    stop.accumulatedSeconds <= timer.accumulatedSeconds
-  if (!isUnknownToStop) return undefined
-
-  // Two phones that each resumed a paused timer recorded separate periods, so both count in full.
-  const baseline =
-    record.localChange && record.serverRow?.state === 'paused' ? record.serverRow : stop
-  const seconds = calculateElapsedSeconds(timer, clock()) - baseline.accumulatedSeconds
-  return seconds >= MIN_ADDITIONAL_SECONDS ? { entryId: createId(), seconds, timer } : undefined
-}
-
 function closeRecord(
   record: TimerRecord,
-  stop: TimerStop,
-  context: ResultContext,
+  stop: Timer,
+  { clock }: ResultContext,
 ): TimerRecord | undefined {
-  const additionalTime = record.additionalTime ?? findAdditionalTime(record, stop, context)
-  return additionalTime && { id: record.id, additionalTime }
+  const time = findTimeBeyondStop(record, stop, clock())
+  const { additionalTimes } = appendAdditionalTime(record, time)
+  return additionalTimes && { id: record.id, additionalTimes }
 }

@@ -1,39 +1,11 @@
 import { loseRequest, loseResponse } from '../test-phone'
-import { createTestAccount, setUpGoServer } from './test-account'
+import { setUpGoServer } from './test-account'
+import { createPausedTimer, createPhones, listOffers } from './timer-phones'
 
 const getServer = setUpGoServer()
 
-/** Creates two phones whose clocks read 10:00. */
-async function createPhones() {
-  const account = await createTestAccount(getServer())
-  const phoneA = await account.createPhone()
-  const phoneB = await account.createPhone()
-
-  function setTime(time: string) {
-    phoneA.now = phoneB.now = new Date(`2027-01-22T${time}:00Z`)
-  }
-  async function syncBoth() {
-    for (const phone of [phoneA, phoneB, phoneA]) await phone.sync()
-  }
-  function listOffersOnB() {
-    const entries = phoneB.entryStore.getSnapshot()
-    return entries.filter((entry) => entry.conflict?.kind === 'timer_stopped_elsewhere')
-  }
-  return { account, phoneA, phoneB, setTime, syncBoth, listOffersOnB }
-}
-
-/** Creates two phones that have both synced a timer, paused at 10:20 after 20 minutes. */
-async function createPausedTimer() {
-  const context = await createPhones()
-  const id = await context.phoneA.timerActions.startTimer()
-  context.setTime('10:20')
-  await context.phoneA.timerActions.pauseTimer(id)
-  await context.syncBoth()
-  return { ...context, id }
-}
-
 test('a timer started later on an offline phone pauses the earlier one at that instant', async () => {
-  const { phoneA, phoneB, setTime, syncBoth } = await createPhones()
+  const { phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
   const idA = await phoneA.timerActions.startTimer()
   await phoneA.sync()
   setTime('10:20')
@@ -49,7 +21,7 @@ test('a timer started later on an offline phone pauses the earlier one at that i
 })
 
 test('of two actions on one timer, the later stands whichever syncs first', async () => {
-  const { phoneA, phoneB, setTime, syncBoth, id } = await createPausedTimer()
+  const { phoneA, phoneB, setTime, syncBoth, id } = await createPausedTimer(getServer())
   setTime('10:30')
   await phoneB.timerActions.updateTimer(id, { note: 'Earlier' })
   setTime('10:40')
@@ -63,8 +35,8 @@ test('of two actions on one timer, the later stands whichever syncs first', asyn
 test.each(['stopTimer', 'discardTimer'] as const)(
   'after %s on A, three hours resumed on offline B are offered as a new draft',
   async (action) => {
-    const context = await createPausedTimer()
-    const { account, phoneA, phoneB, setTime, syncBoth, listOffersOnB, id } = context
+    const context = await createPausedTimer(getServer())
+    const { account, phoneA, phoneB, setTime, syncBoth, id } = context
     await phoneA.timerActions[action](id)
     setTime('11:00')
     await phoneB.timerActions.resumeTimer(id)
@@ -74,12 +46,12 @@ test.each(['stopTimer', 'discardTimer'] as const)(
 
     expect(await account.listTimerRows()).toMatchObject([{ state: 'stopped' }])
     expect(phoneB.timerStore.getSnapshot()).toEqual([])
-    expect(listOffersOnB()).toMatchObject([{ unroundedSeconds: 10_800 }])
+    expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 10_800 }])
   },
 )
 
 test('time that B synced is offered back when offline A stops an older state', async () => {
-  const { phoneA, phoneB, setTime, syncBoth, listOffersOnB, id } = await createPausedTimer()
+  const { phoneA, phoneB, setTime, syncBoth, id } = await createPausedTimer(getServer())
   setTime('11:00')
   await phoneB.timerActions.resumeTimer(id)
   await phoneB.sync()
@@ -88,11 +60,11 @@ test('time that B synced is offered back when offline A stops an older state', a
 
   await syncBoth()
 
-  expect(listOffersOnB()).toMatchObject([{ unroundedSeconds: 10_800 }])
+  expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 10_800 }])
 })
 
 test("additional time is offered once when A's entry arrives before its stop", async () => {
-  const { phoneA, phoneB, setTime, syncBoth, listOffersOnB, id } = await createPausedTimer()
+  const { phoneA, phoneB, setTime, syncBoth, id } = await createPausedTimer(getServer())
   await phoneA.timerActions.stopTimer(id)
   phoneA.interceptOnce('/timers/sync', loseRequest)
   setTime('11:00')
@@ -102,11 +74,11 @@ test("additional time is offered once when A's entry arrives before its stop", a
   await syncBoth()
   await syncBoth()
 
-  expect(listOffersOnB()).toMatchObject([{ unroundedSeconds: 10_800 }])
+  expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 10_800 }])
 })
 
 test("additional time on a continued draft does not subtract the draft's earlier time", async () => {
-  const { account, phoneA, phoneB, setTime, syncBoth, listOffersOnB } = await createPhones()
+  const { account, phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
   const edit = account.buildEdit({ unroundedSeconds: 3600 })
   await phoneA.entryStore.saveEntry(edit)
   const id = await phoneA.timerActions.startTimer({ continuedEntryId: edit.entry.id })
@@ -120,11 +92,11 @@ test("additional time on a continued draft does not subtract the draft's earlier
   await syncBoth()
   await syncBoth()
 
-  expect(listOffersOnB()).toMatchObject([{ unroundedSeconds: 1800 }])
+  expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
 })
 
 test('a phone that only watched a timer run is offered nothing after the stop', async () => {
-  const { phoneA, setTime, syncBoth, listOffersOnB } = await createPhones()
+  const { phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
   const id = await phoneA.timerActions.startTimer()
   await syncBoth()
   setTime('10:30')
@@ -133,11 +105,11 @@ test('a phone that only watched a timer run is offered nothing after the stop', 
 
   await syncBoth()
 
-  expect(listOffersOnB()).toEqual([])
+  expect(listOffers(phoneB)).toEqual([])
 })
 
 test('a resume whose response was lost is not offered again if the stop included it', async () => {
-  const { phoneA, phoneB, setTime, syncBoth, listOffersOnB, id } = await createPausedTimer()
+  const { phoneA, phoneB, setTime, syncBoth, id } = await createPausedTimer(getServer())
   await phoneB.timerActions.resumeTimer(id)
   phoneB.interceptOnce('/timers/sync', loseResponse)
   await phoneB.sync()
@@ -148,11 +120,11 @@ test('a resume whose response was lost is not offered again if the stop included
 
   await syncBoth()
 
-  expect(listOffersOnB()).toEqual([])
+  expect(listOffers(phoneB)).toEqual([])
 })
 
 test('a paused timer stopped on both phones gives one entry and no conflict', async () => {
-  const { account, phoneA, phoneB, syncBoth, id } = await createPausedTimer()
+  const { account, phoneA, phoneB, syncBoth, id } = await createPausedTimer(getServer())
   await phoneA.timerActions.stopTimer(id)
   await phoneB.timerActions.stopTimer(id)
 
@@ -163,7 +135,7 @@ test('a paused timer stopped on both phones gives one entry and no conflict', as
 })
 
 test('a timer stopped at different times on two phones gives one entry and a conflict', async () => {
-  const { account, phoneA, phoneB, setTime, syncBoth } = await createPhones()
+  const { account, phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
   const id = await phoneA.timerActions.startTimer()
   await syncBoth()
   setTime('10:30')
@@ -181,7 +153,7 @@ test('a timer stopped at different times on two phones gives one entry and a con
 
 describe('a timer that A adds to its draft while offline B stops it as a new entry', () => {
   async function stopOnBothPhones() {
-    const context = await createPhones()
+    const context = await createPhones(getServer())
     const { account, phoneA, phoneB, setTime, syncBoth } = context
     const edit = account.buildEdit()
     await phoneA.entryStore.saveEntry(edit)

@@ -36,15 +36,13 @@ func (p *push) findConflict(mutation parsedMutation) api.ConflictReason {
 	switch {
 	case stored != nil && stored.State == api.TimerStateStopped:
 		return api.ConflictReasonAlreadyStopped
-	// A stop is final whichever phone syncs first. The other phone offers its additional time as a draft.
-	case timer.State == api.TimerStateStopped:
-		return ""
-	case p.hasEntry(timer):
+	case timer.State != api.TimerStateStopped && p.hasEntry(timer):
 		return api.ConflictReasonAlreadyStopped
-	case stored == nil, stored.Version == mutation.baseVersion, timer.UpdatedAt.After(stored.UpdatedAt):
-		return ""
+	// The phone has to see the stored timer, so that it can offer the time that its action replaces.
+	case stored != nil && stored.Version != mutation.baseVersion:
+		return api.ConflictReasonVersionMismatch
 	}
-	return api.ConflictReasonVersionMismatch
+	return ""
 }
 
 // pauseAllButLatest pauses each running timer at the next one's start, as a single phone would have.

@@ -33,15 +33,14 @@ func TestAnEarlierStartThatSyncsLateIsPaused(t *testing.T) {
 	assert.Equal(t, "running 0s", h.describeTimer(later.ID))
 }
 
-func TestAnOfflinePauseReplacesALaterAutomaticPause(t *testing.T) {
+func TestAnAutomaticPauseKeepsTheInstantOfTheLastAction(t *testing.T) {
 	h := newHarness(t)
-	timer := h.startTimer(0)
-	h.pushTimer(0, timer)
 	h.pushTimer(0, h.startTimer(20))
 
-	h.pushTimer(1, changeState(timer, "paused", 10, 10))
+	result := h.syncTimers(nil, fixtures.BuildTimerMutation(0, h.startTimer(0))).Results[0]
 
-	assert.Equal(t, "paused 10m0s", h.describeTimer(timer.ID))
+	assert.Equal(t, api.TimerStatePaused, result.Timer.State)
+	assert.Equal(t, fixtures.Now, result.Timer.UpdatedAt)
 }
 
 func TestASwitchAfterTheClockWasSetBackAppliesInAnyOrder(t *testing.T) {
@@ -82,22 +81,15 @@ func TestConcurrentStartsLeaveTheLatestRunning(t *testing.T) {
 	assert.Equal(t, "running 0s", h.describeTimer(latest.ID))
 }
 
-func TestALaterActionOnAStaleVersionStands(t *testing.T) {
+func TestAnActionOnAStaleVersionIsNotApplied(t *testing.T) {
 	h := newHarness(t)
 	timer := h.startTimer(0)
 	h.pushTimer(0, changeState(timer, "paused", 10, 10))
 
-	h.pushTimer(0, changeState(timer, "paused", 15, 15))
-
-	assert.Equal(t, "paused 15m0s", h.describeTimer(timer.ID))
-}
-
-func TestAnEarlierActionOnAStaleVersionIsNotApplied(t *testing.T) {
-	h := newHarness(t)
-	timer := h.startTimer(0)
-	h.pushTimer(0, changeState(timer, "paused", 10, 10))
-
-	assert.Equal(t, "version_mismatch", h.pushTimer(0, changeState(timer, "paused", 5, 5)))
+	for _, state := range []api.TimerState{"running", "paused", "stopped"} {
+		assert.Equal(t, "version_mismatch", h.pushTimer(0, changeState(timer, state, 15, 5)))
+	}
+	assert.Equal(t, "paused 10m0s", h.describeTimer(timer.ID))
 }
 
 func TestAStoppedTimerStaysStopped(t *testing.T) {
@@ -114,7 +106,7 @@ func TestAStopAppliesOverALaterResume(t *testing.T) {
 	timer := h.startTimer(0)
 	h.pushTimer(0, changeState(timer, "running", 30, 20))
 
-	h.pushTimer(0, changeState(timer, "stopped", 20, 20))
+	h.pushTimer(1, changeState(timer, "stopped", 20, 20))
 
 	assert.Equal(t, "stopped 20m0s", h.describeTimer(timer.ID))
 }

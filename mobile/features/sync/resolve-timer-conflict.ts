@@ -1,0 +1,55 @@
+import type { Timer, TimerInput } from '@tenths/api-client'
+import { isAfter, isEqual } from 'date-fns'
+import { findOverriddenTime, isStopOfOlderState } from './additional-time'
+import type { SyncContext } from './sync-context'
+import {
+  appendAdditionalTime,
+  createTimerChange,
+  type TimerChange,
+  type TimerRecord,
+} from './timer-record'
+
+/**
+ * Returns `record` after the server refused `change` because it has the newer `serverRow`. A stop
+ * stands, and otherwise the later action does. Time that only the other recorded is offered.
+ */
+export function resolveTimerConflict(
+  record: TimerRecord,
+  change: TimerChange,
+  serverRow: Timer,
+  { clock, createId }: Pick<SyncContext, 'clock' | 'createId'>,
+): TimerRecord {
+  const base = record.baseTimer
+  const localTimer = { ...change.timer, labels: change.labels }
+  const isStop = localTimer.state === 'stopped'
+  const isLocalWinner = isStop || isAfter(localTimer.updatedAt, serverRow.updatedAt)
+  const [winner, loser] = isLocalWinner ? [localTimer, serverRow] : [serverRow, localTimer]
+  const cleared = { ...record, localChange: undefined, overriddenTime: undefined }
+
+  // An edit of the note or codes must not undo the other phone's pause or resume.
+  if (base && hasSameTiming(winner, base) && !hasSameTiming(loser, base)) {
+    const { state, startedAt, accumulatedSeconds, date } = loser
+    const merged = { ...winner, state, startedAt, accumulatedSeconds, date }
+    const localChange = createTimerChange(merged, createId(), serverRow.version)
+    return { ...cleared, localChange, baseTimer: serverRow }
+  }
+
+  const time = base && findOverriddenTime({ base, winner, loser }, clock())
+  if (!isLocalWinner) return appendAdditionalTime(cleared, time)
+
+  // A phone that has `serverRow` recognises such a stop, and offers the time itself.
+  const isOfferedElsewhere = isStop && isStopOfOlderState(localTimer, serverRow)
+  return {
+    ...cleared,
+    localChange: createTimerChange(localTimer, createId(), serverRow.version),
+    overriddenTime: isOfferedElsewhere ? undefined : time,
+  }
+}
+
+function hasSameTiming(left: TimerInput, right: TimerInput): boolean {
+  return (
+    left.state === right.state &&
+    left.accumulatedSeconds === right.accumulatedSeconds &&
+    isEqual(left.startedAt ?? 0, right.startedAt ?? 0)
+  )
+}

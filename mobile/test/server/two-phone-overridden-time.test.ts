@@ -1,0 +1,152 @@
+import { loseResponse, type TestPhone } from '../test-phone'
+import { setUpGoServer } from './test-account'
+import { createPausedTimer, createPhones, listOffers } from './timer-phones'
+
+const getServer = setUpGoServer()
+
+/** Creates a shared timer of 20 minutes, to which offline B has added 11:00 to 12:00. */
+async function recordHourOnB() {
+  const context = await createPausedTimer(getServer())
+  const { phoneB, setTime, id } = context
+  setTime('11:00')
+  await phoneB.timerActions.resumeTimer(id)
+  setTime('12:00')
+  await phoneB.timerActions.pauseTimer(id)
+  setTime('13:00')
+  return context
+}
+
+async function acceptOffers(phone: TestPhone) {
+  for (const offer of listOffers(phone)) {
+    await phone.entryStore.resolveConflict(offer, { keep: 'phone' })
+  }
+}
+
+test("B's offline hour is offered on B when A's later resume syncs first", async () => {
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB()
+  await phoneA.timerActions.resumeTimer(id)
+
+  await syncBoth()
+
+  expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 3600 }])
+  expect(listOffers(phoneA)).toEqual([])
+})
+
+test("B's synced hour is offered on A when A's later resume replaces it", async () => {
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB()
+  await phoneB.sync()
+  await phoneA.timerActions.resumeTimer(id)
+
+  await syncBoth()
+
+  expect(phoneB.timerStore.getTimer(id)).toMatchObject({
+    state: 'running',
+    accumulatedSeconds: 1200,
+  })
+  expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 3600 }])
+  expect(listOffers(phoneB)).toEqual([])
+})
+
+test("B's synced hour is offered once after a lost response and a relaunch", async () => {
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB()
+  await phoneB.sync()
+  await phoneA.timerActions.resumeTimer(id)
+  phoneA.interceptOnce('/timers/sync', (request, sendRequest) => {
+    // The first request is refused as stale. The second replaces B's hour.
+    phoneA.interceptOnce('/timers/sync', loseResponse)
+    return sendRequest(request)
+  })
+  await phoneA.sync()
+  await phoneA.relaunch()
+
+  await syncBoth()
+
+  expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 3600 }])
+})
+
+test("B's synced hour is offered when offline A stops after two hours of its own", async () => {
+  const { account, phoneA, phoneB, setTime, syncBoth, id } = await recordHourOnB()
+  await phoneB.sync()
+  await phoneA.timerActions.resumeTimer(id)
+  setTime('15:00')
+  await phoneA.timerActions.stopTimer(id)
+
+  await syncBoth()
+
+  expect(await account.listEntryRows()).toMatchObject([{ unroundedSeconds: 8400 }])
+  expect([phoneA, phoneB].flatMap(listOffers)).toMatchObject([{ unroundedSeconds: 3600 }])
+})
+
+test("a later edit of the note keeps B's offline hour on the timer", async () => {
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB()
+  await phoneA.timerActions.updateTimer(id, { note: 'Later' })
+
+  await syncBoth()
+
+  expect(phoneA.timerStore.getTimer(id)).toMatchObject({ note: 'Later', accumulatedSeconds: 4800 })
+  expect([phoneA, phoneB].flatMap(listOffers)).toEqual([])
+})
+
+test("an offline edit of the note does not undo the other phone's earlier pause", async () => {
+  const { phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
+  const id = await phoneA.timerActions.startTimer()
+  await syncBoth()
+  setTime('10:30')
+  await phoneA.timerActions.pauseTimer(id)
+  setTime('14:00')
+  await phoneB.timerActions.updateTimer(id, { note: 'Later' })
+
+  await syncBoth()
+
+  const expected = { note: 'Later', state: 'paused', accumulatedSeconds: 1800 }
+  expect(phoneA.timerStore.getTimer(id)).toMatchObject(expected)
+})
+
+test('an offline pause replaces a later automatic pause, and nothing is offered', async () => {
+  const { phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
+  const id = await phoneA.timerActions.startTimer()
+  await phoneA.sync()
+  setTime('10:10')
+  await phoneA.timerActions.pauseTimer(id)
+  setTime('10:20')
+  await phoneB.timerActions.startTimer()
+  await phoneB.sync()
+
+  await syncBoth()
+
+  expect(phoneB.timerStore.getTimer(id)?.accumulatedSeconds).toBe(600)
+  expect([phoneA, phoneB].flatMap(listOffers)).toEqual([])
+})
+
+describe('an hour that two phones offer', () => {
+  async function offerOnTwoPhones() {
+    const { account, phoneA, phoneB, id } = await recordHourOnB()
+    await phoneB.sync()
+    const phoneC = await account.createPhone()
+    await phoneA.timerActions.discardTimer(id)
+    for (const phone of [phoneA, phoneB, phoneC]) await phone.sync()
+    expect([phoneB, phoneC].flatMap(listOffers)).toHaveLength(2)
+    return { account, phoneB, phoneC }
+  }
+
+  test('makes one draft if it is accepted on both', async () => {
+    const { account, phoneB, phoneC } = await offerOnTwoPhones()
+
+    for (const phone of [phoneB, phoneC]) {
+      await acceptOffers(phone)
+      await phone.sync()
+    }
+
+    expect(await account.listEntryRows()).toMatchObject([{ unroundedSeconds: 3600 }])
+  })
+
+  test('is withdrawn on one once it is accepted on the other', async () => {
+    const { phoneB, phoneC } = await offerOnTwoPhones()
+    await acceptOffers(phoneB)
+    await phoneB.sync()
+
+    await phoneC.sync()
+
+    expect(listOffers(phoneC)).toEqual([])
+  })
+})
