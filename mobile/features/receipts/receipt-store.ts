@@ -16,6 +16,7 @@ export interface ReceiptStore extends Observable<ReceiptStatuses> {
   /** The receipt is `preparing` from this call until its image is stored. */
   addReceipt: (id: string, encodeImage: () => Promise<string>) => Promise<void>
   readImage: (id: string) => Promise<string | undefined>
+  /** Also moves the receipt to the end of the upload order, so one that keeps failing blocks no other. */
   setStatus: (id: string, status: ReceiptStatus) => void
   deleteReceipt: (id: string) => Promise<void>
   /** Deletes every receipt that none of `owners` references. */
@@ -30,12 +31,16 @@ export async function openReceiptStore(storage: KeyValueStorage): Promise<Receip
   // A decoded photo takes tens of megabytes, so photos are encoded one at a time.
   const enqueueTask = createTaskQueue()
 
+  function copyStatusesWithout(id: string): Map<string, ReceiptStatus> {
+    return new Map([...getSnapshot()].filter(([otherId]) => otherId !== id))
+  }
+
   function setStatus(id: string, status: ReceiptStatus): void {
-    setSnapshot(new Map(getSnapshot()).set(id, status))
+    setSnapshot(copyStatusesWithout(id).set(id, status))
   }
 
   function deleteStatus(id: string): void {
-    setSnapshot(new Map([...getSnapshot()].filter(([otherId]) => otherId !== id)))
+    setSnapshot(copyStatusesWithout(id))
   }
 
   async function deleteReceipt(id: string): Promise<void> {
