@@ -911,8 +911,7 @@ components:
         - `refused`: applied as a draft, with `violations`. An unknown code id is stored as null.
         - `unstorable`: not applied, because a value is malformed or past a limit.
         - `version_mismatch`: not applied, because the stored version differs from `baseVersion`.
-          For a timer, the stored action is also the later one. A stop never gets this reason: it
-          applies even over a later resume.
+          For a timer, the app resends a stop or the later action with the returned version.
         - `already_released`, `already_deleted`, `already_stopped`: not applied. An entry gets
           `already_stopped` if another entry that is not deleted has its `timerId`.
       enum:

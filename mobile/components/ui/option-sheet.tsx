@@ -9,6 +9,7 @@ import { filterOptions, type Option } from './filter-options'
 import { Icon } from './icon'
 import { SearchField } from './search-field'
 import { Sheet, type SheetProps } from './sheet'
+import { Text } from './text'
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8
 const NO_VALUE = ''
@@ -50,7 +51,7 @@ export function OptionSheet({
     const isSelected = option.value === (selectedValue ?? NO_VALUE)
     return (
       <ListRow
-        title={option.label}
+        title={<Text weight={isSelected ? 'semibold' : 'regular'}>{option.label}</Text>}
         subtitle={option.detail}
         value={isSelected && <Icon name="checkmark" color="link" />}
         isSelected={isSelected}

@@ -30,7 +30,8 @@ export function EditorNotice({
   if (mode === 'detached') {
     return <Banner tone="warning" message={t(entry ? 'releasedElsewhere' : 'deletedElsewhere')} />
   }
-  if (mode === 'unlicensed') return <Banner icon="lock-closed-outline" message={t('unlicensed')} />
+  if (mode === 'unlicensed')
+    return <Banner tone="warning" icon="lock-closed-outline" message={t('unlicensed')} />
   if (entry?.conflict) {
     const action = { label: t('compare'), onPress: onOpenConflict }
     return <Banner tone="warning" message={t('conflict')} action={action} />

@@ -24,7 +24,7 @@ describe('findEntryProblem', () => {
     [
       'time on a timer stopped elsewhere',
       'additionalTime',
-      { conflict: buildConflict('timer_stopped_elsewhere') },
+      { conflict: buildConflict('additional_time') },
     ],
   ])('classifies %s as %s', (_description, expectedProblem, overrides) => {
     expect(findEntryProblem(buildLocalTimeEntry(overrides), buildFirmSettings())).toBe(

@@ -15,7 +15,7 @@ export type EntryProblem = (typeof ENTRY_PROBLEMS)[number]
 
 /** Returns why `entry` needs the user's action, or null. It does not read the code lists. */
 export function findEntryProblem(entry: LocalEntry, firm: FirmSettings): EntryProblem | null {
-  if (entry.conflict?.kind === 'timer_stopped_elsewhere') return 'additionalTime'
+  if (entry.conflict?.kind === 'additional_time') return 'additionalTime'
   if (entry.conflict) return 'conflict'
   if (!entry.isEditable) return null
   if (entry.status === 'rejected') return 'rejected'

@@ -19,7 +19,7 @@ export interface EntryChange extends EntryMutation {
 
 const conflictReasonSchema = z.enum([
   'changed_elsewhere',
-  'timer_stopped_elsewhere',
+  'additional_time',
   'timer_already_recorded',
   'server_restored',
   'server_restored_after_release',

@@ -47,7 +47,7 @@ export function settleRedundantConflict(
   // Two phones that make the same split agree on this entry, but each has its own new drafts.
   if (conflictReason === 'changed_elsewhere' && localChange.splitDraftIds?.length) return record
   // Another phone has offered the same time, and the user has accepted it there.
-  if (conflictReason === 'timer_stopped_elsewhere' && serverRow) return discardLocalChange(record)
+  if (conflictReason === 'additional_time' && serverRow) return discardLocalChange(record)
 
   const liveRow = serverRow?.isDeleted ? undefined : serverRow
   const isReleased = liveRow?.status === 'released'

@@ -81,7 +81,7 @@ function createOfferRecord(
 ): EntryRecord {
   return {
     id: entryId,
-    conflictReason: 'timer_stopped_elsewhere',
+    conflictReason: 'additional_time',
     localChange: {
       mutationId: createId(),
       action: 'save',

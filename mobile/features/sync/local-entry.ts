@@ -15,7 +15,7 @@ export type ConflictKind =
   | 'edited_elsewhere'
   | 'released_elsewhere'
   | 'deleted_elsewhere'
-  | 'timer_stopped_elsewhere'
+  | 'additional_time'
   | 'timer_already_recorded'
   | 'missing_after_restore'
   | 'differs_after_restore'
@@ -116,7 +116,7 @@ function describeConflict(record: EntryRecord, change: EntryChange): EntryConfli
 
 /** The kind follows `serverRow`, which can change again while the user decides. */
 function getConflictKind({ conflictReason, serverRow }: EntryRecord): ConflictKind {
-  if (conflictReason === 'timer_stopped_elsewhere') return conflictReason
+  if (conflictReason === 'additional_time') return conflictReason
   if (conflictReason === 'timer_already_recorded') return conflictReason
   if (!serverRow) return 'missing_after_restore'
   if (conflictReason !== 'changed_elsewhere') return 'differs_after_restore'

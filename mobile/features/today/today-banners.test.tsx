@@ -98,7 +98,7 @@ describe('the line for what needs action', () => {
       },
     })
 
-    expect(screen.getByText('1 stopped timer has extra time')).toBeOnTheScreen()
+    expect(screen.getByText('1 timer has extra time')).toBeOnTheScreen()
   })
 })
 

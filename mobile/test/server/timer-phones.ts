@@ -45,5 +45,5 @@ export async function createPausedTimer(server: GoServer): Promise<TwoPhones & {
 /** Lists the additional time that `phone` offers as new drafts. */
 export function listOffers(phone: TestPhone): LocalEntry[] {
   const entries = phone.entryStore.getSnapshot()
-  return entries.filter((entry) => entry.conflict?.kind === 'timer_stopped_elsewhere')
+  return entries.filter((entry) => entry.conflict?.kind === 'additional_time')
 }

@@ -45,7 +45,7 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
   const conflict = useRoundedConflict(storedConflict)
   const [selectedSide, setSelectedSide] = useState<Side | null>(null)
   const isChoice = conflict.serverVersion !== null && conflict.serverVersion.status !== 'released'
-  const offerTitle = conflict.kind === 'timer_stopped_elsewhere' ? 'additionalTime' : 'offer'
+  const offerTitle = conflict.kind === 'additional_time' ? 'additionalTime' : 'offer'
 
   function keepVersion(keep: Side, toastMessage: string): Promise<void> {
     return action.runAction(async () => {

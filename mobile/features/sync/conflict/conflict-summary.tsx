@@ -10,7 +10,7 @@ const ICONS: Record<ConflictKind, IconName> = {
   edited_elsewhere: 'swap-horizontal',
   released_elsewhere: 'lock-closed-outline',
   deleted_elsewhere: 'trash-outline',
-  timer_stopped_elsewhere: 'stopwatch-outline',
+  additional_time: 'stopwatch-outline',
   timer_already_recorded: 'stopwatch-outline',
   missing_after_restore: 'cloud-offline-outline',
   differs_after_restore: 'swap-horizontal',

@@ -8,7 +8,7 @@ export function useRoundedConflict(conflict: EntryConflict): EntryConflict {
   const firm = useFirmSettings()
   const codes = useCodes()
   const { kind, phoneVersion } = conflict
-  if (kind !== 'timer_stopped_elsewhere' || phoneVersion?.kind !== 'time') return conflict
+  if (kind !== 'additional_time' || phoneVersion?.kind !== 'time') return conflict
 
   const { unroundedSeconds, clientId, matterId } = phoneVersion
   return {

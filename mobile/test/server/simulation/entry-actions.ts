@@ -67,7 +67,7 @@ export async function undoDelete(world: World, device: Device, entry: LocalEntry
 
 /** In a timer conflict, the phones disagree about a timer rather than about this entry. */
 export function isTimerConflict({ kind }: EntryConflict): boolean {
-  return kind === 'timer_stopped_elsewhere' || kind === 'timer_already_recorded'
+  return kind === 'additional_time' || kind === 'timer_already_recorded'
 }
 
 export async function chooseVersion(
