@@ -6,7 +6,6 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"tenths/server/api"
@@ -17,7 +16,9 @@ import (
 const (
 	defaultMaxBodyBytes = 4 << 20
 	maxSignInBodyBytes  = 16 << 10
-	minCompressedBytes  = 1 << 10
+	// maxConcurrentPushCount is below the size of the connection pool, so that reads and live updates
+	// still get a connection while a whole firm releases its month.
+	maxConcurrentPushCount = 12
 )
 
 // maxBodyBytesByOperation overrides defaultMaxBodyBytes.
@@ -56,11 +57,8 @@ func registerOperations(engine *gin.Engine, server api.StrictServerInterface, au
 	routes := engine.Group("",
 		authenticateRequests(operations, authenticatorByScheme),
 		limitOperationBodies(operations),
+		limitConcurrentPushes(operations),
 		validateRequests(operations),
-		// Receipts are already compressed.
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/receipts/"})),
-		// While a panic unwinds, the gzip middleware would send status 200.
-		recoverPanics(),
 	)
 	handler := api.NewStrictHandlerWithOptions(server, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  respondRequestError,
@@ -77,6 +75,15 @@ func limitOperationBodies(operations operationIndex) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		operationID := operations.getRoute(c).Operation.OperationID
 		limitBody(cmp.Or(maxBodyBytesByOperation[operationID], defaultMaxBodyBytes))(c)
+	}
+}
+
+func limitConcurrentPushes(operations operationIndex) gin.HandlerFunc {
+	limitPush := limitConcurrency(maxConcurrentPushCount)
+	return func(c *gin.Context) {
+		if operations.getRoute(c).Operation.OperationID == "pushEntries" {
+			limitPush(c)
+		}
 	}
 }
 

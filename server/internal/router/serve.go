@@ -20,6 +20,11 @@ const (
 
 // Serve answers requests on listener until ctx is cancelled, then lets requests in flight finish.
 func (r *Router) Serve(ctx context.Context, listener net.Listener) error {
+	handler, err := compressJSON(r.engine)
+	if err != nil {
+		return err
+	}
+
 	// Live updates stop last, because the requests that finish during shutdown still publish.
 	backgroundCtx, cancelBackground := context.WithCancel(context.WithoutCancel(ctx))
 	var background sync.WaitGroup
@@ -29,7 +34,7 @@ func (r *Router) Serve(ctx context.Context, listener net.Listener) error {
 	background.Go(func() { r.hub.Run(backgroundCtx) })
 
 	server := &http.Server{
-		Handler:           r.engine,
+		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       readTimeout,
 		WriteTimeout:      writeTimeout,

@@ -1,0 +1,100 @@
+package router
+
+import (
+	"context"
+	"io"
+	"net/http"
+	"net/http/httptest"
+	"sync/atomic"
+	"testing"
+	"testing/synctest"
+
+	"github.com/gin-gonic/gin"
+	"github.com/stretchr/testify/assert"
+)
+
+// limitedRoute runs one request at a time, and counts those that reach its handler.
+type limitedRoute struct {
+	engine       *gin.Engine
+	startedCount atomic.Int64
+}
+
+func newLimitedRoute(handleRequest gin.HandlerFunc) *limitedRoute {
+	route := &limitedRoute{engine: gin.New()}
+	countRequest := func(*gin.Context) { route.startedCount.Add(1) }
+	route.engine.POST("/", recoverPanics(), limitConcurrency(1), countRequest, handleRequest)
+	return route
+}
+
+// startRequest returns once the request has finished or is blocked.
+func (r *limitedRoute) startRequest(ctx context.Context, body io.Reader, writer http.ResponseWriter) {
+	go r.engine.ServeHTTP(writer, httptest.NewRequestWithContext(ctx, http.MethodPost, "/", body))
+	synctest.Wait()
+}
+
+func respondOK(c *gin.Context) {
+	c.JSON(http.StatusOK, "ok")
+}
+
+// stalledConnection blocks reads and writes until done is closed.
+type stalledConnection struct {
+	http.ResponseWriter
+	done <-chan struct{}
+}
+
+func (s stalledConnection) Read([]byte) (int, error) {
+	<-s.done
+	return 0, io.ErrClosedPipe
+}
+
+func (s stalledConnection) Write(data []byte) (int, error) {
+	return s.Read(data)
+}
+
+func TestARequestPastTheConcurrencyLimitWaits(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		finish := make(chan struct{})
+		route := newLimitedRoute(func(*gin.Context) { <-finish })
+		route.startRequest(t.Context(), nil, httptest.NewRecorder())
+		route.startRequest(t.Context(), nil, httptest.NewRecorder())
+		assert.EqualValues(t, 1, route.startedCount.Load())
+
+		close(finish)
+		synctest.Wait()
+
+		assert.EqualValues(t, 2, route.startedCount.Load())
+	})
+}
+
+func TestAStalledRequestBodyDelaysNoOtherRequest(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		route := newLimitedRoute(respondOK)
+		route.startRequest(t.Context(), stalledConnection{done: t.Context().Done()}, httptest.NewRecorder())
+
+		route.startRequest(t.Context(), nil, httptest.NewRecorder())
+
+		assert.EqualValues(t, 1, route.startedCount.Load())
+	})
+}
+
+func TestAStalledResponseDelaysNoOtherRequest(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		route := newLimitedRoute(respondOK)
+		route.startRequest(t.Context(), nil, stalledConnection{httptest.NewRecorder(), t.Context().Done()})
+
+		route.startRequest(t.Context(), nil, httptest.NewRecorder())
+
+		assert.EqualValues(t, 2, route.startedCount.Load())
+	})
+}
+
+func TestAPanicReleasesItsPermit(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		route := newLimitedRoute(func(*gin.Context) { panic("handler failed") })
+		route.startRequest(t.Context(), nil, httptest.NewRecorder())
+
+		route.startRequest(t.Context(), nil, httptest.NewRecorder())
+
+		assert.EqualValues(t, 2, route.startedCount.Load())
+	})
+}
