@@ -747,6 +747,12 @@ components:
             billable: { type: boolean }
             narrative: { type: string }
             timerId: { type: string, format: uuid, nullable: true }
+            earlierTimerIds:
+              type: array
+              items: { type: string, format: uuid }
+              x-go-name: EarlierTimerIDs
+              x-go-type-skip-optional-pointer: true
+              description: The timers whose time was added before that of `timerId`. The last 100 are kept.
     ExpenseEntryInput:
       allOf:
         - $ref: '#/components/schemas/CommonEntryInput'
@@ -913,7 +919,7 @@ components:
         - `version_mismatch`: not applied, because the stored version differs from `baseVersion`.
           For a timer, the app resends a stop or the later action with the returned version.
         - `already_released`, `already_deleted`, `already_stopped`: not applied. An entry gets
-          `already_stopped` if another entry that is not deleted has its `timerId`.
+          `already_stopped` if another entry that is not deleted has one of its timers.
       enum:
         - refused
         - unstorable

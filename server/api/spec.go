@@ -4,6 +4,7 @@ package api
 import (
 	_ "embed"
 	"fmt"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 )
@@ -13,9 +14,13 @@ import (
 //go:embed openapi.yaml
 var specYAML []byte
 
-// LoadSpec parses the embedded OpenAPI file.
+var parseSpec = sync.OnceValues(func() (*openapi3.T, error) {
+	return openapi3.NewLoader().LoadFromData(specYAML)
+})
+
+// LoadSpec returns the embedded OpenAPI file. Every caller shares the result, and must not change it.
 func LoadSpec() (*openapi3.T, error) {
-	spec, err := openapi3.NewLoader().LoadFromData(specYAML)
+	spec, err := parseSpec()
 	if err != nil {
 		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
 	}
