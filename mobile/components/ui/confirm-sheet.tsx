@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react'
+import { use, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Action } from './action'
 import { Button } from './button'
 import { ButtonRow } from './button-row'
 import { Sheet, type SheetProps } from './sheet'
+import { SheetDismissContext } from './sheet-dismiss-context'
 
 interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   confirmLabel: string
@@ -39,11 +40,7 @@ export function ConfirmSheet({
         />
       )}
       <ButtonRow>
-        <Button
-          label={cancelLabel ?? t('cancel')}
-          variant="secondary"
-          onPress={sheetProps.onClose}
-        />
+        <CancelButton label={cancelLabel ?? t('cancel')} />
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
@@ -56,4 +53,8 @@ export function ConfirmSheet({
   )
 
   return <Sheet {...sheetProps} footer={footer} />
+}
+
+function CancelButton({ label }: { label: string }): ReactElement {
+  return <Button label={label} variant="secondary" onPress={use(SheetDismissContext)} />
 }

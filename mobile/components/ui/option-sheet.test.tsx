@@ -52,7 +52,7 @@ test('None clears the value', async () => {
 test('Android Back closes the sheet', async () => {
   const { onClose } = await renderOptionSheet()
 
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')
+  await fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose')
 
   expect(onClose).toHaveBeenCalledTimes(1)
 })

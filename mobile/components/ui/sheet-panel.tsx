@@ -10,18 +10,17 @@ import { KeyboardAvoidingArea } from '../layout/keyboard-avoiding-area'
 import { LinkButton } from './link-button'
 import { Text } from './text'
 import { ToastOutlet } from './toast-outlet'
-import { useSheetMotion } from './use-sheet-motion'
+import type { SheetMotion } from './use-sheet-motion'
 
 const TOP_MARGIN_POINTS = 24
 
-export interface SheetPanelProps {
+export interface SheetContentProps {
   title: string
   description?: string
   /** `content` fits and scrolls its children; `full` gives a virtualised list the whole height. */
   size?: 'content' | 'full'
   /** Replaces the Close button, so it must offer its own way out. */
   footer?: ReactNode
-  onClose(): void
   children?: ReactNode
 }
 
@@ -30,12 +29,11 @@ export function SheetPanel({
   description,
   size = 'content',
   footer,
-  onClose,
+  motion: { panelStyle, scrimStyle, dragGesture, dismissSheet },
   children,
-}: SheetPanelProps): ReactElement {
+}: SheetContentProps & { motion: SheetMotion }): ReactElement {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  const { panelStyle, scrimStyle, dragGesture } = useSheetMotion(onClose)
 
   return (
     <>
@@ -46,12 +44,12 @@ export function SheetPanel({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => onClose()}
+          onPress={dismissSheet}
           style={{ minHeight: insets.top + TOP_MARGIN_POINTS, flexGrow: size === 'full' ? 0 : 1 }}
         />
         <Animated.View style={[size === 'full' ? { flex: 1 } : { flexShrink: 1 }, panelStyle]}>
           <View
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={dismissSheet}
             className="shrink grow rounded-t-sheet border-t border-border bg-background"
             style={{ paddingBottom: insets.bottom }}
           >
@@ -62,7 +60,7 @@ export function SheetPanel({
                   <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
                     {title}
                   </Text>
-                  {!footer && <LinkButton label={t('close')} onPress={onClose} />}
+                  {!footer && <LinkButton label={t('close')} onPress={dismissSheet} />}
                 </View>
               </View>
             </GestureDetector>
@@ -79,7 +77,7 @@ export function SheetPanel({
   )
 }
 
-function SheetBody({ size, children }: Pick<SheetPanelProps, 'size' | 'children'>): ReactElement {
+function SheetBody({ size, children }: Pick<SheetContentProps, 'size' | 'children'>): ReactElement {
   if (size === 'full') return <View className="flex-1 px-4">{children}</View>
   return <FormScrollView>{children}</FormScrollView>
 }

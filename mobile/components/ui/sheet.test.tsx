@@ -17,8 +17,9 @@ function renderSheet(onClose = jest.fn()) {
 async function dragSheet(translationY: number) {
   await act(async () => {
     fireGestureHandler(getByGestureTestId('sheet-drag'), [{ state: State.END, translationY }])
-    await jest.advanceTimersByTimeAsync(500)
+    await jest.advanceTimersByTimeAsync(0)
   })
+  await act(() => jest.advanceTimersByTimeAsync(500))
 }
 
 beforeEach(() => {
@@ -46,13 +47,24 @@ test('on Android, an auto-focused field is focused after the sheet has opened', 
   expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1)
 })
 
-test('Android Back closes the sheet', () => {
+test('Android Back closes the sheet', async () => {
   const onClose = jest.fn()
   renderSheet(onClose)
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')
+  await act(() => jest.advanceTimersByTimeAsync(500))
 
   expect(onClose).toHaveBeenCalledTimes(1)
+})
+
+test('a sheet that its owner keeps open can be dismissed again', async () => {
+  const onClose = jest.fn()
+  renderSheet(onClose)
+  await dragSheet(120)
+
+  await dragSheet(120)
+
+  expect(onClose).toHaveBeenCalledTimes(2)
 })
 
 test('a long drag closes the sheet', async () => {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useWindowDimensions, type ViewStyle } from 'react-native'
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
@@ -10,20 +10,37 @@ const TIMING = { duration: MOTION_DURATION_MS }
 
 type AnimatedViewStyle = ReturnType<typeof useAnimatedStyle<ViewStyle>>
 
-interface SheetMotion {
+export interface SheetMotion {
   panelStyle: AnimatedViewStyle
   scrimStyle: AnimatedViewStyle
   dragGesture: PanGesture
+  /** Slides the sheet out, then calls `onClose`. */
+  dismissSheet(): void
 }
 
-/** Slides a sheet in and lets it be dragged away. `withTiming` honours Reduce Motion by default. */
-export function useSheetMotion(onDismiss: () => void): SheetMotion {
+/** Slides a sheet in and out, and lets it be dragged away. `withTiming` honours Reduce Motion. */
+export function useSheetMotion(onClose: () => void): SheetMotion {
   const { height } = useWindowDimensions()
   const offset = useSharedValue(height)
+  const [isDismissing, setIsDismissing] = useState(false)
+
+  // If the owner keeps the sheet open, for example to ask about unsaved input, it slides back in.
+  const finishDismissal = useEffectEvent(() => {
+    setIsDismissing(false)
+    onClose()
+  })
 
   useEffect(() => {
-    offset.set(withTiming(0, TIMING))
-  }, [offset])
+    // `scheduleOnRN` needs a function that was created on the JavaScript thread.
+    const handleExitEnd = (): void => finishDismissal()
+    offset.set(
+      withTiming(isDismissing ? height : 0, TIMING, (isFinished) => {
+        if (isFinished && isDismissing) scheduleOnRN(handleExitEnd)
+      }),
+    )
+  }, [height, isDismissing, offset])
+
+  const dismissSheet = (): void => setIsDismissing(true)
 
   const panelStyle = useAnimatedStyle<ViewStyle>(() => ({
     transform: [{ translateY: offset.get() }],
@@ -34,10 +51,9 @@ export function useSheetMotion(onDismiss: () => void): SheetMotion {
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE_POINTS) scheduleOnRN(onDismiss)
-      // The owner may keep the sheet open, for example to ask about unsaved input.
-      offset.set(withTiming(0, TIMING))
+      if (translationY > DISMISS_DISTANCE_POINTS) scheduleOnRN(dismissSheet)
+      else offset.set(withTiming(0, TIMING))
     })
 
-  return { panelStyle, scrimStyle, dragGesture }
+  return { panelStyle, scrimStyle, dragGesture, dismissSheet }
 }
