@@ -164,6 +164,16 @@ describe('while the object store is down', () => {
     ).toBeOnTheScreen()
   })
 
+  it('counts the receipt in the sync status of Settings', async () => {
+    const app = await openExpense()
+    failUploads(503, 'unavailable')
+    await pressButtons(app, 'Take photo', 'Save draft')
+
+    await app.relaunch({ url: '/settings' })
+
+    expect(screen.getByText('1 receipt not uploaded')).toBeOnTheScreen()
+  })
+
   it('counts the receipt in the sign-out warning', async () => {
     const app = await openExpense()
     failUploads(503, 'unavailable')

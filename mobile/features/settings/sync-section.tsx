@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/chip'
 import { useAccount } from '@/features/account/account-context'
 import { useSyncStatus } from '@/features/account/account-hooks'
 import { getSyncProblem } from '@/features/account/sync-problem'
+import { useUnsentReceipts } from '@/features/receipts/use-unsent-receipts'
 import type { SyncStatus } from '@/features/sync/sync-status'
 import { useFormatters } from '@/lib/use-formatters'
 import { useCurrentMinute } from './use-current-minute'
@@ -16,6 +17,7 @@ const APPEARANCES = {
   upToDate: { icon: 'cloud-done-outline', iconColor: 'success' },
   syncing: { icon: 'sync-outline', iconColor: 'link' },
   waiting: { icon: 'cloud-upload-outline', iconColor: 'warning' },
+  receiptsWaiting: { icon: 'cloud-upload-outline', iconColor: 'warning' },
   offline: { icon: 'cloud-offline-outline', iconColor: 'muted' },
   unauthorized: { icon: 'log-in-outline', iconColor: 'warning' },
   licence: { icon: 'lock-closed-outline', iconColor: 'warning' },
@@ -27,10 +29,12 @@ export function SyncSection(): ReactElement {
   const { formatTimeAgo } = useFormatters()
   const { activityQueue, syncEngine } = useAccount()
   const status = useSyncStatus()
+  const receiptCount = useUnsentReceipts().length
   const now = useCurrentMinute()
   // Background runs are frequent and brief, so only a requested run shows as syncing.
   const [isSyncRequested, setIsSyncRequested] = useState(false)
-  const summary = isSyncRequested ? 'syncing' : summarizeStatus(status)
+  const summary = isSyncRequested ? 'syncing' : summarizeStatus(status, receiptCount)
+  const count = summary === 'receiptsWaiting' ? receiptCount : status.unsyncedEntryCount
 
   function describeLastSync(lastSyncedAt: Date): string {
     return differenceInMinutes(now, lastSyncedAt) < 1
@@ -50,7 +54,7 @@ export function SyncSection(): ReactElement {
       <ListGroup>
         <SettingsRow
           {...APPEARANCES[summary]}
-          label={t(`sync.summary.${summary}`, { count: status.unsyncedEntryCount })}
+          label={t(`sync.summary.${summary}`, { count })}
           description={
             status.lastSyncedAt ? describeLastSync(new Date(status.lastSyncedAt)) : undefined
           }
@@ -68,6 +72,9 @@ export function SyncSection(): ReactElement {
   )
 }
 
-function summarizeStatus(status: SyncStatus): keyof typeof APPEARANCES {
-  return getSyncProblem(status) ?? (status.unsyncedEntryCount > 0 ? 'waiting' : 'upToDate')
+function summarizeStatus(status: SyncStatus, receiptCount: number): keyof typeof APPEARANCES {
+  const problem = getSyncProblem(status)
+  if (problem) return problem
+  if (status.unsyncedEntryCount > 0) return 'waiting'
+  return receiptCount > 0 ? 'receiptsWaiting' : 'upToDate'
 }
