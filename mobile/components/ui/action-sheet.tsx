@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Pressable } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { ListGroup } from '../data/list-group'
 import type { RowAction } from './action'
 import { Icon } from './icon'
@@ -27,13 +27,21 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
             key={action.label}
             role="button"
             aria-label={action.label}
+            accessibilityHint={action.hint}
             onPress={() => runAction(action)}
             className="min-h-12 flex-row items-center gap-3 px-3.5 py-2 active:bg-surface"
           >
             <Icon name={action.icon} color={action.isDestructive ? 'destructive' : 'muted'} />
-            <Text color={action.isDestructive ? 'destructive' : 'foreground'} className="flex-1">
-              {action.label}
-            </Text>
+            <View className="flex-1">
+              <Text color={action.isDestructive ? 'destructive' : 'foreground'}>
+                {action.label}
+              </Text>
+              {action.hint ? (
+                <Text variant="small" color="muted">
+                  {action.hint}
+                </Text>
+              ) : null}
+            </View>
           </Pressable>
         ))}
       </ListGroup>

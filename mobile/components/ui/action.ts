@@ -7,5 +7,7 @@ export interface Action {
 
 export interface RowAction extends Action {
   icon: IconName
+  /** Shown below the label in an action sheet, where the label alone is ambiguous. */
+  hint?: string
   isDestructive?: boolean
 }

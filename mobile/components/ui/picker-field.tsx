@@ -12,6 +12,8 @@ interface PickerFieldProps extends FieldProps {
   value?: string | null
   /** Shown after the value in a muted colour, such as a matter's number. */
   detail?: string | null
+  /** Shown below the value, such as a task code's name. It is part of the accessible name. */
+  description?: string | null
   placeholder?: string
   icon?: IconName
   onPress(): void
@@ -20,6 +22,7 @@ interface PickerFieldProps extends FieldProps {
 export function PickerField({
   value,
   detail,
+  description,
   placeholder,
   icon = 'chevron-down',
   onPress,
@@ -29,6 +32,8 @@ export function PickerField({
   const hasLargeText = useIsCompact(TWO_COLUMN_MIN_WIDTH)
   const { label, error, isReadOnly } = fieldProps
   const emptyText = isReadOnly ? t('none') : (placeholder ?? t('choose'))
+  const valueText = [value, description].filter(Boolean).join(' ')
+  const isTruncated = !isReadOnly && !hasLargeText
 
   function openPicker(): void {
     Keyboard.dismiss()
@@ -39,7 +44,7 @@ export function PickerField({
     <Field {...fieldProps}>
       <Pressable
         role="button"
-        aria-label={value ? `${label}, ${value}` : label}
+        aria-label={valueText ? `${label}, ${valueText}` : label}
         accessibilityHint={error}
         disabled={isReadOnly}
         onPress={openPicker}
@@ -48,18 +53,30 @@ export function PickerField({
           'active:bg-surface',
         )}
       >
-        <View className="flex-1 flex-row items-center gap-1 px-2.5 py-1">
-          <View className="flex-1 flex-row items-baseline gap-1">
-            <Text
-              color={value ? 'foreground' : 'muted'}
-              numberOfLines={isReadOnly || hasLargeText ? undefined : 1}
-              className="shrink"
-            >
-              {value || emptyText}
-            </Text>
-            {detail ? (
-              <Text variant="small" color="muted">
-                {detail}
+        <View className="flex-1 flex-row items-center gap-1 px-2.5 py-0.5">
+          <View className="flex-1">
+            <View className="flex-row items-baseline gap-1.5">
+              <Text
+                color={value ? 'foreground' : 'muted'}
+                numberOfLines={isTruncated ? 2 : undefined}
+                className="shrink"
+              >
+                {value || emptyText}
+              </Text>
+              {detail ? (
+                <Text variant="small" color="muted">
+                  {detail}
+                </Text>
+              ) : null}
+            </View>
+            {description ? (
+              <Text
+                variant="small"
+                color="muted"
+                numberOfLines={isTruncated ? 1 : undefined}
+                className="-mt-0.5"
+              >
+                {description}
               </Text>
             ) : null}
           </View>

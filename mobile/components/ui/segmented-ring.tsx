@@ -30,7 +30,11 @@ export function SegmentedRing({
   const strokeWidth = size * strokeRatio
 
   return (
-    <View className="items-center justify-center" style={{ width: size, height: size }}>
+    <View
+      testID="segmented-ring"
+      className="items-center justify-center"
+      style={{ width: size, height: size }}
+    >
       <View aria-hidden className="absolute left-0 top-0">
         <Svg width={size} height={size}>
           {buildRingSegmentPaths({ size, strokeWidth, gapDegrees }).map((path, index) => (

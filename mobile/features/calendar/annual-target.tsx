@@ -26,7 +26,7 @@ export function AnnualTarget({ timesheet }: { timesheet: Timesheet }): ReactElem
 
   function describeRemainder(remainingMinutes: number): string {
     if (remainingMinutes <= 0) return t('year.reached')
-    const hours = formatHours(remainingMinutes)
+    const hours = Number(formatHours(remainingMinutes))
     const dailyMinutes = calculateRequiredDailyMinutes(remainingMinutes, today, schedule)
     return dailyMinutes === null
       ? t('year.remaining', { hours })
@@ -42,7 +42,7 @@ export function AnnualTarget({ timesheet }: { timesheet: Timesheet }): ReactElem
             {hasTarget && (
               <Text variant="small" color="muted">
                 {' '}
-                {t('year.ofTarget', { hours: formatAnnualTarget(annualTargetMinutes) })}
+                {t('year.ofTarget', { hours: Number(formatAnnualTarget(annualTargetMinutes)) })}
               </Text>
             )}
           </Text>

@@ -31,9 +31,7 @@ export function MonthStepper({ month, monthOffset, onChange }: MonthStepperProps
         <Text role="heading" aria-level={2} aria-live="polite" weight="semibold">
           {formatMonthYear(month.from)}
         </Text>
-        {monthOffset !== 0 && (
-          <LinkButton size="small" label={t('month.current')} onPress={() => onChange(0)} />
-        )}
+        {monthOffset !== 0 && <LinkButton label={t('month.current')} onPress={() => onChange(0)} />}
       </View>
       <IconButton
         icon="chevron-forward"

@@ -9,5 +9,9 @@ export const DAY_MAX_FONT_SCALE = 1.2
 /** On a narrow screen the row extends into the page padding, so that each day is 44 points wide. */
 export function WeekRow({ children }: { children: ReactNode }): ReactElement {
   const isCompact = useIsCompact()
-  return <View className={clsx('flex-row', isCompact ? '-mx-2.5' : '-mx-0.5')}>{children}</View>
+  return (
+    <View testID="week-row" className={clsx('flex-row', isCompact ? '-mx-2.5' : '-mx-0.5')}>
+      {children}
+    </View>
+  )
 }

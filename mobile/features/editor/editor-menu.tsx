@@ -21,17 +21,21 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactElemen
   )
   const isDraft = entry !== undefined && isEditableDraft(entry)
   // A separate timer would leave a draft without hours behind.
-  const startTimer = isTime && !hasHours ? actions.continueDraft : actions.startTimer
+  const timerAction =
+    isTime && !hasHours
+      ? { hint: t('common:actionHints.continue'), onPress: actions.continueDraft }
+      : { hint: t('common:actionHints.startTimer'), onPress: actions.startTimer }
 
   const sheetActions: RowAction[] = [
     { label: t('actions.saveAndNew'), icon: 'add-circle-outline', onPress: actions.saveAndNew },
     { label: t('actions.duplicate'), icon: 'copy-outline', onPress: actions.duplicateEntry },
-    { label: t('actions.startTimer'), icon: 'play-outline', onPress: startTimer },
+    { label: t('actions.startTimer'), icon: 'play-outline', ...timerAction },
   ]
   if (hasHours && isDraft) {
     sheetActions.push({
       label: t('actions.continue'),
       icon: 'play-forward-outline',
+      hint: t('common:actionHints.continue'),
       onPress: actions.continueDraft,
     })
   }

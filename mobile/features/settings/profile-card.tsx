@@ -8,7 +8,11 @@ export function ProfileCard(): ReactElement {
 
   return (
     <View className="flex-row items-center gap-3 rounded-control border border-border bg-card p-3.5">
-      <View aria-hidden className="h-12 w-12 items-center justify-center rounded-full bg-hero">
+      <View
+        aria-hidden
+        testID="avatar"
+        className="h-12 w-12 items-center justify-center rounded-full bg-hero"
+      >
         <Text weight="semibold" color="hero-foreground" allowFontScaling={false}>
           {getInitials(user.name)}
         </Text>

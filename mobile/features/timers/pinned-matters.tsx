@@ -20,8 +20,9 @@ export function PinnedMatters({ layout }: { layout: 'chips' | 'list' }): ReactEl
   if (isReadOnly || matters.length === 0) return null
 
   if (layout === 'chips') {
+    // The key resets the scroll offset, which would outlive the removal of the tapped chip.
     return (
-      <ChipRow>
+      <ChipRow key={runningMatterId}>
         {matters.map((matter) => (
           <Chip
             key={matter.matterId}

@@ -35,7 +35,7 @@ export function RunningTimerCard({ timer }: { timer: LocalTimer }): ReactElement
           {name}
         </Text>
         <Text variant="small" color="hero-muted" numberOfLines={2}>
-          {codeDetail || timer.note || t('chooseMatter')}
+          {codeDetail || timer.note || (isReadOnly ? null : t('chooseMatter'))}
         </Text>
         {destination ? (
           <Text variant="small" weight="semibold" color="hero-muted">

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PickerField } from '@/components/ui/picker-field'
 import type { CodeFieldProps } from '../code-field-props'
-import { formatCode } from '../code-labels'
 import { CodeOptionSheet, type CodeOptionSheetProps } from './code-option-sheet'
 
 interface CodeOptionFieldProps
@@ -27,7 +26,8 @@ export function CodeOptionField({
       <PickerField
         {...fieldProps}
         label={t(`${kind}.label`)}
-        value={value && formatCode(selectedCode.code, selectedCode.label)}
+        value={value && selectedCode.code}
+        description={value && selectedCode.label}
         onPress={() => setIsOpen(true)}
       />
       <CodeOptionSheet

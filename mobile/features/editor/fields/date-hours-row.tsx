@@ -77,7 +77,11 @@ export function DateHoursRow(): ReactElement {
           )}
         </FieldRow>
       </View>
-      {isRangeShown && !isReadOnly && <TimeRangeFields duration={duration} onChange={onChange} />}
+      {isRangeShown && !isReadOnly && (
+        <View className="pt-1">
+          <TimeRangeFields duration={duration} onChange={onChange} />
+        </View>
+      )}
       <DayEntriesSheet
         isOpen={isDayOpen}
         onClose={() => setIsDayOpen(false)}

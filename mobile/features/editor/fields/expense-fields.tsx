@@ -20,8 +20,8 @@ export function ExpenseFields(): ReactElement {
       <ClientMatterRows />
       <QuantityRateRow />
       <TextRow name="description" />
-      <UdfRows kind="expense" />
       <ReceiptsRow />
+      <UdfRows kind="expense" />
     </>
   )
 }

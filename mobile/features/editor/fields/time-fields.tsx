@@ -19,8 +19,8 @@ export function TimeFields({ onSplit }: { onSplit?: () => void }): ReactElement 
       <ClientMatterRows />
       <TextRow name="narrative" onSplit={onSplit} />
       <TaskActivityRow />
-      <UdfRows kind="time" />
       <BillableRow />
+      <UdfRows kind="time" />
     </>
   )
 }

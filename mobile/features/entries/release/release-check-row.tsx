@@ -41,6 +41,9 @@ export function ReleaseCheckRow({ check, onPress }: ReleaseCheckRowProps): React
           )}
         </View>
         <Text weight="semibold">{value}</Text>
+        {violations.length + warnings.length > 0 && (
+          <Icon name="chevron-forward" size={16} color="muted" />
+        )}
       </View>
       {violations.map((violation) => (
         <CheckNote

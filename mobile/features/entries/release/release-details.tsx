@@ -23,6 +23,7 @@ export function ReleaseDetails({ summary, onOpenEntry }: ReleaseDetailsProps): R
   const { validChecks, invalidChecks, totalMinutes, expenseAmount } = summary
   const hasValid = validChecks.length > 0
   const hasInvalid = invalidChecks.length > 0
+  const kinds = new Set(validChecks.map(({ entry }) => entry.kind))
 
   function renderChecks(checks: readonly ReleaseCheck[]): ReactElement {
     return (
@@ -42,12 +43,20 @@ export function ReleaseDetails({ summary, onOpenEntry }: ReleaseDetailsProps): R
     <View className="gap-3">
       {hasValid && (
         <HeroCard className="flex-row flex-wrap gap-3">
-          <HeroTotal label={t('totals.hours')} value={formatHours(totalMinutes)} className="grow" />
-          <HeroTotal
-            label={t('totals.expenses')}
-            value={formatAmount(expenseAmount)}
-            className="grow"
-          />
+          {kinds.has('time') && (
+            <HeroTotal
+              label={t('totals.hours')}
+              value={formatHours(totalMinutes)}
+              className="grow"
+            />
+          )}
+          {kinds.has('expense') && (
+            <HeroTotal
+              label={t('totals.expenses')}
+              value={formatAmount(expenseAmount)}
+              className="grow"
+            />
+          )}
         </HeroCard>
       )}
       {hasInvalid ? (

@@ -30,7 +30,7 @@ export function EntryActionsProvider({
   onTimerStart,
   children,
 }: EntryActionsProviderProps): ReactElement {
-  const { t } = useTranslation('entries')
+  const { t } = useTranslation(['entries', 'common'])
   const { continueDraft, startTimerFromEntry } = useTimerActions()
   const deleteEntry = useDeleteEntry()
   const [menuEntry, setMenuEntry] = useState<LocalEntry | null>(null)
@@ -52,6 +52,8 @@ export function EntryActionsProvider({
     return {
       label: t(`actions.${name}`),
       icon: ACTION_ICONS[name],
+      hint:
+        name === 'continue' || name === 'startTimer' ? t(`common:actionHints.${name}`) : undefined,
       isDestructive: name === 'delete',
       onPress: () => handlers[name](entry),
     }

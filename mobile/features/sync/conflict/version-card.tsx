@@ -50,7 +50,7 @@ export function VersionCard(props: VersionCardProps): ReactElement {
         </View>
         {status && <StatusBadge status={status} />}
       </View>
-      <View className="gap-0.5 p-1.5">
+      <View className="gap-1 p-1.5">
         {fields ? (
           fields.map((field) => <FieldLine key={field.key} field={field} />)
         ) : (

@@ -20,7 +20,7 @@ import { ElapsedTimeSheet } from './elapsed-time-sheet'
 
 const DIAL_SIZES = {
   regular: { ringSize: 224, clockVariant: 'timer', wideClockVariant: 'display' },
-  compact: { ringSize: 176, clockVariant: 'display', wideClockVariant: 'title' },
+  compact: { ringSize: 192, clockVariant: 'display', wideClockVariant: 'title' },
 } as const
 
 interface TimerDialProps {
