@@ -105,8 +105,9 @@
   color: color-mix(in srgb, var(--primary) 38%, var(--card));
 }
 
+/* A band behind the date labels: inside the plot it would read as a bar. */
 .non-working {
-  color: color-mix(in srgb, var(--muted) 6%, transparent);
+  color: color-mix(in srgb, var(--muted) 14%, transparent);
 }
 
 .chart-legend {
@@ -125,10 +126,6 @@
   margin-right: 2px;
   border-radius: 2px;
   background: currentColor;
-}
-
-.chart-legend .non-working {
-  outline: 1px solid var(--border);
 }
 
 .chart-legend a {
