@@ -1,0 +1,70 @@
+import { createTestFirm, createTestUser } from '@/test/server/support/accounts'
+import { setLicenceActive } from '@/test/server/support/firm-actions'
+import { test } from '../support/fixtures'
+import { captureScreen } from './capture'
+
+const LONG_MATTER_NAME =
+  'Consolidated Harbour Authority Berth Access, Dredging and Demurrage Arbitrations'
+const LONG_NARRATIVE = 'Review the landlord’s second document production. '.repeat(40)
+const TIMER_COUNT = 12
+
+test('long content', async ({ phone, page, server }) => {
+  const firm = await createTestFirm(server.database)
+  await server.database.query('UPDATE matters SET name = $2 WHERE id = $1', [
+    firm.matterId,
+    LONG_MATTER_NAME,
+  ])
+  await phone.signIn(await createTestUser(server.database, firm.id))
+
+  await phone.fillTimeEntry({
+    matterName: LONG_MATTER_NAME,
+    hours: '12.5',
+    narrative: LONG_NARRATIVE,
+  })
+  await captureScreen(page, 'long-time')
+  await phone.searchMatters('alder')
+  await captureScreen(page, 'long-search')
+  await phone.tapButton('Close')
+  await phone.tapButton('Save draft')
+  await phone.tapButton('Release 1 draft')
+  await captureScreen(page, 'long-release-summary')
+  await phone.tapButton('Cancel')
+
+  for (let index = 0; index < TIMER_COUNT; index += 1) {
+    await phone.tapButton('Start timer')
+    await phone.tapButton('Start')
+    await phone.getButton('Pause').waitFor()
+    if (index >= TIMER_COUNT - 2) await phone.chooseMatter(LONG_MATTER_NAME)
+    await phone.tapButton('Back')
+  }
+  await captureScreen(page, 'long-today')
+})
+
+test('lapsed licence and expired session', async ({ phone, page, server, expectedErrors }) => {
+  expectedErrors.push(/^40[13] /, /WebSocket/)
+  const firm = await createTestFirm(server.database)
+  await phone.signIn(await createTestUser(server.database, firm.id))
+  await phone.fillTimeEntry({ matterName: 'Harbour Lease Dispute' })
+  await phone.tapButton('Save draft')
+  await phone.tapButton('Start timer')
+  await phone.tapButton('Start')
+  await phone.getButton('Pause').waitFor()
+
+  await setLicenceActive(server.database, firm.id, false)
+  await phone.launchApp()
+  await phone.getText('licence has lapsed').waitFor()
+  await captureScreen(page, 'read-only-today')
+  await phone.tapButton(/^Running timer/)
+  await captureScreen(page, 'read-only-timer')
+  await phone.tapButton('Back')
+  await phone.tapButton(/^Harbour Lease Dispute, 0\.5 h/)
+  await captureScreen(page, 'read-only-time')
+
+  await setLicenceActive(server.database, firm.id, true)
+  await phone.launchApp()
+  await phone.getButton('Release 1 draft').waitFor()
+  await page.evaluate(() => localStorage.setItem('dev.session-token', 'expired'))
+  await phone.launchApp()
+  await phone.getText('Sign in again to sync').waitFor()
+  await captureScreen(page, 'today-session-expired')
+})

@@ -1,0 +1,103 @@
+import { test } from '../support/fixtures'
+import { OFFLINE_ERROR, Phone } from '../support/phone'
+import { captureScreen } from './capture'
+
+test.beforeEach(({ phone, user }) => phone.signIn(user))
+
+test('empty states', async ({ phone, page }) => {
+  await captureScreen(page, 'today-empty')
+  await phone.openTab('Entries')
+  await captureScreen(page, 'entries-empty')
+  await phone.tapButton('Calendar')
+  await captureScreen(page, 'calendar-empty')
+  await phone.openTab('Settings')
+  await phone.tapButton(/^Abbreviations/)
+  await captureScreen(page, 'abbreviations-empty')
+
+  await phone.launchApp('/time/unknown')
+  await phone.getText('Entry not found').waitFor()
+  await captureScreen(page, 'time-not-found')
+  await phone.launchApp('/unknown')
+  await phone.getText('Nothing here').waitFor()
+  await captureScreen(page, 'not-found')
+})
+
+test('offline work', async ({ phone, page, expectedErrors }) => {
+  expectedErrors.push(OFFLINE_ERROR)
+  await phone.goOffline()
+  await phone.fillTimeEntry({ matterName: 'Patent Appeal', narrative: '' })
+  await phone.tapButton('Save draft')
+  await phone.fillTimeEntry({
+    hours: '2.4',
+    narrative: 'Revise the charter; call on closing terms',
+  })
+  await phone.tapButton('Save draft')
+  await phone.fillTimeEntry()
+  await phone.tapButton('Release')
+  await captureScreen(page, 'today-offline')
+  await phone.tapButton('Release 2 drafts')
+  await captureScreen(page, 'release-summary-invalid')
+  await phone.tapButton('Cancel')
+
+  await phone.openTab('Settings')
+  await phone.tapButton('Sign out')
+  await captureScreen(page, 'settings-sign-out-unsynced')
+  await phone.tapButton('Cancel')
+
+  await phone.openTab('Today')
+  await phone.tapButton(/^Series B Financing, 2\.4 h/)
+  await phone.tapButton('More actions')
+  await phone.tapButton('Split')
+  await phone.getHeading('Split entry').waitFor()
+  await captureScreen(page, 'split')
+})
+
+test('expense editor', async ({ phone, page }) => {
+  await phone.tapButton('New expense')
+  await captureScreen(page, 'expense-new')
+  await phone.tapButton('Release')
+  await captureScreen(page, 'expense-errors')
+
+  await phone.chooseMatter('Patent Appeal')
+  await phone.tapButton(/^Expense code/)
+  await phone.tapButton(/E107/)
+  await phone.getField('Quantity').fill('3')
+  await phone.getField('Unit rate').fill('12.50')
+  await phone.getField('Description').fill('Courier, bound briefs to the court')
+  const photo = await page.screenshot()
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    phone.tapButton('Choose photo'),
+  ])
+  await fileChooser.setFiles({ name: 'receipt.png', mimeType: 'image/png', buffer: photo })
+  await phone.getButton(/^Receipt 1/).scrollIntoViewIfNeeded()
+  await captureScreen(page, 'expense-receipt')
+  await phone.tapButton(/^Receipt 1/)
+  await captureScreen(page, 'receipt-viewer')
+})
+
+test('conflict', async ({ phone, page, browser, server, user, expectedErrors }) => {
+  expectedErrors.push(OFFLINE_ERROR)
+  await phone.fillTimeEntry()
+  await Promise.all([page.waitForResponse('**/entries/push'), phone.tapButton('Save draft')])
+  const secondContext = await browser.newContext()
+  const secondPhone = await Phone.create(await secondContext.newPage(), server.baseUrl)
+  await secondPhone.signIn(user)
+
+  await phone.goOffline()
+  await phone.tapButton(/^Series B Financing, 0\.5 h/)
+  await phone.getField('Narrative').fill('Revise the term sheet after the board’s comments')
+  await phone.tapButton('Save draft')
+  await secondPhone.tapButton(/^Series B Financing, 0\.5 h/)
+  await secondPhone.getField('Hours').fill('0.8')
+  await Promise.all([
+    secondPhone.page.waitForResponse('**/entries/push'),
+    secondPhone.tapButton('Save draft'),
+  ])
+  await secondContext.close()
+  await phone.goOnline()
+
+  await phone.tapButton(/^Series B Financing, .*Conflict/)
+  await page.getByRole('radio').first().click()
+  await captureScreen(page, 'conflict')
+})
