@@ -1,6 +1,7 @@
 import type { TimerInput } from '@tenths/api-client'
 import { isAfter, isEqual } from 'date-fns'
 import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
+import { deriveOfferId } from './derived-ids'
 import {
   deriveActiveTimer,
   type AdditionalTime,
@@ -9,9 +10,7 @@ import {
 } from './timer-record'
 
 /** A smaller difference is treated as clock skew between two phones. */
-const MIN_ADDITIONAL_SECONDS = 60
-
-const UUID_LAST_GROUP_LENGTH = 12
+export const MIN_ADDITIONAL_SECONDS = 60
 
 /** When a timer was stopped, and at what elapsed time. */
 export type TimerStop = Pick<TimerInput, 'accumulatedSeconds' | 'updatedAt'>
@@ -23,20 +22,30 @@ export interface TimerConflict {
   loser: LocalTimer
 }
 
-/** Returns the time on this phone's timer that `stop` does not include, if there is any. */
-export function findTimeBeyondStop(
+/** Lists the time on this phone's timer that `stop` does not include. */
+export function listTimesBeyondStop(
   record: TimerRecord,
   stop: TimerStop,
   now: Date,
-): AdditionalTime | undefined {
+): AdditionalTime[] {
   const { localChange, baseTimer } = record
   const timer = deriveActiveTimer(record)
-  if (!timer || !(localChange || isStopOfOlderState(stop, timer))) return undefined
+  if (!timer || !(localChange || isStopOfOlderState(stop, timer))) return []
 
+  function listTimeSince(baseline: TimerStop, state: LocalTimer): AdditionalTime[] {
+    const seconds = calculateElapsedSeconds(state, now) - baseline.accumulatedSeconds
+    const time = createAdditionalTime(state, seconds)
+    return time ? [time] : []
+  }
+
+  if (!localChange || !baseTimer) return listTimeSince(stop, timer)
+  if (baseTimer.state !== 'paused') {
+    // Every phone that has the base timed the same period, so their offers take the base's id.
+    return listTimeSince(stop, { ...timer, updatedAt: baseTimer.updatedAt })
+  }
+  // The base's time is a separate offer, because every phone that has the base makes that one too.
   // Two phones that each resumed a paused timer recorded separate periods, so both count in full.
-  const baseline = localChange && baseTimer?.state === 'paused' ? baseTimer : stop
-  const seconds = calculateElapsedSeconds(timer, now) - baseline.accumulatedSeconds
-  return createAdditionalTime(timer, seconds)
+  return [...listTimeSince(stop, { ...timer, ...baseTimer }), ...listTimeSince(baseTimer, timer)]
 }
 
 /** True if the last action on `timer` came after `stop`, or `stop` adds nothing to its time. */
@@ -76,11 +85,5 @@ function countSecondsSincePause({ base, winner, loser }: TimerConflict, now: Dat
 
 function createAdditionalTime(timer: LocalTimer, seconds: number): AdditionalTime | undefined {
   if (seconds < MIN_ADDITIONAL_SECONDS) return undefined
-  return { entryId: deriveEntryId(timer), seconds, timer }
-}
-
-/** Phones that offer the time of the same action derive the same UUID, so it makes one draft. */
-function deriveEntryId({ id, updatedAt }: TimerInput): string {
-  const lastGroup = Date.parse(updatedAt).toString(16).padStart(UUID_LAST_GROUP_LENGTH, '0')
-  return id.slice(0, -UUID_LAST_GROUP_LENGTH) + lastGroup
+  return { entryId: deriveOfferId(timer), seconds, timer }
 }

@@ -87,9 +87,9 @@ export function hasSameContent(left: EntryInput, right: EntryInput): boolean {
   return isDeepEqual(normaliseContent(left), normaliseContent(right))
 }
 
-/** The server reformats decimals, so `12.50` has to equal `12.5`. */
+/** The server omits an empty list and reformats decimals, so `12.50` has to equal `12.5`. */
 function normaliseContent(entry: EntryInput): object {
   const input = extractEntryInput(entry)
-  if (input.kind === 'time') return input
+  if (input.kind === 'time') return { ...input, earlierTimerIds: input.earlierTimerIds ?? [] }
   return { ...input, quantity: Number(input.quantity), unitRate: Number(input.unitRate) }
 }

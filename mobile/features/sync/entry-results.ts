@@ -1,4 +1,5 @@
-import type { EntryMutationResult, Violation } from '@tenths/api-client'
+import type { Entry, EntryInput, EntryMutationResult, Violation } from '@tenths/api-client'
+import { MIN_ADDITIONAL_SECONDS } from './additional-time'
 import {
   advanceBaseVersion,
   hasSameContent,
@@ -47,7 +48,9 @@ export function settleRedundantConflict(
   // Two phones that make the same split agree on this entry, but each has its own new drafts.
   if (conflictReason === 'changed_elsewhere' && localChange.splitDraftIds?.length) return record
   // Another phone has offered the same time, and the user has accepted it there.
-  if (conflictReason === 'additional_time' && serverRow) return discardLocalChange(record)
+  if (conflictReason === 'additional_time' && serverRow) {
+    return isLongerOffer(localChange.entry, serverRow) ? record : discardLocalChange(record)
+  }
 
   const liveRow = serverRow?.isDeleted ? undefined : serverRow
   const isReleased = liveRow?.status === 'released'
@@ -63,6 +66,12 @@ export function settleRedundantConflict(
   }
   const release = { ...localChange, mutationId: createId(), baseVersion: liveRow.version }
   return { id, serverRow, localChange: release }
+}
+
+/** Two phones can offer one running period up to different instants. The user then keeps one. */
+function isLongerOffer(offer: EntryInput, accepted: Entry): boolean {
+  if (offer.kind !== 'time' || accepted.kind !== 'time' || accepted.isDeleted) return false
+  return (offer.unroundedSeconds ?? 0) - (accepted.unroundedSeconds ?? 0) >= MIN_ADDITIONAL_SECONDS
 }
 
 /** Returns `record` with only the server's state, or undefined if the server has none. */

@@ -46,6 +46,7 @@ const timeInputSchema = z.object({
   billable: z.boolean(),
   narrative: z.string(),
   timerId: z.string().nullable(),
+  earlierTimerIds: z.array(z.string()).optional(),
 })
 
 const expenseInputSchema = z.object({

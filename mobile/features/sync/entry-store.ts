@@ -8,6 +8,7 @@ import {
   type EntryRecord,
 } from './entry-record'
 import { settleRedundantConflict } from './entry-results'
+import { inheritEarlierTimers, listTimerIds } from './entry-timers'
 import { deriveLocalEntry, type LocalEntry } from './local-entry'
 import { memoizeByIdentity } from './memoize'
 import type { RecordStore, RecordUpdater } from './record-store'
@@ -66,8 +67,8 @@ export function getEntryIndexKeys(record: EntryRecord): string[] {
     serverRow?.status === 'released' ? serverRow : (localChange?.entry ?? serverRow)
   const indexKeys = localChange ? [UNSYNCED_INDEX_KEY] : []
   if (shownEntry) indexKeys.push(`date/${shownEntry.date}`)
-  for (const entry of [serverRow, localChange?.entry]) {
-    if (entry?.kind === 'time' && entry.timerId) indexKeys.push(`timer/${entry.timerId}`)
+  for (const timerId of [serverRow, localChange?.entry].flatMap(listTimerIds)) {
+    indexKeys.push(`timer/${timerId}`)
   }
   for (const draftId of localChange?.splitDraftIds ?? []) indexKeys.push(getSplitIndexKey(draftId))
   return indexKeys
@@ -96,11 +97,12 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
       if (action === 'release' && hasSameContent(entry, record.localChange.entry)) return record
       throw new Error(`Cannot ${action} entry ${entry.id}: it is queued for release`)
     }
+    const replacedEntry = record?.localChange?.entry ?? record?.serverRow
     const localChange = {
       mutationId: createId(),
       action,
       baseVersion: advanceBaseVersion(baseVersion, record?.ownVersions),
-      entry: extractEntryInput(entry),
+      entry: extractEntryInput(inheritEarlierTimers(entry, replacedEntry)),
       warnings,
       labels,
       createdAt: (record?.serverRow ?? record?.localChange)?.createdAt ?? clock().toISOString(),

@@ -1,4 +1,4 @@
-import { findTimeBeyondStop, type TimerStop } from './additional-time'
+import { listTimesBeyondStop, type TimerStop } from './additional-time'
 import type { EntryRecord } from './entry-record'
 import { findRecordForTimer } from './entry-store'
 import type { SyncContext } from './sync-context'
@@ -36,7 +36,7 @@ export async function finishStops(context: StopContext): Promise<void> {
 
     // The other phone's stop does not derive from this phone's base, so it overrides no time.
     const inferred = { ...stopped, baseTimer: undefined, overriddenTime: undefined }
-    return appendAdditionalTime(inferred, findTimeBeyondStop(record, stop, clock()))
+    return listTimesBeyondStop(record, stop, clock()).reduce(appendAdditionalTime, inferred)
   }
 
   await timerRecords.updateRecords(timerRecords.listRecords().map(({ id }) => [id, finishStop]))

@@ -1,6 +1,13 @@
-import type { EntryInput } from '@tenths/api-client'
-import { extractEntryInput, type EntryChange, type EntryRecord } from './entry-record'
-import { discardLocalChange } from './entry-results'
+import type { Entry, EntryInput } from '@tenths/api-client'
+import { deriveCopyId } from './derived-ids'
+import {
+  extractEntryInput,
+  hasSameContent,
+  type EntryChange,
+  type EntryRecord,
+} from './entry-record'
+import { discardLocalChange, settleRedundantConflict } from './entry-results'
+import { detachTimers } from './entry-timers'
 import { deriveLocalEntry, type LocalEntry } from './local-entry'
 import type { RecordStore } from './record-store'
 import { listSplitDraftIds } from './split-drafts'
@@ -59,15 +66,13 @@ export async function resolveConflict(
     mutationId: createId(),
     action: localChange.action === 'delete' ? 'delete' : 'save',
     baseVersion: serverRow?.version ?? 0,
-    entry: record.conflictReason === 'timer_already_recorded' ? detachTimer(entry) : entry,
+    entry: record.conflictReason === 'timer_already_recorded' ? detachTimers(entry) : entry,
   }
   const isServerRowFinal = serverRow?.status === 'released' || serverRow?.isDeleted
   if (!isServerRowFinal) return endConflict(keptChange)
 
   if (keptChange.action === 'save') {
-    // The id comes from the stored change, so a retry after a crash finds the same draft.
-    const draftId = localChange.mutationId
-    await records.updateRecord(draftId, (draft) => draft ?? copyAsNewDraft(keptChange, draftId))
+    await copyAsNewDraft({ records, createId }, serverRow, keptChange, localChange.mutationId)
   }
   return endConflict()
 }
@@ -77,12 +82,31 @@ function cancelQueuedRelease(record: EntryRecord): EntryRecord {
   return { ...record, localChange: { ...record.localChange, action: 'save' } }
 }
 
-/** The server allows one entry per timer. */
-function detachTimer(entry: EntryInput): EntryInput {
-  return entry.kind === 'time' ? { ...entry, timerId: null } : entry
-}
+/**
+ * Saves `change` as the one draft that all phones derive from `serverRow`. If that draft has another
+ * unsent edit, `fallbackId` is used, which must be the same on a retry after a crash.
+ */
+function copyAsNewDraft(
+  { records, createId }: ResolveContext,
+  serverRow: Entry,
+  change: EntryChange,
+  fallbackId: string,
+): Promise<void> {
+  // A tombstone holds no time, so the server can still check the copy's timers against other entries.
+  const content = serverRow.isDeleted ? change.entry : detachTimers(change.entry)
+  const sharedId = deriveCopyId(serverRow)
+  const unsentChange = records.getRecord(sharedId)?.localChange
+  const hasOtherEdit =
+    unsentChange &&
+    (unsentChange.action === 'delete' ||
+      !hasSameContent(unsentChange.entry, { ...content, id: sharedId }))
+  const id = hasOtherEdit || records.getRecord(fallbackId) ? fallbackId : sharedId
+  const localChange = { ...change, baseVersion: 0, entry: { ...content, id } }
 
-function copyAsNewDraft(change: EntryChange, id: string): EntryRecord {
-  const entry = { ...detachTimer(change.entry), id }
-  return { id, localChange: { ...change, baseVersion: 0, entry } }
+  return records.updateRecord(id, (draft) => {
+    if (!draft) return { id, localChange }
+    if (draft.localChange) return draft
+    const conflict: EntryRecord = { ...draft, localChange, conflictReason: 'changed_elsewhere' }
+    return settleRedundantConflict(conflict, createId)
+  })
 }

@@ -1,4 +1,5 @@
 import type { Entry, EntryMutation } from '@tenths/api-client'
+import { includesAcceptedTime, isStopOfSharedTimer } from './accepted-time'
 import type { EntryChange, EntryRecord } from './entry-record'
 import { applyEntryResult, settleRedundantConflict } from './entry-results'
 import { pushChanges } from './push-changes'
@@ -8,19 +9,24 @@ import type { SyncContext } from './sync-context'
 import { selectNewerRow, UNSYNCED_INDEX_KEY } from './sync-record'
 
 export async function syncEntries(context: SyncContext): Promise<void> {
-  await pushEntries(context)
+  // The pull can show that another phone has already recorded part of a stopped timer's time.
+  await pushEntries(context, (record) => isStopOfSharedTimer(context, record))
   await pullEntries(context)
   await reviewBlockedChanges(context)
   await pushEntries(context)
 }
 
-function pushEntries(context: SyncContext): Promise<void> {
+function pushEntries(
+  context: SyncContext,
+  isAwaitingPull: (record: EntryRecord) => boolean = () => false,
+): Promise<void> {
   const { api, entryRecords, syncEpoch, createId } = context
   return pushChanges({
     records: entryRecords,
     isBlocked: (record) =>
       record.conflictReason !== undefined ||
       record.violations !== undefined ||
+      isAwaitingPull(record) ||
       isSplitPending(entryRecords, record.id),
     isDeferred: ({ action, entry }) => action === 'release' && context.isReleaseDeferred(entry),
     async sendMutations(changes) {
@@ -52,11 +58,16 @@ async function pullEntries(context: SyncContext): Promise<void> {
 }
 
 /** A pull can change what a blocked change is waiting for. */
-function reviewBlockedChanges({ entryRecords, createId }: SyncContext): Promise<void> {
+function reviewBlockedChanges(context: SyncContext): Promise<void> {
+  const { entryRecords, createId } = context
+
   function reviewRecord(record: EntryRecord | undefined): EntryRecord | undefined {
     if (record?.violations && record.serverRow?.status === 'released') {
       // The entry is now read-only, so the edit can only be corrected as a new draft.
       return { ...record, violations: undefined, conflictReason: 'changed_elsewhere' }
+    }
+    if (record && !record.conflictReason && includesAcceptedTime(context, record)) {
+      return { ...record, conflictReason: 'timer_already_recorded' }
     }
     return record && settleRedundantConflict(record, createId)
   }

@@ -1,4 +1,5 @@
 import type { TimerMutation, TimerSyncResults } from '@tenths/api-client'
+import { deductAcceptedTime } from './accepted-time'
 import { finishStops, offerAdditionalTime } from './finish-stops'
 import { pushChanges } from './push-changes'
 import type { SyncContext } from './sync-context'
@@ -6,6 +7,7 @@ import { applyPulledTimer, applyTimerResult } from './timer-results'
 
 /** Runs after the entry steps, because a timer counts as stopped once its entry exists. */
 export async function syncTimers(context: SyncContext): Promise<void> {
+  await deductAcceptedTime(context)
   await pushTimers(context)
   await pullTimers(context)
   await finishStops(context)

@@ -1,5 +1,5 @@
 import type { Timer, TimerMutationResult } from '@tenths/api-client'
-import { findTimeBeyondStop } from './additional-time'
+import { listTimesBeyondStop } from './additional-time'
 import { resolveTimerConflict } from './resolve-timer-conflict'
 import type { SyncContext } from './sync-context'
 import { selectNewerRow } from './sync-record'
@@ -79,7 +79,7 @@ function closeRecord(
   stop: Timer,
   { clock }: ResultContext,
 ): TimerRecord | undefined {
-  const time = findTimeBeyondStop(record, stop, clock())
-  const { additionalTimes } = appendAdditionalTime(record, time)
+  const times = listTimesBeyondStop(record, stop, clock())
+  const { additionalTimes } = times.reduce(appendAdditionalTime, record)
   return additionalTimes && { id: record.id, additionalTimes }
 }

@@ -47,3 +47,21 @@ export function listOffers(phone: TestPhone): LocalEntry[] {
   const entries = phone.entryStore.getSnapshot()
   return entries.filter((entry) => entry.conflict?.kind === 'additional_time')
 }
+
+/** Creates a shared timer of 20 minutes, to which offline B has added 11:00 to 12:00. */
+export async function recordHourOnB(server: GoServer): Promise<TwoPhones & { id: string }> {
+  const context = await createPausedTimer(server)
+  const { phoneB, setTime, id } = context
+  setTime('11:00')
+  await phoneB.timerActions.resumeTimer(id)
+  setTime('12:00')
+  await phoneB.timerActions.pauseTimer(id)
+  setTime('13:00')
+  return context
+}
+
+export async function acceptOffers(phone: TestPhone): Promise<void> {
+  for (const offer of listOffers(phone)) {
+    await phone.entryStore.resolveConflict(offer, { keep: 'phone' })
+  }
+}

@@ -1,29 +1,11 @@
-import { loseResponse, type TestPhone } from '../test-phone'
+import { loseResponse } from '../test-phone'
 import { setUpGoServer } from './test-account'
-import { createPausedTimer, createPhones, listOffers } from './timer-phones'
+import { acceptOffers, createPhones, listOffers, recordHourOnB } from './timer-phones'
 
 const getServer = setUpGoServer()
 
-/** Creates a shared timer of 20 minutes, to which offline B has added 11:00 to 12:00. */
-async function recordHourOnB() {
-  const context = await createPausedTimer(getServer())
-  const { phoneB, setTime, id } = context
-  setTime('11:00')
-  await phoneB.timerActions.resumeTimer(id)
-  setTime('12:00')
-  await phoneB.timerActions.pauseTimer(id)
-  setTime('13:00')
-  return context
-}
-
-async function acceptOffers(phone: TestPhone) {
-  for (const offer of listOffers(phone)) {
-    await phone.entryStore.resolveConflict(offer, { keep: 'phone' })
-  }
-}
-
 test("B's offline hour is offered on B when A's later resume syncs first", async () => {
-  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB()
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
   await phoneA.timerActions.resumeTimer(id)
 
   await syncBoth()
@@ -33,7 +15,7 @@ test("B's offline hour is offered on B when A's later resume syncs first", async
 })
 
 test("B's synced hour is offered on A when A's later resume replaces it", async () => {
-  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB()
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
   await phoneB.sync()
   await phoneA.timerActions.resumeTimer(id)
 
@@ -48,7 +30,7 @@ test("B's synced hour is offered on A when A's later resume replaces it", async 
 })
 
 test("B's synced hour is offered once after a lost response and a relaunch", async () => {
-  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB()
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
   await phoneB.sync()
   await phoneA.timerActions.resumeTimer(id)
   phoneA.interceptOnce('/timers/sync', (request, sendRequest) => {
@@ -65,7 +47,7 @@ test("B's synced hour is offered once after a lost response and a relaunch", asy
 })
 
 test("B's synced hour is offered when offline A stops after two hours of its own", async () => {
-  const { account, phoneA, phoneB, setTime, syncBoth, id } = await recordHourOnB()
+  const { account, phoneA, phoneB, setTime, syncBoth, id } = await recordHourOnB(getServer())
   await phoneB.sync()
   await phoneA.timerActions.resumeTimer(id)
   setTime('15:00')
@@ -77,8 +59,20 @@ test("B's synced hour is offered when offline A stops after two hours of its own
   expect([phoneA, phoneB].flatMap(listOffers)).toMatchObject([{ unroundedSeconds: 3600 }])
 })
 
+test("B's synced hour is offered with its later time when A has stopped an older state", async () => {
+  const { phoneA, phoneB, setTime, syncBoth, id } = await recordHourOnB(getServer())
+  await phoneB.sync()
+  await phoneA.timerActions.stopTimer(id)
+  await phoneB.timerActions.resumeTimer(id)
+  setTime('13:30')
+
+  await syncBoth()
+
+  expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 3600 }, { unroundedSeconds: 1800 }])
+})
+
 test("a later edit of the note keeps B's offline hour on the timer", async () => {
-  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB()
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
   await phoneA.timerActions.updateTimer(id, { note: 'Later' })
 
   await syncBoth()
@@ -120,7 +114,7 @@ test('an offline pause replaces a later automatic pause, and nothing is offered'
 
 describe('an hour that two phones offer', () => {
   async function offerOnTwoPhones() {
-    const { account, phoneA, phoneB, id } = await recordHourOnB()
+    const { account, phoneA, phoneB, id } = await recordHourOnB(getServer())
     await phoneB.sync()
     const phoneC = await account.createPhone()
     await phoneA.timerActions.discardTimer(id)

@@ -1,7 +1,7 @@
 import type { EntryInput } from '@tenths/api-client'
 import { convertToEdit, type EntryEdit } from '@/features/sync/entry-store'
 import type { EntryConflict, LocalEntry } from '@/features/sync/local-entry'
-import { getHistory, recordWriter } from './ledger'
+import { getHistory, getTimerHistory, recordWriter } from './ledger'
 import type { Device, World } from './world'
 
 // Each action records its intent before the write, because a killed app may have stored it, and
@@ -53,6 +53,7 @@ export function editEntry(world: World, device: Device, shownEntry: LocalEntry):
 
 export async function deleteEntry(world: World, device: Device, entry: LocalEntry): Promise<void> {
   recordWriter(world.ledger, entry.id, device.index)
+  getTimerHistory(world.ledger, entry.id).canBeShorter = true
   await supersedeVersion(world, device, entry, () => device.phone.entryStore.deleteEntry(entry))
   getHistory(world.ledger, entry).isDeleteConfirmed = true
   device.deletedEntry = entry
@@ -80,6 +81,11 @@ export async function chooseVersion(
   const { phoneVersion, serverVersion } = entry.conflict
   const resolveConflict = () => device.phone.entryStore.resolveConflict(entry, { keep })
   recordWriter(world.ledger, entry.id, device.index)
+  const timerHistory = getTimerHistory(world.ledger, entry.id)
+  const isReleased = serverVersion?.status === 'released'
+  timerHistory.canBeShorter ||= keep === 'server' || (serverVersion !== null && !isReleased)
+  timerHistory.canBeLonger ||=
+    keep === 'phone' && entry.conflict.kind !== 'additional_time' && (!serverVersion || isReleased)
 
   if (keep === 'server') {
     if (serverVersion) getHistory(world.ledger, serverVersion).isSavedAgain = true

@@ -1,13 +1,13 @@
 import type { EntryRow, TimerRow } from '../support/rows'
 import { isTimerConflict } from './entry-actions'
 import { InjectedError } from './faults'
-import { getFingerprint, type VersionHistory } from './ledger'
+import { getFingerprint, getOriginId, type VersionHistory } from './ledger'
 import type { World } from './world'
 
 const MAX_DAY_MINUTES = 24 * 60
 
 /** Fails with `label` and the offending items in the message. */
-function expectNone(label: string, items: unknown[]): void {
+export function expectNone(label: string, items: unknown[]): void {
   expect({ [label]: items }).toEqual({ [label]: [] })
 }
 
@@ -30,7 +30,7 @@ export function checkConflictsAreReal({ devices, ledger }: World): void {
   const falseConflicts = devices
     .flatMap(({ phone }) => phone.entryStore.getSnapshot())
     .filter(({ conflict }) => conflict && !isTimerConflict(conflict))
-    .filter(({ id }) => (ledger.phonesByEntryId.get(id)?.size ?? 0) < 2)
+    .filter(({ id }) => (ledger.phonesByOriginId.get(getOriginId(id))?.size ?? 0) < 2)
   expectNone('conflicts on entries that only one phone wrote', falseConflicts)
 }
 

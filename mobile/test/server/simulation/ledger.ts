@@ -21,13 +21,31 @@ export interface VersionHistory {
   copiedEntryIds: Set<string>
 }
 
+/** The bounds on the seconds that one timer puts in itself, its entries and its offers. */
+export interface TimerHistory {
+  /** The longest reading of each running period, by its start. Their sum is the upper bound. */
+  secondsByStart: Map<number, number>
+  /** The longest reading at which the user paused, resumed or ended it. This is the lower bound. */
+  confirmedSeconds: number
+  /** The offers of states that the user also acted on. Their text warns that they can count twice. */
+  contestedOfferIds: Set<string>
+  /** The user discarded, deleted or declined some of its time, or it continues another entry. */
+  canBeShorter: boolean
+  /** The user added another timer to its entry, or kept a second copy of that entry. */
+  canBeLonger: boolean
+}
+
 /**
  * The independent record of what the user did and was told. It is written only from the user's
  * side of the stores, and knows nothing of versions, mutations or the server.
  */
 export interface Ledger {
   versions: Map<string, VersionHistory>
-  phonesByEntryId: Map<string, Set<number>>
+  phonesByOriginId: Map<string, Set<number>>
+  /** Keyed by origin id. */
+  timers: Map<string, TimerHistory>
+  /** The latest instant that any phone's clock has read. */
+  latestInstant: Date
   startedTimerIds: Set<string>
   /** Timers that the user tried to stop or discard. The value is true if the app confirmed it. */
   endedTimers: Map<string, boolean>
@@ -36,7 +54,9 @@ export interface Ledger {
 export function createLedger(): Ledger {
   return {
     versions: new Map(),
-    phonesByEntryId: new Map(),
+    phonesByOriginId: new Map(),
+    timers: new Map(),
+    latestInstant: new Date(0),
     startedTimerIds: new Set(),
     endedTimers: new Map(),
   }
@@ -65,6 +85,24 @@ export function getHistory(ledger: Ledger, entry: EntryInput): VersionHistory {
 }
 
 export function recordWriter(ledger: Ledger, entryId: string, phoneIndex: number): void {
-  const phoneIndexes = ledger.phonesByEntryId.get(entryId) ?? new Set()
-  ledger.phonesByEntryId.set(entryId, phoneIndexes.add(phoneIndex))
+  const phoneIndexes = ledger.phonesByOriginId.get(getOriginId(entryId)) ?? new Set()
+  ledger.phonesByOriginId.set(getOriginId(entryId), phoneIndexes.add(phoneIndex))
+}
+
+/** Returns the first group of `id`, which a timer or entry shares with its offers and copies. */
+export function getOriginId(id: string): string {
+  return id.slice(0, 8)
+}
+
+/** `id` names the timer, or an entry made from it. */
+export function getTimerHistory(ledger: Ledger, id: string): TimerHistory {
+  const history = ledger.timers.get(getOriginId(id)) ?? {
+    secondsByStart: new Map(),
+    confirmedSeconds: 0,
+    contestedOfferIds: new Set(),
+    canBeShorter: false,
+    canBeLonger: false,
+  }
+  ledger.timers.set(getOriginId(id), history)
+  return history
 }

@@ -10,6 +10,8 @@ import {
 } from './invariants'
 import type { Schedule } from './schedule'
 import { deliverLateRequest, performStep } from './steps'
+import { checkTimerSeconds } from './timer-invariants'
+import { recordRunningPeriods } from './timer-ledger'
 import { performAction } from './user-actions'
 import { createWorld, getDevice, type Device, type World } from './world'
 
@@ -22,14 +24,18 @@ export async function runSchedule(server: GoServer, schedule: Schedule): Promise
   for (const { phoneIndex, steps } of schedule.episodes) {
     for (const step of steps) {
       for (const { phone } of world.devices) phone.now = addMinutes(phone.now, MINUTES_PER_STEP)
+      await recordRunningPeriods(world)
       await performStep(world, getDevice(world, phoneIndex), step)
       if (step.type !== 'act') checkReleasedEntries(world, await world.account.listEntryRows())
       checkConflictsAreReal(world)
     }
   }
 
+  await recordRunningPeriods(world)
   await drainQueues(world)
   for (const request of world.lateRequests) await deliverLateRequest(world, request)
+  // The first phones have yet to pull what the later ones pushed, and to offer what that replaced.
+  await drainQueues(world)
   await checkServer(world)
 
   for (const device of world.devices) await resolveConflicts(world, device, schedule.finalChoice)
@@ -82,5 +88,6 @@ async function checkServer(world: World): Promise<void> {
   checkConflictsAreReal(world)
   checkNothingIsLost(world, rows)
   checkNothingIsDoubled(world, rows)
+  checkTimerSeconds(world, rows)
   checkTimers(world, await world.account.listTimerRows())
 }

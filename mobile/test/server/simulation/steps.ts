@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns'
 import { closeMatter, rejectEntry } from '../support/firm-actions'
 import { createInterceptor, InjectedError } from './faults'
 import { selectItem, type Step, type StorageFault, type UserAction } from './schedule'
+import { recordTimerChanges } from './timer-ledger'
 import { performAction } from './user-actions'
 import type { Device, World } from './world'
 
@@ -9,8 +10,8 @@ export async function performStep(world: World, device: Device, step: Step): Pro
   const { firm, user, server } = world.account
   switch (step.type) {
     case 'act':
-      return runWithFault(device, step.storageFault, () =>
-        performAction(world, device, step.action),
+      return recordTimerChanges(world, device, () =>
+        runWithFault(device, step.storageFault, () => performAction(world, device, step.action)),
       )
     case 'actDuringPush':
       return actDuringPush(world, device, step.action)
@@ -39,7 +40,7 @@ export async function performStep(world: World, device: Device, step: Step): Pro
 async function actDuringPush(world: World, device: Device, action: UserAction): Promise<void> {
   let outcome: Promise<void> | undefined
   const removeInterceptor = device.phone.interceptOnce('/entries/push', async (request, send) => {
-    outcome = performAction(world, device, action)
+    outcome = recordTimerChanges(world, device, () => performAction(world, device, action))
     await outcome
     return send(request)
   })

@@ -1,6 +1,6 @@
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { supersedeVersion } from './entry-actions'
-import { getHistory, recordWriter } from './ledger'
+import { getHistory, getTimerHistory, recordWriter } from './ledger'
 import type { Device, World } from './world'
 
 export async function startTimer(
@@ -14,6 +14,7 @@ export async function startTimer(
 }
 
 export function discardTimer(world: World, device: Device, timer: LocalTimer): Promise<void> {
+  getTimerHistory(world.ledger, timer.id).canBeShorter = true
   return endTimer(world, timer, () => device.phone.timerActions.discardTimer(timer.id))
 }
 
@@ -23,6 +24,10 @@ export function stopTimer(world: World, device: Device, timer: LocalTimer): Prom
   const isContinued = continuedEntry?.isEditable && continuedEntry.status === 'draft'
   const replacedEntry = isContinued ? continuedEntry : undefined
   recordWriter(world.ledger, replacedEntry?.id ?? timer.id, device.index)
+  if (replacedEntry) {
+    getTimerHistory(world.ledger, timer.id).canBeShorter = true
+    getTimerHistory(world.ledger, replacedEntry.id).canBeLonger = true
+  }
 
   async function writeStop(): Promise<void> {
     const entryId = await timerActions.stopTimer(timer.id)

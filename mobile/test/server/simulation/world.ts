@@ -1,3 +1,4 @@
+import { addMilliseconds } from 'date-fns'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { createTestPhone, type TestPhone } from '../../test-phone'
 import type { GoServer } from '../support/go-server'
@@ -34,7 +35,7 @@ export async function createWorld(server: GoServer): Promise<World> {
   let idCount = 0
   function createId(): string {
     idCount += 1
-    return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`
+    return `${String(idCount).padStart(8, '0')}-0000-4000-8000-000000000000`
   }
 
   const devices: Device[] = []
@@ -42,6 +43,8 @@ export async function createWorld(server: GoServer): Promise<World> {
     const storage = createFaultyStorage()
     const { baseUrl } = server
     const phone = await createTestPhone({ baseUrl, token: account.token, storage, createId })
+    // Actions on two real phones do not fall in the same millisecond.
+    phone.now = addMilliseconds(phone.now, index)
     devices.push({ index, phone, storage })
   }
   const ledger = createLedger()

@@ -1,0 +1,67 @@
+import type { TimerInput } from '@tenths/api-client'
+import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
+import { toAdjustedTimer } from '@/features/timers/timer-transitions'
+import { deriveOfferId } from './derived-ids'
+import type { EntryRecord } from './entry-record'
+import { listTimerIds } from './entry-timers'
+import type { SyncContext } from './sync-context'
+import { UNSYNCED_INDEX_KEY } from './sync-record'
+import type { TimerRecord } from './timer-record'
+
+// While this phone is offline, another can replace its state of a timer and offer that state's time.
+// Once the user accepts the offer, an action here on the same state would count the time again.
+
+/** Whether the unsent change of `record` stops a timer that another phone can also have. */
+export function isStopOfSharedTimer(context: SyncContext, record: EntryRecord): boolean {
+  return listSharedStates(context, record).length > 0
+}
+
+/** Whether the unsent change of `record` includes time that the user accepted on another phone. */
+export function includesAcceptedTime(context: SyncContext, record: EntryRecord): boolean {
+  return listSharedStates(context, record).some((timer) => getAcceptedSeconds(context, timer) > 0)
+}
+
+/** Removes the time that the user accepted on another phone from each timer changed here. */
+export function deductAcceptedTime(context: SyncContext): Promise<void> {
+  const { timerRecords, clock, createId } = context
+
+  function deductFromRecord(record: TimerRecord | undefined): TimerRecord | undefined {
+    if (!record?.baseTimer || !record.localChange) return record
+    const { baseTimer, localChange } = record
+    const { state, updatedAt } = localChange.timer
+    const now = clock()
+    // The user can have lengthened the accepted draft.
+    const baseSeconds = calculateElapsedSeconds(baseTimer, now)
+    const seconds = Math.min(getAcceptedSeconds(context, baseTimer), baseSeconds)
+    if (seconds === 0 || state === 'stopped') return record
+
+    // With the change's `updatedAt`, the base derives another offer id, so this happens once.
+    const deductSeconds = (timer: TimerInput): TimerInput => ({
+      ...toAdjustedTimer(timer, -seconds, now),
+      updatedAt,
+    })
+    const timer = deductSeconds(localChange.timer)
+    return {
+      ...record,
+      baseTimer: deductSeconds(baseTimer),
+      localChange: { ...localChange, mutationId: createId(), timer },
+    }
+  }
+
+  const records = timerRecords.findRecords(UNSYNCED_INDEX_KEY)
+  return timerRecords.updateRecords(records.map(({ id }) => [id, deductFromRecord]))
+}
+
+/** Lists the last synced state of each timer that the unsent change of `record` stops. */
+function listSharedStates({ timerRecords }: SyncContext, record: EntryRecord): TimerInput[] {
+  if (record.sentMutation || record.localChange?.action === 'delete') return []
+  return listTimerIds(record.localChange?.entry).flatMap((timerId) => {
+    const timerRecord = timerRecords.getRecord(timerId)
+    return (timerRecord?.localChange ? timerRecord.baseTimer : timerRecord?.serverRow) ?? []
+  })
+}
+
+function getAcceptedSeconds({ entryRecords }: SyncContext, timer: TimerInput): number {
+  const entry = entryRecords.getRecord(deriveOfferId(timer))?.serverRow
+  return entry?.kind === 'time' && !entry.isDeleted ? (entry.unroundedSeconds ?? 0) : 0
+}
