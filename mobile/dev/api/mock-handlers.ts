@@ -16,7 +16,7 @@ import type {
   TokenRequest,
   User,
 } from '@tenths/api-client'
-import { addDays } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
 import { http, HttpResponse, type HttpHandler } from 'msw'
 import { applyEntryMutation, applyTimerMutation } from './mock-mutations'
 import { getUserData, NO_CODES, type MockState, type UserData } from './mock-state'

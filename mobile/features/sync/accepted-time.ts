@@ -1,4 +1,5 @@
 import type { TimerInput } from '@tenths/api-client'
+import { addMilliseconds } from 'date-fns/addMilliseconds'
 import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
 import { toAdjustedTimer } from '@/features/timers/timer-transitions'
 import { deriveOfferId } from './derived-ids'
@@ -35,17 +36,14 @@ export function deductAcceptedTime(context: SyncContext): Promise<void> {
     const seconds = Math.min(getAcceptedSeconds(context, baseTimer), baseSeconds)
     if (seconds === 0 || state === 'stopped') return record
 
-    // With the change's `updatedAt`, the base derives another offer id, so this happens once.
-    const deductSeconds = (timer: TimerInput): TimerInput => ({
-      ...toAdjustedTimer(timer, -seconds, now),
-      updatedAt,
-    })
-    const timer = deductSeconds(localChange.timer)
-    return {
+    const timer = { ...toAdjustedTimer(localChange.timer, -seconds, now), updatedAt }
+    // The reduced base needs an offer id of its own, so that each offer is deducted once.
+    const baseUpdatedAt = addMilliseconds(baseTimer.updatedAt, 1).toISOString()
+    return deductFromRecord({
       ...record,
-      baseTimer: deductSeconds(baseTimer),
+      baseTimer: { ...toAdjustedTimer(baseTimer, -seconds, now), updatedAt: baseUpdatedAt },
       localChange: { ...localChange, mutationId: createId(), timer },
-    }
+    })
   }
 
   const records = timerRecords.findRecords(UNSYNCED_INDEX_KEY)

@@ -1,5 +1,6 @@
 import type { TimerInput } from '@tenths/api-client'
-import { isAfter, isEqual } from 'date-fns'
+import { isAfter } from 'date-fns/isAfter'
+import { isEqual } from 'date-fns/isEqual'
 import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
 import { deriveOfferId } from './derived-ids'
 import {

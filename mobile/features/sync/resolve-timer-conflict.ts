@@ -1,5 +1,6 @@
 import type { Timer, TimerInput } from '@tenths/api-client'
-import { isAfter, isEqual } from 'date-fns'
+import { isAfter } from 'date-fns/isAfter'
+import { isEqual } from 'date-fns/isEqual'
 import { findOverriddenTime, isStopOfOlderState } from './additional-time'
 import type { SyncContext } from './sync-context'
 import {

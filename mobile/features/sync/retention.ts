@@ -1,4 +1,4 @@
-import { subMonths } from 'date-fns'
+import { subMonths } from 'date-fns/subMonths'
 import { toWorkDate, type WorkDate } from '@/lib/work-date'
 import type { EntryRecord } from './entry-record'
 import type { RecordStore } from './record-store'

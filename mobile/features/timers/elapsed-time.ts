@@ -1,5 +1,8 @@
 import type { TimerInput } from '@tenths/api-client'
-import { differenceInSeconds, hoursToSeconds, secondsToHours, secondsToMinutes } from 'date-fns'
+import { differenceInSeconds } from 'date-fns/differenceInSeconds'
+import { hoursToSeconds } from 'date-fns/hoursToSeconds'
+import { secondsToHours } from 'date-fns/secondsToHours'
+import { secondsToMinutes } from 'date-fns/secondsToMinutes'
 import { MAX_DURATION_SECONDS } from '@/features/rules/limits'
 
 /** From this value the hours take two digits, and a clock needs a smaller type size to fit. */

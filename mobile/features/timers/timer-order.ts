@@ -1,4 +1,4 @@
-import { compareDesc } from 'date-fns'
+import { compareDesc } from 'date-fns/compareDesc'
 import type { LocalTimer } from '@/features/sync/timer-store'
 
 /** Returns the running timer first, then the others from the most recently used. */

@@ -1,5 +1,6 @@
 import type { TimerInput } from '@tenths/api-client'
-import { min, subSeconds } from 'date-fns'
+import { min } from 'date-fns/min'
+import { subSeconds } from 'date-fns/subSeconds'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { toWorkDate, type WorkDate } from '@/lib/work-date'
 import { calculateElapsedSeconds, clampSeconds } from './elapsed-time'

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns'
+import { addMinutes } from 'date-fns/addMinutes'
 import { closeMatter, rejectEntry } from '../support/firm-actions'
 import { createInterceptor, InjectedError } from './faults'
 import { selectItem, type Step, type StorageFault, type UserAction } from './schedule'

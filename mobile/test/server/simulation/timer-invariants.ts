@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns'
+import { differenceInSeconds } from 'date-fns/differenceInSeconds'
 import type { EntryRow } from '../support/rows'
 import { expectNone } from './invariants'
 import { getOriginId } from './ledger'

@@ -1,4 +1,5 @@
-import { differenceInSeconds, max } from 'date-fns'
+import { differenceInSeconds } from 'date-fns/differenceInSeconds'
+import { max } from 'date-fns/max'
 import { deriveOfferId } from '@/features/sync/derived-ids'
 import { getTimerHistory } from './ledger'
 import type { Device, World } from './world'

@@ -1,4 +1,4 @@
-import { addMilliseconds } from 'date-fns'
+import { addMilliseconds } from 'date-fns/addMilliseconds'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { createTestPhone, type TestPhone } from '../../test-phone'
 import type { GoServer } from '../support/go-server'
@@ -44,7 +44,7 @@ export async function createWorld(server: GoServer): Promise<World> {
     const { baseUrl } = server
     const phone = await createTestPhone({ baseUrl, token: account.token, storage, createId })
     // Actions on two real phones do not fall in the same millisecond.
-    phone.now = addMilliseconds(phone.now, index)
+    phone.now = addMilliseconds(phone.now, index * 10)
     devices.push({ index, phone, storage })
   }
   const ledger = createLedger()
