@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native'
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 import { Modal } from 'react-native'
 import { renderWithServices } from '@/test/render-with-services'
 import { OptionSheet } from './option-sheet'
@@ -54,7 +54,7 @@ test('Android Back closes the sheet', async () => {
 
   await fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose')
 
-  expect(onClose).toHaveBeenCalledTimes(1)
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1))
 })
 
 test('eight options have no search field', async () => {
