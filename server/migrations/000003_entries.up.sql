@@ -21,6 +21,8 @@ CREATE TABLE entries (
     is_billable       boolean     NOT NULL DEFAULT false,
     -- No foreign key: an entry can reach the server before its timer.
     timer_id          uuid,
+    -- The timers whose time was added before that of timer_id.
+    earlier_timer_ids jsonb,
 
     expense_code_id   uuid,
     -- No declared scale, so that 12.50 is returned as it was sent.

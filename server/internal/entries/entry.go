@@ -67,6 +67,7 @@ func (e *Entry) toTimeEntry(labels api.CodeLabels) api.TimeEntry {
 		Billable:         e.IsBillable,
 		Narrative:        e.Narrative,
 		TimerID:          e.TimerID,
+		EarlierTimerIDs:  e.EarlierTimerIDs,
 		UDF:              e.UDF,
 		Labels:           labels,
 		UserID:           e.UserID.String(),

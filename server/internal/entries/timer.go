@@ -2,6 +2,7 @@ package entries
 
 import (
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,35 +14,48 @@ import (
 func (p *push) loadTimerEntries(tx *gorm.DB) error {
 	var timerIDs []uuid.UUID
 	for _, mutation := range p.mutations {
-		if mutation.content.TimerID != nil {
-			timerIDs = append(timerIDs, *mutation.content.TimerID)
-		}
+		timerIDs = append(timerIDs, listTimerIDs(mutation.content)...)
 	}
 	if len(timerIDs) == 0 {
 		return nil
 	}
 
-	var entries []*Entry
+	var entries, continuedEntries []*Entry
 	userID := p.principal.User.ID
 	if err := tx.Find(&entries, "user_id = ? AND timer_id IN ?", userID, timerIDs).Error; err != nil {
 		return fmt.Errorf("load entries of user %s by timer: %w", userID, err)
 	}
-	for _, entry := range entries {
+	// earlier_timer_ids has no index, but each of its timers names the entry that it continues.
+	continuedIDs := tx.Table("timers").Select("continued_entry_id").Where("user_id = ? AND id IN ?", userID, timerIDs)
+	if err := tx.Find(&continuedEntries, "user_id = ? AND id IN (?)", userID, continuedIDs).Error; err != nil {
+		return fmt.Errorf("load continued entries of user %s: %w", userID, err)
+	}
+	for _, entry := range slices.Concat(entries, continuedEntries) {
 		p.entriesByID[entry.ID] = entry
 	}
 	return nil
 }
 
-// isTimerRecorded reports whether another entry holds the time of content's timer. Of two phones
+// isTimerRecorded reports whether another entry holds the time of a timer of content. Of two phones
 // that stop one timer, one can add it to the draft that it continues while the other makes a new entry.
 func (p *push) isTimerRecorded(content rules.EntryContent) bool {
-	if content.TimerID == nil {
-		return false
-	}
-	for _, entry := range p.entriesByID {
-		if entry.ID != content.ID && !entry.IsDeleted && entry.TimerID != nil && *entry.TimerID == *content.TimerID {
-			return true
+	for _, timerID := range listTimerIDs(content) {
+		for _, entry := range p.entriesByID {
+			if entry.ID != content.ID && !entry.IsDeleted && entry.hasTimer(timerID) {
+				return true
+			}
 		}
 	}
 	return false
+}
+
+func (e *Entry) hasTimer(timerID uuid.UUID) bool {
+	return e.TimerID != nil && (*e.TimerID == timerID || slices.Contains(e.EarlierTimerIDs, timerID))
+}
+
+func listTimerIDs(content rules.EntryContent) []uuid.UUID {
+	if content.TimerID == nil {
+		return nil
+	}
+	return append([]uuid.UUID{*content.TimerID}, content.EarlierTimerIDs...)
 }

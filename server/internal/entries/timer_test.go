@@ -33,3 +33,15 @@ func TestADeletedEntryDoesNotBlockAnotherForItsTimer(t *testing.T) {
 
 	assert.Equal(t, "synced", describeResult(result))
 }
+
+func TestAnEntryWhoseEarlierTimerHasAnotherEntryIsNotApplied(t *testing.T) {
+	h := newHarness(t)
+	timerID := uuid.New()
+	h.syncEntry(saveAction, 0, h.BuildTimeEntry(withTimer(timerID)))
+
+	result := h.pushEntry(saveAction, 0, h.BuildTimeEntry(func(entry *api.TimeEntryInput) {
+		entry.TimerID, entry.EarlierTimerIDs = new(uuid.New()), []uuid.UUID{timerID}
+	}))
+
+	assert.Equal(t, "already_stopped", describeResult(result))
+}

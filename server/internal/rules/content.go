@@ -31,6 +31,7 @@ type EntryContent struct {
 	UnroundedSeconds *int
 	IsBillable       bool
 	TimerID          *uuid.UUID
+	EarlierTimerIDs  []uuid.UUID `gorm:"column:earlier_timer_ids;serializer:json"`
 
 	Quantity   *string
 	UnitRate   *string

@@ -11,6 +11,9 @@ import (
 	"tenths/server/api"
 )
 
+// maxEarlierTimerCount bounds a push's query parameters. Older ids are dropped, since a user cannot correct them.
+const maxEarlierTimerCount = 100
+
 // ParseEntry decodes a pushed entry and checks it against the storage limits. With violations, the
 // content cannot be stored; its ID is uuid.Nil if the input could not be decoded.
 func ParseEntry(input api.EntryInput) (EntryContent, Violations) {
@@ -54,6 +57,7 @@ func convertInput(value any) (content EntryContent, date string) {
 		content.UnroundedSeconds = input.UnroundedSeconds
 		content.IsBillable = input.Billable
 		content.TimerID = input.TimerID
+		content.EarlierTimerIDs = input.EarlierTimerIDs[max(0, len(input.EarlierTimerIDs)-maxEarlierTimerCount):]
 		maps.Copy(content.UDF, input.UDF)
 	case api.ExpenseEntryInput:
 		date = input.Date
