@@ -19,7 +19,11 @@ import (
 	"tenths/server/migrations"
 )
 
-const defaultDatabaseURL = "postgres://postgres@localhost:5432/tenths_dev?sslmode=disable"
+const (
+	defaultDatabaseURL = "postgres://postgres@localhost:5432/tenths_dev?sslmode=disable"
+	// maxConnectionCount keeps eight concurrent tests within PostgreSQL's default of 100 connections.
+	maxConnectionCount = 8
+)
 
 // Open returns a connection pool for a new database.
 func Open(t testing.TB) *gorm.DB {
@@ -44,6 +48,9 @@ func Connect(t testing.TB, databaseURL string) *gorm.DB {
 	db, err := database.Open(t.Context(), databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
+	pool, err := db.DB()
+	require.NoError(t, err)
+	pool.SetMaxOpenConns(maxConnectionCount)
 	return db
 }
 
@@ -53,6 +60,9 @@ func loadServerConfig(t testing.TB) pgtestdb.Config {
 	require.NoError(t, err, "set DATABASE_URL to a postgres:// URL")
 	// pgtestdb builds its URLs by concatenation, so the credentials stay percent-encoded.
 	user, password, _ := strings.Cut(serverURL.User.String(), ":")
+	options := serverURL.Query()
+	// A commit is visible at once but does not wait for the disk.
+	options.Set("synchronous_commit", "off")
 	return pgtestdb.Config{
 		DriverName: "pgx/v5",
 		Host:       serverURL.Hostname(),
@@ -61,7 +71,7 @@ func loadServerConfig(t testing.TB) pgtestdb.Config {
 		Password:   password,
 		// The database that DATABASE_URL names may not exist yet.
 		Database:                  "postgres",
-		Options:                   serverURL.RawQuery,
+		Options:                   options.Encode(),
 		ForceTerminateConnections: true,
 	}
 }

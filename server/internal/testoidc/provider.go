@@ -3,6 +3,8 @@ package testoidc
 
 import (
 	"crypto/tls"
+	"io"
+	"log"
 	"maps"
 	"net"
 	"net/http"
@@ -41,6 +43,8 @@ func Start(t testing.TB) *Provider {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	require.NoError(t, server.Start(tls.NewListener(listener, testtls.NewServerConfig()), testtls.NewServerConfig()))
+	// A client that refuses the certificate would otherwise cause a line on standard error.
+	server.Server.ErrorLog = log.New(io.Discard, "", 0)
 	t.Cleanup(func() { require.NoError(t, server.Shutdown()) })
 	return &Provider{server, sso.Registration{Issuer: server.Issuer(), ClientID: server.ClientID, ClientSecret: server.ClientSecret}}
 }

@@ -4,6 +4,7 @@ import (
 	"maps"
 	"net/http"
 	"net/url"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -23,10 +24,15 @@ const (
 // Password is the password that WithPassword sets.
 const Password = "correct horse battery"
 
-// WithPassword is a user override. It uses bcrypt's lowest cost, which keeps tests fast.
+// hashPassword uses bcrypt's lowest cost, because the race detector makes bcrypt much slower.
+var hashPassword = sync.OnceValues(func() ([]byte, error) {
+	return bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
+})
+
+// WithPassword is a user override that sets Password.
 func WithPassword(t testing.TB) func(*users.User) {
 	t.Helper()
-	hash, err := bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
+	hash, err := hashPassword()
 	require.NoError(t, err)
 	return func(user *users.User) { user.PasswordHash = new(string(hash)) }
 }

@@ -1,9 +1,8 @@
 package users
 
 import (
-	"crypto/rand"
+	"cmp"
 	"fmt"
-	"sync"
 	"unicode/utf8"
 
 	"golang.org/x/crypto/bcrypt"
@@ -19,14 +18,8 @@ const (
 	MaxPasswordBytes = 72
 )
 
-// getDummyHash returns the hash of a random password that is never stored.
-var getDummyHash = sync.OnceValue(func() []byte {
-	hash, err := bcrypt.GenerateFromPassword([]byte(rand.Text()), bcrypt.DefaultCost)
-	if err != nil {
-		panic(fmt.Errorf("generate dummy hash: %w", err))
-	}
-	return hash
-})
+// dummyHash has the cost of a stored hash. The result of comparing with it is discarded.
+const dummyHash = "$2a$10$rcFjnGx3Q7ZI4OgmZwjbYOgBRD8tfulDJkMeSuJh5oCZgRsVHO77."
 
 // HashPassword checks password's length and returns its bcrypt hash.
 func HashPassword(password string) (string, error) {
@@ -44,9 +37,7 @@ func HashPassword(password string) (string, error) {
 // MatchesPassword reports whether password is the user's. It runs bcrypt also for a user with no
 // password, including the zero User, so that the response time does not disclose an account.
 func (u User) MatchesPassword(password string) bool {
-	hash := getDummyHash()
-	if u.PasswordHash != nil {
-		hash = []byte(*u.PasswordHash)
-	}
-	return bcrypt.CompareHashAndPassword(hash, []byte(password)) == nil && len(password) <= MaxPasswordBytes
+	hash := *cmp.Or(u.PasswordHash, new(dummyHash))
+	isMatch := bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil
+	return isMatch && u.PasswordHash != nil && len(password) <= MaxPasswordBytes
 }

@@ -1,4 +1,4 @@
-// Package users holds a firm's people and their passwords.
+// Package users stores a firm's users and checks their passwords.
 package users
 
 import (
