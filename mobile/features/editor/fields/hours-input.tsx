@@ -1,8 +1,8 @@
 import { secondsInMinute } from 'date-fns/constants'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform } from 'react-native'
 import type { FieldProps } from '@/components/ui/field'
+import { HOURS_KEYBOARD } from '@/components/ui/hours-keyboard'
 import { IconButton } from '@/components/ui/icon-button'
 import { TextField } from '@/components/ui/text-field'
 import { formatHours, getMinimumMinutes, getRoundingMinutes } from '@/features/rules/hours'
@@ -10,12 +10,6 @@ import { useRuleContext } from '@/features/rules/use-rule-context'
 import { useServices } from '@/services/services-context'
 import { resolveDuration, stepHours, type DurationValues } from '../form/duration-input'
 import { MAX_INPUT_LENGTH } from '../form/form-values'
-
-// The decimal pads lack the colon and the letters of `1:15` and `30m`; these open on digits too.
-const HOURS_KEYBOARD = Platform.select({
-  ios: 'numbers-and-punctuation',
-  android: 'visible-password',
-} as const)
 
 interface HoursInputProps extends Pick<FieldProps, 'accessory' | 'error' | 'errorAction'> {
   values: DurationValues

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
+import { HOURS_KEYBOARD } from '@/components/ui/hours-keyboard'
 import { TextField } from '@/components/ui/text-field'
 import { MAX_DURATION_SECONDS, MAX_NUMBER_TEXT_LENGTH } from '@/features/rules/limits'
 import { parseHours } from '@/features/rules/parse-hours'
@@ -52,7 +53,7 @@ export function ElapsedTimeSheet({
         value={text}
         onChangeText={setText}
         onSubmitEditing={saveElapsedTime}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={HOURS_KEYBOARD}
         enterKeyHint="done"
         maxLength={MAX_NUMBER_TEXT_LENGTH}
         autoCorrect={false}
