@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { subMinutes } from 'date-fns'
+import { subMinutes } from 'date-fns/subMinutes'
 import * as textModule from '@/components/ui/text'
 import { buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'

@@ -1,4 +1,4 @@
-import { minutesToSeconds } from 'date-fns'
+import { minutesToSeconds } from 'date-fns/minutesToSeconds'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'

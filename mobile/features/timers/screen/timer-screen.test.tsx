@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import { subMinutes } from 'date-fns'
+import { subMinutes } from 'date-fns/subMinutes'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { pressButton } from '@/test/app-actions'
 import { buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
