@@ -39,7 +39,7 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  height: 64px;
+  height: 4rem;
   padding: 0 8px 0 16px;
 }
 
@@ -66,7 +66,7 @@
 }
 
 .menu {
-  inset: 64px 0 0;
+  inset: 4rem 0 0;
   width: auto;
   height: auto;
   padding: 0 12px 12px;
