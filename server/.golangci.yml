@@ -27,6 +27,8 @@ linters:
               desc: test support stays out of the production binary
             - pkg: tenths/server/internal/fixtures
               desc: test support stays out of the production binary
+            - pkg: tenths/server/internal/objectstore/s3test
+              desc: test support stays out of the production binary
             - pkg: tenths/server/internal/test
               desc: test support stays out of the production binary
   exclusions:

@@ -5,7 +5,6 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
-	"github.com/google/uuid"
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
@@ -60,11 +59,11 @@ func RenderError(c *gin.Context, err error) {
 	errorPage.Render(c, status, view)
 }
 
-// ReadID returns the path parameter name as a UUID. A malformed one is uuid.Nil, which no row has.
-func ReadID(c *gin.Context, name string) uuid.UUID {
-	id, err := uuid.Parse(c.Param(name))
-	if err != nil {
-		return uuid.Nil
+// HandleErrors adapts a handler that returns its error, which it passes to RenderError.
+func HandleErrors(handleRequest func(c *gin.Context) error) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		if err := handleRequest(c); err != nil {
+			RenderError(c, err)
+		}
 	}
-	return id
 }

@@ -65,7 +65,7 @@ func (s *Shell) RegisterRoutes(router gin.IRouter) Routes {
 }
 
 // ParseForm is the middleware that ReadForm needs. It refuses an unreadable body, which a handler
-// would take for a form with empty fields.
+// would treat as a form with empty fields.
 func ParseForm(c *gin.Context) {
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxFormBytes)
 	if c.Request.ContentLength > maxFormBytes {

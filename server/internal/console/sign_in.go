@@ -22,11 +22,17 @@ var signInPage = MustParsePublicPage(templateFiles, "templates/sign_in.gohtml")
 // The path admits no dot or backslash, so it cannot resolve to an address outside the console.
 var returnPathPattern = regexp.MustCompile(`^` + BasePath + `[a-z0-9/-]*(\?\S*)?$`)
 
+// The refusals that the console's password form and the app's hosted one share.
+var (
+	WrongPasswordMessage = "That email and password don’t match. Check them and try again."
+	RateLimitedMessage   = fmt.Sprintf("Too many attempts. Wait %.0f minutes, then try again.", auth.FailureWindow.Minutes())
+)
+
 var signInErrorByReason = map[api.ErrorReason]string{
-	api.ErrorReasonUnauthorized: "That email and password don’t match. Check them and try again.",
+	api.ErrorReasonUnauthorized: WrongPasswordMessage,
 	api.ErrorReasonForbidden:    "The console is for your firm’s administrators. Record your time in the Tenths app.",
 	api.ErrorReasonInvalidState: "Your firm doesn’t use passwords. Use single sign-on.",
-	api.ErrorReasonRateLimited:  fmt.Sprintf("Too many attempts. Wait %.0f minutes, then try again.", auth.FailureWindow.Minutes()),
+	api.ErrorReasonRateLimited:  RateLimitedMessage,
 }
 
 type signInView struct {

@@ -13,7 +13,7 @@ const PageSize = 50
 const maxSearchWordCount = 10
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`,
-	// Either apostrophe matches both, because a keyboard types one and a word processor the other.
+	// An apostrophe becomes a wildcard, so that U+0027 and U+2019 match each other.
 	`'`, `_`, `’`, `_`)
 
 // Query selects one page of a list.

@@ -12,7 +12,7 @@ import (
 )
 
 func buildInvitation(firm firms.Firm, user users.User, linkURL string) *mail.Content {
-	content := buildWelcome(firm, user, "Choose a password, then open the Tenths app and sign in with these details.")
+	content := buildInvitationBase(firm, user, "Choose a password, then open the Tenths app and sign in with these details.")
 	content.Link = &mail.Link{Label: "Set your password", URL: linkURL}
 	content.Note = "The link works once and expires in 7 days. Don’t forward it."
 	if firm.SSOEnabled {
@@ -22,12 +22,12 @@ func buildInvitation(firm firms.Firm, user users.User, linkURL string) *mail.Con
 }
 
 func buildSSOInvitation(firm firms.Firm, user users.User) *mail.Content {
-	content := buildWelcome(firm, user, "Open the Tenths app, enter the firm identifier and continue with single sign-on.")
+	content := buildInvitationBase(firm, user, "Open the Tenths app, enter the firm identifier and continue with single sign-on.")
 	content.Note = "You sign in with your usual work account, so there is no password to set."
 	return content
 }
 
-func buildWelcome(firm firms.Firm, user users.User, instructions string) *mail.Content {
+func buildInvitationBase(firm firms.Firm, user users.User, instructions string) *mail.Content {
 	return &mail.Content{
 		Subject: firm.Name + " invited you to Tenths",
 		Heading: "Welcome to Tenths",

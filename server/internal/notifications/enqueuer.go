@@ -25,7 +25,7 @@ var (
 	ErrQueueUnavailable = apperror.New(api.ErrorReasonUnavailable, "the mail queue is unavailable")
 )
 
-// Enqueuer queues mail. It logs each failure, so a caller with nobody to tell can ignore the error.
+// Enqueuer queues mail. It logs each failure, so a caller that cannot report an error can ignore it.
 type Enqueuer struct {
 	queue  jobs.Queue
 	logger *slog.Logger

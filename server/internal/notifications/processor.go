@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/hibiken/asynq"
 	"gorm.io/gorm"
@@ -15,12 +14,6 @@ import (
 	"tenths/server/internal/mail"
 	"tenths/server/internal/passwordlinks"
 	"tenths/server/internal/users"
-)
-
-// The texts in contents.go state these lifetimes.
-const (
-	invitationLinkLifetime = 7 * 24 * time.Hour
-	resetLinkLifetime      = time.Hour
 )
 
 // Processor sends the mail of each task. It creates a link only while sending, so the link's
@@ -53,7 +46,7 @@ func (p Processor) sendInvitation(ctx context.Context, to recipient) error {
 		if user.PasswordHash != nil {
 			return nil, nil
 		}
-		link, err := p.Links.AddLink(tx, user, invitationLinkLifetime)
+		link, err := p.Links.AddLink(tx, user, passwordlinks.InvitationLifetime)
 		return buildInvitation(firm, user, link.URL), err
 	})
 }
@@ -71,7 +64,7 @@ func (p Processor) sendPasswordReset(ctx context.Context, request resetRequest) 
 		if firm.PasswordsDisabled {
 			return nil, nil
 		}
-		link, err := p.Links.AddLink(tx, user, resetLinkLifetime)
+		link, err := p.Links.AddLink(tx, user, passwordlinks.ResetLifetime)
 		return buildPasswordReset(firm, link.URL), err
 	})
 }

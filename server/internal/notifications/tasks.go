@@ -29,7 +29,7 @@ type recipient struct {
 	UserID uuid.UUID
 }
 
-// resetRequest holds the address as typed. Only the worker learns whether a user has it.
+// resetRequest holds the address as typed. Only the worker looks it up.
 type resetRequest struct {
 	FirmID string
 	Email  string

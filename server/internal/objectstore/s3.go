@@ -81,7 +81,7 @@ func (s *S3) OpenObject(ctx context.Context, key string) (io.ReadCloser, error) 
 // DeleteObject deletes key, if it exists.
 func (s *S3) DeleteObject(ctx context.Context, key string) error {
 	_, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &s.bucket, Key: &key})
-	// AWS answers 204 for a missing key, but Google Cloud Storage answers NoSuchKey.
+	// AWS returns 204 for a missing key, but Google Cloud Storage returns NoSuchKey.
 	if err != nil && !isMissingKey(err) {
 		return fmt.Errorf("delete object %s: %w", key, err)
 	}

@@ -25,6 +25,12 @@ import (
 // PagePath is the path of the page that a link opens. Its query parameter "token" is the secret.
 const PagePath = "/auth/set-password"
 
+// The lifetimes of a link. The texts of the mails and pages state them.
+const (
+	InvitationLifetime = 7 * 24 * time.Hour
+	ResetLifetime      = time.Hour
+)
+
 // ActionPasswordSet is the audit action of a used link.
 const ActionPasswordSet audit.Action = "password_set"
 
@@ -80,7 +86,7 @@ func (s *Service) AddLink(tx *gorm.DB, user users.User, lifetime time.Duration) 
 // DeleteLinks invalidates every link of user.
 func DeleteLinks(tx *gorm.DB, user users.User) error {
 	if err := tx.Where("user_id = ?", user.ID).Delete(&passwordLink{}).Error; err != nil {
-		return fmt.Errorf("delete password link of user %s: %w", user.ID, err)
+		return fmt.Errorf("delete password links of user %s: %w", user.ID, err)
 	}
 	return nil
 }

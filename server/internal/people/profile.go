@@ -7,7 +7,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"tenths/server/api"
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/audit"
 	"tenths/server/internal/passwordlinks"
@@ -16,9 +15,6 @@ import (
 )
 
 const maxNameLength = 200
-
-var errLastAdministrator = apperror.New(api.ErrorReasonInvalidState,
-	"The firm would have no administrator who can sign in. Make someone who can an administrator first.")
 
 // Profile is what an administrator enters about a person.
 type Profile struct {
@@ -73,26 +69,6 @@ func saveProfile(tx *gorm.DB, stored, updated users.User) error {
 	}
 	if err := tx.Select("name", "email", "role").Updates(&updated).Error; err != nil {
 		return fmt.Errorf("update user %s: %w", updated.ID, err)
-	}
-	return nil
-}
-
-// checkAdministratorRemains returns an error if nobody but user can sign in to the console.
-// The caller holds the firm's lock, so two administrators cannot remove each other at once.
-func checkAdministratorRemains(tx *gorm.DB, user users.User) error {
-	if user.Role != users.RoleAdministrator || !user.Active {
-		return nil
-	}
-	var otherCount int64
-	err := tx.Model(&users.User{}).
-		Where("firm_id = ? AND id <> ? AND role = ? AND active", user.FirmID, user.ID, user.Role).
-		Where("sso_subject IS NOT NULL OR password_hash IS NOT NULL AND NOT (SELECT passwords_disabled FROM firms WHERE firms.id = firm_id)").
-		Count(&otherCount).Error
-	if err != nil {
-		return fmt.Errorf("count administrators of firm %s: %w", user.FirmID, err)
-	}
-	if otherCount == 0 {
-		return errLastAdministrator
 	}
 	return nil
 }

@@ -1,10 +1,9 @@
-// Package people is how administrators manage a firm's users.
+// Package people lists a firm's users, and changes them on behalf of an administrator.
 package people
 
 import (
 	"context"
 	"errors"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -20,8 +19,6 @@ import (
 	"tenths/server/internal/passwordlinks"
 	"tenths/server/internal/users"
 )
-
-const linkLifetime = 7 * 24 * time.Hour
 
 // The audit actions. Their details hold the person's id and name.
 const (
@@ -64,7 +61,7 @@ func (s *Service) AddPerson(ctx context.Context, author changes.Author, profile 
 		if err := users.CreateUser(ctx, tx, &invitation.User); err != nil {
 			return nil, err
 		}
-		invitation.Link, err = s.links.CreateLink(tx, invitation.User, linkLifetime)
+		invitation.Link, err = s.links.CreateLink(tx, invitation.User, passwordlinks.InvitationLifetime)
 		return newChange(ActionAdded, invitation.User, ""), err
 	})
 	return invitation, err
@@ -130,14 +127,14 @@ func (s *Service) IssueLink(ctx context.Context, author changes.Author, id uuid.
 		if !user.Active {
 			return nil, errDeactivated
 		}
-		link, err := s.links.CreateLink(tx, user, linkLifetime)
+		link, err := s.links.CreateLink(tx, user, passwordlinks.InvitationLifetime)
 		invitation = Invitation{User: user, Link: link}
 		return newChange(ActionLinkIssued, user, ""), err
 	})
 	return invitation, err
 }
 
-// revokeAccess also invalidates the user's links, which the mail on a lost phone can hold.
+// revokeAccess also deletes the user's password links, because a lost phone's mailbox can contain one.
 func (s *Service) revokeAccess(ctx context.Context, tx *gorm.DB, user users.User) error {
 	return errors.Join(auth.RevokeUserTokens(ctx, tx, user, s.clock.Now()), passwordlinks.DeleteLinks(tx, user))
 }

@@ -1,4 +1,4 @@
-// Package settings serves everything that the app needs about its firm and user in one response.
+// Package settings validates and changes a firm's settings, and serves them to the app.
 package settings
 
 import (

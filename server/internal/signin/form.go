@@ -1,7 +1,6 @@
 package signin
 
 import (
-	"fmt"
 	"strings"
 
 	"github.com/gin-gonic/gin"
@@ -9,11 +8,12 @@ import (
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/auth"
+	"tenths/server/internal/console"
 	"tenths/server/internal/firms"
 	"tenths/server/internal/web"
 )
 
-// formView is the data of page.gohtml. It has no password field, so none is ever echoed.
+// formView is the data of sign_in.gohtml. It has no password field, so none is ever echoed.
 type formView struct {
 	Firm          firms.Firm
 	ResetPath     string
@@ -26,10 +26,9 @@ type formView struct {
 
 // formErrorByReason holds the failures after which the form is shown again.
 var formErrorByReason = map[api.ErrorReason]string{
-	api.ErrorReasonUnauthorized: "That email and password don’t match. Check them and try again.",
+	api.ErrorReasonUnauthorized: console.WrongPasswordMessage,
 	api.ErrorReasonInvalidState: "Your firm no longer uses passwords. Continue with single sign-on.",
-	api.ErrorReasonRateLimited: fmt.Sprintf("Too many attempts. Wait %.0f minutes, then try again.",
-		auth.FailureWindow.Minutes()),
+	api.ErrorReasonRateLimited:  console.RateLimitedMessage,
 }
 
 // messageByReason holds the failures that replace the form.

@@ -13,8 +13,8 @@ import (
 	"tenths/server/internal/users"
 )
 
-// resolveUser matches by subject. The email is used only once, because a provider can give an
-// address to someone else later.
+// resolveUser matches by subject. The email is used only once, because a provider can reassign
+// an address.
 func (s *Service) resolveUser(ctx context.Context, firmID string, claims identityClaims) (users.User, error) {
 	user, err := users.GetUserBySSOSubject(ctx, s.db, firmID, claims.Subject)
 	if errors.Is(err, users.ErrUserNotFound) {

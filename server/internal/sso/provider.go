@@ -31,8 +31,8 @@ type identityProvider struct {
 	EncryptedClientSecret string
 }
 
-// SetProvider stores registration after checking that its issuer answers. Another issuer or client
-// id unlinks every user, because a subject is unique only for that pair.
+// SetProvider stores registration after fetching the discovery document of its issuer. Another
+// issuer or client id unlinks every user, because a subject is unique only for that pair.
 func (s *Service) SetProvider(ctx context.Context, author changes.Author, registration Registration) error {
 	if !strings.HasPrefix(registration.Issuer, "https://") {
 		return apperror.New(api.ErrorReasonInvalidRequest, "issuer is %q, expected an https URL", registration.Issuer)

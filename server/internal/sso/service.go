@@ -33,7 +33,7 @@ const (
 	ActionAccountLinked   audit.Action = "sso_account_linked"
 )
 
-// The failures that a user can be told about.
+// The failures for which the sign-in pages have a message.
 var (
 	ErrNotConfigured       = apperror.New(api.ErrorReasonNotFound, "the firm has no identity provider")
 	ErrProviderUnavailable = apperror.New(api.ErrorReasonUnavailable, "the identity provider is unreachable or misconfigured")

@@ -74,13 +74,13 @@ func (s *Server) BuildWorker() worker.Worker {
 // DeliverMail runs the queued tasks against a new SMTP server, and returns what it received.
 func (s *Server) DeliverMail(t testing.TB) []testsmtp.Message {
 	t.Helper()
-	inbox := testsmtp.Start(t, testsmtp.StartTLS)
+	smtpServer := testsmtp.Start(t, testsmtp.StartTLS)
 	background := s.BuildWorker()
-	background.Sender = inbox.NewSender(t)
+	background.Sender = smtpServer.NewSender(t)
 	for _, task := range s.Queue.TakeTasks() {
 		require.NoError(t, background.BuildTaskHandler().ProcessTask(t.Context(), task))
 	}
-	return inbox.ListMessages(t)
+	return smtpServer.ListMessages(t)
 }
 
 // DeliverOneMail fails the test unless DeliverMail returns exactly one message.

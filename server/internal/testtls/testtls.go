@@ -1,4 +1,4 @@
-// Package testtls lends the loopback certificate of net/http/httptest to other test servers.
+// Package testtls provides the loopback certificate of net/http/httptest to other test servers.
 package testtls
 
 import (

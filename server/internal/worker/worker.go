@@ -21,14 +21,14 @@ import (
 	"tenths/server/internal/receipts"
 )
 
-// Queue is a jobs.Queue that also hands its tasks out.
+// Queue is a jobs.Queue that a worker can also consume.
 type Queue interface {
 	jobs.Queue
 	// ProcessTasks returns after ctx is cancelled.
 	ProcessTasks(ctx context.Context, handler asynq.Handler, logger *slog.Logger) error
 }
 
-// Worker holds everything that an entry point chooses. Any number of workers can share a database.
+// Worker holds the dependencies that an entry point supplies. Any number of workers can share a database.
 type Worker struct {
 	DB        *gorm.DB
 	Clock     clock.Clock

@@ -20,15 +20,13 @@ type period struct {
 }
 
 func (h Handler) withPeriod(next func(*gin.Context, period) error) gin.HandlerFunc {
-	return func(c *gin.Context) {
+	return console.HandleErrors(func(c *gin.Context) error {
 		location, err := console.GetFirm(c).LoadLocation()
-		if err == nil {
-			err = next(c, readPeriod(console.ReadForm(c), h.Clock.Now().In(location)))
-		}
 		if err != nil {
-			console.RenderError(c, err)
+			return err
 		}
-	}
+		return next(c, readPeriod(console.ReadForm(c), h.Clock.Now().In(location)))
+	})
 }
 
 // readPeriod returns an empty period if the form has an error.

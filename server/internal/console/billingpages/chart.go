@@ -9,7 +9,7 @@ import (
 const (
 	minutesPerHour       = 60
 	maxGridIntervalCount = 5
-	// barWidthRatio is the share of a day's width that its bar fills.
+	// barWidthRatio is the proportion of a day's width that its bar fills.
 	barWidthRatio = 0.64
 )
 

@@ -49,7 +49,7 @@ func (h Handler) submitInvitation(c *gin.Context, person *people.Person) {
 }
 
 func (h Handler) sendInvitation(c *gin.Context, user users.User) {
-	personPath := listPath + "/" + user.ID.String()
+	personPath := buildPersonPath(user.ID)
 	if err := h.Mail.EnqueueInvitation(c.Request.Context(), user); err != nil {
 		console.SetWarning(c, notifications.DescribeFailure(err)+" Tell "+user.Name+" how to sign in yourself.")
 		c.Redirect(http.StatusSeeOther, personPath)
@@ -67,7 +67,7 @@ func (h Handler) submitLinkRequest(c *gin.Context, person *people.Person) {
 	renderLink(c, linkView{Invitation: invitation})
 }
 
-// renderLink answers the POST itself, because a redirect would have to carry the link in a URL or cookie.
+// renderLink responds to the POST directly, because a redirect would have to carry the link in a URL or cookie.
 func renderLink(c *gin.Context, view linkView) {
 	location, err := console.GetFirm(c).LoadLocation()
 	if err != nil {

@@ -78,8 +78,12 @@ func (h Handler) handleAction(action func(context.Context, changes.Author, uuid.
 			renderRefusal(c, person, newProfileForm(person.User), err)
 			return
 		}
-		console.Redirect(c, listPath+"/"+person.ID.String(), fmt.Sprintf(messageFormat, person.Name))
+		console.Redirect(c, buildPersonPath(person.ID), fmt.Sprintf(messageFormat, person.Name))
 	})
+}
+
+func buildPersonPath(id uuid.UUID) string {
+	return listPath + "/" + id.String()
 }
 
 func newProfileForm(user users.User) console.Form {
