@@ -70,7 +70,7 @@ func startServeCommand(t *testing.T) string {
 	return firstLine.Address
 }
 
-func TestServeAnswersOverTLS(t *testing.T) {
+func TestServeRespondsOverTLS(t *testing.T) {
 	transport := &http.Transport{TLSClientConfig: &tls.Config{RootCAs: configureCertificate(t)}, ForceAttemptHTTP2: true}
 	defer transport.CloseIdleConnections()
 

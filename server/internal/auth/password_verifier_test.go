@@ -32,6 +32,7 @@ type passwordFixture struct {
 
 func createPasswordFixture(t *testing.T) passwordFixture {
 	t.Helper()
+	t.Parallel()
 	db := testdb.Open(t)
 	return passwordFixture{db: db, clock: clocktest.New(fixtures.Now), firmID: fixtures.CreateFirm(t, db).ID}
 }
@@ -91,7 +92,7 @@ func TestUnknownEmailIsLimitedLikeAnAccount(t *testing.T) {
 	assert.Equal(t, api.ErrorReasonRateLimited, f.verifyPassword(t, "unknown@firm.example", "wrong", officeIP))
 }
 
-func TestOneClientRetryingOneAccountBlocksNobodyElse(t *testing.T) {
+func TestRetryingOneAccountPastEveryLimit(t *testing.T) {
 	f := createPasswordFixture(t)
 	user, colleague := f.createUser(t), f.createUser(t)
 
@@ -99,8 +100,12 @@ func TestOneClientRetryingOneAccountBlocksNobodyElse(t *testing.T) {
 		f.verifyPassword(t, user.Email, "wrong", officeIP)
 	}
 
-	assert.Empty(t, f.verifyPassword(t, colleague.Email, testserver.Password, officeIP))
-	assert.Empty(t, f.verifyPassword(t, user.Email, testserver.Password, homeIP))
+	t.Run("does not block another account at that address", func(t *testing.T) {
+		assert.Empty(t, f.verifyPassword(t, colleague.Email, testserver.Password, officeIP))
+	})
+	t.Run("does not block the account at another address", func(t *testing.T) {
+		assert.Empty(t, f.verifyPassword(t, user.Email, testserver.Password, homeIP))
+	})
 }
 
 func TestThirtyFailuresBlockAnAccountAtEveryAddress(t *testing.T) {

@@ -26,6 +26,7 @@ type tokenFixture struct {
 
 func createTokenFixture(t *testing.T) tokenFixture {
 	t.Helper()
+	t.Parallel()
 	db, clock := testdb.Open(t), clocktest.New(fixtures.Now)
 	user := fixtures.CreateUser(t, db, fixtures.CreateFirm(t, db).ID)
 	return tokenFixture{db: db, clock: clock, service: auth.NewTokenService(db, clock, []byte("secret")), user: user}

@@ -13,6 +13,15 @@ import (
 
 type environment = map[string]string
 
+func setEnvironment(t *testing.T, defaults, overrides environment) {
+	t.Helper()
+	variables := maps.Clone(defaults)
+	maps.Copy(variables, overrides)
+	for name, value := range variables {
+		t.Setenv(name, value)
+	}
+}
+
 func loadServer(t *testing.T, overrides environment) (config.Server, error) {
 	t.Helper()
 	variables := environment{
@@ -24,10 +33,7 @@ func loadServer(t *testing.T, overrides environment) (config.Server, error) {
 		"TLS_PROXIES":   "",
 		"PORT":          "",
 	}
-	maps.Copy(variables, overrides)
-	for name, value := range variables {
-		t.Setenv(name, value)
-	}
+	setEnvironment(t, variables, overrides)
 	return config.LoadServer()
 }
 

@@ -1,7 +1,6 @@
 package config_test
 
 import (
-	"maps"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -17,10 +16,7 @@ func loadWorker(t *testing.T, overrides environment) error {
 		"SMTP_URL":   "smtp://localhost",
 		"MAIL_FROM":  "tenths@firm.example",
 	}
-	maps.Copy(variables, overrides)
-	for name, value := range variables {
-		t.Setenv(name, value)
-	}
+	setEnvironment(t, variables, overrides)
 	_, err := config.LoadWorker()
 	return err
 }

@@ -6,21 +6,14 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
-	"tenths/server/internal/firms"
 	"tenths/server/internal/fixtures"
 	"tenths/server/internal/testserver"
 )
 
 const enabledButtonSelector = "main form[method=post] button:not([disabled], fieldset[disabled] *), main a.button-primary"
 
-func openUnlicensedConsole(t *testing.T) testserver.ConsoleSession {
-	t.Helper()
-	server := testserver.Start(t)
-	return server.OpenConsole(t, fixtures.CreateFirm(t, server.DB, func(firm *firms.Firm) { firm.LicenceActive = false }).ID)
-}
-
 func TestALapsedLicenceDisablesPeopleAndSettings(t *testing.T) {
-	administrator := openUnlicensedConsole(t)
+	administrator := testserver.StartConsole(t, fixtures.WithLapsedLicence)
 
 	for _, path := range []string{"/people", "/people/new", "/settings", "/settings/fields", "/settings/new-field"} {
 		page := administrator.GetPage(t, "/console"+path)
@@ -30,7 +23,7 @@ func TestALapsedLicenceDisablesPeopleAndSettings(t *testing.T) {
 }
 
 func TestALapsedLicenceStillOffersToRemoveAPersonsAccess(t *testing.T) {
-	administrator := openUnlicensedConsole(t)
+	administrator := testserver.StartConsole(t, fixtures.WithLapsedLicence)
 
 	page := administrator.GetPage(t, "/console/people/"+administrator.Administrator.ID.String())
 

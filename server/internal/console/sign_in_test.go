@@ -5,6 +5,7 @@ import (
 	"net/url"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -97,4 +98,14 @@ func TestALapsedLicenceShowsANotice(t *testing.T) {
 	require.NoError(t, console.Server.DB.Model(&console.Firm).Update("licence_active", false).Error)
 
 	assert.Equal(t, []string{"Your firm has no active licence."}, console.GetPage(t, "/console/people").ListTexts(t, ".notice strong"))
+}
+
+func TestASessionExpiresAfterTwelveHours(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.Server.Clock.Advance(12*time.Hour - time.Second)
+	assert.Equal(t, http.StatusOK, console.GetPage(t, "/console/people").Status)
+
+	console.Server.Clock.Advance(time.Second)
+	assert.Equal(t, http.StatusSeeOther, console.GetPage(t, "/console/people").Status)
 }

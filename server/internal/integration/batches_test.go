@@ -12,7 +12,7 @@ import (
 	"tenths/server/internal/testserver"
 )
 
-func TestCreatingABatchWithNothingPendingAnswers204(t *testing.T) {
+func TestCreatingABatchWithNothingPendingReturns204(t *testing.T) {
 	h := newHarness(t)
 	h.ReleaseTime(t, h.db)
 

@@ -12,9 +12,10 @@ import (
 	"tenths/server/internal/jobs"
 )
 
-func TestEnqueueTaskTimesOutWhenRedisDoesNotAnswer(t *testing.T) {
+func TestEnqueueTaskTimesOutWhenRedisDoesNotRespond(t *testing.T) {
 	for _, scheme := range []string{"redis", "rediss"} {
 		t.Run(scheme, func(t *testing.T) {
+			t.Parallel()
 			listener, err := net.Listen("tcp", "127.0.0.1:0")
 			require.NoError(t, err)
 			defer listener.Close()

@@ -63,7 +63,7 @@ func TestSendsNothingToAServerWithoutTLS(t *testing.T) {
 }
 
 func TestReportsATemporaryFailure(t *testing.T) {
-	for expectedText, breakServer := range map[string]func(*testsmtp.Server){
+	for expectedText, injectFailure := range map[string]func(*testsmtp.Server){
 		"connection refused": func(server *testsmtp.Server) { server.Stop() },
 		"unknown authority":  func(server *testsmtp.Server) { server.Config.RootCAs = x509.NewCertPool() },
 		"Authentication failed": func(server *testsmtp.Server) {
@@ -78,7 +78,7 @@ func TestReportsATemporaryFailure(t *testing.T) {
 	} {
 		t.Run(expectedText, func(t *testing.T) {
 			server := testsmtp.Start(t, testsmtp.StartTLS)
-			breakServer(server)
+			injectFailure(server)
 
 			err := server.NewSender(t).SendMessage(t.Context(), buildMessage())
 

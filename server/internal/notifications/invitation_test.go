@@ -57,7 +57,7 @@ func TestUsingTheShownLinkInvalidatesTheMailedOne(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, h.setPassword(t, mailedPath))
 }
 
-func TestADelayedInvitationIsDroppedOnceThePersonHasJoined(t *testing.T) {
+func TestADelayedInvitationIsDroppedOnceThePersonHasAPassword(t *testing.T) {
 	h := newHarness(t)
 	require.Equal(t, http.StatusOK, h.setPassword(t, readShownLink(t, h.addPerson(t))))
 
@@ -83,7 +83,7 @@ func TestAnInvitationHasNoLinkWhilePasswordsAreOff(t *testing.T) {
 	assert.NotContains(t, text, "https://")
 }
 
-func TestTheConsoleSaysWhenAnInvitationCouldNotBeQueued(t *testing.T) {
+func TestTheConsoleReportsAnInvitationThatWasNotQueued(t *testing.T) {
 	h := newHarness(t, testserver.WithRedisDown(t))
 
 	page := h.addPerson(t)
@@ -93,7 +93,7 @@ func TestTheConsoleSaysWhenAnInvitationCouldNotBeQueued(t *testing.T) {
 	assert.Equal(t, http.StatusOK, h.setPassword(t, readShownLink(t, page)))
 }
 
-func TestTheConsoleSaysWhenTheServerSendsNoMail(t *testing.T) {
+func TestTheConsoleReportsThatMailIsDisabled(t *testing.T) {
 	page := newHarness(t, testserver.WithoutMail).addPerson(t)
 
 	assert.Equal(t, []string{"No email was sent, because this server isn’t set up to send email. Send the link yourself."},

@@ -89,7 +89,7 @@ func TestANoticeHoldsNoConfidentialText(t *testing.T) {
 	}
 }
 
-func TestTheConsoleSaysWhenANoticeCouldNotBeQueued(t *testing.T) {
+func TestTheConsoleReportsANoticeThatWasNotQueued(t *testing.T) {
 	h := newHarness(t, testserver.WithRedisDown(t))
 	administrator := h.OpenConsole(t, h.Firm.ID)
 

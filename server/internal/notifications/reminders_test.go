@@ -1,6 +1,7 @@
 package notifications_test
 
 import (
+	"net/url"
 	"sync"
 	"testing"
 	"time"
@@ -157,11 +158,8 @@ func TestRemindersNeedTheSettingAndALicence(t *testing.T) {
 func TestAnAdministratorSwitchesRemindersOn(t *testing.T) {
 	h := newReminderHarness(t)
 	h.updateFirm(t, "weekly_reminder_enabled", false)
-	administrator := h.OpenConsole(t, h.Firm.ID)
-	form := administrator.GetPage(t, "/console/settings").ReadFormValues(t)
-	form.Set("weeklyReminder", "on")
 
-	administrator.PostForm(t, "/console/settings", form)
+	h.OpenConsole(t, h.Firm.ID).EditForm(t, "/console/settings", url.Values{"weeklyReminder": {"on"}})
 
 	h.enqueueReminders(t, mondayMorning)
 	assert.Equal(t, h.User.Email, h.DeliverOneMail(t).Recipient)

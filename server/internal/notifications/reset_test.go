@@ -17,7 +17,7 @@ import (
 	"tenths/server/internal/users"
 )
 
-const unknownEmail = "stranger@firm.example"
+const unknownEmail = "unknown@firm.example"
 
 func (h harness) requestReset(t *testing.T, email string) testserver.Response {
 	t.Helper()
@@ -30,7 +30,7 @@ func (h harness) receiveResetLink(t *testing.T) string {
 	return h.DeliverOneMail(t).GetLinkPath(t)
 }
 
-func TestTheHostedPageLeadsToANewPassword(t *testing.T) {
+func TestAResetFromTheHostedPageSetsANewPassword(t *testing.T) {
 	h := newHarness(t)
 	page := h.SendRequest(t, testserver.Request{Path: testserver.BuildSignInPath(h.Firm.ID, nil)})
 	resetPath := page.FindElements(t, `a:contains("Forgot your password?")`).AttrOr("href", "")
@@ -98,13 +98,21 @@ func TestALaterRequestDoesNotInvalidateALink(t *testing.T) {
 	assert.Equal(t, http.StatusOK, h.setPassword(t, linkPath))
 }
 
-func TestAnUnknownAddressGetsTheSamePageAndTheSameWork(t *testing.T) {
+func TestAnUnknownAddressGetsTheSamePage(t *testing.T) {
 	h := newHarness(t)
 
 	known, unknown := h.requestReset(t, h.User.Email), h.requestReset(t, unknownEmail)
 
 	assert.Equal(t, http.StatusOK, unknown.Status)
 	assert.Equal(t, strings.ReplaceAll(known.Body, h.User.Email, unknownEmail), unknown.Body)
+}
+
+func TestAnUnknownAddressIsQueuedLikeAKnownOne(t *testing.T) {
+	h := newHarness(t)
+
+	h.requestReset(t, h.User.Email)
+	h.requestReset(t, unknownEmail)
+
 	assert.Len(t, h.Queue.TakeTasks(), 2)
 }
 
@@ -139,7 +147,7 @@ func TestOneClientCanRequestThirtyResetsInAnHour(t *testing.T) {
 	assert.Equal(t, http.StatusTooManyRequests, h.requestReset(t, h.User.Email).Status)
 }
 
-func TestTextThatIsNoAddressIsNotQueued(t *testing.T) {
+func TestAMalformedEmailIsNotQueued(t *testing.T) {
 	h := newHarness(t)
 
 	response := h.requestReset(t, "correct horse battery")
@@ -169,4 +177,13 @@ func TestNoResetIsOfferedWhilePasswordsAreOff(t *testing.T) {
 
 	assert.Equal(t, []string{"Your firm uses single sign-on"}, h.requestReset(t, h.User.Email).ListTexts(t, "h1"))
 	assert.Empty(t, h.Queue.TakeTasks())
+}
+
+func TestAQueuedResetIsDroppedOncePasswordsAreOff(t *testing.T) {
+	h := newHarness(t)
+	require.Equal(t, http.StatusOK, h.requestReset(t, h.User.Email).Status)
+
+	h.DisablePasswords(t, h.Firm.ID)
+
+	assert.Empty(t, h.DeliverMail(t))
 }

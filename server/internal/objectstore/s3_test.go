@@ -12,7 +12,7 @@ import (
 	"tenths/server/internal/objectstore"
 )
 
-// startNotFoundStore returns a client of a store that answers every request with 404 and errorCode.
+// startNotFoundStore returns a client of a store that responds to every request with 404 and errorCode.
 func startNotFoundStore(t *testing.T, errorCode string) *objectstore.S3 {
 	t.Helper()
 	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {

@@ -35,6 +35,7 @@ type harness struct {
 
 func newHarness(t *testing.T) harness {
 	t.Helper()
+	t.Parallel()
 	db, clock, publisher := testdb.Open(t), clocktest.New(fixtures.Now), &fixtures.Publisher{}
 	committer := changes.NewCommitter(db, clock, publisher)
 	links := passwordlinks.NewService(db, clock, committer, url.URL{})

@@ -42,6 +42,7 @@ func newHarness(t *testing.T) harness {
 
 func newHarnessWithStore(t *testing.T, objects receipts.ObjectStore) harness {
 	t.Helper()
+	t.Parallel()
 	server := testserver.Start(t, func(dependencies *router.Dependencies) { dependencies.ObjectStore = objects })
 	return harness{Tenant: fixtures.CreateTenant(t, server.DB), t: t, server: server, objects: objects}
 }

@@ -78,6 +78,17 @@ func TestARepeatedUploadRestartsTheRetentionPeriod(t *testing.T) {
 	assert.Equal(t, 0, h.deleteOrphansAfter(2*day))
 }
 
+func TestAReferenceRestartsTheRetentionPeriod(t *testing.T) {
+	h := newHarness(t)
+	expense := h.BuildExpense(func(expense *api.ExpenseEntryInput) { expense.ReceiptIDs = []uuid.UUID{h.createOrphan()} })
+	h.PushEntry(t, h.server.DB, api.EntryActionSave, expense)
+	h.deleteOrphansAfter(29 * day)
+
+	h.PushEntry(t, h.server.DB, api.EntryActionDelete, expense)
+
+	assert.Equal(t, 0, h.deleteOrphansAfter(2*day))
+}
+
 func TestADeletedOrphanCanBeUploadedAgain(t *testing.T) {
 	h := newHarness(t)
 	id := h.createOrphan()

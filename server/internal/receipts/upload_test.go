@@ -121,7 +121,7 @@ func TestAnInterruptedUploadStoresNoReceipt(t *testing.T) {
 	h.downloadReceipt(id).RequireError(t, http.StatusNotFound, api.ErrorReasonNotFound)
 }
 
-func TestAnUploadSucceedsOnceTheStoreIsBack(t *testing.T) {
+func TestAnUploadSucceedsAfterTheStoreRecovers(t *testing.T) {
 	h, id := newHarness(t), uuid.New()
 	h.bucket.IsDown.Store(true)
 	h.uploadReceipt(id, buildJPEG(1_000_000)).RequireError(t, http.StatusServiceUnavailable, api.ErrorReasonUnavailable)
@@ -149,10 +149,15 @@ func TestAServerWithoutAStoreRefusesUploads(t *testing.T) {
 	response.RequireError(t, http.StatusConflict, api.ErrorReasonInvalidState)
 }
 
-func TestSettingsSayWhetherThereIsAStore(t *testing.T) {
-	for expected, h := range map[bool]harness{true: newHarness(t), false: newHarnessWithStore(t, nil)} {
-		settings := testserver.DecodeBody[api.Settings](t, h.sendRequest(testserver.Request{Path: "/settings"}))
+func (h harness) pullSettings() api.Settings {
+	h.t.Helper()
+	return testserver.DecodeBody[api.Settings](h.t, h.sendRequest(testserver.Request{Path: "/settings"}))
+}
 
-		assert.Equal(t, expected, settings.ReceiptsEnabled)
-	}
+func TestSettingsEnableReceiptsWithAStore(t *testing.T) {
+	assert.True(t, newHarness(t).pullSettings().ReceiptsEnabled)
+}
+
+func TestSettingsDisableReceiptsWithoutAStore(t *testing.T) {
+	assert.False(t, newHarnessWithStore(t, nil).pullSettings().ReceiptsEnabled)
 }

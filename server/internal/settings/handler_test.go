@@ -13,7 +13,7 @@ import (
 	"tenths/server/internal/testserver"
 )
 
-func TestSettingsCarryEveryFirmFieldAndTheSyncEpoch(t *testing.T) {
+func TestSettingsCarryEveryFirmField(t *testing.T) {
 	server := testserver.Start(t)
 	firm := fixtures.CreateFirm(t, server.DB, func(firm *firms.Firm) {
 		firm.ID = "harrow"
@@ -27,11 +27,7 @@ func TestSettingsCarryEveryFirmFieldAndTheSyncEpoch(t *testing.T) {
 
 	response := server.SendRequest(t, testserver.Request{Path: "/settings", Token: token})
 
-	settings := testserver.DecodeBody[struct {
-		Firm      json.RawMessage
-		SyncEpoch string
-	}](t, response)
-	assert.Equal(t, firm.SyncEpoch, settings.SyncEpoch)
+	settings := testserver.DecodeBody[struct{ Firm json.RawMessage }](t, response)
 	assert.JSONEq(t, `{
 		"firmId": "harrow", "firmName": "Test Firm LLP", "licenceActive": true,
 		"requireEncryption": false, "requirePin": true,
@@ -40,4 +36,14 @@ func TestSettingsCarryEveryFirmFieldAndTheSyncEpoch(t *testing.T) {
 		"currency": "USD", "timeZone": "UTC", "workingDays": [1, 2, 3, 4, 5], "dailyGoalMinutes": 450,
 		"lockDate": "2027-01-01", "updatedAt": "2027-01-22T10:00:00Z"
 	}`, string(settings.Firm))
+}
+
+func TestSettingsCarryTheSyncEpoch(t *testing.T) {
+	server := testserver.Start(t)
+	firm := fixtures.CreateFirm(t, server.DB)
+	token := server.IssueToken(t, fixtures.CreateUser(t, server.DB, firm.ID))
+
+	response := server.SendRequest(t, testserver.Request{Path: "/settings", Token: token})
+
+	assert.Equal(t, firm.SyncEpoch, testserver.DecodeBody[api.Settings](t, response).SyncEpoch)
 }

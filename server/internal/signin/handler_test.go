@@ -86,6 +86,15 @@ func TestCodeOfADeactivatedUserIsRefused(t *testing.T) {
 	server.SendRequest(t, testserver.BuildTokenRequest(code)).RequireError(t, http.StatusBadRequest, api.ErrorReasonInvalidGrant)
 }
 
+func TestCodeIsRefusedAfterTheLicenceLapses(t *testing.T) {
+	server, user := startWithUser(t)
+	code := server.RequestSignInCode(t, user)
+
+	require.NoError(t, server.DB.Exec("UPDATE firms SET licence_active = false").Error)
+
+	server.SendRequest(t, testserver.BuildTokenRequest(code)).RequireError(t, http.StatusForbidden, api.ErrorReasonLicence)
+}
+
 func TestDatabaseDoesNotHoldTheCode(t *testing.T) {
 	server, user := startWithUser(t)
 

@@ -19,6 +19,7 @@ import (
 
 func startWithUser(t *testing.T, overrides ...func(*router.Dependencies)) (*testserver.Server, users.User) {
 	t.Helper()
+	t.Parallel()
 	server := testserver.Start(t, overrides...)
 	return server, fixtures.CreateUser(t, server.DB, fixtures.CreateFirm(t, server.DB).ID, testserver.WithPassword(t))
 }
@@ -51,16 +52,16 @@ func TestPageSendsSecurityHeaders(t *testing.T) {
 	assert.Equal(t, "nosniff", header.Get("X-Content-Type-Options"))
 }
 
-func TestPageForAnUnknownFirmSaysSo(t *testing.T) {
+func TestPageReportsAnUnknownFirm(t *testing.T) {
 	response := openPage(t, testserver.Start(t), "unknown")
 
 	assert.Equal(t, http.StatusNotFound, response.Status)
 	assert.Contains(t, response.Body, "Firm not found")
 }
 
-func TestPageForAnUnlicensedFirmSaysSo(t *testing.T) {
+func TestPageReportsALapsedLicence(t *testing.T) {
 	server := testserver.Start(t)
-	firm := fixtures.CreateFirm(t, server.DB, func(firm *firms.Firm) { firm.LicenceActive = false })
+	firm := fixtures.CreateFirm(t, server.DB, fixtures.WithLapsedLicence)
 
 	response := openPage(t, server, firm.ID)
 
@@ -171,8 +172,8 @@ func TestFormIsAcceptedOnlyFromItsOwnOrigin(t *testing.T) {
 	}
 }
 
-// failElevenTimes returns the last response. Each attempt names another client in X-Forwarded-For.
-func failElevenTimes(t *testing.T, server *testserver.Server, user users.User) (response testserver.Response) {
+// sendElevenWrongPasswords returns the last response. Each attempt names another client in X-Forwarded-For.
+func sendElevenWrongPasswords(t *testing.T, server *testserver.Server, user users.User) (response testserver.Response) {
 	t.Helper()
 	for index := range 11 {
 		request := testserver.BuildSignInRequest(user.FirmID, user.Email, "wrong")
@@ -185,7 +186,7 @@ func failElevenTimes(t *testing.T, server *testserver.Server, user users.User) (
 func TestRateLimitIgnoresAnAddressForwardedByAnUntrustedPeer(t *testing.T) {
 	server, user := startWithUser(t)
 
-	response := failElevenTimes(t, server, user)
+	response := sendElevenWrongPasswords(t, server, user)
 
 	assert.Equal(t, http.StatusTooManyRequests, response.Status)
 	assert.Contains(t, response.Body, "Too many attempts. Wait 15 minutes, then try again.")
@@ -196,5 +197,5 @@ func TestRateLimitUsesTheAddressForwardedByATrustedProxy(t *testing.T) {
 		dependencies.TrustedProxies = []string{"127.0.0.1"}
 	})
 
-	assert.Equal(t, http.StatusUnauthorized, failElevenTimes(t, server, user).Status)
+	assert.Equal(t, http.StatusUnauthorized, sendElevenWrongPasswords(t, server, user).Status)
 }

@@ -59,7 +59,7 @@ func TestDoesNotBindAnUnverifiedEmail(t *testing.T) {
 }
 
 func TestRefusesAnUnknownEmail(t *testing.T) {
-	assertRefused(t, newHarness(t).signIn(testoidc.Claims{"email": "stranger@firm.example"}), noAccountTitle)
+	assertRefused(t, newHarness(t).signIn(testoidc.Claims{"email": "unknown@firm.example"}), noAccountTitle)
 }
 
 func TestRefusesAUserOfAnotherFirm(t *testing.T) {

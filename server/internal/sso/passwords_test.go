@@ -15,9 +15,7 @@ import (
 
 func turnPasswordsOff(t *testing.T, administrator testserver.ConsoleSession) testserver.Response {
 	t.Helper()
-	form := administrator.GetPage(t, "/console/settings").ReadFormValues(t)
-	form.Set("passwordsDisabled", "on")
-	return administrator.PostForm(t, "/console/settings", form)
+	return administrator.EditForm(t, "/console/settings", url.Values{"passwordsDisabled": {"on"}})
 }
 
 func TestAnAdministratorMustUseSingleSignOnBeforeTurningPasswordsOff(t *testing.T) {
@@ -68,10 +66,18 @@ func TestAnAdministratorReachesTheConsoleWhilePasswordsAreOff(t *testing.T) {
 	response := h.signInToConsole()
 
 	require.Equal(t, "/console/review", response.Header.Get("Location"))
-	cookie, attributes, _ := strings.Cut(findSessionCookie(response), ";")
-	assert.Equal(t, " Path=/console; HttpOnly; Secure; SameSite=Lax", attributes)
+	cookie, _, _ := strings.Cut(findSessionCookie(response), ";")
 	page := h.SendRequest(t, testserver.Request{Path: "/console/review", Headers: map[string]string{"Cookie": cookie}})
 	assert.Equal(t, http.StatusOK, page.Status)
+}
+
+func TestTheCallbackAppliesTheConsolesCookiePolicy(t *testing.T) {
+	h := newHarness(t)
+	h.updateUser("role", users.RoleAdministrator)
+
+	_, attributes, _ := strings.Cut(findSessionCookie(h.signInToConsole()), ";")
+
+	assert.Equal(t, " Path=/console; HttpOnly; Secure; SameSite=Lax", attributes)
 }
 
 func TestATimekeeperGetsNoConsoleSession(t *testing.T) {

@@ -54,5 +54,5 @@ func TestASubjectOfThePreviousIssuerNoLongerMatches(t *testing.T) {
 
 	h.provider = h.StartProvider(t, h.user.FirmID)
 
-	assertRefused(t, h.signIn(testoidc.Claims{"email": "stranger@firm.example"}), noAccountTitle)
+	assertRefused(t, h.signIn(testoidc.Claims{"email": "unknown@firm.example"}), noAccountTitle)
 }

@@ -29,17 +29,17 @@ import (
 type harness struct {
 	*testserver.Server
 	fixtures.Tenant
-	inbox     *testsmtp.Server
-	queue     *jobs.RedisQueue
-	queueName string
-	inspector *asynq.Inspector
-	logFile   *os.File
+	smtpServer *testsmtp.Server
+	queue      *jobs.RedisQueue
+	queueName  string
+	inspector  *asynq.Inspector
+	logFile    *os.File
 }
 
 func newHarness(t *testing.T) harness {
 	t.Helper()
 	redisURL := cmp.Or(os.Getenv("REDIS_URL"), "redis://localhost:6379")
-	h := harness{queueName: "tenths-test-" + rand.Text(), inbox: testsmtp.Start(t, testsmtp.StartTLS)}
+	h := harness{queueName: "tenths-test-" + rand.Text(), smtpServer: testsmtp.Start(t, testsmtp.StartTLS)}
 	h.inspector = openInspector(t, redisURL, h.queueName)
 
 	var err error
@@ -76,7 +76,7 @@ func openInspector(t *testing.T, redisURL, queueName string) *asynq.Inspector {
 func (h harness) startWorker(t *testing.T) {
 	t.Helper()
 	background := h.BuildWorker()
-	background.Queue, background.Sender = h.queue, h.inbox.NewSender(t)
+	background.Queue, background.Sender = h.queue, h.smtpServer.NewSender(t)
 	background.Logger = slog.New(slog.NewJSONHandler(h.logFile, &slog.HandlerOptions{Level: slog.LevelDebug}))
 	startWorker(t, background)
 }

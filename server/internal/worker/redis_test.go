@@ -32,27 +32,27 @@ func TestRedisHoldsAMailUntilAWorkerStarts(t *testing.T) {
 	h.startWorker(t)
 
 	h.waitForQueue(t, isEmpty)
-	assert.Equal(t, h.User.Email, h.inbox.GetOnlyMessage(t).Recipient)
+	assert.Equal(t, h.User.Email, h.smtpServer.GetOnlyMessage(t).Recipient)
 }
 
 func TestRedisRetriesAMailAfterATemporaryFailure(t *testing.T) {
 	h := newHarness(t)
-	h.inbox.SetFailures(temporaryFailure)
+	h.smtpServer.SetFailures(temporaryFailure)
 	h.requestReset(t)
 	h.startWorker(t)
 	h.waitForQueue(t, hasRetryTask)
 
-	h.inbox.SetFailures(testsmtp.Failures{})
+	h.smtpServer.SetFailures(testsmtp.Failures{})
 	_, err := h.inspector.RunAllRetryTasks(h.queueName)
 
 	require.NoError(t, err)
 	h.waitForQueue(t, isEmpty)
-	assert.Len(t, h.inbox.ListMessages(t), 1)
+	assert.Len(t, h.smtpServer.ListMessages(t), 1)
 }
 
 func TestRedisKeepsAMailWhileSMTPIsDown(t *testing.T) {
 	h := newHarness(t)
-	h.inbox.Stop()
+	h.smtpServer.Stop()
 	h.requestReset(t)
 
 	h.startWorker(t)
@@ -63,7 +63,7 @@ func TestRedisKeepsAMailWhileSMTPIsDown(t *testing.T) {
 
 func TestRedisArchivesAMailToAnUnknownMailbox(t *testing.T) {
 	h := newHarness(t)
-	h.inbox.SetFailures(testsmtp.Failures{Recipient: &smtp.SMTPError{Code: 550, Message: "No such mailbox"}})
+	h.smtpServer.SetFailures(testsmtp.Failures{Recipient: &smtp.SMTPError{Code: 550, Message: "No such mailbox"}})
 	h.requestReset(t)
 
 	h.startWorker(t)
@@ -74,7 +74,7 @@ func TestRedisArchivesAMailToAnUnknownMailbox(t *testing.T) {
 
 func TestRedisAndTheLogHoldNoLink(t *testing.T) {
 	h := newHarness(t)
-	h.inbox.SetFailures(temporaryFailure)
+	h.smtpServer.SetFailures(temporaryFailure)
 	h.requestReset(t)
 	h.startWorker(t)
 	h.waitForQueue(t, hasRetryTask)
@@ -94,7 +94,7 @@ func TestRedisWithTwoWorkersSendsOneReminder(t *testing.T) {
 	h.startWorker(t)
 
 	h.waitForQueue(t, hasCompletedTask)
-	assert.Equal(t, "Time is missing from last week", h.inbox.GetOnlyMessage(t).Subject)
+	assert.Equal(t, "Time is missing from last week", h.smtpServer.GetOnlyMessage(t).Subject)
 }
 
 func TestRedisDropsAReminderThatIsQueuedAgainAfterALostCommit(t *testing.T) {
@@ -109,5 +109,5 @@ func TestRedisDropsAReminderThatIsQueuedAgainAfterALostCommit(t *testing.T) {
 	require.NoError(t, scheduler.EnqueueDueReminders(t.Context()))
 
 	h.waitForQueue(t, hasCompletedTask)
-	assert.Len(t, h.inbox.ListMessages(t), 1)
+	assert.Len(t, h.smtpServer.ListMessages(t), 1)
 }

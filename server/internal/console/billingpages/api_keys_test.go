@@ -101,3 +101,11 @@ func TestAKeysCreationAndRevocationAreEachAuditedOnce(t *testing.T) {
 	require.NoError(t, h.db.Table("audit_events").Order("id").Pluck("action", &actions).Error)
 	assert.Equal(t, []string{"api_key_created", "api_key_revoked"}, actions)
 }
+
+func TestTheKeyListOmitsAnotherFirmsKeys(t *testing.T) {
+	h := newHarness(t)
+	fixtures.CreateTenant(t, h.db).CreateAPIKey(t, h.db)
+	h.issueKey()
+
+	assert.Equal(t, []string{"Ledger"}, h.readTexts("/console/api-keys", "tbody strong"))
+}

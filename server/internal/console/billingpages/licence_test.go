@@ -6,7 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"tenths/server/internal/firms"
+	"tenths/server/internal/fixtures"
 )
 
 func TestALapsedLicenceDisablesTheSelectionOfEntries(t *testing.T) {
@@ -19,7 +19,7 @@ func TestALapsedLicenceDisablesTheSelectionOfEntries(t *testing.T) {
 }
 
 func TestALapsedLicenceLeavesOnlyTheRevocationOfKeys(t *testing.T) {
-	h := newHarness(t, func(firm *firms.Firm) { firm.LicenceActive = false })
+	h := newHarness(t, fixtures.WithLapsedLicence)
 	h.CreateAPIKey(t, h.db)
 
 	assert.Equal(t, []string{"Revoke"}, h.readTexts("/console/api-keys", "main form[method=post] button"))

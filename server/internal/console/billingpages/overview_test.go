@@ -39,7 +39,7 @@ func TestTheChartSumsTheFirmsReleasedTimeByDay(t *testing.T) {
 		h.readTexts("/console", ".chart title")[:2])
 }
 
-func TestTheChartAxisEndsAtARoundFigureAboveTheTallestBar(t *testing.T) {
+func TestTheChartAxisEndsAtTheFirstGridLineAboveTheMaximum(t *testing.T) {
 	h := newHarness(t)
 	h.ReleaseTime(t, h.db, fixtures.WithTime("2026-12-31", 450))
 
@@ -121,4 +121,12 @@ func TestNoPageShowsADraftNarrative(t *testing.T) {
 	for _, path := range []string{"/console", "/console/review", "/console/review?show=unexported", "/console/exports"} {
 		assert.NotContains(t, h.readTexts(path, "body")[0], "Private note", path)
 	}
+}
+
+func TestMissingTimeOmitsAnotherFirmsUsers(t *testing.T) {
+	h := newHarness(t)
+	otherUser := fixtures.CreateTenant(t, h.db).User
+	require.NoError(t, h.db.Model(&otherUser).Update("created_at", "2027-01-21T09:00:00Z").Error)
+
+	assert.Empty(t, h.listOutstandingSince("2027-01-22"))
 }

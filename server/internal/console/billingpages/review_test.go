@@ -67,7 +67,7 @@ func TestReviewTotalsCoverEveryPage(t *testing.T) {
 	assert.Equal(t, []string{"30.0", "30.0", "1,125.00", "0 of 60", "51–60 of 60"}, h.readTexts("/console/review?page=2", ".totals dd, .pager p"))
 }
 
-func TestEachGroupingSumsHoursAndLinksToItsEntries(t *testing.T) {
+func TestEachGroupingSumsItsHours(t *testing.T) {
 	h := newHarness(t)
 	h.releaseTwoEntries()
 
@@ -80,6 +80,16 @@ func TestEachGroupingSumsHoursAndLinksToItsEntries(t *testing.T) {
 		page := h.GetPage(t, "/console/review?group="+group)
 
 		assert.Equal(t, expected, page.ListTexts(t, ".row-link, tbody strong"), group)
+	}
+}
+
+func TestAGroupLinksToItsEntries(t *testing.T) {
+	h := newHarness(t)
+	h.releaseTwoEntries()
+
+	for _, group := range []string{"date", "timekeeper", "client", "matter"} {
+		page := h.GetPage(t, "/console/review?group="+group)
+
 		assert.Equal(t, []string{"Alder"}, h.readTexts(page.FindElements(t, ".row-link").Last().AttrOr("href", ""), ".narrative"), group)
 	}
 }

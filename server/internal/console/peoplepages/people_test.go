@@ -98,3 +98,10 @@ func TestADeactivatedPersonIsListedSeparately(t *testing.T) {
 	assert.Equal(t, []string{"Ada Admin"}, console.GetPage(t, "/console/people").ListTexts(t, ".row-link"))
 	assert.Equal(t, []string{"Test User"}, console.GetPage(t, "/console/people?status=deactivated").ListTexts(t, ".row-link"))
 }
+
+func TestTheListOmitsThePeopleOfAnotherFirm(t *testing.T) {
+	console := testserver.StartConsole(t)
+	fixtures.CreateTenant(t, console.Server.DB)
+
+	assert.Equal(t, []string{"Ada Admin", "Test User"}, console.GetPage(t, "/console/people").ListTexts(t, ".row-link"))
+}
