@@ -1,3 +1,4 @@
+const os = require('node:os')
 const path = require('node:path')
 
 // Packages outside jest-expo's allowlist that ship ESM only.
@@ -59,6 +60,10 @@ module.exports = {
     createPlatformProject('android'),
     createNodeProject('server', { testMatch: ['<rootDir>/test/server/**/*.test.ts'] }),
   ],
+  // The default, one less than the core count, leaves half of a two-core machine idle.
+  maxWorkers: Math.min(os.availableParallelism(), 4),
+  // A worker retains memory from every screen suite that it has run.
+  workerIdleMemoryLimit: '1GB',
   // The first screen test of a run also waits for Babel to compile React Native.
   testTimeout: 120_000,
 }

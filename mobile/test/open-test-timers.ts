@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { CodePage, FirmSettings, Preferences } from '@tenths/api-client'
-import { add, type Duration } from 'date-fns'
+import type { Duration } from 'date-fns'
+import { add } from 'date-fns/add'
 import { createCodeStore } from '@/features/codes/code-store'
 import { createTimerActions } from '@/features/timers/timer-actions'
 import {

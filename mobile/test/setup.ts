@@ -3,6 +3,12 @@ import '../global.css'
 import '@/lib/i18n/i18n'
 import { Dimensions } from 'react-native'
 
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10
+
+// The preset wraps `Date.now` in `jest.fn`, which would record each of React's calls per component.
+performance.now = Date.now
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 )
