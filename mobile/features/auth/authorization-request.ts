@@ -7,12 +7,14 @@ const STORAGE_KEY = 'auth/authorization-request'
 
 const requestSchema = z.object({ firmId: z.string(), state: z.string(), codeVerifier: z.string() })
 
+type RequestServices = Pick<Services, 'apiUrl' | 'authBrowser' | 'crypto' | 'storage'>
+
 /**
  * Returns the URL of the hosted sign-in page (RFC 8252, PKCE S256). The verifier is stored, because
  * Android can kill the app while the browser is open.
  */
 export async function createAuthorizationUrl(
-  { apiUrl, authBrowser, crypto, storage }: Services,
+  { apiUrl, authBrowser, crypto, storage }: RequestServices,
   firmId: string,
 ): Promise<string> {
   const state = crypto.createRandomToken()

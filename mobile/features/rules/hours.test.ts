@@ -1,6 +1,12 @@
 import { buildClient, buildFirmSettings, buildGuidelines, buildTimeInput } from '@/test/builders'
 import { sumMinutes } from './day-totals'
-import { formatHours, getRoundingMinutes, roundTimerSeconds, roundUpSeconds } from './hours'
+import {
+  convertHoursToMinutes,
+  formatHours,
+  getRoundingMinutes,
+  roundTimerSeconds,
+  roundUpSeconds,
+} from './hours'
 
 it.each([
   [0, '0.0'],
@@ -15,6 +21,13 @@ it.each([
 it('rounds one second past a unit up to the next', () => {
   expect(roundUpSeconds(360, 6)).toBe(6)
   expect(roundUpSeconds(361, 6)).toBe(12)
+})
+
+it.each([
+  ['0.17', 10],
+  ['0.33', 20],
+])('converts a limit of %s h to the nearest minute, %d', (hours, expectedMinutes) => {
+  expect(convertHoursToMinutes(hours)).toBe(expectedMinutes)
 })
 
 it('prefers the client’s rounding unit to the firm’s', () => {

@@ -98,6 +98,15 @@ describe('searchMatters', () => {
     },
   )
 
+  it('does not read a client number as a shorter client number and a matter number', () => {
+    const index = buildIndex(
+      [{ id: 'expected' }, { id: 'other', clientId: 'corvid', number: '0004' }],
+      [alder, { ...corvid, number: '1023' }],
+    )
+
+    expect(searchMatters(index, '10234').ids).toEqual(['expected'])
+  })
+
   it('orders other matches by client number, then matter number', () => {
     const index = buildIndex([
       { id: 'third', clientId: 'corvid', number: '1' },
@@ -146,7 +155,7 @@ describe('searchMatters', () => {
     expect(searchMatters(index, 'lease', { matterIds: ['c', 'b', 'a'] }).ids).toEqual(['b', 'a'])
   })
 
-  it('forgets the previous name of a renamed matter', () => {
+  it('finds a renamed matter by its new name only', () => {
     const index = buildIndex([{ id: 'renamed' }, { id: 'renamed', name: 'Quay Lease' }])
 
     expect(searchMatters(index, 'harbour').ids).toEqual([])

@@ -26,6 +26,15 @@ describe('saving a draft', () => {
     expect(findBlockingViolations(buildTimeValues({ hours: '10m' }), 'save', context)).toEqual([])
   })
 
+  it('accepts unedited hours below a minimum that the firm has since raised', () => {
+    const context = buildFormContext({ firm: { minEntryHours: '0.2' } })
+    const values = buildTimeValues({
+      duration: { source: 'stored', durationMinutes: 6, unroundedSeconds: 360 },
+    })
+
+    expect(findBlockingViolations(values, 'save', context)).toEqual([])
+  })
+
   it.each([
     ['durationMinutes: invalid', buildTimeValues({ hours: 'abc' })],
     ['durationMinutes: below_minimum', buildTimeValues({ hours: '0.1' })],

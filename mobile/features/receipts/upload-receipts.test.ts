@@ -1,0 +1,28 @@
+import { ApiRefusalError, createApiClient } from '@tenths/api-client'
+import { buildExpenseInput } from '@/test/builders'
+import { createMemoryStorage } from '@/test/memory-storage'
+import { openTestStores } from '@/test/open-test-stores'
+import { openReceiptStore } from './receipt-store'
+import { uploadReceipts } from './upload-receipts'
+
+/** Stores an expense with `receipt-1`, whose upload gets `response`. */
+async function createUploadContext(response: Response) {
+  const { entryStore } = await openTestStores()
+  const receiptStore = await openReceiptStore(createMemoryStorage())
+  const entry = buildExpenseInput({ receiptIds: ['receipt-1'] })
+  await receiptStore.addReceipt('receipt-1', async () => '/9j/')
+  await entryStore.saveEntry({ entry, labels: {}, baseVersion: 0 })
+  const api = createApiClient({ baseUrl: 'https://api.tenths.test', fetch: async () => response })
+  return { api, entryStore, receiptStore, onSettled: jest.fn() }
+}
+
+it.each([
+  [401, 'unauthorized'],
+  [403, 'licence'],
+])('keeps a receipt for a retry after a %i with the reason %s', async (status, reason) => {
+  const context = await createUploadContext(Response.json({ reason, message: '' }, { status }))
+
+  await expect(uploadReceipts(context)).rejects.toThrow(ApiRefusalError)
+
+  expect(context.receiptStore.getSnapshot().get('receipt-1')).toBe('delayed')
+})
