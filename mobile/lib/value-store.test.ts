@@ -6,13 +6,13 @@ function openCounter(storage = createMemoryStorage()) {
   return openValueStore({ storage, key: 'count', schema: z.number(), initialValue: 0 })
 }
 
-const addOne = (count: number) => count + 1
+const incrementCount = (count: number) => count + 1
 
 test('stores concurrent updates one after another', async () => {
   const storage = createMemoryStorage()
   const counter = await openCounter(storage)
 
-  await Promise.all([counter.updateValue(addOne), counter.updateValue(addOne)])
+  await Promise.all([counter.updateValue(incrementCount), counter.updateValue(incrementCount)])
 
   expect((await openCounter(storage)).getSnapshot()).toBe(2)
 })
@@ -22,8 +22,8 @@ test('a failed write changes nothing and blocks no later update', async () => {
   const counter = await openCounter(storage)
   jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'))
 
-  await expect(counter.updateValue(addOne)).rejects.toThrow('Disk full')
-  await counter.updateValue(addOne)
+  await expect(counter.updateValue(incrementCount)).rejects.toThrow('Disk full')
+  await counter.updateValue(incrementCount)
 
   expect(counter.getSnapshot()).toBe(1)
 })

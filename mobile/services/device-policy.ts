@@ -1,7 +1,7 @@
 import { requireNativeModule } from 'expo'
 import type { DevicePolicy } from './services'
 
-/** Returns the native module in modules/device-policy, which implements the interface as it is. */
+/** Returns the native module in modules/device-policy, which implements `DevicePolicy` directly. */
 export function loadDevicePolicy(): DevicePolicy {
   return requireNativeModule<DevicePolicy>('DevicePolicy')
 }

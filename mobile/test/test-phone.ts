@@ -22,7 +22,7 @@ interface RunningApp extends SyncStores {
   timerActions: TimerActions
 }
 
-/** The app's stores, timer actions and sync engine without screens. It syncs only when told to. */
+/** The app's stores, timer actions and sync engine without screens. It has no sync triggers. */
 export interface TestPhone extends RunningApp {
   storage: KeyValueStorage
   now: Date

@@ -37,7 +37,7 @@ function createMemoryTokenStore(): TokenStore {
   }
 }
 
-/** Builds in-memory services whose clock stands at 14:30 local time on Friday 22 January 2027. */
+/** Builds in-memory services whose clock is fixed at 14:30 local time on Friday 22 January 2027. */
 export function createTestServices(overrides: Partial<Services> = {}): TestServices {
   const now = createObservable(new Date(2027, 0, 22, 14, 30))
   const isActive = createObservable(true)

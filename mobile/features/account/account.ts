@@ -56,7 +56,8 @@ export async function openAccount(
   ])
   const { entryStore, timerStore, settingsStore, preferenceStore } = stores
   await completePendingSplit({ storage, entryStore }).catch(reportError)
-  // Only at launch can no Undo restore a receipt. An unreadable entry may still reference one.
+  // Orphans are deleted at launch, when no pending Undo can restore a reference to one. The cleanup
+  // is skipped while an entry is unreadable, because its references are unknown.
   if (countUnsynced(stores).unreadableEntryCount === 0) {
     const formValues = unsavedFormStore.listForms().map((form) => form.values)
     const owners = [...entryStore.getSnapshot(), ...entryStore.listUnsyncedInputs(), ...formValues]

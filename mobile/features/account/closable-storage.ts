@@ -10,7 +10,7 @@ export function createClosableStorage(storage: KeyValueStorage): ClosableStorage
   let isClosed = false
 
   async function trackWrite(startWrite: () => Promise<void>): Promise<void> {
-    if (isClosed) throw new Error('Write to the storage of a disposed account')
+    if (isClosed) throw new Error('Cannot write to the storage of a disposed account')
     const write = startWrite()
     pendingWrites.add(write)
     await write.finally(() => pendingWrites.delete(write))

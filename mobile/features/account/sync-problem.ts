@@ -2,7 +2,7 @@ import type { SyncStatus } from '@/features/sync/sync-status'
 
 export type SyncProblem = 'unauthorized' | 'licence' | 'offline' | 'failed'
 
-/** Returns the one problem to show. Those that a connection alone does not solve come first. */
+/** Returns the highest-priority problem. Those that persist after reconnecting rank first. */
 export function getSyncProblem(status: SyncStatus): SyncProblem | null {
   if (status.needsSignIn) return 'unauthorized'
   if (status.isLicenceLapsed) return 'licence'

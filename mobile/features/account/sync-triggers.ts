@@ -2,7 +2,7 @@ import { connectLiveUpdates } from '@/features/sync/live-updates'
 import type { Services } from '@/services/services'
 import type { Account } from './account'
 
-/** A timer's note is stored on each keystroke, and a batch release stores each entry. */
+/** A timer's note is stored on each keystroke, and each write counts as an edit. */
 const EDIT_DEBOUNCE_MS = 300
 
 type TriggerAccount = Pick<Account, 'token' | 'subscribeToEdits'>

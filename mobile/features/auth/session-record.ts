@@ -12,7 +12,7 @@ const sessionRecordSchema = z.object({
   isSigningOut: z.boolean().optional(),
 })
 
-/** Who uses this phone. The token is kept separately, in the secure store. */
+/** The connected firm and the signed-in user. The token is in the secure store. */
 export type SessionRecord = z.infer<typeof sessionRecordSchema>
 export type ConnectedFirm = SessionRecord['firm']
 export type SessionUser = NonNullable<SessionRecord['user']>

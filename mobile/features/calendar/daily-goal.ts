@@ -20,7 +20,7 @@ export function createWorkSchedule(
 }
 
 /** Whether the firm works on the weekday of `date`, regardless of the user's days off. */
-export function isWorkingWeekday(date: WorkDate, schedule: WorkSchedule): boolean {
+function isWorkingWeekday(date: WorkDate, schedule: WorkSchedule): boolean {
   return schedule.workingDays.includes(getISODay(parseWorkDate(date)))
 }
 

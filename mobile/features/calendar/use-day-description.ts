@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { formatHours } from '@/features/rules/hours'
 import type { DaySummary } from './timesheet'
 
-/** Puts into words what a day's cell shows by colour and shape. */
+/** Returns the text alternative to the colour and outline of the cell for `day`. */
 export function useDayDescription(day: DaySummary): string {
   const { t } = useTranslation('calendar')
 

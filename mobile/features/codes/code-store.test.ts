@@ -12,6 +12,13 @@ async function downloadCodes(page: CodePage) {
   return { storage, store }
 }
 
+async function pullClosedMatter() {
+  const { store } = await downloadCodes(buildMatterPage(1))
+  const matters = [buildMatter({ id: 'matter-0', open: false })]
+  await store.pullCodes(createCodeApi(buildCodePage({ matters })))
+  return store.getSnapshot()
+}
+
 async function reopenStore(storage: KeyValueStorage) {
   const store = createCodeStore({ storage })
   await store.loadCodes()
@@ -116,14 +123,16 @@ describe('pulling changes', () => {
     expect(getWrittenKeys()).toEqual(['codes/matters/1', 'codes/checkpoint'])
   })
 
-  it('keeps a closed matter for lookups and hides it from search', async () => {
-    const { store } = await downloadCodes(buildMatterPage(1))
-    const matters = [buildMatter({ id: 'matter-0', open: false })]
+  it('keeps a closed matter for lookups', async () => {
+    const codes = await pullClosedMatter()
 
-    await store.pullCodes(createCodeApi(buildCodePage({ matters })))
+    expect(codes.getMatter('matter-0')?.open).toBe(false)
+  })
 
-    expect(store.getSnapshot().getMatter('matter-0')?.open).toBe(false)
-    expect(store.getSnapshot().searchMatters('harbour').ids).toEqual([])
+  it('hides a closed matter from search', async () => {
+    const codes = await pullClosedMatter()
+
+    expect(codes.searchMatters('harbour').ids).toEqual([])
   })
 
   it('neither writes nor notifies when nothing changed', async () => {
@@ -206,7 +215,7 @@ describe('loading', () => {
     expect(api.listCodes).toHaveBeenCalledWith({ updatedSince: undefined })
   })
 
-  it('tries again after a storage error', async () => {
+  it('can be retried after a storage error', async () => {
     const { storage } = await downloadCodes(buildMatterPage(1))
     const store = createCodeStore({ storage })
     jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('read failed'))

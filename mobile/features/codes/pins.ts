@@ -13,7 +13,7 @@ export function listOpenPins(pins: readonly PinnedMatter[], codes: CodeLookup): 
     .map((pin) => ({ ...pin, labels: { ...pin.labels, ...buildCodeLabels(pin, codes) } }))
 }
 
-/** Removes or appends `matter`. Returns `pins` itself if there is no room to append. */
+/** Removes or appends `matter`. Returns `pins` itself if appending would exceed the limit. */
 export function togglePin(pins: PinnedMatter[], matter: PinnedMatter): PinnedMatter[] {
   const otherPins = pins.filter((pin) => pin.matterId !== matter.matterId)
   if (otherPins.length < pins.length) return otherPins

@@ -1,6 +1,6 @@
 import type { LocalEntry } from '@/features/sync/local-entry'
 import type { LocalTimer } from '@/features/sync/timer-store'
-import { compareText } from './search/search-results'
+import { compareText } from '@/lib/compare-text'
 
 /** Lists the distinct clients or matters of the user's entries and timers, most recent first. */
 export function listRecentIds(

@@ -10,7 +10,7 @@ export interface Editor {
   /** The stored entry; undefined while it is new, or once it is deleted. */
   entry: LocalEntry | undefined
   isReadOnly: boolean
-  /** Records how far down the form `fieldNames` are, for scrolling to an error. */
+  /** Records the vertical `offset` of `fieldNames`, for scrolling to an error. */
   setFieldOffset: (fieldNames: readonly FieldName[], offset: number) => void
 }
 

@@ -8,7 +8,7 @@ interface BlockedNavigation {
   forgetNavigation: () => void
 }
 
-/** While `isBlocking`, holds back the header's Back, Android's Back and the iOS swipe alike. */
+/** While `isBlocking`, intercepts the header's Back, Android's Back and the iOS back swipe. */
 export function useBlockedNavigation(isBlocking: boolean): BlockedNavigation {
   const navigation = useNavigation()
   const route = useRoute()

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 
-/** Follows `value` once it has stayed the same for `delayMs`. */
+/** Returns the last `value` that was unchanged for `delayMs`. */
 export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
   const [debouncedValue, setDebouncedValue] = useState(value)
 

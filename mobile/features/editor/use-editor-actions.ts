@@ -57,25 +57,25 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
   function saveAndLeave(values: FormValues, version: number, navigate: Navigate): void {
     void runAction(async () => {
       if (!(await submitEntry(values, 'save', version))) return undefined
-      // The list beneath can show another date, where a missing row invites a second entry.
+      // Names the date, because the previous screen can list another date and omit this entry.
       showToast({ message: t('toasts.saved', { date: formatShortDate(values.date) }) })
       return navigate
     })
   }
 
-  /** Saves the form if it differs from the stored entry, then acts on that entry. */
-  function actOnStoredEntry(act: (stored: LocalEntry) => Promise<Navigate | void>): void {
+  /** Saves the form if it differs from the stored entry, then passes that entry to `action`. */
+  function runEntryAction(action: (stored: LocalEntry) => Promise<Navigate | void>): void {
     void runAction(async () => {
       const isStored = entry && isDeepEqual(form.state.values, base.values)
       const stored = isStored ? entry : await submitEntry(form.state.values, 'save', baseVersion)
       if (!stored) return undefined
       loadEntry(stored)
-      return act(stored)
+      return action(stored)
     })
   }
 
   function startTimerAndLeave(startTimer: (stored: LocalEntry) => Promise<boolean>): void {
-    actOnStoredEntry(async (stored) => {
+    runEntryAction(async (stored) => {
       const isStarted = await startTimer(stored)
       return isStarted ? () => router.dismissTo('/') : undefined
     })
@@ -102,14 +102,14 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
       saveAndLeave(copyValues(form.state.values, crypto.createUuid()), 0, navigate)
     },
     duplicateEntry: () =>
-      actOnStoredEntry(async (stored) => () => router.replace(getDuplicateHref(stored))),
+      runEntryAction(async (stored) => () => router.replace(getDuplicateHref(stored))),
     startTimer: () => startTimerAndLeave(timerActions.startTimerFromEntry),
     continueDraft: () =>
       startTimerAndLeave(
         async (stored) => stored.kind === 'time' && timerActions.continueDraft(stored),
       ),
-    splitDraft: () => actOnStoredEntry(async (stored) => router.push(`/split/${stored.id}`)),
+    splitDraft: () => runEntryAction(async (stored) => router.push(`/split/${stored.id}`)),
     openConflict: () =>
-      actOnStoredEntry(async (stored) => () => router.replace(getEntryHref(stored))),
+      runEntryAction(async (stored) => () => router.replace(getEntryHref(stored))),
   }
 }

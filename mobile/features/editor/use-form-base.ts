@@ -19,7 +19,7 @@ interface FormBaseState {
   loadEntry: (entry: LocalEntry) => void
 }
 
-/** Keeps an open form in step with its stored entry, without overwriting what the user typed. */
+/** Merges changes of `entry` into `form` without overwriting the fields that the user edited. */
 export function useFormBase(
   form: EntryForm,
   initialBase: FormBase,
@@ -43,7 +43,7 @@ export function useFormBase(
     if (!latestValues || (!isOutdated && base.version === latest.baseVersion)) return
     const merged = mergeValues(base.values, values, latestValues)
     if (merged) return rebaseForm(latest, merged)
-    // The app was killed after storing this input but before forgetting it.
+    // The app was killed between saving the entry and deleting its unsaved form.
     if (hasSameContent(buildEntry(values, context), latest)) rebaseForm(latest)
   })
 

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-/** Follows `value`, except that it keeps the last one for as long as `isFrozen`. */
+/** Returns `value`, or while `isFrozen` the last `value` before it was set. */
 export function useFrozenValue<Value>(value: Value, isFrozen: boolean): Value {
   const [lastValue, setLastValue] = useState(value)
   if (!isFrozen && lastValue !== value) setLastValue(value)

@@ -1,5 +1,6 @@
 import { sumMinutes } from '@/features/rules/day-totals'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import { compareText } from '@/lib/compare-text'
 import type { WorkDate } from '@/lib/work-date'
 
 export type DayGroupItem =
@@ -10,9 +11,9 @@ export type DayGroupItem =
 export function sortNewestFirst(entries: readonly LocalEntry[]): LocalEntry[] {
   return [...entries].sort(
     (first, second) =>
-      compareStrings(second.date, first.date) ||
+      compareText(second.date, first.date) ||
       Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
-      compareStrings(first.id, second.id),
+      compareText(first.id, second.id),
   )
 }
 
@@ -35,10 +36,4 @@ export function groupByDay(entries: readonly LocalEntry[]): DayGroupItem[] {
       dayEntryCount: dayEntries.length,
     })),
   ])
-}
-
-/** Compares by code unit. `localeCompare` calls into ICU, which is slow on Hermes. */
-function compareStrings(first: string, second: string): number {
-  if (first === second) return 0
-  return first < second ? -1 : 1
 }

@@ -17,7 +17,7 @@ import { buildNotification } from './notification-text'
 import { createNotificationUpdater } from './notification-updater'
 import { useNotificationPermission } from './use-notification-permission'
 
-/** Keeps local notifications in step with the stores. A component, so that only it renders again. */
+/** Schedules notifications from the stores. As a hook it would re-render the layout on each change. */
 export function NotificationScheduler(): null {
   const { t } = useTranslation('notifications')
   const { clock, crashReporter, notifications } = useServices()

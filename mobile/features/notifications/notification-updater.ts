@@ -13,11 +13,12 @@ export type UpdateNotifications = (expected: readonly LocalNotification[]) => Pr
 export function createNotificationUpdater(service: NotificationService): UpdateNotifications {
   const enqueueTask = createTaskQueue()
   const scheduledById = new Map<string, LocalNotification>()
-  let hasClearedEarlierLaunch = false
+  let isInitialized = false
 
   async function applyChanges(expected: readonly LocalNotification[]): Promise<void> {
-    if (!hasClearedEarlierLaunch) await service.cancelAllNotifications()
-    hasClearedEarlierLaunch = true
+    // `scheduledById` lacks the notifications that a previous launch scheduled.
+    if (!isInitialized) await service.cancelAllNotifications()
+    isInitialized = true
 
     for (const id of [...scheduledById.keys()]) {
       if (expected.some((notification) => notification.id === id)) continue

@@ -12,8 +12,8 @@ export interface UploadContext {
   onSettled: () => void
 }
 
-/** How far the entry that references a receipt has got. */
-type Reference = 'released' | 'synced' | 'unsynced' | 'none'
+/** The sync state of the entry that references a receipt. */
+type OwnerState = 'released' | 'synced' | 'unsynced' | 'none'
 
 /**
  * Uploads the receipts of saved entries, and deletes the phone's copy once the server has both the
@@ -25,20 +25,20 @@ export async function uploadReceipts(context: UploadContext): Promise<void> {
   for (const [id, status] of receiptStore.getSnapshot()) {
     if (status === 'preparing' || isRefused(status)) continue
 
-    const reference = findReference(entryStore, id)
-    if (reference === 'released') {
+    const ownerState = getOwnerState(entryStore, id)
+    if (ownerState === 'released') {
       await receiptStore.deleteReceipt(id)
-    } else if (reference === 'synced') {
+    } else if (ownerState === 'synced') {
       // An earlier upload may have been deleted as an orphan before the entry arrived.
       await uploadReceipt(context, id)
       if (receiptStore.getSnapshot().get(id) === 'uploaded') await receiptStore.deleteReceipt(id)
-    } else if (reference === 'unsynced' && status !== 'uploaded') {
+    } else if (ownerState === 'unsynced' && status !== 'uploaded') {
       await uploadReceipt(context, id)
     }
   }
 }
 
-function findReference(entryStore: EntryStore, id: string): Reference {
+function getOwnerState(entryStore: EntryStore, id: string): OwnerState {
   const entries = entryStore
     .getSnapshot()
     .filter((entry) => entry.kind === 'expense' && entry.receiptIds.includes(id))

@@ -8,7 +8,7 @@ export type AttachProblem = 'cameraDenied' | 'pickerFailed' | 'photoFailed' | 't
 export type UpdateReceiptIds = (updater: (receiptIds: string[]) => string[]) => void
 
 interface AttachPhotos {
-  /** What went wrong in the last attempt. */
+  /** The failure of the last attempt, if any. */
   problem: AttachProblem | null
   takePhoto: () => void
   choosePhotos: () => void

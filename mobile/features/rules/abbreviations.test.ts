@@ -25,7 +25,7 @@ it.each([
   ['that is still being typed', 'tc', 'tcw'],
   ['at the end of a longer word', 'coffee', 'coffee '],
   ['in pasted text', '', 'tcw '],
-  ['that a deletion uncovers', 'tcw c', 'tcw '],
-])('leaves a shortcut %s', (_case, previousText, nextText) => {
+  ['after a deletion', 'tcw c', 'tcw '],
+])('does not expand a shortcut %s', (_case, previousText, nextText) => {
   expect(expandAbbreviation(previousText, nextText, abbreviations)).toBe(nextText)
 })

@@ -23,7 +23,7 @@ it('is exact at the largest quantity and rate', () => {
   expect(calculateAmount('999999.9999', '99999999.9999')).toBe('99999999989900.00')
 })
 
-it('has no amount while a figure is missing', () => {
+it('returns null if the quantity or the rate is missing', () => {
   expect(calculateAmount(null, '12.5')).toBeNull()
   expect(calculateAmount('3', null)).toBeNull()
 })

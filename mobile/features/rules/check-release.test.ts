@@ -32,7 +32,7 @@ it('keeps a timer that was raised to the minimum', () => {
   expect(check).toMatchObject({ entry: { durationMinutes: 12 }, previousMinutes: null })
 })
 
-it('leaves the hours alone while the client, and so its unit, is unknown', () => {
+it('does not round while the client’s rounding unit is unknown', () => {
   const draft = buildLocalTimeEntry({ durationMinutes: 15, unroundedSeconds: 840 })
 
   const [check] = checkReleases([draft], buildFormContext({ codes: { clients: [] } }))
@@ -40,7 +40,7 @@ it('leaves the hours alone while the client, and so its unit, is unknown', () =>
   expect(check?.previousMinutes).toBeNull()
 })
 
-it('does not let an overlong draft hold up the rest of its day', () => {
+it('does not block an entry because another draft exceeds the day’s limit', () => {
   const entries = [buildHours(30), buildHours(1)]
 
   const checks = checkReleases(entries, buildFormContext({ entries }))
@@ -67,7 +67,7 @@ it('counts the earlier entries of a batch towards the day’s limit', () => {
   expect(checks.map((check) => check.violations)).toEqual([[], [DAY_LIMIT]])
 })
 
-it('lets a corrected rejection past the lock date', () => {
+it('exempts a corrected rejection from the lock date', () => {
   const entries = [buildHours(1, { wasRejected: true })]
   const context = buildFormContext({ entries, firm: { lockDate: '2027-02-01' } })
 

@@ -26,7 +26,7 @@ export interface ReleaseCheck {
 
 /**
  * Applies the release rules. Only released and queued hours, and those of `releasedTogether`, count
- * towards the day's limit, so that one overlong draft does not hold up the rest.
+ * towards the day's limit, so that a draft over the limit does not block the other entries.
  */
 export function findReleaseViolations(
   entry: EntryInput,

@@ -13,7 +13,7 @@ export function isEditableDraft(entry: LocalEntry): boolean {
   return entry.status === 'draft' && entry.isEditable
 }
 
-/** Whether a draft lacks a value that the firm requires. It needs no code lists, so rows can ask. */
+/** Whether a draft lacks a value that the firm requires. It does not read the code lists. */
 export function isDraftIncomplete(entry: LocalEntry, firm: FirmSettings): boolean {
   if (!isEditableDraft(entry)) return false
   const requiredValues =

@@ -23,3 +23,7 @@ export function countCodePoints(text: string): number {
 export function removeNulCharacters(text: string): string {
   return text.replaceAll('\0', '')
 }
+
+export function sanitizeText(text: string): string {
+  return removeNulCharacters(text).trim()
+}

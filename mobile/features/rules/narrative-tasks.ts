@@ -41,7 +41,7 @@ const TASK_OPENERS = [
 ]
 const TASK_OPENER = new RegExp(`^(?:${TASK_OPENERS.join('|')})\\b`, 'i')
 // These add to the task before them: "Reviewed by J. Smith", "Research shows...", "revise same".
-const FOLLOW_ON_CLAUSE =
+const CONTINUATION_CLAUSE =
   /^\S+ (?:by|show(?:s|ed)|indicate[sd]|confirm(?:s|ed)|focused) |^\S+(?: and \S+)? (?:the )?same$/i
 
 const HOURS_UNIT = 'h|hrs?|hours?'
@@ -52,14 +52,15 @@ const CLAUSE_BOUNDARIES = [
   /[;\n]/,
   // A full stop ends a clause only after a whole word, so "Mr. Call" and "J. Draft" stay intact.
   /(?<=[a-z]{4})\. /,
-  // Without punctuation, a bracketed figure ends one only before another: "clause (4.2) of lease".
+  // A bracketed number ends a clause only before punctuation or a later bracketed number, so
+  // "clause (4.2) of lease" stays intact.
   /(?<=[.,]\d{1,2}[)\]])(?:[.,] | (?=[^;]*[.,]\d{1,2}[)\]]))/,
 ]
 const CLAUSE_BOUNDARY = new RegExp(CLAUSE_BOUNDARIES.map(({ source }) => source).join('|'))
 const LEADING_CONJUNCTION = /^(?:and|then) /i
 const MIN_COMMA_LIST_LENGTH = 3
 
-/** Divides a narrative into its separate tasks. A doubtful clause stays with the task before it. */
+/** Splits `narrative` into tasks. An ambiguous clause is appended to the previous task. */
 export function findNarrativeTasks(narrative: string): NarrativeTask[] {
   const tasks: NarrativeTask[] = []
   for (const clause of splitClauses(narrative)) {
@@ -77,7 +78,7 @@ export function findNarrativeTasks(narrative: string): NarrativeTask[] {
 // After a colon, semicolons separate the items of a list.
 function isContinuation(previous: NarrativeTask, task: NarrativeTask): boolean {
   if (previous.itemisedMinutes !== null) return false
-  if (FOLLOW_ON_CLAUSE.test(task.text)) return true
+  if (CONTINUATION_CLAUSE.test(task.text)) return true
   return !isTask(task.text) || /(?<!\bre): /i.test(previous.text)
 }
 

@@ -2,24 +2,24 @@ const ENDS_IN_WORD = /[\p{L}\p{M}\p{Nd}]$/u
 const STARTS_IN_WORD = /^[\p{L}\p{M}\p{Nd}]/u
 
 /** Removes differences of case, spacing and apostrophe style. */
-export function normaliseText(text: string): string {
+export function normalizeText(text: string): string {
   return text.trim().toLowerCase().replace(/\s+/g, ' ').replaceAll('’', "'")
 }
 
 /** Whether `text` contains `phrase` as whole words. */
 export function containsPhrase(text: string, phrase: string): boolean {
-  const normalisedText = normaliseText(text)
-  const normalisedPhrase = normaliseText(phrase)
-  if (normalisedPhrase === '') return false
+  const normalizedText = normalizeText(text)
+  const normalizedPhrase = normalizeText(phrase)
+  if (normalizedPhrase === '') return false
 
   for (
-    let start = normalisedText.indexOf(normalisedPhrase);
+    let start = normalizedText.indexOf(normalizedPhrase);
     start >= 0;
-    start = normalisedText.indexOf(normalisedPhrase, start + 1)
+    start = normalizedText.indexOf(normalizedPhrase, start + 1)
   ) {
     // Two UTF-16 units hold the neighbouring code point.
-    const before = normalisedText.slice(Math.max(start - 2, 0), start)
-    const after = normalisedText.slice(start + normalisedPhrase.length)
+    const before = normalizedText.slice(Math.max(start - 2, 0), start)
+    const after = normalizedText.slice(start + normalizedPhrase.length)
     if (!ENDS_IN_WORD.test(before) && !STARTS_IN_WORD.test(after)) return true
   }
   return false

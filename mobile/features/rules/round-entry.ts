@@ -5,7 +5,7 @@ import { getRoundingMinutes, roundTimerSeconds, roundUpSeconds } from './hours'
 
 type StoredDuration = Pick<TimeEntryInput, 'durationMinutes' | 'unroundedSeconds'>
 
-/** An imported entry has no `unroundedSeconds`, so its rounded duration stands in. */
+/** An imported entry has no `unroundedSeconds`, so the fallback is `durationMinutes`. */
 export function getUnroundedSeconds({ durationMinutes, unroundedSeconds }: StoredDuration): number {
   return unroundedSeconds ?? (durationMinutes ?? 0) * secondsInMinute
 }

@@ -66,6 +66,6 @@ it.each(cases.hours)('shows $minutes minutes as $expected h', ({ minutes, expect
   expect(formatHours(minutes)).toBe(expected)
 })
 
-it.each(cases.amounts)('prices $quantity × $unitRate at $expected', (amountCase) => {
+it.each(cases.amounts)('calculates $quantity × $unitRate as $expected', (amountCase) => {
   expect(calculateAmount(amountCase.quantity, amountCase.unitRate)).toBe(amountCase.expected)
 })

@@ -1,5 +1,5 @@
-// Each check reads one task of a narrative. A warning that fires wrongly gets switched off, so the
-// patterns are anchored to the start or the whole of the task, and miss a doubtful case.
+// Each check reads one task of a narrative. Firms disable a warning that has false positives, so
+// the patterns are anchored to the start or the whole of the task and skip ambiguous text.
 
 const TRAVEL =
   /^(?:(?:return )?travel(?:l?ed|l?ing)?(?: time)?|drive|drove|fly|flew) (?:to|from|back)\b|^return travel$/i

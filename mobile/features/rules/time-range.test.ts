@@ -23,7 +23,7 @@ it('counts the hour that repeats when the clocks go back', () => {
   expect(calculateLondonHours('2027-10-31', '00:30', '03:30')).toBe('4.0')
 })
 
-it('measures nothing, not a whole day, when both times are equal', () => {
+it('returns zero, not 24 hours, when both times are equal', () => {
   expect(calculateLondonHours('2027-01-22', '09:00', '09:00')).toBe('0.0')
 })
 

@@ -1,6 +1,6 @@
 import type { EntryInput, FirmSettings, UdfDef, Violation } from '@tenths/api-client'
 
-const NUMBER = /^-?\d+(\.\d+)?$/
+const NUMBER_PATTERN = /^-?\d+(\.\d+)?$/
 
 export function listUdfDefs(firm: FirmSettings, kind: EntryInput['kind']): UdfDef[] {
   return firm.udfDefs.filter(({ appliesTo }) => appliesTo === kind || appliesTo === 'both')
@@ -15,7 +15,8 @@ export function checkUdf(definition: UdfDef, udf: EntryInput['udf']): Violation 
   const field = `udf.${definition.key}`
   const value = getUdfValue(udf, definition.key).trim()
   if (value === '') return definition.required ? { field, reason: 'required' } : null
-  if (definition.type === 'number' && !NUMBER.test(value)) return { field, reason: 'invalid' }
+  if (definition.type === 'number' && !NUMBER_PATTERN.test(value))
+    return { field, reason: 'invalid' }
   if (definition.type === 'code' && !definition.options?.includes(value)) {
     return { field, reason: 'not_allowed' }
   }

@@ -15,7 +15,7 @@ export interface MessageContext {
   formatters: Formatters
 }
 
-/** Returns one sentence that names the field and the remedy, so that it also stands in a list. */
+/** Returns a message that names the field and the fix, because lists show it without the field. */
 export function describeViolation(violation: Violation, context: MessageContext): string {
   const { field, reason, detail } = violation
   const { t, firm, formatters } = context

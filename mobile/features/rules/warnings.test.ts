@@ -92,7 +92,7 @@ it.each([
   'Draft brief (1 hr); call with client on exhibits (30 min)',
   'Draft brief - 1.2; call with client on exhibits - 0.3',
   '',
-])('finds nothing wrong with %p', (narrative) => {
+])('returns no warning for %p', (narrative) => {
   expect(checkNarrative(narrative)).toEqual([])
 })
 
@@ -170,7 +170,7 @@ describe('a likely duplicate', () => {
     ['the entry itself', { id: entry.id }],
     ['an entry on another day', { date: '2027-01-21' }],
     ['an entry on another matter', { matterId: 'matter-2' }],
-    ['a second sitting of another length', { durationMinutes: 30 }],
+    ['an entry with another duration', { durationMinutes: 30 }],
   ])('is not %s', (_case, overrides) => {
     const other = buildTimeInput({ narrative: 'Review file', ...overrides })
 

@@ -2,7 +2,7 @@ import type { Client, EntryInput, TimeEntryInput, WarningType } from '@tenths/ap
 import { calculateAmount } from './amounts'
 import { getEntryText } from './entry-text'
 import { findNarrativeTasks, type NarrativeTask } from './narrative-tasks'
-import { normaliseText } from './phrases'
+import { normalizeText } from './phrases'
 import { hasTravelAndWork, isClerical, isMissingSubject, isTravel, isVague } from './task-wording'
 
 const BLOCK_BILLING_THRESHOLD_MINUTES = 30
@@ -29,14 +29,14 @@ function findNarrativeWarnings({
   const minutes = durationMinutes ?? 0
   const tasks = findNarrativeTasks(narrative)
   const texts = tasks.map((task) => task.text)
-  const hasLumpedTasks = tasks.length > 1 && !isItemised(tasks, minutes) && !texts.every(isTravel)
-  const hasLumpedTravel = hasLumpedTasks && texts.some(isTravel)
+  const hasCombinedTasks = tasks.length > 1 && !isItemised(tasks, minutes) && !texts.every(isTravel)
+  const hasCombinedTravel = hasCombinedTasks && texts.some(isTravel)
   const warnings: WarningType[] = []
 
   // Both have the same remedy, so only the more specific one is shown.
-  if (hasLumpedTravel || texts.some(hasTravelAndWork)) {
+  if (hasCombinedTravel || texts.some(hasTravelAndWork)) {
     warnings.push('travel_combined')
-  } else if (hasLumpedTasks && minutes > BLOCK_BILLING_THRESHOLD_MINUTES) {
+  } else if (hasCombinedTasks && minutes > BLOCK_BILLING_THRESHOLD_MINUTES) {
     warnings.push('block_billing')
   }
   if (texts.some(isMissingSubject)) warnings.push('missing_subject')
@@ -55,10 +55,10 @@ function isItemised(tasks: readonly NarrativeTask[], minutes: number): boolean {
 function isLikelyDuplicate(entry: EntryInput, other: EntryInput): boolean {
   if (other.id === entry.id || other.kind !== entry.kind || other.date !== entry.date) return false
   if (entry.matterId === null || other.matterId !== entry.matterId) return false
-  const text = normaliseText(getEntryText(entry))
+  const text = normalizeText(getEntryText(entry))
   return (
     text !== '' &&
-    text === normaliseText(getEntryText(other)) &&
+    text === normalizeText(getEntryText(other)) &&
     getBilledValue(entry) === getBilledValue(other)
   )
 }

@@ -1,6 +1,6 @@
 import type { Abbreviation } from '@tenths/api-client'
 import { z } from 'zod'
-import { removeNulCharacters } from '@/features/rules/limits'
+import { sanitizeText } from '@/features/rules/limits'
 
 // The limits of `Preferences.abbreviations` in the API contract.
 export const MAX_ABBREVIATION_COUNT = 500
@@ -19,13 +19,15 @@ export function createAbbreviationSchema(
   otherAbbreviations: readonly Abbreviation[],
   messages: AbbreviationMessages,
 ): z.ZodType<Abbreviation, Abbreviation> {
-  const takenShortcuts = new Set(otherAbbreviations.map(({ shortcut }) => shortcut.toLowerCase()))
-  const text = z.string().overwrite(normalizeText)
+  const existingShortcuts = new Set(
+    otherAbbreviations.map(({ shortcut }) => shortcut.toLowerCase()),
+  )
+  const text = z.string().overwrite(sanitizeText)
   return z.object({
     shortcut: text
       .min(1, messages.shortcutRequired)
       .regex(/^\S*$/, messages.shortcutInvalid)
-      .refine((shortcut) => !takenShortcuts.has(shortcut.toLowerCase()), messages.shortcutTaken),
+      .refine((shortcut) => !existingShortcuts.has(shortcut.toLowerCase()), messages.shortcutTaken),
     expansion: text.min(1, messages.expansionRequired),
   })
 }
@@ -35,8 +37,8 @@ export function putAbbreviation(
   abbreviations: readonly Abbreviation[],
   abbreviation: Abbreviation,
 ): Abbreviation[] {
-  const shortcut = normalizeText(abbreviation.shortcut)
-  const expansion = normalizeText(abbreviation.expansion)
+  const shortcut = sanitizeText(abbreviation.shortcut)
+  const expansion = sanitizeText(abbreviation.expansion)
   return [...removeAbbreviation(abbreviations, shortcut), { shortcut, expansion }]
 }
 
@@ -58,8 +60,4 @@ export function searchAbbreviations(
       `${shortcut} ${expansion}`.toLowerCase().includes(searchText),
     )
     .sort((first, second) => first.shortcut.localeCompare(second.shortcut))
-}
-
-function normalizeText(text: string): string {
-  return removeNulCharacters(text).trim()
 }

@@ -2,6 +2,7 @@ import type { FirmSettings } from '@tenths/api-client'
 import { sumMinutesByDate } from '@/features/entries/entry-totals'
 import { isOverDayLimit } from '@/features/rules/day-totals'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import { compareText } from '@/lib/compare-text'
 import type { WorkDate } from '@/lib/work-date'
 
 export interface DayOverLimit {
@@ -20,5 +21,5 @@ export function listDaysOverLimit(
   return [...sumMinutesByDate(entries.filter((entry) => editableDates.has(entry.date)))]
     .map(([date, totalMinutes]) => ({ date, totalMinutes }))
     .filter(({ totalMinutes }) => isOverDayLimit(totalMinutes, firm))
-    .sort((first, second) => second.date.localeCompare(first.date))
+    .sort((first, second) => compareText(second.date, first.date))
 }

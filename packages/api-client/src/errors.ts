@@ -1,6 +1,6 @@
 import type { ErrorReason } from './schema'
 
-/** The server understood the request and refused it. Repeating it gives the same answer. */
+/** The server refused the request with a 4xx status. A retry gets the same response. */
 export class ApiRefusalError extends Error {
   readonly status: number
   readonly reason: ErrorReason
@@ -13,7 +13,7 @@ export class ApiRefusalError extends Error {
   }
 }
 
-/** No usable answer arrived. The server may or may not have processed the request. */
+/** No valid response arrived. The server may or may not have processed the request. */
 export class ApiUnreachableError extends Error {
   constructor(detail: string) {
     super(`Server unreachable: ${detail}`)

@@ -1,4 +1,4 @@
-/** With fewer characters, a rare word shares its list with common ones and looks as costly to scan. */
+/** A shorter prefix puts rare and common words in one posting list, which defeats `sortByRarity`. */
 const PREFIX_LENGTH = 3
 
 export interface SearchDocument {
@@ -52,4 +52,19 @@ export function createPrefixIndex<Document extends SearchDocument>(): PrefixInde
       }
     },
   }
+}
+
+export function countPostings(postingLists: readonly unknown[][]): number {
+  return postingLists.reduce((count, list) => count + list.length, 0)
+}
+
+/** Sorts `tokens` by ascending candidate count, so that a scan is short and rejects a row early. */
+export function sortByRarity(
+  tokens: readonly string[],
+  countCandidates: (token: string) => number,
+): string[] {
+  return [...new Set(tokens)]
+    .map((token) => ({ token, candidateCount: countCandidates(token) }))
+    .sort((first, second) => first.candidateCount - second.candidateCount)
+    .map(({ token }) => token)
 }

@@ -1,12 +1,7 @@
+import { compareText } from '@/lib/compare-text'
+import { countPostings, sortByRarity } from './prefix-index'
 import type { ClientDocument, SearchIndex } from './search-index'
-import {
-  buildSearchResults,
-  collectMatches,
-  compareText,
-  countPostings,
-  sortByRarity,
-  type SearchResults,
-} from './search-results'
+import { buildSearchResults, collectMatches, type SearchResults } from './search-results'
 import { buildNumberKey, tokenizeQuery } from './tokenize'
 
 /**

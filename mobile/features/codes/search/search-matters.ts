@@ -1,13 +1,7 @@
-import type { SearchDocument } from './prefix-index'
+import { compareText } from '@/lib/compare-text'
+import { countPostings, sortByRarity, type SearchDocument } from './prefix-index'
 import type { MatterDocument, SearchIndex } from './search-index'
-import {
-  buildSearchResults,
-  collectMatches,
-  compareText,
-  countPostings,
-  sortByRarity,
-  type SearchResults,
-} from './search-results'
+import { buildSearchResults, collectMatches, type SearchResults } from './search-results'
 import { buildNumberKey, foldText, splitWords, tokenizeQuery } from './tokenize'
 
 const MIN_UNSEPARATED_NUMBER_LENGTH = 3

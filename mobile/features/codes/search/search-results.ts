@@ -37,24 +37,3 @@ export function buildSearchResults(
     hasMore: ids.length > MAX_RESULT_COUNT,
   }
 }
-
-/** Compares normalised text by code unit, because `localeCompare` is slow on Hermes. */
-export function compareText(first: string, second: string): number {
-  if (first === second) return 0
-  return first < second ? -1 : 1
-}
-
-export function countPostings(postingLists: readonly unknown[][]): number {
-  return postingLists.reduce((count, list) => count + list.length, 0)
-}
-
-/** Sorts `tokens` from the fewest candidates, so that a scan is short and rejects a row early. */
-export function sortByRarity(
-  tokens: readonly string[],
-  countCandidates: (token: string) => number,
-): string[] {
-  return [...new Set(tokens)]
-    .map((token) => ({ token, candidateCount: countCandidates(token) }))
-    .sort((first, second) => first.candidateCount - second.candidateCount)
-    .map(({ token }) => token)
-}

@@ -1,10 +1,11 @@
 import type { ActivityCode, CodePage, ExpenseCode, Task } from '@tenths/api-client'
+import { compareText } from '@/lib/compare-text'
 import type { KeyValueStorage } from '@/lib/key-value-storage'
 import type { CodeLookup } from '../code-lookup'
 import { searchClients } from '../search/search-clients'
 import { createSearchIndex, indexClient, indexMatter } from '../search/search-index'
 import { searchMatters, type MatterFilter } from '../search/search-matters'
-import { compareText, type SearchResults } from '../search/search-results'
+import type { SearchResults } from '../search/search-results'
 import { createCodeList } from './code-list'
 import {
   clientSchema,

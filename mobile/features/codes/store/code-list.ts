@@ -4,7 +4,7 @@ import { readStoredValue, writeStoredValue } from '@/lib/stored-value'
 import { createCodeChunk, type CodeChunk, type CodeRow } from './code-chunk'
 
 /** Keeps a value far below Android's 2 MB read limit, and its parsing below one long frame. */
-export const CHUNK_ROW_COUNT = 500
+const CHUNK_ROW_COUNT = 500
 export const CODE_KEY_PREFIX = 'codes/'
 
 export interface CodeListOptions<Row extends CodeRow> {

@@ -9,8 +9,16 @@ it('keeps a timer’s unrounded seconds when the hours are untouched', () => {
   expect(buildEntry(convertToFormValues(entry, '.'), buildFormContext())).toEqual(entry)
 })
 
-it('keeps an expense’s receipts and three-place rate where the comma is decimal', () => {
-  const entry = buildExpenseInput({ unitRate: '1.255', receiptIds: ['receipt'] })
+it('keeps an expense’s receipts', () => {
+  const entry = buildExpenseInput({ receiptIds: ['receipt'] })
+
+  expect(buildEntry(convertToFormValues(entry, '.'), buildFormContext())).toMatchObject({
+    receiptIds: ['receipt'],
+  })
+})
+
+it('round-trips an expense with a three-place rate if the decimal separator is a comma', () => {
+  const entry = buildExpenseInput({ unitRate: '1.255' })
   const context = buildFormContext({ decimalSeparator: ',' })
 
   expect(buildEntry(convertToFormValues(entry, ','), context)).toEqual(entry)

@@ -1,5 +1,5 @@
 import type { EntryInput } from '@tenths/api-client'
-import { removeNulCharacters } from '@/features/rules/limits'
+import { sanitizeText } from '@/features/rules/limits'
 import { parseDecimal } from '@/features/rules/parse-decimal'
 import { getUdfValue, listUdfDefs } from '@/features/rules/udf-rules'
 import { resolveDuration } from './duration-input'
@@ -15,7 +15,7 @@ export function buildEntry(values: FormValues, context: FormContext): EntryInput
       udf,
       quantity: parseDecimal(values.quantity, context.decimalSeparator),
       unitRate: parseDecimal(values.unitRate, context.decimalSeparator),
-      description: cleanText(values.description),
+      description: sanitizeText(values.description),
     }
   }
 
@@ -25,19 +25,15 @@ export function buildEntry(values: FormValues, context: FormContext): EntryInput
     ...resolveDuration(values, context),
     udf,
     billable: values.billable && context.codes.getMatter(values.matterId)?.billable !== false,
-    narrative: cleanText(values.narrative),
+    narrative: sanitizeText(values.narrative),
   }
 }
 
 // The values of fields that the firm has removed are dropped, which also bounds their number.
 function buildUdfValues({ kind, udf }: FormValues, { firm }: FormContext): EntryInput['udf'] {
   const pairs = listUdfDefs(firm, kind).map(({ key, type }) => {
-    const value = cleanText(getUdfValue(udf, key))
+    const value = sanitizeText(getUdfValue(udf, key))
     return [key, type === 'number' ? value.replace(',', '.') : value] as const
   })
   return Object.fromEntries(pairs.filter(([, value]) => value !== ''))
-}
-
-function cleanText(text: string): string {
-  return removeNulCharacters(text).trim()
 }

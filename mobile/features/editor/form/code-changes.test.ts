@@ -108,11 +108,12 @@ describe('choosing an expense code', () => {
     expect(changeExpenseCode(buildExpenseValues(), 'mileage', context).unitRate).toBe('0.655')
   })
 
-  it('sets the quantity to 1 if it takes none, and keeps a typed rate', () => {
-    expect(changeExpenseCode(buildExpenseValues(), 'court-fee', context)).toMatchObject({
-      quantity: '1',
-      unitRate: '12.50',
-    })
+  it('sets the quantity to 1 if it requires none', () => {
+    expect(changeExpenseCode(buildExpenseValues(), 'court-fee', context).quantity).toBe('1')
+  })
+
+  it('keeps a typed rate if it has no rate', () => {
+    expect(changeExpenseCode(buildExpenseValues(), 'court-fee', context).unitRate).toBe('12.50')
   })
 
   it('clears the previous code’s rate', () => {

@@ -14,7 +14,7 @@ import { isWorkDate } from '@/lib/work-date'
 import { isDurationEmpty } from './duration-input'
 import type { FormValues } from './form-values'
 
-// Each check's message is the reason of the violation that it stands for.
+// Each zod issue's message is a `ViolationReason`.
 const reasonSchema = z.enum(['invalid', 'too_long', 'above_maximum'] satisfies ViolationReason[])
 
 function createTextSchema(maxLength: number): z.ZodType<string> {

@@ -15,27 +15,27 @@ const drafts = [
 
 /** Stores a one-hour draft in storage that fails once `writeLimit` further writes have succeeded. */
 async function openLimitedStores(writeLimit: number) {
-  const disk = createMemoryStorage()
+  const backingStorage = createMemoryStorage()
   const quota = { writeCount: Infinity }
   function consumeQuota() {
     if (quota.writeCount === 0) throw new Error('Storage is full')
     quota.writeCount -= 1
   }
   const storage: KeyValueStorage = {
-    ...disk,
+    ...backingStorage,
     async setItem(key, value) {
       consumeQuota()
-      await disk.setItem(key, value)
+      await backingStorage.setItem(key, value)
     },
     async removeItem(key) {
       consumeQuota()
-      await disk.removeItem(key)
+      await backingStorage.removeItem(key)
     },
   }
   const { entryStore } = await openTestStores({ storage })
   await entryStore.saveEntry(buildEdit({ id: original.id }))
   quota.writeCount = writeLimit
-  return { disk, quota, stores: { storage, entryStore } }
+  return { backingStorage, quota, stores: { storage, entryStore } }
 }
 
 function listMinutes(entryStore: EntryStore) {
@@ -60,11 +60,11 @@ it.each([
   [3, [30, 18, 12]],
   [4, [30, 18, 12]],
 ])('after a kill at write %d, relaunches with the minutes %p', async (writeLimit, expected) => {
-  const { disk, stores } = await openLimitedStores(writeLimit)
+  const { backingStorage, stores } = await openLimitedStores(writeLimit)
   await expect(storeSplit(stores, original, drafts)).rejects.toThrow('Storage is full')
 
-  const { entryStore } = await openTestStores({ storage: disk })
-  await completePendingSplit({ storage: disk, entryStore })
+  const { entryStore } = await openTestStores({ storage: backingStorage })
+  await completePendingSplit({ storage: backingStorage, entryStore })
 
   expect(listMinutes(entryStore)).toEqual(expected)
 })

@@ -5,7 +5,7 @@ export const STATUS_FILTERS = ['all', 'draft', 'queued', 'rejected', 'released']
 export type StatusFilter = (typeof STATUS_FILTERS)[number]
 export type StatusCounts = Record<StatusFilter, number>
 
-/** A queued entry is no longer an editable draft, and is not released until the server says so. */
+/** A queued entry is no longer an editable draft, and is not released until the server confirms it. */
 export function getDisplayStatus(entry: LocalEntry): Exclude<StatusFilter, 'all'> {
   return entry.isQueued ? 'queued' : entry.status
 }

@@ -12,6 +12,6 @@ export const EntryActionsContext = createContext<EntryActions | null>(null)
 
 export function useEntryActions(): EntryActions {
   const entryActions = use(EntryActionsContext)
-  if (!entryActions) throw new Error('useEntryActions requires an EntryActionsProvider ancestor')
+  if (!entryActions) throw new Error('useEntryActions was called outside EntryActionsProvider')
   return entryActions
 }

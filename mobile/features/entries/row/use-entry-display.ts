@@ -25,7 +25,7 @@ export interface EntryDisplay {
   /** The narrative or description on one line; empty if there is none. */
   text: string
   codes: string
-  /** Why the entry came back to the user. A row shows it instead of `codes`. */
+  /** The reason for a rejection, refusal or conflict. A row shows it instead of `codes`. */
   reason: string | null
   badge: BadgeStatus
 }
