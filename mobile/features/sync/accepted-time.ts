@@ -2,7 +2,7 @@ import type { TimerInput } from '@tenths/api-client'
 import { addMilliseconds } from 'date-fns/addMilliseconds'
 import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
 import { toAdjustedTimer } from '@/features/timers/timer-transitions'
-import { deriveOfferId } from './derived-ids'
+import { deriveOfferId, isLaterOfferId } from './derived-ids'
 import type { EntryRecord } from './entry-record'
 import { listTimerIds } from './entry-timers'
 import type { SyncContext } from './sync-context'
@@ -19,7 +19,9 @@ export function isStopOfSharedTimer(context: SyncContext, record: EntryRecord): 
 
 /** Whether the unsent change of `record` includes time that the user accepted on another phone. */
 export function includesAcceptedTime(context: SyncContext, record: EntryRecord): boolean {
-  return listSharedStates(context, record).some((timer) => getAcceptedSeconds(context, timer) > 0)
+  return listSharedStates(context, record).some(
+    (timer) => getAcceptedSeconds(context, timer) > 0 || hasAcceptedOverlap(context, timer),
+  )
 }
 
 /** Removes the time that the user accepted on another phone from each timer changed here. */
@@ -57,6 +59,14 @@ function listSharedStates({ timerRecords }: SyncContext, record: EntryRecord): T
     const timerRecord = timerRecords.getRecord(timerId)
     return (timerRecord?.localChange ? timerRecord.baseTimer : timerRecord?.serverRow) ?? []
   })
+}
+
+/** A running `timer` also covers the time that another phone recorded with a later action. */
+function hasAcceptedOverlap({ entryRecords }: SyncContext, timer: TimerInput): boolean {
+  if (timer.state !== 'running') return false
+  return entryRecords
+    .listRecords()
+    .some(({ id, serverRow }) => serverRow?.isDeleted === false && isLaterOfferId(id, timer))
 }
 
 function getAcceptedSeconds({ entryRecords }: SyncContext, timer: TimerInput): number {

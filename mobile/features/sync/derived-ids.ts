@@ -9,6 +9,12 @@ export function deriveOfferId({ id, updatedAt }: TimerInput): string {
   return replaceLastGroup(id, Date.parse(updatedAt))
 }
 
+/** Whether `entryId` has the form of an offer for an action that followed the last on `timer`. */
+export function isLaterOfferId(entryId: string, timer: TimerInput): boolean {
+  const hasTimerPrefix = entryId.startsWith(timer.id.slice(0, -LAST_GROUP_LENGTH))
+  return hasTimerPrefix && entryId !== timer.id && entryId > deriveOfferId(timer)
+}
+
 /** Returns the id of the draft that keeps an edit of the released or deleted `entry`. */
 export function deriveCopyId({ id, version }: Entry): string {
   return replaceLastGroup(id, parseInt(id.slice(-LAST_GROUP_LENGTH), 16) + version)

@@ -145,6 +145,27 @@ describe('a timer that A stops at 10:10, offline B pauses at 10:30 and offline C
   })
 })
 
+test("offline C's stop is held back if it covers a period that B paused and accepted", async () => {
+  const { account, phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
+  const id = await phoneA.timerActions.startTimer()
+  await syncBoth()
+  const phoneC = await account.createPhone()
+  setTime('10:10')
+  await phoneA.timerActions.stopTimer(id)
+  setTime('10:30')
+  await phoneB.timerActions.pauseTimer(id)
+  await phoneB.sync()
+  await syncBoth()
+  await acceptOffers(phoneB)
+  await phoneB.sync()
+  phoneC.now = new Date('2027-01-22T11:00:00Z')
+  await phoneC.timerActions.stopTimer(id)
+
+  await phoneC.sync()
+
+  expect(phoneC.getEntry(id).conflict?.kind).toBe('timer_already_recorded')
+})
+
 describe('an entry that A releases while offline B and C edit it', () => {
   async function acceptOnBothPhones(narrativeOnC: string) {
     const { account, phoneA, phoneB, syncBoth } = await createPhones(getServer())

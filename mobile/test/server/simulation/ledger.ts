@@ -29,6 +29,8 @@ export interface TimerHistory {
   confirmedSeconds: number
   /** The offers of states that the user also acted on. Their text warns that they can count twice. */
   contestedOfferIds: Set<string>
+  /** The phones that stopped or discarded it. A second stop can cover an offer beyond the first. */
+  endingPhoneIndexes: Set<number>
   /** The user discarded, deleted or declined some of its time, or it continues another entry. */
   canBeShorter: boolean
   /** The user added another timer to its entry, or kept a second copy of that entry. */
@@ -100,6 +102,7 @@ export function getTimerHistory(ledger: Ledger, id: string): TimerHistory {
     secondsByStart: new Map(),
     confirmedSeconds: 0,
     contestedOfferIds: new Set(),
+    endingPhoneIndexes: new Set(),
     canBeShorter: false,
     canBeLonger: false,
   }

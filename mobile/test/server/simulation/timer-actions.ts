@@ -15,7 +15,7 @@ export async function startTimer(
 
 export function discardTimer(world: World, device: Device, timer: LocalTimer): Promise<void> {
   getTimerHistory(world.ledger, timer.id).canBeShorter = true
-  return endTimer(world, timer, () => device.phone.timerActions.discardTimer(timer.id))
+  return endTimer(world, device, timer, () => device.phone.timerActions.discardTimer(timer.id))
 }
 
 export function stopTimer(world: World, device: Device, timer: LocalTimer): Promise<void> {
@@ -35,14 +35,18 @@ export function stopTimer(world: World, device: Device, timer: LocalTimer): Prom
     history.isSavedAgain ||= history.isConfirmed
     history.isConfirmed = true
   }
-  return endTimer(world, timer, () => supersedeVersion(world, device, replacedEntry, writeStop))
+  return endTimer(world, device, timer, () =>
+    supersedeVersion(world, device, replacedEntry, writeStop),
+  )
 }
 
 async function endTimer(
   { ledger }: World,
+  device: Device,
   timer: LocalTimer,
   write: () => Promise<void>,
 ): Promise<void> {
+  getTimerHistory(ledger, timer.id).endingPhoneIndexes.add(device.index)
   if (!ledger.endedTimers.has(timer.id)) ledger.endedTimers.set(timer.id, false)
   await write()
   ledger.endedTimers.set(timer.id, true)

@@ -34,7 +34,11 @@ export function checkTimerSeconds(world: World, rows: EntryRow[]): void {
     timers.filter(({ history, times }) => {
       const runSeconds = [...history.secondsByStart.values()].reduce((sum, next) => sum + next, 0)
       const countedTimes = times.filter(({ id }) => !history.contestedOfferIds.has(id))
-      return !history.canBeLonger && sumSeconds(countedTimes) > runSeconds + TOLERANCE_SECONDS
+      const countedSeconds =
+        history.endingPhoneIndexes.size > 1
+          ? Math.max(...countedTimes.map(({ seconds }) => seconds))
+          : sumSeconds(countedTimes)
+      return !history.canBeLonger && countedSeconds > runSeconds + TOLERANCE_SECONDS
     }),
   )
 }
