@@ -36,6 +36,19 @@ module.exports = defineConfig([
   },
   {
     files: ['mobile/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: "Import from 'date-fns/<function>': the index loads every function.",
+          allowTypeImports: true,
+        },
+      ],
+    },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'mobile/dev/**'],
     rules: {
       'no-restricted-globals': ['error', '__DEV__', 'document', 'window', 'localStorage'],

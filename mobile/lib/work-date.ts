@@ -1,12 +1,15 @@
 import { addDays } from 'date-fns/addDays'
+import { addMonths } from 'date-fns/addMonths'
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval'
 import { endOfMonth } from 'date-fns/endOfMonth'
+import { endOfYear } from 'date-fns/endOfYear'
 import { formatISO } from 'date-fns/formatISO'
 import { isValid } from 'date-fns/isValid'
 import { parseISO } from 'date-fns/parseISO'
 import { startOfMonth } from 'date-fns/startOfMonth'
 import { startOfWeek } from 'date-fns/startOfWeek'
 import type { Day } from 'date-fns'
+import { startOfYear } from 'date-fns/startOfYear'
 
 /** A calendar date as `YYYY-MM-DD`, with no time zone. Lexical order is chronological order. */
 export type WorkDate = string
@@ -58,4 +61,17 @@ export function getMonthRange(workDate: WorkDate): DateRange {
 export function listWorkDates({ from, to }: DateRange): WorkDate[] {
   if (from > to) return []
   return eachDayOfInterval({ start: parseWorkDate(from), end: parseWorkDate(to) }).map(toWorkDate)
+}
+
+export function isInRange(date: WorkDate, range: DateRange): boolean {
+  return date >= range.from && date <= range.to
+}
+
+export function addMonthsToWorkDate(workDate: WorkDate, monthCount: number): WorkDate {
+  return toWorkDate(addMonths(parseWorkDate(workDate), monthCount))
+}
+
+export function getYearRange(workDate: WorkDate): DateRange {
+  const date = parseWorkDate(workDate)
+  return { from: toWorkDate(startOfYear(date)), to: toWorkDate(endOfYear(date)) }
 }

@@ -8,6 +8,10 @@ export async function pressButton(app: TestApp, name: string | RegExp): Promise<
   await app.waitForIdle()
 }
 
+export async function pressButtons(app: TestApp, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressButton(app, name)
+}
+
 export async function fillField(app: TestApp, label: string, text: string): Promise<void> {
   await app.user.paste(screen.getByLabelText(label), text)
 }

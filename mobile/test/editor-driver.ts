@@ -8,16 +8,8 @@ export function openEntry(entry: Entry, options: RenderAppOptions = {}): Promise
   return renderApp({ ...options, entries, url: `/${entry.kind}/${entry.id}` })
 }
 
-/** Presses each button in turn, and waits for what it starts. */
-export async function pressButtons(app: TestApp, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await app.user.press(screen.getByRole('button', { name }))
-    await app.waitForIdle()
-  }
-}
-
 /** Replaces the text of the field labelled `label`, and leaves the field. */
-export async function fillField(label: string, text: string): Promise<void> {
+export async function commitFieldText(label: string, text: string): Promise<void> {
   await fireEventAsync.changeText(screen.getByLabelText(label), text)
   await fireEventAsync(screen.getByLabelText(label), 'blur')
 }

@@ -8,7 +8,7 @@ interface GuardProps {
   children: ReactNode
 }
 
-/** An expired token does not close this guard: time can still be recorded, and a banner asks for sign-in. */
+/** Renders `children` with an expired token too, so that the user can still record time. */
 export function SignedInGuard({ children }: GuardProps): ReactNode {
   const state = useSessionState()
   if (state.status !== 'signedIn') return <Redirect href={state.firm ? '/sign-in' : '/connect'} />

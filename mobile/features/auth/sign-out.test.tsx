@@ -116,18 +116,18 @@ test('the launch that finishes a sign-out removes the device administrator', asy
 
 test('a sync in flight writes nothing after sign-out', async () => {
   const app = await renderApp({ url: '/settings' })
-  const heldResponses: (() => void)[] = []
+  const pendingResponses: (() => void)[] = []
   httpServer.use(
-    http.get('*/entries', () => new Promise<void>((resolve) => heldResponses.push(resolve))),
+    http.get('*/entries', () => new Promise<void>((resolve) => pendingResponses.push(resolve))),
   )
   app.server.putEntries([buildServerTimeEntry()])
   await pressButton(app, 'Sync now')
 
   await signOut(app)
-  for (const sendResponse of heldResponses) sendResponse()
+  for (const sendResponse of pendingResponses) sendResponse()
   await app.waitForIdle()
 
-  expect(heldResponses).toHaveLength(1)
+  expect(pendingResponses).toHaveLength(1)
   expect(await app.services.storage.getAllKeys()).toEqual([])
 })
 

@@ -1,7 +1,6 @@
 import type { EntryInput } from '@tenths/api-client'
-import { getYearRange, isInRange } from '@/features/entries/date-ranges'
 import { calculateTotals } from '@/features/entries/entry-totals'
-import { listWorkDates, type WorkDate } from '@/lib/work-date'
+import { getYearRange, isInRange, listWorkDates, type WorkDate } from '@/lib/work-date'
 import { getDailyGoalMinutes, type WorkSchedule } from './daily-goal'
 
 const MINUTES_IN_TENTH = 6

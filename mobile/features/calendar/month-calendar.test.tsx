@@ -15,7 +15,7 @@ function renderCalendar(options: RenderAppOptions = {}) {
   return renderApp({ url: '/entries?view=calendar', entries: ENTRIES, ...options })
 }
 
-async function goBackMonths(app: TestApp, monthCount: number) {
+async function openEarlierMonth(app: TestApp, monthCount: number) {
   const button = getButton('Previous month')
   for (let index = 0; index < monthCount; index += 1) await app.user.press(button)
   await app.waitForIdle()
@@ -50,7 +50,7 @@ describe('the month', () => {
   it('fetches a month older than the retained entries', async () => {
     const app = await renderCalendar({ entries: [ARCHIVED_ENTRY] })
 
-    await goBackMonths(app, 14)
+    await openEarlierMonth(app, 14)
 
     expect(screen.getByLabelText('November, 1.0 h')).toBeOnTheScreen()
   })
@@ -58,7 +58,7 @@ describe('the month', () => {
   it('shows no figures for an old month that it cannot fetch', async () => {
     const app = await renderCalendar({ entries: [ARCHIVED_ENTRY], isOnline: false })
 
-    await goBackMonths(app, 14)
+    await openEarlierMonth(app, 14)
 
     expect(screen.getByLabelText('November, –')).toBeOnTheScreen()
     expect(getButton('Retry')).toBeOnTheScreen()

@@ -15,7 +15,7 @@ interface EditorNoticeProps {
   onOpenConflict: () => void
 }
 
-/** Shows the one most pressing thing to know about the entry, if there is any. */
+/** Shows the highest-priority notice about the entry, if there is one. */
 export function EditorNotice({
   mode,
   isOutdated,

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
+import { pressButtons } from '@/test/app-actions'
 import {
   buildClient,
   buildGuidelines,
@@ -6,7 +7,7 @@ import {
   buildServerTimeEntry,
   buildTimer,
 } from '@/test/builders'
-import { fillField, openEntry, pressButtons } from '@/test/editor-driver'
+import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { renderApp } from '@/test/render-app'
 
 const earlierEntry = buildServerTimeEntry({
@@ -19,7 +20,7 @@ it('reuses a matter’s last task and a recent narrative', async () => {
   const app = await renderApp({ entries: [earlierEntry] })
 
   await pressButtons(app, 'New time', 'Matter', /^Harbour Lease Dispute/, /^Use recent wording/)
-  await fillField('Hours', '0.3')
+  await commitFieldText('Hours', '0.3')
   await pressButtons(app, 'Release')
 
   expect(app.server.getEntries()[1]).toMatchObject({
@@ -51,7 +52,7 @@ it('expands an abbreviation while typing', async () => {
 it('opens an empty entry on the same date after Save and new', async () => {
   const app = await renderApp({ url: '/time/new?date=2027-01-20' })
 
-  await fillField('Narrative', 'First')
+  await commitFieldText('Narrative', 'First')
   await pressButtons(app, 'More actions', 'Save and new', 'Save draft')
 
   expect(app.server.getEntries()).toMatchObject([
@@ -96,7 +97,7 @@ it.each([
 
 it('adds the time to the same draft when a timer starts from one without hours', async () => {
   const app = await renderApp({ url: '/time/new' })
-  await fillField('Narrative', 'Draft reply brief')
+  await commitFieldText('Narrative', 'Draft reply brief')
 
   await pressButtons(app, 'More actions', 'Start timer')
   await app.advanceClock({ minutes: 14 })
@@ -110,7 +111,7 @@ it('adds the time to the same draft when a timer starts from one without hours',
 it('returns to an unsaved editor beneath after Start timer and Keep editing', async () => {
   const fullDay = buildServerTimeEntry({ durationMinutes: 1410, unroundedSeconds: 84_600 })
   const app = await renderApp({ url: '/time/new', entries: [fullDay] })
-  await fillField('Hours', '1')
+  await commitFieldText('Hours', '1')
   await pressButtons(app, 'See that day', /^Harbour Lease Dispute/)
 
   await pressButtons(app, 'More actions', 'Start timer', 'Keep editing')
@@ -133,7 +134,7 @@ describe('with client guidelines', () => {
   it('shows a forbidden phrase while typing', async () => {
     await openEntry(buildServerTimeEntry(), { codes })
 
-    await fillField('Narrative', 'Misc. calls')
+    await commitFieldText('Narrative', 'Misc. calls')
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       'This client doesn’t accept “misc”. Reword it.',
@@ -143,7 +144,7 @@ describe('with client guidelines', () => {
   it('warns once typing pauses', async () => {
     await openEntry(buildServerTimeEntry(), { codes })
 
-    await fillField('Narrative', blockBilled.narrative)
+    await commitFieldText('Narrative', blockBilled.narrative)
     expect(screen.queryByText(/one task per entry/)).not.toBeOnTheScreen()
 
     await act(() => jest.advanceTimersByTimeAsync(700))
@@ -176,7 +177,7 @@ describe('Split', () => {
   it('divides a new entry across matters', async () => {
     const matters = [buildMatter(), buildMatter({ id: 'matter-2', name: 'Depot Renewal' })]
     const app = await renderApp({ url: '/time/new', codes: { matters } })
-    await fillField('Hours', '2')
+    await commitFieldText('Hours', '2')
     await pressButtons(app, 'Matter', /^Harbour Lease Dispute/, 'More actions', 'Split')
 
     await app.user.press(screen.getAllByRole('button', { name: /^Matter/ })[1]!)

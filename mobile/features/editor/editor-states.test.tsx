@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import type { TimeEntry } from '@tenths/api-client'
+import { pressButtons } from '@/test/app-actions'
 import { buildMatter, buildServerTimeEntry } from '@/test/builders'
-import { fillField, openEntry, pressButtons } from '@/test/editor-driver'
+import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { renderApp, type TestApp } from '@/test/render-app'
 
 const draft = buildServerTimeEntry()
@@ -55,7 +56,7 @@ it('shows why billing rejected an entry', async () => {
 it('makes a rejected entry a draft when it is edited', async () => {
   const app = await openEntry({ ...draft, status: 'rejected' })
 
-  await fillField('Narrative', 'Call with client on exhibits')
+  await commitFieldText('Narrative', 'Call with client on exhibits')
   await pressButtons(app, 'Save draft')
 
   expect(app.server.getEntries()).toMatchObject([{ status: 'draft' }])
@@ -83,7 +84,7 @@ it('says that an unknown entry is not found', async () => {
 describe('when the entry changes elsewhere', () => {
   it('takes the fields that the user has not touched', async () => {
     const app = await openEntry(draft)
-    await fillField('Narrative', 'Mine')
+    await commitFieldText('Narrative', 'Mine')
 
     await changeElsewhere(app, { durationMinutes: 120, unroundedSeconds: 7200 })
     await pressButtons(app, 'Save draft')
@@ -93,7 +94,7 @@ describe('when the entry changes elsewhere', () => {
 
   it('replaces a field that both changed only on request', async () => {
     const app = await openEntry(draft)
-    await fillField('Narrative', 'Mine')
+    await commitFieldText('Narrative', 'Mine')
 
     await changeElsewhere(app, { narrative: 'Theirs' })
     expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Mine')
@@ -104,7 +105,7 @@ describe('when the entry changes elsewhere', () => {
 
   it('leads to the conflict, and overwrites nothing, if the user saves that field', async () => {
     const app = await openEntry(draft)
-    await fillField('Narrative', 'Mine')
+    await commitFieldText('Narrative', 'Mine')
     await changeElsewhere(app, { narrative: 'Theirs' })
 
     await pressButtons(app, 'Save draft')
@@ -126,7 +127,7 @@ describe('when the entry changes elsewhere', () => {
     'offers the user’s changes as a new draft after %p',
     async (change) => {
       const app = await openEntry(draft)
-      await fillField('Narrative', 'Mine')
+      await commitFieldText('Narrative', 'Mine')
 
       await changeElsewhere(app, change)
       await pressButtons(app, 'Save as new draft')

@@ -3,8 +3,11 @@ import isDeepEqual from 'fast-deep-equal'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/layout/screen'
+import { useExclusiveAction } from '@/components/ui/use-exclusive-action'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { useEntryIncludingArchive } from '@/features/entries/archive/use-entry-including-archive'
+import { getDisplayStatus } from '@/features/rules/entry-state'
+import { useFrozenValue } from '@/lib/use-frozen-value'
 import { useGoBack } from '@/lib/use-go-back'
 import { EditorContext } from './editor-context'
 import { EditorFooter } from './editor-footer'
@@ -19,9 +22,7 @@ import type { FormSnapshot } from './unsaved-form-store'
 import { useEditorActions } from './use-editor-actions'
 import { getFieldName, useEntryForm } from './use-entry-form'
 import { useErrorScroll } from './use-error-scroll'
-import { useExclusiveAction } from './use-exclusive-action'
 import { useFormBase } from './use-form-base'
-import { useFrozenValue } from './use-frozen-value'
 import { useSubmitEntry } from './use-submit-entry'
 
 /** The time and expense editor. Each field subscribes to the form, so typing renders nothing here. */
@@ -60,7 +61,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
 
   function getSubtitle(): string {
     if (!entry) return t('subtitle.new')
-    const status = t(`common:status.${entry.isQueued ? 'queued' : entry.status}`)
+    const status = t(`common:status.${getDisplayStatus(entry)}`)
     return entry.kind === 'time' && entry.timerId ? t('subtitle.fromTimer', { status }) : status
   }
 

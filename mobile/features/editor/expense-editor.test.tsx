@@ -1,18 +1,19 @@
 import { screen } from '@testing-library/react-native'
+import { pressButtons } from '@/test/app-actions'
 import {
   buildClient,
   buildExpenseCode,
   buildGuidelines,
   buildServerExpenseEntry,
 } from '@/test/builders'
-import { fillField, openEntry, pressButtons } from '@/test/editor-driver'
+import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { renderApp } from '@/test/render-app'
 
 it('shows the amount while the figures are typed', async () => {
   await renderApp({ url: '/expense/new' })
 
-  await fillField('Quantity', '7')
-  await fillField('Unit rate', '0,655')
+  await commitFieldText('Quantity', '7')
+  await commitFieldText('Unit rate', '0,655')
 
   expect(screen.getByLabelText('Amount, 7 × $0.655, $4.59')).toBeOnTheScreen()
 })
@@ -24,8 +25,8 @@ it('releases an expense whose code takes one figure', async () => {
   const app = await renderApp({ url: '/expense/new', codes: { expenseCodes } })
 
   await pressButtons(app, 'Expense code', /Court fees/, 'Matter', /^Harbour Lease Dispute/)
-  await fillField('Unit rate', '405')
-  await fillField('Description', 'Filing fee for the complaint')
+  await commitFieldText('Unit rate', '405')
+  await commitFieldText('Description', 'Filing fee for the complaint')
   await pressButtons(app, 'Release')
 
   expect(app.server.getEntries()).toMatchObject([
@@ -37,7 +38,7 @@ it('shows the client’s cap while the rate is typed', async () => {
   const guidelines = buildGuidelines({ unitRateCaps: { 'expense-code-1': '20' } })
   await openEntry(buildServerExpenseEntry(), { codes: { clients: [buildClient({ guidelines })] } })
 
-  await fillField('Unit rate', '25')
+  await commitFieldText('Unit rate', '25')
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     'This client pays a unit rate of $20.00 at most.',
@@ -47,7 +48,7 @@ it('shows the client’s cap while the rate is typed', async () => {
 it('keeps the receipts of an edited expense', async () => {
   const app = await openEntry(buildServerExpenseEntry({ receiptIds: ['receipt-1'] }))
 
-  await fillField('Quantity', '4')
+  await commitFieldText('Quantity', '4')
   await pressButtons(app, 'Save draft')
 
   expect(app.server.getEntries()).toMatchObject([{ quantity: '4', receiptIds: ['receipt-1'] }])

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import type { UdfDef } from '@tenths/api-client'
 import { ScrollView } from 'react-native'
+import { pressButtons } from '@/test/app-actions'
 import { buildMatter, buildServerTimeEntry } from '@/test/builders'
-import { fillField, openEntry, pressButtons } from '@/test/editor-driver'
+import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { renderApp } from '@/test/render-app'
 
 const UDF_DEFS: UdfDef[] = [
@@ -26,7 +27,7 @@ describe('hours', () => {
   it('shows typed hours rounded up, and says from what', async () => {
     await renderApp({ url: '/time/new' })
 
-    await fillField('Hours', '0.23')
+    await commitFieldText('Hours', '0.23')
 
     expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.3')
     expect(screen.getByText('Rounded up from 0.23')).toBeOnTheScreen()
@@ -44,9 +45,9 @@ describe('hours', () => {
     const app = await renderApp({ url: '/time/new' })
 
     await pressButtons(app, 'Start / end', 'Start')
-    await fillField('New value', '23:30')
+    await commitFieldText('New value', '23:30')
     await pressButtons(app, 'Done', 'End')
-    await fillField('New value', '00:45')
+    await commitFieldText('New value', '00:45')
     await pressButtons(app, 'Done')
 
     expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1.3')
@@ -66,7 +67,7 @@ describe('Save draft', () => {
   it('saves an incomplete entry on the date that it was opened for', async () => {
     const app = await renderApp({ url: '/time/new?date=2027-01-20' })
 
-    await fillField('Hours', '30m')
+    await commitFieldText('Hours', '30m')
     await pressButtons(app, 'Save draft')
 
     expect(app.server.getEntries()).toMatchObject([
@@ -78,22 +79,31 @@ describe('Save draft', () => {
   it('refuses unreadable hours', async () => {
     const app = await renderApp({ url: '/time/new' })
 
-    await fillField('Hours', '1:75')
+    await commitFieldText('Hours', '1:75')
     await pressButtons(app, 'Save draft')
 
     expect(listErrors()).toEqual(['Type hours above zero, like 0.5, 1:15 or 30m.'])
     expect(app.server.getEntries()).toEqual([])
   })
 
-  it('gives the total of a day over its limit, and leads to that day’s entries', async () => {
+  it('shows the total of a day over its limit', async () => {
     const longEntry = buildServerTimeEntry({ durationMinutes: 1410 })
     const app = await renderApp({ url: '/time/new', entries: [longEntry] })
 
-    await fillField('Hours', '1.0')
+    await commitFieldText('Hours', '1.0')
     await pressButtons(app, 'Save draft')
+
     expect(screen.getByRole('alert')).toHaveTextContent(
       'This makes 24.5 h for the day. The limit is 24 h.',
     )
+  })
+
+  it('links to the entries of a day over its limit', async () => {
+    const longEntry = buildServerTimeEntry({ durationMinutes: 1410 })
+    const app = await renderApp({ url: '/time/new', entries: [longEntry] })
+
+    await commitFieldText('Hours', '1.0')
+    await pressButtons(app, 'Save draft')
 
     await pressButtons(app, 'See that day', /^Harbour Lease Dispute/)
     expect(screen).toHavePathname(`/time/${longEntry.id}`)
@@ -103,8 +113,8 @@ describe('Save draft', () => {
     const app = await renderApp({ url: '/time/new', firm: { udfDefs: UDF_DEFS } })
 
     await pressButtons(app, 'Work location', 'Office')
-    await fillField('Pages', '12')
-    await fillField('Constructor', 'Kiln Ltd')
+    await commitFieldText('Pages', '12')
+    await commitFieldText('Constructor', 'Kiln Ltd')
     await pressButtons(app, 'Save draft')
 
     expect(app.server.getEntries()[0]?.udf).toEqual({
@@ -159,7 +169,7 @@ describe('Release', () => {
     const app = await renderApp({ url: '/time/new' })
 
     await pressButtons(app, 'Release', 'Matter', /^Harbour Lease Dispute/)
-    await fillField('Hours', '1')
+    await commitFieldText('Hours', '1')
 
     expect(listErrors()).toEqual(['Write a narrative.'])
   })
@@ -185,13 +195,19 @@ it('switches Billable off and disables it on a non-billable matter', async () =>
   expect(screen.getByRole('switch', { name: 'Billable', checked: false })).toBeDisabled()
 })
 
-it('deletes a draft, and restores it on Undo', async () => {
+it('deletes a draft', async () => {
   const app = await openEntry(buildServerTimeEntry())
 
   await pressButtons(app, 'Delete')
-  expect(app.server.getEntries().filter((entry) => !entry.isDeleted)).toEqual([])
 
-  await pressButtons(app, 'Undo')
+  expect(app.server.getEntries().filter((entry) => !entry.isDeleted)).toEqual([])
+})
+
+it('restores a deleted draft on Undo', async () => {
+  const app = await openEntry(buildServerTimeEntry())
+
+  await pressButtons(app, 'Delete', 'Undo')
+
   expect(app.server.getEntries()).toMatchObject([{ isDeleted: false, durationMinutes: 60 }])
 })
 
@@ -215,7 +231,7 @@ it('renders no other field on a keystroke in the narrative', async () => {
   }
   const previousProps = getFieldProps()
 
-  await fillField('Narrative', 'P')
+  await commitFieldText('Narrative', 'P')
 
   const renderedFields = [...getFieldProps()].filter(
     ([label, props]) => props !== previousProps.get(label),

@@ -32,7 +32,7 @@ export function UnsavedChangesGuard({
   const { crashReporter } = useServices()
   const values = useFormSelector((formValues) => formValues)
   const hasChanges = !isLeaving && !isDeepEqual(values, base.values)
-  const { resumeNavigation, forgetNavigation } = useBlockedNavigation(hasChanges)
+  const { resumeNavigation, cancelNavigation } = useBlockedNavigation(hasChanges)
 
   useEffect(() => {
     const write = hasChanges
@@ -41,21 +41,21 @@ export function UnsavedChangesGuard({
     write.catch(crashReporter.recordError)
   }, [base, crashReporter, hasChanges, unsavedFormStore, values])
 
-  function answerQuestion(handleLeave: LeaveHandler): void {
-    forgetNavigation()
+  function resolveLeavePrompt(handleLeave: LeaveHandler): void {
+    cancelNavigation()
     if (resumeNavigation) handleLeave(resumeNavigation)
   }
 
   return (
     <ConfirmSheet
       isOpen={resumeNavigation !== null && hasChanges}
-      onClose={forgetNavigation}
+      onClose={cancelNavigation}
       title={t('leave.title')}
       description={t('leave.description')}
       cancelLabel={t('leave.keepEditing')}
       confirmLabel={saveLabel}
-      onConfirm={() => answerQuestion(onSave)}
-      alternative={{ label: t('leave.discard'), onPress: () => answerQuestion(onDiscard) }}
+      onConfirm={() => resolveLeavePrompt(onSave)}
+      alternative={{ label: t('leave.discard'), onPress: () => resolveLeavePrompt(onDiscard) }}
     />
   )
 }

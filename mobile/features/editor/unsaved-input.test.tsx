@@ -1,19 +1,20 @@
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
+import { pressButtons } from '@/test/app-actions'
 import { buildServerTimeEntry } from '@/test/builders'
-import { fillField, openEntry, pressButtons } from '@/test/editor-driver'
+import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { createMemoryStorage } from '@/test/memory-storage'
 import { renderApp } from '@/test/render-app'
 
 /** Returns storage that refuses to write a key for as long as it matches `failure.keyPattern`. */
 function createFailingStorage() {
-  const disk = createMemoryStorage()
+  const backingStorage = createMemoryStorage()
   const failure: { keyPattern?: RegExp } = {}
   async function setItem(key: string, value: string) {
     if (failure.keyPattern?.test(key)) throw new Error('Storage is full')
-    await disk.setItem(key, value)
+    await backingStorage.setItem(key, value)
   }
-  return { storage: { ...disk, setItem }, failure }
+  return { storage: { ...backingStorage, setItem }, failure }
 }
 
 describe('leaving', () => {
@@ -27,7 +28,7 @@ describe('leaving', () => {
 
   it('asks on the system’s back navigation too', async () => {
     await renderApp({ url: '/time/new' })
-    await fillField('Narrative', 'Draft brief')
+    await commitFieldText('Narrative', 'Draft brief')
 
     await act(async () => router.back())
 
@@ -39,7 +40,7 @@ describe('leaving', () => {
     ['Keep editing', '/time/new'],
   ])('saves nothing on %s', async (answer, expectedPathname) => {
     const app = await renderApp({ url: '/time/new' })
-    await fillField('Narrative', 'Draft brief')
+    await commitFieldText('Narrative', 'Draft brief')
 
     await pressButtons(app, 'Back', answer)
 
@@ -49,7 +50,7 @@ describe('leaving', () => {
 
   it('saves a draft on Save', async () => {
     const app = await renderApp({ url: '/time/new' })
-    await fillField('Narrative', 'Draft brief')
+    await commitFieldText('Narrative', 'Draft brief')
 
     await pressButtons(app, 'Back', 'Save')
 
@@ -61,8 +62,8 @@ describe('leaving', () => {
 describe('after the app is killed', () => {
   it.each(['/', '/time/new'])('reopens a new entry’s input when launched at %s', async (url) => {
     const app = await renderApp({ url: '/time/new' })
-    await fillField('Hours', '1:')
-    await fillField('Narrative', 'Draft bri')
+    await commitFieldText('Hours', '1:')
+    await commitFieldText('Narrative', 'Draft bri')
 
     await app.relaunch({ url })
 
@@ -73,7 +74,7 @@ describe('after the app is killed', () => {
   it('saves restored input to the entry that it came from', async () => {
     const draft = buildServerTimeEntry()
     const app = await openEntry(draft)
-    await fillField('Narrative', 'Draft brief')
+    await commitFieldText('Narrative', 'Draft brief')
 
     await app.relaunch()
     await pressButtons(app, 'Save draft')
@@ -83,7 +84,7 @@ describe('after the app is killed', () => {
 
   it.each(['Save', 'Discard changes'])('reopens nothing after %s', async (answer) => {
     const app = await renderApp({ url: '/time/new' })
-    await fillField('Narrative', 'Draft brief')
+    await commitFieldText('Narrative', 'Draft brief')
     await pressButtons(app, 'Back', answer)
 
     await app.relaunch()
@@ -94,7 +95,7 @@ describe('after the app is killed', () => {
   it('does not offer input again that was released just before the kill', async () => {
     const { storage, failure } = createFailingStorage()
     const app = await openEntry(buildServerTimeEntry(), { services: { storage } })
-    await fillField('Hours', '0.23')
+    await commitFieldText('Hours', '0.23')
     failure.keyPattern = /unsaved-forms/
     await pressButtons(app, 'Release')
 
@@ -109,7 +110,7 @@ describe('after the app is killed', () => {
 it('keeps the input when storage fails, so that saving can be retried', async () => {
   const { storage, failure } = createFailingStorage()
   const app = await renderApp({ url: '/time/new', services: { storage } })
-  await fillField('Narrative', 'Draft brief')
+  await commitFieldText('Narrative', 'Draft brief')
 
   failure.keyPattern = /./
   await pressButtons(app, 'Save draft')

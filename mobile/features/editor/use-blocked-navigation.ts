@@ -5,7 +5,7 @@ import { useState } from 'react'
 interface BlockedNavigation {
   /** Repeats the navigation that was blocked; null if there is none. */
   resumeNavigation: (() => void) | null
-  forgetNavigation: () => void
+  cancelNavigation: () => void
 }
 
 /** While `isBlocking`, intercepts the header's Back, Android's Back and the iOS back swipe. */
@@ -26,5 +26,5 @@ export function useBlockedNavigation(isBlocking: boolean): BlockedNavigation {
     setBlocked({ resume: () => navigation.dispatch(data.action) })
   })
 
-  return { resumeNavigation: blocked?.resume ?? null, forgetNavigation: () => setBlocked(null) }
+  return { resumeNavigation: blocked?.resume ?? null, cancelNavigation: () => setBlocked(null) }
 }

@@ -1,16 +1,13 @@
 import type { Day } from 'date-fns'
-import { addMonths } from 'date-fns/addMonths'
 import { daysInWeek } from 'date-fns/constants'
-import { endOfYear } from 'date-fns/endOfYear'
-import { startOfYear } from 'date-fns/startOfYear'
 import {
   addDaysToWorkDate,
+  addMonthsToWorkDate,
   getMonthRange,
   getWeekRange,
+  getYearRange,
   MAX_WORK_DATE,
   MIN_WORK_DATE,
-  parseWorkDate,
-  toWorkDate,
   type DateRange,
   type WorkDate,
 } from '@/lib/work-date'
@@ -26,19 +23,6 @@ export const RANGE_PRESETS = [
 ] as const
 
 export type RangePreset = (typeof RANGE_PRESETS)[number]
-
-export function isInRange(date: WorkDate, range: DateRange): boolean {
-  return date >= range.from && date <= range.to
-}
-
-export function addMonthsToWorkDate(workDate: WorkDate, monthCount: number): WorkDate {
-  return toWorkDate(addMonths(parseWorkDate(workDate), monthCount))
-}
-
-export function getYearRange(workDate: WorkDate): DateRange {
-  const date = parseWorkDate(workDate)
-  return { from: toWorkDate(startOfYear(date)), to: toWorkDate(endOfYear(date)) }
-}
 
 export function getPresetRange(preset: RangePreset, today: WorkDate, weekStartsOn: Day): DateRange {
   switch (preset) {

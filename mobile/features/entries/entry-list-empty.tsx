@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/data/empty-state'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { useToday } from '@/lib/use-today'
+import { isInRange } from '@/lib/work-date'
 import { ArchivePlaceholder } from './archive/archive-status'
 import type { ArchiveRequest } from './archive/use-entries-in-range'
-import { isInRange } from './date-ranges'
 import type { EntryFilter } from './filter/use-entry-filter'
 
 interface EntryListEmptyProps {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
-import type { DateRange, WorkDate } from '@/lib/work-date'
-import { getYearRange, isInRange } from './date-ranges'
+import { getYearRange, isInRange, type DateRange, type WorkDate } from '@/lib/work-date'
 
 interface DateLabels {
   formatDay(date: WorkDate): string

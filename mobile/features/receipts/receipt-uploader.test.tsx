@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native'
 import type { ErrorReason } from '@tenths/api-client'
 import { http, HttpResponse, type HttpResponseResolver } from 'msw'
 import { getUserData } from '@/dev/api/mock-state'
+import { pressButtons } from '@/test/app-actions'
 import { buildServerTimeEntry } from '@/test/builders'
-import { pressButtons } from '@/test/editor-driver'
 import { listStoredReceipts, openExpense } from '@/test/receipt-driver'
 import { httpServer, type TestApp } from '@/test/render-app'
 
@@ -19,6 +19,16 @@ function interceptRequests(path: string, resolver: HttpResponseResolver): () => 
 function failUploads(status: number, reason: ErrorReason): () => void {
   return interceptRequests('/receipts/:id', () =>
     HttpResponse.json({ reason, message: '' }, { status }),
+  )
+}
+
+function failEveryUploadOfFirstReceipt(): void {
+  let failingUrl: string | undefined
+  httpServer.use(
+    http.put('*/receipts/:id', ({ request }) => {
+      failingUrl ??= request.url
+      return request.url === failingUrl ? HttpResponse.html('Blocked', { status: 403 }) : undefined
+    }),
   )
 }
 
@@ -125,6 +135,16 @@ it('releases another entry during an upload that stalls', async () => {
     { kind: 'expense', status: 'draft' },
     { kind: 'time', status: 'released' },
   ])
+})
+
+it('uploads the next receipt when one upload keeps failing', async () => {
+  const app = await openExpense()
+  failEveryUploadOfFirstReceipt()
+  await pressButtons(app, 'Take photo', 'Take photo', 'Save draft')
+
+  await app.returnToForeground()
+
+  expect(getUserData(app.server.state).receipts.size).toBe(1)
 })
 
 describe('while the object store is down', () => {

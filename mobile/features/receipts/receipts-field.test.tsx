@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { getUserData } from '@/dev/api/mock-state'
+import { pressButtons } from '@/test/app-actions'
 import { buildClient, buildGuidelines, buildServerExpenseEntry } from '@/test/builders'
-import { openEntry, pressButtons } from '@/test/editor-driver'
+import { openEntry } from '@/test/editor-driver'
 import { listStoredReceipts, openExpense } from '@/test/receipt-driver'
 import { renderApp } from '@/test/render-app'
 

@@ -29,3 +29,8 @@ export function isDraftIncomplete(entry: LocalEntry, firm: FirmSettings): boolea
     )
   )
 }
+
+/** A queued entry is no longer an editable draft, and is not released until the server confirms it. */
+export function getDisplayStatus(entry: LocalEntry): LocalEntry['status'] | 'queued' {
+  return entry.isQueued ? 'queued' : entry.status
+}

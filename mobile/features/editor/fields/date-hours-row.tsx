@@ -40,7 +40,7 @@ export function DateHoursRow(): ReactElement {
   )
   const dayMinutes =
     sumMinutes(dayEntries) + (resolveDuration(values, context).durationMinutes ?? 0)
-  const isDayFull = dayEntries.length > 0 && isOverDayLimit(dayMinutes, context.firm)
+  const isDayOverLimit = dayEntries.length > 0 && isOverDayLimit(dayMinutes, context.firm)
   const viewDayAction = { label: t('viewDay'), onPress: () => setIsDayOpen(true) }
 
   return (
@@ -60,7 +60,7 @@ export function DateHoursRow(): ReactElement {
             <HoursInput
               values={values}
               error={error}
-              errorAction={isDayFull ? viewDayAction : undefined}
+              errorAction={isDayOverLimit ? viewDayAction : undefined}
               accessory={
                 <LinkButton
                   label={t(isRangeShown ? 'hideRange' : 'showRange')}

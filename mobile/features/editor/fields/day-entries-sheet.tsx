@@ -16,7 +16,7 @@ interface DayEntriesSheetProps {
   entries: readonly LocalEntry[]
 }
 
-/** Lists a full day's other entries. Each opens above the editor, which keeps its input. */
+/** Lists the other entries of a date over the limit. Each opens above the editor and its input. */
 export function DayEntriesSheet({
   isOpen,
   onClose,

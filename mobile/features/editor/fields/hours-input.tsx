@@ -58,7 +58,7 @@ export function HoursInput({
       value={(isTyping ? (text ?? hours) : (hours ?? text)) ?? ''}
       placeholder={formatHours(0)}
       hint={getHint()}
-      // "0." is unreadable, but only on the way to "0.3".
+      // Partial input such as "0." does not parse, so its error is hidden until blur.
       error={isFocused && durationMinutes === null ? undefined : error}
       keyboardType={HOURS_KEYBOARD}
       returnKeyType="done"

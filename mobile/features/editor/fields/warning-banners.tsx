@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { getEntryMinutes } from '@/features/rules/day-totals'
 import { findWarnings } from '@/features/rules/warnings'
+import { useDebouncedValue } from '@/lib/use-debounced-value'
 import { useFormSelector } from '../editor-context'
 import { buildEntry } from '../form/build-entry'
-import { useDebouncedValue } from '../use-debounced-value'
 import { useFormContext } from '../use-form-context'
 
 // "Call with client" lacks a subject only if the user stops typing there.

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { LinkButton } from '@/components/ui/link-button'
 import { useToast } from '@/components/ui/toast'
+import { useExclusiveAction } from '@/components/ui/use-exclusive-action'
 import { useAccount } from '@/features/account/account-context'
 import { buildCodeLabels } from '@/features/codes/code-labels'
 import { getEntryMinutes, sumMinutes } from '@/features/rules/day-totals'
@@ -16,7 +17,6 @@ import { useFormatters } from '@/lib/use-formatters'
 import { useGoBack } from '@/lib/use-go-back'
 import { useServices } from '@/services/services-context'
 import { useBlockedNavigation } from '../use-blocked-navigation'
-import { useExclusiveAction } from '../use-exclusive-action'
 import { useFormContext } from '../use-form-context'
 import { SplitPartCard } from './split-part-card'
 import {
@@ -46,7 +46,7 @@ export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement
   const context = { ...useFormContext(), original, createId: useServices().crypto.createUuid }
   const [proposedParts] = useState(() => proposeParts(context))
   const [parts, setParts] = useState(proposedParts)
-  const { resumeNavigation, forgetNavigation } = useBlockedNavigation(
+  const { resumeNavigation, cancelNavigation } = useBlockedNavigation(
     parts !== proposedParts && !isLeaving,
   )
 
@@ -123,7 +123,7 @@ export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement
       )}
       <ConfirmSheet
         isOpen={resumeNavigation !== null && !isLeaving}
-        onClose={forgetNavigation}
+        onClose={cancelNavigation}
         title={t('split.leaveTitle')}
         description={t('split.leaveDescription')}
         cancelLabel={t('leave.keepEditing')}

@@ -7,8 +7,8 @@ import { Screen } from '@/components/layout/screen'
 import { useEntry, useIsReadOnly } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
 import { extractEntryInput } from '@/features/sync/entry-record'
+import { useFrozenValue } from '@/lib/use-frozen-value'
 import { useGoBack } from '@/lib/use-go-back'
-import { useFrozenValue } from '../use-frozen-value'
 import { SplitForm } from './split-form'
 
 export function SplitScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { LoadingState } from '@/components/data/loading-state'
 import { Banner } from '@/components/ui/banner'
 import type { ArchiveRequest } from './use-entries-in-range'
 
-/** Stands in for content that cannot be shown without the archive. */
+/** Replaces content that cannot be shown without the archive. */
 export function ArchivePlaceholder({ status, retry }: ArchiveRequest): ReactElement {
   const { t } = useTranslation('entries')
 

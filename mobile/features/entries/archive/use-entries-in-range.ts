@@ -6,8 +6,7 @@ import { useEntries } from '@/features/account/account-hooks'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { getRetentionStartDate } from '@/features/sync/retention'
 import { useToday } from '@/lib/use-today'
-import { parseWorkDate, type DateRange } from '@/lib/work-date'
-import { isInRange } from '../date-ranges'
+import { isInRange, parseWorkDate, type DateRange } from '@/lib/work-date'
 import {
   ARCHIVE_QUERY_KEY,
   fetchArchivedEntries,

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { useEntries } from '@/features/account/account-hooks'
 import { isEditableDraft } from '@/features/rules/entry-state'
-import { isInRange } from '../date-ranges'
+import { isInRange } from '@/lib/work-date'
 import { buildRangeParams } from './filter-params'
 import type { EntryFilter } from './use-entry-filter'
 
-/** A draft that the date range hides is easily never billed, so the list says how many there are. */
+/** Counts the drafts outside `filter.range`, which the user could otherwise fail to release. */
 export function OtherDraftsBanner({ filter }: { filter: EntryFilter }): ReactElement | null {
   const { t } = useTranslation('entries')
   const draftCount = useEntries().filter(

@@ -1,14 +1,10 @@
+import { getDisplayStatus } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
 
 export const STATUS_FILTERS = ['all', 'draft', 'queued', 'rejected', 'released'] as const
 
 export type StatusFilter = (typeof STATUS_FILTERS)[number]
 export type StatusCounts = Record<StatusFilter, number>
-
-/** A queued entry is no longer an editable draft, and is not released until the server confirms it. */
-export function getDisplayStatus(entry: LocalEntry): Exclude<StatusFilter, 'all'> {
-  return entry.isQueued ? 'queued' : entry.status
-}
 
 export function filterByStatus(
   entries: readonly LocalEntry[],

@@ -3,11 +3,11 @@ import type { BadgeStatus } from '@/components/ui/status-badge'
 import { useFirmSettings } from '@/features/account/account-hooks'
 import { formatCode, joinLabels } from '@/features/codes/code-labels'
 import { calculateAmount } from '@/features/rules/amounts'
+import { getDisplayStatus } from '@/features/rules/entry-state'
 import { getEntryText } from '@/features/rules/entry-text'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { findEntryProblem, type EntryProblem } from '../entry-problems'
-import { getDisplayStatus } from '../filter/status-filter'
 import { useValueLabels } from '../use-value-labels'
 
 const PROBLEM_BADGES: Record<EntryProblem, BadgeStatus> = {

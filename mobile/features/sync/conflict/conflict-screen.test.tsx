@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native'
 import type { TimeEntry } from '@tenths/api-client'
 import { getUserData } from '@/dev/api/mock-state'
+import { pressButton } from '@/test/app-actions'
 import { buildEdit, buildServerTimeEntry, buildTimer } from '@/test/builders'
-import { renderApp, type TestApp } from '@/test/render-app'
+import { renderApp } from '@/test/render-app'
 
 const ORIGINAL = buildServerTimeEntry({ narrative: 'Original wording' })
 const CONFLICT_URL = `/conflict/${ORIGINAL.id}`
@@ -18,11 +19,6 @@ function renderConflict(serverChange: Partial<TimeEntry>) {
       await syncEngine.requestSync()
     },
   })
-}
-
-async function pressButton(app: TestApp, name: string): Promise<void> {
-  await app.user.press(screen.getByRole('button', { name }))
-  await app.waitForIdle()
 }
 
 describe('two versions of a draft', () => {

@@ -171,11 +171,19 @@ describe('a running timer', () => {
     expect(screen.getByText(/This timer started on Thursday,? 21 January/)).toBeOnTheScreen()
   })
 
-  it('names the elapsed time before it is discarded, and creates no entry', async () => {
+  it('shows the elapsed time before it is discarded', async () => {
     const app = await renderTimer()
 
     await app.user.press(getButton('Discard timer'))
+
     expect(screen.getByText(/0:14:00 won’t be recorded/)).toBeOnTheScreen()
+  })
+
+  it('creates no entry when it is discarded', async () => {
+    const app = await renderTimer()
+
+    await app.user.press(getButton('Discard timer'))
+
     await app.user.press(getButton('Discard'))
     await app.waitForIdle()
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
-import { useReportSaveFailure } from '@/components/ui/use-report-save-failure'
+import { useReportSaveFailure } from './use-report-save-failure'
 
 /** Resolves to the navigation that leaves the screen, or to nothing if the screen stays. */
 export type ScreenAction = () => Promise<(() => void) | void>
