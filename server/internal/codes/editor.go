@@ -48,7 +48,7 @@ func (r Result) String() string {
 	return summary
 }
 
-// Editor is how the console, imports and the integration API change a firm's codes.
+// Editor changes a firm's codes for the console, imports and the integration API.
 type Editor struct {
 	db        *gorm.DB
 	committer *changes.Committer

@@ -88,3 +88,20 @@ func compareGuidelines(stored, updated api.ClientGuidelines) audit.Differences {
 	differences.CompareWithoutValues("Warnings", stored.EnabledWarnings, updated.EnabledWarnings)
 	return differences
 }
+
+// normalizeGuidelines validates guidelines and replaces nil collections, which the API does not allow.
+func normalizeGuidelines(guidelines *api.ClientGuidelines) error {
+	if guidelines == nil {
+		return nil
+	}
+	if violations := rules.ValidateGuidelines(*guidelines); len(violations) > 0 {
+		return apperror.New(api.ErrorReasonInvalidRequest, "guidelines.%s: %s", violations[0].Field, violations[0].Reason)
+	}
+	guidelines.ForbiddenPhrases = append([]string{}, guidelines.ForbiddenPhrases...)
+	guidelines.ProhibitedExpenseCodeIDs = append([]string{}, guidelines.ProhibitedExpenseCodeIDs...)
+	guidelines.EnabledWarnings = append([]api.WarningType{}, guidelines.EnabledWarnings...)
+	if guidelines.UnitRateCaps == nil {
+		guidelines.UnitRateCaps = map[string]string{}
+	}
+	return nil
+}

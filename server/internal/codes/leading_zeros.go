@@ -8,7 +8,7 @@ import (
 const missingZerosMessage = "The firm already has this %s as %s. Has a spreadsheet removed the leading zeros? " +
 	"Restore them and save the column as text."
 
-// unpaddedCode is what still identifies a code after a spreadsheet has read its number as a figure.
+// unpaddedCode identifies a code after a spreadsheet has converted its number to an integer.
 type unpaddedCode struct {
 	clientNumber, number, name string
 }

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"tenths/server/api"
 	"tenths/server/internal/rules"
 )
 
@@ -61,27 +60,6 @@ func LoadLookup(db *gorm.DB, firmID string, references []rules.CodeIDs) (rules.C
 		ActivityCodes: convertRows(rows.ActivityCodes),
 		ExpenseCodes:  convertRows(rows.ExpenseCodes),
 	}, nil
-}
-
-// BuildLabels returns the display text of codes.
-func BuildLabels(codes rules.Codes) api.CodeLabels {
-	var labels api.CodeLabels
-	if codes.Client != nil {
-		labels.ClientNumber, labels.ClientName = &codes.Client.Number, &codes.Client.Name
-	}
-	if codes.Matter != nil {
-		labels.MatterNumber, labels.MatterName = &codes.Matter.Number, &codes.Matter.Name
-	}
-	if codes.Task != nil {
-		labels.TaskCode, labels.TaskLabel = &codes.Task.Code, &codes.Task.Label
-	}
-	if codes.ActivityCode != nil {
-		labels.ActivityCode, labels.ActivityLabel = &codes.ActivityCode.Code, &codes.ActivityCode.Label
-	}
-	if codes.ExpenseCode != nil {
-		labels.ExpenseCode, labels.ExpenseLabel = &codes.ExpenseCode.Code, &codes.ExpenseCode.Label
-	}
-	return labels
 }
 
 // formatIDArray returns a PostgreSQL array literal of the selected ids that are UUIDs.

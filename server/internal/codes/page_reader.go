@@ -49,7 +49,7 @@ func (r *pageReader) beginPass() error {
 	return nil
 }
 
-// readTable sets codes to the page's rows from table, of which there are none unless the pass is there.
+// readTable sets codes to the page's rows from table. It reads none unless table is pass.TableIndex.
 func readTable[Row model[Code], Code any](r *pageReader, table tableIndex, codes *[]Code) error {
 	*codes = []Code{}
 	if r.pass.TableIndex != table {

@@ -6,10 +6,6 @@ import (
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"tenths/server/api"
-	"tenths/server/internal/apperror"
-	"tenths/server/internal/rules"
 )
 
 // upsertBatchSize keeps a statement below PostgreSQL's limit of 65,535 parameters.
@@ -116,21 +112,4 @@ func buildConflictClause(keyColumns, updatedColumns []string) clause.OnConflict 
 		DoUpdates: clause.AssignmentColumns(append([]string{"version"}, updatedColumns...)),
 		Where:     clause.Where{Exprs: []clause.Expression{clause.Or(differences...)}},
 	}
-}
-
-// normalizeGuidelines validates guidelines and replaces nil collections, which the API does not allow.
-func normalizeGuidelines(guidelines *api.ClientGuidelines) error {
-	if guidelines == nil {
-		return nil
-	}
-	if violations := rules.ValidateGuidelines(*guidelines); len(violations) > 0 {
-		return apperror.New(api.ErrorReasonInvalidRequest, "guidelines.%s: %s", violations[0].Field, violations[0].Reason)
-	}
-	guidelines.ForbiddenPhrases = append([]string{}, guidelines.ForbiddenPhrases...)
-	guidelines.ProhibitedExpenseCodeIDs = append([]string{}, guidelines.ProhibitedExpenseCodeIDs...)
-	guidelines.EnabledWarnings = append([]api.WarningType{}, guidelines.EnabledWarnings...)
-	if guidelines.UnitRateCaps == nil {
-		guidelines.UnitRateCaps = map[string]string{}
-	}
-	return nil
 }

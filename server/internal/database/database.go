@@ -18,7 +18,7 @@ const (
 	connectTimeout        = 10 * time.Second
 )
 
-// Open returns a connection pool for databaseURL, after checking that the server answers.
+// Open returns a connection pool for databaseURL, after checking that the server responds.
 func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
 		DisableAutomaticPing:   true,

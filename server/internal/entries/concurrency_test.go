@@ -14,6 +14,7 @@ import (
 	"tenths/server/internal/clock/clocktest"
 	"tenths/server/internal/entries"
 	"tenths/server/internal/fixtures"
+	"tenths/server/internal/testdb"
 )
 
 func (h *harness) pushConcurrently(mutations []api.EntryMutation) {
@@ -26,12 +27,6 @@ func (h *harness) pushConcurrently(mutations []api.EntryMutation) {
 		})
 	}
 	require.NoError(h.t, group.Wait())
-}
-
-func (h *harness) hasBlockedTransaction() bool {
-	var blockedCount int64
-	h.db.Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&blockedCount)
-	return blockedCount > 0
 }
 
 func TestConcurrentReleasesStayWithinTheDailyLimit(t *testing.T) {
@@ -68,7 +63,7 @@ func TestACursorSkipsNeitherOfTwoOverlappingTransactions(t *testing.T) {
 		_, err := h.sendPush(secondMutation)
 		secondResult <- err
 	}()
-	require.Eventually(t, func() bool { return len(secondResult) > 0 || h.hasBlockedTransaction() }, 10*time.Second, time.Millisecond)
+	require.Eventually(t, func() bool { return len(secondResult) > 0 || testdb.HasBlockedTransaction(h.db) }, 10*time.Second, time.Millisecond)
 
 	earlyPage := h.listEntries(api.ListEntriesParams{})
 	require.NoError(t, firstTransaction.Commit().Error)

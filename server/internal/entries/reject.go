@@ -33,6 +33,11 @@ type Key struct {
 	ReleaseNumber int
 }
 
+// GetReleaseKey returns the key of the entry's latest release.
+func (e *Entry) GetReleaseKey() Key {
+	return Key{UserID: e.UserID, ID: e.ID, ReleaseNumber: e.ReleaseCount}
+}
+
 // Rejection returns released entries to their authors.
 type Rejection struct {
 	FirmID string

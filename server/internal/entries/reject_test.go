@@ -103,6 +103,15 @@ func TestACorrectedRejectionIsExemptFromTheLockDate(t *testing.T) {
 	assert.Equal(t, "synced", describeResult(h.pushEntry(releaseAction, draftVersion, entry)))
 }
 
+func TestReleasingACorrectionClearsWasRejected(t *testing.T) {
+	h := newHarness(t)
+	entry := h.BuildTimeEntry()
+
+	h.syncEntry(releaseAction, h.createRejectedEntry(entry), entry)
+
+	assert.False(t, h.loadEntry(entry.ID).WasRejected)
+}
+
 func TestReleasingACorrectionCountsASecondRelease(t *testing.T) {
 	h := newHarness(t)
 	entry := h.BuildTimeEntry()

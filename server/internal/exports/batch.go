@@ -1,4 +1,4 @@
-// Package exports hands released entries to billing in numbered batches. Each release is in one
+// Package exports copies released entries to numbered batches for billing. Each release is in one
 // batch only, and a batch never changes.
 package exports
 

@@ -12,6 +12,7 @@ import (
 
 	"tenths/server/internal/exports"
 	"tenths/server/internal/fixtures"
+	"tenths/server/internal/testdb"
 )
 
 // beginTransaction returns an open transaction. A service that runs in it commits only with it.
@@ -28,11 +29,7 @@ func (h harness) commitWhileBlocking(tx *gorm.DB, runOperation func()) {
 	h.t.Helper()
 	var operation sync.WaitGroup
 	operation.Go(runOperation)
-	require.Eventually(h.t, func() bool {
-		var waitingCount int64
-		h.db.Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&waitingCount)
-		return waitingCount > 0
-	}, 30*time.Second, 10*time.Millisecond)
+	require.Eventually(h.t, func() bool { return testdb.HasBlockedTransaction(h.db) }, 30*time.Second, 10*time.Millisecond)
 	require.NoError(h.t, tx.Commit().Error)
 	operation.Wait()
 }

@@ -27,7 +27,7 @@ const (
 // rowSource calls visitRow for each row of a batch, in order, until it returns an error.
 type rowSource func(visitRow func(row *Row) error) error
 
-// table is the content of a file, in no format yet.
+// table is the format-independent content of a file.
 type table struct {
 	columns    []column
 	rowCount   int

@@ -36,6 +36,14 @@ func TestACSVRowHasTheCodeAndAmountOfAnExpense(t *testing.T) {
 		h.exportColumns("Kind", "Expense Code", "Expense Label", "Quantity", "Unit Rate", "Amount", "Currency", "Billable", "Hours"))
 }
 
+func TestAnExpenseOnANonBillableMatterIsNotBillable(t *testing.T) {
+	h := newHarness(t)
+	fixtures.CreateMatter(t, h.db, h.Client, func(matter *codes.Matter) { matter.IsBillable = false })
+	h.ReleaseEntry(t, h.db, h.BuildExpense())
+
+	assert.Equal(t, [][]string{{"No"}}, h.exportColumns("Billable"))
+}
+
 func TestEveryUserDefinedValueHasAColumnWithADistinctHeader(t *testing.T) {
 	h := newHarness(t, func(firm *firms.Firm) {
 		firm.UDFDefs = []api.UDFDef{{Key: "location", Label: "Work location"}, {Key: "hearing", Label: "Date"}}

@@ -32,7 +32,7 @@ const insertReversalsStatement = `
 const insertEntriesStatement = `
 	WITH exported AS (
 		UPDATE entries SET export_batch_number = @number
-		WHERE firm_id = @firmID AND status = 'released' AND export_batch_number IS NULL
+		WHERE ` + unexportedPredicate + `
 			AND work_date <= coalesce(@throughDate, date 'infinity')
 		RETURNING *
 	)` + insertRowsClause + `

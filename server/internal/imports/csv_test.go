@@ -56,20 +56,20 @@ func encodeText(t *testing.T, encodingName, text string) string {
 
 func TestLayoutsGiveTheSameResultAsACleanFile(t *testing.T) {
 	contentByName := map[string]string{
-		"semicolons":          strings.ReplaceAll(cleanFile, ",", ";"),
-		"tabs":                strings.ReplaceAll(cleanFile, ",", "\t"),
-		"padded cells":        strings.ReplaceAll(cleanFile, ",", " ,\u00a0"),
-		"CRLF":                strings.ReplaceAll(cleanFile, "\n", "\r\n"),
-		"CR":                  strings.ReplaceAll(cleanFile, "\n", "\r"),
-		"a title":             "Matters, by client\nPrinted 8 January\n" + strings.ReplaceAll(cleanFile, ",", ";"),
-		"empty rows":          "\n" + matterHeader + ",,,,,\n\n" + matterRow + "\n",
-		"a repeated header":   cleanFile + matterHeader,
-		"upper-case headers":  strings.ToUpper(matterHeader) + matterRow,
-		"synonyms":            "ClientId,Client,MatterNo,Description,Active,Chargeable\n" + matterRow,
-		"more synonyms":       "Client Code,client_name,Matter #,Matter,Matter Status,Billable (Y/N)\n" + matterRow,
-		"1 and 0":             strings.Replace(cleanFile, "Closed,Yes", "0,1", 1),
-		"a zero-keeping cell": strings.Replace(cleanFile, "0017", `="0017"`, 1),
-		"an unknown column":   "Partner," + matterHeader + "HM," + matterRow,
+		"semicolons":         strings.ReplaceAll(cleanFile, ",", ";"),
+		"tabs":               strings.ReplaceAll(cleanFile, ",", "\t"),
+		"padded cells":       strings.ReplaceAll(cleanFile, ",", " ,\u00a0"),
+		"CRLF":               strings.ReplaceAll(cleanFile, "\n", "\r\n"),
+		"CR":                 strings.ReplaceAll(cleanFile, "\n", "\r"),
+		"a title":            "Matters, by client\nPrinted 8 January\n" + strings.ReplaceAll(cleanFile, ",", ";"),
+		"empty rows":         "\n" + matterHeader + ",,,,,\n\n" + matterRow + "\n",
+		"a repeated header":  cleanFile + matterHeader,
+		"upper-case headers": strings.ToUpper(matterHeader) + matterRow,
+		"synonyms":           "ClientId,Client,MatterNo,Description,Active,Chargeable\n" + matterRow,
+		"more synonyms":      "Client Code,client_name,Matter #,Matter,Matter Status,Billable (Y/N)\n" + matterRow,
+		"1 and 0":            strings.Replace(cleanFile, "Closed,Yes", "0,1", 1),
+		"a text formula":     strings.Replace(cleanFile, "0017", `="0017"`, 1),
+		"an unknown column":  "Partner," + matterHeader + "HM," + matterRow,
 	}
 	for name, content := range contentByName {
 		t.Run(name, func(t *testing.T) {
@@ -107,7 +107,7 @@ func TestNameAndStatusBetweenTheClientAndMatterNumbersDescribeTheClient(t *testi
 	assert.Equal(t, []codes.Input{expectedMatter}, parseInputs(t, codes.TypeMatters, content))
 }
 
-func TestAReportsParametersAreNotTakenForTheHeader(t *testing.T) {
+func TestAReportsParametersAreNotReadAsTheHeader(t *testing.T) {
 	content := "Client:,All,Status:,Open\nClientId,Description\n007,Alder\n"
 
 	assert.Equal(t, []codes.Input{{Number: "007", Name: "Alder"}}, parseInputs(t, codes.TypeClients, content))

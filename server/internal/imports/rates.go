@@ -11,7 +11,7 @@ import (
 	"tenths/server/internal/codes"
 )
 
-// A spreadsheet stores binary floats, of which only 15 significant digits are meant.
+// A spreadsheet stores binary floats, which are precise to 15 significant digits.
 const spreadsheetPrecision = 15
 
 // notation is a way to write a number.

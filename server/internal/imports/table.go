@@ -20,7 +20,7 @@ type table struct {
 }
 
 // findTable returns the first row that names the most columns, which selects the sheet or the
-// delimiter as well. Among equals the widest wins, so that unknown headers can be mapped by hand.
+// delimiter as well. A tie selects the widest row, so that unknown headers can be mapped manually.
 func findTable(sources []source, columns []Column) (table, error) {
 	var best table
 	var readError error

@@ -2,6 +2,7 @@ package imports_test
 
 import (
 	"fmt"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -55,4 +56,15 @@ func TestASheetThatMixesNumbersAndDecimalCommasNamesTheAmbiguousRow(t *testing.T
 
 	require.NoError(t, err)
 	assert.ErrorContains(t, file.Errors, "Row 4: The unit rate “1.250” could mean 1.25 or 1250.")
+}
+
+func TestAHiddenSheetIsNotRead(t *testing.T) {
+	workbook, err := excelize.OpenReader(strings.NewReader(buildWorkbook(t, "General", []any{"Name", "Number"}, []any{"Hidden", 1})))
+	require.NoError(t, err)
+	require.NoError(t, workbook.SetSheetCol("Sheet1", "A1", &[]any{"Number", 2}))
+	require.NoError(t, workbook.SetSheetVisible("Data", false))
+	content, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+
+	assert.Equal(t, []codes.Input{{Number: "2"}}, parseInputs(t, codes.TypeClients, content.String()))
 }

@@ -25,7 +25,7 @@ func (h *Handler) RejectEntries(ctx context.Context, request api.RejectEntriesRe
 
 	isRejected := map[entries.Key]bool{}
 	for _, entry := range rejected {
-		isRejected[entries.Key{UserID: entry.UserID, ID: entry.ID, ReleaseNumber: entry.ReleaseCount}] = true
+		isRejected[entry.GetReleaseKey()] = true
 	}
 	result := api.RejectEntries200JSONResponse{Rejected: []api.ReleaseKey{}, Ignored: []api.ReleaseKey{}}
 	for index, release := range request.Body.Releases {

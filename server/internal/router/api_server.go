@@ -27,7 +27,7 @@ type (
 	timersHandler      = timers.Handler
 )
 
-// apiServer implements api.StrictServerInterface from each feature's share of the operations.
+// apiServer implements api.StrictServerInterface by embedding each feature's handler.
 type apiServer struct {
 	*activityHandler
 	*codesHandler

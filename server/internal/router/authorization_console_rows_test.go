@@ -90,6 +90,7 @@ var recordConsoleRows = []matrixRow{
 }
 
 func TestConsoleHidesTheRecordsOfAnotherFirm(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	for _, row := range recordConsoleRows {
 		t.Run(row.route, func(t *testing.T) {

@@ -57,6 +57,7 @@ func (row matrixRow) buildRequestAs(t *testing.T, server *testserver.Server, cal
 }
 
 func TestEveryRouteHasAMatrixRow(t *testing.T) {
+	t.Parallel()
 	var registeredRoutes, matrixRoutes []string
 	for _, route := range testserver.Start(t).Router.ListRoutes() {
 		registeredRoutes = append(registeredRoutes, route.Method+" "+route.Path)
@@ -69,6 +70,7 @@ func TestEveryRouteHasAMatrixRow(t *testing.T) {
 }
 
 func TestEveryOperationHasAMatrixRowWithItsSecurityScheme(t *testing.T) {
+	t.Parallel()
 	spec, err := api.LoadSpec()
 	require.NoError(t, err)
 
@@ -92,6 +94,7 @@ func TestEveryOperationHasAMatrixRowWithItsSecurityScheme(t *testing.T) {
 }
 
 func TestMatrixAcceptsPermittedCallers(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t, withObjectStore(t))
 	for _, row := range matrix {
 		for _, caller := range row.policy.accepted {
@@ -105,6 +108,7 @@ func TestMatrixAcceptsPermittedCallers(t *testing.T) {
 }
 
 func TestMatrixRefusesOtherCallersAndChangesNothing(t *testing.T) {
+	t.Parallel()
 	for _, row := range matrix {
 		for _, refusal := range row.policy.refused {
 			t.Run(row.route, func(t *testing.T) {

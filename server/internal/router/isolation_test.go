@@ -102,6 +102,7 @@ func createOtherSessions(t *testing.T, owner session) map[string]session {
 }
 
 func TestAnotherUsersRecordIsTreatedAsUnknown(t *testing.T) {
+	t.Parallel()
 	owner := startSession(t)
 	ownerIDs := createRecords(t, owner)
 	expectedRows := dumpUserRows(t, owner)
@@ -118,6 +119,7 @@ func TestAnotherUsersRecordIsTreatedAsUnknown(t *testing.T) {
 }
 
 func TestAnotherFirmsCodeIsTreatedAsUnknown(t *testing.T) {
+	t.Parallel()
 	owner := startSession(t)
 	other := createSession(t, owner.server)
 	var unknown fixtures.Tenant
@@ -134,6 +136,7 @@ func TestAnotherFirmsCodeIsTreatedAsUnknown(t *testing.T) {
 }
 
 func TestReadsOmitAnotherUsersRecords(t *testing.T) {
+	t.Parallel()
 	owner := startSession(t)
 	createRecords(t, owner)
 
@@ -146,6 +149,7 @@ func TestReadsOmitAnotherUsersRecords(t *testing.T) {
 }
 
 func TestCodeListOmitsAnotherFirmsCodes(t *testing.T) {
+	t.Parallel()
 	owner := startSession(t)
 	other := createSession(t, owner.server)
 

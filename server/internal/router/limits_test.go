@@ -17,6 +17,7 @@ import (
 )
 
 func TestEachLimitAcceptsItsValueAndRefusesTheNext(t *testing.T) {
+	t.Parallel()
 	s := startSession(t)
 	buildBody := func(byteCount int) io.Reader {
 		const document = `{"events":[]}`
@@ -28,7 +29,7 @@ func TestEachLimitAcceptsItsValueAndRefusesTheNext(t *testing.T) {
 		buildRequest   func(size int) testserver.Request
 	}{
 		"declared body bytes": {4 << 20, http.StatusRequestEntityTooLarge, func(size int) testserver.Request {
-			// The client waits for the verdict on the headers, so the refusal cannot interrupt its upload.
+			// The client waits for the response to its headers, so the refusal cannot interrupt its upload.
 			headers := map[string]string{"Expect": "100-continue"}
 			return testserver.Request{Method: http.MethodPost, Path: "/activity", Headers: headers, Body: buildBody(size)}
 		}},
@@ -59,12 +60,14 @@ func TestEachLimitAcceptsItsValueAndRefusesTheNext(t *testing.T) {
 }
 
 func TestRefusalNamesTheFieldAndItsLimit(t *testing.T) {
+	t.Parallel()
 	response := startSession(t).sendRequest(t, buildActivityBatch(201))
 
 	assert.Contains(t, response.Body, "/events: maximum number of items is 200")
 }
 
 func TestUnauthenticatedBodiesAreLimitedTo16KiB(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	for _, path := range []string{"/auth/sign-in", "/auth/token"} {
@@ -76,6 +79,7 @@ func TestUnauthenticatedBodiesAreLimitedTo16KiB(t *testing.T) {
 }
 
 func TestLargestBatchThatTheAppBuildsIsApplied(t *testing.T) {
+	t.Parallel()
 	s := startSession(t)
 	// JSON encodes a control character in six bytes, more than any other code point.
 	const widestCharacter = "\x01"

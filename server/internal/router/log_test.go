@@ -20,6 +20,7 @@ func buildConfidentialRelease(t *testing.T, s session) testserver.Request {
 }
 
 func TestRequestLogNamesTheRouteAndTheCaller(t *testing.T) {
+	t.Parallel()
 	s := startSession(t)
 
 	s.sendRequest(t, testserver.Request{Path: "/entries?limit=1"})
@@ -30,6 +31,7 @@ func TestRequestLogNamesTheRouteAndTheCaller(t *testing.T) {
 }
 
 func TestLogOmitsCredentials(t *testing.T) {
+	t.Parallel()
 	s := startSession(t)
 
 	s.server.SendRequest(t, testserver.BuildSignInRequest(s.Firm.ID, s.User.Email, "mistyped"))
@@ -49,6 +51,7 @@ func TestLogOmitsCredentials(t *testing.T) {
 }
 
 func TestLogOmitsTheNarrativeOfAcceptedAndInvalidRequests(t *testing.T) {
+	t.Parallel()
 	s := startSession(t)
 
 	s.sendRequest(t, buildConfidentialRelease(t, s))
@@ -60,6 +63,7 @@ func TestLogOmitsTheNarrativeOfAcceptedAndInvalidRequests(t *testing.T) {
 }
 
 func TestLogOmitsTheNarrativeOfAFailedStatement(t *testing.T) {
+	t.Parallel()
 	s := startSession(t)
 	require.NoError(t, s.server.DB.Exec("ALTER TABLE entries ADD COLUMN unset text NOT NULL").Error)
 
@@ -71,6 +75,7 @@ func TestLogOmitsTheNarrativeOfAFailedStatement(t *testing.T) {
 }
 
 func TestLogOmitsTheRequestOfAPanic(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t, func(dependencies *router.Dependencies) {
 		dependencies.Middleware = []gin.HandlerFunc{func(*gin.Context) { panic("injected failure") }}
 	})

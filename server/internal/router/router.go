@@ -22,7 +22,7 @@ import (
 	"tenths/server/internal/web"
 )
 
-// Dependencies is everything that an entry point chooses.
+// Dependencies holds the values that an entry point supplies.
 type Dependencies struct {
 	DB *gorm.DB
 	// DatabaseURL opens the connection for LISTEN, which cannot come from DB's pool.
@@ -39,7 +39,7 @@ type Dependencies struct {
 	Queue jobs.Queue
 	// ProviderTransport reaches the firms' identity providers. Nil selects http.DefaultTransport.
 	ProviderTransport http.RoundTripper
-	// TrustedProxies lists the IP addresses or CIDR ranges whose X-Forwarded-For is believed.
+	// TrustedProxies lists the IP addresses or CIDR ranges whose X-Forwarded-For is trusted.
 	TrustedProxies []string
 	// Middleware runs before every route.
 	Middleware []gin.HandlerFunc

@@ -18,19 +18,22 @@ import (
 	"tenths/server/internal/testserver"
 )
 
-func TestUnknownRouteAnswersWithAnErrorBody(t *testing.T) {
+func TestUnknownRouteReturnsAnErrorBody(t *testing.T) {
+	t.Parallel()
 	response := testserver.Start(t).SendRequest(t, testserver.Request{Path: "/unknown"})
 
 	response.RequireError(t, http.StatusNotFound, api.ErrorReasonNotFound)
 }
 
 func TestAPIResponsesForbidCaching(t *testing.T) {
+	t.Parallel()
 	response := startSession(t).sendRequest(t, testserver.Request{Path: "/settings"})
 
 	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
 }
 
 func TestLargeResponseIsCompressed(t *testing.T) {
+	t.Parallel()
 	s := startSession(t)
 	s.sendRequest(t, s.buildRelease(t, s.BuildTimeEntry(func(entry *api.TimeEntryInput) {
 		entry.Narrative = strings.Repeat("a", 4000)
@@ -42,7 +45,8 @@ func TestLargeResponseIsCompressed(t *testing.T) {
 	assert.Less(t, len(response.Body), 1000)
 }
 
-func TestPanicInAnOperationAnswers500(t *testing.T) {
+func TestPanicInAnOperationReturns500(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	require.NoError(t, server.DB.Callback().Query().Register("panic", func(*gorm.DB) { panic("injected failure") }))
 
@@ -52,6 +56,7 @@ func TestPanicInAnOperationAnswers500(t *testing.T) {
 }
 
 func TestServerWithoutItsDatabaseIsLiveButNotReady(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	require.NoError(t, database.Close(server.DB))
@@ -61,6 +66,7 @@ func TestServerWithoutItsDatabaseIsLiveButNotReady(t *testing.T) {
 }
 
 func TestRequestInFlightFinishesDuringShutdown(t *testing.T) {
+	t.Parallel()
 	servers := make(chan *testserver.Server, 1)
 	beginShutdown := func(*gin.Context) {
 		server := <-servers

@@ -18,7 +18,7 @@ const (
 	shutdownTimeout   = 20 * time.Second
 )
 
-// Serve answers requests on listener until ctx is cancelled, then lets requests in flight finish.
+// Serve handles requests on listener until ctx is cancelled, then lets requests in flight finish.
 func (r *Router) Serve(ctx context.Context, listener net.Listener) error {
 	handler, err := compressJSON(r.engine)
 	if err != nil {

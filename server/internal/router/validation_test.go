@@ -26,6 +26,7 @@ var extremeJSONValues = []string{
 var scalarPropertyPattern = regexp.MustCompile(`"(\w+)":("[^"]*"|[\w.]+)`)
 
 func TestExtremeValueInAnyPropertyCausesNoServerError(t *testing.T) {
+	t.Parallel()
 	builderByName := map[string]requestBuilder{
 		"time entry": func(t *testing.T, s session) testserver.Request {
 			return s.buildRelease(t, s.BuildTimeEntry(func(entry *api.TimeEntryInput) {
@@ -79,6 +80,7 @@ func encodeJSON(t *testing.T, value any) string {
 }
 
 func TestMalformedParameterIsRefused(t *testing.T) {
+	t.Parallel()
 	s := startSession(t)
 	prefixes := []string{
 		"/codes?updatedSince=", "/codes?limit=", "/entries?updatedSince=", "/entries?limit=",
@@ -94,6 +96,7 @@ func TestMalformedParameterIsRefused(t *testing.T) {
 }
 
 func TestMalformedBodyIsRefused(t *testing.T) {
+	t.Parallel()
 	s := startSession(t)
 
 	for _, body := range []string{"", "null", "[]", "{}", `{"mutations":`, strings.Repeat("[", 100_000)} {
@@ -104,6 +107,7 @@ func TestMalformedBodyIsRefused(t *testing.T) {
 }
 
 func TestBodyOfAnotherMediaTypeIsRefused(t *testing.T) {
+	t.Parallel()
 	request := testserver.Request{Method: http.MethodPost, Path: "/activity", Body: url.Values{"events": {"[]"}}}
 
 	startSession(t).sendRequest(t, request).RequireError(t, http.StatusUnsupportedMediaType, api.ErrorReasonUnsupportedMediaType)

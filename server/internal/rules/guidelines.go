@@ -6,16 +6,18 @@ import (
 	"tenths/server/api"
 )
 
+// MaxRoundingMinutes is the largest rounding unit of a firm or a client.
+const MaxRoundingMinutes = 60
+
 const (
-	maxRoundingMinutes = 60
-	maxPhraseCount     = 200
-	maxPhraseLength    = 200
+	maxPhraseCount  = 200
+	maxPhraseLength = 200
 )
 
 // ValidateGuidelines checks a client's guidelines before they are stored. ValidateRelease relies on it.
 func ValidateGuidelines(guidelines api.ClientGuidelines) Violations {
 	var violations Violations
-	if unit := guidelines.RoundingMinutes; unit != nil && (*unit < 1 || *unit > maxRoundingMinutes) {
+	if unit := guidelines.RoundingMinutes; unit != nil && (*unit < 1 || *unit > MaxRoundingMinutes) {
 		violations.Add("roundingMinutes", newViolation(api.ViolationReasonInvalid))
 	}
 	violations.Add("minNarrativeLength", CheckRange(&guidelines.MinNarrativeLength, MaxTextLength))

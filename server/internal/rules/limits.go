@@ -9,7 +9,7 @@ import (
 	"tenths/server/api"
 )
 
-// Storage limits. They are above real use: a timer that was forgotten for a year is storable.
+// Storage limits. MaxDurationSeconds exceeds a year, so that a timer that was never stopped is storable.
 const (
 	MaxTextLength      = 4000
 	MaxDurationSeconds = 36_000_000

@@ -15,9 +15,8 @@ const (
 	// DaysPerWeek is also the highest ISO weekday number.
 	DaysPerWeek = 7
 
-	maxFirmNameLength  = 200
-	maxRoundingMinutes = 60
-	minutesPerDay      = 24 * 60
+	maxFirmNameLength = 200
+	minutesPerDay     = 24 * 60
 )
 
 // ValidateFirm returns apperror.FieldErrors if a setting is out of range.
@@ -33,7 +32,7 @@ func ValidateFirm(firm firms.Firm) error {
 		"timeZone", "Enter a time zone such as America/New_York or Europe/London.")
 
 	maxDayMinutes := rules.ConvertToMinutes(firm.MaxDayHours)
-	fieldErrors.Check(isInRange(firm.RoundingMinutes, 1, maxRoundingMinutes), "roundingMinutes", "Enter whole minutes from 1 to 60.")
+	fieldErrors.Check(isInRange(firm.RoundingMinutes, 1, rules.MaxRoundingMinutes), "roundingMinutes", "Enter whole minutes from 1 to 60.")
 	fieldErrors.Check(isInRange(maxDayMinutes, 1, minutesPerDay), "maxDayHours", "Enter hours above 0 and up to 24.")
 	fieldErrors.Check(firm.MinEntryHours.GreaterThanOrEqual(decimal.Zero) && firm.MinEntryHours.LessThanOrEqual(firm.MaxDayHours),
 		"minEntryHours", "Enter hours from 0 up to the daily limit.")
