@@ -62,8 +62,9 @@ module.exports = {
   ],
   // The default, one less than the core count, leaves half of a two-core machine idle.
   maxWorkers: Math.min(os.availableParallelism(), 4),
-  // A worker retains memory from every screen suite that it has run.
-  workerIdleMemoryLimit: '1GB',
+  // A worker retains memory from every screen suite that it has run. Freeing a large heap also
+  // delays its exit, and after 500 ms Jest warns that the worker "failed to exit gracefully".
+  workerIdleMemoryLimit: '700MB',
   // The first screen test of a run also waits for Babel to compile React Native.
   testTimeout: 120_000,
 }
