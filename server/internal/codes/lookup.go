@@ -3,11 +3,11 @@ package codes
 import (
 	"encoding/json"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"tenths/server/internal/database"
 	"tenths/server/internal/rules"
 )
 
@@ -64,17 +64,17 @@ func LoadLookup(db *gorm.DB, firmID string, references []rules.CodeIDs) (rules.C
 
 // formatIDArray returns a PostgreSQL array literal of the selected ids that are UUIDs.
 func formatIDArray(references []rules.CodeIDs, selectID func(rules.CodeIDs) *string) string {
-	var validIDs []string
+	var validIDs []uuid.UUID
 	for _, reference := range references {
 		id := selectID(reference)
 		if id == nil {
 			continue
 		}
 		if parsedID, err := uuid.Parse(*id); err == nil {
-			validIDs = append(validIDs, parsedID.String())
+			validIDs = append(validIDs, parsedID)
 		}
 	}
-	return "{" + strings.Join(validIDs, ",") + "}"
+	return database.FormatUUIDArray(validIDs)
 }
 
 func convertRows[Row model[Code], Code any](rowsByID map[string]Row) map[string]*Code {

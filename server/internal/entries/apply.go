@@ -43,7 +43,7 @@ func (p *push) applyMutation(mutation parsedMutation) mutations.Decision {
 	entry := p.writeDraft(mutation.content, stored)
 	// The phone's time keeps the order of entries that were created offline and pushed together.
 	if stored == nil && p.isPlausibleInstant(mutation.CreatedAt) {
-		entry.CreatedAt = mutation.CreatedAt.Truncate(time.Microsecond)
+		entry.CreatedAt = mutation.CreatedAt.UTC().Truncate(time.Microsecond)
 	}
 	violations := p.lookup.ClearUnknownCodes(&entry.CodeIDs)
 	if mutation.Action == api.EntryActionRelease {

@@ -41,3 +41,10 @@ func TestAnEditDoesNotChangeTheCreationTime(t *testing.T) {
 
 	assert.Equal(t, fixtures.Now, saveWithCreatedAt(t, h, version, entry, fixtures.Now.Add(-time.Hour)))
 }
+
+func TestACreationTimeCanHaveAnOffsetThatPostgreSQLRefuses(t *testing.T) {
+	h := newHarness(t)
+	expected := fixtures.Now.Add(-time.Hour)
+
+	assert.Equal(t, expected, saveWithCreatedAt(t, h, 0, h.BuildTimeEntry(), expected.In(time.FixedZone("", 23*60*60))))
+}

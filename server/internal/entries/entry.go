@@ -12,22 +12,22 @@ import (
 
 // Entry is a row of entries: the author's content, and the state that only the server writes.
 type Entry struct {
-	UserID uuid.UUID `gorm:"primaryKey"`
-	FirmID string
+	UserID uuid.UUID `gorm:"primaryKey" json:"user_id"`
+	FirmID string    `json:"firm_id"`
 	rules.EntryContent
-	Amount *string
+	Amount *string `json:"amount"`
 
-	Version         int64
-	Status          api.EntryStatus
-	IsDeleted       bool
-	WasRejected     bool
-	RejectReason    *string
-	Violations      []api.Violation `gorm:"serializer:json"`
-	ReleaseCount    int
-	ReleaseWarnings []api.WarningType `gorm:"serializer:json"`
-	CreatedAt       time.Time
-	UpdatedAt       time.Time `gorm:"autoUpdateTime:false"`
-	ReleasedAt      *time.Time
+	Version         int64             `json:"version"`
+	Status          api.EntryStatus   `json:"status"`
+	IsDeleted       bool              `json:"is_deleted"`
+	WasRejected     bool              `json:"was_rejected"`
+	RejectReason    *string           `json:"reject_reason"`
+	Violations      []api.Violation   `gorm:"serializer:json" json:"violations"`
+	ReleaseCount    int               `json:"release_count"`
+	ReleaseWarnings []api.WarningType `gorm:"serializer:json" json:"release_warnings"`
+	CreatedAt       time.Time         `json:"created_at"`
+	UpdatedAt       time.Time         `gorm:"autoUpdateTime:false" json:"updated_at"`
+	ReleasedAt      *time.Time        `json:"released_at"`
 	// ExportBatchNumber is the batch that holds the latest release. An edit resets it.
-	ExportBatchNumber *int
+	ExportBatchNumber *int `json:"export_batch_number"`
 }

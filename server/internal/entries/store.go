@@ -6,15 +6,15 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tenths/server/api"
 	"tenths/server/internal/cursor"
+	"tenths/server/internal/database"
 )
 
 func loadEntries(tx *gorm.DB, userID uuid.UUID, ids []uuid.UUID) (map[uuid.UUID]*Entry, error) {
 	var entries []*Entry
-	if err := tx.Find(&entries, "user_id = ? AND id IN ?", userID, ids).Error; err != nil {
+	if err := tx.Find(&entries, "user_id = ? AND id = ANY (?)", userID, database.FormatUUIDArray(ids)).Error; err != nil {
 		return nil, fmt.Errorf("load entries of user %s: %w", userID, err)
 	}
 	entriesByID := make(map[uuid.UUID]*Entry, len(ids))
@@ -52,8 +52,7 @@ func upsertEntries(tx *gorm.DB, entries []*Entry) error {
 	if len(entries) == 0 {
 		return nil
 	}
-	onConflict := clause.OnConflict{Columns: []clause.Column{{Name: "user_id"}, {Name: "id"}}, UpdateAll: true}
-	if err := tx.Clauses(onConflict).Create(&entries).Error; err != nil {
+	if err := database.UpsertRows(tx, entries); err != nil {
 		return fmt.Errorf("save %d entries: %w", len(entries), err)
 	}
 	return nil

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"tenths/server/api"
+	"tenths/server/internal/database"
 	"tenths/server/internal/users"
 )
 
@@ -40,7 +41,8 @@ func BeginBatch(tx *gorm.DB, user users.User, mutationIDs []uuid.UUID) (*Batch, 
 		return nil, err
 	}
 	var storedResults []Result
-	if err := tx.Find(&storedResults, "user_id = ? AND mutation_id IN ?", user.ID, mutationIDs).Error; err != nil {
+	idArray := database.FormatUUIDArray(mutationIDs)
+	if err := tx.Find(&storedResults, "user_id = ? AND mutation_id = ANY (?)", user.ID, idArray).Error; err != nil {
 		return nil, fmt.Errorf("load mutation results of user %s: %w", user.ID, err)
 	}
 	batch := &Batch{Version: version, user: user, resultsByID: make(map[uuid.UUID]Result, len(mutationIDs))}
@@ -80,7 +82,7 @@ func (b *Batch) SaveResults(tx *gorm.DB) error {
 	if len(b.newResults) == 0 {
 		return nil
 	}
-	if err := tx.Create(&b.newResults).Error; err != nil {
+	if err := database.InsertRows(tx, b.newResults); err != nil {
 		return fmt.Errorf("save mutation results of user %s: %w", b.user.ID, err)
 	}
 	return nil

@@ -28,12 +28,12 @@ func NewConflict(reason api.ConflictReason, violations ...api.Violation) Decisio
 
 // Result is a stored decision.
 type Result struct {
-	UserID         uuid.UUID `gorm:"primaryKey"`
-	MutationID     uuid.UUID `gorm:"primaryKey"`
-	FirmID         string
-	AppliedVersion *int64
-	ConflictReason *api.ConflictReason
-	Violations     []api.Violation `gorm:"serializer:json"`
+	UserID         uuid.UUID           `gorm:"primaryKey" json:"user_id"`
+	MutationID     uuid.UUID           `gorm:"primaryKey" json:"mutation_id"`
+	FirmID         string              `json:"firm_id"`
+	AppliedVersion *int64              `json:"applied_version"`
+	ConflictReason *api.ConflictReason `json:"conflict_reason"`
+	Violations     []api.Violation     `gorm:"serializer:json" json:"violations"`
 }
 
 // TableName implements GORM's Tabler.

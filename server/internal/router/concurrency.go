@@ -13,11 +13,12 @@ import (
 )
 
 // limitConcurrency runs at most maxCount requests at a time, in order of arrival. A waiting request
-// holds only its undecoded body. A request counts from the end of its body to the start of its
-// response, so a slow network delays no other request.
+// holds only its undecoded body, and leaves the queue when its client disconnects. A request counts
+// from the end of its body to the start of its response, so a slow network delays no other request.
 func limitConcurrency(maxCount int64) gin.HandlerFunc {
 	permits := semaphore.NewWeighted(maxCount)
 	return func(c *gin.Context) {
+		// net/http detects a closed HTTP/1.1 connection only after the whole body has been read.
 		body, err := io.ReadAll(c.Request.Body)
 		if err != nil {
 			respondRequestError(c, err)

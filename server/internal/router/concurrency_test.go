@@ -3,14 +3,17 @@ package router
 import (
 	"context"
 	"io"
+	"net"
 	"net/http"
 	"net/http/httptest"
+	"strings"
 	"sync/atomic"
 	"testing"
 	"testing/synctest"
 
 	"github.com/gin-gonic/gin"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 // limitedRoute runs one request at a time, and counts those that reach its handler.
@@ -63,6 +66,44 @@ func TestARequestPastTheConcurrencyLimitWaits(t *testing.T) {
 		synctest.Wait()
 
 		assert.EqualValues(t, 2, route.startedCount.Load())
+	})
+}
+
+func TestAWaitingRequestEndsWhenItsClientDisconnects(t *testing.T) {
+	requestErrors := make(chan error, 1)
+	observeRequest := func(c *gin.Context) {
+		c.Next()
+		requestErrors <- c.Errors.Last()
+	}
+	engine := gin.New()
+	// With no permit, only the disconnection can end the wait.
+	engine.POST("/", observeRequest, limitConcurrency(0), respondOK)
+	server := httptest.NewServer(engine)
+	defer server.Close()
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodPost, server.URL, strings.NewReader("{}"))
+	require.NoError(t, err)
+	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", server.Listener.Addr().String())
+	require.NoError(t, err)
+
+	require.NoError(t, request.Write(connection))
+	require.NoError(t, connection.Close())
+
+	assert.ErrorIs(t, <-requestErrors, context.Canceled)
+}
+
+func TestACancelledRequestNeverReachesItsHandler(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		finish := make(chan struct{})
+		route := newLimitedRoute(func(*gin.Context) { <-finish })
+		route.startRequest(t.Context(), nil, httptest.NewRecorder())
+		ctx, cancel := context.WithCancel(t.Context())
+		route.startRequest(ctx, nil, httptest.NewRecorder())
+
+		cancel()
+		close(finish)
+		synctest.Wait()
+
+		assert.EqualValues(t, 1, route.startedCount.Load())
 	})
 }
 

@@ -18,11 +18,7 @@ import (
 // validateRequests checks parameters and bodies against the OpenAPI file and applies its defaults.
 // The generated strict server only decodes them.
 func validateRequests(operations operationIndex) gin.HandlerFunc {
-	options := &openapi3filter.Options{
-		AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
-		// A second, case-insensitive decode could bind properties that were not validated.
-		KeepValidatedValue: true,
-	}
+	options := &openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc}
 	options.WithCustomSchemaErrorFunc(formatSchemaError)
 	return func(c *gin.Context) {
 		if err := validateRequest(c, operations.getRoute(c), *options); err != nil {
@@ -32,7 +28,8 @@ func validateRequests(operations operationIndex) gin.HandlerFunc {
 }
 
 func validateRequest(c *gin.Context, route *routers.Route, options openapi3filter.Options) error {
-	if body := route.Operation.RequestBody; body != nil && body.Value.Content.Get(c.ContentType()) == nil {
+	body := route.Operation.RequestBody
+	if body != nil && body.Value.Content.Get(c.ContentType()) == nil {
 		return apperror.New(api.ErrorReasonUnsupportedMediaType, "Content-Type %q is not supported", c.ContentType())
 	}
 	pathParams := make(map[string]string, len(c.Params))
@@ -40,6 +37,8 @@ func validateRequest(c *gin.Context, route *routers.Route, options openapi3filte
 		pathParams[param.Key] = param.Value
 	}
 	request := c.Request
+	hasJSONBody := body != nil && c.ContentType() == gin.MIMEJSON
+	options.ExcludeRequestBody = hasJSONBody
 	if c.ContentType() == "application/octet-stream" {
 		// The validator would buffer a body that the handler streams.
 		request = c.Request.Clone(c.Request.Context())
@@ -52,6 +51,9 @@ func validateRequest(c *gin.Context, route *routers.Route, options openapi3filte
 		Route:      route,
 		Options:    &options,
 	})
+	if err == nil && hasJSONBody {
+		err = validateJSONBody(c.Request, body.Value.Content.Get(gin.MIMEJSON).Schema)
+	}
 	if err != nil {
 		return convertRequestError(err)
 	}

@@ -4,11 +4,11 @@ import "tenths/server/api"
 
 // CodeIDs are the codes that an entry or timer references.
 type CodeIDs struct {
-	ClientID       *string
-	MatterID       *string
-	TaskID         *string
-	ActivityCodeID *string
-	ExpenseCodeID  *string
+	ClientID       *string `json:"client_id"`
+	MatterID       *string `json:"matter_id"`
+	TaskID         *string `json:"task_id"`
+	ActivityCodeID *string `json:"activity_code_id"`
+	ExpenseCodeID  *string `json:"expense_code_id"`
 }
 
 // Codes are the rows that CodeIDs name. A field is nil if its id is nil or unknown.

@@ -19,23 +19,23 @@ const (
 
 // EntryContent is the part of an entry that its author writes. Fields of the other kind are zero.
 type EntryContent struct {
-	ID       uuid.UUID `gorm:"primaryKey"`
-	Kind     Kind
-	WorkDate time.Time
+	ID       uuid.UUID `gorm:"primaryKey" json:"id"`
+	Kind     Kind      `json:"kind"`
+	WorkDate time.Time `json:"work_date"`
 	CodeIDs
 	// Narrative also holds the description of an expense.
-	Narrative string
-	UDF       map[string]string `gorm:"serializer:json"`
+	Narrative string            `json:"narrative"`
+	UDF       map[string]string `gorm:"serializer:json" json:"udf"`
 
-	DurationMinutes  *int
-	UnroundedSeconds *int
-	IsBillable       bool
-	TimerID          *uuid.UUID
-	EarlierTimerIDs  []uuid.UUID `gorm:"column:earlier_timer_ids;serializer:json"`
+	DurationMinutes  *int        `json:"duration_minutes"`
+	UnroundedSeconds *int        `json:"unrounded_seconds"`
+	IsBillable       bool        `json:"is_billable"`
+	TimerID          *uuid.UUID  `json:"timer_id"`
+	EarlierTimerIDs  []uuid.UUID `gorm:"column:earlier_timer_ids;serializer:json" json:"earlier_timer_ids"`
 
-	Quantity   *string
-	UnitRate   *string
-	ReceiptIDs []uuid.UUID `gorm:"serializer:json"`
+	Quantity   *string     `json:"quantity"`
+	UnitRate   *string     `json:"unit_rate"`
+	ReceiptIDs []uuid.UUID `gorm:"serializer:json" json:"receipt_ids"`
 }
 
 // GetMinutes returns the entry's duration, or 0 if it has none.
