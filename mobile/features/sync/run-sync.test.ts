@@ -61,6 +61,19 @@ describe('pulling entries', () => {
     expect(phone.entryStore.getSnapshot()).toMatchObject([{ id: 'retained' }, { id: 'draft' }])
   })
 
+  test('keeps an unsynced edit of a released entry that is older than 13 months', async () => {
+    const { phone, mockApi } = await createMockPhone()
+    const entry = { id: 'entry-1', date: '2025-01-06' }
+    mockApi.putEntries([buildServerTimeEntry({ ...entry, status: 'released' })])
+    await phone.entryStore.saveEntry(buildEdit({ ...entry, narrative: 'Edited offline' }))
+
+    await phone.sync()
+
+    expect(phone.getEntry('entry-1').conflict?.phoneVersion).toMatchObject({
+      narrative: 'Edited offline',
+    })
+  })
+
   test("recovers the server's copy of an unreadable entry and keeps the unreadable text", async () => {
     const { phone, mockApi } = await createMockPhone()
     mockApi.putEntries([buildServerTimeEntry({ id: 'entry-1' })])

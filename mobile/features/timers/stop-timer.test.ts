@@ -1,6 +1,12 @@
 import type { UdfDef } from '@tenths/api-client'
 import type { Duration } from 'date-fns'
-import { buildClient, buildEdit, buildGuidelines, buildMatter } from '@/test/builders'
+import {
+  buildActivityCode,
+  buildClient,
+  buildEdit,
+  buildGuidelines,
+  buildMatter,
+} from '@/test/builders'
 import { openTestTimers, TEST_MATTER } from '@/test/open-test-timers'
 import type { TimerDetails } from './timer-actions'
 
@@ -89,6 +95,16 @@ describe('the draft from a stopped timer', () => {
     })
 
     expect(await recordDraft(app, { minutes: 6 })).toMatchObject({ taskId: null })
+  })
+
+  it('omits an activity code that has closed since the timer started', async () => {
+    const app = await openTestTimers({
+      codes: { activityCodes: [buildActivityCode({ open: false })] },
+    })
+
+    const draft = await recordDraft(app, { minutes: 6 }, { activityCodeId: 'activity-1' })
+
+    expect(draft).toMatchObject({ activityCodeId: null })
   })
 
   it('is non-billable on a non-billable matter', async () => {
