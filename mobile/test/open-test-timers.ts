@@ -46,7 +46,7 @@ export async function openTestTimers(options: TestTimerOptions = {}) {
       getFirmSettings: () => buildFirmSettings(options.firm),
       getPreferences: () => buildPreferences(options.preferences),
       clock: getNow,
-      generateId: randomUUID,
+      createId: randomUUID,
     })
     return { actions, timerStore, entryStore, codeStore }
   }

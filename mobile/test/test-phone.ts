@@ -93,7 +93,7 @@ export async function createTestPhone(options: TestPhoneOptions): Promise<TestPh
         getFirmSettings: buildFirmSettings,
         getPreferences: stores.preferenceStore.getSnapshot,
         clock,
-        generateId: createId,
+        createId,
       }),
     }
   }

@@ -72,7 +72,7 @@ export async function openAccount(
     getFirmSettings: () => requireSettings(settingsStore.getSnapshot()).firm,
     getPreferences: preferenceStore.getSnapshot,
     clock,
-    generateId: createId,
+    createId,
   })
   const receiptUploader = createReceiptUploader({
     api,

@@ -1,6 +1,6 @@
 import { ApiUnreachableError, isRefusal, type EntryInput } from '@tenths/api-client'
 import { createBackoff, type Scheduler } from '@/features/sync/backoff'
-import { createTaskQueue } from '@/lib/task-queue'
+import { createCoalescingRunner } from '@/lib/coalescing-runner'
 import { isPending } from './receipt-status'
 import { uploadReceipts, type UploadContext } from './upload-receipts'
 
@@ -24,33 +24,28 @@ export function createReceiptUploader(options: ReceiptUploaderOptions): ReceiptU
   const disposal = new AbortController()
   const context = { ...options, api: options.api.bindSignal(disposal.signal) }
   const backoff = createBackoff(options.schedule)
-  const enqueueTask = createTaskQueue()
-  let waitingRun: Promise<void> | undefined
+  const runner = createCoalescingRunner(performRun, disposal.signal)
 
-  function requestUpload(): Promise<void> {
-    waitingRun ??= enqueueTask(async () => {
-      waitingRun = undefined
-      if (!disposal.signal.aborted) await uploadReceipts(context).then(backoff.reset, handleFailure)
-    })
-    return waitingRun
+  function performRun(): Promise<void> {
+    return uploadReceipts(context).then(backoff.reset, handleFailure)
   }
 
   function handleFailure(error: unknown): void {
     // After a refused session or licence, the next successful sync starts the next run.
     if (disposal.signal.aborted || isRefusal(error)) return
     if (!(error instanceof ApiUnreachableError)) reportError(error)
-    backoff.scheduleRetry(requestUpload)
+    backoff.scheduleRetry(runner.requestRun)
   }
 
   return {
-    requestUpload,
+    requestUpload: runner.requestRun,
     hasPendingReceipts: (entry) =>
       entry.kind === 'expense' &&
       entry.receiptIds.some((id) => isPending(receiptStore.getSnapshot().get(id))),
     dispose() {
       disposal.abort()
       backoff.reset()
-      return enqueueTask(() => Promise.resolve())
+      return runner.waitForRuns()
     },
   }
 }

@@ -12,7 +12,7 @@ const checkpointSchema = z.object({
   isLicenceLapsed: z.boolean(),
 })
 
-/** What the sync engine remembers between launches. */
+/** The sync engine's persistent state. */
 export type CheckpointStore = ValueStore<z.infer<typeof checkpointSchema>>
 
 export function openCheckpointStore(storage: KeyValueStorage): Promise<CheckpointStore> {

@@ -84,11 +84,11 @@ export function advanceBaseVersion(
 }
 
 export function hasSameContent(left: EntryInput, right: EntryInput): boolean {
-  return isDeepEqual(normaliseContent(left), normaliseContent(right))
+  return isDeepEqual(normalizeContent(left), normalizeContent(right))
 }
 
 /** The server omits an empty list and reformats decimals, so `12.50` has to equal `12.5`. */
-function normaliseContent(entry: EntryInput): object {
+function normalizeContent(entry: EntryInput): object {
   const input = extractEntryInput(entry)
   if (input.kind === 'time') return { ...input, earlierTimerIds: input.earlierTimerIds ?? [] }
   return { ...input, quantity: Number(input.quantity), unitRate: Number(input.unitRate) }

@@ -73,31 +73,13 @@ test('releasing a batch notifies subscribers once', async () => {
   expect(listener).toHaveBeenCalledTimes(1)
 })
 
-test('createEntryIfAbsent does not bring back a deleted entry', async () => {
+test('createEntryIfAbsent does not restore a deleted entry', async () => {
   const { entryStore, draft } = await openStoreWithDraft()
   await entryStore.deleteEntry(draft)
 
   await entryStore.createEntryIfAbsent(buildEdit({ id: 'entry-1' }))
 
   expect(entryStore.getSnapshot()).toEqual([])
-})
-
-test('an entry is listed only under its latest date', async () => {
-  const { entryStore } = await openStoreWithDraft()
-
-  await entryStore.saveEntry(buildEdit({ id: 'entry-1', date: '2027-01-21' }))
-
-  expect(entryStore.getEntriesByDate('2027-01-22')).toEqual([])
-  expect(entryStore.getEntriesByDate('2027-01-21')).toMatchObject([{ id: 'entry-1' }])
-})
-
-test("a date's list keeps its identity when another date changes", async () => {
-  const { entryStore } = await openStoreWithDraft()
-  const entries = entryStore.getEntriesByDate('2027-01-22')
-
-  await entryStore.saveEntry(buildEdit({ date: '2027-01-21' }))
-
-  expect(entryStore.getEntriesByDate('2027-01-22')).toBe(entries)
 })
 
 test('a timer counts as stopped while a deleted entry refers to it', async () => {

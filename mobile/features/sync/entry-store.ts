@@ -1,5 +1,6 @@
 import type { CodeLabels, EntryAction, EntryInput, WarningType } from '@tenths/api-client'
 import type { Clock } from '@/lib/clock'
+import { memoizeByIdentity } from '@/lib/memoize'
 import { deriveObservable, type Observable } from '@/lib/observable'
 import {
   advanceBaseVersion,
@@ -10,7 +11,6 @@ import {
 import { settleRedundantConflict } from './entry-results'
 import { inheritEarlierTimers, listTimerIds } from './entry-timers'
 import { deriveLocalEntry, type LocalEntry } from './local-entry'
-import { memoizeByIdentity } from './memoize'
 import type { RecordStore, RecordUpdater } from './record-store'
 import { resolveConflict, type ConflictChoice } from './resolve-conflict'
 import { getSplitIndexKey, listSplitDraftIds } from './split-drafts'
@@ -33,10 +33,6 @@ export interface EntryEdit {
  */
 export interface EntryStore extends Observable<readonly LocalEntry[]> {
   getEntry: (id: string) => LocalEntry | undefined
-  /** Returns the same array until an entry of `date` changes. */
-  getEntriesByDate: (date: string) => readonly LocalEntry[]
-  /** Returns whether an entry or tombstone has `timerId` as its id or its timer. */
-  hasEntryForTimer: (timerId: string) => boolean
   /** Returns the drafts that are not sent until the server accepts the split of entry `id`. */
   listSplitDraftIds: (id: string) => string[]
   /** Returns the content of every save and release that the server has not applied. */
@@ -63,10 +59,7 @@ interface EntryStoreOptions {
 
 export function getEntryIndexKeys(record: EntryRecord): string[] {
   const { serverRow, localChange } = record
-  const shownEntry =
-    serverRow?.status === 'released' ? serverRow : (localChange?.entry ?? serverRow)
   const indexKeys = localChange ? [UNSYNCED_INDEX_KEY] : []
-  if (shownEntry) indexKeys.push(`date/${shownEntry.date}`)
   for (const timerId of [serverRow, localChange?.entry].flatMap(listTimerIds)) {
     indexKeys.push(`timer/${timerId}`)
   }
@@ -84,9 +77,13 @@ export function findRecordForTimer(
 export function createEntryStore(options: EntryStoreOptions): EntryStore {
   const { records, clock, createId, onEdit } = options
   const getLocalEntry = memoizeByIdentity(deriveLocalEntry)
-  const getLocalEntries = memoizeByIdentity((list: readonly EntryRecord[]) =>
-    list.map(getLocalEntry).filter((entry) => entry !== undefined),
-  )
+
+  function listEntries(): LocalEntry[] {
+    return records
+      .listRecords()
+      .map(getLocalEntry)
+      .filter((entry) => entry !== undefined)
+  }
 
   function applyEdit(
     record: EntryRecord | undefined,
@@ -122,13 +119,11 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
   }
 
   return {
-    ...deriveObservable([records.revision], () => getLocalEntries(records.listRecords())),
+    ...deriveObservable([records.revision], listEntries),
     getEntry(id) {
       const record = records.getRecord(id)
       return record && getLocalEntry(record)
     },
-    getEntriesByDate: (date) => getLocalEntries(records.findRecords(`date/${date}`)),
-    hasEntryForTimer: (timerId) => findRecordForTimer(records, timerId) !== undefined,
     listSplitDraftIds: (id) => listSplitDraftIds(records, id),
     listUnsyncedInputs: () =>
       records

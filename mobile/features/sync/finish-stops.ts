@@ -6,7 +6,6 @@ import {
   appendAdditionalTime,
   applyTimerEdit,
   deriveActiveTimer,
-  type AdditionalTime,
   type LocalTimer,
   type TimerRecord,
 } from './timer-record'
@@ -42,68 +41,16 @@ export async function finishStops(context: StopContext): Promise<void> {
   await timerRecords.updateRecords(timerRecords.listRecords().map(({ id }) => [id, finishStop]))
 }
 
-/** Moves each timer's additional time to an entry in conflict, where the user accepts or drops it. */
-export async function offerAdditionalTime(context: SyncContext): Promise<void> {
-  const { timerRecords, entryRecords } = context
-  for (const { id, additionalTimes } of timerRecords.listRecords()) {
-    if (!additionalTimes) continue
-    await entryRecords.updateRecords(
-      additionalTimes.map((time) => [
-        time.entryId,
-        (record) => record ?? createOfferRecord(time, context),
-      ]),
-    )
-    await timerRecords.updateRecord(id, (record) =>
-      record?.serverRow || record?.localChange
-        ? { ...record, additionalTimes: undefined }
-        : undefined,
-    )
-  }
-}
-
 function isLastWrittenHere({ localChange, serverRow, ownVersions }: EntryRecord): boolean {
   return localChange !== undefined || ownVersions?.last === serverRow?.version
 }
 
-/** The entry does not say when Stop was tapped, so the timer's last action stands in for that. */
+/** An entry does not store the time of Stop, so the result has the timer's `updatedAt`. */
 function inferStop(timer: LocalTimer, { serverRow, localChange }: EntryRecord): TimerStop {
   const entry = localChange?.entry ?? serverRow
   const recordedSeconds = entry?.kind === 'time' ? entry.unroundedSeconds : null
   return {
     accumulatedSeconds: recordedSeconds ?? timer.accumulatedSeconds,
     updatedAt: timer.updatedAt,
-  }
-}
-
-function createOfferRecord(
-  { entryId, seconds, timer }: AdditionalTime,
-  { clock, createId }: SyncContext,
-): EntryRecord {
-  return {
-    id: entryId,
-    conflictReason: 'additional_time',
-    localChange: {
-      mutationId: createId(),
-      action: 'save',
-      baseVersion: 0,
-      labels: timer.labels,
-      createdAt: clock().toISOString(),
-      entry: {
-        kind: 'time',
-        id: entryId,
-        date: timer.date,
-        clientId: timer.clientId,
-        matterId: timer.matterId,
-        taskId: timer.taskId,
-        activityCodeId: timer.activityCodeId,
-        udf: {},
-        // Left empty so that no total includes the time before the user accepts it.
-        durationMinutes: null,
-        unroundedSeconds: seconds,
-        billable: true,
-        narrative: timer.note,
-        timerId: null,
-      },
-    },
   }
 }

@@ -1,15 +1,14 @@
+import type { Services, WebSocketConnection } from '@/services/services'
 import { createBackoff, type Scheduler } from './backoff'
 
 const TOKEN_REFUSED_CLOSE_CODE = 4401
-
-export type LiveSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'close'>
 
 export interface LiveUpdatesOptions {
   baseUrl: string
   token: string
   /** Called when the server may have changes. A message carries no data; the caller syncs. */
   onChange: () => void
-  createSocket?: (url: string, protocols: string[]) => LiveSocket
+  createSocket: Services['createWebSocket']
   schedule?: Scheduler
 }
 
@@ -18,15 +17,15 @@ export function connectLiveUpdates({
   baseUrl,
   token,
   onChange,
-  createSocket = (url, protocols) => new WebSocket(url, protocols),
+  createSocket,
   schedule,
 }: LiveUpdatesOptions): () => void {
   const url = `${baseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/events`
   const backoff = createBackoff(schedule)
-  let socket: LiveSocket
+  let socket: WebSocketConnection
 
   function openSocket(): void {
-    // The token travels as a subprotocol because proxies log URLs.
+    // The token is sent as a subprotocol because proxies log URLs.
     socket = createSocket(url, ['tenths', `bearer.${token}`])
     socket.onopen = () => {
       backoff.reset()

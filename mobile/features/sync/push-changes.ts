@@ -45,7 +45,7 @@ export async function pushChanges<Stored extends AnyRecord, Result extends Mutat
     } catch (error) {
       if (!isRefusal(error, 'invalid_request', 'too_large')) throw error
       // The refusal does not say which mutation caused it.
-      if (batch.length > 1) return sendSingly(ids)
+      if (batch.length > 1) return sendEachMutation(ids)
       results = batch.map(({ mutation }) => createUnstorableResult(mutation.mutationId))
     }
 
@@ -60,7 +60,7 @@ export async function pushChanges<Stored extends AnyRecord, Result extends Mutat
     await records.updateRecords(updates)
   }
 
-  async function sendSingly(ids: string[]): Promise<void> {
+  async function sendEachMutation(ids: string[]): Promise<void> {
     for (const id of ids) await sendBatch([id])
   }
 

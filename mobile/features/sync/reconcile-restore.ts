@@ -44,7 +44,7 @@ export function reconcileEntry(
   return settleRedundantConflict(conflictRecord, createId)
 }
 
-/** A timer that differs is resent with no base version, so the later action stands. */
+/** A timer that differs is resent with no base version, so the later action wins. */
 export function reconcileTimer(
   record: TimerRecord | undefined,
   restoredRow: Timer | undefined,

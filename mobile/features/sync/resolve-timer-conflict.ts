@@ -12,7 +12,7 @@ import {
 
 /**
  * Returns `record` after the server refused `change` because it has the newer `serverRow`. A stop
- * stands, and otherwise the later action does. Time that only the other recorded is offered.
+ * wins, and otherwise the later action does. Time that only the loser recorded is offered.
  */
 export function resolveTimerConflict(
   record: TimerRecord,

@@ -2,7 +2,7 @@ import type { ApiClient, EntryInput } from '@tenths/api-client'
 import type { Clock } from '@/lib/clock'
 import type { SyncInternals } from './sync-stores'
 
-/** What each step of one sync run works with. */
+/** The dependencies that the steps of one sync run share. */
 export interface SyncContext extends SyncInternals {
   api: ApiClient
   clock: Clock

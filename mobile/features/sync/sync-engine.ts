@@ -1,6 +1,6 @@
 import { ApiUnreachableError, isRefusal } from '@tenths/api-client'
+import { createCoalescingRunner } from '@/lib/coalescing-runner'
 import { createObservable, type Observable } from '@/lib/observable'
-import { createTaskQueue } from '@/lib/task-queue'
 import { createBackoff, type Scheduler } from './backoff'
 import { runSync, type SyncRunOptions } from './run-sync'
 import { deriveSyncStatus, type RunStatus, type SyncStatus } from './sync-status'
@@ -31,18 +31,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const runOptions = { ...options, api: options.api.bindSignal(disposal.signal) }
   const runStatus = createObservable(IDLE_STATUS)
   const backoff = createBackoff(options.schedule)
-  const enqueueTask = createTaskQueue()
-  let waitingRun: Promise<void> | undefined
+  const runner = createCoalescingRunner(performRun, disposal.signal)
   let isFirstRun = true
-
-  function requestSync(): Promise<void> {
-    // Requests that arrive during a run share one follow-up run.
-    waitingRun ??= enqueueTask(async () => {
-      waitingRun = undefined
-      if (!disposal.signal.aborted) await performRun()
-    })
-    return waitingRun
-  }
 
   async function performRun(): Promise<void> {
     runStatus.setSnapshot({ ...runStatus.getSnapshot(), isSyncing: true })
@@ -64,17 +54,17 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       !isOffline && !isRefusal(error, 'unauthorized', 'licence', 'sync_epoch_changed')
 
     if (hasFailed && !previous.hasFailed) options.reportError(error)
-    if (!needsSignIn) backoff.scheduleRetry(requestSync)
+    if (!needsSignIn) backoff.scheduleRetry(runner.requestRun)
     runStatus.setSnapshot({ isSyncing: false, isOffline, needsSignIn, hasFailed })
   }
 
   return {
     status: deriveSyncStatus(options.stores, runStatus),
-    requestSync,
+    requestSync: runner.requestRun,
     dispose() {
       disposal.abort()
       backoff.reset()
-      return enqueueTask(() => Promise.resolve())
+      return runner.waitForRuns()
     },
   }
 }

@@ -1,6 +1,7 @@
 import type { TimerMutation, TimerSyncResults } from '@tenths/api-client'
 import { deductAcceptedTime } from './accepted-time'
-import { finishStops, offerAdditionalTime } from './finish-stops'
+import { finishStops } from './finish-stops'
+import { offerAdditionalTime } from './offer-additional-time'
 import { pushChanges } from './push-changes'
 import type { SyncContext } from './sync-context'
 import { applyPulledTimer, applyTimerResult } from './timer-results'

@@ -1,10 +1,10 @@
 import isDeepEqual from 'fast-deep-equal'
 import type { Clock } from '@/lib/clock'
+import { memoizeByIdentity } from '@/lib/memoize'
 import { deriveObservable, type Observable } from '@/lib/observable'
 import type { EntryRecord } from './entry-record'
 import { findRecordForTimer } from './entry-store'
 import { finishStops } from './finish-stops'
-import { memoizeByIdentity } from './memoize'
 import type { RecordStore } from './record-store'
 import {
   applyTimerEdit,

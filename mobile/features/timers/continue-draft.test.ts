@@ -75,7 +75,7 @@ describe('continuing a draft', () => {
     expect(relaunchedApp.entryStore.getSnapshot()).toMatchObject([{ unroundedSeconds: 300 }])
   })
 
-  it('does not revive a timer whose Stop was interrupted when its draft is continued again', async () => {
+  it('does not reactivate a timer whose Stop was interrupted when its draft is continued again', async () => {
     const { actions, timerStore, draft, timerId } = await continueDraft()
     jest.spyOn(timerStore, 'saveTimer').mockRejectedValueOnce(new Error('process killed'))
     await expect(actions.stopTimer(timerId)).rejects.toThrow('process killed')

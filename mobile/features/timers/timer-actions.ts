@@ -30,7 +30,7 @@ export interface TimerDependencies {
   getFirmSettings: () => FirmSettings
   getPreferences: () => Preferences
   clock: Clock
-  generateId: () => string
+  createId: () => string
 }
 
 /** An action on a timer that is already stopped does nothing. A start resolves to the timer's id. */
@@ -61,7 +61,7 @@ function copyEntryCodes(entry: LocalEntry): TimerDetails {
 }
 
 export function createTimerActions(dependencies: TimerDependencies): TimerActions {
-  const { timerStore, entryStore, codeStore, clock, generateId } = dependencies
+  const { timerStore, entryStore, codeStore, clock, createId } = dependencies
   const enqueueTask = createTaskQueue()
 
   /** Runs actions in call order. Each gets the instant of its call, however long it waits. */
@@ -81,7 +81,7 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
   }
 
   /** Pauses the others first, so that a kill between the writes cannot leave two running. */
-  async function runExclusively(timer: LocalTimer, now: Date): Promise<void> {
+  async function runTimerExclusively(timer: LocalTimer, now: Date): Promise<void> {
     for (const otherTimer of timerStore.getSnapshot()) {
       if (otherTimer.state === 'running' && otherTimer.id !== timer.id) {
         await timerStore.saveTimer(toPausedTimer(otherTimer, now))
@@ -90,15 +90,15 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
     if (timer.state !== 'running') await timerStore.saveTimer(toRunningTimer(timer, now))
   }
 
-  function resumeOrStart(
+  function resumeOrStartTimer(
     details: TimerDetails,
     isReusable?: (timer: LocalTimer, newTimer: LocalTimer) => boolean,
   ): Promise<string> {
     return enqueueAction(async (now) => {
-      const newTimer = { ...buildUnstartedTimer(generateId(), now), ...details }
+      const newTimer = { ...buildUnstartedTimer(createId(), now), ...details }
       const timers = sortTimers(timerStore.getSnapshot())
       const timer = timers.find((candidate) => isReusable?.(candidate, newTimer)) ?? newTimer
-      await runExclusively(timer, now)
+      await runTimerExclusively(timer, now)
       return timer.id
     })
   }
@@ -139,19 +139,19 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
       enqueueAction(async (now) => {
         if (!timerStore.getTimer(id)) await timerStore.saveTimer(buildUnstartedTimer(id, now))
       }),
-    startTimer: (details = {}) => resumeOrStart(details),
+    startTimer: (details = {}) => resumeOrStartTimer(details),
     switchToMatter: ({ clientId, matterId, labels }) =>
-      resumeOrStart({ clientId, matterId, labels }, (timer, newTimer) => {
+      resumeOrStartTimer({ clientId, matterId, labels }, (timer, newTimer) => {
         const destination = findContinuedDraft(timer) ?? timer
         return destination.matterId === matterId && destination.date === newTimer.date
       }),
     startTimerFromEntry: (entry) =>
-      resumeOrStart({
+      resumeOrStartTimer({
         ...copyEntryCodes(entry),
         note: entry.kind === 'time' ? entry.narrative : '',
       }),
     continueDraft: (draft) =>
-      resumeOrStart(
+      resumeOrStartTimer(
         { ...copyEntryCodes(draft), continuedEntryId: draft.id },
         (timer) => timer.continuedEntryId === draft.id,
       ),
@@ -159,7 +159,7 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
     resumeTimer: (id) =>
       enqueueAction(async (now) => {
         const timer = timerStore.getTimer(id)
-        if (timer) await runExclusively(timer, now)
+        if (timer) await runTimerExclusively(timer, now)
       }),
     updateTimer: (id, details) =>
       changeTimer(id, (timer, now) => ({ ...timer, ...details, updatedAt: now.toISOString() })),

@@ -1,26 +1,20 @@
 import { millisecondsInSecond } from 'date-fns/constants'
 import { useEffect, useState } from 'react'
-import { useEntry, useFirmSettings } from '@/features/account/account-hooks'
+import { useFirmSettings } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
 import { roundTimerSeconds } from '@/features/rules/hours'
 import { getUnroundedSeconds } from '@/features/rules/round-entry'
-import type { LocalTimeEntry } from '@/features/sync/local-entry'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { useServices } from '@/services/services-context'
 import { calculateElapsedSeconds } from './elapsed-time'
-import { getContinuableDraft } from './timer-entry'
 import { hasStarted } from './timer-transitions'
+import { useContinuedDraft } from './use-continued-draft'
 
 export interface TimerReading {
   elapsedSeconds: number
   /** The duration of the draft that Stop would produce now. */
   billedMinutes: number
   includesDraft: boolean
-}
-
-export function useContinuedDraft(timer: LocalTimer | undefined): LocalTimeEntry | undefined {
-  const entry = useEntry(timer?.continuedEntryId ?? undefined)
-  return timer && getContinuableDraft(timer, entry)
 }
 
 function useElapsedSeconds(timer: LocalTimer): number {

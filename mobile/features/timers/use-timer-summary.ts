@@ -4,13 +4,13 @@ import type { LocalTimer } from '@/features/sync/timer-store'
 import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
 import { hasStarted } from './timer-transitions'
-import { useContinuedDraft } from './use-timer-reading'
+import { useContinuedDraft } from './use-continued-draft'
 
 interface TimerSummary {
   name: string
   /** The client and the full matter number. */
   codeDetail: string
-  /** Where the time goes, if not to a new entry of today. */
+  /** The entry that Stop writes, unless that is a new draft dated today. */
   destination: string | undefined
 }
 

@@ -37,6 +37,7 @@ async function createListeningPhone(baseUrl = getServer().baseUrl) {
   disconnect = connectLiveUpdates({
     baseUrl,
     token: account.token,
+    createSocket: (url, protocols) => new globalThis.WebSocket(url, protocols),
     onChange: async () => events.emit('synced', await phone.sync()),
   })
   await once(events, 'synced')

@@ -30,7 +30,7 @@ describe('a one-hour draft to which A adds a shared timer of 30 minutes, then an
     return context
   }
 
-  test("holds back offline B's new entry for the earlier timer", async () => {
+  test("blocks offline B's new entry for the earlier timer", async () => {
     const { account, phoneB, syncBoth, timerId } = await stopAsNewEntryOnB()
 
     await syncBoth()
@@ -39,7 +39,7 @@ describe('a one-hour draft to which A adds a shared timer of 30 minutes, then an
     expect(phoneB.getEntry(timerId).conflict?.kind).toBe('timer_already_recorded')
   })
 
-  test("is held back as a new draft if B's entry for the earlier timer syncs first", async () => {
+  test("is blocked as a new draft if B's entry for the earlier timer syncs first", async () => {
     const { account, phoneA, phoneB, draftId } = await stopAsNewEntryOnB()
     await phoneB.sync()
     await phoneA.sync()
@@ -87,7 +87,7 @@ describe("B's synced hour, which A replaces and accepts as a draft", () => {
     expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 600 }])
   })
 
-  test("holds back the entry of offline B's stop", async () => {
+  test("blocks the entry of offline B's stop", async () => {
     const { account, phoneB, syncBoth, id } = await acceptHourOnA()
     await phoneB.timerActions.stopTimer(id)
 
@@ -145,7 +145,7 @@ describe('a timer that A stops at 10:10, offline B pauses at 10:30 and offline C
   })
 })
 
-test("offline C's stop is held back if it covers a period that B paused and accepted", async () => {
+test("offline C's stop is blocked if it covers a period that B paused and accepted", async () => {
   const { account, phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
   const id = await phoneA.timerActions.startTimer()
   await syncBoth()

@@ -20,7 +20,7 @@ test('a timer started later on an offline phone pauses the earlier one at that i
   }
 })
 
-test('of two actions on one timer, the later stands whichever syncs first', async () => {
+test('of two actions on one timer, the later wins whichever syncs first', async () => {
   const { phoneA, phoneB, setTime, syncBoth, id } = await createPausedTimer(getServer())
   setTime('10:30')
   await phoneB.timerActions.updateTimer(id, { note: 'Earlier' })

@@ -1,7 +1,7 @@
 import { buildSearchText, tokenizeQuery } from '@/features/codes/search/tokenize'
 import { getEntryText } from '@/features/rules/entry-text'
 import type { LocalEntry } from '@/features/sync/local-entry'
-import { memoizeByIdentity } from '@/features/sync/memoize'
+import { memoizeByIdentity } from '@/lib/memoize'
 
 /** The store replaces an entry's object when it changes, so each version is normalised once. */
 const getSearchText = memoizeByIdentity((entry: LocalEntry) =>

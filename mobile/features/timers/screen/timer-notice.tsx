@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { formatHours } from '@/features/rules/hours'
 import type { LocalTimer } from '@/features/sync/timer-store'
+import { useContinuedDraft } from '@/features/timers/use-continued-draft'
 import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
 import { hasStarted } from '../timer-transitions'
-import { useContinuedDraft } from '../use-timer-reading'
 
 interface TimerNoticeProps {
   timer: LocalTimer

@@ -40,7 +40,7 @@ export function useTimerEditor(timerId: string, isNew: boolean): TimerEditor {
   const codes = useCodes()
   const { abbreviations } = usePreferences()
   const storedTimer = useTimers().find(({ id }) => id === timerId)
-  // A new timer is stored on its first change, so opening the screen leaves nothing behind.
+  // A new timer is stored on its first change, so opening the screen writes nothing.
   const [newTimer, setNewTimer] = useState(() =>
     isNew ? buildUnstartedTimer(timerId, clock()) : undefined,
   )

@@ -26,7 +26,7 @@ export function checkReleasedEntries({ releasedRows }: World, rows: EntryRow[]):
 }
 
 /** A phone that conflicts with itself invites the user to record the same time again. */
-export function checkConflictsAreReal({ devices, ledger }: World): void {
+export function checkNoSpuriousConflicts({ devices, ledger }: World): void {
   const falseConflicts = devices
     .flatMap(({ phone }) => phone.entryStore.getSnapshot())
     .filter(({ conflict }) => conflict && !isTimerConflict(conflict))
@@ -34,7 +34,7 @@ export function checkConflictsAreReal({ devices, ledger }: World): void {
   expectNone('conflicts on entries that only one phone wrote', falseConflicts)
 }
 
-export function checkNothingIsLost({ devices, ledger }: World, rows: EntryRow[]): void {
+export function checkNoDataLoss({ devices, ledger }: World, rows: EntryRow[]): void {
   const conflictFingerprints = devices
     .flatMap(({ phone }) => phone.entryStore.getSnapshot())
     .flatMap((entry) =>
@@ -78,7 +78,7 @@ export function checkNothingIsLost({ devices, ledger }: World, rows: EntryRow[])
 }
 
 /** A version exists once, plus once for each conflict in which the user asked for a new draft. */
-export function checkNothingIsDoubled({ ledger }: World, rows: EntryRow[]): void {
+export function checkNoDuplicates({ ledger }: World, rows: EntryRow[]): void {
   const duplicates = rows.filter((row) => {
     const history = ledger.versions.get(getFingerprint(row))
     const matches = rows.filter((other) => getFingerprint(other) === getFingerprint(row))

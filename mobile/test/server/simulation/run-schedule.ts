@@ -1,9 +1,9 @@
 import { addMinutes } from 'date-fns/addMinutes'
 import type { GoServer } from '../support/go-server'
 import {
-  checkConflictsAreReal,
-  checkNothingIsDoubled,
-  checkNothingIsLost,
+  checkNoSpuriousConflicts,
+  checkNoDuplicates,
+  checkNoDataLoss,
   checkPhonesEqualServer,
   checkReleasedEntries,
   checkTimers,
@@ -27,7 +27,7 @@ export async function runSchedule(server: GoServer, schedule: Schedule): Promise
       await recordRunningPeriods(world)
       await performStep(world, getDevice(world, phoneIndex), step)
       if (step.type !== 'act') checkReleasedEntries(world, await world.account.listEntryRows())
-      checkConflictsAreReal(world)
+      checkNoSpuriousConflicts(world)
     }
   }
 
@@ -85,9 +85,9 @@ async function resolveConflicts(
 async function checkServer(world: World): Promise<void> {
   const rows = await world.account.listEntryRows()
   checkReleasedEntries(world, rows)
-  checkConflictsAreReal(world)
-  checkNothingIsLost(world, rows)
-  checkNothingIsDoubled(world, rows)
+  checkNoSpuriousConflicts(world)
+  checkNoDataLoss(world, rows)
+  checkNoDuplicates(world, rows)
   checkTimerSeconds(world, rows)
   checkTimers(world, await world.account.listTimerRows())
 }
