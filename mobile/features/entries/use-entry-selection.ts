@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useState } from 'react'
 import { BackHandler, Platform } from 'react-native'
-import { useEntries, useIsReadOnly } from '@/features/account/account-hooks'
+import { useIsReadOnly, useOpenEntries } from '@/features/account/account-hooks'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import { useServices } from '@/services/services-context'
 
@@ -17,7 +17,7 @@ export interface EntrySelection {
 /** A selection survives a change of filter, and drops an entry that stops being an editable draft. */
 export function useEntrySelection(): EntrySelection {
   const { haptics } = useServices()
-  const entries = useEntries()
+  const entries = useOpenEntries()
   const isReadOnly = useIsReadOnly()
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string> | null>(null)
 

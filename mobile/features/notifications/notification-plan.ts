@@ -31,6 +31,10 @@ export function planNotifications(input: NotificationPlanInput): PlannedNotifica
   )
 }
 
+export function listReminderDates(today: WorkDate): WorkDate[] {
+  return listWorkDates({ from: today, to: addDaysToWorkDate(today, REMINDER_DAY_COUNT - 1) })
+}
+
 function planTimerNotifications({ timerStartedAt }: NotificationPlanInput): PlannedNotification[] {
   if (!timerStartedAt) return []
   return [
@@ -43,8 +47,7 @@ function planEveningReminders(input: NotificationPlanInput): PlannedNotification
   const { now, eveningReminderTime, minutesByDate, schedule } = input
   if (!eveningReminderTime) return []
 
-  const today = toWorkDate(now)
-  return listWorkDates({ from: today, to: addDaysToWorkDate(today, REMINDER_DAY_COUNT - 1) })
+  return listReminderDates(toWorkDate(now))
     .map((date) => ({ date, recordedMinutes: minutesByDate.get(date) ?? 0 }))
     .filter(({ date, recordedMinutes }) => isDayShort(date, recordedMinutes, schedule))
     .map(({ date, recordedMinutes }) => ({

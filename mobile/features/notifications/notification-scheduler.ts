@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
-  useEntries,
+  useEntryQuery,
   useFirmSettings,
   useIsReadOnly,
   usePreferences,
@@ -12,7 +12,7 @@ import { sumMinutesByDate } from '@/features/entries/entry-totals'
 import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
 import { useServices } from '@/services/services-context'
-import { planNotifications } from './notification-plan'
+import { listReminderDates, planNotifications } from './notification-plan'
 import { buildNotification } from './notification-text'
 import { createNotificationUpdater } from './notification-updater'
 import { useNotificationPermission } from './use-notification-permission'
@@ -25,7 +25,9 @@ export function NotificationScheduler(): null {
   const { permission, requestPermission } = useNotificationPermission()
   const [updateNotifications] = useState(() => createNotificationUpdater(notifications))
   const today = useToday()
-  const entries = useEntries()
+  const entries = useEntryQuery(
+    useCallback((queries) => queries.listEntriesOnDates(listReminderDates(today)), [today]),
+  )
   const firm = useFirmSettings()
   const preferences = usePreferences()
   const isReadOnly = useIsReadOnly()
@@ -44,7 +46,7 @@ export function NotificationScheduler(): null {
       now: clock(),
       timerStartedAt: timerStartedAt ? new Date(timerStartedAt) : null,
       eveningReminderTime: isReadOnly ? null : preferences.eveningReminderTime,
-      minutesByDate: sumMinutesByDate(entries.filter(({ date }) => date >= today)),
+      minutesByDate: sumMinutesByDate(entries),
       schedule: createWorkSchedule(firm, preferences),
     })
     updateNotifications(plan.map((planned) => buildNotification(planned, t, formatTime))).catch(

@@ -9,7 +9,7 @@ import { listUnsentReceipts } from './unsent-receipts'
 export function useUnsentReceipts(): ReceiptStatus[] {
   const account = useAccount()
   const statuses = useMemo(() => {
-    const sources = [account.entryStore, account.receiptStore]
+    const sources = [account.entryStore.revision, account.receiptStore]
     return deriveObservable(sources, () => listUnsentReceipts(account), isDeepEqual)
   }, [account])
   return useObservable(statuses)

@@ -1,7 +1,6 @@
 import type { CodeLabels, EntryAction, EntryInput, WarningType } from '@tenths/api-client'
 import type { Clock } from '@/lib/clock'
-import { memoizeByIdentity } from '@/lib/memoize'
-import { deriveObservable, type Observable } from '@/lib/observable'
+import { createEntryQueries, getQueryIndexKeys, type EntryQueries } from './entry-queries'
 import {
   advanceBaseVersion,
   extractEntryInput,
@@ -10,7 +9,7 @@ import {
 } from './entry-record'
 import { settleRedundantConflict } from './entry-results'
 import { inheritEarlierTimers, listTimerIds } from './entry-timers'
-import { deriveLocalEntry, type LocalEntry } from './local-entry'
+import type { LocalEntry } from './local-entry'
 import type { RecordStore, RecordUpdater } from './record-store'
 import { resolveConflict, type ConflictChoice } from './resolve-conflict'
 import { getSplitIndexKey, listSplitDraftIds } from './split-drafts'
@@ -31,8 +30,7 @@ export interface EntryEdit {
  * The user's entries, in no particular order. A write resolves once it is stored on the phone. It
  * rejects if storage fails or the entry is queued for release. It checks no business rule.
  */
-export interface EntryStore extends Observable<readonly LocalEntry[]> {
-  getEntry: (id: string) => LocalEntry | undefined
+export interface EntryStore extends EntryQueries {
   /** Returns the drafts that are not sent until the server accepts the split of entry `id`. */
   listSplitDraftIds: (id: string) => string[]
   /** Returns the content of every save and release that the server has not applied. */
@@ -59,7 +57,8 @@ interface EntryStoreOptions {
 
 export function getEntryIndexKeys(record: EntryRecord): string[] {
   const { serverRow, localChange } = record
-  const indexKeys = localChange ? [UNSYNCED_INDEX_KEY] : []
+  const indexKeys = getQueryIndexKeys(record)
+  if (localChange) indexKeys.push(UNSYNCED_INDEX_KEY)
   for (const timerId of [serverRow, localChange?.entry].flatMap(listTimerIds)) {
     indexKeys.push(`timer/${timerId}`)
   }
@@ -76,14 +75,6 @@ export function findRecordForTimer(
 
 export function createEntryStore(options: EntryStoreOptions): EntryStore {
   const { records, clock, createId, onEdit } = options
-  const getLocalEntry = memoizeByIdentity(deriveLocalEntry)
-
-  function listEntries(): LocalEntry[] {
-    return records
-      .listRecords()
-      .map(getLocalEntry)
-      .filter((entry) => entry !== undefined)
-  }
 
   function applyEdit(
     record: EntryRecord | undefined,
@@ -119,11 +110,7 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
   }
 
   return {
-    ...deriveObservable([records.revision], listEntries),
-    getEntry(id) {
-      const record = records.getRecord(id)
-      return record && getLocalEntry(record)
-    },
+    ...createEntryQueries(records),
     listSplitDraftIds: (id) => listSplitDraftIds(records, id),
     listUnsyncedInputs: () =>
       records

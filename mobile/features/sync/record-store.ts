@@ -15,6 +15,8 @@ export interface RecordStore<Stored> {
   revision: Observable<number>
   getRecord: (id: string) => Stored | undefined
   listRecords: () => Stored[]
+  /** Unlike `listRecords`, it copies nothing, so a search can end early. */
+  iterateRecords: () => Iterable<Stored>
   findRecords: (indexKey: string) => readonly Stored[]
   countUnreadable: () => number
   /** Serialised from read to write. Memory changes only after storage has the record. */
@@ -83,6 +85,7 @@ export async function openRecordStore<Stored>({
     revision,
     getRecord: (id) => records.get(id),
     listRecords: () => [...records.values()],
+    iterateRecords: () => records.values(),
     findRecords: index.findItems,
     countUnreadable: () => unreadableTexts.size,
     updateRecord: (id, updater) => updateRecords([[id, updater]]),

@@ -1,11 +1,12 @@
 import { useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
-import { useEntries, useFirmSettings } from '@/features/account/account-hooks'
+import { useEntryQuery, useFirmSettings } from '@/features/account/account-hooks'
 import { useDateLabels } from '@/features/entries/use-date-labels'
 import { convertHoursToMinutes, formatHours } from '@/features/rules/hours'
 import type { WorkDate } from '@/lib/work-date'
 import { listDaysOverLimit } from './day-limit'
+import { selectEntriesOnOpenDates } from './entry-selectors'
 
 interface DayLimitBannerProps {
   selectedDate: WorkDate
@@ -19,7 +20,7 @@ export function DayLimitBanner({
 }: DayLimitBannerProps): ReactElement | null {
   const { t } = useTranslation('today')
   const { formatDay } = useDateLabels()
-  const entries = useEntries()
+  const entries = useEntryQuery(selectEntriesOnOpenDates)
   const firm = useFirmSettings()
   const days = useMemo(() => listDaysOverLimit(entries, firm), [entries, firm])
   const day = days.find(({ date }) => date === selectedDate) ?? days[0]

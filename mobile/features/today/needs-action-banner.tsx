@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Section } from '@/components/data/section'
 import { Banner } from '@/components/ui/banner'
 import { Sheet } from '@/components/ui/sheet'
-import { useEntries, useFirmSettings, useIsReadOnly } from '@/features/account/account-hooks'
+import { useFirmSettings, useIsReadOnly, useOpenEntries } from '@/features/account/account-hooks'
 import { getEntryHref } from '@/features/editor/entry-routes'
 import { PagedListGroup } from '@/features/entries/paged-list-group'
 import type { LocalEntry } from '@/features/sync/local-entry'
@@ -14,7 +14,7 @@ import { NeedsActionRow } from './needs-action-row'
 
 /** One line for everything that needs action. Fix opens a single entry, or lists several. */
 export function NeedsActionBanner(): ReactElement | null {
-  const entries = useEntries()
+  const entries = useOpenEntries()
   const firm = useFirmSettings()
   const isReadOnly = useIsReadOnly()
   const groups = useMemo(() => groupByProblem(entries, firm), [entries, firm])

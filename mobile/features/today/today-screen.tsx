@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { getListPosition, ListItem } from '@/components/data/list-item'
 import { Screen } from '@/components/layout/screen'
-import { useEntries, useTimers } from '@/features/account/account-hooks'
+import { useTimers } from '@/features/account/account-hooks'
 import { StatusBanners } from '@/features/account/status-banners'
 import { summarizeDay } from '@/features/calendar/timesheet'
 import { useTimesheet } from '@/features/calendar/use-timesheet'
@@ -24,6 +24,7 @@ import { DayTotal } from './day-total'
 import { EmptyDay } from './empty-day'
 import { NeedsActionBanner } from './needs-action-banner'
 import { useSelectedDate } from './use-selected-date'
+import { useWeekEntries } from './use-week-entries'
 import { WeekStrip } from './week-strip'
 
 export function TodayScreen(): ReactElement {
@@ -31,7 +32,7 @@ export function TodayScreen(): ReactElement {
   const { formatDateWithYear, formatLongDate, formatWeekday } = useFormatters()
   const { date, selectDate } = useSelectedDate()
   const { isRefreshing, refreshEntries } = usePullToRefresh()
-  const entries = useEntries()
+  const entries = useWeekEntries(date)
   const timers = useTimers()
   const timesheet = useTimesheet(entries)
   const listRef = useRef<FlashListRef<LocalEntry>>(null)

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
-import { useEntries } from '@/features/account/account-hooks'
+import { useOpenEntries } from '@/features/account/account-hooks'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import { isInRange } from '@/lib/work-date'
 import { buildRangeParams } from './filter-params'
@@ -11,7 +11,7 @@ import type { EntryFilter } from './use-entry-filter'
 /** Counts the drafts outside `filter.range`, which the user could otherwise fail to release. */
 export function OtherDraftsBanner({ filter }: { filter: EntryFilter }): ReactElement | null {
   const { t } = useTranslation('entries')
-  const draftCount = useEntries().filter(
+  const draftCount = useOpenEntries().filter(
     (entry) => isEditableDraft(entry) && !isInRange(entry.date, filter.range),
   ).length
   const listsDrafts = filter.status === 'all' || filter.status === 'draft'
