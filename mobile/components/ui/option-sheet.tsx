@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import { Fragment, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '../data/empty-state'
 import { ListGroup } from '../data/list-group'
 import { getListPosition, ListItem } from '../data/list-item'
 import { ListRow } from '../data/list-row'
+import { RecyclingList } from '../data/recycling-list'
 import { filterOptions, type Option } from './filter-options'
 import { Icon } from './icon'
 import { SearchField } from './search-field'
@@ -94,7 +94,7 @@ function SearchableOptionList({
   return (
     <>
       <SearchField label={t('search')} value={query} onChangeText={setQuery} />
-      <FlashList
+      <RecyclingList
         data={matches}
         keyExtractor={(option) => option.value}
         renderItem={({ item, index }) => (
@@ -103,7 +103,6 @@ function SearchableOptionList({
           </ListItem>
         )}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingVertical: 12 }}
       />

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { router, useScrollToTop } from 'expo-router'
 import { useMemo, useRef, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { getListPosition, ListItem } from '@/components/data/list-item'
+import { RecyclingList } from '@/components/data/recycling-list'
 import { SectionLabel } from '@/components/data/section-label'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { isEditableDraft } from '@/features/rules/entry-state'
@@ -66,7 +67,7 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
 
   return (
     <EntryActionsProvider onTimerStart={() => router.navigate('/')}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.key}
@@ -81,7 +82,6 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
           </View>
         }
         contentContainerStyle={{ paddingBottom: 16 }}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshing={isRefreshing}

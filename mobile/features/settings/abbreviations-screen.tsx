@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import type { Abbreviation } from '@tenths/api-client'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,6 +5,7 @@ import { View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
 import { getListPosition, ListItem } from '@/components/data/list-item'
 import { ListRow } from '@/components/data/list-row'
+import { RecyclingList } from '@/components/data/recycling-list'
 import { Screen } from '@/components/layout/screen'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
@@ -53,12 +53,11 @@ export function AbbreviationsScreen(): ReactElement {
           <SearchField label={t('search')} value={query} onChangeText={setQuery} />
         </View>
       )}
-      <FlashList
+      <RecyclingList
         data={matches}
         keyExtractor={({ shortcut }) => shortcut}
         contentContainerStyle={LIST_PADDING}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           query ? (
             <EmptyState icon="search-outline" message={t('noMatch')} />

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { useScrollToTop } from 'expo-router'
 import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { getListPosition, ListItem } from '@/components/data/list-item'
+import { RecyclingList } from '@/components/data/recycling-list'
 import { Screen } from '@/components/layout/screen'
 import { useTimers } from '@/features/account/account-hooks'
 import { StatusBanners } from '@/features/account/status-banners'
@@ -67,7 +68,7 @@ export function TodayScreen(): ReactElement {
       isScrollable={false}
     >
       <EntryActionsProvider onTimerStart={() => listRef.current?.scrollToTop()}>
-        <FlashList
+        <RecyclingList
           ref={listRef}
           data={dayEntries}
           keyExtractor={(entry) => entry.id}
@@ -84,7 +85,6 @@ export function TodayScreen(): ReactElement {
               {isTodayEmpty && <PinnedMatters layout="list" />}
             </View>
           }
-          maintainVisibleContentPosition={{ disabled: true }}
           refreshing={isRefreshing}
           onRefresh={refreshEntries}
         />

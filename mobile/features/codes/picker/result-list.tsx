@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { getListPosition, ListItem } from '@/components/data/list-item'
 import { LoadingState } from '@/components/data/loading-state'
+import { RecyclingList } from '@/components/data/recycling-list'
 import { SectionLabel } from '@/components/data/section-label'
 import { Text } from '@/components/ui/text'
 import { useCodes } from '../use-codes'
@@ -46,7 +47,7 @@ export function ResultList({
   return (
     <>
       {!isReady && <CodeLoadingNotice />}
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={buildResultItems(sections)}
         keyExtractor={(item) => item.key}
@@ -62,7 +63,6 @@ export function ResultList({
             </Text>
           ) : null
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: 16 }}
       />
