@@ -31,6 +31,8 @@ export function suggestValues(
   const lastUdf = lastUsed?.udf ?? {}
   const udf: LastUsedValues['udf'] = {}
   for (const definition of listUdfDefs(firm, kind)) {
+    // An optional number, such as a count of attendees, describes one entry and not its matter.
+    if (definition.type === 'number' && !definition.required) continue
     const value = getUdfValue(lastUdf, definition.key)
     if (value && !checkUdf(definition, lastUdf)) udf[definition.key] = value
   }

@@ -1,6 +1,8 @@
 import {
   buildClient,
   buildExpenseCode,
+  buildGuidelines,
+  buildLocalExpenseEntry,
   buildLocalTimeEntry,
   buildMatter,
   buildTask,
@@ -120,5 +122,65 @@ describe('choosing an expense code', () => {
     const values = buildExpenseValues({ expenseCodeId: 'mileage', unitRate: '0.655' })
 
     expect(changeExpenseCode(values, 'expense-code-1', context).unitRate).toBe('')
+  })
+})
+
+describe('a client’s cap on the unit rate', () => {
+  const guidelines = buildGuidelines({ unitRateCaps: { copying: '0.10', postage: '2' } })
+  const cappedContext = buildFormContext({
+    codes: {
+      clients: [buildClient({ guidelines })],
+      expenseCodes: [
+        buildExpenseCode({ id: 'copying', unitRate: '0.15' }),
+        buildExpenseCode({ id: 'postage', unitRate: '0.73' }),
+      ],
+    },
+  })
+
+  function chooseCappedClient(unitRate: string) {
+    const values = buildExpenseValues({
+      clientId: null,
+      matterId: null,
+      expenseCodeId: 'copying',
+      unitRate,
+    })
+    return changeClientOrMatter(values, { matterId: 'matter-1' }, cappedContext)
+  }
+
+  it('lowers the rate of a code chosen afterwards', () => {
+    expect(changeExpenseCode(buildExpenseValues(), 'copying', cappedContext).unitRate).toBe('0.10')
+  })
+
+  it('does not raise a lower rate', () => {
+    expect(changeExpenseCode(buildExpenseValues(), 'postage', cappedContext).unitRate).toBe('0.73')
+  })
+
+  it('lowers the rate of a code chosen before the matter', () => {
+    expect(chooseCappedClient('0.15').unitRate).toBe('0.10')
+  })
+
+  it('does not change a typed rate', () => {
+    expect(chooseCappedClient('0.20').unitRate).toBe('0.20')
+  })
+})
+
+describe('a number field last used on the matter', () => {
+  function chooseMatter({ required }: { required: boolean }) {
+    const numberContext = buildFormContext({
+      firm: {
+        udfDefs: [{ key: 'count', label: 'Count', type: 'number', appliesTo: 'expense', required }],
+      },
+      entries: [buildLocalExpenseEntry({ udf: { count: '3' } })],
+    })
+    const values = buildExpenseValues({ id: 'new-entry', clientId: null, matterId: null })
+    return changeClientOrMatter(values, { matterId: 'matter-1' }, numberContext)
+  }
+
+  it('stays empty if it is optional', () => {
+    expect(chooseMatter({ required: false }).udf).toEqual({})
+  })
+
+  it('is filled in if it is required', () => {
+    expect(chooseMatter({ required: true }).udf).toEqual({ count: '3' })
   })
 })

@@ -1,3 +1,4 @@
+import Decimal from 'decimal.js'
 import { applyCodeChange, type CodeChange } from '@/features/codes/code-selection'
 import { suggestValues } from '@/features/rules/last-used'
 import type { FormContext } from './form-context'
@@ -20,14 +21,15 @@ export function changeClientOrMatter<Values extends FormValues>(
     change,
     codes,
   )
-  if (matterId === values.matterId) return { ...values, clientId }
+  const withClient = changeClient(values, clientId, context)
+  if (matterId === values.matterId) return withClient
 
   const entries = context.entries.filter((entry) => entry.id !== values.id)
   const previous = suggestValues(values, { ...context, entries })
   const next = suggestValues({ ...values, matterId }, { ...context, entries })
   const chosenUdf = Object.entries(values.udf).filter(([key, value]) => value !== previous.udf[key])
   const udf = { ...next.udf, ...Object.fromEntries(chosenUdf) }
-  if (values.kind === 'expense') return { ...values, clientId, matterId, udf }
+  if (values.kind === 'expense') return { ...withClient, matterId, udf }
 
   const chosenTaskId = taskId === previous.taskId ? null : taskId
   const chosenActivityId =
@@ -48,16 +50,41 @@ export function changeClientOrMatter<Values extends FormValues>(
 export function changeExpenseCode(
   values: ExpenseFormValues,
   expenseCodeId: string | null,
-  { codes, decimalSeparator }: FormContext,
+  context: FormContext,
 ): ExpenseFormValues {
-  const code = codes.getExpenseCode(expenseCodeId)
-  const previousCode = codes.getExpenseCode(values.expenseCodeId)
-  const previousRate = formatRateInput(previousCode?.unitRate ?? null, decimalSeparator)
-  const typedRate = values.unitRate === previousRate ? '' : values.unitRate
+  const code = context.codes.getExpenseCode(expenseCodeId)
+  const typedRate = values.unitRate === formatDefaultRate(values, context) ? '' : values.unitRate
   return {
     ...values,
     expenseCodeId,
     quantity: code?.requiresQuantity === false ? '1' : values.quantity,
-    unitRate: code?.unitRate ? formatRateInput(code.unitRate, decimalSeparator) : typedRate,
+    unitRate: formatDefaultRate({ ...values, expenseCodeId }, context) || typedRate,
   }
+}
+
+/** A rate that was filled in follows the client's cap; a typed rate stays. */
+function changeClient<Values extends FormValues>(
+  values: Values,
+  clientId: string | null,
+  context: FormContext,
+): Values {
+  const changed = { ...values, clientId }
+  if (values.kind === 'time' || values.unitRate !== formatDefaultRate(values, context))
+    return changed
+  return {
+    ...changed,
+    unitRate: formatDefaultRate({ expenseCodeId: values.expenseCodeId, clientId }, context),
+  }
+}
+
+/** Returns the expense code's rate, lowered to the client's cap, or '' if the code has no rate. */
+function formatDefaultRate(
+  { expenseCodeId, clientId }: Pick<ExpenseFormValues, 'expenseCodeId' | 'clientId'>,
+  { codes, decimalSeparator }: FormContext,
+): string {
+  const code = codes.getExpenseCode(expenseCodeId)
+  if (!code?.unitRate) return ''
+  const cap = codes.getClient(clientId)?.guidelines?.unitRateCaps[code.id]
+  const rate = cap && new Decimal(cap).lt(code.unitRate) ? cap : code.unitRate
+  return formatRateInput(rate, decimalSeparator)
 }
