@@ -1,9 +1,12 @@
+import { hoursToMinutes } from 'date-fns/hoursToMinutes'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
+import { LONG_TIMER_HOURS } from '@/features/notifications/notification-plan'
+import { getEntryMinutes } from '@/features/rules/day-totals'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import type { LocalEntry } from '@/features/sync/local-entry'
-import { useEditor } from './editor-context'
+import { useEditor, useFormSelector } from './editor-context'
 import type { EditorMode } from './editor-mode'
 
 interface EditorNoticeProps {
@@ -13,6 +16,11 @@ interface EditorNoticeProps {
   isRestored: boolean
   onLoadEntry: (entry: LocalEntry) => void
   onOpenConflict: () => void
+}
+
+function isFromLongTimer(entry: LocalEntry): boolean {
+  const hasTimer = entry.kind === 'time' && entry.timerId !== null
+  return hasTimer && getEntryMinutes(entry) > hoursToMinutes(LONG_TIMER_HOURS)
 }
 
 /** Shows the highest-priority notice about the entry, if there is one. */
@@ -25,6 +33,7 @@ export function EditorNotice({
 }: EditorNoticeProps): ReactElement | null {
   const { t } = useTranslation('editor', { keyPrefix: 'notices' })
   const { entry } = useEditor()
+  const matterId = useFormSelector((values) => values.matterId)
   const getViolationMessage = useViolationMessage()
 
   if (mode === 'detached') {
@@ -42,7 +51,8 @@ export function EditorNotice({
     const action = { label: t('loadLatest'), onPress: () => onLoadEntry(entry) }
     return <Banner tone="warning" message={t('changed')} action={action} />
   }
-  if (entry && entry.violations.length > 0) {
+  // With another matter chosen, "This matter is closed" would read as a statement about that one.
+  if (entry?.matterId === matterId && entry.violations.length > 0) {
     const message = entry.violations.map(getViolationMessage).join(' ')
     return <Banner tone="destructive" title={t('refusedTitle')} message={message} />
   }
@@ -50,5 +60,6 @@ export function EditorNotice({
     const message = entry.rejectReason ?? t('rejectedWithoutReason')
     return <Banner tone="destructive" title={t('rejectedTitle')} message={message} />
   }
-  return isRestored ? <Banner icon="refresh-outline" message={t('restored')} /> : null
+  if (isRestored) return <Banner icon="refresh-outline" message={t('restored')} />
+  return entry && isFromLongTimer(entry) ? <Banner tone="warning" message={t('longTimer')} /> : null
 }

@@ -75,6 +75,30 @@ it('shows why the server refused a queued release', async () => {
   expect(screen.getByLabelText('Narrative')).toBeEnabled()
 })
 
+it('hides the server’s refusal once another matter is chosen', async () => {
+  const app = await openEntry(draft, { isOnline: false })
+  await pressButtons(app, 'Release', /^Harbour Lease Dispute/)
+  const openMatter = buildMatter({ id: 'matter-2', number: '0021', name: 'Depot Lease' })
+  app.server.putCodes({ matters: [buildMatter({ open: false }), openMatter] })
+  await app.goOnline()
+
+  await pressButtons(app, /^Matter/, /^Depot Lease,/)
+
+  expect(screen.queryByText(/This matter is closed/)).not.toBeOnTheScreen()
+})
+
+it('asks to check the hours of a timer that ran for over four hours', async () => {
+  await openEntry(buildServerTimeEntry({ timerId: 'timer-1', durationMinutes: 246 }))
+
+  expect(screen.getByText(/^Was the timer left running/)).toBeOnTheScreen()
+})
+
+it('does not mention a timer on a long entry made by hand', async () => {
+  await openEntry(buildServerTimeEntry({ timerId: null, durationMinutes: 246 }))
+
+  expect(screen.queryByText(/^Was the timer left running/)).not.toBeOnTheScreen()
+})
+
 it('says that an unknown entry is not found', async () => {
   await renderApp({ url: '/time/unknown' })
 
