@@ -19,7 +19,7 @@ it.each<[string, ViolationReason, string | undefined, string]>([
     'date',
     'date_locked',
     '2027-02-01',
-    'Billing is closed before 1 Feb 2027. Change the date or ask your billing team.',
+    'Billing is closed before 1 Feb 2027. If the date is right, ask your billing team.',
   ],
   ['matterId', 'closed', undefined, 'This matter is closed. Choose an open one.'],
   [
