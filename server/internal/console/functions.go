@@ -14,6 +14,7 @@ var templateFunctions = template.FuncMap{
 	"capitalize":     Capitalize,
 	"formatCount":    FormatCount,
 	"formatQuantity": FormatQuantity,
+	"formatRate":     FormatRate,
 	"formatDate":     func(date time.Time) string { return date.Format("2 Jan 2006") },
 	"formatInstant": func(location *time.Location, instant time.Time) string {
 		return instant.In(location).Format("2 Jan 2006, 15:04")
@@ -29,6 +30,15 @@ var templateFunctions = template.FuncMap{
 func Capitalize(phrase string) string {
 	length := min(1, len(phrase))
 	return strings.ToUpper(phrase[:length]) + phrase[length:]
+}
+
+// FormatRate pads a rate to at least two decimal places.
+func FormatRate(rate string) string {
+	if rate == "" {
+		return ""
+	}
+	integer, fraction, _ := strings.Cut(rate, ".")
+	return integer + "." + fraction + strings.Repeat("0", max(0, 2-len(fraction)))
 }
 
 // FormatCount returns count with thousands separators.

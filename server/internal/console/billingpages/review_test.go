@@ -67,6 +67,13 @@ func TestReviewTotalsCoverEveryPage(t *testing.T) {
 	assert.Equal(t, []string{"30.0", "30.0", "1,125.00", "0 of 60", "51–60 of 60"}, h.readTexts("/console/review?page=2", ".totals dd, .pager p"))
 }
 
+func TestAUnitRateIsShownWithTwoDecimalPlaces(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseEntry(t, h.db, h.BuildExpense())
+
+	assert.Equal(t, []string{"3 × 12.50"}, h.readTexts("/console/review", "td.numeric small"))
+}
+
 func TestEachGroupingSumsItsHours(t *testing.T) {
 	h := newHarness(t)
 	h.releaseTwoEntries()

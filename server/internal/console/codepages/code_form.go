@@ -40,7 +40,7 @@ func (h Handler) showCode(c *gin.Context, section section, item codes.Item) {
 		return
 	}
 	form := console.NewForm(url.Values{
-		"clientNumber": {item.ClientNumber}, "number": {item.Number}, "name": {item.Name}, "unitRate": {formatRate(item.UnitRate)},
+		"clientNumber": {item.ClientNumber}, "number": {item.Number}, "name": {item.Name}, "unitRate": {console.FormatRate(item.UnitRate)},
 	})
 	form.SetChecked("billable", item.IsBillable)
 	form.SetChecked("requiresQuantity", item.RequiresQuantity)

@@ -3,7 +3,6 @@ package codepages
 import (
 	"fmt"
 	"net/http"
-	"strings"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -12,7 +11,7 @@ import (
 	"tenths/server/internal/console"
 )
 
-var listPage = console.MustParsePage(templateFiles, map[string]any{"formatRate": formatRate}, "templates/list.gohtml")
+var listPage = console.MustParsePage(templateFiles, nil, "templates/list.gohtml")
 
 var (
 	statusOptions  = []console.Option{{Label: "All"}, {Value: "open", Label: "Open"}, {Value: "closed", Label: "Closed"}}
@@ -62,15 +61,6 @@ func buildTabs(currentType codes.Type) []console.Tab {
 		tabs[index] = console.Tab{Label: console.Capitalize(codeType.GetNouns().Plural), URL: buildListPath(codeType), IsCurrent: codeType == currentType}
 	}
 	return tabs
-}
-
-// formatRate pads a rate to at least two decimal places.
-func formatRate(rate string) string {
-	if rate == "" {
-		return ""
-	}
-	integer, fraction, _ := strings.Cut(rate, ".")
-	return integer + "." + fraction + strings.Repeat("0", max(0, 2-len(fraction)))
 }
 
 func (h Handler) submitUTBMS(c *gin.Context, section section) {
