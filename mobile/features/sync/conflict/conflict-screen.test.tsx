@@ -130,7 +130,8 @@ describe('an edit of an entry that is final on the server', () => {
 })
 
 test("a timer's additional time is saved as a rounded draft", async () => {
-  const now = new Date('2027-01-22T12:14:00Z')
+  const now = new Date(2027, 0, 22, 12, 14)
+  const startedAt = new Date(2027, 0, 22, 12).toISOString()
   const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 600 })
   const app = await renderApp({
     now,
@@ -138,7 +139,7 @@ test("a timer's additional time is saved as a rounded draft", async () => {
     async prepareAccount({ timerStore, syncEngine }, server) {
       const stoppedTimer = { ...timer, state: 'stopped', userId: 'user-1', version: 9 } as const
       getUserData(server.state).timers.set(timer.id, stoppedTimer)
-      await timerStore.saveTimer({ ...timer, state: 'running', startedAt: '2027-01-22T12:00:00Z' })
+      await timerStore.saveTimer({ ...timer, state: 'running', startedAt })
       await syncEngine.requestSync()
     },
   })
