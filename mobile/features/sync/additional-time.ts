@@ -29,12 +29,14 @@ export function listTimesBeyondStop(
   stop: TimerStop,
   now: Date,
 ): AdditionalTime[] {
-  const { localChange, baseTimer } = record
+  const { localChange, baseTimer, hiddenAt } = record
   const timer = deriveActiveTimer(record)
   if (!timer || !(localChange || isStopOfOlderState(stop, timer))) return []
+  // The user cannot pause a hidden timer, and starting another does not pause it either.
+  const endedAt = hiddenAt ? new Date(hiddenAt) : now
 
   function listTimeSince(baseline: TimerStop, state: LocalTimer): AdditionalTime[] {
-    const seconds = calculateElapsedSeconds(state, now) - baseline.accumulatedSeconds
+    const seconds = calculateElapsedSeconds(state, endedAt) - baseline.accumulatedSeconds
     const time = createAdditionalTime(state, seconds)
     return time ? [time] : []
   }

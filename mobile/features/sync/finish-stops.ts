@@ -24,7 +24,7 @@ export async function finishStops(context: StopContext): Promise<void> {
     const entryRecord = record && findRecordForTimer(entryRecords, record.id)
     if (!timer || !entryRecord) return record
 
-    const isStoppedHere = isLastWrittenHere(entryRecord)
+    const isStoppedHere = isOwnStop(record, entryRecord)
     // A continued draft includes earlier time, so only the other phone knows the timer's share.
     if (!isStoppedHere && entryRecord.id !== timer.id) return record
 
@@ -39,6 +39,11 @@ export async function finishStops(context: StopContext): Promise<void> {
   }
 
   await timerRecords.updateRecords(timerRecords.listRecords().map(({ id }) => [id, finishStop]))
+}
+
+/** Whether this phone's Stop wrote `entryRecord`. An edit of another phone's entry is not a stop. */
+export function isOwnStop({ hiddenAt }: TimerRecord, entryRecord: EntryRecord): boolean {
+  return !hiddenAt && isLastWrittenHere(entryRecord)
 }
 
 function isLastWrittenHere({ localChange, serverRow, ownVersions }: EntryRecord): boolean {

@@ -2,6 +2,7 @@ import type { Entry, EntryMutation } from '@tenths/api-client'
 import { includesAcceptedTime, isStopOfSharedTimer } from './accepted-time'
 import type { EntryChange, EntryRecord } from './entry-record'
 import { applyEntryResult, settleRedundantConflict } from './entry-results'
+import { markHiddenTimers } from './mark-hidden-timers'
 import { pushChanges } from './push-changes'
 import { getRetentionStartDate } from './retention'
 import { isSplitPending } from './split-drafts'
@@ -31,7 +32,10 @@ function pushEntries(
     isDeferred: ({ action, entry }) => action === 'release' && context.isReleaseDeferred(entry),
     async sendMutations(changes) {
       const mutations = changes.map(convertToMutation)
-      return (await api.pushEntries({ syncEpoch, mutations })).results
+      const { results } = await api.pushEntries({ syncEpoch, mutations })
+      const serverEntries = results.flatMap(({ entry }) => entry ?? [])
+      await markHiddenTimers(context, serverEntries)
+      return results
     },
     applyResult: (record, result) => applyEntryResult(record, result, createId),
   })
@@ -49,6 +53,7 @@ async function pullEntries(context: SyncContext): Promise<void> {
   while (hasMore) {
     const updatedSince = checkpoint.getSnapshot().entryCursor
     const page = await api.listEntries({ updatedSince, releasedFrom })
+    await markHiddenTimers(context, page.entries)
     await entryRecords.updateRecords(
       page.entries.map((entry) => [entry.id, (record) => applyPulledEntry(record, entry)]),
     )

@@ -23,6 +23,8 @@ export interface TimerRecord extends SyncRecord<Timer, TimerChange> {
   isUnstorable?: boolean
   /** The timer at `localChange.baseVersion`. */
   baseTimer?: TimerInput
+  /** When another phone's entry removed the timer from this phone's screens. */
+  hiddenAt?: string
   /** The time that the server's timer loses if `localChange` applies. */
   overriddenTime?: AdditionalTime
   /** Stored with the server's answer in one write, then moved to entry records. */
@@ -66,6 +68,7 @@ export const timerRecordSchema: z.ZodType<TimerRecord> = z.object({
   sentMutation: timerChangeSchema.optional(),
   isUnstorable: z.boolean().optional(),
   baseTimer: timerInputSchema.optional(),
+  hiddenAt: z.string().optional(),
   overriddenTime: additionalTimeSchema.optional(),
   additionalTimes: z.array(additionalTimeSchema).optional(),
 })
@@ -87,7 +90,14 @@ export function applyTimerEdit(
   const baseVersion = record?.localChange?.baseVersion ?? record?.serverRow?.version ?? 0
   const localChange = createTimerChange(timer, mutationId, baseVersion)
   const baseTimer = record?.localChange ? record.baseTimer : record?.serverRow
-  return { ...record, id: timer.id, localChange, baseTimer, isUnstorable: undefined }
+  return {
+    ...record,
+    id: timer.id,
+    localChange,
+    baseTimer,
+    isUnstorable: undefined,
+    hiddenAt: undefined,
+  }
 }
 
 /** Returns the timer as this phone knows it, or undefined if it is stopped. */

@@ -1,11 +1,13 @@
 import type { Timer, TimerMutationResult } from '@tenths/api-client'
 import { listTimesBeyondStop } from './additional-time'
+import { findRecordForTimer } from './entry-store'
+import { isOwnStop } from './finish-stops'
 import { resolveTimerConflict } from './resolve-timer-conflict'
 import type { SyncContext } from './sync-context'
 import { selectNewerRow } from './sync-record'
 import { appendAdditionalTime, type TimerChange, type TimerRecord } from './timer-record'
 
-type ResultContext = Pick<SyncContext, 'clock' | 'createId'>
+type ResultContext = Pick<SyncContext, 'entryRecords' | 'clock' | 'createId'>
 
 /** Returns `record` after the server's answer to its `sentMutation`. */
 export function applyTimerResult(
@@ -77,9 +79,12 @@ export function applyPulledTimer(
 function closeRecord(
   record: TimerRecord,
   stop: Timer,
-  { clock }: ResultContext,
+  { entryRecords, clock }: ResultContext,
 ): TimerRecord | undefined {
-  const times = listTimesBeyondStop(record, stop, clock())
+  const entryRecord = findRecordForTimer(entryRecords, record.id)
+  // After an interrupted Stop, `record` is still active but its time is already in the entry.
+  const isRecorded = entryRecord && isOwnStop(record, entryRecord)
+  const times = isRecorded ? [] : listTimesBeyondStop(record, stop, clock())
   const { additionalTimes } = times.reduce(appendAdditionalTime, record)
   return additionalTimes && { id: record.id, additionalTimes }
 }
