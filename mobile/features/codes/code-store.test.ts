@@ -31,11 +31,11 @@ function trackWrittenKeys(storage: KeyValueStorage) {
 }
 
 describe('downloading', () => {
-  it('writes chunks of 500 rows, then the cursor', async () => {
+  it('writes chunks of 250 rows, then the cursor', async () => {
     const storage = createMemoryStorage()
     const getWrittenKeys = trackWrittenKeys(storage)
 
-    await createCodeStore({ storage }).pullCodes(createCodeApi(buildMatterPage(501)))
+    await createCodeStore({ storage }).pullCodes(createCodeApi(buildMatterPage(251)))
 
     expect(getWrittenKeys()).toEqual([
       'codes/clients/0',
@@ -113,11 +113,11 @@ describe('pulling changes', () => {
   })
 
   it('rewrites one chunk for one changed matter', async () => {
-    const { storage, store } = await downloadCodes(buildMatterPage(1200))
+    const { storage, store } = await downloadCodes(buildMatterPage(600))
     const getWrittenKeys = trackWrittenKeys(storage)
 
     await store.pullCodes(
-      createCodeApi(buildCodePage({ matters: [buildMatter({ id: 'matter-600' })] })),
+      createCodeApi(buildCodePage({ matters: [buildMatter({ id: 'matter-300' })] })),
     )
 
     expect(getWrittenKeys()).toEqual(['codes/matters/1', 'codes/checkpoint'])
@@ -160,7 +160,7 @@ describe('pulling changes', () => {
   })
 
   it('replaces every row when the sync epoch has changed', async () => {
-    const { storage, store } = await downloadCodes(buildMatterPage(501))
+    const { storage, store } = await downloadCodes(buildMatterPage(251))
     const refusal = new ApiRefusalError(409, 'sync_epoch_changed')
 
     await store.pullCodes(createCodeApi(refusal, buildMatterPage(1)))
@@ -172,22 +172,22 @@ describe('pulling changes', () => {
 
 describe('loading', () => {
   it('searches the stored codes without the network', async () => {
-    const { storage } = await downloadCodes(buildMatterPage(501))
+    const { storage } = await downloadCodes(buildMatterPage(251))
 
     const codes = (await reopenStore(storage)).getSnapshot()
 
     expect(codes.isReady).toBe(true)
-    expect(codes.searchMatters('alder 501').ids).toEqual(['matter-500'])
+    expect(codes.searchMatters('alder 251').ids).toEqual(['matter-250'])
   })
 
   it('keeps the other chunks searchable when one is unreadable', async () => {
-    const { storage } = await downloadCodes(buildMatterPage(501))
+    const { storage } = await downloadCodes(buildMatterPage(251))
     await storage.setItem('codes/matters/0', '{"truncated')
 
     const codes = (await reopenStore(storage)).getSnapshot()
 
     expect(codes.isReady).toBe(false)
-    expect(codes.searchMatters('').ids).toEqual(['matter-500'])
+    expect(codes.searchMatters('').ids).toEqual(['matter-250'])
   })
 
   it('downloads everything again when a chunk is missing', async () => {

@@ -3,8 +3,8 @@ import type { KeyValueStorage } from '@/lib/key-value-storage'
 import { readStoredValue, writeStoredValue } from '@/lib/stored-value'
 import { createCodeChunk, type CodeChunk, type CodeRow } from './code-chunk'
 
-/** Keeps a value far below Android's 2 MB read limit, and its parsing below one long frame. */
-const CHUNK_ROW_COUNT = 500
+/** Keeps a value far below Android's 2 MB read limit, and the work per chunk within a frame. */
+const CHUNK_ROW_COUNT = 250
 export const CODE_KEY_PREFIX = 'codes/'
 
 export interface CodeListOptions<Row extends CodeRow> {
