@@ -44,7 +44,7 @@ describe('sync', () => {
 
     await pressButton(app, 'Sync now')
 
-    expect(screen.getByText('Up to 10 min')).toBeOnTheScreen()
+    expect(screen.getByText('10-minute units')).toBeOnTheScreen()
   })
 })
 
