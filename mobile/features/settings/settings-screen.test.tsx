@@ -13,7 +13,7 @@ test('Settings shows the user, the firm, its rules and the app version', async (
   for (const text of [
     'Dana Okafor',
     'Northgate Law LLP',
-    'Up to 15 min',
+    '15-minute units',
     'Not required',
     '0.1.0',
   ]) {
