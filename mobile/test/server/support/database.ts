@@ -12,7 +12,9 @@ export async function createDatabase(): Promise<string> {
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = new URL(databaseUrl).pathname.slice(1)
-  await runMaintenanceStatement(`DROP DATABASE ${escapeIdentifier(name)} WITH (FORCE)`)
+  // `Pool.end` resolves before its connections close. PostgreSQL waits up to 5 s for them, whereas
+  // FORCE would terminate them and raise an error in the pool.
+  await runMaintenanceStatement(`DROP DATABASE ${escapeIdentifier(name)}`)
 }
 
 function buildDatabaseUrl(name: string): string {
