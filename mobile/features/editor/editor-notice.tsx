@@ -1,9 +1,7 @@
-import { hoursToMinutes } from 'date-fns/hoursToMinutes'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
-import { LONG_TIMER_HOURS } from '@/features/notifications/notification-plan'
-import { getEntryMinutes } from '@/features/rules/day-totals'
+import { isFromLongTimer } from '@/features/rules/entry-state'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useEditor, useFormSelector } from './editor-context'
@@ -16,11 +14,6 @@ interface EditorNoticeProps {
   isRestored: boolean
   onLoadEntry: (entry: LocalEntry) => void
   onOpenConflict: () => void
-}
-
-function isFromLongTimer(entry: LocalEntry): boolean {
-  const hasTimer = entry.kind === 'time' && entry.timerId !== null
-  return hasTimer && getEntryMinutes(entry) > hoursToMinutes(LONG_TIMER_HOURS)
 }
 
 /** Shows the highest-priority notice about the entry, if there is one. */

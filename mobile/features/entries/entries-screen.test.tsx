@@ -180,6 +180,20 @@ describe('the release summary', () => {
     expect(getButton('Release')).toBeEnabled()
   })
 
+  it('warns about an entry from a timer that ran overnight', async () => {
+    await openReleaseSummary({
+      entries: [
+        buildServerTimeEntry({
+          timerId: 'timer-1',
+          durationMinutes: 900,
+          unroundedSeconds: 54_000,
+        }),
+      ],
+    })
+
+    expect(screen.getByText(/^Was the timer left running/)).toBeOnTheScreen()
+  })
+
   it('discloses hours that a new rounding unit changes', async () => {
     await openReleaseSummary({
       firm: { roundingMinutes: 15 },

@@ -1,5 +1,6 @@
 import type { ConflictKind, LocalTimeEntry } from '@/features/sync/local-entry'
-import { buildFirmSettings, buildLocalTimeEntry } from '@/test/builders'
+import { buildLocalTimeEntry } from '@/test/builders'
+import { buildRequirementContext } from '@/test/requirement-context'
 import { findEntryProblem, type EntryProblem } from './entry-problems'
 
 function buildConflict(kind: ConflictKind) {
@@ -27,7 +28,7 @@ describe('findEntryProblem', () => {
       { conflict: buildConflict('additional_time') },
     ],
   ])('classifies %s as %s', (_description, expectedProblem, overrides) => {
-    expect(findEntryProblem(buildLocalTimeEntry(overrides), buildFirmSettings())).toBe(
+    expect(findEntryProblem(buildLocalTimeEntry(overrides), buildRequirementContext())).toBe(
       expectedProblem,
     )
   })

@@ -1,5 +1,4 @@
-import type { FirmSettings } from '@tenths/api-client'
-import { isDraftIncomplete } from '@/features/rules/entry-state'
+import { isDraftIncomplete, type RequirementContext } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
 
 /** In descending order of urgency. */
@@ -13,12 +12,15 @@ export const ENTRY_PROBLEMS = [
 
 export type EntryProblem = (typeof ENTRY_PROBLEMS)[number]
 
-/** Returns why `entry` needs the user's action, or null. It does not read the code lists. */
-export function findEntryProblem(entry: LocalEntry, firm: FirmSettings): EntryProblem | null {
+/** Returns why `entry` needs the user's action, or null. */
+export function findEntryProblem(
+  entry: LocalEntry,
+  context: RequirementContext,
+): EntryProblem | null {
   if (entry.conflict?.kind === 'additional_time') return 'additionalTime'
   if (entry.conflict) return 'conflict'
   if (!entry.isEditable) return null
   if (entry.status === 'rejected') return 'rejected'
   if (entry.violations.length > 0) return 'refused'
-  return isDraftIncomplete(entry, firm) ? 'incomplete' : null
+  return isDraftIncomplete(entry, context) ? 'incomplete' : null
 }

@@ -1,7 +1,15 @@
-import { buildFirmSettings, buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
+import {
+  buildClient,
+  buildFirmSettings,
+  buildGuidelines,
+  buildLocalExpenseEntry,
+  buildLocalTimeEntry,
+} from '@/test/builders'
+import { createCodeLookup } from '@/test/code-lookup'
+import { buildRequirementContext } from '@/test/requirement-context'
 import { isDraftIncomplete } from './entry-state'
 
-const firm = buildFirmSettings()
+const context = buildRequirementContext()
 
 it.each([
   ['a matter', buildLocalTimeEntry({ matterId: null })],
@@ -10,15 +18,36 @@ it.each([
   ['an expense code', buildLocalExpenseEntry({ expenseCodeId: null })],
   ['a unit rate', buildLocalExpenseEntry({ unitRate: '0.00' })],
 ])('marks a draft without %s as incomplete', (_missing, draft) => {
-  expect(isDraftIncomplete(draft, firm)).toBe(true)
+  expect(isDraftIncomplete(draft, context)).toBe(true)
 })
 
 it('marks a draft without a required user-defined field as incomplete', () => {
-  const firmWithField = buildFirmSettings({
+  const firm = buildFirmSettings({
     udfDefs: [{ key: 'site', label: 'Site', type: 'text', required: true, appliesTo: 'time' }],
   })
 
-  expect(isDraftIncomplete(buildLocalTimeEntry(), firmWithField)).toBe(true)
+  expect(isDraftIncomplete(buildLocalTimeEntry(), { ...context, firm })).toBe(true)
+})
+
+it.each([
+  ['a task', { taskRequired: true }, buildLocalTimeEntry({ taskId: null })],
+  ['an activity', { activityRequired: true }, buildLocalTimeEntry({ activityCodeId: null })],
+  ['a receipt', { receiptRequiredAbove: '25.00' }, buildLocalExpenseEntry()],
+])(
+  'marks a draft without %s that its client requires as incomplete',
+  (_missing, overrides, draft) => {
+    const codes = createCodeLookup({
+      clients: [buildClient({ guidelines: buildGuidelines(overrides) })],
+    })
+
+    expect(isDraftIncomplete(draft, { ...context, codes })).toBe(true)
+  },
+)
+
+it('does not mark a complete draft while its codes are loading', () => {
+  const codes = createCodeLookup({ clients: [], matters: [], tasks: [] })
+
+  expect(isDraftIncomplete(buildLocalTimeEntry(), { ...context, codes })).toBe(false)
 })
 
 it.each([
@@ -26,5 +55,5 @@ it.each([
   ['a complete expense', buildLocalExpenseEntry()],
   ['a released entry', buildLocalTimeEntry({ status: 'released', narrative: '' })],
 ])('does not mark %s', (_case, entry) => {
-  expect(isDraftIncomplete(entry, firm)).toBe(false)
+  expect(isDraftIncomplete(entry, context)).toBe(false)
 })

@@ -1,7 +1,12 @@
-import type { FirmSettings } from '@tenths/api-client'
+import { hoursToMinutes } from 'date-fns/hoursToMinutes'
+import { LONG_TIMER_HOURS } from '@/features/notifications/notification-plan'
 import type { LocalEntry } from '@/features/sync/local-entry'
-import { getEntryText } from './entry-text'
-import { checkUdf, listUdfDefs } from './udf-rules'
+import { getEntryMinutes } from './day-totals'
+import type { ReleaseContext } from './release-context'
+import { validateRelease } from './validate-release'
+
+/** The settings and codes that determine which values an entry requires. */
+export type RequirementContext = Pick<ReleaseContext, 'firm' | 'codes' | 'receiptsEnabled'>
 
 /** Whether `entry` is released, or queued for release. */
 export function isEntryLocked(entry: LocalEntry): boolean {
@@ -13,21 +18,16 @@ export function isEditableDraft(entry: LocalEntry): boolean {
   return entry.status === 'draft' && entry.isEditable
 }
 
-/** Whether a draft lacks a value that the firm requires. It does not read the code lists. */
-export function isDraftIncomplete(entry: LocalEntry, firm: FirmSettings): boolean {
+/** Whether a draft lacks a required value. A client's requirements apply once its code is loaded. */
+export function isDraftIncomplete(entry: LocalEntry, context: RequirementContext): boolean {
   if (!isEditableDraft(entry)) return false
-  const requiredValues =
-    entry.kind === 'time'
-      ? [entry.durationMinutes]
-      : [entry.expenseCodeId, Number(entry.quantity), Number(entry.unitRate)]
+  const violations = validateRelease(entry, { ...context, otherMinutes: 0, wasRejected: false })
+  return violations.some((violation) => violation.reason === 'required')
+}
 
-  return (
-    ![entry.clientId, entry.matterId, ...requiredValues].every(Boolean) ||
-    (firm.narrativeRequired && getEntryText(entry).trim() === '') ||
-    listUdfDefs(firm, entry.kind).some(
-      (udfDef) => checkUdf(udfDef, entry.udf)?.reason === 'required',
-    )
-  )
+export function isFromLongTimer(entry: LocalEntry): boolean {
+  const hasTimer = entry.kind === 'time' && entry.timerId !== null
+  return hasTimer && getEntryMinutes(entry) > hoursToMinutes(LONG_TIMER_HOURS)
 }
 
 /** A queued entry is no longer an editable draft, and is not released until the server confirms it. */

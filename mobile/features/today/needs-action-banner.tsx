@@ -5,9 +5,10 @@ import { View } from 'react-native'
 import { Section } from '@/components/data/section'
 import { Banner } from '@/components/ui/banner'
 import { Sheet } from '@/components/ui/sheet'
-import { useFirmSettings, useIsReadOnly, useOpenEntries } from '@/features/account/account-hooks'
+import { useIsReadOnly, useOpenEntries } from '@/features/account/account-hooks'
 import { getEntryHref } from '@/features/editor/entry-routes'
 import { PagedListGroup } from '@/features/entries/paged-list-group'
+import { useRequirementContext } from '@/features/entries/use-requirement-context'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { groupByProblem, type ProblemGroup } from './needs-action'
 import { NeedsActionRow } from './needs-action-row'
@@ -15,9 +16,9 @@ import { NeedsActionRow } from './needs-action-row'
 /** One line for everything that needs action. Fix opens a single entry, or lists several. */
 export function NeedsActionBanner(): ReactElement | null {
   const entries = useOpenEntries()
-  const firm = useFirmSettings()
+  const context = useRequirementContext()
   const isReadOnly = useIsReadOnly()
-  const groups = useMemo(() => groupByProblem(entries, firm), [entries, firm])
+  const groups = useMemo(() => groupByProblem(entries, context), [entries, context])
 
   return groups.length > 0 && !isReadOnly ? <ProblemsBanner groups={groups} /> : null
 }

@@ -1,10 +1,10 @@
-import type { FirmSettings } from '@tenths/api-client'
 import { sortNewestFirst } from '@/features/entries/day-groups'
 import {
   ENTRY_PROBLEMS,
   findEntryProblem,
   type EntryProblem,
 } from '@/features/entries/entry-problems'
+import type { RequirementContext } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
 
 export interface ProblemGroup {
@@ -13,10 +13,15 @@ export interface ProblemGroup {
 }
 
 /** Groups the entries of every date that need the user's action, the most urgent problem first. */
-export function groupByProblem(entries: readonly LocalEntry[], firm: FirmSettings): ProblemGroup[] {
-  const problemEntries = sortNewestFirst(entries.filter((entry) => findEntryProblem(entry, firm)))
+export function groupByProblem(
+  entries: readonly LocalEntry[],
+  context: RequirementContext,
+): ProblemGroup[] {
+  const problemEntries = sortNewestFirst(
+    entries.filter((entry) => findEntryProblem(entry, context)),
+  )
   return ENTRY_PROBLEMS.map((problem) => ({
     problem,
-    entries: problemEntries.filter((entry) => findEntryProblem(entry, firm) === problem),
+    entries: problemEntries.filter((entry) => findEntryProblem(entry, context) === problem),
   })).filter((group) => group.entries.length > 0)
 }

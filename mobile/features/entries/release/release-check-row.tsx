@@ -4,9 +4,11 @@ import { Pressable, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import type { ReleaseCheck } from '@/features/rules/check-release'
+import { isFromLongTimer } from '@/features/rules/entry-state'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import { useEntryDisplay } from '../row/use-entry-display'
 import { useValueLabels } from '../use-value-labels'
+import { needsReview } from './release-summary'
 
 const NOTE_ICONS = { destructive: 'alert-circle-outline', warning: 'warning-outline' } as const
 
@@ -21,7 +23,7 @@ interface CheckNoteProps {
 }
 
 export function ReleaseCheckRow({ check, onPress }: ReleaseCheckRowProps): ReactElement {
-  const { t } = useTranslation(['entries', 'rules'])
+  const { t } = useTranslation(['entries', 'editor', 'rules'])
   const { entry, previousMinutes, violations, warnings } = check
   const { title, value, text } = useEntryDisplay(entry)
   const { formatDuration } = useValueLabels()
@@ -41,7 +43,7 @@ export function ReleaseCheckRow({ check, onPress }: ReleaseCheckRowProps): React
           )}
         </View>
         <Text weight="semibold">{value}</Text>
-        {violations.length + warnings.length > 0 && (
+        {(violations.length > 0 || needsReview(check)) && (
           <Icon name="chevron-forward" size={16} color="muted" />
         )}
       </View>
@@ -52,6 +54,9 @@ export function ReleaseCheckRow({ check, onPress }: ReleaseCheckRowProps): React
           message={getViolationMessage(violation)}
         />
       ))}
+      {isFromLongTimer(entry) && (
+        <CheckNote tone="warning" message={t('editor:notices.longTimer')} />
+      )}
       {previousMinutes !== null && (
         <CheckNote
           tone="warning"

@@ -30,6 +30,10 @@ describe('summarizeRelease', () => {
   it.each<[string, Partial<ReleaseCheck>]>([
     ['a warning', { warnings: ['vague_wording'] }],
     ['changed hours', { previousMinutes: 54 }],
+    [
+      'the hours of a long timer',
+      { entry: buildLocalTimeEntry({ timerId: 'timer-1', durationMinutes: 900 }) },
+    ],
   ])('lists an entry with %s first among the valid ones', (_description, overrides) => {
     const plainCheck = buildCheck()
     const flaggedCheck = buildCheck(overrides)

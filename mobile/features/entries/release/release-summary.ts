@@ -1,8 +1,9 @@
 import type { ReleaseCheck } from '@/features/rules/check-release'
+import { isFromLongTimer } from '@/features/rules/entry-state'
 import { calculateTotals } from '../entry-totals'
 
 export interface ReleaseSummary {
-  /** Those with a warning or changed hours come first, so that a long list cannot hide them. */
+  /** Those that need review come first, so that a long list cannot hide them. */
   validChecks: ReleaseCheck[]
   invalidChecks: ReleaseCheck[]
   /** The totals cover `validChecks` only. */
@@ -24,6 +25,6 @@ export function summarizeRelease(checks: readonly ReleaseCheck[]): ReleaseSummar
   }
 }
 
-function needsReview(check: ReleaseCheck): boolean {
-  return check.warnings.length > 0 || check.previousMinutes !== null
+export function needsReview(check: ReleaseCheck): boolean {
+  return check.warnings.length > 0 || check.previousMinutes !== null || isFromLongTimer(check.entry)
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import type { BadgeStatus } from '@/components/ui/status-badge'
-import { useFirmSettings } from '@/features/account/account-hooks'
 import { formatCode, joinLabels } from '@/features/codes/code-labels'
 import { calculateAmount } from '@/features/rules/amounts'
 import { getDisplayStatus } from '@/features/rules/entry-state'
@@ -8,6 +7,7 @@ import { getEntryText } from '@/features/rules/entry-text'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { findEntryProblem, type EntryProblem } from '../entry-problems'
+import { useRequirementContext } from '../use-requirement-context'
 import { useValueLabels } from '../use-value-labels'
 
 const PROBLEM_BADGES: Record<EntryProblem, BadgeStatus> = {
@@ -30,12 +30,12 @@ export interface EntryDisplay {
   badge: BadgeStatus
 }
 
-/** Reads only the labels that `entry` carries, so a row never waits for the code lists. */
+/** Shows the labels that `entry` carries, so a row never waits for the code lists. */
 export function useEntryDisplay(entry: LocalEntry): EntryDisplay {
   const { t } = useTranslation('entries')
   const { formatAmount, formatDuration } = useValueLabels()
   const getViolationMessage = useViolationMessage()
-  const problem = findEntryProblem(entry, useFirmSettings())
+  const problem = findEntryProblem(entry, useRequirementContext())
 
   function formatValue(): string {
     if (entry.kind === 'time') {
