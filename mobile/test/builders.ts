@@ -168,6 +168,7 @@ function buildLocalState({
     status: 'draft',
     syncState: 'synced',
     isQueued: false,
+    canWithdrawRelease: false,
     isEditable: status !== 'released' && !isQueued && !conflict,
     violations: [],
     rejectReason: null,

@@ -40,7 +40,7 @@ test('a save writes one key and keeps the identity of other entries', async () =
 test('a queued release is a read-only draft', async () => {
   const { entryStore } = await openStoreWithDraft()
 
-  await entryStore.releaseEntry(buildEdit({ id: 'entry-1' }))
+  await entryStore.releaseEntries([buildEdit({ id: 'entry-1' })])
 
   const expected = { status: 'draft', isQueued: true, isEditable: false }
   expect(entryStore.getEntry('entry-1')).toMatchObject(expected)
@@ -48,7 +48,7 @@ test('a queued release is a read-only draft', async () => {
 
 test('a queued release cannot be deleted', async () => {
   const { entryStore, draft } = await openStoreWithDraft()
-  await entryStore.releaseEntry(buildEdit({ id: 'entry-1' }))
+  await entryStore.releaseEntries([buildEdit({ id: 'entry-1' })])
 
   await expect(entryStore.deleteEntry(draft)).rejects.toThrow('queued for release')
 })
@@ -57,7 +57,7 @@ test('releasing twice at once queues one release', async () => {
   const { entryStore } = await openTestStores()
   const edit = buildEdit()
 
-  await Promise.all([entryStore.releaseEntry(edit), entryStore.releaseEntry(edit)])
+  await Promise.all([entryStore.releaseEntries([edit]), entryStore.releaseEntries([edit])])
 
   expect(entryStore.getSnapshot()).toHaveLength(1)
 })

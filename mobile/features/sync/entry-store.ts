@@ -14,6 +14,7 @@ import type { RecordStore, RecordUpdater } from './record-store'
 import { resolveConflict, type ConflictChoice } from './resolve-conflict'
 import { getSplitIndexKey, listSplitDraftIds } from './split-drafts'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
+import { withdrawRelease } from './withdraw-release'
 
 export interface EntryEdit {
   entry: EntryInput
@@ -39,6 +40,8 @@ export interface EntryStore extends EntryQueries {
   releaseEntry: (edit: EntryEdit) => Promise<void>
   /** Notifies once for the whole batch. After a failure, the earlier `edits` stay queued. */
   releaseEntries: (edits: readonly EntryEdit[]) => Promise<void>
+  /** Makes a queued entry a draft again. Resolves to false if its release has been sent. */
+  withdrawRelease: (id: string) => Promise<boolean>
   /** Saves a draft unless an entry or tombstone already has its id. */
   createEntryIfAbsent: (draft: Pick<EntryEdit, 'entry' | 'labels'>) => Promise<void>
   deleteEntry: (entry: LocalEntry) => Promise<void>
@@ -75,6 +78,7 @@ export function findRecordForTimer(
 
 export function createEntryStore(options: EntryStoreOptions): EntryStore {
   const { records, clock, createId, onEdit } = options
+  const queries = createEntryQueries(records)
 
   function applyEdit(
     record: EntryRecord | undefined,
@@ -110,7 +114,7 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
   }
 
   return {
-    ...createEntryQueries(records),
+    ...queries,
     listSplitDraftIds: (id) => listSplitDraftIds(records, id),
     listUnsyncedInputs: () =>
       records
@@ -126,6 +130,10 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
           edits.map((edit) => [edit.entry.id, (record) => applyEdit(record, 'release', edit)]),
         )
         .finally(onEdit),
+    async withdrawRelease(id) {
+      await writeRecord(id, (record) => record && withdrawRelease(record))
+      return queries.getEntry(id)?.isEditable ?? false
+    },
     createEntryIfAbsent: (draft) =>
       writeRecord(
         draft.entry.id,

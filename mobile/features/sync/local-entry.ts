@@ -38,6 +38,8 @@ export interface LocalEntryState {
   syncState: SyncState
   /** A release is waiting for the server. `status` stays `draft` until the server answers. */
   isQueued: boolean
+  /** The queued release has not been sent, so `withdrawRelease` can make the entry a draft again. */
+  canWithdrawRelease: boolean
   /** False while the entry is released, queued or in conflict. */
   isEditable: boolean
   /** Why the server refused the last save or release. */
@@ -62,6 +64,7 @@ export function convertServerEntry(entry: Entry): LocalEntry {
     status: entry.status,
     syncState: 'synced',
     isQueued: false,
+    canWithdrawRelease: false,
     isEditable: entry.status !== 'released',
     violations: entry.violations,
     rejectReason: entry.rejectReason,
@@ -94,6 +97,7 @@ export function deriveLocalEntry(record: EntryRecord): LocalEntry | undefined {
     status: 'draft',
     syncState,
     isQueued,
+    canWithdrawRelease: isQueued && record.sentMutation?.action !== 'release',
     isEditable: !isQueued && !conflict,
     violations: record.violations ?? [],
     rejectReason: serverRow?.rejectReason ?? null,

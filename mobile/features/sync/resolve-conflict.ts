@@ -11,6 +11,7 @@ import { detachTimers } from './entry-timers'
 import { deriveLocalEntry, type LocalEntry } from './local-entry'
 import type { RecordStore } from './record-store'
 import { listSplitDraftIds } from './split-drafts'
+import { withdrawRelease } from './withdraw-release'
 
 export interface ConflictChoice {
   keep: 'phone' | 'server'
@@ -50,7 +51,7 @@ export async function resolveConflict(
     })
   }
 
-  const updateDraft = choice.keep === 'server' ? discardLocalChange : cancelQueuedRelease
+  const updateDraft = choice.keep === 'server' ? discardLocalChange : withdrawRelease
   await records.updateRecords(
     listSplitDraftIds(records, id).map((draftId) => [
       draftId,
@@ -75,11 +76,6 @@ export async function resolveConflict(
     await copyAsNewDraft({ records, createId }, serverRow, keptChange, localChange.mutationId)
   }
   return endConflict()
-}
-
-function cancelQueuedRelease(record: EntryRecord): EntryRecord {
-  if (record.localChange?.action !== 'release') return record
-  return { ...record, localChange: { ...record.localChange, action: 'save' } }
 }
 
 /**

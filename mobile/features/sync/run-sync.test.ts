@@ -35,7 +35,7 @@ describe('pushing entries', () => {
       const isRefused = mutations.some(({ entry }) => entry.id === 'refused')
       return isRefused ? HttpResponse.json({ reason, message: '' }, { status }) : undefined
     })
-    await phone.entryStore.releaseEntry(buildEdit({ id: 'refused' }))
+    await phone.entryStore.releaseEntries([buildEdit({ id: 'refused' })])
     await phone.entryStore.saveEntry(buildEdit({ id: 'accepted' }))
 
     await phone.sync()

@@ -64,7 +64,7 @@ test('entries created or edited after the backup are conflicts that the user can
 
 test('a release undone by the restore is marked, and is not released again', async () => {
   const { account, phone, id, restoreBackup } = await createBackedUpDraft()
-  await phone.entryStore.releaseEntry(convertToEdit(phone.getEntry(id)))
+  await phone.entryStore.releaseEntries([convertToEdit(phone.getEntry(id))])
   await phone.sync()
   await restoreBackup()
 
@@ -76,7 +76,7 @@ test('a release undone by the restore is marked, and is not released again', asy
 
 test('a release whose response was lost before the restore is not released again', async () => {
   const { account, phone, id, restoreBackup } = await createBackedUpDraft()
-  await phone.entryStore.releaseEntry(convertToEdit(phone.getEntry(id)))
+  await phone.entryStore.releaseEntries([convertToEdit(phone.getEntry(id))])
   phone.interceptOnce('/entries/push', loseResponse)
   await phone.sync()
   await restoreBackup()
@@ -90,7 +90,7 @@ test('a release whose response was lost before the restore is not released again
 test('a missing entry kept on two phones exists once', async () => {
   const { account, phone, restoreBackup } = await createBackedUpDraft()
   const newEdit = account.buildEdit()
-  await phone.entryStore.releaseEntry(newEdit)
+  await phone.entryStore.releaseEntries([newEdit])
   await phone.sync()
   const secondPhone = await account.createPhone()
   await restoreBackup()

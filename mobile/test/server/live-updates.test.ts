@@ -81,7 +81,7 @@ describe('a phone connected to a second server process', () => {
   test('receives a rejection', async () => {
     const otherPhone = await account.createPhone()
     const edit = account.buildEdit()
-    await otherPhone.entryStore.releaseEntry(edit)
+    await otherPhone.entryStore.releaseEntries([edit])
     await otherPhone.sync()
     const { phone, waitForSync } = await createListeningPhone(replicaUrl)
     const rejection = {

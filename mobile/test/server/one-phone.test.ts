@@ -18,7 +18,7 @@ async function createPhoneWithDraft() {
 
 test('a release whose response is lost is released once, with no conflict', async () => {
   const { account, phone, edit, id } = await createPhoneWithDraft()
-  await phone.entryStore.releaseEntry(edit)
+  await phone.entryStore.releaseEntries([edit])
   phone.interceptOnce('/entries/push', loseResponse)
   await phone.sync()
 
@@ -112,7 +112,7 @@ test('an entry that the server cannot store can be deleted', async () => {
 
 test('a queued release returns to draft with the reason if its matter has closed', async () => {
   const { account, phone, edit, id } = await createPhoneWithDraft()
-  await phone.entryStore.releaseEntry(edit)
+  await phone.entryStore.releaseEntries([edit])
   await closeMatter(getServer().database, account.firm.id, account.firm.matterId)
 
   await phone.sync()
@@ -126,7 +126,7 @@ test('a queued release returns to draft with the reason if its matter has closed
 
 test('retrying a release does not undo a rejection made in between', async () => {
   const { account, phone, edit, id } = await createPhoneWithDraft()
-  await phone.entryStore.releaseEntry(edit)
+  await phone.entryStore.releaseEntries([edit])
   phone.interceptOnce('/entries/push', loseResponse)
   await phone.sync()
   await rejectEntry(getServer().database, account.user.id, id, 'Name the subject')

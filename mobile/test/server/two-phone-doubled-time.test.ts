@@ -174,7 +174,7 @@ describe('an entry that A releases while offline B and C edit it', () => {
     await phoneA.entryStore.saveEntry(edit)
     await syncBoth()
     const phoneC = await account.createPhone()
-    await phoneA.entryStore.releaseEntry(convertToEdit(phoneA.getEntry(id)))
+    await phoneA.entryStore.releaseEntries([convertToEdit(phoneA.getEntry(id))])
     await phoneB.editNarrative(id, 'Edited')
     await phoneC.editNarrative(id, narrativeOnC)
     for (const phone of [phoneA, phoneB, phoneC]) await phone.sync()

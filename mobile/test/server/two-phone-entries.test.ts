@@ -78,7 +78,7 @@ test("an editor left open while the other phone's edit arrives does not overwrit
 
 test('an offline edit of an entry released elsewhere is offered as a new draft', async () => {
   const { phoneA, phoneB, syncBoth, id } = await createSharedDraft()
-  await phoneA.entryStore.releaseEntry(convertToEdit(phoneA.getEntry(id)))
+  await phoneA.entryStore.releaseEntries([convertToEdit(phoneA.getEntry(id))])
   await phoneB.editNarrative(id, 'From B')
   await syncBoth()
   expect(phoneB.getEntry(id).conflict?.kind).toBe('released_elsewhere')
@@ -136,7 +136,7 @@ test('an unstorable edit is offered as a new draft once the entry is released el
   await phoneB.editNarrative(id, 'x'.repeat(4001))
   await syncBoth()
 
-  await phoneA.entryStore.releaseEntry(convertToEdit(phoneA.getEntry(id)))
+  await phoneA.entryStore.releaseEntries([convertToEdit(phoneA.getEntry(id))])
   await syncBoth()
 
   expect(phoneB.getEntry(id).conflict?.kind).toBe('released_elsewhere')
@@ -144,8 +144,8 @@ test('an unstorable edit is offered as a new draft once the entry is released el
 
 test('a draft released on both phones is released once, with no conflict', async () => {
   const { account, phoneA, phoneB, syncBoth, id } = await createSharedDraft()
-  await phoneA.entryStore.releaseEntry(convertToEdit(phoneA.getEntry(id)))
-  await phoneB.entryStore.releaseEntry(convertToEdit(phoneB.getEntry(id)))
+  await phoneA.entryStore.releaseEntries([convertToEdit(phoneA.getEntry(id))])
+  await phoneB.entryStore.releaseEntries([convertToEdit(phoneB.getEntry(id))])
 
   await syncBoth()
 

@@ -37,7 +37,7 @@ async function createSharedDraft() {
 }
 
 function releaseEntry(phone: TestPhone, id: string) {
-  return phone.entryStore.releaseEntry(convertToEdit(phone.getEntry(id)))
+  return phone.entryStore.releaseEntries([convertToEdit(phone.getEntry(id))])
 }
 
 test('a split and the release of its new draft sync in one run', async () => {

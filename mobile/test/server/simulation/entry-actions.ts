@@ -35,10 +35,20 @@ export async function saveEntry(world: World, device: Device, edit: EntryEdit): 
 export async function releaseEntry(world: World, device: Device, edit: EntryEdit): Promise<void> {
   const history = getHistory(world.ledger, edit.entry)
   recordWriter(world.ledger, edit.entry.id, device.index)
-  history.isReleaseRequested = true
-  await device.phone.entryStore.releaseEntry(edit)
+  history.releaseRequestCount += 1
+  await device.phone.entryStore.releaseEntries([edit])
   history.isConfirmed = true
   history.isReleaseConfirmed = true
+}
+
+export async function withdrawRelease(
+  { ledger }: World,
+  device: Device,
+  entry: LocalEntry,
+): Promise<void> {
+  const history = getHistory(ledger, entry)
+  history.isSavedAgain ||= entry.canWithdrawRelease
+  if (await device.phone.entryStore.withdrawRelease(entry.id)) history.releaseRequestCount -= 1
 }
 
 export function editEntry(world: World, device: Device, shownEntry: LocalEntry): Promise<void> {

@@ -66,12 +66,19 @@ export function checkNoDataLoss({ devices, ledger }: World, rows: EntryRow[]): v
     ),
   )
   expectNone(
+    'releases that were withdrawn or never requested',
+    findVersions(
+      (history, matches) =>
+        history.releaseRequestCount === 0 && matches.some((row) => row.status === 'released'),
+    ),
+  )
+  expectNone(
     'deleted entries that returned',
     findVersions(
       (history, matches) =>
         history.isDeleteConfirmed &&
         !history.isSavedAgain &&
-        !history.isReleaseRequested &&
+        history.releaseRequestCount === 0 &&
         matches.length > 0,
     ),
   )

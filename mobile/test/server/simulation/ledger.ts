@@ -11,9 +11,9 @@ export interface VersionHistory {
   isDeleteConfirmed: boolean
   /** How often the user, looking at this version, edited, deleted or declined it. */
   supersededCount: number
-  /** The user asked to release this version, whether or not the app confirmed it. */
-  isReleaseRequested: boolean
-  /** The user saved this version again: by undo, in a conflict, or on a second phone. */
+  /** The user's requests to release this version, confirmed or not, less the confirmed withdrawals. */
+  releaseRequestCount: number
+  /** The user saved this version again: by undo or withdrawal, in a conflict, or on a second phone. */
   isSavedAgain: boolean
   /** The conflicts, as `phoneIndex/entryId`, in which the user saved this as a new draft. */
   copyKeys: Set<string>
@@ -77,7 +77,7 @@ export function getHistory(ledger: Ledger, entry: EntryInput): VersionHistory {
     isReleaseConfirmed: false,
     isDeleteConfirmed: false,
     supersededCount: 0,
-    isReleaseRequested: false,
+    releaseRequestCount: 0,
     isSavedAgain: false,
     copyKeys: new Set(),
     copiedEntryIds: new Set(),

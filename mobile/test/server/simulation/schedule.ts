@@ -19,6 +19,7 @@ function createAction<const Type extends string>(...types: Type[]) {
 const userAction = fc.oneof(
   { weight: 2, arbitrary: creation },
   { weight: 5, arbitrary: createAction('edit', 'edit', 'release', 'delete') },
+  { weight: 1, arbitrary: createAction('withdrawRelease') },
   { weight: 1, arbitrary: createAction('startTimer', 'continueDraft') },
   { weight: 2, arbitrary: createAction('pauseTimer', 'resumeTimer') },
   { weight: 2, arbitrary: createAction('stopTimer', 'stopTimer', 'discardTimer') },
@@ -82,6 +83,11 @@ const episode = fc.record({
       createActStep(createAction('delete')),
       syncStep,
       createActStep(createAction('undoDelete')),
+    ),
+    fc.tuple(
+      createActStep(createAction('release')),
+      syncStep,
+      createActStep(createAction('withdrawRelease')),
     ),
     fc.tuple(
       createActStep(createAction('openEditor')),

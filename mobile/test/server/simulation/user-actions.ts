@@ -7,6 +7,7 @@ import {
   releaseEntry,
   saveEntry,
   undoDelete,
+  withdrawRelease,
 } from './entry-actions'
 import { selectItem, type UserAction } from './schedule'
 import { discardTimer, startTimer, stopTimer } from './timer-actions'
@@ -36,6 +37,11 @@ export async function performAction(
     entries.filter((candidate) => candidate.conflict),
     action.index,
   )
+  // A screen rendered before a push can still offer to withdraw a release that has been sent.
+  const queuedEntry = selectItem(
+    entries.filter((candidate) => candidate.isQueued),
+    action.index,
+  )
   const timer = selectItem(timerStore.getSnapshot(), action.index)
 
   switch (action.type) {
@@ -46,6 +52,8 @@ export async function performAction(
       return
     case 'release':
       return entry && releaseEntry(world, device, convertToEdit(entry))
+    case 'withdrawRelease':
+      return queuedEntry && withdrawRelease(world, device, queuedEntry)
     case 'delete':
       return entry?.status === 'draft' ? deleteEntry(world, device, entry) : undefined
     case 'undoDelete':
