@@ -29,6 +29,11 @@ describe('listActionNames', () => {
     expect(listActionNames(buildLocalTimeEntry(overrides))).toEqual(['startTimer', 'duplicate'])
   })
 
+  it('offers to undo a release that has not been sent', () => {
+    const entry = buildLocalTimeEntry({ isQueued: true, canWithdrawRelease: true })
+    expect(listActionNames(entry)).toEqual(['undoRelease', 'startTimer', 'duplicate'])
+  })
+
   it('offers no action on a conflict', () => {
     const entry = buildLocalTimeEntry({
       conflict: {

@@ -1,7 +1,8 @@
 import { isEditableDraft } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
 
-export type EntryActionName = 'release' | 'continue' | 'startTimer' | 'duplicate' | 'delete'
+export type EntryActionName =
+  'release' | 'undoRelease' | 'continue' | 'startTimer' | 'duplicate' | 'delete'
 
 export interface SwipeActionNames {
   leading: EntryActionName[]
@@ -11,6 +12,7 @@ export interface SwipeActionNames {
 export function listActionNames(entry: LocalEntry): EntryActionName[] {
   // It is unknown which version an action would apply to until the user resolves the conflict.
   if (entry.conflict) return []
+  if (entry.canWithdrawRelease) return ['undoRelease', 'startTimer', 'duplicate']
   if (!isEditableDraft(entry)) return ['startTimer', 'duplicate']
   return entry.kind === 'time'
     ? ['release', 'continue', 'startTimer', 'duplicate', 'delete']

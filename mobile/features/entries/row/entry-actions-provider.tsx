@@ -7,12 +7,14 @@ import { useDeleteEntry } from '@/features/editor/use-delete-entry'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useTimerActions } from '@/features/timers/use-timer-actions'
 import { ReleaseSheet } from '../release/release-sheet'
+import { useWithdrawRelease } from '../use-withdraw-release'
 import type { EntryActionName } from './action-names'
 import { EntryActionsContext } from './entry-actions-context'
 import { EntryMenu } from './entry-menu'
 
 const ACTION_ICONS = {
   release: 'paper-plane-outline',
+  undoRelease: 'arrow-undo-outline',
   continue: 'play-forward-outline',
   startTimer: 'play-outline',
   duplicate: 'copy-outline',
@@ -33,11 +35,13 @@ export function EntryActionsProvider({
   const { t } = useTranslation(['entries', 'common'])
   const { continueDraft, startTimerFromEntry } = useTimerActions()
   const deleteEntry = useDeleteEntry()
+  const withdrawRelease = useWithdrawRelease()
   const [menuEntry, setMenuEntry] = useState<LocalEntry | null>(null)
   const [releaseIds, setReleaseIds] = useState<string[] | null>(null)
 
   const handlers: Record<EntryActionName, (entry: LocalEntry) => void> = {
     release: (entry) => setReleaseIds([entry.id]),
+    undoRelease: withdrawRelease,
     continue: (entry) => entry.kind === 'time' && revealTimer(continueDraft(entry)),
     startTimer: (entry) => revealTimer(startTimerFromEntry(entry)),
     duplicate: (entry) => router.push(getDuplicateHref(entry)),
@@ -62,7 +66,7 @@ export function EntryActionsProvider({
   return (
     <EntryActionsContext value={{ createAction, openMenu: setMenuEntry }}>
       {children}
-      {menuEntry && <EntryMenu entry={menuEntry} onClose={() => setMenuEntry(null)} />}
+      {menuEntry && <EntryMenu initialEntry={menuEntry} onClose={() => setMenuEntry(null)} />}
       {releaseIds && <ReleaseSheet entryIds={releaseIds} onClose={() => setReleaseIds(null)} />}
     </EntryActionsContext>
   )

@@ -5,10 +5,11 @@ import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
 
 const ROW_NAME = /^Harbour Lease Dispute, 1\.0 h/
+const MENU_BUTTON_NAME = 'Actions for Harbour Lease Dispute'
 
 async function runMenuAction(entry: Entry, actionLabel: string) {
   const app = await renderApp({ url: '/entries', entries: [entry] })
-  await app.user.press(getButton('Actions for Harbour Lease Dispute'))
+  await app.user.press(getButton(MENU_BUTTON_NAME))
   await app.user.press(getButton(actionLabel))
   await app.waitForIdle()
   return app
@@ -28,6 +29,31 @@ describe('an entry row', () => {
     await runMenuAction(buildServerTimeEntry(), 'Release')
 
     expect(screen.getByRole('heading', { name: 'Release 1 entry?' })).toBeOnTheScreen()
+  })
+
+  it('undoes a release that was queued offline', async () => {
+    const app = await runMenuAction(buildServerTimeEntry(), 'Release')
+    await app.goOffline()
+    await app.user.press(getButton('Release'))
+    await app.waitForIdle()
+
+    await app.user.press(getButton(MENU_BUTTON_NAME))
+    await app.user.press(getButton('Undo release'))
+    await app.goOnline()
+
+    expect(app.server.getEntries()).toMatchObject([{ status: 'draft' }])
+  })
+
+  it('stops offering Delete when another phone releases the entry meanwhile', async () => {
+    const entry = buildServerTimeEntry()
+    const app = await renderApp({ url: '/entries', entries: [entry] })
+    await app.user.press(getButton(MENU_BUTTON_NAME))
+
+    app.server.putEntries([{ ...entry, status: 'released' }])
+    await app.returnToForeground()
+
+    expect(getButton('Duplicate')).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull()
   })
 
   it('deletes a draft', async () => {
