@@ -25,19 +25,18 @@ type codeView struct {
 	TaskOptions []console.Option
 }
 
-func (h Handler) showNewCode(c *gin.Context, section section) {
-	h.showCode(c, section, codes.Item{Code: codes.Code{IsBillable: true}, ClientNumber: c.Query("clientNumber")})
+func (h Handler) showNewCode(c *gin.Context, section section) error {
+	return h.showCode(c, section, codes.Item{Code: codes.Code{IsBillable: true}, ClientNumber: c.Query("clientNumber")})
 }
 
-func (h Handler) submitNewCode(c *gin.Context, section section) {
-	h.submitCode(c, section, codes.Item{})
+func (h Handler) submitNewCode(c *gin.Context, section section) error {
+	return h.submitCode(c, section, codes.Item{})
 }
 
-func (h Handler) showCode(c *gin.Context, section section, item codes.Item) {
+func (h Handler) showCode(c *gin.Context, section section, item codes.Item) error {
 	tasks, err := h.loadTasks(c, section)
 	if err != nil {
-		console.RenderError(c, err)
-		return
+		return err
 	}
 	form := console.NewForm(url.Values{
 		"clientNumber": {item.ClientNumber}, "number": {item.Number}, "name": {item.Name}, "unitRate": {console.FormatRate(item.UnitRate)},
@@ -50,9 +49,10 @@ func (h Handler) showCode(c *gin.Context, section section, item codes.Item) {
 		}
 	}
 	renderCode(c, codeView{section: section, Item: item, Form: form}, tasks)
+	return nil
 }
 
-func (h Handler) submitCode(c *gin.Context, section section, item codes.Item) {
+func (h Handler) submitCode(c *gin.Context, section section, item codes.Item) error {
 	form := console.ReadForm(c)
 	isNew := item.ID == ""
 	if !isNew {
@@ -64,14 +64,15 @@ func (h Handler) submitCode(c *gin.Context, section section, item codes.Item) {
 		Inputs: []codes.Input{readInput(form, section.Type)}, IsCreateOnly: isNew, IsNameRequired: true,
 	})
 	if inputErrors, isInputErrors := errors.AsType[codes.InputErrors](err); isInputErrors {
-		h.renderRefusedCode(c, codeView{section: section, Item: item, Form: form}, inputErrors)
-	} else if err != nil {
-		console.RenderError(c, err)
-	} else {
-		item.ClientNumber, item.Number = form.Get("clientNumber"), form.Get("number")
-		outcome := cmp.Or(outcomeByStatus[form.Get("status")], "Saved")
-		console.Redirect(c, section.Path, fmt.Sprintf("%s %s %s.", outcome, section.Nouns.Singular, item.FormatNumber()))
+		return h.renderRefusedCode(c, codeView{section: section, Item: item, Form: form}, inputErrors)
 	}
+	if err != nil {
+		return err
+	}
+	item.ClientNumber, item.Number = form.Get("clientNumber"), form.Get("number")
+	outcome := cmp.Or(outcomeByStatus[form.Get("status")], "Saved")
+	console.Redirect(c, section.Path, fmt.Sprintf("%s %s %s.", outcome, section.Nouns.Singular, item.FormatNumber()))
+	return nil
 }
 
 func readInput(form console.Form, codeType codes.Type) codes.Input {
@@ -88,16 +89,16 @@ func readInput(form console.Form, codeType codes.Type) codes.Input {
 	return input
 }
 
-func (h Handler) renderRefusedCode(c *gin.Context, view codeView, inputErrors codes.InputErrors) {
+func (h Handler) renderRefusedCode(c *gin.Context, view codeView, inputErrors codes.InputErrors) error {
 	tasks, err := h.loadTasks(c, view.section)
 	if err != nil {
-		console.RenderError(c, err)
-		return
+		return err
 	}
 	for _, inputError := range inputErrors {
 		view.Form.Errors.Add(string(inputError.Field), inputError.Message)
 	}
 	renderCode(c, view, tasks)
+	return nil
 }
 
 func (h Handler) loadTasks(c *gin.Context, section section) ([]codes.Item, error) {

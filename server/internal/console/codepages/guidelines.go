@@ -30,41 +30,40 @@ type guidelinesView struct {
 	WarningOptions []console.Option
 }
 
-func (h Handler) showGuidelines(c *gin.Context, client codes.Item) {
-	h.renderGuidelines(c, client, newGuidelinesForm(client.Guidelines))
+func (h Handler) showGuidelines(c *gin.Context, client codes.Item) error {
+	return h.renderGuidelines(c, client, newGuidelinesForm(client.Guidelines))
 }
 
-func (h Handler) submitGuidelines(c *gin.Context, client codes.Item) {
+func (h Handler) submitGuidelines(c *gin.Context, client codes.Item) error {
 	form := console.ReadForm(c)
 	err := h.Editor.SetGuidelines(c.Request.Context(), console.GetAuthor(c), console.ReadID(c, "id"), readGuidelines(form))
-	switch {
-	case form.AddErrors(err):
-		h.renderGuidelines(c, client, form)
-	case err != nil:
-		console.RenderError(c, err)
-	default:
-		redirectToClient(c, client, "Saved the billing guidelines.")
+	if form.AddErrors(err) {
+		return h.renderGuidelines(c, client, form)
 	}
+	if err != nil {
+		return err
+	}
+	redirectToClient(c, client, "Saved the billing guidelines.")
+	return nil
 }
 
-func (h Handler) submitGuidelinesRemoval(c *gin.Context, client codes.Item) {
+func (h Handler) submitGuidelinesRemoval(c *gin.Context, client codes.Item) error {
 	if err := h.Editor.SetGuidelines(c.Request.Context(), console.GetAuthor(c), console.ReadID(c, "id"), nil); err != nil {
-		console.RenderError(c, err)
-		return
+		return err
 	}
 	redirectToClient(c, client, "Removed the billing guidelines.")
+	return nil
 }
 
 func redirectToClient(c *gin.Context, client codes.Item, message string) {
 	console.Redirect(c, buildListPath(codes.TypeClients)+"/"+client.ID, message)
 }
 
-func (h Handler) renderGuidelines(c *gin.Context, client codes.Item, form console.Form) {
+func (h Handler) renderGuidelines(c *gin.Context, client codes.Item, form console.Form) error {
 	firm := console.GetFirm(c)
 	expenseCodes, err := codes.ListAllItems(c.Request.Context(), h.DB, firm.ID, codes.TypeExpenseCodes)
 	if err != nil {
-		console.RenderError(c, err)
-		return
+		return err
 	}
 	// Codes with a rule come first, so that they are visible without scrolling.
 	var restrictedCodes, otherCodes []codes.Item
@@ -76,4 +75,5 @@ func (h Handler) renderGuidelines(c *gin.Context, client codes.Item, form consol
 		}
 	}
 	guidelinesPage.Render(c, form.GetStatus(), guidelinesView{client, firm, form, slices.Concat(restrictedCodes, otherCodes), warningOptions})
+	return nil
 }

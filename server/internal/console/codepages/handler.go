@@ -25,7 +25,7 @@ type Handler struct {
 
 // RegisterRoutes adds the pages to the console.
 func (h Handler) RegisterRoutes(routes console.Routes) {
-	routes.GET("/codes", func(c *gin.Context) { h.showList(c, newSection(c, codes.TypeClients)) })
+	routes.GET("/codes", console.HandleErrors(func(c *gin.Context) error { return h.showList(c, newSection(c, codes.TypeClients)) }))
 	routes.GET("/codes/:type", withSection(h.showList))
 	routes.POST("/codes/:type/utbms", withSection(h.submitUTBMS))
 
@@ -39,7 +39,7 @@ func (h Handler) RegisterRoutes(routes console.Routes) {
 	routes.POST("/codes/:type/:id/guidelines/remove", h.withClient(h.submitGuidelinesRemoval))
 
 	routes.GET("/codes/:type/import", withSection(showUpload))
-	routes.Upload.POST("/codes/:type/import", withSection(h.submitUpload))
+	routes.Upload.POST("/codes/:type/import", withFileErrors(h.submitUpload))
 	routes.GET("/codes/:type/import/:id", h.withUpload(h.showPreview))
 	routes.POST("/codes/:type/import/:id", h.withUpload(h.submitImport))
 }
@@ -66,34 +66,31 @@ func (s section) HasUTBMSCodes() bool {
 	return s.Type != codes.TypeClients && s.Type != codes.TypeMatters
 }
 
-func withSection(next func(*gin.Context, section)) gin.HandlerFunc {
-	return func(c *gin.Context) {
+func withSection(next func(*gin.Context, section) error) gin.HandlerFunc {
+	return console.HandleErrors(func(c *gin.Context) error {
 		codeType := codes.Type(c.Param("type"))
 		if !codeType.IsValid() {
-			console.RenderError(c, console.ErrPageNotFound)
-			return
+			return console.ErrPageNotFound
 		}
-		next(c, newSection(c, codeType))
-	}
-}
-
-func (h Handler) withItem(next func(*gin.Context, section, codes.Item)) gin.HandlerFunc {
-	return withSection(func(c *gin.Context, section section) {
-		item, err := codes.GetItem(c.Request.Context(), h.DB, console.GetFirm(c).ID, section.Type, console.ReadID(c, "id"))
-		if err != nil {
-			console.RenderError(c, err)
-			return
-		}
-		next(c, section, item)
+		return next(c, newSection(c, codeType))
 	})
 }
 
-func (h Handler) withClient(next func(*gin.Context, codes.Item)) gin.HandlerFunc {
-	return h.withItem(func(c *gin.Context, section section, item codes.Item) {
-		if section.Type != codes.TypeClients {
-			console.RenderError(c, console.ErrPageNotFound)
-			return
+func (h Handler) withItem(next func(*gin.Context, section, codes.Item) error) gin.HandlerFunc {
+	return withSection(func(c *gin.Context, section section) error {
+		item, err := codes.GetItem(c.Request.Context(), h.DB, console.GetFirm(c).ID, section.Type, console.ReadID(c, "id"))
+		if err != nil {
+			return err
 		}
-		next(c, item)
+		return next(c, section, item)
+	})
+}
+
+func (h Handler) withClient(next func(*gin.Context, codes.Item) error) gin.HandlerFunc {
+	return h.withItem(func(c *gin.Context, section section, item codes.Item) error {
+		if section.Type != codes.TypeClients {
+			return console.ErrPageNotFound
+		}
+		return next(c, item)
 	})
 }

@@ -34,14 +34,12 @@ type previewView struct {
 }
 
 func (h Handler) withUpload(next func(*gin.Context, section, imports.Upload) error) gin.HandlerFunc {
-	return withSection(func(c *gin.Context, section section) {
+	return withFileErrors(func(c *gin.Context, section section) error {
 		upload, err := h.Uploads.GetUpload(c.Request.Context(), console.GetFirm(c).ID, section.Type, console.ReadID(c, "id"))
-		if err == nil {
-			err = next(c, section, upload)
-		}
 		if err != nil {
-			renderFileError(c, section, err)
+			return err
 		}
+		return next(c, section, upload)
 	})
 }
 

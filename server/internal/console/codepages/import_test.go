@@ -43,11 +43,11 @@ func TestThePreviewNamesTheColumnsThatAreNotImported(t *testing.T) {
 
 func TestThePreviewShowsTheFirstAndLastRows(t *testing.T) {
 	console := testserver.StartConsole(t)
-	content := "Number,Name\n1,A\n2,B\n3,C\n4,D\n5,E\n6,F\n7,G\n8,H\n9,I\n10,J\nTotal,10\n"
+	content := "Number,Name\n1,A\n2,B\n3,C\n4,D\n5,E\n6,F\n7,G\n8,H\n9,I\n10,J\n11,K\n"
 
 	response := console.GetPage(t, uploadClients(t, console, content))
 
-	assert.Equal(t, []string{"1", "2", "3", "4", "5", "7", "8", "9", "10", "Total"}, response.ListTexts(t, "td:nth-child(2)"))
+	assert.Equal(t, []string{"1", "2", "3", "4", "5", "7", "8", "9", "10", "11"}, response.ListTexts(t, "td:nth-child(2)"))
 }
 
 func TestAnotherReplicaImportsTheUpload(t *testing.T) {

@@ -43,8 +43,9 @@ type uploadView struct {
 	SizeError                       error
 }
 
-func showUpload(c *gin.Context, section section) {
+func showUpload(c *gin.Context, section section) error {
 	uploadPage.Render(c, http.StatusOK, newUploadView(section))
+	return nil
 }
 
 func newUploadView(section section) uploadView {
@@ -55,27 +56,31 @@ func newUploadView(section section) uploadView {
 	}
 }
 
-// renderFileError shows an error that concerns the whole file beside the file field.
-func renderFileError(c *gin.Context, section section, err error) {
-	if apperror.GetReason(err) == api.ErrorReasonInternal {
-		console.RenderError(c, err)
-		return
-	}
-	view := newUploadView(section)
-	view.Form.Errors.Add("file", apperror.GetMessage(err))
-	uploadPage.Render(c, apperror.GetStatus(err), view)
+// withFileErrors shows an error that concerns the whole file beside the file field.
+func withFileErrors(next func(*gin.Context, section) error) gin.HandlerFunc {
+	return withSection(func(c *gin.Context, section section) error {
+		err := next(c, section)
+		if err == nil || apperror.GetReason(err) == api.ErrorReasonInternal {
+			return err
+		}
+		view := newUploadView(section)
+		view.Form.Errors.Add("file", apperror.GetMessage(err))
+		uploadPage.Render(c, apperror.GetStatus(err), view)
+		return nil
+	})
 }
 
-func (h Handler) submitUpload(c *gin.Context, section section) {
+func (h Handler) submitUpload(c *gin.Context, section section) error {
 	upload, err := readUpload(c, section)
-	if err == nil {
-		upload.ID, err = h.Uploads.SaveUpload(c.Request.Context(), upload)
-	}
 	if err != nil {
-		renderFileError(c, section, err)
-		return
+		return err
 	}
-	c.Redirect(http.StatusSeeOther, section.Path+"/import/"+upload.ID.String())
+	id, err := h.Uploads.SaveUpload(c.Request.Context(), upload)
+	if err != nil {
+		return err
+	}
+	c.Redirect(http.StatusSeeOther, section.Path+"/import/"+id.String())
+	return nil
 }
 
 func readUpload(c *gin.Context, section section) (imports.Upload, error) {

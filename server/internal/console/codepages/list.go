@@ -28,31 +28,25 @@ type listView struct {
 	Client *codes.Item
 }
 
-func (h Handler) showList(c *gin.Context, section section) {
-	view, err := h.loadList(c, section)
-	if err != nil {
-		console.RenderError(c, err)
-		return
-	}
-	listPage.Render(c, http.StatusOK, view)
-}
-
-func (h Handler) loadList(c *gin.Context, section section) (view listView, err error) {
+func (h Handler) showList(c *gin.Context, section section) (err error) {
 	ctx, list := c.Request.Context(), console.ReadList(c)
-	view = listView{section: section, Tabs: buildTabs(section.Type), Segments: list.BuildSegments("status", statusOptions), List: list}
+	view := listView{section: section, Tabs: buildTabs(section.Type), Segments: list.BuildSegments("status", statusOptions), List: list}
 	filter := codes.ItemFilter{
 		Query: list.Query, FirmID: console.GetFirm(c).ID, Type: section.Type, IsOpen: isOpenByStatus[list.Filters.Get("status")],
 	}
 	if clientID, err := uuid.Parse(list.Filters.Get("client")); err == nil && section.Type == codes.TypeMatters {
 		client, err := codes.GetItem(ctx, h.DB, filter.FirmID, codes.TypeClients, clientID)
 		if err != nil {
-			return listView{}, err
+			return err
 		}
 		filter.ClientID, view.Client = &clientID, &client
 	}
-	view.Items, view.Counts, err = codes.ListItems(ctx, h.DB, filter)
+	if view.Items, view.Counts, err = codes.ListItems(ctx, h.DB, filter); err != nil {
+		return err
+	}
 	view.List.TotalCount = view.Counts.SelectCount(filter.IsOpen)
-	return view, err
+	listPage.Render(c, http.StatusOK, view)
+	return nil
 }
 
 func buildTabs(currentType codes.Type) []console.Tab {
@@ -63,15 +57,16 @@ func buildTabs(currentType codes.Type) []console.Tab {
 	return tabs
 }
 
-func (h Handler) submitUTBMS(c *gin.Context, section section) {
+func (h Handler) submitUTBMS(c *gin.Context, section section) error {
 	createdCount, err := h.Editor.AddUTBMSCodes(c.Request.Context(), console.GetAuthor(c))
-	switch {
-	case err != nil:
-		console.RenderError(c, err)
-	case createdCount == 0:
-		console.Redirect(c, section.Path, "Your firm already has every UTBMS code.")
-	default:
-		console.Redirect(c, section.Path, fmt.Sprintf("Added %s to your tasks, activity codes and expense codes.",
-			console.FormatQuantity(createdCount, "UTBMS code", "UTBMS codes")))
+	if err != nil {
+		return err
 	}
+	message := "Your firm already has every UTBMS code."
+	if createdCount > 0 {
+		message = fmt.Sprintf("Added %s to your tasks, activity codes and expense codes.",
+			console.FormatQuantity(createdCount, "UTBMS code", "UTBMS codes"))
+	}
+	console.Redirect(c, section.Path, message)
+	return nil
 }

@@ -33,9 +33,9 @@ type Handler struct {
 
 // RegisterRoutes adds the pages to the console.
 func (h Handler) RegisterRoutes(routes console.Routes) {
-	routes.GET("/people", h.showList)
+	routes.GET("/people", console.HandleErrors(h.showList))
 	routes.GET("/people/new", showNewPerson)
-	routes.POST("/people/new", h.submitNewPerson)
+	routes.POST("/people/new", console.HandleErrors(h.submitNewPerson))
 	routes.GET("/people/:id", h.withPerson(showPerson))
 	routes.POST("/people/:id", h.withPerson(h.submitPerson))
 	routes.POST("/people/:id/password-link", h.withPerson(h.submitLinkRequest))
@@ -54,13 +54,12 @@ type listView struct {
 	IsReadOnly bool
 }
 
-func (h Handler) showList(c *gin.Context) {
+func (h Handler) showList(c *gin.Context) error {
 	list := console.ReadList(c)
 	filter := people.Filter{Query: list.Query, FirmID: console.GetFirm(c).ID, IsActive: list.Filters.Get("status") != "deactivated"}
 	rows, counts, err := people.ListPeople(c.Request.Context(), h.DB, filter, h.Clock.Now())
 	if err != nil {
-		console.RenderError(c, err)
-		return
+		return err
 	}
 	list.TotalCount = counts.DeactivatedCount
 	if filter.IsActive {
@@ -73,4 +72,5 @@ func (h Handler) showList(c *gin.Context) {
 		Counts:     counts,
 		IsReadOnly: !console.GetFirm(c).LicenceActive,
 	})
+	return nil
 }

@@ -27,25 +27,25 @@ type linkView struct {
 }
 
 // inviteNewPerson shows a link as well, so that the person can join without the mail.
-func (h Handler) inviteNewPerson(c *gin.Context, invitation people.Invitation) {
+func (h Handler) inviteNewPerson(c *gin.Context, invitation people.Invitation) error {
 	if console.GetFirm(c).PasswordsDisabled {
 		h.sendInvitation(c, invitation.User)
-		return
+		return nil
 	}
 	err := h.Mail.EnqueueInvitation(c.Request.Context(), invitation.User)
 	view := linkView{Invitation: invitation, IsMailQueued: err == nil}
 	if err != nil {
 		view.MailFailure = notifications.DescribeFailure(err)
 	}
-	renderLink(c, view)
+	return renderLink(c, view)
 }
 
-func (h Handler) submitInvitation(c *gin.Context, person *people.Person) {
+func (h Handler) submitInvitation(c *gin.Context, person *people.Person) error {
 	if !person.Active || person.HasCredential() {
-		renderRefusal(c, person, newProfileForm(person.User), errNotInvitable)
-		return
+		return renderRefusal(c, person, newProfileForm(person.User), errNotInvitable)
 	}
 	h.sendInvitation(c, person.User)
+	return nil
 }
 
 func (h Handler) sendInvitation(c *gin.Context, user users.User) {
@@ -58,22 +58,21 @@ func (h Handler) sendInvitation(c *gin.Context, user users.User) {
 	console.Redirect(c, personPath, "An invitation is on its way to "+user.Email+".")
 }
 
-func (h Handler) submitLinkRequest(c *gin.Context, person *people.Person) {
+func (h Handler) submitLinkRequest(c *gin.Context, person *people.Person) error {
 	invitation, err := h.People.IssueLink(c.Request.Context(), console.GetAuthor(c), person.ID)
 	if err != nil {
-		renderRefusal(c, person, newProfileForm(person.User), err)
-		return
+		return renderRefusal(c, person, newProfileForm(person.User), err)
 	}
-	renderLink(c, linkView{Invitation: invitation})
+	return renderLink(c, linkView{Invitation: invitation})
 }
 
 // renderLink responds to the POST directly, because a redirect would have to carry the link in a URL or cookie.
-func renderLink(c *gin.Context, view linkView) {
+func renderLink(c *gin.Context, view linkView) error {
 	location, err := console.GetFirm(c).LoadLocation()
 	if err != nil {
-		console.RenderError(c, err)
-		return
+		return err
 	}
 	view.Location = location
 	linkPage.Render(c, http.StatusOK, view)
+	return nil
 }

@@ -33,52 +33,51 @@ type personView struct {
 	Firm        firms.Firm
 }
 
-func (h Handler) withPerson(next func(*gin.Context, *people.Person)) gin.HandlerFunc {
-	return func(c *gin.Context) {
+func (h Handler) withPerson(next func(*gin.Context, *people.Person) error) gin.HandlerFunc {
+	return console.HandleErrors(func(c *gin.Context) error {
 		person, err := people.GetPerson(c.Request.Context(), h.DB, console.GetFirm(c).ID, console.ReadID(c, "id"), h.Clock.Now())
 		if err != nil {
-			console.RenderError(c, err)
-			return
+			return err
 		}
-		next(c, &person)
-	}
+		return next(c, &person)
+	})
 }
 
 func showNewPerson(c *gin.Context) {
 	renderPerson(c, http.StatusOK, nil, newProfileForm(users.User{Role: users.RoleTimekeeper}))
 }
 
-func showPerson(c *gin.Context, person *people.Person) {
+func showPerson(c *gin.Context, person *people.Person) error {
 	renderPerson(c, http.StatusOK, person, newProfileForm(person.User))
+	return nil
 }
 
-func (h Handler) submitNewPerson(c *gin.Context) {
+func (h Handler) submitNewPerson(c *gin.Context) error {
 	form := console.ReadForm(c)
 	invitation, err := h.People.AddPerson(c.Request.Context(), console.GetAuthor(c), readProfile(form))
 	if err != nil {
-		renderRefusal(c, nil, form, err)
-		return
+		return renderRefusal(c, nil, form, err)
 	}
-	h.inviteNewPerson(c, invitation)
+	return h.inviteNewPerson(c, invitation)
 }
 
-func (h Handler) submitPerson(c *gin.Context, person *people.Person) {
+func (h Handler) submitPerson(c *gin.Context, person *people.Person) error {
 	form := console.ReadForm(c)
 	if err := h.People.UpdatePerson(c.Request.Context(), console.GetAuthor(c), person.ID, readProfile(form)); err != nil {
-		renderRefusal(c, person, form, err)
-		return
+		return renderRefusal(c, person, form, err)
 	}
 	console.Redirect(c, listPath, fmt.Sprintf("Saved %s.", form.Get("name")))
+	return nil
 }
 
 // handleAction serves a button of a person's page. messageFormat takes the person's name.
 func (h Handler) handleAction(action func(context.Context, changes.Author, uuid.UUID) error, messageFormat string) gin.HandlerFunc {
-	return h.withPerson(func(c *gin.Context, person *people.Person) {
+	return h.withPerson(func(c *gin.Context, person *people.Person) error {
 		if err := action(c.Request.Context(), console.GetAuthor(c), person.ID); err != nil {
-			renderRefusal(c, person, newProfileForm(person.User), err)
-			return
+			return renderRefusal(c, person, newProfileForm(person.User), err)
 		}
 		console.Redirect(c, buildPersonPath(person.ID), fmt.Sprintf(messageFormat, person.Name))
+		return nil
 	})
 }
 
@@ -94,14 +93,15 @@ func readProfile(form console.Form) people.Profile {
 	return people.Profile{Name: form.Get("name"), Email: form.Get("email"), Role: users.Role(form.Get("role"))}
 }
 
-func renderRefusal(c *gin.Context, person *people.Person, form console.Form, err error) {
+// renderRefusal shows the form again with err. It returns an error that the form cannot show.
+func renderRefusal(c *gin.Context, person *people.Person, form console.Form, err error) error {
 	if apperror.GetReason(err) == api.ErrorReasonInvalidState {
 		form.Alert = apperror.GetMessage(err)
 	} else if !form.AddErrors(err) {
-		console.RenderError(c, err)
-		return
+		return err
 	}
 	renderPerson(c, apperror.GetStatus(err), person, form)
+	return nil
 }
 
 func renderPerson(c *gin.Context, status int, person *people.Person, form console.Form) {

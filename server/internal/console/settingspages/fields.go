@@ -58,44 +58,45 @@ func showNewField(c *gin.Context) {
 	renderField(c, newFieldForm(api.UDFDef{Type: api.UDFDefTypeText, AppliesTo: api.UDFDefAppliesToBoth}))
 }
 
-func showField(c *gin.Context) {
+func showField(c *gin.Context) error {
 	definitions := console.GetFirm(c).UDFDefs
 	index := settings.FindUDFIndex(definitions, c.Param("key"))
 	if index < 0 {
-		console.RenderError(c, settings.ErrUDFNotFound)
-		return
+		return settings.ErrUDFNotFound
 	}
 	renderField(c, newFieldForm(definitions[index]))
+	return nil
 }
 
-func (h Handler) submitNewField(c *gin.Context) {
+func (h Handler) submitNewField(c *gin.Context) error {
 	form := console.ReadForm(c)
-	respondToSave(c, form, h.Editor.AddUDF(c.Request.Context(), console.GetAuthor(c), readDefinition(form)))
+	return respondToSave(c, form, h.Editor.AddUDF(c.Request.Context(), console.GetAuthor(c), readDefinition(form)))
 }
 
-func (h Handler) submitField(c *gin.Context) {
+func (h Handler) submitField(c *gin.Context) error {
 	form := console.ReadForm(c)
 	form.Set("key", c.Param("key"))
-	respondToSave(c, form, h.Editor.UpdateUDF(c.Request.Context(), console.GetAuthor(c), readDefinition(form)))
+	return respondToSave(c, form, h.Editor.UpdateUDF(c.Request.Context(), console.GetAuthor(c), readDefinition(form)))
 }
 
-func (h Handler) submitFieldRemoval(c *gin.Context) {
+func (h Handler) submitFieldRemoval(c *gin.Context) error {
 	if err := h.Editor.RemoveUDF(c.Request.Context(), console.GetAuthor(c), c.Param("key")); err != nil {
-		console.RenderError(c, err)
-		return
+		return err
 	}
 	console.Redirect(c, fieldsPath, "Removed the field.")
+	return nil
 }
 
-func respondToSave(c *gin.Context, form console.Form, err error) {
-	switch {
-	case form.AddErrors(err):
+func respondToSave(c *gin.Context, form console.Form, err error) error {
+	if form.AddErrors(err) {
 		renderField(c, form)
-	case err != nil:
-		console.RenderError(c, err)
-	default:
-		console.Redirect(c, fieldsPath, "Saved "+form.Get("label")+".")
+		return nil
 	}
+	if err != nil {
+		return err
+	}
+	console.Redirect(c, fieldsPath, "Saved "+form.Get("label")+".")
+	return nil
 }
 
 func renderField(c *gin.Context, form console.Form) {

@@ -25,14 +25,14 @@ type Handler struct {
 // RegisterRoutes adds the pages to the console.
 func (h Handler) RegisterRoutes(routes console.Routes) {
 	routes.GET("/settings", h.showSettings)
-	routes.POST("/settings", h.submitSettings)
+	routes.POST("/settings", console.HandleErrors(h.submitSettings))
 	routes.GET("/settings/fields", showFields)
 	// This path is outside /fields/, because "new" is a valid key.
 	routes.GET("/settings/new-field", showNewField)
-	routes.POST("/settings/new-field", h.submitNewField)
-	routes.GET("/settings/fields/:key", showField)
-	routes.POST("/settings/fields/:key", h.submitField)
-	routes.POST("/settings/fields/:key/remove", h.submitFieldRemoval)
+	routes.POST("/settings/new-field", console.HandleErrors(h.submitNewField))
+	routes.GET("/settings/fields/:key", console.HandleErrors(showField))
+	routes.POST("/settings/fields/:key", console.HandleErrors(h.submitField))
+	routes.POST("/settings/fields/:key/remove", console.HandleErrors(h.submitFieldRemoval))
 }
 
 func buildTabs(currentPath string) []console.Tab {

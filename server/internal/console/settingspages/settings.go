@@ -57,7 +57,7 @@ func (h Handler) showSettings(c *gin.Context) {
 	h.renderSettings(c, form)
 }
 
-func (h Handler) submitSettings(c *gin.Context) {
+func (h Handler) submitSettings(c *gin.Context) error {
 	form := console.ReadForm(c)
 	err := h.Editor.UpdateFirm(c.Request.Context(), console.GetAuthor(c), func(firm *firms.Firm) error {
 		applyForm(form, firm)
@@ -66,14 +66,15 @@ func (h Handler) submitSettings(c *gin.Context) {
 		form.AddErrors(settings.ValidateFirm(*firm))
 		return form.Errors.ToError()
 	})
-	switch {
-	case form.AddErrors(err):
+	if form.AddErrors(err) {
 		h.renderSettings(c, form)
-	case err != nil:
-		console.RenderError(c, err)
-	default:
-		console.Redirect(c, settingsPath, "Saved the settings.")
+		return nil
 	}
+	if err != nil {
+		return err
+	}
+	console.Redirect(c, settingsPath, "Saved the settings.")
+	return nil
 }
 
 func applyForm(form console.Form, firm *firms.Firm) {

@@ -48,3 +48,16 @@ func TestAnUnpaddedNumberWithAnotherNameIsANewCode(t *testing.T) {
 
 	assert.Equal(t, codes.Result{CreatedCount: 1}, report.Result)
 }
+
+func TestANumberThatASpreadsheetFormattedIsRefused(t *testing.T) {
+	h := newHarness(t)
+
+	for _, number := range []string{`"10,234"`, "10.234", "10 234", "10234.0", `"10,234.00"`} {
+		for codeType, content := range map[codes.Type]string{
+			codes.TypeClients: "Number,Name\n" + number + ",Alder Logistics\n",
+			codes.TypeMatters: shortHeader + number + ",Alder Logistics,1,Appeal\n",
+		} {
+			assert.ErrorContains(t, h.importFile(t, codeType, content).Errors, "Row 2: The firm already has this client as 10234.", content)
+		}
+	}
+}
