@@ -13,17 +13,19 @@ import (
 	"tenths/server/internal/auth"
 	"tenths/server/internal/console"
 	"tenths/server/internal/exports"
+	"tenths/server/internal/overview"
 )
 
-var exportsPage = mustParsePage("exports.gohtml")
+var exportsPage = mustParsePage("exports*.gohtml")
 
 type exportsView struct {
-	Currency string
-	Location *time.Location
-	Pending  exports.Pending
-	Form     console.Form
-	List     console.List
-	Batches  []exports.Batch
+	Currency   string
+	Location   *time.Location
+	Pending    exports.Pending
+	Unreleased []overview.UnreleasedWork
+	Form       console.Form
+	List       console.List
+	Batches    []exports.Batch
 }
 
 func (h Handler) showExports(c *gin.Context) error {
@@ -37,6 +39,9 @@ func (h Handler) renderExports(c *gin.Context, status int, view exportsView) (er
 		return err
 	}
 	if view.Pending, err = h.Exports.SumPending(ctx, firm.ID); err != nil {
+		return err
+	}
+	if view.Unreleased, err = h.Overview.ListUnreleasedWork(ctx, firm.ID, h.Clock.Now().In(view.Location)); err != nil {
 		return err
 	}
 	if view.Batches, view.List.TotalCount, err = h.Exports.SearchBatches(ctx, firm.ID, view.List.Query); err != nil {

@@ -94,7 +94,7 @@
 }
 
 .entry-table .select-cell {
-  width: 48px;
+  width: 3rem;
   padding: 0;
 }
 
@@ -105,8 +105,8 @@
 .select-cell label {
   display: grid;
   place-items: center;
-  width: 48px;
-  height: 44px;
+  width: 3rem;
+  height: 2.75rem;
   cursor: pointer;
 }
 
@@ -145,7 +145,7 @@
 @container (width < 52rem) {
   .entry-table :is(thead, tbody) tr {
     display: grid;
-    grid-template-columns: 48px minmax(0, 1fr) auto;
+    grid-template-columns: 3rem minmax(0, 1fr) auto;
     height: auto;
   }
 
@@ -155,7 +155,7 @@
   }
 
   .entry-table thead label {
-    grid-template-columns: 48px max-content;
+    grid-template-columns: 3rem max-content;
   }
 
   .entry-table thead label::after {

@@ -10,9 +10,9 @@
 
 .workspace :is([type='checkbox'], [type='radio']) {
   flex: none;
-  width: 18px;
-  height: 18px;
-  margin: 1px 0 0;
+  width: 1.125rem;
+  height: 1.125rem;
+  margin: 0.0625rem 0 0;
   accent-color: var(--primary);
 }
 

@@ -2,8 +2,8 @@
 
 .icon {
   flex: none;
-  width: 18px;
-  height: 18px;
+  width: 1.125rem;
+  height: 1.125rem;
 }
 
 .card {
@@ -38,7 +38,7 @@
 }
 
 .workspace .button {
-  padding-inline: 14px;
+  padding-inline: 1em;
   font-size: 0.875rem;
   white-space: nowrap;
 }
@@ -63,8 +63,16 @@
   overflow-wrap: anywhere;
 }
 
+.notice ul {
+  display: grid;
+  gap: 4px;
+  margin: 4px 0 0;
+  padding: 0;
+  list-style: none;
+}
+
 .notice .icon {
-  margin-top: 2px;
+  margin-top: 0.125rem;
 }
 
 .badge {
@@ -93,11 +101,6 @@
 .notice-warning {
   background: var(--warning-fill);
   color: var(--warning);
-}
-
-.badge-destructive {
-  background: var(--destructive-fill);
-  color: var(--destructive);
 }
 
 .secret {
@@ -168,7 +171,7 @@
 }
 
 .tabs a {
-  min-height: 44px;
+  min-height: 2.75rem;
 }
 
 .tabs a[aria-current] {

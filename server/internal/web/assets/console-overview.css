@@ -58,7 +58,7 @@
 
 /* The axis labels are drawn in this padding. */
 .chart {
-  padding: 28px 16px 32px 56px;
+  padding: 1.75rem 16px 2.25rem 3.5rem;
 }
 
 .chart svg {
@@ -105,9 +105,9 @@
   color: color-mix(in srgb, var(--primary) 38%, var(--card));
 }
 
-/* A band behind the date labels: inside the plot it would read as a bar. */
+/* A strip below the axis: inside the plot it would read as a bar. */
 .non-working {
-  color: color-mix(in srgb, var(--muted) 14%, transparent);
+  color: color-mix(in srgb, var(--muted) 35%, transparent);
 }
 
 .chart-legend {
@@ -121,8 +121,8 @@
 
 .chart-legend i {
   display: inline-block;
-  width: 10px;
-  height: 10px;
+  width: 0.625rem;
+  height: 0.625rem;
   margin-right: 2px;
   border-radius: 2px;
   background: currentColor;
@@ -135,5 +135,13 @@
 @media (width < 68rem) {
   .chart-day:not(:nth-of-type(5n + 1)) text {
     display: none;
+  }
+}
+
+@media (width < 40rem) {
+  .hero .button-row,
+  .month-picker {
+    flex-basis: 100%;
+    justify-content: space-between;
   }
 }

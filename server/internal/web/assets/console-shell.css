@@ -1,7 +1,7 @@
 /* The console's frame: a navy sidebar around an inset workspace. */
 
 .shell {
-  --control-height: 40px;
+  --control-height: 2.5rem;
   --radius: 8px;
   --radius-card: 12px;
   --shell: light-dark(#0d2450, #0b1a38);
@@ -161,7 +161,7 @@
 
 @media (pointer: coarse), (width < 56rem) {
   .shell {
-    --control-height: 44px;
+    --control-height: 2.75rem;
   }
 }
 

@@ -46,7 +46,7 @@
 
   --radius: 12px;
   --radius-hero: 18px;
-  --control-height: 48px;
+  --control-height: 3rem;
   --motion-duration: 150ms;
 }
 
