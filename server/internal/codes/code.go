@@ -45,11 +45,11 @@ func (t table) listColumns() []string {
 	return append([]string{"stored.id", t.numberColumn + " AS number", t.nameColumn + " AS name", "stored.is_open"}, t.otherColumns...)
 }
 
-// loadCodes returns at least the firm's codes that have one of numbers, ignoring leading zeros.
+// loadCodes returns at least the firm's codes that have one of numbers, ignoring leading zeros and number formats.
 func loadCodes(db *gorm.DB, firmID string, codeType Type, numbers []string) ([]*Code, error) {
-	unpaddedNumbers := make([]string, len(numbers))
-	for index, number := range numbers {
-		unpaddedNumbers[index] = trimLeadingZeros(number)
+	unpaddedNumbers := make([]string, 0, 2*len(numbers))
+	for _, number := range numbers {
+		unpaddedNumbers = append(unpaddedNumbers, trimLeadingZeros(number), trimLeadingZeros(removeNumberFormat(number)))
 	}
 	table := tableByType[codeType]
 	query := table.selectRows(db, firmID).Select(table.listColumns())

@@ -40,7 +40,7 @@ func buildPlan(db *gorm.DB, batch Batch) (*plan, error) {
 		p.errors = append(p.errors, p.clients.addMatters(inputs)...)
 	}
 	if batch.FileName != "" {
-		p.checkLeadingZeros(inputs)
+		p.checkReformattedNumbers(inputs)
 	}
 	for _, input := range inputs {
 		p.addInput(input)

@@ -26,6 +26,8 @@ var (
 
 	// Excel shows a number of 12 or more digits in this form, and saves it to CSV that way.
 	shortenedNumberPattern = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
+	// No name contains a control character, an undecodable byte, or mojibake as in "CafÃ©", "MÃ¼ller" and "Oâ€™Brien".
+	corruptTextPattern = regexp.MustCompile(`[\p{Cc}\x{FFFD}]|â€|\p{Ll}Ã|Ã[^[:ascii:]]\p{Ll}`)
 
 	invisibleCharacterRemover = strings.NewReplacer("\uFEFF", "", "\u200B", "")
 )
@@ -62,9 +64,9 @@ func (p *rowParser) parseRow(row row) codes.Input {
 	input := codes.Input{
 		RowNumber:        row.number,
 		ClientNumber:     p.parseKey(row, codes.FieldClientNumber),
-		ClientName:       p.getCell(row.cells, codes.FieldClientName),
+		ClientName:       p.parseText(row, codes.FieldClientName),
 		Number:           p.parseKey(row, codes.FieldNumber),
-		Name:             p.getCell(row.cells, codes.FieldName),
+		Name:             p.parseText(row, codes.FieldName),
 		IsOpen:           p.parseBoolean(row, codes.FieldOpen, "Open or Closed"),
 		IsBillable:       p.parseBoolean(row, codes.FieldBillable, "Yes or No"),
 		RequiresQuantity: p.parseBoolean(row, codes.FieldRequiresQuantity, "Yes or No"),
@@ -85,8 +87,18 @@ func (p *rowParser) getCell(cells []string, field codes.Field) string {
 	return ""
 }
 
+func (p *rowParser) parseText(row row, field codes.Field) string {
+	text := p.getCell(row.cells, field)
+	if corruptTextPattern.MatchString(text) {
+		p.errors.Add(row.number, field, fmt.Sprintf(
+			"“%.40s” has garbled characters, as happens when a file mixes text encodings. Export it again as CSV UTF-8 or XLSX.",
+			strings.ToValidUTF8(text, "\uFFFD")))
+	}
+	return text
+}
+
 func (p *rowParser) parseKey(row row, field codes.Field) string {
-	key := p.getCell(row.cells, field)
+	key := p.parseText(row, field)
 	if !shortenedNumberPattern.MatchString(key) {
 		return key
 	}

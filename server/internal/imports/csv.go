@@ -75,7 +75,8 @@ func readTextRows(text []byte, delimiter rune) iter.Seq2[row, error] {
 					"Row %d: a value starts with a quotation mark but doesn’t end with one.", rowNumber))
 				return
 			}
-			if cells = normalizeCells(cells); len(cells) > 0 && !yield(row{number: rowNumber, cells: cells}, nil) {
+			record := row{number: rowNumber, cells: normalizeCells(cells), fieldCount: len(cells)}
+			if len(record.cells) > 0 && !yield(record, nil) {
 				return
 			}
 		}

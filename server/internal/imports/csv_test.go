@@ -56,20 +56,22 @@ func encodeText(t *testing.T, encodingName, text string) string {
 
 func TestLayoutsGiveTheSameResultAsACleanFile(t *testing.T) {
 	contentByName := map[string]string{
-		"semicolons":         strings.ReplaceAll(cleanFile, ",", ";"),
-		"tabs":               strings.ReplaceAll(cleanFile, ",", "\t"),
-		"padded cells":       strings.ReplaceAll(cleanFile, ",", " ,\u00a0"),
-		"CRLF":               strings.ReplaceAll(cleanFile, "\n", "\r\n"),
-		"CR":                 strings.ReplaceAll(cleanFile, "\n", "\r"),
-		"a title":            "Matters, by client\nPrinted 8 January\n" + strings.ReplaceAll(cleanFile, ",", ";"),
-		"empty rows":         "\n" + matterHeader + ",,,,,\n\n" + matterRow + "\n",
-		"a repeated header":  cleanFile + matterHeader,
-		"upper-case headers": strings.ToUpper(matterHeader) + matterRow,
-		"synonyms":           "ClientId,Client,MatterNo,Description,Active,Chargeable\n" + matterRow,
-		"more synonyms":      "Client Code,client_name,Matter #,Matter,Matter Status,Billable (Y/N)\n" + matterRow,
-		"1 and 0":            strings.Replace(cleanFile, "Closed,Yes", "0,1", 1),
-		"a text formula":     strings.Replace(cleanFile, "0017", `="0017"`, 1),
-		"an unknown column":  "Partner," + matterHeader + "HM," + matterRow,
+		"semicolons":             strings.ReplaceAll(cleanFile, ",", ";"),
+		"tabs":                   strings.ReplaceAll(cleanFile, ",", "\t"),
+		"padded cells":           strings.ReplaceAll(cleanFile, ",", " ,\u00a0"),
+		"CRLF":                   strings.ReplaceAll(cleanFile, "\n", "\r\n"),
+		"CR":                     strings.ReplaceAll(cleanFile, "\n", "\r"),
+		"a title":                "Matters, by client\nPrinted 8 January\n" + strings.ReplaceAll(cleanFile, ",", ";"),
+		"empty rows":             "\n" + matterHeader + ",,,,,\n\n" + matterRow + "\n",
+		"a repeated header":      cleanFile + matterHeader,
+		"a total":                cleanFile + "Total,1\n",
+		"a subtotal and a total": cleanFile + ",,Subtotal:,1\nGrand total: 1 matter\n",
+		"upper-case headers":     strings.ToUpper(matterHeader) + matterRow,
+		"synonyms":               "ClientId,Client,MatterNo,Description,Active,Chargeable\n" + matterRow,
+		"more synonyms":          "Client Code,client_name,Matter #,Matter,Matter Status,Billable (Y/N)\n" + matterRow,
+		"1 and 0":                strings.Replace(cleanFile, "Closed,Yes", "0,1", 1),
+		"a text formula":         strings.Replace(cleanFile, "0017", `="0017"`, 1),
+		"an unknown column":      "Partner," + matterHeader + "HM," + matterRow,
 	}
 	for name, content := range contentByName {
 		t.Run(name, func(t *testing.T) {
@@ -133,6 +135,44 @@ func TestQuotationMarksInsideAnUnquotedCellAreText(t *testing.T) {
 
 func TestALineBreakInsideAQuotedCellBecomesASpace(t *testing.T) {
 	assert.Equal(t, "Alder Logistics", parseInputs(t, codes.TypeClients, "Number,Name\n1,\"Alder\nLogistics\"\n")[0].Name)
+}
+
+func TestAClientCalledTotalIsNotATotalRow(t *testing.T) {
+	for _, content := range []string{"Number,Name\nTOTAL,Total Energies\n", "Name,Number\nTotal,10234\n", "Number,Status\nTOTAL,0\n"} {
+		assert.Len(t, parseInputs(t, codes.TypeClients, content), 1, content)
+	}
+}
+
+func TestAFileOfMixedEncodingsNamesTheGarbledRow(t *testing.T) {
+	contentByExpectedMessage := map[string]string{
+		"Row 2: “CafÃ©” has garbled characters":       "Number,Name\n1,Café\n2,M\xFCller\n",
+		"Row 2: “Ã‰cole” has garbled characters":      "Number,Name\n1,École\n2,M\xFCller\n",
+		"Row 2: “Oâ€™Brien” has garbled characters":   "Number,Name\n1,O’Brien\n2,M\xFCller\n",
+		"Row 3: “M\uFFFDller” has garbled characters": "\uFEFFNumber,Name\n1,Café\n2,M\xFCller\n",
+	}
+	for expectedMessage, content := range contentByExpectedMessage {
+		file, err := imports.ParseFile([]byte(content), codes.TypeClients, nil)
+
+		require.NoError(t, err)
+		assert.ErrorContains(t, file.Errors, expectedMessage)
+	}
+}
+
+func TestAPortugueseNameIsNotGarbled(t *testing.T) {
+	assert.Equal(t, "IRMÃ’S São João", parseInputs(t, codes.TypeClients, "Number,Name\n1,IRMÃ’S São João\n")[0].Name)
+}
+
+func TestAnUnquotedCommaIsFoundWhenTheLastCellIsEmpty(t *testing.T) {
+	for _, otherRows := range []string{"", "2,Birch,\n"} {
+		file, err := imports.ParseFile([]byte("Number,Name,Notes\n1,Smith, Jones,\n"+otherRows), codes.TypeClients, nil)
+
+		require.NoError(t, err)
+		assert.ErrorContains(t, file.Errors, "Row 2: The row has 4 values but the header has 3.")
+	}
+}
+
+func TestADelimiterAtTheEndOfEveryRowIsIgnored(t *testing.T) {
+	assert.Len(t, parseInputs(t, codes.TypeClients, "Number,Name\n1,Alder,\n2,Birch,\n"), 2)
 }
 
 func TestAnExplicitMappingReadsUnknownHeaders(t *testing.T) {

@@ -34,6 +34,8 @@ var zipSignature = []byte("PK\x03\x04")
 type row struct {
 	number int
 	cells  []string
+	// fieldCount includes the empty fields that end a row of delimited text. It is zero in a sheet.
+	fieldCount int
 	// unformattedCells holds a spreadsheet's values before its number formats round them.
 	unformattedCells []string
 }

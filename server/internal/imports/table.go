@@ -99,25 +99,3 @@ func parseSources(sources []source, codeType codes.Type, mapping Mapping) (File,
 func (f *File) addMissingColumn(column Column) {
 	f.Errors.Add(f.headerRowNumber, column.Field, fmt.Sprintf("Missing column: the header has no “%s”.", column.Title))
 }
-
-func (t table) parseRows() ([]codes.Input, codes.InputErrors, error) {
-	var inputs []codes.Input
-	parser := rowParser{header: t.header.cells, mapping: t.mapping}
-	for row, err := range t.rows {
-		if err != nil {
-			return nil, nil, err
-		}
-		// A paged report repeats its header.
-		if row.number <= t.header.number || slices.Equal(row.cells, t.header.cells) {
-			continue
-		}
-		if len(inputs) == MaxRowCount {
-			return nil, nil, errTooManyRows
-		}
-		inputs = append(inputs, parser.parseRow(row))
-	}
-	if len(inputs) == 0 {
-		return nil, nil, errEmptyFile
-	}
-	return inputs, append(parser.errors, normalizeRates(inputs, t.sheetName != "")...), nil
-}

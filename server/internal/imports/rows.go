@@ -1,0 +1,67 @@
+package imports
+
+import (
+	"fmt"
+	"regexp"
+	"slices"
+	"strings"
+
+	"tenths/server/internal/codes"
+)
+
+// totalRowPattern matches the joined cells of a row such as "Total", "12" or "Grand total: 12 matters".
+var totalRowPattern = regexp.MustCompile(`(?i)^ *(grand |report |sub-?)?totals?\b(\PL|\b(clients?|matters?|codes?|records?|rows?)\b)*$`)
+
+func (t table) parseRows() ([]codes.Input, codes.InputErrors, error) {
+	var inputs []codes.Input
+	var widths []rowWidth
+	parser := rowParser{header: t.header.cells, mapping: t.mapping}
+	for row, err := range t.rows {
+		if err != nil {
+			return nil, nil, err
+		}
+		// A paged report repeats its header.
+		if row.number <= t.header.number || slices.Equal(row.cells, t.header.cells) || parser.isTotalRow(row) {
+			continue
+		}
+		if len(inputs) == MaxRowCount {
+			return nil, nil, errTooManyRows
+		}
+		inputs = append(inputs, parser.parseRow(row))
+		widths = append(widths, rowWidth{row.number, len(row.cells), row.fieldCount})
+	}
+	if len(inputs) == 0 {
+		return nil, nil, errEmptyFile
+	}
+	return inputs, slices.Concat(checkRowWidths(t.header, widths), parser.errors, normalizeRates(inputs, t.sheetName != "")), nil
+}
+
+// isTotalRow reports whether row has a label such as "Total" for its key, and only figures where a code has its name.
+func (p *rowParser) isTotalRow(row row) bool {
+	hasTotalKey := totalRowPattern.MatchString(p.getCell(row.cells, codes.FieldNumber)) ||
+		totalRowPattern.MatchString(p.getCell(row.cells, codes.FieldClientNumber))
+	return hasTotalKey && p.mapping.hasField(codes.FieldName) && totalRowPattern.MatchString(strings.Join(row.cells, " "))
+}
+
+type rowWidth struct {
+	rowNumber, cellCount, fieldCount int
+}
+
+// checkRowWidths reports each row that is wider than the header, as an unquoted delimiter makes it.
+// Empty fields at the end of a row count too, unless every one of several rows has them.
+func checkRowWidths(header row, widths []rowWidth) codes.InputErrors {
+	const message = "The row has %d values but the header has %d. Give every column a header, and put quotes around a value that contains a comma."
+	maxFieldCount := header.fieldCount
+	if len(widths) > 1 {
+		narrowest := slices.MinFunc(widths, func(left, right rowWidth) int { return left.fieldCount - right.fieldCount })
+		maxFieldCount = max(maxFieldCount, narrowest.fieldCount)
+	}
+
+	var inputErrors codes.InputErrors
+	for _, width := range widths {
+		if excessCount := max(width.cellCount-len(header.cells), width.fieldCount-maxFieldCount); excessCount > 0 {
+			inputErrors.Add(width.rowNumber, "", fmt.Sprintf(message, len(header.cells)+excessCount, len(header.cells)))
+		}
+	}
+	return inputErrors
+}
