@@ -118,6 +118,16 @@ describe('matter search', () => {
     expect(getButton('Start timer: Patent Appeal')).toBeOnTheScreen()
   })
 
+  it('keeps a row at its position when it is pinned', async () => {
+    const app = await renderNewTimer()
+    await searchMatters(app, '')
+
+    await app.user.press(getButton('Pin Patent Appeal'))
+
+    expect(listMatterNames()).toEqual(['Harbour Lease Dispute', 'Patent Appeal'])
+    expect(screen.queryByText('Pinned')).toBeNull()
+  })
+
   it('explains missing codes and downloads them on Retry', async () => {
     const app = await renderNewTimer({
       isOnline: false,
@@ -131,6 +141,17 @@ describe('matter search', () => {
     await app.waitForIdle()
 
     expect(listMatterNames()).toEqual(['Patent Appeal'])
+  })
+})
+
+describe('matter field in an editor', () => {
+  it('starts a timer from the play button and confirms it', async () => {
+    const app = await renderApp({ url: '/time/new', codes })
+    await searchMatters(app, 'patent')
+
+    await app.user.press(getButton('Start timer: Patent Appeal'))
+
+    expect(await screen.findByText('Timer running: Patent Appeal')).toBeOnTheScreen()
   })
 })
 

@@ -36,6 +36,14 @@ export function joinLabels(parts: readonly (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ')
 }
 
+/** Returns the matter's name, after its client's if another client in `peers` has that matter name. */
+export function formatDistinctMatterName(labels: CodeLabels, peers: readonly CodeLabels[]): string {
+  const isAmbiguous = peers.some(
+    (peer) => peer.matterName === labels.matterName && peer.clientName !== labels.clientName,
+  )
+  return joinLabels([isAmbiguous ? labels.clientName : undefined, labels.matterName])
+}
+
 export function pickMatterLabels(labels: CodeLabels): CodeLabels {
   const { clientNumber, clientName, matterNumber, matterName } = labels
   return { clientNumber, clientName, matterNumber, matterName }

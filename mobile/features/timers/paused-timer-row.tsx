@@ -19,13 +19,17 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
   const { resumeTimer } = useTimerActions()
   const isReadOnly = useIsReadOnly()
   const isCompact = useIsCompact()
-  const { name, destination } = useTimerSummary(timer)
+  const { name, clientName, destination } = useTimerSummary(timer)
   const elapsedTime = formatElapsedTime(timer.accumulatedSeconds)
   const status = t(hasStarted(timer) ? 'status.paused' : 'status.notStarted')
 
   return (
     <RowFrame
-      accessibilityLabel={t('openPaused', { name, elapsedTime })}
+      accessibilityLabel={joinLabels([
+        t('openPaused', { name, elapsedTime }),
+        destination,
+        clientName,
+      ])}
       onPress={() => router.navigate(`/timer/${timer.id}`)}
       trailing={
         !isReadOnly && (
@@ -42,11 +46,12 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
         <Text weight="semibold" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="small" color="muted" numberOfLines={isCompact ? 2 : 1}>
+        <Text variant="small" color="muted" numberOfLines={2}>
           {joinLabels([
             isCompact ? elapsedTime : undefined,
             status,
             destination,
+            clientName,
             timer.note.trim(),
           ])}
         </Text>

@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import { IconButton } from '@/components/ui/icon-button'
 import { useIsReadOnly, useTimers } from '@/features/account/account-hooks'
+import { formatDistinctMatterName } from '@/features/codes/code-labels'
 import { usePinnedMatters } from '@/features/codes/use-pinned-matters'
 import { useTimerActions } from './use-timer-actions'
 
@@ -16,18 +17,22 @@ export function PinnedMatters({ layout }: { layout: 'chips' | 'list' }): ReactEl
   const { switchToMatter } = useTimerActions()
   const isReadOnly = useIsReadOnly()
   const runningMatterId = useTimers().find((timer) => timer.state === 'running')?.matterId
-  const matters = usePinnedMatters().pinnedMatters.filter((pin) => pin.matterId !== runningMatterId)
-  if (isReadOnly || matters.length === 0) return null
+  const { pinnedMatters } = usePinnedMatters()
+  const pinnedLabels = pinnedMatters.map((matter) => matter.labels)
+  const items = pinnedMatters
+    .filter((matter) => matter.matterId !== runningMatterId)
+    .map((matter) => ({ matter, name: formatDistinctMatterName(matter.labels, pinnedLabels) }))
+  if (isReadOnly || items.length === 0) return null
 
   if (layout === 'chips') {
     // The key resets the scroll offset, which would outlive the removal of the tapped chip.
     return (
       <ChipRow key={runningMatterId}>
-        {matters.map((matter) => (
+        {items.map(({ matter, name }) => (
           <Chip
             key={matter.matterId}
-            label={matter.labels.matterName ?? ''}
-            accessibilityLabel={t('startNamed', { name: matter.labels.matterName })}
+            label={name}
+            accessibilityLabel={t('startNamed', { name })}
             variant="tint"
             icon="play"
             onPress={() => switchToMatter(matter)}
@@ -40,7 +45,7 @@ export function PinnedMatters({ layout }: { layout: 'chips' | 'list' }): ReactEl
   return (
     <Section label={t('pinnedMatters')}>
       <ListGroup>
-        {matters.map((matter) => (
+        {items.map(({ matter, name }) => (
           <ListRow
             key={matter.matterId}
             title={matter.labels.matterName}
@@ -49,7 +54,7 @@ export function PinnedMatters({ layout }: { layout: 'chips' | 'list' }): ReactEl
               <IconButton
                 icon="play"
                 variant="tint"
-                label={t('startNamed', { name: matter.labels.matterName })}
+                label={t('startNamed', { name })}
                 onPress={() => switchToMatter(matter)}
               />
             }

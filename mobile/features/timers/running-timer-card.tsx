@@ -6,6 +6,7 @@ import { HeroCard } from '@/components/ui/hero-card'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { useIsReadOnly } from '@/features/account/account-hooks'
+import { joinLabels } from '@/features/codes/code-labels'
 import { formatHours } from '@/features/rules/hours'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { formatElapsedTime, WIDE_CLOCK_SECONDS } from './elapsed-time'
@@ -18,6 +19,7 @@ export function RunningTimerCard({ timer }: { timer: LocalTimer }): ReactElement
   const { pauseTimer, stopTimer } = useTimerActions()
   const isReadOnly = useIsReadOnly()
   const { name, codeDetail, destination } = useTimerSummary(timer)
+  const detail = codeDetail || timer.note || (isReadOnly ? undefined : t('chooseMatter'))
 
   function openTimer(): void {
     router.navigate(`/timer/${timer.id}`)
@@ -27,7 +29,8 @@ export function RunningTimerCard({ timer }: { timer: LocalTimer }): ReactElement
     <HeroCard>
       <Pressable
         role="button"
-        aria-label={t('openRunning', { name })}
+        aria-label={joinLabels([t('openRunning', { name }), destination])}
+        accessibilityHint={detail}
         onPress={openTimer}
         className="-mx-4 -mt-4 px-4 pb-1 pt-3.5 active:opacity-70"
       >
@@ -35,7 +38,7 @@ export function RunningTimerCard({ timer }: { timer: LocalTimer }): ReactElement
           {name}
         </Text>
         <Text variant="small" color="hero-muted" numberOfLines={2}>
-          {codeDetail || timer.note || (isReadOnly ? null : t('chooseMatter'))}
+          {detail}
         </Text>
         {destination ? (
           <Text variant="small" weight="semibold" color="hero-muted">

@@ -28,6 +28,11 @@ export function hasStarted(timer: TimerInput): boolean {
   return timer.state === 'running' || timer.accumulatedSeconds > 0
 }
 
+/** Whether `timer` has recorded time on a work date other than `today`. */
+export function isFromAnotherDay(timer: TimerInput, today: WorkDate): boolean {
+  return hasStarted(timer) && timer.date !== today
+}
+
 /** The first recorded time, whether from a start or an adjustment, fixes the work date. */
 function getWorkDate(timer: TimerInput, at: Date): WorkDate {
   return hasStarted(timer) ? timer.date : toWorkDate(at)

@@ -3,11 +3,12 @@ import { formatMatterNumber, joinLabels } from '@/features/codes/code-labels'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
-import { hasStarted } from './timer-transitions'
+import { isFromAnotherDay } from './timer-transitions'
 import { useContinuedDraft } from './use-continued-draft'
 
 interface TimerSummary {
   name: string
+  clientName: string | undefined
   /** The client and the full matter number. */
   codeDetail: string
   /** The entry that Stop writes, unless that is a new draft dated today. */
@@ -24,12 +25,13 @@ export function useTimerSummary(timer: LocalTimer): TimerSummary {
 
   function describeDestination(): string | undefined {
     if (draft) return t('status.continuing')
-    if (timer.date === today || !hasStarted(timer)) return undefined
+    if (!isFromAnotherDay(timer, today)) return undefined
     return t('status.dated', { date: formatShortDate(timer.date) })
   }
 
   return {
     name: labels.matterName ?? t('noMatter'),
+    clientName: labels.clientName,
     codeDetail: joinLabels([labels.clientName, formatMatterNumber(labels)]),
     destination: describeDestination(),
   }

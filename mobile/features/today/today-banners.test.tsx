@@ -53,7 +53,7 @@ describe('the line for what needs action', () => {
   it('reports a queued release that the server refused', async () => {
     await renderApp({
       async prepareAccount(account, server) {
-        await account.entryStore.releaseEntry(buildEdit())
+        await account.entryStore.releaseEntries([buildEdit()])
         server.putCodes({ matters: [buildMatter({ open: false })] })
       },
     })

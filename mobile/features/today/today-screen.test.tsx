@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
-import { Dimensions, RefreshControl } from 'react-native'
+import { Dimensions, RefreshControl, ScrollView } from 'react-native'
+import { pressButtons } from '@/test/app-actions'
 import { buildServerExpenseEntry, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
@@ -58,6 +59,16 @@ describe('the day', () => {
     expect(getButton(/^Harbour Lease Dispute, 1\.0 h, Draft/)).toBeOnTheScreen()
   })
 
+  it('scrolls to a timer that was started in an editor', async () => {
+    const entry = buildServerTimeEntry()
+    const app = await renderApp({ url: `/time/${entry.id}`, entries: [entry] })
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear()
+
+    await pressButtons(app, 'More actions', /^Continue/)
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }))
+  })
+
   it('releases the drafts of the day, and no others, in two taps', async () => {
     const app = await renderApp({
       entries: [
@@ -76,6 +87,15 @@ describe('the day', () => {
       'released',
       'draft',
     ])
+  })
+})
+
+describe('the release link', () => {
+  it('does not count released or rejected entries', async () => {
+    const statuses = ['draft', 'released', 'rejected'] as const
+    await renderApp({ entries: statuses.map((status) => buildServerTimeEntry({ status })) })
+
+    expect(getButton('Release 1 draft')).toBeOnTheScreen()
   })
 })
 

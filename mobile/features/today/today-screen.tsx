@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useScrollToTop } from 'expo-router'
-import { useRef, type ReactElement } from 'react'
+import { useEffect, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { getListPosition, ListItem } from '@/components/data/list-item'
@@ -38,6 +38,12 @@ export function TodayScreen(): ReactElement {
   const timesheet = useTimesheet(entries)
   const listRef = useRef<FlashListRef<LocalEntry>>(null)
   useScrollToTop(listRef)
+
+  // Starting a timer from an editor or from Entries returns here, at the previous scroll offset.
+  const runningTimerId = timers.find((timer) => timer.state === 'running')?.id
+  useEffect(() => {
+    if (runningTimerId) listRef.current?.scrollToTop()
+  }, [runningTimerId])
 
   const day = summarizeDay(date, timesheet)
   const dayEntries = sortNewestFirst(entries.filter((entry) => entry.date === date))

@@ -28,14 +28,16 @@ export function MatterSearch({
   const codes = useCodes()
   const recentIds = useRecentIds('matterId')
   const { pinnedMatters, togglePinnedMatter } = usePinnedMatters()
+  const pinnedIds = pinnedMatters.map((pin) => pin.matterId)
+  // The sections use the pins at mount, so that a row does not move when its star is tapped.
+  const [initialPinnedIds] = useState(pinnedIds)
   const [query, setQuery] = useState('')
   const [clientId, setClientId] = useState(initialClientId)
 
   const client = codes.getClient(clientId)
-  const pinnedIds = pinnedMatters.map((pin) => pin.matterId)
   const results = codes.searchMatters(query, { clientId })
   const recentResults = codes.searchMatters(query, { clientId, matterIds: recentIds })
-  const pinnedResults = codes.searchMatters(query, { clientId, matterIds: pinnedIds })
+  const pinnedResults = codes.searchMatters(query, { clientId, matterIds: initialPinnedIds })
 
   function renderRow(matterId: string): ReactElement | null {
     const matter = codes.getMatter(matterId)

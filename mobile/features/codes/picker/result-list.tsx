@@ -64,6 +64,7 @@ export function ResultList({
           ) : null
         }
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: 16 }}
       />
     </>

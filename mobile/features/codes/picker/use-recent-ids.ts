@@ -2,7 +2,8 @@ import { useState } from 'react'
 import { useAccount } from '@/features/account/account-context'
 import { listRecentIds } from '../recent-codes'
 
-export const MAX_RECENT_COUNT = 5
+/** More than the matters of a typical day. */
+export const MAX_RECENT_COUNT = 8
 
 /** Reads the order once, so that a sync does not move rows while the user chooses. */
 export function useRecentIds(field: 'clientId' | 'matterId'): string[] {

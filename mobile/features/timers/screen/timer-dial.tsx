@@ -25,14 +25,16 @@ const DIAL_SIZES = {
 
 interface TimerDialProps {
   timer: LocalTimer
+  /** The client that Stop bills, whose rounding unit is the step of an adjustment. */
+  clientId: string | null
   isReadOnly: boolean
   onAdjust(deltaSeconds: number): void
 }
 
-export function TimerDial({ timer, isReadOnly, onAdjust }: TimerDialProps): ReactElement {
+export function TimerDial({ timer, clientId, isReadOnly, onAdjust }: TimerDialProps): ReactElement {
   const { t } = useTranslation('timers')
   const { haptics } = useServices()
-  const minutes = getRoundingMinutes(useFirmSettings(), useCodes().getClient(timer.clientId))
+  const minutes = getRoundingMinutes(useFirmSettings(), useCodes().getClient(clientId))
   const [isEditing, setIsEditing] = useState(false)
 
   function addMinutes(deltaMinutes: number): void {

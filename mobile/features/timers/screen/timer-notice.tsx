@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { formatHours } from '@/features/rules/hours'
 import type { LocalTimer } from '@/features/sync/timer-store'
-import { useContinuedDraft } from '@/features/timers/use-continued-draft'
 import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
-import { hasStarted } from '../timer-transitions'
+import { isFromAnotherDay } from '../timer-transitions'
+import { useContinuedDraft } from '../use-continued-draft'
 
 interface TimerNoticeProps {
   timer: LocalTimer
@@ -43,7 +43,7 @@ export function TimerNotice({ timer, isReadOnly }: TimerNoticeProps): ReactEleme
   if (timer.continuedEntryId) {
     return <Banner icon="information-circle-outline" message={t('notice.draftUnavailable')} />
   }
-  if (timer.date !== today && hasStarted(timer)) {
+  if (isFromAnotherDay(timer, today)) {
     return (
       <Banner
         icon="calendar-outline"

@@ -7,11 +7,11 @@ import { ClientField } from '@/features/codes/client-field'
 import { MatterField } from '@/features/codes/matter-field'
 import { MAX_TEXT_LENGTH } from '@/features/rules/limits'
 import type { LocalTimer } from '@/features/sync/timer-store'
-import { useContinuedDraft } from '@/features/timers/use-continued-draft'
 import { useFormatters } from '@/lib/use-formatters'
 import { useGoBack } from '@/lib/use-go-back'
 import { useServices } from '@/services/services-context'
 import { hasStarted } from '../timer-transitions'
+import { useContinuedDraft } from '../use-continued-draft'
 import { DiscardTimerButton } from './discard-timer-button'
 import { EndedTimerState } from './ended-timer-state'
 import { TimerControls } from './timer-controls'
@@ -61,7 +61,12 @@ export function TimerScreen({ id }: { id?: string }): ReactElement {
       footer={<TimerControls timer={timer} editor={editor} isReadOnly={isReadOnly} />}
     >
       <TimerNotice timer={timer} isReadOnly={isReadOnly} />
-      <TimerDial timer={timer} isReadOnly={isReadOnly} onAdjust={editor.adjustTimer} />
+      <TimerDial
+        timer={timer}
+        clientId={clientId}
+        isReadOnly={isReadOnly}
+        onAdjust={editor.adjustTimer}
+      />
       <ClientField
         value={clientId}
         labels={labels}
