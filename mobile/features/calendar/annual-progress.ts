@@ -1,5 +1,5 @@
 import type { EntryInput } from '@tenths/api-client'
-import { calculateTotals } from '@/features/entries/entry-totals'
+import { sumMinutes } from '@/features/rules/day-totals'
 import { getYearRange, isInRange, listWorkDates, type WorkDate } from '@/lib/work-date'
 import { getDailyGoalMinutes, type WorkSchedule } from './daily-goal'
 
@@ -8,7 +8,11 @@ const MINUTES_IN_TENTH = 6
 /** Sums billable time from 1 January to `today`, inclusive. */
 export function sumBillableMinutesToDate(entries: readonly EntryInput[], today: WorkDate): number {
   const range = { from: getYearRange(today).from, to: today }
-  return calculateTotals(entries.filter((entry) => isInRange(entry.date, range))).billableMinutes
+  return sumMinutes(
+    entries.filter(
+      (entry) => entry.kind === 'time' && entry.billable && isInRange(entry.date, range),
+    ),
+  )
 }
 
 /**

@@ -5,11 +5,13 @@ import { Section } from '@/components/data/section'
 import { LinkButton } from '@/components/ui/link-button'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Text } from '@/components/ui/text'
-import { useEntries, useIsReadOnly, usePreferences } from '@/features/account/account-hooks'
+import { useIsReadOnly, usePreferences } from '@/features/account/account-hooks'
+import { useStoredEntries } from '@/features/entries/use-stored-entries'
 import { useValueLabels } from '@/features/entries/use-value-labels'
 import { formatHours } from '@/features/rules/hours'
 import { GoalSheet } from '@/features/settings/goal-sheet'
 import { formatAnnualTarget } from '@/features/settings/goal-text'
+import { getYearRange } from '@/lib/work-date'
 import { calculateRequiredDailyMinutes, sumBillableMinutesToDate } from './annual-progress'
 import type { Timesheet } from './timesheet'
 
@@ -18,7 +20,7 @@ export function AnnualTarget({ timesheet }: { timesheet: Timesheet }): ReactElem
   const { today, schedule } = timesheet
   const { formatDuration } = useValueLabels()
   const { annualTargetMinutes } = usePreferences()
-  const entries = useEntries()
+  const entries = useStoredEntries(getYearRange(today))
   const isReadOnly = useIsReadOnly()
   const [isEditing, setIsEditing] = useState(false)
   const billableMinutes = useMemo(() => sumBillableMinutesToDate(entries, today), [entries, today])

@@ -19,12 +19,16 @@ interface MissingTimeProps {
 
 export function MissingTime({ days, onPressDate }: MissingTimeProps): ReactElement | null {
   const { t } = useTranslation('calendar')
-  const { formatLongDate } = useFormatters()
+  const { formatLongDate, formatMonth } = useFormatters()
   const isReadOnly = useIsReadOnly()
   const shortDays = days.filter((day) => day.missingMinutes > 0)
+  const pastWorkingDay = days.find((day) => day.isGoalDue && !day.isToday)
 
-  if (!days.some((day) => day.isGoalDue && !day.isToday)) return null
-  if (shortDays.length === 0) return <Banner tone="success" message={t('missing.none')} />
+  if (!pastWorkingDay) return null
+  if (shortDays.length === 0) {
+    const month = formatMonth(pastWorkingDay.date)
+    return <Banner tone="success" message={t('missing.none', { month })} />
+  }
 
   return (
     <Section label={t('missing.title')}>

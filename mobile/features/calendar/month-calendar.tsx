@@ -1,14 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { RefreshControl, View } from 'react-native'
 import { FormScrollView } from '@/components/layout/form-scroll-view'
-import { useEntries } from '@/features/account/account-hooks'
 import { StatusBanners } from '@/features/account/status-banners'
 import { ArchivePlaceholder } from '@/features/entries/archive/archive-status'
-import { mergeArchivedEntries } from '@/features/entries/archive/archived-entries'
-import { useEntriesInRange } from '@/features/entries/archive/use-entries-in-range'
 import { usePullToRefresh } from '@/features/entries/use-pull-to-refresh'
 import { useToday } from '@/lib/use-today'
-import { addMonthsToWorkDate, getMonthRange, type WorkDate } from '@/lib/work-date'
+import { getMonthRange, type WorkDate } from '@/lib/work-date'
 import { AnnualTarget } from './annual-target'
 import { DaySheet } from './day-sheet'
 import { MissingTime } from './missing-time'
@@ -16,21 +13,17 @@ import { MonthGrid } from './month-grid'
 import { MonthHero } from './month-hero'
 import { MonthStepper } from './month-stepper'
 import { summarizeDay, summarizePeriod } from './timesheet'
-import { useTimesheet } from './use-timesheet'
+import { useMonthTimesheet } from './use-month-timesheet'
 
 export function MonthCalendar(): ReactElement {
   const today = useToday()
   const { isRefreshing, refreshEntries } = usePullToRefresh()
-  const [monthOffset, setMonthOffset] = useState(0)
+  // Null follows the current month. Any other month stays selected when a new one begins.
+  const [monthStartDate, setMonthStartDate] = useState<WorkDate | null>(null)
   const [openDate, setOpenDate] = useState<WorkDate | null>(null)
 
-  const month = getMonthRange(addMonthsToWorkDate(today, monthOffset))
-  const storedEntries = useEntries()
-  const { entries: monthEntries, archiveRequest } = useEntriesInRange(month)
-  // The timesheet's start date depends on entries outside the month.
-  const timesheet = useTimesheet(
-    useMemo(() => mergeArchivedEntries(storedEntries, monthEntries), [storedEntries, monthEntries]),
-  )
+  const month = getMonthRange(openDate ?? monthStartDate ?? today)
+  const { timesheet, archiveRequest } = useMonthTimesheet(month)
   const summary = summarizePeriod(month, timesheet)
 
   return (
@@ -41,7 +34,7 @@ export function MonthCalendar(): ReactElement {
         <StatusBanners />
         <MonthHero month={month} today={today} summary={archiveRequest ? null : summary} />
         <View className="-mt-2.5">
-          <MonthStepper month={month} monthOffset={monthOffset} onChange={setMonthOffset} />
+          <MonthStepper month={month} today={today} onChange={setMonthStartDate} />
           {archiveRequest ? (
             <ArchivePlaceholder {...archiveRequest} />
           ) : (

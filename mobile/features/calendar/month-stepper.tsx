@@ -5,18 +5,31 @@ import { IconButton } from '@/components/ui/icon-button'
 import { LinkButton } from '@/components/ui/link-button'
 import { Text } from '@/components/ui/text'
 import { useFormatters } from '@/lib/use-formatters'
-import { MAX_WORK_DATE, MIN_WORK_DATE, type DateRange } from '@/lib/work-date'
+import {
+  addMonthsToWorkDate,
+  getMonthRange,
+  isInRange,
+  MAX_WORK_DATE,
+  MIN_WORK_DATE,
+  type DateRange,
+  type WorkDate,
+} from '@/lib/work-date'
 
 interface MonthStepperProps {
   month: DateRange
-  /** The number of months from the current month to `month`. */
-  monthOffset: number
-  onChange(monthOffset: number): void
+  today: WorkDate
+  /** `monthStartDate` is null for the month of `today`. */
+  onChange(monthStartDate: WorkDate | null): void
 }
 
-export function MonthStepper({ month, monthOffset, onChange }: MonthStepperProps): ReactElement {
+export function MonthStepper({ month, today, onChange }: MonthStepperProps): ReactElement {
   const { t } = useTranslation('calendar')
   const { formatMonthYear } = useFormatters()
+
+  function stepMonth(monthCount: number): void {
+    const nextMonth = getMonthRange(addMonthsToWorkDate(month.from, monthCount))
+    onChange(isInRange(today, nextMonth) ? null : nextMonth.from)
+  }
 
   return (
     <View className="-mx-3 flex-row items-center">
@@ -25,20 +38,22 @@ export function MonthStepper({ month, monthOffset, onChange }: MonthStepperProps
         color="foreground"
         label={t('month.previous')}
         isDisabled={month.from <= MIN_WORK_DATE}
-        onPress={() => onChange(monthOffset - 1)}
+        onPress={() => stepMonth(-1)}
       />
       <View className="min-h-11 flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-3">
         <Text role="heading" aria-level={2} aria-live="polite" weight="semibold">
           {formatMonthYear(month.from)}
         </Text>
-        {monthOffset !== 0 && <LinkButton label={t('month.current')} onPress={() => onChange(0)} />}
+        {!isInRange(today, month) && (
+          <LinkButton label={t('month.current')} onPress={() => onChange(null)} />
+        )}
       </View>
       <IconButton
         icon="chevron-forward"
         color="foreground"
         label={t('month.next')}
         isDisabled={month.to >= MAX_WORK_DATE}
-        onPress={() => onChange(monthOffset + 1)}
+        onPress={() => stepMonth(1)}
       />
     </View>
   )

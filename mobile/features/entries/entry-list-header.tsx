@@ -12,7 +12,7 @@ import { ArchiveBanner } from './archive/archive-status'
 import { calculateTotals } from './entry-totals'
 import { EntrySearchField } from './filter/entry-search-field'
 import { FilterChips } from './filter/filter-chips'
-import { OtherDraftsBanner } from './filter/other-drafts-banner'
+import { OtherDatesBanner } from './filter/other-dates-banner'
 import type { EntryFilter } from './filter/use-entry-filter'
 import type { FilteredEntries } from './filter/use-filtered-entries'
 import type { EntrySelection } from './use-entry-selection'
@@ -67,7 +67,7 @@ export function EntryListHeader({ filter, result, selection }: EntryListHeaderPr
           {archiveRequest && <ArchiveBanner {...archiveRequest} />}
         </>
       )}
-      <OtherDraftsBanner filter={filter} />
+      <OtherDatesBanner filter={filter} />
     </View>
   )
 }

@@ -1,5 +1,6 @@
-import { buildLocalTimeEntry, buildServerTimeEntry } from '@/test/builders'
-import { fetchArchivedEntries, getArchiveRange, mergeArchivedEntries } from './archived-entries'
+import { buildEdit, buildLocalTimeEntry, buildServerTimeEntry } from '@/test/builders'
+import { openTestStores } from '@/test/open-test-stores'
+import { fetchArchivedEntries, getArchiveRange, omitStoredEntries } from './archived-entries'
 
 const RETENTION_START_DATE = '2025-12-22'
 const OLD_RANGE = { from: '2025-03-01', to: '2025-03-31' }
@@ -47,12 +48,16 @@ describe('fetchArchivedEntries', () => {
   })
 })
 
-describe('mergeArchivedEntries', () => {
-  it('prefers the stored version of an entry that was rejected after it was fetched', () => {
-    const entries = mergeArchivedEntries(
-      [buildLocalTimeEntry({ id: 'a', status: 'rejected' })],
-      [buildLocalTimeEntry({ id: 'a', status: 'released' })],
+describe('omitStoredEntries', () => {
+  it('omits the archived copy of an entry that the store has', async () => {
+    const { entryStore } = await openTestStores()
+    await entryStore.saveEntry(buildEdit({ id: 'a' }))
+
+    const entries = omitStoredEntries(
+      [buildLocalTimeEntry({ id: 'a' }), buildLocalTimeEntry({ id: 'b' })],
+      entryStore,
     )
-    expect(entries.map((entry) => entry.status)).toEqual(['rejected'])
+
+    expect(entries.map((entry) => entry.id)).toEqual(['b'])
   })
 })

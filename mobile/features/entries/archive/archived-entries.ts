@@ -1,4 +1,5 @@
 import type { ApiClient, EntryPage } from '@tenths/api-client'
+import type { EntryQueries } from '@/features/sync/entry-queries'
 import { convertServerEntry, type LocalEntry } from '@/features/sync/local-entry'
 import { addDaysToWorkDate, type DateRange, type WorkDate } from '@/lib/work-date'
 
@@ -34,10 +35,9 @@ export async function fetchArchivedEntries(
 }
 
 /** A stored entry replaces its archived copy, since sync keeps only the stored one current. */
-export function mergeArchivedEntries(
-  storedEntries: readonly LocalEntry[],
+export function omitStoredEntries(
   archivedEntries: readonly LocalEntry[],
+  store: Pick<EntryQueries, 'getEntry'>,
 ): LocalEntry[] {
-  const storedIds = new Set(storedEntries.map((entry) => entry.id))
-  return [...storedEntries, ...archivedEntries.filter((entry) => !storedIds.has(entry.id))]
+  return archivedEntries.filter((entry) => !store.getEntry(entry.id))
 }

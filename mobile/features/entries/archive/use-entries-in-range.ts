@@ -2,16 +2,16 @@ import { skipToken, useQuery } from '@tanstack/react-query'
 import { ApiUnreachableError } from '@tenths/api-client'
 import { useMemo } from 'react'
 import { useAccount } from '@/features/account/account-context'
-import { useEntries } from '@/features/account/account-hooks'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { getRetentionStartDate } from '@/features/sync/retention'
 import { useToday } from '@/lib/use-today'
-import { isInRange, parseWorkDate, type DateRange } from '@/lib/work-date'
+import { parseWorkDate, type DateRange } from '@/lib/work-date'
+import { useStoredEntries } from '../use-stored-entries'
 import {
   ARCHIVE_QUERY_KEY,
   fetchArchivedEntries,
   getArchiveRange,
-  mergeArchivedEntries,
+  omitStoredEntries,
 } from './archived-entries'
 
 export interface ArchiveRequest {
@@ -27,15 +27,12 @@ interface EntriesInRange {
 
 /** Returns the stored entries in `range` at once, and adds archived ones when they arrive. */
 export function useEntriesInRange(
-  { from, to }: DateRange,
+  range: DateRange,
   isFetchEnabled: boolean = true,
 ): EntriesInRange {
-  const { api } = useAccount()
-  const storedEntries = useEntries()
-  const archiveRange = getArchiveRange(
-    { from, to },
-    getRetentionStartDate(parseWorkDate(useToday())),
-  )
+  const { api, entryStore } = useAccount()
+  const storedEntries = useStoredEntries(range)
+  const archiveRange = getArchiveRange(range, getRetentionStartDate(parseWorkDate(useToday())))
 
   const {
     data: archivedEntries,
@@ -52,12 +49,13 @@ export function useEntriesInRange(
     networkMode: 'always',
   })
 
-  const entries = useMemo(() => {
-    const allEntries = archivedEntries
-      ? mergeArchivedEntries(storedEntries, archivedEntries)
-      : storedEntries
-    return allEntries.filter((entry) => isInRange(entry.date, { from, to }))
-  }, [storedEntries, archivedEntries, from, to])
+  const entries = useMemo(
+    () =>
+      archivedEntries
+        ? [...storedEntries, ...omitStoredEntries(archivedEntries, entryStore)]
+        : storedEntries,
+    [storedEntries, archivedEntries, entryStore],
+  )
 
   if (!archiveRange || archivedEntries) return { entries, archiveRequest: null }
   return { entries, archiveRequest: { status: getRequestStatus(error), retry: () => refetch() } }
