@@ -22,13 +22,20 @@ func CheckSchema(ctx context.Context, db *gorm.DB) error {
 	if err != nil {
 		return fmt.Errorf("parse migration name: %w", err)
 	}
-	var version uint
-	err = db.WithContext(ctx).Raw("SELECT version FROM schema_migrations WHERE NOT dirty").Scan(&version).Error
+	var applied struct {
+		Version uint
+		Dirty   bool
+	}
+	err = db.WithContext(ctx).Raw("SELECT version, dirty FROM schema_migrations").Scan(&applied).Error
 	if err != nil {
 		return fmt.Errorf("read schema version (run `tenths migrate` on a new database): %w", err)
 	}
-	if version < latest.Version {
-		return fmt.Errorf("schema version is %d, expected %d: run `tenths migrate`", version, latest.Version)
+	// A later migration that is running or has failed does not affect this release.
+	if applied.Dirty && applied.Version <= latest.Version {
+		return fmt.Errorf("migration %d is running or has failed: see Upgrades in docs/deployment.md", applied.Version)
+	}
+	if applied.Version < latest.Version {
+		return fmt.Errorf("schema version is %d, expected %d: run `tenths migrate`", applied.Version, latest.Version)
 	}
 	return nil
 }

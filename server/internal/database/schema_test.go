@@ -27,3 +27,17 @@ func TestCheckSchemaAcceptsANewerSchema(t *testing.T) {
 
 	assert.NoError(t, database.CheckSchema(t.Context(), db))
 }
+
+func TestCheckSchemaAcceptsAnUnfinishedMigrationOfALaterRelease(t *testing.T) {
+	db := testdb.Open(t)
+	require.NoError(t, db.Exec("UPDATE schema_migrations SET version = version + 1, dirty = true").Error)
+
+	assert.NoError(t, database.CheckSchema(t.Context(), db))
+}
+
+func TestCheckSchemaRefusesAnUnfinishedMigrationOfThisRelease(t *testing.T) {
+	db := testdb.Open(t)
+	require.NoError(t, db.Exec("UPDATE schema_migrations SET dirty = true").Error)
+
+	assert.ErrorContains(t, database.CheckSchema(t.Context(), db), "is running or has failed")
+}
