@@ -19,6 +19,8 @@ interface ChipProps extends Action {
   icon?: IconName
   trailingIcon?: IconName
   isDisabled?: boolean
+  /** Pass false for a label of bounded length in a `ChipRow`, which scrolls to show all of it. */
+  hasMaxWidth?: boolean
   accessibilityLabel?: string
   className?: string
 }
@@ -31,6 +33,7 @@ export function Chip({
   icon,
   trailingIcon,
   isDisabled = false,
+  hasMaxWidth = true,
   accessibilityLabel = label,
   className,
 }: ChipProps): ReactElement {
@@ -43,7 +46,12 @@ export function Chip({
       {...getSelectionProps(isSelected)}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx('max-w-64 py-1 active:opacity-60', isDisabled && 'opacity-40', className)}
+      className={clsx(
+        'py-1 active:opacity-60',
+        hasMaxWidth && 'max-w-64',
+        isDisabled && 'opacity-40',
+        className,
+      )}
     >
       <View
         className={clsx(

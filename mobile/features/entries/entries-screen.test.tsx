@@ -80,6 +80,18 @@ describe('selection', () => {
     expect(getButton('Release selected')).toBeDisabled()
   })
 
+  it('adds to the drafts of another range in Select all', async () => {
+    const app = await selectAllDrafts({
+      entries: [buildServerTimeEntry(), buildServerTimeEntry({ date: '2027-01-12' })],
+    })
+    await app.user.press(getButton('Dates, This week'))
+    await app.user.press(getButton('Last week'))
+
+    await app.user.press(getButton('Select all'))
+
+    expect(screen.getByRole('heading', { name: '2 selected' })).toBeOnTheScreen()
+  })
+
   it('ends on Cancel', async () => {
     const app = await selectAllDrafts({ entries: [buildServerTimeEntry()] })
 
@@ -129,6 +141,14 @@ describe('the release summary', () => {
     expect(screen.getByRole('heading', { name: 'Release 2 entries?' })).toBeOnTheScreen()
     expect(screen.getByLabelText('Total hours, 1.0')).toBeOnTheScreen()
     expect(listServerStatuses(app)).toEqual(['draft', 'draft'])
+  })
+
+  it('dates its rows when they span several days', async () => {
+    await openReleaseSummary({
+      entries: [buildServerTimeEntry(), buildServerExpenseEntry({ date: '2027-01-20' })],
+    })
+
+    expect(screen.getByText('20 Jan')).toBeOnTheScreen()
   })
 
   describe('with an invalid entry', () => {

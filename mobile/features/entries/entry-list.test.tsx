@@ -73,6 +73,27 @@ describe('the list', () => {
     expect(getButton(/^No matter yet, 1\.0 h, Incomplete/)).toBeOnTheScreen()
   })
 
+  it('marks non-billable time in its row', async () => {
+    await renderApp({ url: '/entries', entries: ENTRIES })
+
+    expect(getButton(/Non-billable · Alder Logistics, Attend training$/)).toBeOnTheScreen()
+  })
+
+  it('moves to the new week on return from the background', async () => {
+    const app = await renderApp({ url: '/entries', entries: ENTRIES })
+
+    await app.advanceClock({ days: 3 })
+    await app.returnToForeground()
+
+    expect(screen.getByText('No entries on these dates.')).toBeOnTheScreen()
+  })
+
+  it('offers no new entry with a lapsed licence', async () => {
+    await renderApp({ url: '/entries', firm: { licenceActive: false } })
+
+    expect(screen.queryByRole('button', { name: 'Add time' })).toBeNull()
+  })
+
   it('offers to add time to an empty range', async () => {
     const app = await renderApp({ url: '/entries?from=2027-01-12&to=2027-01-12' })
 
@@ -113,6 +134,12 @@ describe('filters', () => {
     expectRows(['Courier'])
   })
 
+  it('reports no hidden draft while the range covers every draft', async () => {
+    await renderApp({ url: '/entries', entries: ENTRIES })
+
+    expect(screen.queryByRole('button', { name: 'Show all drafts' })).toBeNull()
+  })
+
   it('leads to the drafts that the range hides, without a connection', async () => {
     const oldDraft = buildServerTimeEntry({ narrative: 'Forgotten call', date: '2025-03-03' })
     const app = await renderApp({
@@ -125,6 +152,17 @@ describe('filters', () => {
 
     expectRows(['Draft witness statement', 'Forgotten call'])
     expect(screen.queryByText(/older/i)).toBeNull()
+  })
+
+  it('leads to the rejected entries that the range hides', async () => {
+    const app = await renderApp({
+      url: '/entries?range=lastWeek&status=rejected',
+      entries: ENTRIES,
+    })
+
+    await app.user.press(getButton('Show all dates'))
+
+    expectRows(['Courier'])
   })
 })
 

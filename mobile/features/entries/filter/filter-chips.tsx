@@ -48,6 +48,7 @@ export function FilterChips({ filter, statusCounts }: FilterChipsProps): ReactEl
         <Chip
           icon="calendar-outline"
           label={rangeLabel}
+          hasMaxWidth={false}
           accessibilityLabel={t('range.chipLabel', { range: rangeLabel })}
           onPress={() => setOpenSheet('presets')}
         />

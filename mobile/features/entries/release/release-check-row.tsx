@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text'
 import type { ReleaseCheck } from '@/features/rules/check-release'
 import { isFromLongTimer } from '@/features/rules/entry-state'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
+import { useFormatters } from '@/lib/use-formatters'
 import { useEntryDisplay } from '../row/use-entry-display'
 import { useValueLabels } from '../use-value-labels'
 import { needsReview } from './release-summary'
@@ -14,6 +15,7 @@ const NOTE_ICONS = { destructive: 'alert-circle-outline', warning: 'warning-outl
 
 interface ReleaseCheckRowProps {
   check: ReleaseCheck
+  showsDate: boolean
   onPress(): void
 }
 
@@ -22,11 +24,12 @@ interface CheckNoteProps {
   message: string
 }
 
-export function ReleaseCheckRow({ check, onPress }: ReleaseCheckRowProps): ReactElement {
+export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowProps): ReactElement {
   const { t } = useTranslation(['entries', 'editor', 'rules'])
   const { entry, previousMinutes, violations, warnings } = check
   const { title, value, text } = useEntryDisplay(entry)
   const { formatDuration } = useValueLabels()
+  const { formatDayMonth } = useFormatters()
   const getViolationMessage = useViolationMessage()
 
   return (
@@ -42,7 +45,14 @@ export function ReleaseCheckRow({ check, onPress }: ReleaseCheckRowProps): React
             </Text>
           )}
         </View>
-        <Text weight="semibold">{value}</Text>
+        <View className="items-end">
+          <Text weight="semibold">{value}</Text>
+          {showsDate && (
+            <Text variant="small" color="muted">
+              {formatDayMonth(entry.date)}
+            </Text>
+          )}
+        </View>
         {(violations.length > 0 || needsReview(check)) && (
           <Icon name="chevron-forward" size={16} color="muted" />
         )}

@@ -24,6 +24,7 @@ export function ReleaseDetails({ summary, onOpenEntry }: ReleaseDetailsProps): R
   const hasValid = validChecks.length > 0
   const hasInvalid = invalidChecks.length > 0
   const kinds = new Set(validChecks.map(({ entry }) => entry.kind))
+  const dates = new Set([...validChecks, ...invalidChecks].map(({ entry }) => entry.date))
 
   function renderChecks(checks: readonly ReleaseCheck[]): ReactElement {
     return (
@@ -32,6 +33,7 @@ export function ReleaseDetails({ summary, onOpenEntry }: ReleaseDetailsProps): R
           <ReleaseCheckRow
             key={check.entry.id}
             check={check}
+            showsDate={dates.size > 1}
             onPress={() => onOpenEntry(check.entry)}
           />
         ))}

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
-import { useEntries, useIsReadOnly } from '@/features/account/account-hooks'
+import { useIsReadOnly, useOpenEntries } from '@/features/account/account-hooks'
 import { CodeLoadingNotice } from '@/features/codes/picker/code-loading-notice'
 import { getEntryHref } from '@/features/editor/entry-routes'
 import { isEditableDraft } from '@/features/rules/entry-state'
@@ -22,7 +22,7 @@ interface ReleaseSheetProps {
 export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProps): ReactElement {
   const { t } = useTranslation('entries')
   const { isReady, checkEntries, releaseEntries } = useRelease()
-  const entries = useEntries()
+  const entries = useOpenEntries()
   const isReadOnly = useIsReadOnly()
   // Each entry stops being a draft as it is queued, so the confirmed summary is kept on screen.
   const [confirmedSummary, setConfirmedSummary] = useState<ReleaseSummary | null>(null)

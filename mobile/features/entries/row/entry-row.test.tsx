@@ -93,6 +93,16 @@ describe('an entry row', () => {
     expect(app.server.getTimers()).toMatchObject([{ state: 'running', continuedEntryId: entry.id }])
   })
 
+  it('offers no action with a lapsed licence', async () => {
+    await renderApp({
+      url: '/entries',
+      entries: [buildServerTimeEntry()],
+      firm: { licenceActive: false },
+    })
+
+    expect(screen.queryByRole('button', { name: MENU_BUTTON_NAME })).toBeNull()
+  })
+
   it('runs an action that a screen reader invokes', async () => {
     const app = await renderApp({ url: '/entries', entries: [buildServerTimeEntry()] })
 

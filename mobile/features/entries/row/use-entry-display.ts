@@ -24,6 +24,7 @@ export interface EntryDisplay {
   value: string
   /** The narrative or description on one line; empty if there is none. */
   text: string
+  /** The client and the task or expense code, after a prefix for non-billable time. */
   codes: string
   /** The reason for a rejection, refusal or conflict. A row shows it instead of `codes`. */
   reason: string | null
@@ -36,6 +37,7 @@ export function useEntryDisplay(entry: LocalEntry): EntryDisplay {
   const { formatAmount, formatDuration } = useValueLabels()
   const getViolationMessage = useViolationMessage()
   const problem = findEntryProblem(entry, useRequirementContext())
+  const isNonBillable = entry.kind === 'time' && !entry.billable
 
   function formatValue(): string {
     if (entry.kind === 'time') {
@@ -56,7 +58,7 @@ export function useEntryDisplay(entry: LocalEntry): EntryDisplay {
     title: entry.labels.matterName ?? t('row.noMatter'),
     value: formatValue(),
     text: getEntryText(entry).trim().replace(/\s+/g, ' '),
-    codes: formatCodes(entry),
+    codes: joinLabels([isNonBillable ? t('totals.nonBillable') : undefined, formatCodes(entry)]),
     reason: formatReason(),
     badge: problem ? PROBLEM_BADGES[problem] : getDisplayStatus(entry),
   }
