@@ -3,6 +3,7 @@ package seed
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -33,6 +34,10 @@ func Run(ctx context.Context, db *gorm.DB, logins Logins, now time.Time) error {
 			return err
 		}
 		timekeeper, err := loadTimekeeper(ctx, tx, logins.Timekeeper)
+		// The console can change the demo timekeeper's email.
+		if errors.Is(err, users.ErrUserNotFound) {
+			return nil
+		}
 		if err != nil {
 			return err
 		}

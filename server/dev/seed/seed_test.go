@@ -76,3 +76,14 @@ func TestSeedingOnALaterDayExtendsTheEntriesToThatDay(t *testing.T) {
 
 	assert.Equal(t, "2027-01-25", queryText(t, db, "SELECT max(work_date) FROM entries"))
 }
+
+func TestSeedingSkipsATimekeeperWhoseEmailHasChanged(t *testing.T) {
+	t.Parallel()
+	db := testdb.Open(t)
+	runSeed(t, db, fridayEvening)
+	require.NoError(t, db.Exec("UPDATE users SET email = 'changed.' || email").Error)
+
+	runSeed(t, db, fridayEvening.AddDate(0, 0, 3))
+
+	assert.Equal(t, "2027-01-22", queryText(t, db, "SELECT max(work_date) FROM entries"))
+}
