@@ -139,3 +139,15 @@ func TestSuccessfulSignInsAreNotLimited(t *testing.T) {
 		require.Empty(t, f.verifyPassword(t, user.Email, testserver.Password, officeIP))
 	}
 }
+
+func TestTheSameEmailAtAnotherFirmHasItsOwnLimit(t *testing.T) {
+	f := createPasswordFixture(t)
+	user := f.createUser(t)
+	otherFirm := f
+	otherFirm.firmID = fixtures.CreateFirm(t, f.db).ID
+	fixtures.CreateUser(t, f.db, otherFirm.firmID, testserver.WithPassword(t), func(other *users.User) { other.Email = user.Email })
+
+	f.failAttempts(t, 10, user.Email, officeIP)
+
+	assert.Empty(t, otherFirm.verifyPassword(t, user.Email, testserver.Password, officeIP))
+}

@@ -34,3 +34,11 @@ func TestWorkerRefusesPartialMailSettings(t *testing.T) {
 		assert.ErrorContains(t, loadWorker(t, environment{name: ""}), "must be set together", name)
 	}
 }
+
+func TestWorkerRefusesAPlainHTTPPublicURL(t *testing.T) {
+	assert.ErrorContains(t, loadWorker(t, environment{"PUBLIC_URL": "http://tenths.example"}), "PUBLIC_URL")
+}
+
+func TestWorkerRefusesAPartialObjectStore(t *testing.T) {
+	assert.ErrorContains(t, loadWorker(t, environment{"S3_BUCKET": "receipts"}), "S3_ENDPOINT")
+}

@@ -3,9 +3,11 @@ package entries_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"tenths/server/api"
+	"tenths/server/internal/fixtures"
 )
 
 func TestAnEditOfAStaleVersionReturnsTheStoredDraft(t *testing.T) {
@@ -141,4 +143,28 @@ func TestAnEntryCannotChangeItsKind(t *testing.T) {
 	result := h.pushEntry(saveAction, version, h.BuildExpense(func(expense *api.ExpenseEntryInput) { expense.ID = entry.ID }))
 
 	assert.Equal(t, []api.Violation{{Field: "kind", Reason: "invalid"}}, result.Violations)
+}
+
+func TestAConflictReturnsTheLabelsOfTheStoredEntry(t *testing.T) {
+	h := newHarness(t)
+	entry := h.BuildTimeEntry()
+	h.syncEntry(saveAction, 0, entry)
+	entry.MatterID = nil
+
+	result := h.pushEntry(saveAction, 0, entry)
+
+	assert.Equal(t, new("Harbour Lease Dispute"), decodeTimeEntry(t, result.Entry).Labels.MatterName)
+}
+
+// The phone has acted on the first result, so a delayed copy of the request must not get another.
+func TestALateRetryOfAConflictIsNotAppliedOnceItsCauseIsGone(t *testing.T) {
+	h := newHarness(t)
+	timerID := uuid.New()
+	first := h.BuildTimeEntry(withTimer(timerID))
+	version := h.syncEntry(saveAction, 0, first)
+	conflicting := fixtures.BuildEntryMutation(t, saveAction, 0, h.BuildTimeEntry(withTimer(timerID)))
+	h.pushMutations(conflicting)
+	h.syncEntry(deleteAction, version, first)
+
+	assert.Equal(t, "already_stopped", describeResult(h.pushMutations(conflicting)[0]))
 }

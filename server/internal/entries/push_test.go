@@ -20,7 +20,7 @@ func TestASaveReturnsTheStoredTimeEntry(t *testing.T) {
 	h := newHarness(t)
 	input := h.BuildTimeEntry(withMinutes(18), func(entry *api.TimeEntryInput) {
 		entry.TaskID, entry.ActivityCodeID = &h.Task.ID, &h.ActivityCode.ID
-		entry.UnroundedSeconds, entry.TimerID = new(840), new(uuid.New())
+		entry.UnroundedSeconds, entry.TimerID, entry.EarlierTimerIDs = new(840), new(uuid.New()), []uuid.UUID{uuid.New()}
 		entry.UDF = map[string]string{"location": "Court"}
 	})
 
@@ -29,7 +29,7 @@ func TestASaveReturnsTheStoredTimeEntry(t *testing.T) {
 	assert.Equal(t, api.TimeEntry{
 		ID: input.ID, Kind: "time", Date: "2027-01-22", UserID: h.User.ID.String(), Version: 1, Status: "draft",
 		ClientID: &h.Client.ID, MatterID: &h.Matter.ID, TaskID: &h.Task.ID, ActivityCodeID: &h.ActivityCode.ID,
-		DurationMinutes: new(18), UnroundedSeconds: new(840), Hours: new("0.3"), TimerID: input.TimerID,
+		DurationMinutes: new(18), UnroundedSeconds: new(840), Hours: new("0.3"), TimerID: input.TimerID, EarlierTimerIDs: input.EarlierTimerIDs,
 		Billable: true, Narrative: "Draft reply brief", UDF: map[string]string{"location": "Court"},
 		Violations: []api.Violation{}, CreatedAt: fixtures.Now, UpdatedAt: fixtures.Now,
 		Labels: api.CodeLabels{

@@ -4,6 +4,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -130,4 +131,12 @@ func TestARepeatedRejectionLeavesTheCorrectionReleased(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, api.EntryStatusReleased, h.loadEntry(entry.ID).Status)
+}
+
+func TestARejectionNamesAtMostAThousandEntries(t *testing.T) {
+	h := newHarness(t)
+
+	_, err := h.service.RejectEntries(t.Context(), h.buildRejection(make([]uuid.UUID, 1001)...))
+
+	assert.EqualError(t, err, "at most 1000 entries can be rejected at once")
 }

@@ -1,6 +1,7 @@
 package events_test
 
 import (
+	"context"
 	"errors"
 	"log/slog"
 	"sync"
@@ -28,4 +29,20 @@ func TestAnEventIsSentAgainAfterAFailedNotify(t *testing.T) {
 	publisher.Publish(h.buildUserEvent(events.TopicEntries))
 
 	assert.Equal(t, "entries", readTopic(t, socket))
+}
+
+func TestAnEventPublishedJustBeforeShutdownIsSent(t *testing.T) {
+	h := newHarness(t)
+	socket := openSocket(t, h.URL, h.token)
+	publisher := events.NewPublisher(h.DB, slog.New(slog.DiscardHandler))
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	// Run selects at random between the event and the cancellation.
+	for range 10 {
+		publisher.Publish(h.buildUserEvent(events.TopicEntries))
+		publisher.Run(ctx)
+
+		assert.Equal(t, "entries", readTopic(t, socket))
+	}
 }

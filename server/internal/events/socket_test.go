@@ -110,3 +110,12 @@ func TestAFailedTokenCheckKeepsTheSocketOpenUntilTheNext(t *testing.T) {
 
 	assert.GreaterOrEqual(t, pingCount, 2)
 }
+
+func TestAnOversizedMessageClosesItsSocket(t *testing.T) {
+	h := newHarness(t)
+	socket := openSocket(t, h.URL, h.token)
+
+	require.NoError(t, socket.WriteMessage(websocket.BinaryMessage, make([]byte, 257)))
+
+	assert.Equal(t, websocket.CloseMessageTooBig, readCloseCode(t, socket))
+}

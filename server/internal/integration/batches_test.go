@@ -6,8 +6,11 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tenths/server/api"
+	"tenths/server/internal/audit"
+	"tenths/server/internal/exports"
 	"tenths/server/internal/fixtures"
 	"tenths/server/internal/testserver"
 )
@@ -84,4 +87,18 @@ func TestARejectionIgnoresAnotherFirmsRelease(t *testing.T) {
 	response := h.sendPost("/integration/rejections", api.Rejection{Reason: "Too vague", Releases: releases})
 
 	assert.Equal(t, api.RejectionResult{Rejected: []api.ReleaseKey{}, Ignored: releases}, testserver.DecodeBody[api.RejectionResult](t, response))
+}
+
+func TestReadingEveryPageOfABatchIsAuditedOnce(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	h.ReleaseTime(t, h.db)
+	h.CreateBatch(t, h.db)
+
+	h.sendGet("/integration/batches/1/rows?limit=1")
+	h.sendGet("/integration/batches/1/rows?limit=1&after=1")
+
+	var actorLabels []string
+	require.NoError(t, h.db.Model(&audit.Event{}).Where("action = ?", exports.ActionDownloaded).Pluck("actor_label", &actorLabels).Error)
+	assert.Equal(t, []string{"API key Billing system"}, actorLabels)
 }

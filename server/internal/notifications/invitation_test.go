@@ -1,6 +1,8 @@
 package notifications_test
 
 import (
+	"context"
+	"log/slog"
 	"net/http"
 	"net/url"
 	"strings"
@@ -10,6 +12,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tenths/server/internal/notifications"
 	"tenths/server/internal/testserver"
 	"tenths/server/internal/users"
 )
@@ -98,4 +101,14 @@ func TestTheConsoleReportsThatMailIsDisabled(t *testing.T) {
 
 	assert.Equal(t, []string{"No email was sent, because this server isn’t set up to send email. Send the link yourself."},
 		page.ListTexts(t, "[role=alert]"))
+}
+
+func TestAnInvitationIsQueuedAfterItsRequestIsCancelled(t *testing.T) {
+	queue := &testserver.Queue{}
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	require.NoError(t, notifications.NewEnqueuer(queue, slog.New(slog.DiscardHandler)).EnqueueInvitation(ctx, users.User{}))
+
+	assert.Len(t, queue.TakeTasks(), 1)
 }

@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 
@@ -12,9 +13,6 @@ import (
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/users"
 )
-
-// untranslatableCharacterCode is the SQLSTATE with which jsonb refuses \u0000.
-const untranslatableCharacterCode = "22P05"
 
 func loadDocument(db *gorm.DB, userID uuid.UUID) ([]byte, error) {
 	var document []byte
@@ -31,7 +29,7 @@ func mergeDocument(db *gorm.DB, user users.User, patch []byte) ([]byte, error) {
 	err := db.Raw(`INSERT INTO preferences (user_id, firm_id, document) VALUES (?, ?, ?)
 		ON CONFLICT (user_id) DO UPDATE SET document = preferences.document || excluded.document
 		RETURNING document`, user.ID, user.FirmID, string(patch)).Row().Scan(&document)
-	if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok && databaseError.Code == untranslatableCharacterCode {
+	if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok && databaseError.Code == pgerrcode.UntranslatableCharacter {
 		return nil, apperror.New(api.ErrorReasonInvalidRequest, "preferences must not contain a NUL character")
 	}
 	if err != nil {

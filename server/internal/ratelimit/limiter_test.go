@@ -1,6 +1,7 @@
 package ratelimit_test
 
 import (
+	"strings"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -36,6 +37,25 @@ func TestExhaustedLimitRefusesUntilItsWindowEnds(t *testing.T) {
 	assert.Equal(t, api.ErrorReasonRateLimited, apperror.GetReason(limiter.ConsumeAttempt(t.Context(), limit)))
 	testClock.Advance(time.Second)
 	assert.NoError(t, limiter.ConsumeAttempt(t.Context(), limit))
+}
+
+func TestLaterAttemptDoesNotExtendTheWindow(t *testing.T) {
+	limiter, testClock := newLimiter(t)
+	limit := buildLimit("key", 2)
+	for range 2 {
+		require.NoError(t, limiter.ConsumeAttempt(t.Context(), limit))
+		testClock.Advance(30 * time.Second)
+	}
+
+	assert.NoError(t, limiter.ConsumeAttempt(t.Context(), limit))
+}
+
+func TestDatabaseDoesNotHoldTheKey(t *testing.T) {
+	db := testdb.Open(t)
+
+	require.NoError(t, ratelimit.NewLimiter(db, clock.System{}).ConsumeAttempt(t.Context(), buildLimit("ada@firm.example", 1)))
+
+	assert.NotContains(t, strings.Join(testdb.DumpRows(t, db), "\n"), "ada@firm.example")
 }
 
 func TestRefusedAttemptCountsAgainstNoLimit(t *testing.T) {

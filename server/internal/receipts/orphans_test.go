@@ -10,6 +10,7 @@ import (
 
 	"tenths/server/api"
 	"tenths/server/internal/receipts"
+	"tenths/server/internal/testdb"
 )
 
 const day = 24 * time.Hour
@@ -124,4 +125,24 @@ func TestTheNextRunFinishesADeletionThatFailed(t *testing.T) {
 
 	assert.Equal(t, 1, h.deleteOrphansAfter(day))
 	assert.Empty(t, h.bucket.ListKeys(t))
+}
+
+func TestAnOrphanThatAnUncommittedPushReleasesIsKept(t *testing.T) {
+	h := newHarness(t)
+	expense := h.BuildExpense(func(expense *api.ExpenseEntryInput) { expense.ReceiptIDs = []uuid.UUID{h.createOrphan()} })
+	h.server.Clock.Advance(30 * day)
+	pushTransaction := h.server.DB.Begin()
+	defer pushTransaction.Rollback()
+	h.ReleaseEntry(t, pushTransaction, expense)
+
+	cleanupResult := make(chan error, 1)
+	go func() {
+		_, err := h.newService().DeleteOrphans(t.Context())
+		cleanupResult <- err
+	}()
+	require.Eventually(t, func() bool { return len(cleanupResult) > 0 || testdb.HasBlockedTransaction(h.server.DB) }, time.Minute, time.Millisecond)
+	require.NoError(t, pushTransaction.Commit().Error)
+	require.NoError(t, <-cleanupResult)
+
+	assert.Len(t, h.bucket.ListKeys(t), 1)
 }

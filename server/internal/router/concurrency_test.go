@@ -14,6 +14,8 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"tenths/server/api"
 )
 
 // limitedRoute runs one request at a time, and counts those that reach its handler.
@@ -137,5 +139,25 @@ func TestAPanicReleasesItsPermit(t *testing.T) {
 		route.startRequest(t.Context(), nil, httptest.NewRecorder())
 
 		assert.EqualValues(t, 2, route.startedCount.Load())
+	})
+}
+
+func TestTwelvePushesRunAtOnce(t *testing.T) {
+	spec, err := api.LoadSpec()
+	require.NoError(t, err)
+	synctest.Test(t, func(t *testing.T) {
+		var startedCount atomic.Int64
+		engine := gin.New()
+		engine.POST("/entries/push", limitConcurrentPushes(indexOperations(spec)), func(*gin.Context) {
+			startedCount.Add(1)
+			<-t.Context().Done()
+		})
+
+		for range 13 {
+			go engine.ServeHTTP(httptest.NewRecorder(), httptest.NewRequestWithContext(t.Context(), http.MethodPost, "/entries/push", nil))
+		}
+		synctest.Wait()
+
+		assert.EqualValues(t, 12, startedCount.Load())
 	})
 }

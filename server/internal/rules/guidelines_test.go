@@ -1,6 +1,8 @@
 package rules_test
 
 import (
+	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -18,5 +20,15 @@ func TestValidateGuidelinesNamesTheInvalidField(t *testing.T) {
 		"receiptRequiredAbove": {ReceiptRequiredAbove: new("-1")},
 	} {
 		assert.Equal(t, rules.Violations{{Field: expectedField, Reason: "invalid"}}, rules.ValidateGuidelines(guidelines))
+	}
+}
+
+func TestValidateGuidelinesRefusesAValuePastALimit(t *testing.T) {
+	for expected, guidelines := range map[api.Violation]api.ClientGuidelines{
+		{Field: "roundingMinutes", Reason: "invalid"}:        {RoundingMinutes: new(61)},
+		{Field: "forbiddenPhrases", Reason: "too_long"}:      {ForbiddenPhrases: []string{strings.Repeat("a", 201)}},
+		{Field: "forbiddenPhrases", Reason: "above_maximum"}: {ForbiddenPhrases: slices.Repeat([]string{"a"}, 201)},
+	} {
+		assert.Equal(t, rules.Violations{expected}, rules.ValidateGuidelines(guidelines))
 	}
 }

@@ -72,3 +72,12 @@ func TestParseEntryAcceptsValuesAtTheLimits(t *testing.T) {
 		assert.Empty(t, violations, kind)
 	}
 }
+
+func TestParseEntryKeepsTheLatestHundredEarlierTimers(t *testing.T) {
+	expectedIDs := slices.Repeat([]uuid.UUID{uuid.Max}, 100)
+	overrides := jsonObject{"earlierTimerIds": append([]uuid.UUID{uuid.New()}, expectedIDs...)}
+
+	content, _ := rules.ParseEntry(mergeObjects[api.EntryInput](t, loadCases(t).Defaults["time"], overrides))
+
+	assert.Equal(t, expectedIDs, content.EarlierTimerIDs)
+}

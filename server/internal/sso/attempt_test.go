@@ -34,6 +34,10 @@ func TestTheAttemptCookieIsSentOnlyToTheCallback(t *testing.T) {
 	assert.Contains(t, newHarness(t).startAttempt().Header.Get("Set-Cookie"), "; Path=/auth/sso/callback; HttpOnly; Secure; SameSite=Lax")
 }
 
+func TestASignInDeletesTheAttemptCookie(t *testing.T) {
+	assert.Contains(t, newHarness(t).signIn(nil).Header.Get("Set-Cookie"), "tenths_sso=; Path=/auth/sso/callback; Max-Age=0")
+}
+
 func TestRefusesACallbackThatDoesNotMatchTheAttempt(t *testing.T) {
 	h := newHarness(t)
 	for name, changeCallback := range map[string]func(*testserver.Request){

@@ -37,6 +37,13 @@ func (h harness) updateUser(column string, value any) {
 	require.NoError(h.t, h.DB.Model(&h.user).Update(column, value).Error)
 }
 
+func (h harness) loadSubject(user users.User) *string {
+	h.t.Helper()
+	stored, err := users.GetUser(h.t.Context(), h.DB, user.FirmID, user.ID)
+	require.NoError(h.t, err)
+	return stored.SSOSubject
+}
+
 func (h harness) startAttempt() testserver.Response {
 	h.t.Helper()
 	return h.SendRequest(h.t, testserver.Request{Path: testserver.BuildSSOPath(h.user.FirmID)})

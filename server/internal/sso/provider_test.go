@@ -7,9 +7,13 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tenths/server/internal/audit"
+	"tenths/server/internal/changes"
+	"tenths/server/internal/fixtures"
 	"tenths/server/internal/sso"
 	"tenths/server/internal/testdb"
 	"tenths/server/internal/testoidc"
+	"tenths/server/internal/users"
 )
 
 func TestStoresTheClientSecretEncrypted(t *testing.T) {
@@ -55,4 +59,33 @@ func TestASubjectOfThePreviousIssuerNoLongerMatches(t *testing.T) {
 	h.provider = h.StartProvider(t, h.user.FirmID)
 
 	assertRefused(t, h.signIn(testoidc.Claims{"email": "unknown@firm.example"}), noAccountTitle)
+}
+
+func TestANewClientIDUnlinksUsers(t *testing.T) {
+	h := newHarness(t)
+	h.updateUser("sso_subject", "subject-1")
+	h.provider.Registration.ClientID = "another-client"
+
+	require.NoError(t, h.SetProvider(t, h.user.FirmID, h.provider.Registration))
+
+	assert.Nil(t, h.loadSubject(h.user))
+}
+
+func TestANewProviderUnlinksNoUserOfAnotherFirm(t *testing.T) {
+	h := newHarness(t)
+	otherUser := fixtures.CreateUser(t, h.DB, fixtures.CreateFirm(t, h.DB).ID, func(user *users.User) { user.SSOSubject = new("subject-1") })
+
+	h.StartProvider(t, h.user.FirmID)
+
+	assert.Equal(t, new("subject-1"), h.loadSubject(otherUser))
+}
+
+func TestRemovingTheProviderUnlinksUsers(t *testing.T) {
+	h := newHarness(t)
+	h.updateUser("sso_subject", "subject-1")
+	author := changes.Author{FirmID: h.user.FirmID, Actor: audit.Actor{Label: "Operator"}}
+
+	require.NoError(t, sso.RemoveProvider(t.Context(), changes.NewCommitter(h.DB, h.Clock, &fixtures.Publisher{}), author))
+
+	assert.Nil(t, h.loadSubject(h.user))
 }

@@ -22,8 +22,11 @@ type Queue struct {
 	tasks []*asynq.Task
 }
 
-// EnqueueTask implements jobs.Queue.
-func (q *Queue) EnqueueTask(_ context.Context, task *asynq.Task) error {
+// EnqueueTask implements jobs.Queue. Like the production queue, it fails once ctx has ended.
+func (q *Queue) EnqueueTask(ctx context.Context, task *asynq.Task) error {
+	if err := ctx.Err(); err != nil {
+		return err
+	}
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
 	q.tasks = append(q.tasks, task)

@@ -33,6 +33,16 @@ func TestAnEarlierStartThatSyncsLateIsPaused(t *testing.T) {
 	assert.Equal(t, "running 0s", h.describeTimer(later.ID))
 }
 
+func TestAnAutomaticPauseAddsToTheAccumulatedTime(t *testing.T) {
+	h := newHarness(t)
+	resumed := changeState(h.BuildTimer(), "running", 0, 45)
+	h.pushTimer(0, resumed)
+
+	h.pushTimer(0, h.startTimer(20))
+
+	assert.Equal(t, "paused 1h5m0s", h.describeTimer(resumed.ID))
+}
+
 func TestAnAutomaticPauseKeepsTheInstantOfTheLastAction(t *testing.T) {
 	h := newHarness(t)
 	h.pushTimer(0, h.startTimer(20))
@@ -138,4 +148,12 @@ func TestATimerWithAnEntryPausesNoOther(t *testing.T) {
 	h.pushTimer(0, earlier)
 
 	assert.Equal(t, "running 0s", h.describeTimer(earlier.ID))
+}
+
+func TestAColleaguesEntryDoesNotStopATimer(t *testing.T) {
+	h := newHarness(t)
+	timer := h.startTimer(0)
+	h.addColleague().pushEntryOfTimer("save", timer.ID)
+
+	assert.Equal(t, "synced", h.pushTimer(0, timer))
 }

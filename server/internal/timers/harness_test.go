@@ -34,6 +34,13 @@ func newHarness(t *testing.T) *harness {
 	return &harness{Tenant: fixtures.CreateTenant(t, db), t: t, db: db, publisher: publisher, service: timers.NewService(db, publisher)}
 }
 
+// addColleague returns a harness for a new user of the same firm.
+func (h *harness) addColleague() *harness {
+	colleague := *h
+	colleague.User = fixtures.CreateUser(h.t, h.db, h.Firm.ID)
+	return &colleague
+}
+
 func (h *harness) sendSync(updatedSince *string, mutations ...api.TimerMutation) (api.TimerSyncResults, error) {
 	request := api.TimerSync{SyncEpoch: h.Firm.SyncEpoch, UpdatedSince: updatedSince, Mutations: mutations}
 	return h.service.SyncTimers(h.t.Context(), h.Principal, request)

@@ -4,6 +4,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -15,16 +16,21 @@ import (
 
 func TestASyncReturnsTheStoredTimerWithItsLabels(t *testing.T) {
 	h := newHarness(t)
-	timer := h.BuildTimer(func(timer *api.TimerInput) { timer.Note = "Review 😀" })
+	timer := h.BuildTimer(func(timer *api.TimerInput) {
+		timer.Note, timer.AccumulatedSeconds, timer.ContinuedEntryID = "Review 😀", 90, new(uuid.New())
+		timer.TaskID, timer.ActivityCodeID = &h.Task.ID, &h.ActivityCode.ID
+	})
 
 	response := h.syncTimers(nil, fixtures.BuildTimerMutation(0, timer))
 
 	assert.Equal(t, []api.Timer{{
 		ID: timer.ID, UserID: h.User.ID.String(), Version: 1, ClientID: &h.Client.ID, MatterID: &h.Matter.ID,
+		TaskID: &h.Task.ID, ActivityCodeID: &h.ActivityCode.ID, AccumulatedSeconds: 90, ContinuedEntryID: timer.ContinuedEntryID,
 		State: "running", StartedAt: new(fixtures.Now), UpdatedAt: fixtures.Now, Date: "2027-01-22", Note: "Review 😀",
 		Labels: api.CodeLabels{
 			ClientNumber: new("10234"), ClientName: new("Alder Logistics"),
 			MatterNumber: new("0017"), MatterName: new("Harbour Lease Dispute"),
+			TaskCode: new("L330"), TaskLabel: new("Depositions"), ActivityCode: new("A102"), ActivityLabel: new("Research"),
 		},
 	}}, response.Timers)
 }
@@ -76,10 +82,8 @@ func TestAColleaguesStartPausesNothing(t *testing.T) {
 	h := newHarness(t)
 	timer := h.startTimer(0)
 	h.pushTimer(0, timer)
-	colleague := *h
-	colleague.User = fixtures.CreateUser(t, h.db, h.Firm.ID)
 
-	colleague.pushTimer(0, h.startTimer(20))
+	h.addColleague().pushTimer(0, h.startTimer(20))
 
 	assert.Equal(t, "running 0s", h.describeTimer(timer.ID))
 }
