@@ -50,5 +50,5 @@ func containsWholeWords(text, phrase string) bool {
 }
 
 func isWordCharacter(character rune) bool {
-	return unicode.In(character, unicode.Letter, unicode.Number, unicode.Mark)
+	return unicode.In(character, unicode.Letter, unicode.Digit, unicode.Mark)
 }
