@@ -32,6 +32,13 @@ func configureFirm(t *testing.T) *gorm.DB {
 	return db
 }
 
+func loadFirm(t *testing.T, db *gorm.DB) firms.Firm {
+	t.Helper()
+	firm, err := firms.GetFirm(t.Context(), db, "northgate")
+	require.NoError(t, err)
+	return firm
+}
+
 func runCommand(t *testing.T, commandLine string, extraArguments ...string) (string, error) {
 	t.Helper()
 	var output strings.Builder
@@ -59,6 +66,25 @@ func TestCreateFirmPrintsASetPasswordLink(t *testing.T) {
 	assert.Regexp(t, `\nhttps://tenths.example/auth/set-password\?token=\w{26}\n$`, output)
 }
 
+func TestCreateFirmStoresItsTimeZoneAndCurrency(t *testing.T) {
+	db := configureDatabase(t)
+
+	_, err := runCommand(t, createFirmLine+"helen@northgate.example --time-zone Europe/London --currency gbp")
+
+	require.NoError(t, err)
+	firm := loadFirm(t, db)
+	assert.Equal(t, "Europe/London", firm.TimeZone)
+	assert.Equal(t, "GBP", firm.Currency)
+}
+
+func TestACommandRefusesADatabaseWithAPendingMigration(t *testing.T) {
+	require.NoError(t, configureDatabase(t).Exec("UPDATE schema_migrations SET version = version - 1").Error)
+
+	_, err := runCommand(t, "reset-sync")
+
+	assert.ErrorContains(t, err, "run `tenths migrate`")
+}
+
 func TestCreateFirmWithAnInvalidAdministratorCreatesNothing(t *testing.T) {
 	db := configureDatabase(t)
 	expectedRows := testdb.DumpRows(t, db)
@@ -84,9 +110,27 @@ func TestSetLicenceLapsesTheLicence(t *testing.T) {
 	_, err := runCommand(t, "set-licence --firm northgate lapsed")
 
 	require.NoError(t, err)
-	firm, err := firms.GetFirm(t.Context(), db, "northgate")
+	assert.False(t, loadFirm(t, db).LicenceActive)
+}
+
+func TestSetLicenceRenewsALapsedLicence(t *testing.T) {
+	db := configureFirm(t)
+	require.NoError(t, db.Exec("UPDATE firms SET licence_active = false").Error)
+
+	_, err := runCommand(t, "set-licence --firm northgate active")
+
 	require.NoError(t, err)
-	assert.False(t, firm.LicenceActive)
+	assert.True(t, loadFirm(t, db).LicenceActive)
+}
+
+func TestResetSyncReplacesTheSyncEpoch(t *testing.T) {
+	db := configureFirm(t)
+	previousEpoch := loadFirm(t, db).SyncEpoch
+
+	_, err := runCommand(t, "reset-sync")
+
+	require.NoError(t, err)
+	assert.NotEqual(t, previousEpoch, loadFirm(t, db).SyncEpoch)
 }
 
 func TestImportCodesPrintsItsCounts(t *testing.T) {

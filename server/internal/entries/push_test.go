@@ -41,13 +41,27 @@ func TestASaveReturnsTheStoredTimeEntry(t *testing.T) {
 	}, decodeTimeEntry(t, result.Entry))
 }
 
-func TestAnExpenseIsStoredWithItsAmount(t *testing.T) {
+func TestASaveReturnsTheStoredExpenseWithItsAmount(t *testing.T) {
 	h := newHarness(t)
-	expense := h.BuildExpense()
+	input := h.BuildExpense(func(expense *api.ExpenseEntryInput) {
+		expense.ReceiptIDs, expense.UDF = []uuid.UUID{uuid.New()}, map[string]string{"costCentre": "Litigation"}
+	})
 
-	h.syncEntry(releaseAction, 0, expense)
+	actual, err := h.pushEntry(saveAction, 0, input).Entry.AsExpenseEntry()
 
-	assert.Equal(t, new("37.50"), h.loadEntry(expense.ID).Amount)
+	require.NoError(t, err)
+	assert.Equal(t, api.ExpenseEntry{
+		ID: input.ID, Kind: "expense", Date: "2027-01-22", UserID: h.User.ID.String(), Version: 1, Status: "draft",
+		ClientID: &h.Client.ID, MatterID: &h.Matter.ID, ExpenseCodeID: &h.ExpenseCode.ID,
+		Quantity: new("3"), UnitRate: new("12.50"), Amount: new("37.50"), ReceiptIDs: input.ReceiptIDs,
+		Description: "Courier to the court", UDF: map[string]string{"costCentre": "Litigation"},
+		Violations: []api.Violation{}, CreatedAt: fixtures.Now, UpdatedAt: fixtures.Now,
+		Labels: api.CodeLabels{
+			ClientNumber: new("10234"), ClientName: new("Alder Logistics"),
+			MatterNumber: new("0017"), MatterName: new("Harbour Lease Dispute"),
+			ExpenseCode: new("E107"), ExpenseLabel: new("Delivery"),
+		},
+	}, actual)
 }
 
 func TestAnIncompleteDraftIsStored(t *testing.T) {

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tenths/server/api"
+	"tenths/server/internal/cursor"
 	"tenths/server/internal/events"
 	"tenths/server/internal/fixtures"
 	"tenths/server/internal/testserver"
@@ -64,4 +65,13 @@ func TestAReconnectedListenerAnnouncesEveryTopicAndResumes(t *testing.T) {
 	}
 	require.NoError(t, events.Notify(t.Context(), h.DB, h.buildUserEvent(events.TopicEntries)))
 	assert.Equal(t, "entries", readTopic(t, socket))
+}
+
+func TestASyncResetReachesOpenSockets(t *testing.T) {
+	h := newHarness(t)
+	socket := openSocket(t, h.URL, h.token)
+
+	require.NoError(t, cursor.ResetSync(t.Context(), h.DB))
+
+	assert.Equal(t, "settings", readTopic(t, socket))
 }

@@ -76,6 +76,16 @@ func TestRefundedAttemptIsNotCounted(t *testing.T) {
 	assert.NoError(t, limiter.ConsumeAttempt(t.Context(), limit))
 }
 
+func TestRefundAppliesOnlyToItsOwnKey(t *testing.T) {
+	limiter, _ := newLimiter(t)
+	refunded, exhausted := buildLimit("refunded", 1), buildLimit("exhausted", 1)
+	require.NoError(t, limiter.ConsumeAttempt(t.Context(), refunded, exhausted))
+
+	require.NoError(t, limiter.RefundAttempt(t.Context(), refunded))
+
+	assert.Equal(t, api.ErrorReasonRateLimited, apperror.GetReason(limiter.ConsumeAttempt(t.Context(), exhausted)))
+}
+
 func TestConcurrentAttemptsOnTwoReplicasShareOneLimit(t *testing.T) {
 	databaseURL := testdb.Create(t)
 	var allowedCount atomic.Int32

@@ -116,6 +116,14 @@ func TestAnUnstorableTimerDoesNotFailItsBatch(t *testing.T) {
 	}
 }
 
+func TestAPausedTimerIsStoredWithoutItsStart(t *testing.T) {
+	h := newHarness(t)
+	timer := h.startTimer(0)
+	timer.State = api.TimerStatePaused
+
+	assert.Nil(t, h.syncTimers(nil, fixtures.BuildTimerMutation(0, timer)).Timers[0].StartedAt)
+}
+
 func TestASyncWithAnotherEpochIsRefused(t *testing.T) {
 	h := newHarness(t)
 
