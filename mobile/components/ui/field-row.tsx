@@ -2,9 +2,18 @@ import { Children, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 
+interface FieldRowProps {
+  /** The window width that the fields need to sit side by side, at the default text size. */
+  minWidth?: number
+  children: ReactNode
+}
+
 /** Gives each field an equal width, or stacks them when large text leaves too little. */
-export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
+export function FieldRow({
+  minWidth = TWO_COLUMN_MIN_WIDTH,
+  children,
+}: FieldRowProps): ReactElement {
+  const isStacked = useIsCompact(minWidth)
 
   return (
     <View className={isStacked ? 'gap-3' : 'flex-row gap-2.5'}>

@@ -2,7 +2,6 @@ import { clsx } from 'clsx'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Pressable, View } from 'react-native'
-import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import { getControlClassName } from './control-class-name'
 import { Field, type FieldProps } from './field'
 import { Icon, type IconName } from './icon'
@@ -29,11 +28,9 @@ export function PickerField({
   ...fieldProps
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation()
-  const hasLargeText = useIsCompact(TWO_COLUMN_MIN_WIDTH)
   const { label, error, isReadOnly } = fieldProps
   const emptyText = isReadOnly ? t('none') : (placeholder ?? t('choose'))
   const valueText = [value, description].filter(Boolean).join(' ')
-  const isTruncated = !isReadOnly && !hasLargeText
 
   function openPicker(): void {
     Keyboard.dismiss()
@@ -55,12 +52,8 @@ export function PickerField({
       >
         <View className="flex-1 flex-row items-center gap-1 px-2.5 py-0.5">
           <View className="flex-1">
-            <View className="flex-row items-baseline gap-1.5">
-              <Text
-                color={value ? 'foreground' : 'muted'}
-                numberOfLines={isTruncated ? 2 : undefined}
-                className="shrink"
-              >
+            <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+              <Text color={value ? 'foreground' : 'muted'} className="shrink">
                 {value || emptyText}
               </Text>
               {detail ? (
@@ -70,12 +63,7 @@ export function PickerField({
               ) : null}
             </View>
             {description ? (
-              <Text
-                variant="small"
-                color="muted"
-                numberOfLines={isTruncated ? 1 : undefined}
-                className="-mt-0.5"
-              >
+              <Text variant="small" color="muted" className="-mt-0.5">
                 {description}
               </Text>
             ) : null}

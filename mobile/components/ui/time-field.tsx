@@ -7,10 +7,17 @@ import { PickerField } from './picker-field'
 
 interface TimeFieldProps extends FieldProps {
   value: TimeOfDay | null
+  /** Where the picker opens while `value` is null. Defaults to the current time. */
+  initialTime?: TimeOfDay | null
   onChange(value: TimeOfDay): void
 }
 
-export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
+export function TimeField({
+  value,
+  initialTime,
+  onChange,
+  ...fieldProps
+}: TimeFieldProps): ReactElement {
   const { clock, DateTimePicker } = useServices()
   const { formatTime } = useFormatters()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
@@ -32,7 +39,7 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
         <DateTimePicker
           mode="time"
           title={fieldProps.label}
-          value={parseTimeOfDay(value || toTimeOfDay(clock()))}
+          value={parseTimeOfDay(value || initialTime || toTimeOfDay(clock()))}
           onConfirm={confirmTime}
           onCancel={() => setIsPickerOpen(false)}
         />
