@@ -23,6 +23,8 @@ export function buildFormContext({
     codes: createCodeLookup(codes),
     entries: [],
     receiptsEnabled: false,
+    abbreviations: [],
+    currencySymbol: '$',
     decimalSeparator: '.',
     defaultTaskId: null,
     ...overrides,

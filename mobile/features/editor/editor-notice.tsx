@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
+import { useWithdrawRelease } from '@/features/entries/use-withdraw-release'
 import { isFromLongTimer } from '@/features/rules/entry-state'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import type { LocalEntry } from '@/features/sync/local-entry'
@@ -38,7 +39,7 @@ export function EditorNotice({
     const action = { label: t('compare'), onPress: onOpenConflict }
     return <Banner tone="warning" message={t('conflict')} action={action} />
   }
-  if (entry?.isQueued) return <Banner icon="cloud-upload-outline" message={t('queued')} />
+  if (entry?.isQueued) return <QueuedNotice entry={entry} />
   if (mode === 'locked') return <Banner icon="lock-closed-outline" message={t('released')} />
   if (entry && isOutdated) {
     const action = { label: t('loadLatest'), onPress: () => onLoadEntry(entry) }
@@ -55,4 +56,21 @@ export function EditorNotice({
   }
   if (isRestored) return <Banner icon="refresh-outline" message={t('restored')} />
   return entry && isFromLongTimer(entry) ? <Banner tone="warning" message={t('longTimer')} /> : null
+}
+
+function QueuedNotice({ entry }: { entry: LocalEntry }): ReactElement {
+  const { t } = useTranslation(['editor', 'entries'])
+  const withdrawRelease = useWithdrawRelease()
+  const action = {
+    label: t('entries:actions.undoRelease'),
+    onPress: () => void withdrawRelease(entry),
+  }
+
+  return (
+    <Banner
+      icon="cloud-upload-outline"
+      message={t(entry.canWithdrawRelease ? 'notices.queued' : 'notices.sent')}
+      action={entry.canWithdrawRelease ? action : undefined}
+    />
+  )
 }

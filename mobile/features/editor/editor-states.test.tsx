@@ -41,6 +41,18 @@ it('shows an entry released offline as queued and read-only', async () => {
   expectReadOnly()
 })
 
+it('lets a queued entry be corrected after Undo release', async () => {
+  const app = await openEntry(draft, { isOnline: false })
+  await pressButtons(app, 'Release', /^Harbour Lease Dispute/)
+
+  await pressButtons(app, 'Undo release')
+  await commitFieldText('Hours', '2')
+  await pressButtons(app, 'Save draft')
+  await app.goOnline()
+
+  expect(app.server.getEntries()).toMatchObject([{ status: 'draft', durationMinutes: 120 }])
+})
+
 it('is read-only while the licence is lapsed', async () => {
   await openEntry(draft, { firm: { licenceActive: false } })
 
@@ -51,6 +63,12 @@ it('shows why billing rejected an entry', async () => {
   await openEntry({ ...draft, status: 'rejected', rejectReason: 'Name the subject' })
 
   expect(screen.getByText('Rejected by billing. Name the subject')).toBeOnTheScreen()
+})
+
+it('does not offer Delete on a rejected entry', async () => {
+  await openEntry({ ...draft, status: 'rejected' })
+
+  expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen()
 })
 
 it('makes a rejected entry a draft when it is edited', async () => {
@@ -125,6 +143,15 @@ describe('when the entry changes elsewhere', () => {
 
     await pressButtons(app, 'Load latest')
     expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Theirs')
+  })
+
+  it('disables Release while both have changed one field', async () => {
+    const app = await openEntry(draft)
+    await commitFieldText('Narrative', 'Mine')
+
+    await changeElsewhere(app, { narrative: 'Theirs' })
+
+    expect(screen.getByRole('button', { name: 'Release' })).toBeDisabled()
   })
 
   it('leads to the conflict, and overwrites nothing, if the user saves that field', async () => {

@@ -29,8 +29,9 @@ export function EditorTotal(): ReactElement {
     }
     const { currency } = context.firm
     const value = formatCurrency(calculateAmount(entry.quantity, entry.unitRate) ?? '0', currency)
-    if (entry.quantity === null || entry.unitRate === null)
+    if (entry.quantity === null || entry.unitRate === null || Number(entry.quantity) === 1) {
       return { label: t('totals.amount'), value }
+    }
 
     const quantity = formatDecimalInput(entry.quantity, context.decimalSeparator)
     const unitRate = formatCurrency(entry.unitRate, currency)

@@ -2,6 +2,7 @@ import { useSelector } from '@tanstack/react-form'
 import isDeepEqual from 'fast-deep-equal'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, View } from 'react-native'
 import { Screen } from '@/components/layout/screen'
 import { useExclusiveAction } from '@/components/ui/use-exclusive-action'
 import { useIsReadOnly } from '@/features/account/account-hooks'
@@ -42,6 +43,8 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
   const submitEntry = useSubmitEntry((violations, action) => {
     if (action === 'release') setShowsMissingValues(true)
     scrollToFirstField(violations.map(getFieldName))
+    // A field announces its error only when the error first appears.
+    AccessibilityInfo.announceForAccessibility(t('invalidFields', { count: violations.length }))
   })
   const actions = useEditorActions({ form, base, entry, submitEntry, loadEntry, runAction })
 
@@ -84,13 +87,16 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
           }
           scrollViewRef={scrollViewRef}
         >
-          <EditorNotice
-            mode={mode}
-            isOutdated={isOutdated}
-            isRestored={base === snapshot.base && snapshot.values !== base.values}
-            onLoadEntry={loadEntry}
-            onOpenConflict={actions.openConflict}
-          />
+          {/* Without a notice, this height keeps the target of Start / end inside the scroll view. */}
+          <View className="min-h-1">
+            <EditorNotice
+              mode={mode}
+              isOutdated={isOutdated}
+              isRestored={base === snapshot.base && snapshot.values !== base.values}
+              onLoadEntry={loadEntry}
+              onOpenConflict={actions.openConflict}
+            />
+          </View>
           {kind === 'time' ? (
             <TimeFields onSplit={mode === 'editable' ? actions.splitDraft : undefined} />
           ) : (

@@ -25,13 +25,21 @@ it('releases an expense whose code takes one figure', async () => {
   const app = await renderApp({ url: '/expense/new', codes: { expenseCodes } })
 
   await pressButtons(app, 'Expense code', /Court fees/, 'Matter', /^Harbour Lease Dispute/)
-  await commitFieldText('Unit rate', '405')
+  await commitFieldText('Amount', '405')
   await commitFieldText('Description', 'Filing fee for the complaint')
   await pressButtons(app, 'Release')
 
   expect(app.server.getEntries()).toMatchObject([
     { status: 'released', quantity: '1', amount: '405.00' },
   ])
+})
+
+it('hides the quantity of a code that takes one figure', async () => {
+  const expenseCodes = [buildExpenseCode({ requiresQuantity: false })]
+
+  await openEntry(buildServerExpenseEntry({ quantity: '1' }), { codes: { expenseCodes } })
+
+  expect(screen.queryByLabelText('Quantity')).not.toBeOnTheScreen()
 })
 
 it('shows the client’s cap while the rate is typed', async () => {
@@ -52,4 +60,19 @@ it('keeps the receipts of an edited expense', async () => {
   await pressButtons(app, 'Save draft')
 
   expect(app.server.getEntries()).toMatchObject([{ quantity: '4', receiptIds: ['receipt-1'] }])
+})
+
+it('keeps the date, client and matter after each Save and new', async () => {
+  const app = await openEntry(buildServerExpenseEntry({ date: '2027-01-20', description: 'Taxi' }))
+
+  await pressButtons(app, 'More actions', 'Save and new')
+  await commitFieldText('Description', 'Hotel')
+  await pressButtons(app, 'More actions', 'Save and new', 'Save draft')
+
+  const trip = { date: '2027-01-20', clientId: 'client-1', matterId: 'matter-1' }
+  expect(app.server.getEntries()).toMatchObject([
+    { ...trip, description: 'Taxi' },
+    { ...trip, description: 'Hotel' },
+    { ...trip, description: '' },
+  ])
 })

@@ -11,16 +11,19 @@ import { createNewValues } from './form/new-values'
 import type { FormSnapshot } from './unsaved-form-store'
 import { useFormContext } from './use-form-context'
 
+type NewEntryParams = { date?: string; duplicateOf?: string; sameMatterAs?: string }
+
 export function NewEntryScreen({ kind }: Pick<EntryInput, 'kind'>): ReactElement {
-  const { date, duplicateOf } = useLocalSearchParams<{ date?: string; duplicateOf?: string }>()
+  const { date, duplicateOf, sameMatterAs } = useLocalSearchParams<NewEntryParams>()
   const { activityQueue } = useAccount()
   const { crypto } = useServices()
   const today = useToday()
   const original = useEntryIncludingArchive(duplicateOf)
+  const previous = useEntryIncludingArchive(sameMatterAs)
   const context = useFormContext()
   const [snapshot] = useState<FormSnapshot>(() => {
     const values = createNewValues(
-      { id: crypto.createUuid(), kind, date: isWorkDate(date) ? date : today, original },
+      { id: crypto.createUuid(), kind, date: isWorkDate(date) ? date : today, original, previous },
       context,
     )
     return { values, base: { values, version: null } }

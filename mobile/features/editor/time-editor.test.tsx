@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import type { UdfDef } from '@tenths/api-client'
-import { ScrollView } from 'react-native'
+import { AccessibilityInfo, ScrollView } from 'react-native'
 import { pressButtons } from '@/test/app-actions'
 import { buildMatter, buildServerTimeEntry } from '@/test/builders'
 import { commitFieldText, openEntry } from '@/test/editor-driver'
@@ -33,6 +33,14 @@ describe('hours', () => {
     expect(screen.getByText('Rounded up from 0.23')).toBeOnTheScreen()
   })
 
+  it('says that a two-digit number is read as hours', async () => {
+    await renderApp({ url: '/time/new' })
+
+    await commitFieldText('Hours', '15')
+
+    expect(screen.getByText('That’s 15 hours. For minutes, type 15m.')).toBeOnTheScreen()
+  })
+
   it('steps by the rounding unit', async () => {
     const app = await openEntry(buildServerTimeEntry(), { firm: { roundingMinutes: 15 } })
 
@@ -51,6 +59,16 @@ describe('hours', () => {
     await pressButtons(app, 'Done')
 
     expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1.3')
+  })
+
+  it('opens the end’s picker at the start', async () => {
+    const app = await renderApp({ url: '/time/new' })
+    await pressButtons(app, 'Start / end', 'Start')
+    await commitFieldText('New value', '17:30')
+
+    await pressButtons(app, 'Done', 'End')
+
+    expect(screen.getByLabelText('New value')).toHaveDisplayValue('17:30')
   })
 
   it('says so when a changed unit rounds a draft differently', async () => {
@@ -103,9 +121,8 @@ describe('Save draft', () => {
     const app = await renderApp({ url: '/time/new', entries: [longEntry] })
 
     await commitFieldText('Hours', '1.0')
-    await pressButtons(app, 'Save draft')
-
     await pressButtons(app, 'See that day', /^Harbour Lease Dispute/)
+
     expect(screen).toHavePathname(`/time/${longEntry.id}`)
   })
 
@@ -172,6 +189,16 @@ describe('Release', () => {
     await commitFieldText('Hours', '1')
 
     expect(listErrors()).toEqual(['Write a narrative.'])
+  })
+
+  it('announces that errors which were already shown block it', async () => {
+    const app = await openEntry(buildServerTimeEntry({ narrative: '' }))
+
+    await pressButtons(app, 'Release')
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Correct 1 field first.',
+    )
   })
 
   it('scrolls to the first error', async () => {

@@ -71,6 +71,15 @@ describe('after the app is killed', () => {
     expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Draft bri')
   })
 
+  it('says that the input was restored', async () => {
+    const app = await renderApp({ url: '/time/new' })
+    await commitFieldText('Narrative', 'Draft brief')
+
+    await app.relaunch()
+
+    expect(screen.getByText(/^Tenths closed before you saved/)).toBeOnTheScreen()
+  })
+
   it('saves restored input to the entry that it came from', async () => {
     const draft = buildServerTimeEntry()
     const app = await openEntry(draft)

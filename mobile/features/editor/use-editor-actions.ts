@@ -8,7 +8,7 @@ import { useTimerActions } from '@/features/timers/use-timer-actions'
 import { useFormatters } from '@/lib/use-formatters'
 import { useGoBack } from '@/lib/use-go-back'
 import { useServices } from '@/services/services-context'
-import { getDuplicateHref, getEntryHref } from './entry-routes'
+import { getDuplicateHref, getEntryHref, getNextEntryHref } from './entry-routes'
 import type { FormValues } from './form/form-values'
 import { copyValues } from './form/new-values'
 import type { FormBase } from './unsaved-form-store'
@@ -93,10 +93,8 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
       void runAction(async () => (entry && (await deleteEntry(entry)) ? goBack : undefined))
     },
     saveAndNew() {
-      const { kind, date } = form.state.values
-      saveAndLeave(form.state.values, baseVersion, () =>
-        router.replace(`/${kind}/new?date=${date}`),
-      )
+      const { values } = form.state
+      saveAndLeave(values, baseVersion, () => router.replace(getNextEntryHref(values)))
     },
     saveAsNewDraft(navigate = goBack) {
       saveAndLeave(copyValues(form.state.values, crypto.createUuid()), 0, navigate)

@@ -1,15 +1,17 @@
 import { useMemo } from 'react'
 import { usePreferences } from '@/features/account/account-hooks'
 import { useRuleContext } from '@/features/rules/use-rule-context'
+import { useFormatters } from '@/lib/use-formatters'
 import { useServices } from '@/services/services-context'
 import type { FormContext } from './form/form-context'
 
 export function useFormContext(): FormContext {
   const ruleContext = useRuleContext()
   const { decimalSeparator } = useServices().locale
-  const { defaultTaskId } = usePreferences()
-  return useMemo(
-    () => ({ ...ruleContext, decimalSeparator, defaultTaskId }),
-    [ruleContext, decimalSeparator, defaultTaskId],
-  )
+  const { abbreviations, defaultTaskId } = usePreferences()
+  const { formatCurrency } = useFormatters()
+  return useMemo(() => {
+    const currencySymbol = formatCurrency('0', ruleContext.firm.currency).replace(/[\d.,\s]/g, '')
+    return { ...ruleContext, abbreviations, currencySymbol, decimalSeparator, defaultTaskId }
+  }, [ruleContext, abbreviations, decimalSeparator, defaultTaskId, formatCurrency])
 }

@@ -18,8 +18,8 @@ export function AttachControls({ receiptCount, onUpdate }: AttachControlsProps):
   const { t } = useTranslation('receipts')
   const { photoPicker, crashReporter } = useServices()
   const remainingCount = MAX_RECEIPT_COUNT - receiptCount
-  const { problem, takePhoto, choosePhotos } = useAttachPhotos(remainingCount, onUpdate)
-  const message = problem ? t(`problems.${problem}`) : undefined
+  const { failure, takePhoto, choosePhotos } = useAttachPhotos(remainingCount, onUpdate)
+  const message = failure ? t(`failures.${failure}`) : undefined
   const settingsAction = {
     label: t('openSettings'),
     onPress: () => void photoPicker.openSettings().catch(crashReporter.recordError),
@@ -32,7 +32,7 @@ export function AttachControls({ receiptCount, onUpdate }: AttachControlsProps):
         <Banner
           tone="warning"
           message={message}
-          action={problem === 'cameraDenied' ? settingsAction : undefined}
+          action={failure === 'cameraDenied' ? settingsAction : undefined}
         />
       ) : null}
       {remainingCount > 0 ? (

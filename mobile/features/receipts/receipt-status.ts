@@ -1,3 +1,5 @@
+import { collectReceiptIds, type ReceiptOwner } from './receipt-ids'
+
 const REFUSALS = ['tooLarge', 'unreadable', 'notAccepted'] as const
 
 export type ReceiptRefusal = (typeof REFUSALS)[number]
@@ -14,4 +16,8 @@ export function isRefused(status: ReceiptStatus | undefined): status is ReceiptR
 /** Returns whether the server has neither accepted nor refused the receipt. */
 export function isPending(status: ReceiptStatus | undefined): boolean {
   return status === 'preparing' || status === 'queued' || status === 'delayed'
+}
+
+export function hasRefusedReceipt(owner: ReceiptOwner, statuses: ReceiptStatuses): boolean {
+  return [...collectReceiptIds([owner])].some((id) => isRefused(statuses.get(id)))
 }

@@ -3,7 +3,7 @@ import type { ErrorReason } from '@tenths/api-client'
 import { http, HttpResponse, type HttpResponseResolver } from 'msw'
 import { getUserData } from '@/dev/api/mock-state'
 import { pressButtons } from '@/test/app-actions'
-import { buildServerTimeEntry } from '@/test/builders'
+import { buildServerExpenseEntry, buildServerTimeEntry } from '@/test/builders'
 import { listStoredReceipts, openExpense } from '@/test/receipt-driver'
 import { httpServer, type TestApp } from '@/test/render-app'
 
@@ -123,6 +123,28 @@ it.each([
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
   },
 )
+
+it('does not release an expense again while it has the refused receipt', async () => {
+  const app = await openExpense()
+  failUploads(413, 'too_large')
+  await pressButtons(app, 'Take photo', 'Release', /^Harbour Lease Dispute, \$37\.50, Draft/)
+
+  await pressButtons(app, 'Release')
+
+  expect(screen.getByRole('button', { name: 'Receipt 1, not accepted' })).toBeOnTheScreen()
+})
+
+it('uploads the receipt of an expense that was deleted elsewhere and saved as a new draft', async () => {
+  const expense = buildServerExpenseEntry()
+  const app = await openExpense(expense)
+  await pressButtons(app, 'Take photo')
+  app.server.putEntries([{ ...expense, isDeleted: true }])
+  await app.returnToForeground()
+
+  await pressButtons(app, 'Save as new draft')
+
+  expect(listUploadedBytes(app)).toHaveLength(1)
+})
 
 it('releases another entry during an upload that stalls', async () => {
   const app = await openExpense({}, { entries: [buildServerTimeEntry()] })

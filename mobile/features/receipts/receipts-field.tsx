@@ -32,7 +32,8 @@ export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
 
   const statuses = receiptIds.map((id) => statusById.get(id))
   const refusal = statuses.find(isRefused)
-  const isReleaseWaiting = isReleaseQueued && statuses.some(isPending)
+  const pendingCount = statuses.filter(isPending).length
+  const isReleaseWaiting = isReleaseQueued && pendingCount > 0
 
   function removeReceipt(id: string): void {
     const restoreReceipt = (): void => onUpdate((ids) => [...ids, id].slice(0, MAX_RECEIPT_COUNT))
@@ -48,7 +49,7 @@ export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
     <Field
       label={t('label')}
       error={refusal ? t(`refusals.${refusal}`) : error}
-      hint={isReleaseWaiting ? t('releaseWaiting', { count: receiptIds.length }) : undefined}
+      hint={isReleaseWaiting ? t('releaseWaiting', { count: pendingCount }) : undefined}
     >
       <View className="gap-2">
         {receiptIds.length > 0 && (

@@ -26,3 +26,12 @@ it.each([
 
   expect(context.receiptStore.getSnapshot().get('receipt-1')).toBe('delayed')
 })
+
+it('does not send a refused receipt again', async () => {
+  const context = await createUploadContext(new Response(null, { status: 204 }))
+  context.receiptStore.setStatus('receipt-1', 'tooLarge')
+
+  await uploadReceipts(context)
+
+  expect(context.receiptStore.getSnapshot().get('receipt-1')).toBe('tooLarge')
+})

@@ -3,13 +3,13 @@ import { useAccount } from '@/features/account/account-context'
 import { useServices } from '@/services/services-context'
 import { scalePhoto } from './scale-photo'
 
-export type AttachProblem = 'cameraDenied' | 'pickerFailed' | 'photoFailed' | 'tooMany'
+export type AttachFailure = 'cameraDenied' | 'pickerFailed' | 'photoFailed' | 'tooMany'
 
 export type UpdateReceiptIds = (updater: (receiptIds: string[]) => string[]) => void
 
 interface AttachPhotos {
   /** The failure of the last attempt, if any. */
-  problem: AttachProblem | null
+  failure: AttachFailure | null
   takePhoto: () => void
   choosePhotos: () => void
 }
@@ -17,13 +17,13 @@ interface AttachPhotos {
 export function useAttachPhotos(maxCount: number, updateIds: UpdateReceiptIds): AttachPhotos {
   const { photoPicker, crypto, crashReporter } = useServices()
   const { receiptStore, syncEngine } = useAccount()
-  const [problem, setProblem] = useState<AttachProblem | null>(null)
-  const isPickerOpen = useRef(false)
+  const [failure, setFailure] = useState<AttachFailure | null>(null)
+  const isPickerOpenRef = useRef(false)
 
-  function reportProblem(failure: AttachProblem): void {
+  function reportFailure(reason: AttachFailure): void {
     // The original error is not recorded, because its message can hold the photo's file name.
-    crashReporter.recordError(new Error(`Attaching a receipt failed: ${failure}`))
-    setProblem(failure)
+    crashReporter.recordError(new Error(`Attaching a receipt failed: ${reason}`))
+    setFailure(reason)
   }
 
   async function attachPhoto(uri: string): Promise<void> {
@@ -34,34 +34,34 @@ export function useAttachPhotos(maxCount: number, updateIds: UpdateReceiptIds): 
       await receiptStore.addReceipt(id, () => scalePhoto(uri, photoPicker.encodeJpeg))
     } catch {
       updateIds((ids) => ids.filter((otherId) => otherId !== id))
-      reportProblem('photoFailed')
+      reportFailure('photoFailed')
     }
     void syncEngine.requestSync()
   }
 
   async function attachPhotos(pickPhotos: () => Promise<string[]>): Promise<void> {
-    if (isPickerOpen.current) return
-    isPickerOpen.current = true
-    setProblem(null)
+    if (isPickerOpenRef.current) return
+    isPickerOpenRef.current = true
+    setFailure(null)
     try {
       const uris = await pickPhotos()
       // The picker of older Android versions ignores the selection limit.
-      if (uris.length > maxCount) setProblem('tooMany')
+      if (uris.length > maxCount) setFailure('tooMany')
       for (const uri of uris.slice(0, maxCount)) void attachPhoto(uri)
     } catch {
-      reportProblem('pickerFailed')
+      reportFailure('pickerFailed')
     }
-    isPickerOpen.current = false
+    isPickerOpenRef.current = false
   }
 
   async function openCamera(): Promise<string[]> {
     if (await photoPicker.requestCameraPermission()) return photoPicker.takePhoto()
-    setProblem('cameraDenied')
+    setFailure('cameraDenied')
     return []
   }
 
   return {
-    problem,
+    failure,
     takePhoto: () => void attachPhotos(openCamera),
     choosePhotos: () => void attachPhotos(() => photoPicker.choosePhotos(maxCount)),
   }

@@ -1,4 +1,4 @@
-import { expandAbbreviation } from './abbreviations'
+import { expandAbbreviation, expandFinalAbbreviation } from './abbreviations'
 
 const abbreviations = [
   { shortcut: 'tcw', expansion: 'Telephone conference with' },
@@ -28,4 +28,20 @@ it.each([
   ['after a deletion', 'tcw c', 'tcw '],
 ])('does not expand a shortcut %s', (_case, previousText, nextText) => {
   expect(expandAbbreviation(previousText, nextText, abbreviations)).toBe(nextText)
+})
+
+describe('a shortcut that ends the text', () => {
+  it('is expanded', () => {
+    expect(expandFinalAbbreviation('', 'Email o/c', abbreviations)).toBe('Email opposing counsel')
+  })
+
+  it('stays if the stored text ended with it', () => {
+    expect(expandFinalAbbreviation('Call o/c', 'Email o/c', abbreviations)).toBe('Email o/c')
+  })
+
+  it('stays if it is the last word of an expansion', () => {
+    const feeAbbreviations = [{ shortcut: 'fee', expansion: 'filing fee' }]
+
+    expect(expandFinalAbbreviation('', 'Pay filing fee', feeAbbreviations)).toBe('Pay filing fee')
+  })
 })

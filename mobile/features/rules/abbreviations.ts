@@ -20,6 +20,23 @@ export function expandAbbreviation(
   return nextText.slice(0, index - match.shortcut.length) + match.expansion + nextText.slice(index)
 }
 
+/** Expands an abbreviation that ends `text`, unless `storedText` already ended with it. */
+export function expandFinalAbbreviation(
+  storedText: string,
+  text: string,
+  abbreviations: readonly Abbreviation[],
+): string {
+  const match = abbreviations.find(({ shortcut }) => endsWithWord(text, shortcut))
+  if (!match || endsWithWord(storedText, match.shortcut)) return text
+  // An expansion can itself end in a shortcut.
+  if (abbreviations.some(({ expansion }) => text.endsWith(expansion))) return text
+  return text.slice(0, -match.shortcut.length) + match.expansion
+}
+
+function endsWithWord(text: string, word: string): boolean {
+  return isWordBefore(text, text.length, word)
+}
+
 /** Returns the index of the one character that `nextText` adds, or null for any other edit. */
 function findInsertionIndex(previousText: string, nextText: string): number | null {
   if (nextText.length !== previousText.length + 1) return null

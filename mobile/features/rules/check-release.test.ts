@@ -2,7 +2,7 @@ import { buildLocalTimeEntry } from '@/test/builders'
 import { buildFormContext } from '@/test/form-context'
 import { checkReleases } from './check-release'
 
-function buildHours(hours: number, overrides = {}) {
+function buildEntryWithHours(hours: number, overrides = {}) {
   return buildLocalTimeEntry({
     durationMinutes: hours * 60,
     unroundedSeconds: hours * 3600,
@@ -32,6 +32,17 @@ it('keeps a timer that was raised to the minimum', () => {
   expect(check).toMatchObject({ entry: { durationMinutes: 12 }, previousMinutes: null })
 })
 
+it('does not raise typed hours to a minimum that the firm has since raised', () => {
+  const draft = buildLocalTimeEntry({ durationMinutes: 6, unroundedSeconds: 360, timerId: null })
+
+  const [check] = checkReleases([draft], buildFormContext({ firm: { minEntryHours: '0.2' } }))
+
+  expect(check).toMatchObject({
+    entry: { durationMinutes: 6 },
+    violations: [{ reason: 'below_minimum' }],
+  })
+})
+
 it('does not round while the client’s rounding unit is unknown', () => {
   const draft = buildLocalTimeEntry({ durationMinutes: 15, unroundedSeconds: 840 })
 
@@ -41,7 +52,7 @@ it('does not round while the client’s rounding unit is unknown', () => {
 })
 
 it('does not block an entry because another draft exceeds the day’s limit', () => {
-  const entries = [buildHours(30), buildHours(1)]
+  const entries = [buildEntryWithHours(30), buildEntryWithHours(1)]
 
   const checks = checkReleases(entries, buildFormContext({ entries }))
 
@@ -49,10 +60,10 @@ it('does not block an entry because another draft exceeds the day’s limit', ()
 })
 
 it('counts released and queued hours towards the day’s limit', () => {
-  const draft = buildHours(1)
+  const draft = buildEntryWithHours(1)
   const entries = [
-    buildHours(12, { status: 'released' }),
-    buildHours(12, { isQueued: true }),
+    buildEntryWithHours(12, { status: 'released' }),
+    buildEntryWithHours(12, { isQueued: true }),
     draft,
   ]
 
@@ -60,7 +71,7 @@ it('counts released and queued hours towards the day’s limit', () => {
 })
 
 it('counts the earlier entries of a batch towards the day’s limit', () => {
-  const entries = [buildHours(13), buildHours(12)]
+  const entries = [buildEntryWithHours(13), buildEntryWithHours(12)]
 
   const checks = checkReleases(entries, buildFormContext({ entries }))
 
@@ -68,12 +79,14 @@ it('counts the earlier entries of a batch towards the day’s limit', () => {
 })
 
 it('exempts a corrected rejection from the lock date', () => {
-  const entries = [buildHours(1, { wasRejected: true })]
+  const entries = [buildEntryWithHours(1, { wasRejected: true })]
   const context = buildFormContext({ entries, firm: { lockDate: '2027-02-01' } })
 
   expect(checkReleases(entries, context)[0]?.violations).toEqual([])
 })
 
 it('omits an entry that is already queued', () => {
-  expect(checkReleases([buildHours(1, { isQueued: true })], buildFormContext())).toEqual([])
+  expect(checkReleases([buildEntryWithHours(1, { isQueued: true })], buildFormContext())).toEqual(
+    [],
+  )
 })

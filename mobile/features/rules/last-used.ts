@@ -44,10 +44,10 @@ export function suggestValues(
 }
 
 /** Returns the codes and user-defined fields of the newest entry on `matterId`. */
-export function findLastUsedValues(
+function findLastUsedValues(
   entries: readonly LocalEntry[],
   matterId: string | null,
-  kind: EntryInput['kind'] = 'time',
+  kind: EntryInput['kind'],
 ): LastUsedValues | undefined {
   const [entry] = listNewestFirst(entries, matterId, kind)
   if (!entry) return undefined

@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js'
 import fc from 'fast-check'
-import { formatDecimalInput, parseDecimal } from './parse-decimal'
+import { formatDecimalInput, hasForeignCurrency, parseDecimal } from './parse-decimal'
 
 const separators = fc.constantFrom('.', ',')
 const rates = fc.bigInt(0n, 999_999_999_999n).map((n) => new Decimal(`${n}e-4`).toFixed())
@@ -72,4 +72,15 @@ it('returns null or a plain non-negative decimal for any text', () => {
     ),
     { numRuns: 2000 },
   )
+})
+
+it.each(['80', '$80', 'US$80', '80 $', 'USD 80'])(
+  'finds no foreign currency in %p for USD',
+  (text) => {
+    expect(hasForeignCurrency(text, 'USD', '$')).toBe(false)
+  },
+)
+
+it.each(['£80', '80,50 €', 'CA$80', '80 EUR'])('finds a foreign currency in %p for USD', (text) => {
+  expect(hasForeignCurrency(text, 'USD', '$')).toBe(true)
 })

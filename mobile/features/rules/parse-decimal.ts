@@ -23,6 +23,19 @@ export function parseDecimal(text: string, decimalSeparator: string): string | n
   return new Decimal(`${groupedDigits.replace(/\D/g, '')}.${fraction}`).toFixed()
 }
 
+/** Whether `text` has a symbol or code that is not `currency`'s own, such as `USD`, `$` or `US$`. */
+export function hasForeignCurrency(
+  text: string,
+  currency: string,
+  currencySymbol: string,
+): boolean {
+  if (text.length > MAX_NUMBER_TEXT_LENGTH) return false
+  return [CURRENCY_PREFIX, CURRENCY_SUFFIX].some((pattern) => {
+    const affix = pattern.exec(text.trim())?.[0].trim() ?? ''
+    return !currency.startsWith(affix.replace(currencySymbol, ''))
+  })
+}
+
 /** Formats a stored decimal as field text that `parseDecimal` reads back unchanged. */
 export function formatDecimalInput(
   value: string | null,

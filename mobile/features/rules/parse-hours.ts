@@ -4,9 +4,10 @@ import { formatHours } from './hours'
 import { MAX_NUMBER_TEXT_LENGTH } from './limits'
 
 const DECIMAL_HOURS = /^(\d+(?:[.,]\d*)?|[.,]\d+) *(?:h|hrs?|hours?)?$/
-const CLOCK_NOTATION = /^(\d*):([0-5]\d)$/
+const CLOCK_NOTATION = /^(\d*):([0-5]\d) *(?:h|hrs?|hours?)?$/
 const HOURS_AND_MINUTES = /^(\d+) *(?:h|hrs?|hours?) *([0-5]?\d) *(?:m|mins?|minutes?)?$/
 const MINUTES_ONLY = /^(\d+) *(?:m|mins?|minutes?)$/
+const FULL_STOP_AFTER_UNIT = /(?<=[a-z])\.$/
 
 /**
  * Parses a typed duration, such as `0.5`, `0,5`, `0:30`, `30m` or `1h 15m`, into unrounded seconds.
@@ -14,7 +15,10 @@ const MINUTES_ONLY = /^(\d+) *(?:m|mins?|minutes?)$/
  */
 export function parseHours(text: string, roundingMinutes: number): number | null {
   if (text.length > MAX_NUMBER_TEXT_LENGTH) return null
-  const seconds = readSeconds(text.trim().toLowerCase(), roundingMinutes)
+  const seconds = readSeconds(
+    text.trim().toLowerCase().replace(FULL_STOP_AFTER_UNIT, ''),
+    roundingMinutes,
+  )
   return seconds === 0 ? null : seconds
 }
 

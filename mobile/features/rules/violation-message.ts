@@ -86,6 +86,7 @@ function describeQuantity({ reason, detail }: Violation, t: TFunction<'rules'>):
 function describeUnitRate({ reason, detail }: Violation, context: MessageContext): string {
   const { t, firm, formatters } = context
   if (reason === 'required') return t('unitRate.required')
+  if (reason === 'not_allowed') return t('unitRate.foreignCurrency', { currency: firm.currency })
   if (reason !== 'above_maximum') return t('unitRate.invalid', { places: MAX_DECIMAL_PLACES })
   return detail && Number(detail) < UNIT_RATE_LIMIT
     ? t('unitRate.aboveCap', { amount: formatters.formatCurrency(detail, firm.currency) })

@@ -166,6 +166,12 @@ describe('a likely duplicate', () => {
     expect(findWarnings(buildExpenseInput(), buildClient(), [other])).toEqual(['likely_duplicate'])
   })
 
+  it('is not found between entries without a narrative', () => {
+    const other = buildTimeInput({ narrative: '' })
+
+    expect(findWarnings(buildTimeInput({ narrative: '' }), buildClient(), [other])).toEqual([])
+  })
+
   it.each([
     ['the entry itself', { id: entry.id }],
     ['an entry on another day', { date: '2027-01-21' }],

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -45,38 +44,35 @@ export function DateHoursRow(): ReactElement {
 
   return (
     <FormRow fieldNames={['date', 'duration']}>
-      {/* The padding contains the link's 44-point target, which the scroll view would clip. */}
-      <View className={clsx(!isReadOnly && 'pt-4')}>
-        <FieldRow>
-          <EntryDateField />
-          {isReadOnly ? (
-            <TextField
-              label={t('label')}
-              value={formatHours(entry ? getEntryMinutes(entry) : 0)}
-              isEmphasized
-              isReadOnly
-            />
-          ) : (
-            <HoursInput
-              values={values}
-              error={error}
-              errorAction={isDayOverLimit ? viewDayAction : undefined}
-              accessory={
-                <LinkButton
-                  label={t(isRangeShown ? 'hideRange' : 'showRange')}
-                  size="small"
-                  placement="fieldLabel"
-                  onPress={() => setIsRangeShown(!isRangeShown)}
-                />
-              }
-              onChangeText={(text) => {
-                setIsRangeShown(false)
-                onChange({ source: 'text', text })
-              }}
-            />
-          )}
-        </FieldRow>
-      </View>
+      <FieldRow>
+        <EntryDateField />
+        {isReadOnly ? (
+          <TextField
+            label={t('label')}
+            value={formatHours(entry ? getEntryMinutes(entry) : 0)}
+            isEmphasized
+            isReadOnly
+          />
+        ) : (
+          <HoursInput
+            values={values}
+            error={error}
+            errorAction={isDayOverLimit ? viewDayAction : undefined}
+            accessory={
+              <LinkButton
+                label={t(isRangeShown ? 'hideRange' : 'showRange')}
+                size="small"
+                placement="fieldLabel"
+                onPress={() => setIsRangeShown(!isRangeShown)}
+              />
+            }
+            onChangeText={(text) => {
+              setIsRangeShown(false)
+              onChange({ source: 'text', text })
+            }}
+          />
+        )}
+      </FieldRow>
       {isRangeShown && !isReadOnly && (
         <View className="pt-1">
           <TimeRangeFields duration={duration} onChange={onChange} />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { FieldRow } from '@/components/ui/field-row'
 import { ExpenseCodeField } from '@/features/codes/expense-code-field'
 import { ReceiptsField } from '@/features/receipts/receipts-field'
 import { useEditor, useEntryField, useFormSelector } from '../editor-context'
@@ -7,6 +6,7 @@ import { changeExpenseCode } from '../form/code-changes'
 import { replaceValues } from '../use-entry-form'
 import { useFormContext } from '../use-form-context'
 import { ClientMatterRows } from './client-matter-rows'
+import { CodeFieldRow } from './code-field-row'
 import { EntryDateField } from './entry-date-field'
 import { FormRow } from './form-row'
 import { QuantityRateRow } from './quantity-rate-row'
@@ -40,7 +40,7 @@ function DateCodeRow(): ReactElement {
 
   return (
     <FormRow fieldNames={['date', 'expenseCodeId']}>
-      <FieldRow>
+      <CodeFieldRow selectedCodes={[context.codes.getExpenseCode(expenseCode.value)]}>
         <EntryDateField />
         <ExpenseCodeField
           {...expenseCode}
@@ -48,7 +48,7 @@ function DateCodeRow(): ReactElement {
           labels={entry?.labels}
           onChange={applyExpenseCode}
         />
-      </FieldRow>
+      </CodeFieldRow>
     </FormRow>
   )
 }

@@ -11,6 +11,9 @@ import { useServices } from '@/services/services-context'
 import { resolveDuration, stepHours, type DurationValues } from '../form/duration-input'
 import { MAX_INPUT_LENGTH } from '../form/form-values'
 
+// "15" is read as hours, but is more often meant as minutes.
+const TWO_DIGIT_NUMBER = /^[1-9]\d$/
+
 interface HoursInputProps extends Pick<FieldProps, 'accessory' | 'error' | 'errorAction'> {
   values: DurationValues
   onChangeText: (text: string) => void
@@ -41,7 +44,9 @@ export function HoursInput({
     if (duration.source === 'stored' && duration.durationMinutes !== durationMinutes) {
       return t('reRounded', { hours: formatHours(duration.durationMinutes), minutes })
     }
-    if (text === null || unroundedSeconds === durationMinutes * secondsInMinute) return undefined
+    if (text === null) return undefined
+    if (TWO_DIGIT_NUMBER.test(text)) return t('readAsHours', { text })
+    if (unroundedSeconds === durationMinutes * secondsInMinute) return undefined
     return isTyping ? t('bills', { hours }) : t('roundedFrom', { text: text.trim() })
   }
 

@@ -1,22 +1,19 @@
-import type { ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
 import { FieldRow } from '@/components/ui/field-row'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
-import { useFirmSettings } from '@/features/account/account-hooks'
-import { useCodes } from '@/features/codes/use-codes'
-import { useFormatters } from '@/lib/use-formatters'
 import { useEntryField, useFormSelector } from '../editor-context'
 import { MAX_INPUT_LENGTH } from '../form/form-values'
+import { useFormContext } from '../use-form-context'
 import { FormRow } from './form-row'
 
+/** The quantity and the unit rate, or one amount if the expense code takes no quantity. */
 export function QuantityRateRow(): ReactElement {
   const { t } = useTranslation('editor')
-  const codes = useCodes()
-  const { currency } = useFirmSettings()
-  const currencySymbol = useFormatters()
-    .formatCurrency('0', currency)
-    .replace(/[\d.,\s]/g, '')
+  const { codes, currencySymbol } = useFormContext()
+  const unitRateRef = useRef<TextInput>(null)
   const { onChange: setQuantity, ...quantity } = useEntryField('quantity')
   const { onChange: setUnitRate, ...unitRate } = useEntryField('unitRate')
   // A draft saved before its code lost `requiresQuantity` stays editable until it is corrected.
@@ -30,18 +27,22 @@ export function QuantityRateRow(): ReactElement {
   return (
     <FormRow fieldNames={['quantity', 'unitRate']}>
       <FieldRow>
-        <TextField
-          {...quantity}
-          label={t('fields.quantity')}
-          isReadOnly={quantity.isReadOnly || isQuantityFixed}
-          keyboardType="decimal-pad"
-          returnKeyType="done"
-          maxLength={MAX_INPUT_LENGTH}
-          onChangeText={setQuantity}
-        />
+        {!isQuantityFixed && (
+          <TextField
+            {...quantity}
+            label={t('fields.quantity')}
+            keyboardType="decimal-pad"
+            returnKeyType="next"
+            submitBehavior="submit"
+            maxLength={MAX_INPUT_LENGTH}
+            onChangeText={setQuantity}
+            onSubmitEditing={() => unitRateRef.current?.focus()}
+          />
+        )}
         <TextField
           {...unitRate}
-          label={t('fields.unitRate')}
+          ref={unitRateRef}
+          label={t(isQuantityFixed ? 'fields.amount' : 'fields.unitRate')}
           keyboardType="decimal-pad"
           returnKeyType="done"
           maxLength={MAX_INPUT_LENGTH}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextField } from '@/components/ui/text-field'
-import { usePreferences } from '@/features/account/account-hooks'
 import { expandAbbreviation } from '@/features/rules/abbreviations'
-import { useEntryField } from '../editor-context'
+import { useEditor, useEntryField } from '../editor-context'
+import { completeText } from '../form/build-entry'
 import { MAX_INPUT_LENGTH } from '../form/form-values'
+import { useFormContext } from '../use-form-context'
 import { FormRow } from './form-row'
 import { RecentTexts } from './recent-texts'
 import { WarningBanners } from './warning-banners'
@@ -17,7 +18,8 @@ interface TextRowProps {
 /** The narrative or description, with the matter's recent wording and the client's warnings. */
 export function TextRow({ name, onSplit }: TextRowProps): ReactElement {
   const { t } = useTranslation('editor')
-  const { abbreviations } = usePreferences()
+  const { form } = useEditor()
+  const context = useFormContext()
   const { onChange, ...field } = useEntryField(name)
 
   return (
@@ -28,7 +30,10 @@ export function TextRow({ name, onSplit }: TextRowProps): ReactElement {
         maxLength={MAX_INPUT_LENGTH}
         label={t(`fields.${name}`)}
         placeholder={field.isReadOnly ? undefined : t(`placeholders.${name}`)}
-        onChangeText={(text) => onChange(expandAbbreviation(field.value, text, abbreviations))}
+        onChangeText={(text) =>
+          onChange(expandAbbreviation(field.value, text, context.abbreviations))
+        }
+        onBlur={() => onChange(completeText(form.state.values, context))}
       />
       {!field.isReadOnly &&
         (field.value === '' ? (

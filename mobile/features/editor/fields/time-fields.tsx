@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FieldRow } from '@/components/ui/field-row'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { ActivityCodeField } from '@/features/codes/activity-code-field'
 import { TaskField } from '@/features/codes/task-field'
 import { useCodes } from '@/features/codes/use-codes'
 import { useEditor, useEntryField, useFormSelector } from '../editor-context'
 import { ClientMatterRows } from './client-matter-rows'
+import { CodeFieldRow } from './code-field-row'
 import { DateHoursRow } from './date-hours-row'
 import { FormRow } from './form-row'
 import { TextRow } from './text-row'
@@ -26,6 +26,7 @@ export function TimeFields({ onSplit }: { onSplit?: () => void }): ReactElement 
 }
 
 function TaskActivityRow(): ReactElement {
+  const codes = useCodes()
   const labels = useEditor().entry?.labels
   const matterId = useFormSelector((values) => values.matterId)
   const task = useEntryField('taskId')
@@ -33,10 +34,12 @@ function TaskActivityRow(): ReactElement {
 
   return (
     <FormRow fieldNames={['taskId', 'activityCodeId']}>
-      <FieldRow>
+      <CodeFieldRow
+        selectedCodes={[codes.getTask(task.value), codes.getActivityCode(activity.value)]}
+      >
         <TaskField {...task} matterId={matterId} labels={labels} />
         <ActivityCodeField {...activity} labels={labels} />
-      </FieldRow>
+      </CodeFieldRow>
     </FormRow>
   )
 }

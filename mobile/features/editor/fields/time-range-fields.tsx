@@ -39,6 +39,7 @@ export function TimeRangeFields({ duration, onChange }: TimeRangeFieldsProps): R
       <TimeField
         label={t('end')}
         value={range.endTime}
+        initialTime={range.startTime}
         hint={isOvernight ? t('endsNextDay') : undefined}
         onChange={(endTime) => changeRange({ ...range, endTime })}
       />

@@ -1,4 +1,9 @@
-import { buildExpenseInput, buildMatter, buildTimeInput } from '@/test/builders'
+import {
+  buildExpenseInput,
+  buildLocalTimeEntry,
+  buildMatter,
+  buildTimeInput,
+} from '@/test/builders'
 import { buildFormContext, buildTimeValues } from '@/test/form-context'
 import { buildEntry } from './build-entry'
 import { convertToFormValues } from './form-values'
@@ -35,6 +40,25 @@ it('dates an overnight range by its start', () => {
   })
 })
 
+describe('an abbreviation that ends the narrative', () => {
+  const abbreviations = [{ shortcut: 'oc', expansion: 'opposing counsel' }]
+  const values = buildTimeValues({ narrative: 'Email oc' })
+
+  it('is expanded if the user typed it', () => {
+    expect(buildEntry(values, buildFormContext({ abbreviations }))).toMatchObject({
+      narrative: 'Email opposing counsel',
+    })
+  })
+
+  it('stays if the stored entry has it', () => {
+    const entries = [buildLocalTimeEntry({ id: values.id, narrative: 'Email oc' })]
+
+    expect(buildEntry(values, buildFormContext({ abbreviations, entries }))).toMatchObject({
+      narrative: 'Email oc',
+    })
+  })
+})
+
 it('removes NUL from pasted text', () => {
   const values = buildTimeValues({ narrative: 'Draft\0 brief' })
 
@@ -47,16 +71,32 @@ it('makes an entry on a non-billable matter non-billable', () => {
   expect(buildEntry(buildTimeValues(), context)).toMatchObject({ billable: false })
 })
 
-it('stores a user-defined number with a decimal point', () => {
-  const context = buildFormContext({
-    firm: {
-      udfDefs: [
-        { key: 'miles', label: 'Miles', type: 'number', required: false, appliesTo: 'time' },
-      ],
-    },
-  })
+it.each([
+  [' 2,5\0', '.', '2.5'],
+  ['-2,5', ',', '-2.5'],
+  ['1,250', '.', '1250'],
+  ['1,250', ',', '1.25'],
+  ['0042', '.', '0042'],
+])(
+  'stores the user-defined number %j, typed with separator %p, as %s',
+  (text, decimalSeparator, expected) => {
+    const context = buildFormContext({
+      decimalSeparator,
+      firm: {
+        udfDefs: [
+          { key: 'miles', label: 'Miles', type: 'number', required: false, appliesTo: 'time' },
+        ],
+      },
+    })
 
-  expect(buildEntry(buildTimeValues({ udf: { miles: ' 2,5\0' } }), context).udf).toEqual({
-    miles: '2.5',
-  })
+    expect(buildEntry(buildTimeValues({ udf: { miles: text } }), context).udf).toEqual({
+      miles: expected,
+    })
+  },
+)
+
+it('drops the value of a user-defined field that the firm has removed', () => {
+  const values = buildTimeValues({ udf: { site: 'Court' } })
+
+  expect(buildEntry(values, buildFormContext()).udf).toEqual({})
 })

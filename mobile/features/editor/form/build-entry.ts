@@ -1,4 +1,6 @@
 import type { EntryInput } from '@tenths/api-client'
+import { expandFinalAbbreviation } from '@/features/rules/abbreviations'
+import { getEntryText } from '@/features/rules/entry-text'
 import { sanitizeText } from '@/features/rules/limits'
 import { parseDecimal } from '@/features/rules/parse-decimal'
 import { getUdfValue, listUdfDefs } from '@/features/rules/udf-rules'
@@ -15,7 +17,7 @@ export function buildEntry(values: FormValues, context: FormContext): EntryInput
       udf,
       quantity: parseDecimal(values.quantity, context.decimalSeparator),
       unitRate: parseDecimal(values.unitRate, context.decimalSeparator),
-      description: sanitizeText(values.description),
+      description: sanitizeText(completeText(values, context)),
     }
   }
 
@@ -25,15 +27,33 @@ export function buildEntry(values: FormValues, context: FormContext): EntryInput
     ...resolveDuration(values, context),
     udf,
     billable: values.billable && context.codes.getMatter(values.matterId)?.billable !== false,
-    narrative: sanitizeText(values.narrative),
+    narrative: sanitizeText(completeText(values, context)),
   }
 }
 
+/** Returns the narrative or description with its last word expanded, since no space follows it. */
+export function completeText(values: FormValues, { entries, abbreviations }: FormContext): string {
+  const stored = entries.find(({ id }) => id === values.id)
+  const storedText = stored ? getEntryText(stored) : ''
+  return expandFinalAbbreviation(storedText, getEntryText(values), abbreviations)
+}
+
 // The values of fields that the firm has removed are dropped, which also bounds their number.
-function buildUdfValues({ kind, udf }: FormValues, { firm }: FormContext): EntryInput['udf'] {
+function buildUdfValues(
+  { kind, udf }: FormValues,
+  { firm, decimalSeparator }: FormContext,
+): EntryInput['udf'] {
   const pairs = listUdfDefs(firm, kind).map(({ key, type }) => {
     const value = sanitizeText(getUdfValue(udf, key))
-    return [key, type === 'number' ? value.replace(',', '.') : value] as const
+    return [key, type === 'number' ? normalizeNumber(value, decimalSeparator) : value] as const
   })
   return Object.fromEntries(pairs.filter(([, value]) => value !== ''))
+}
+
+/** Resolves commas as decimal or group separators. Other text keeps its leading and trailing zeros. */
+function normalizeNumber(text: string, decimalSeparator: string): string {
+  if (!text.includes(',')) return text
+  const sign = text.startsWith('-') ? '-' : ''
+  const magnitude = parseDecimal(text.slice(sign.length), decimalSeparator)
+  return magnitude === null ? text : sign + magnitude
 }

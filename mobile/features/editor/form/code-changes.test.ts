@@ -61,7 +61,11 @@ describe('choosing a matter', () => {
   })
 
   it('keeps what the user has already chosen', () => {
-    const chosen = { taskId: 'chosen-task', udf: { site: 'Office' } }
+    const chosen = {
+      taskId: 'chosen-task',
+      activityCodeId: 'chosen-activity',
+      udf: { site: 'Office' },
+    }
 
     expect(
       changeClientOrMatter({ ...newValues, ...chosen }, { matterId: 'matter-1' }, context),
@@ -84,6 +88,12 @@ describe('choosing a matter', () => {
 
   it('does not apply a default task that it does not allow', () => {
     expect(changeClientOrMatter(newValues, { matterId: 'restricted' }, context).taskId).toBeNull()
+  })
+
+  it('keeps an entry non-billable if the user made it so', () => {
+    const values = buildTimeValues({ billable: false })
+
+    expect(changeClientOrMatter(values, { matterId: 'unused' }, context).billable).toBe(false)
   })
 
   it('makes an entry billable again when it leaves a non-billable matter', () => {
@@ -116,6 +126,12 @@ describe('choosing an expense code', () => {
 
   it('keeps a typed rate if it has no rate', () => {
     expect(changeExpenseCode(buildExpenseValues(), 'court-fee', context).unitRate).toBe('12.50')
+  })
+
+  it('keeps a typed rate if the code is unchanged', () => {
+    const values = buildExpenseValues({ expenseCodeId: 'mileage', unitRate: '0.45' })
+
+    expect(changeExpenseCode(values, 'mileage', context).unitRate).toBe('0.45')
   })
 
   it('clears the previous code’s rate', () => {

@@ -52,6 +52,7 @@ export function changeExpenseCode(
   expenseCodeId: string | null,
   context: FormContext,
 ): ExpenseFormValues {
+  if (expenseCodeId === values.expenseCodeId) return values
   const code = context.codes.getExpenseCode(expenseCodeId)
   const typedRate = values.unitRate === formatDefaultRate(values, context) ? '' : values.unitRate
   return {

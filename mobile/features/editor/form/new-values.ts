@@ -1,6 +1,7 @@
 import type { EntryInput } from '@tenths/api-client'
 import { findUsableTaskId } from '@/features/codes/code-selection'
 import type { WorkDate } from '@/lib/work-date'
+import { changeClientOrMatter } from './code-changes'
 import type { FormContext } from './form-context'
 import { convertToFormValues, type FormValues } from './form-values'
 
@@ -10,23 +11,33 @@ export interface NewEntryOptions {
   date: WorkDate
   /** The entry to duplicate. */
   original?: EntryInput
+  /** The entry whose client and matter the new one starts with. */
+  previous?: EntryInput
 }
 
 /** Returns the values that the editor of a new entry starts with. */
 export function createNewValues(options: NewEntryOptions, context: FormContext): FormValues {
-  const { id, date, original } = options
-  if (!original) return createEmptyValues(options, context)
+  const { id, date, original, previous } = options
+  if (original) return { ...createDuplicateValues(original, id, context), date }
 
-  // A duplicate repeats the billed hours, not the seconds that the original's timer measured.
-  const source = original.kind === 'time' ? { ...original, unroundedSeconds: null } : original
-  return { ...copyValues(convertToFormValues(source, context.decimalSeparator), id), date }
+  const values = createEmptyValues(options, context)
+  if (!previous) return values
+  const { clientId, matterId } = previous
+  return changeClientOrMatter({ ...values, clientId }, { matterId }, context)
 }
 
-/** Returns `values` as those of another entry. A timer and a receipt each belong to one entry. */
-export function copyValues(values: FormValues, id: string): FormValues {
-  return values.kind === 'time'
-    ? { ...values, id, timerId: null }
-    : { ...values, id, receiptIds: [] }
+/** Returns `values` as those of another entry. A timer belongs to one entry. */
+export function copyValues<Values extends FormValues>(values: Values, id: string): Values {
+  return values.kind === 'time' ? { ...values, id, timerId: null } : { ...values, id }
+}
+
+/** A duplicate is other work, so it has neither the measured seconds nor the receipts of `original`. */
+function createDuplicateValues(original: EntryInput, id: string, context: FormContext): FormValues {
+  const source =
+    original.kind === 'time'
+      ? { ...original, unroundedSeconds: null }
+      : { ...original, receiptIds: [] }
+  return copyValues(convertToFormValues(source, context.decimalSeparator), id)
 }
 
 function createEmptyValues({ id, kind, date }: NewEntryOptions, context: FormContext): FormValues {

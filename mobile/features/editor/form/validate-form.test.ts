@@ -40,11 +40,13 @@ describe('saving a draft', () => {
     ['durationMinutes: below_minimum', buildTimeValues({ hours: '0.1' })],
     ['durationMinutes: above_maximum', buildTimeValues({ hours: '10000.1' })],
     ['narrative: too_long', buildTimeValues({ narrative: 'a'.repeat(4001) })],
+    ['description: too_long', buildExpenseValues({ description: 'a'.repeat(4001) })],
     ['udf.note: too_long', buildTimeValues({ udf: { note: 'a'.repeat(201) } })],
     ['date: invalid', buildTimeValues({ date: '1999-12-31' })],
     ['quantity: invalid', buildExpenseValues({ quantity: 'three' })],
     ['quantity: above_maximum', buildExpenseValues({ quantity: '1000000' })],
     ['unitRate: invalid', buildExpenseValues({ unitRate: '0.12345' })],
+    ['unitRate: not_allowed', buildExpenseValues({ unitRate: '€80' })],
     ['unitRate: above_maximum', buildExpenseValues({ unitRate: '100000000' })],
   ])('refuses %s', (expected, values) => {
     const context = buildFormContext({

@@ -2,6 +2,7 @@ import type { EntryInput, Violation } from '@tenths/api-client'
 import { findReleaseViolations } from '@/features/rules/check-release'
 import { getEntryMinutes, isOverDayLimit, sumDayMinutes } from '@/features/rules/day-totals'
 import { getEntryText } from '@/features/rules/entry-text'
+import { hasForeignCurrency } from '@/features/rules/parse-decimal'
 import { checkDayLimit, checkMinimumDuration } from '@/features/rules/time-rules'
 import { buildEntry } from './build-entry'
 import type { FormContext } from './form-context'
@@ -27,6 +28,7 @@ export function findBlockingViolations(
   const entry = buildEntry(values, context)
   return keepFirstPerField([
     ...findInputViolations(values, entry),
+    checkCurrency(values, context),
     checkTypedMinimum(values, entry, context),
     checkRaisedDayTotal(entry, action, context),
     ...(action === 'release' ? findReleaseViolations(entry, context) : []),
@@ -53,6 +55,16 @@ export function findVisibleViolations(
     ...findBlockingViolations(values, 'save', context),
     ...releaseViolations,
   ])
+}
+
+function checkCurrency(
+  values: FormValues,
+  { firm, currencySymbol }: FormContext,
+): Violation | null {
+  return values.kind === 'expense' &&
+    hasForeignCurrency(values.unitRate, firm.currency, currencySymbol)
+    ? { field: 'unitRate', reason: 'not_allowed' }
+    : null
 }
 
 function checkTypedMinimum(

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { FieldRow } from '@/components/ui/field-row'
 import { LinkButton } from '@/components/ui/link-button'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
-import { usePreferences } from '@/features/account/account-hooks'
 import { ActivityCodeField } from '@/features/codes/activity-code-field'
 import { MatterField } from '@/features/codes/matter-field'
 import { TaskField } from '@/features/codes/task-field'
@@ -13,6 +11,7 @@ import { expandAbbreviation } from '@/features/rules/abbreviations'
 import { getEntryMinutes } from '@/features/rules/day-totals'
 import { formatHours } from '@/features/rules/hours'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
+import { CodeFieldRow } from '../fields/code-field-row'
 import { HoursInput } from '../fields/hours-input'
 import { changeClientOrMatter } from '../form/code-changes'
 import type { TimeFormValues } from '../form/form-values'
@@ -36,8 +35,8 @@ export function SplitPartCard({
   onRemove,
 }: SplitPartCardProps): ReactElement {
   const { t } = useTranslation('editor')
-  const { abbreviations } = usePreferences()
   const context = useFormContext()
+  const { abbreviations, codes } = context
   const getViolationMessage = useViolationMessage()
   const { values, entry, violations } = part
   const minutes = getEntryMinutes(entry)
@@ -49,7 +48,7 @@ export function SplitPartCard({
 
   return (
     <View className="gap-3 rounded-control border border-border bg-card p-3">
-      <FieldRow>
+      <View className="flex-row flex-wrap justify-between gap-3">
         <View className="items-start gap-3">
           <Text role="heading" variant="heading">
             {t('split.part', { number })}
@@ -64,22 +63,24 @@ export function SplitPartCard({
             />
           )}
         </View>
-        {isLast ? (
-          <TextField
-            isEmphasized
-            isReadOnly
-            label={t('split.remainder')}
-            value={formatHours(minutes)}
-            error={minutes === 0 ? t('split.noRemainder') : getError('durationMinutes')}
-          />
-        ) : (
-          <HoursInput
-            values={values}
-            error={getError('durationMinutes')}
-            onChangeText={(text) => onChange({ ...values, duration: { source: 'text', text } })}
-          />
-        )}
-      </FieldRow>
+        <View className="w-44">
+          {isLast ? (
+            <TextField
+              isEmphasized
+              isReadOnly
+              label={t('split.remainder')}
+              value={formatHours(minutes)}
+              error={minutes === 0 ? t('split.noRemainder') : getError('durationMinutes')}
+            />
+          ) : (
+            <HoursInput
+              values={values}
+              error={getError('durationMinutes')}
+              onChangeText={(text) => onChange({ ...values, duration: { source: 'text', text } })}
+            />
+          )}
+        </View>
+      </View>
       <TextField
         multiline
         label={t('fields.narrative')}
@@ -97,7 +98,9 @@ export function SplitPartCard({
         clientId={null}
         onChange={(matterId) => onChange(changeClientOrMatter(values, { matterId }, context))}
       />
-      <FieldRow>
+      <CodeFieldRow
+        selectedCodes={[codes.getTask(values.taskId), codes.getActivityCode(values.activityCodeId)]}
+      >
         <TaskField
           value={values.taskId}
           matterId={values.matterId}
@@ -107,7 +110,7 @@ export function SplitPartCard({
           value={values.activityCodeId}
           onChange={(activityCodeId) => onChange({ ...values, activityCodeId })}
         />
-      </FieldRow>
+      </CodeFieldRow>
     </View>
   )
 }

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import fc from 'fast-check'
 import type { LocalTimeEntry } from '@/features/sync/local-entry'
-import { buildClient, buildGuidelines, buildLocalTimeEntry } from '@/test/builders'
+import {
+  buildClient,
+  buildFirmSettings,
+  buildGuidelines,
+  buildLocalTimeEntry,
+} from '@/test/builders'
 import { buildFormContext, buildTimeValues } from '@/test/form-context'
 import { addPart, divideEvenly, planSplit, proposeParts, type PlannedPart } from './split-plan'
 
@@ -65,6 +70,22 @@ it('refuses a plan whose rounding takes the day over its limit', () => {
   const plan = planSplit([buildTimeValues({ hours: '7m' }), buildTimeValues()], context)
 
   expect(plan[0]?.violations).toMatchObject([{ reason: 'day_limit_exceeded' }])
+})
+
+it('accepts a plan that adds no time to a day already over its limit', () => {
+  const context = buildContext({ durationMinutes: 1800, unroundedSeconds: 108_000 })
+
+  const plan = planSplit(proposeParts(context), context)
+
+  expect(plan.map((part) => part.violations)).toEqual([[], []])
+})
+
+it('refuses an entry below the firm’s minimum', () => {
+  const context = { ...buildContext({}), firm: buildFirmSettings({ minEntryHours: '0.2' }) }
+
+  const plan = planSplit([buildTimeValues({ hours: '0.9' }), buildTimeValues()], context)
+
+  expect(plan[1]?.violations).toMatchObject([{ reason: 'below_minimum' }])
 })
 
 it('keeps the unrounded total exactly, for any duration and number of entries', () => {

@@ -11,6 +11,7 @@ import { resolveDuration } from '../form/duration-input'
 import type { FormContext } from '../form/form-context'
 import { convertToTimeValues, type TimeFormValues } from '../form/form-values'
 import { findInputViolations } from '../form/input-rules'
+import { copyValues } from '../form/new-values'
 
 export const MIN_PART_COUNT = 2
 export const MAX_PART_COUNT = 20
@@ -31,11 +32,11 @@ export function proposeParts(context: SplitContext): TimeFormValues[] {
   const values = convertToTimeValues(context.original)
   const tasks = findNarrativeTasks(values.narrative)
   if (tasks.length < MIN_PART_COUNT || tasks.length > MAX_PART_COUNT) {
-    return divideEvenly([values, copyPart(values, context)], context)
+    return divideEvenly([values, copyValues(values, context.createId())], context)
   }
 
   const parts = tasks.map(({ text }, index) => ({
-    ...(index === 0 ? values : copyPart(values, context)),
+    ...(index === 0 ? values : copyValues(values, context.createId())),
     narrative: text.charAt(0).toUpperCase() + text.slice(1),
   }))
   const weights = tasks.map((task) => task.itemisedMinutes ?? 0)
@@ -54,7 +55,7 @@ export function divideEvenly(
 
 /** Adds a copy of the last part, which takes half of its time. */
 export function addPart(parts: readonly TimeFormValues[], context: SplitContext): TimeFormValues[] {
-  const halves = parts.slice(-1).flatMap((part) => [part, copyPart(part, context)])
+  const halves = parts.slice(-1).flatMap((part) => [part, copyValues(part, context.createId())])
   const remainingSeconds = calculateRemainingSeconds(parts, context)
   return [...parts.slice(0, -1), ...assignHours(halves, remainingSeconds, [1, 1], context)]
 }
@@ -80,10 +81,6 @@ export function planSplit(parts: readonly TimeFormValues[], context: SplitContex
     const violations = [...findInputViolations(values, entry), hoursViolation]
     return { values, entry, violations: violations.filter((violation) => violation !== null) }
   })
-}
-
-function copyPart(part: TimeFormValues, { createId }: SplitContext): TimeFormValues {
-  return { ...part, id: createId(), timerId: null }
 }
 
 function assignHours(

@@ -1,0 +1,63 @@
+import { buildLocalExpenseEntry, buildTask, buildTimeInput } from '@/test/builders'
+import { buildFormContext } from '@/test/form-context'
+import { createNewValues, type NewEntryOptions } from './new-values'
+
+const options: NewEntryOptions = { id: 'new-entry', kind: 'time', date: '2027-01-25' }
+
+it('starts a time entry with the default task', () => {
+  const context = buildFormContext({ defaultTaskId: 'task-1' })
+
+  expect(createNewValues(options, context)).toMatchObject({ taskId: 'task-1' })
+})
+
+it('does not apply a default task that is closed', () => {
+  const context = buildFormContext({
+    defaultTaskId: 'task-1',
+    codes: { tasks: [buildTask({ open: false })] },
+  })
+
+  expect(createNewValues(options, context)).toMatchObject({ taskId: null })
+})
+
+describe('a duplicate of a timer’s entry', () => {
+  const original = buildTimeInput({
+    durationMinutes: 18,
+    unroundedSeconds: 840,
+    timerId: 'timer-1',
+  })
+  const values = createNewValues({ ...options, original }, buildFormContext())
+
+  it('has the billed hours without the measured seconds', () => {
+    expect(values).toMatchObject({ duration: { durationMinutes: 18, unroundedSeconds: null } })
+  })
+
+  it('has no timer', () => {
+    expect(values).toMatchObject({ timerId: null })
+  })
+})
+
+it('takes only the client, matter and user-defined fields from the previous expense', () => {
+  const previous = buildLocalExpenseEntry({ udf: { office: 'Leeds' }, receiptIds: ['receipt-1'] })
+  const context = buildFormContext({
+    entries: [previous],
+    firm: {
+      udfDefs: [
+        { key: 'office', label: 'Office', type: 'text', required: true, appliesTo: 'both' },
+      ],
+    },
+  })
+
+  expect(createNewValues({ ...options, kind: 'expense', previous }, context)).toEqual({
+    id: 'new-entry',
+    kind: 'expense',
+    date: '2027-01-25',
+    clientId: 'client-1',
+    matterId: 'matter-1',
+    udf: { office: 'Leeds' },
+    expenseCodeId: null,
+    quantity: '',
+    unitRate: '',
+    description: '',
+    receiptIds: [],
+  })
+})

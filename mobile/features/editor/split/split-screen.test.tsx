@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native'
+import { pressButtons } from '@/test/app-actions'
+import { buildMatter, buildServerTimeEntry } from '@/test/builders'
+import { commitFieldText, openEntry } from '@/test/editor-driver'
+import { renderApp } from '@/test/render-app'
+
+it('divides a new entry across matters', async () => {
+  const matters = [buildMatter(), buildMatter({ id: 'matter-2', name: 'Depot Renewal' })]
+  const app = await renderApp({ url: '/time/new', codes: { matters } })
+  await commitFieldText('Hours', '2')
+  await pressButtons(app, 'Matter', /^Harbour Lease Dispute/, 'More actions', 'Split')
+
+  await app.user.press(screen.getAllByRole('button', { name: /^Matter/ })[1]!)
+  await pressButtons(app, /^Depot Renewal/, 'Split into 2 drafts')
+
+  expect(app.server.getEntries()).toMatchObject([
+    { matterId: 'matter-1', durationMinutes: 60 },
+    { matterId: 'matter-2', durationMinutes: 60 },
+  ])
+})
+
+it('leaves the draft whole when an edited split is discarded', async () => {
+  const draft = buildServerTimeEntry()
+  const app = await openEntry(draft)
+
+  await pressButtons(app, 'More actions', 'Split', 'Add another entry', 'Back', 'Discard changes')
+
+  expect(screen).toHavePathname(`/time/${draft.id}`)
+  expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 60 }])
+})
+
+it('shows a total that rounding raises before it is confirmed', async () => {
+  const app = await openEntry(buildServerTimeEntry({ durationMinutes: 6, unroundedSeconds: 240 }))
+
+  await pressButtons(app, 'More actions', 'Split')
+
+  expect(screen.getByLabelText('Total after rounding (was 0.1 h), 0.2 h')).toBeOnTheScreen()
+})
+
+it('cannot be confirmed while the last entry has no time', async () => {
+  const app = await openEntry(buildServerTimeEntry())
+  await pressButtons(app, 'More actions', 'Split')
+
+  await commitFieldText('Hours', '1.5')
+
+  expect(screen.getByRole('button', { name: 'Split into 2 drafts' })).toBeDisabled()
+})
+
+it('is unavailable once the entry is released elsewhere', async () => {
+  const draft = buildServerTimeEntry()
+  const app = await renderApp({ url: `/split/${draft.id}`, entries: [draft] })
+
+  app.server.putEntries([{ ...draft, status: 'released' }])
+  await app.returnToForeground()
+
+  expect(screen.getByText('Only a draft with hours can be split.')).toBeOnTheScreen()
+})
