@@ -1,0 +1,159 @@
+import type { Page } from '@playwright/test'
+import { test } from '../support/fixtures'
+import { OFFLINE_ERROR, Phone } from '../support/phone'
+import { captureScreen } from './capture'
+
+async function createReceiptPhoto(page: Page): Promise<Buffer> {
+  const receiptPage = await page.context().newPage()
+  await receiptPage.setContent(
+    '<pre style="width: 22ch; padding: 3em 2em 8em; background: ivory">' +
+      'CITY COURIERS\n\nDelivery x 3     37.50\n\nTOTAL            37.50</pre>',
+  )
+  const photo = await receiptPage.locator('pre').screenshot()
+  await receiptPage.close()
+  return photo
+}
+
+/** Opens a new expense from Today and fills it in, without saving. */
+async function fillExpense(phone: Phone, receiptCount: number): Promise<void> {
+  const buffer = await createReceiptPhoto(phone.page)
+  await phone.tapButton('New expense')
+  await phone.chooseMatter('Series B Financing')
+  await phone.tapButton('Expense code')
+  await phone.tapButton(/E107/)
+  await phone.getField('Quantity').fill('3')
+  await phone.getField('Unit rate').fill('12.50')
+  await phone.getField('Description').fill('Courier to the court')
+  const [fileChooser] = await Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    phone.tapButton('Choose photo'),
+  ])
+  await fileChooser.setFiles(
+    Array(receiptCount).fill({ name: 'receipt.png', mimeType: 'image/png', buffer }),
+  )
+  await phone.getButton(`Receipt ${receiptCount}, not uploaded yet`).locator('img').waitFor()
+}
+
+/** Scrolls to the receipts after each change of viewport or text size. */
+async function captureReceipts(page: Page, stateName: string): Promise<void> {
+  await page.getByText('Receipts', { exact: true }).evaluate((label) => {
+    new ResizeObserver(() => label.scrollIntoView()).observe(label.parentElement ?? label)
+  })
+  await captureScreen(page, stateName)
+}
+
+test.beforeEach(({ phone, user }) => phone.signIn(user))
+
+test('editor recovery', async ({ phone, page, expectedErrors }) => {
+  expectedErrors.push(OFFLINE_ERROR)
+  await phone.fillTimeEntry({ hours: '0.23' })
+  await phone.tapButton(/^Activity/)
+  await phone.tapButton(/A107/)
+  await phone.goOffline()
+  await phone.launchApp()
+  await phone.getText('Tenths closed before you saved').waitFor()
+  await captureScreen(page, 'time-restored')
+
+  const restoreStorage = await page.evaluateHandle(() => {
+    const { setItem } = Storage.prototype
+    Storage.prototype.setItem = () => {
+      throw new Error('Storage is full')
+    }
+    return () => Object.assign(Storage.prototype, { setItem })
+  })
+  await phone.tapButton('Save draft')
+  await captureScreen(page, 'time-save-failed')
+  await restoreStorage.evaluate((restore) => void restore())
+
+  await phone.tapButton('Release')
+  await phone.tapButton(/^Series B Financing, .*Queued/)
+  await captureScreen(page, 'time-queued')
+})
+
+test('day limit and split errors', async ({ phone, page }) => {
+  await phone.fillTimeEntry({ hours: '13' })
+  await phone.tapButton('Save draft')
+  await phone.fillTimeEntry({ hours: '12', narrative: 'Draft the closing checklist' })
+  await phone.getField('Narrative').blur()
+  await captureScreen(page, 'time-day-limit')
+  await phone.tapButton('See that day')
+  await captureScreen(page, 'time-day-entries')
+  await phone.tapButton('Close')
+
+  await phone.getField('Hours').fill('2')
+  await phone.tapButton('More actions')
+  await phone.tapButton('Split')
+  await phone.tapButton('Add another entry')
+  await phone.getField('Hours').last().fill('5')
+  await phone.getButton('Add another entry').focus()
+  await captureScreen(page, 'split-errors')
+})
+
+test('entry changed on another phone', async ({ phone, page, browser, server, user }) => {
+  await phone.fillTimeEntry()
+  await Promise.all([page.waitForResponse('**/entries/push'), phone.tapButton('Save draft')])
+  await phone.tapButton(/^Series B Financing, 0\.5 h/)
+  await phone.getField('Hours').fill('0.6')
+  await phone.getField('Hours').blur()
+  const secondContext = await browser.newContext()
+  const secondPhone = await Phone.create(await secondContext.newPage(), server.baseUrl)
+  await secondPhone.signIn(user)
+
+  await secondPhone.tapButton(/^Series B Financing, 0\.5 h/)
+  await secondPhone.getField('Hours').fill('0.8')
+  await secondPhone.tapButton('Save draft')
+  await phone.getButton('Load latest').waitFor()
+  await captureScreen(page, 'time-changed-elsewhere')
+
+  await secondPhone.tapButton(/^Series B Financing, 0\.8 h/)
+  await secondPhone.tapButton('Delete')
+  await phone.getButton('Save as new draft').waitFor()
+  await secondContext.close()
+  await captureScreen(page, 'time-deleted-elsewhere')
+})
+
+test('receipt limit and denied camera', async ({ phone, page }) => {
+  await fillExpense(phone, 10)
+  await captureReceipts(page, 'expense-receipt-limit')
+
+  await phone.tapButton(/^Receipt 10/)
+  await phone.tapButton('Remove receipt')
+  await page.evaluate(() => localStorage.setItem('dev.camera-denied', 'true'))
+  await phone.tapButton('Take photo')
+  await phone.getButton('Open Settings').waitFor()
+  await phone.getButton('Undo').waitFor({ state: 'hidden' })
+  await captureReceipts(page, 'expense-camera-denied')
+})
+
+test('refused receipt', async ({ phone, page, expectedErrors }) => {
+  expectedErrors.push(/^413 /)
+  await page.route('**/receipts/*', (route) =>
+    route.fulfill({ status: 413, json: { reason: 'too_large', message: '' } }),
+  )
+  await fillExpense(phone, 2)
+  await phone.tapButton('Release')
+
+  await phone.tapButton(/^Series B Financing, .*Draft/)
+  await captureReceipts(page, 'expense-receipt-refused')
+  await phone.tapButton('Receipt 1, not accepted')
+  await captureScreen(page, 'receipt-viewer-refused')
+})
+
+test('receipts without a connection', async ({ phone, page, expectedErrors }) => {
+  expectedErrors.push(OFFLINE_ERROR)
+  await fillExpense(phone, 1)
+  await phone.goOffline()
+  await phone.tapButton('Release')
+  await phone.tapButton(/^Series B Financing, .*Queued/)
+  await captureScreen(page, 'expense-queued')
+
+  await phone.goOnline()
+  await phone.getText('This entry has gone to billing').waitFor()
+  await page.waitForFunction(() => !Object.keys(localStorage).join().includes('receipt/'))
+  await phone.goOffline()
+  await phone.launchApp()
+  await phone.tapButton(/^Series B Financing, .*Released/)
+  await phone.tapButton('Receipt 1')
+  await phone.getButton('Retry').waitFor()
+  await captureScreen(page, 'receipt-viewer-failed')
+})
