@@ -9,7 +9,7 @@ import { useIsCompact } from '@/lib/use-is-compact'
 import type { WorkDate } from '@/lib/work-date'
 
 /** The window widths, at the default text size, that the three labels need in each layout. */
-const INLINE_MIN_WIDTH = 384
+const DENSE_MIN_WIDTH = 384
 const TILES_MIN_WIDTH = 220
 
 /** New entries are dated `date`. A timer is always dated by its start. */
@@ -17,9 +17,9 @@ export function CaptureButtons({ date }: { date: WorkDate }): ReactElement {
   const { t } = useTranslation('today')
   const isReadOnly = useIsReadOnly()
   const isStacked = useIsCompact(TILES_MIN_WIDTH)
-  const isTiled = useIsCompact(INLINE_MIN_WIDTH) && !isStacked
+  const rowLayout = useIsCompact(DENSE_MIN_WIDTH) ? 'tile' : 'dense'
   const sharedProps = {
-    layout: isTiled ? 'tile' : 'dense',
+    layout: isStacked ? 'inline' : rowLayout,
     isDisabled: isReadOnly,
     className: 'shrink grow',
   } as const

@@ -10,6 +10,7 @@ import { getEntryHref } from '@/features/editor/entry-routes'
 import { PagedListGroup } from '@/features/entries/paged-list-group'
 import { useRequirementContext } from '@/features/entries/use-requirement-context'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import { EarlierDraftsBanner } from './earlier-drafts-banner'
 import { groupByProblem, type ProblemGroup } from './needs-action'
 import { NeedsActionRow } from './needs-action-row'
 
@@ -20,7 +21,8 @@ export function NeedsActionBanner(): ReactElement | null {
   const isReadOnly = useIsReadOnly()
   const groups = useMemo(() => groupByProblem(entries, context), [entries, context])
 
-  return groups.length > 0 && !isReadOnly ? <ProblemsBanner groups={groups} /> : null
+  if (isReadOnly) return null
+  return groups.length > 0 ? <ProblemsBanner groups={groups} /> : <EarlierDraftsBanner />
 }
 
 function ProblemsBanner({ groups }: { groups: readonly ProblemGroup[] }): ReactElement {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { getUserData } from '@/dev/api/mock-state'
+import { pressButton } from '@/test/app-actions'
 import { buildEdit, buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
@@ -99,6 +100,39 @@ describe('the line for what needs action', () => {
     })
 
     expect(screen.getByText('1 timer has extra time')).toBeOnTheScreen()
+  })
+})
+
+describe('the line for earlier drafts', () => {
+  const entries = [
+    buildServerTimeEntry({ date: '2026-12-10', durationMinutes: 144 }),
+    buildServerTimeEntry({ date: '2026-12-10', status: 'released' }),
+    buildServerTimeEntry({ date: '2027-01-22' }),
+  ]
+
+  it('counts only the drafts dated before today', async () => {
+    await renderApp({ entries })
+
+    expect(screen.getByText('1 earlier draft isn’t released')).toBeOnTheScreen()
+  })
+
+  it('does not count a queued release', async () => {
+    await renderApp({
+      isOnline: false,
+      prepareAccount: ({ entryStore }) =>
+        entryStore.releaseEntries([buildEdit({ date: '2027-01-21' })]),
+    })
+
+    expect(screen.queryByText(/earlier draft/)).toBeNull()
+  })
+
+  it('leads to the drafts of every date', async () => {
+    const app = await renderApp({ entries })
+
+    await pressButton(app, 'View')
+
+    expect(getButton(/^Harbour Lease Dispute, 2\.4 h, Draft/)).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: /h, Released/ })).toBeNull()
   })
 })
 
