@@ -78,6 +78,14 @@ describe('downloading', () => {
     expect(reports).toEqual([{ receivedCount: 4, totalCount: 4 }, null])
   })
 
+  it('lists tasks in code order', async () => {
+    const tasks = [buildTask({ id: 'a', code: 'L330' }), buildTask({ id: 'b', code: 'L120' })]
+
+    const { store } = await downloadCodes(buildCodePage({ tasks }))
+
+    expect(store.getSnapshot().tasks.map((task) => task.code)).toEqual(['L120', 'L330'])
+  })
+
   it('is not ready after an interrupted first download', async () => {
     const store = createCodeStore({ storage: createMemoryStorage() })
     const api = createCodeApi(buildMatterPage(1, { hasMore: true }), new Error('offline'))
@@ -133,6 +141,15 @@ describe('pulling changes', () => {
     const codes = await pullClosedMatter()
 
     expect(codes.searchMatters('harbour').ids).toEqual([])
+  })
+
+  it('stays ready when a pull of several pages is interrupted', async () => {
+    const { store } = await downloadCodes(buildMatterPage(1))
+    const api = createCodeApi(buildMatterPage(2, { hasMore: true }), new Error('offline'))
+
+    await expect(store.pullCodes(api)).rejects.toThrow('offline')
+
+    expect(store.getSnapshot().isReady).toBe(true)
   })
 
   it('neither writes nor notifies when nothing changed', async () => {

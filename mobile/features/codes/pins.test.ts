@@ -1,4 +1,4 @@
-import { buildMatter } from '@/test/builders'
+import { buildClient, buildMatter } from '@/test/builders'
 import { createCodeLookup } from '@/test/code-lookup'
 import { listOpenPins, togglePin } from './pins'
 
@@ -12,6 +12,12 @@ describe('listOpenPins', () => {
   it('omits the pin of a closed matter', () => {
     expect(
       listOpenPins([pin], createCodeLookup({ matters: [buildMatter({ open: false })] })),
+    ).toEqual([])
+  })
+
+  it('omits the pin of a closed client', () => {
+    expect(
+      listOpenPins([pin], createCodeLookup({ clients: [buildClient({ open: false })] })),
     ).toEqual([])
   })
 

@@ -13,4 +13,13 @@ describe('listRecentIds', () => {
 
     expect(listRecentIds('matterId', entries, timers)).toEqual(['first', 'second', 'third'])
   })
+
+  it('orders the entries of one date by createdAt', () => {
+    const entries = [
+      buildLocalTimeEntry({ matterId: 'second', createdAt: '2027-01-22T09:00:00Z' }),
+      buildLocalTimeEntry({ matterId: 'first', createdAt: '2027-01-22T11:00:00Z' }),
+    ]
+
+    expect(listRecentIds('matterId', entries, [])).toEqual(['first', 'second'])
+  })
 })

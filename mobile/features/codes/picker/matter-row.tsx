@@ -2,6 +2,7 @@ import type { PinnedMatter } from '@tenths/api-client'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListRow } from '@/components/data/list-row'
+import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { formatMatterNumber, joinLabels } from '../code-labels'
 import { HighlightedText } from './highlighted-text'
@@ -33,6 +34,7 @@ export function MatterRow({
     <ListRow
       title={<HighlightedText text={name} query={query} weight="semibold" />}
       subtitle={<HighlightedText text={detail} query={query} variant="small" />}
+      value={isSelected && <Icon name="checkmark" color="link" />}
       accessibilityLabel={`${name}, ${detail}`}
       isSelected={isSelected}
       onPress={() => onSelect(matter.matterId)}

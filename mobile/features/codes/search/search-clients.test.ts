@@ -37,6 +37,12 @@ describe('searchClients', () => {
     expect(searchClients(index, '').ids).toEqual(['alder', 'corvid'])
   })
 
+  it('keeps only the open clients of clientIds, in that order', () => {
+    const index = buildIndex([{ id: 'a' }, { id: 'b' }, { id: 'closed', open: false }])
+
+    expect(searchClients(index, '', ['b', 'closed', 'a']).ids).toEqual(['b', 'a'])
+  })
+
   it('hides a client that closes after it was indexed', () => {
     const index = buildIndex([
       { id: 'alder', number: '10234' },

@@ -49,6 +49,10 @@ describe('searchMatters', () => {
     ['obrien', 'J. O’Brien Trust'],
     ['smithjones', 'Smith-Jones Merger'],
     ['dispute, harb', 'Harbour Lease Dispute'],
+    ['alder v harbour', 'Harbour Lease Dispute'],
+    ['re: patent appeal', 'Patent Appeal'],
+    ['smith and jones', 'Smith & Jones Merger'],
+    ['re', 'Depot Renewal'],
     ['аренд', 'Договор аренды'],
     ['h', 'Harbour Lease Dispute'],
   ])('finds %j in the name %j', (query, name) => {

@@ -23,6 +23,8 @@ const PUNCTUATED_WORDS = /\b(?:[a-z0-9]+(?:['.&/-][a-z0-9]+)+|[a-z](?:[ .&]+[a-z
 const LEADING_ZEROS = / 0+/g
 /** An apostrophe, or the punctuation inside an initialism such as `j.p.` or `at&t`. */
 const QUERY_JOINERS = /'|([a-z])[.&](?=[a-z]\b)/g
+/** Words that users type in a case name whether or not the matter's name has them. */
+const STOP_WORDS = new Set(['and', 're', 'the', 'v', 'vs'])
 
 /** Converts `text` to lower case without accents. ASCII skips `normalize`, which is slow on Android. */
 export function foldText(text: string): string {
@@ -50,9 +52,13 @@ export function buildSearchText(text: string): string {
   return ` ${words.join(' ')}`.replace(LEADING_ZEROS, ' ')
 }
 
-/** Splits `query` into the word prefixes that a match must contain, without leading zeros. */
+/**
+ * Splits `query` into the word prefixes that a match must contain, without leading zeros or stop
+ * words. The last word is always kept, because `re` can be the start of `renewal`.
+ */
 export function tokenizeQuery(query: string): string[] {
   return splitWords(foldText(query).replace(QUERY_JOINERS, '$1'))
+    .filter((word, index, words) => !STOP_WORDS.has(word) || index === words.length - 1)
     .map((word) => word.replace(/^0+/, ''))
     .filter((word) => word !== '')
 }
