@@ -1,7 +1,8 @@
 import type { TimeEntryInput } from '@tenths/api-client'
 import { convertToEdit } from '@/features/sync/entry-store'
 import type { LocalTimeEntry } from '@/features/sync/local-entry'
-import { buildEdit } from '@/test/builders'
+import { buildClient, buildEdit, buildGuidelines } from '@/test/builders'
+import { buildCodePage, createCodeApi } from '@/test/code-pages'
 import { openTestTimers, TEST_MATTER } from '@/test/open-test-timers'
 
 /** Continues a 2-minute draft, shown as 0.1 h, for another 3 minutes. */
@@ -26,17 +27,28 @@ describe('continuing a draft', () => {
     ])
   })
 
-  it('appends the note to the narrative', async () => {
-    const { actions, entryStore, draft, timerId } = await continueDraft({
-      narrative: 'Review lease',
-    })
-    await actions.updateTimer(timerId, { note: 'mark up clause 4' })
+  it('rounds the sum by the client’s rounding unit', async () => {
+    const { actions, codeStore, entryStore, draft, timerId } = await continueDraft()
+    const clients = [buildClient({ guidelines: buildGuidelines({ roundingMinutes: 15 }) })]
+    await codeStore.pullCodes(createCodeApi(buildCodePage({ clients })))
 
     await actions.stopTimer(timerId)
 
-    expect(entryStore.getEntry(draft.id)).toMatchObject({
-      narrative: 'Review lease; mark up clause 4',
-    })
+    expect(entryStore.getEntry(draft.id)).toMatchObject({ durationMinutes: 15 })
+  })
+
+  it.each([
+    ['Review lease', 'mark up clause 4', 'Review lease; mark up clause 4'],
+    ['Review lease.', 'Mark up clause 4', 'Review lease. Mark up clause 4'],
+    ['Review lease', 'Review lease', 'Review lease'],
+    ['Review lease', '', 'Review lease'],
+  ])('joins the narrative %j and the note %j as %j', async (narrative, note, expected) => {
+    const { actions, entryStore, draft, timerId } = await continueDraft({ narrative })
+    await actions.updateTimer(timerId, { note })
+
+    await actions.stopTimer(timerId)
+
+    expect(entryStore.getEntry(draft.id)).toMatchObject({ narrative: expected })
   })
 
   it('reuses the timer when the draft is continued again', async () => {
@@ -87,7 +99,7 @@ describe('continuing a draft', () => {
 
   it('creates a new draft if the draft was released meanwhile', async () => {
     const { actions, entryStore, draft, timerId } = await continueDraft()
-    await entryStore.releaseEntry(convertToEdit(draft))
+    await entryStore.releaseEntries([convertToEdit(draft)])
 
     await actions.stopTimer(timerId)
 

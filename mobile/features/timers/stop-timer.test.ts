@@ -88,6 +88,14 @@ describe('the draft from a stopped timer', () => {
     expect(await recordDraft(app, { minutes: 6 })).toMatchObject({ taskId: 'task-2' })
   })
 
+  it('has the timer’s own task instead of the default task', async () => {
+    const app = await openTestTimers({ preferences: { defaultTaskId: 'task-2' } })
+
+    const draft = await recordDraft(app, { minutes: 6 }, { ...TEST_MATTER, taskId: 'task-1' })
+
+    expect(draft).toMatchObject({ taskId: 'task-1' })
+  })
+
   it('omits a default task that the matter does not allow', async () => {
     const app = await openTestTimers({
       preferences: { defaultTaskId: 'task-2' },
@@ -189,12 +197,31 @@ describe('Stop before the code lists have loaded', () => {
     expect(entryStore.getEntry(timerId)).toMatchObject({ durationMinutes: 15 })
   })
 
-  it('creates the draft even if they fail to load', async () => {
+  it('stores a pause before it waits', async () => {
     const app = await openTestTimers()
     const timerId = await app.actions.startTimer(TEST_MATTER)
-    const { actions } = await app.launchApp()
+    const { actions, codeStore, timerStore } = await app.launchApp()
+    let stateDuringLoad
+    jest.spyOn(codeStore, 'loadCodes').mockImplementation(async () => {
+      stateDuringLoad = timerStore.getTimer(timerId)?.state
+    })
+
+    await actions.stopTimer(timerId)
+
+    expect(stateDuringLoad).toBe('paused')
+  })
+
+  it('creates the draft with the timer’s labels if they fail to load', async () => {
+    const app = await openTestTimers()
+    const timerId = await app.actions.startTimer({
+      ...TEST_MATTER,
+      labels: { matterName: 'Lease' },
+    })
+    const { actions, entryStore } = await app.launchApp()
     jest.spyOn(app.storage, 'getItem').mockRejectedValueOnce(new Error('read failed'))
 
-    expect(await actions.stopTimer(timerId)).toBe(timerId)
+    await actions.stopTimer(timerId)
+
+    expect(entryStore.getEntry(timerId)?.labels).toEqual({ matterName: 'Lease' })
   })
 })

@@ -1,4 +1,4 @@
-import { buildLocalTimeEntry } from '@/test/builders'
+import { buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
 import { openTestTimers, TEST_MATTER } from '@/test/open-test-timers'
 import { calculateElapsedSeconds } from './elapsed-time'
 
@@ -12,6 +12,16 @@ describe('starting and switching', () => {
 
     expect(timerStore.getTimer(firstId)).toMatchObject({ state: 'paused', accumulatedSeconds: 300 })
     expect(timerStore.getTimer(secondId)?.state).toBe('running')
+  })
+
+  it('pauses the running timer when another resumes', async () => {
+    const { actions, timerStore } = await openTestTimers()
+    const firstId = await actions.startTimer()
+    const secondId = await actions.startTimer()
+
+    await actions.resumeTimer(firstId)
+
+    expect(timerStore.getTimer(secondId)?.state).toBe('paused')
   })
 
   it('leaves one timer running after simultaneous starts', async () => {
@@ -28,6 +38,16 @@ describe('starting and switching', () => {
     await actions.startTimer()
 
     expect(await actions.switchToMatter(TEST_MATTER)).toBe(timerId)
+  })
+
+  it('resumes the most recently used of a matter’s timers on a switch', async () => {
+    const { actions, advanceClock } = await openTestTimers()
+    await actions.startTimer(TEST_MATTER)
+    const latestId = await actions.startTimer(TEST_MATTER)
+    advanceClock({ minutes: 5 })
+    await actions.pauseTimer(latestId)
+
+    expect(await actions.switchToMatter(TEST_MATTER)).toBe(latestId)
   })
 
   it('does not add today’s time to yesterday’s timer on a switch', async () => {
@@ -56,6 +76,24 @@ describe('starting and switching', () => {
       accumulatedSeconds: 0,
       continuedEntryId: null,
     })
+  })
+
+  it('omits the expense code from the labels of a timer started from an expense', async () => {
+    const { actions, timerStore } = await openTestTimers()
+    const entry = buildLocalExpenseEntry({ labels: { matterName: 'Lease', expenseCode: 'E107' } })
+
+    const timerId = await actions.startTimerFromEntry(entry)
+
+    expect(timerStore.getTimer(timerId)?.labels).toEqual({ matterName: 'Lease' })
+  })
+
+  it('does not reset a timer that is created again', async () => {
+    const { actions, timerStore } = await openTestTimers()
+    const timerId = await actions.startTimer()
+
+    await actions.createTimer(timerId)
+
+    expect(timerStore.getTimer(timerId)?.state).toBe('running')
   })
 
   it('dates a prepared timer by its first start', async () => {
@@ -115,6 +153,26 @@ describe('elapsed time', () => {
     await actions.adjustTimer(timerId, deltaSeconds)
 
     expect(calculateElapsedSeconds(timerStore.getTimer(timerId)!, getNow())).toBe(expected)
+  })
+
+  it('stores zero for a deduction that exceeds the time of a paused timer', async () => {
+    const { actions, timerStore } = await openTestTimers()
+    await actions.createTimer('timer-1')
+    await actions.adjustTimer('timer-1', 120)
+
+    await actions.adjustTimer('timer-1', -360)
+
+    expect(timerStore.getTimer('timer-1')?.accumulatedSeconds).toBe(0)
+  })
+
+  it('counts from zero after a deduction that exceeds the time of a running timer', async () => {
+    const { actions, timerStore, advanceClock, getNow } = await openTestTimers()
+    const timerId = await actions.startTimer()
+    await actions.adjustTimer(timerId, -360)
+
+    advanceClock({ minutes: 1 })
+
+    expect(calculateElapsedSeconds(timerStore.getTimer(timerId)!, getNow())).toBe(60)
   })
 })
 

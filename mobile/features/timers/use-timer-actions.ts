@@ -7,7 +7,9 @@ import type { TimerActions } from './timer-actions'
 
 /** Each resolves to whether it was stored. A failure is reported to the user and never rejects. */
 export type TimerCommands = {
-  [Name in keyof TimerActions]: (...parameters: Parameters<TimerActions[Name]>) => Promise<boolean>
+  [Name in Exclude<keyof TimerActions, 'startTimer'>]: (
+    ...parameters: Parameters<TimerActions[Name]>
+  ) => Promise<boolean>
 }
 
 interface TimerActionOptions {
@@ -51,7 +53,6 @@ export function useTimerActions({
 
   return {
     createTimer: (id) => reportOutcome(actions.createTimer(id)),
-    startTimer: (details) => reportOutcome(actions.startTimer(details), 'timer_started'),
     switchToMatter: (matter) => reportOutcome(actions.switchToMatter(matter), 'timer_started'),
     startTimerFromEntry: (entry) =>
       reportOutcome(actions.startTimerFromEntry(entry), 'timer_started'),
