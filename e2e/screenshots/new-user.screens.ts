@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures'
-import { OFFLINE_ERROR, Phone } from '../support/phone'
+import { OFFLINE_ERROR } from '../support/phone'
 import { captureScreen } from './capture'
 
 test.beforeEach(({ phone, user }) => phone.signIn(user))
@@ -74,30 +74,4 @@ test('expense editor', async ({ phone, page }) => {
   await captureScreen(page, 'expense-receipt')
   await phone.tapButton(/^Receipt 1/)
   await captureScreen(page, 'receipt-viewer')
-})
-
-test('conflict', async ({ phone, page, browser, server, user, expectedErrors }) => {
-  expectedErrors.push(OFFLINE_ERROR)
-  await phone.fillTimeEntry()
-  await Promise.all([page.waitForResponse('**/entries/push'), phone.tapButton('Save draft')])
-  const secondContext = await browser.newContext()
-  const secondPhone = await Phone.create(await secondContext.newPage(), server.baseUrl)
-  await secondPhone.signIn(user)
-
-  await phone.goOffline()
-  await phone.tapButton(/^Series B Financing, 0\.5 h/)
-  await phone.getField('Narrative').fill('Revise the term sheet after the board’s comments')
-  await phone.tapButton('Save draft')
-  await secondPhone.tapButton(/^Series B Financing, 0\.5 h/)
-  await secondPhone.getField('Hours').fill('0.8')
-  await Promise.all([
-    secondPhone.page.waitForResponse('**/entries/push'),
-    secondPhone.tapButton('Save draft'),
-  ])
-  await secondContext.close()
-  await phone.goOnline()
-
-  await phone.tapButton(/^Series B Financing, .*Conflict/)
-  await page.getByRole('radio').first().click()
-  await captureScreen(page, 'conflict')
 })
