@@ -38,10 +38,28 @@ test('timer left running overnight', async ({ phone, page, user }) => {
   await captureScreen(page, 'today-over-limit')
   await phone.tapButton('Review')
   await captureScreen(page, 'today-other-day')
+
+  await phone.tapButton('Fix')
+  await phone.getField('Hours').fill('1.5')
+  await phone.getField('Narrative').fill('Revise the reply brief')
+  await phone.tapButton('Save draft')
+  await phone.openTab('Today')
+  await phone.getText('1 earlier draft').waitFor()
+  await captureScreen(page, 'today-earlier-drafts')
 })
 
 test('interrupted work', async ({ phone, page, user }) => {
   await phone.signIn(user)
+  await phone.tapButton('Start timer')
+  // Several clients have a matter of this name, so each tap pins a different one.
+  await phone.searchMatters('General Advice')
+  await phone.tapButton('Pin General Advice')
+  await phone.getButton('Unpin General Advice').waitFor()
+  await phone.tapButton('Pin General Advice')
+  await phone.tapButton('Close')
+  await phone.tapButton('Back')
+  await captureScreen(page, 'today-pinned-matters')
+
   for (const [matterName, hours] of Object.entries({
     'Patent Appeal': '1:12',
     'Depot Lease Renewal': '0:08',
