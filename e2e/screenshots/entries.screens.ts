@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto'
+import type { Locator, Page } from '@playwright/test'
+import { createApiClient, type EntryInput } from '@tenths/api-client'
+import { addDaysToWorkDate, toWorkDate } from '@/lib/work-date'
+import { buildExpenseInput, buildTimeInput } from '@/test/builders'
+import { createTestFirm, createTestUser, type TestFirm } from '@/test/server/support/accounts'
+import { closeMatter, setLicenceActive } from '@/test/server/support/firm-actions'
+import type { GoServer } from '@/test/server/support/go-server'
+import { createSession } from '@/test/server/support/sign-in'
+import { test } from '../support/fixtures'
+import { OFFLINE_ERROR, type Phone } from '../support/phone'
+import { captureScreen } from './capture'
+
+const LONG_MATTER_NAME =
+  'Consolidated Harbour Authority Berth Access, Dredging and Demurrage Arbitrations'
+const TIMER_ROW_NAME = /^Harbour Lease Dispute, 15\.2 h/
+const SWIPE_DISTANCE = 120
+
+function buildDrafts({
+  clientId,
+  matterId,
+  secondMatterId,
+  expenseCodeId,
+}: TestFirm): EntryInput[] {
+  const date = toWorkDate(new Date())
+  const values = { date, clientId, matterId }
+  return [
+    buildTimeInput({ ...values, date: addDaysToWorkDate(date, -8) }),
+    buildExpenseInput({ ...values, expenseCodeId, description: '' }),
+    buildTimeInput({
+      ...values,
+      matterId: secondMatterId,
+      narrative: 'Review the landlord’s second document production. '.repeat(40),
+    }),
+    buildTimeInput({
+      ...values,
+      timerId: randomUUID(),
+      durationMinutes: 912,
+      unroundedSeconds: 54_720,
+    }),
+  ]
+}
+
+/** Signs in a timekeeper of a new firm, whose drafts are already on the server. */
+async function openEntries(phone: Phone, server: GoServer): Promise<TestFirm> {
+  const firm = await createTestFirm(server.database)
+  await server.database.query('UPDATE matters SET name = $2 WHERE id = $1', [
+    firm.secondMatterId,
+    LONG_MATTER_NAME,
+  ])
+  const user = await createTestUser(server.database, firm.id)
+  const { token } = await createSession(server, user)
+  const api = createApiClient({ baseUrl: server.baseUrl, token })
+  const { syncEpoch } = await api.getSettings()
+  for (const entry of buildDrafts(firm)) {
+    await api.pushEntries({
+      syncEpoch,
+      mutations: [{ mutationId: randomUUID(), action: 'save', baseVersion: 0, entry }],
+    })
+  }
+  await phone.signIn(user)
+  await phone.openTab('Entries')
+  return firm
+}
+
+async function swipeRow(row: Locator, distance: number): Promise<void> {
+  const box = await row.boundingBox()
+  if (!box) throw new Error('row has no bounding box')
+  const x = box.x + box.width / 2
+  const y = box.y + box.height / 2
+  const { mouse } = row.page()
+  await mouse.move(x, y)
+  await mouse.down()
+  await mouse.move(x + distance, y, { steps: 4 })
+  await mouse.up()
+}
+
+/** A capture takes longer than the timeout of a toast, so this drops timeouts of several seconds. */
+async function disableToastTimeout(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const setTimeout = window.setTimeout.bind(window)
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs = 0) =>
+        delayMs < 3000 ? setTimeout(callback, delayMs) : 0,
+    })
+  })
+}
+
+test('entry actions', async ({ phone, page, server }) => {
+  await openEntries(phone, server)
+  await swipeRow(phone.getButton(TIMER_ROW_NAME), SWIPE_DISTANCE)
+  await phone.getButton('Release').waitFor()
+  await captureScreen(page, 'entries-swiped-right')
+  await phone.tapButton('Release')
+  await captureScreen(page, 'release-summary-long-timer')
+  await phone.tapButton('Cancel')
+  await page.getByRole('dialog').waitFor({ state: 'hidden' })
+
+  await swipeRow(phone.getButton(TIMER_ROW_NAME), -SWIPE_DISTANCE)
+  await phone.getButton('Delete').waitFor()
+  await captureScreen(page, 'entries-swiped-left')
+  await disableToastTimeout(page)
+  await phone.tapButton('Delete')
+  await phone.getButton('Undo').waitFor()
+  await captureScreen(page, 'entries-undo')
+})
+
+test('queued and refused releases', async ({ phone, page, server, expectedErrors }) => {
+  expectedErrors.push(OFFLINE_ERROR)
+  const firm = await openEntries(phone, server)
+  await phone.goOffline()
+  await phone.tapButton('Select')
+  await phone.tapButton('Select all')
+  await phone.tapButton('Release selected')
+  await phone.tapButton('Release')
+  await phone.getButton('Queued 2').waitFor()
+  await captureScreen(page, 'entries-offline')
+  await phone.tapButton(`Actions for ${LONG_MATTER_NAME}`)
+  await captureScreen(page, 'entries-queued-actions')
+  await phone.tapButton('Close')
+
+  await closeMatter(server.database, firm.id, firm.matterId)
+  await phone.goOnline()
+  await phone.getButton(/15\.2 h, Draft, This matter is closed/).waitFor()
+  await captureScreen(page, 'entries-refused')
+})
+
+test('annual target and read-only entries', async ({ phone, page, server, expectedErrors }) => {
+  expectedErrors.push(/^403 /, /WebSocket/)
+  const firm = await openEntries(phone, server)
+  await phone.tapButton('Calendar')
+  await phone.tapButton('Next month')
+  await phone.tapButton('Set a target')
+  await page.getByRole('dialog').getByRole('textbox').fill('1800')
+  await phone.tapButton('Save')
+  await phone.getButton('Change target').waitFor()
+  await captureScreen(page, 'calendar-annual-target')
+
+  await setLicenceActive(server.database, firm.id, false)
+  await phone.launchApp('/entries')
+  await phone.getText('licence has lapsed').waitFor()
+  await captureScreen(page, 'read-only-entries')
+})
