@@ -117,6 +117,15 @@ describe('missing time', () => {
     expect(screen.getByText('No missing time in January.')).toBeOnTheScreen()
   })
 
+  it('is absent for an old month that cannot be fetched', async () => {
+    const oldDraft = buildServerTimeEntry({ date: '2025-10-01' })
+    const app = await renderCalendar({ entries: [oldDraft], isOnline: false })
+
+    await openEarlierMonth(app, 14)
+
+    expect(screen.queryByText(/missing time/i)).toBeNull()
+  })
+
   it('is absent for a new user', async () => {
     await renderCalendar({ entries: [] })
 
@@ -159,6 +168,12 @@ describe('the annual target', () => {
     await renderCalendar({ preferences: { annualTargetMinutes: 54_000 } })
 
     expect(screen.getByText('15.3 h of 900 h')).toBeOnTheScreen()
+  })
+
+  it('is reached at exactly its hours', async () => {
+    await renderCalendar({ preferences: { annualTargetMinutes: 918 } })
+
+    expect(screen.getByText('You’ve reached your target.')).toBeOnTheScreen()
   })
 
   it('can be set from the calendar', async () => {

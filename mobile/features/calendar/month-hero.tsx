@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ui/progress-bar'
 import { HeroTotal } from '@/features/entries/hero-total'
 import { useValueLabels } from '@/features/entries/use-value-labels'
 import { useFormatters } from '@/lib/use-formatters'
+import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import type { DateRange, WorkDate } from '@/lib/work-date'
 import type { PeriodSummary } from './timesheet'
 
@@ -20,11 +21,12 @@ export function MonthHero({ month, today, summary }: MonthHeroProps): ReactEleme
   const { t } = useTranslation('calendar')
   const { formatDuration } = useValueLabels()
   const monthName = useFormatters().formatMonth(month.from)
+  const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
   const hasEnded = month.to < today
 
   return (
     <HeroCard className="gap-2.5">
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+      <View className={isStacked ? 'gap-2' : 'flex-row justify-between gap-3'}>
         <HeroTotal
           label={hasEnded ? monthName : t('month.soFar', { month: monthName })}
           value={summary ? formatDuration(summary.minutesToDate) : '–'}
@@ -32,7 +34,7 @@ export function MonthHero({ month, today, summary }: MonthHeroProps): ReactEleme
         <HeroTotal
           label={hasEnded ? t('month.goal') : t('month.goalToDate')}
           value={summary ? formatDuration(summary.goalMinutesToDate) : '–'}
-          className="items-end"
+          className={isStacked ? 'items-start' : 'items-end'}
         />
       </View>
       <ProgressBar

@@ -23,10 +23,12 @@ export function EntryListEmpty({ filter, archiveRequest }: EntryListEmptyProps):
   if (archiveRequest) return <ArchivePlaceholder {...archiveRequest} />
 
   if (filter.status !== 'all') {
+    const coversEveryDraft = filter.status === 'draft' && filter.rangeSelection === 'allDates'
+    const statusKey = coversEveryDraft ? 'draftOnAnyDate' : filter.status
     return (
       <EmptyState
         icon={filter.isSearching ? 'search' : 'file-tray-outline'}
-        message={filter.isSearching ? t('empty.search') : t(`empty.${filter.status}`)}
+        message={filter.isSearching ? t('empty.search') : t(`empty.${statusKey}`)}
         action={{ label: t('empty.showAll'), onPress: () => filter.setStatus('all') }}
       />
     )

@@ -154,6 +154,12 @@ describe('filters', () => {
     expect(screen.queryByText(/older/i)).toBeNull()
   })
 
+  it('confirms that no draft is left on any date', async () => {
+    await renderApp({ url: '/entries?range=allDates&status=draft' })
+
+    expect(screen.getByText('No drafts left to release.')).toBeOnTheScreen()
+  })
+
   it('leads to the rejected entries that the range hides', async () => {
     const app = await renderApp({
       url: '/entries?range=lastWeek&status=rejected',

@@ -12,6 +12,11 @@ describe('findEntryProblem', () => {
     ['a complete draft', null, {}],
     ['a released entry', null, { status: 'released' }],
     ['a queued entry', null, { isQueued: true }],
+    [
+      'a queued entry with an earlier refusal',
+      null,
+      { isQueued: true, violations: [{ field: 'matterId', reason: 'closed' }] },
+    ],
     ['a corrected rejection', null, { wasRejected: true, rejectReason: 'Name the subject' }],
     ['a rejected entry', 'rejected', { status: 'rejected' }],
     ['a refused release', 'refused', { violations: [{ field: 'matterId', reason: 'closed' }] }],

@@ -11,11 +11,15 @@ interface DateLabels {
 /** Formats dates for lists that can span years: a date outside the current year shows its year. */
 export function useDateLabels(): DateLabels {
   const { t } = useTranslation('entries')
-  const { formatDateWithYear, formatDayMonth, formatLongDate } = useFormatters()
+  const { formatDateWithYear, formatDayMonth, formatLongDate, formatWeekday } = useFormatters()
   const currentYear = getYearRange(useToday())
 
   function formatDay(date: WorkDate): string {
-    return isInRange(date, currentYear) ? formatLongDate(date) : formatDateWithYear(date)
+    if (isInRange(date, currentYear)) return formatLongDate(date)
+    return t('dayWithYear', {
+      weekday: formatWeekday(date, 'long'),
+      date: formatDateWithYear(date),
+    })
   }
 
   function formatRange({ from, to }: DateRange): string {

@@ -29,7 +29,7 @@ describe('a range older than 13 months', () => {
   it('is fetched from the server', async () => {
     await renderApp(OPTIONS)
 
-    expect(screen.getByRole('heading', { name: '3 Mar 2025' })).toBeOnTheScreen()
+    expect(screen.getByRole('heading', { name: 'Monday, 3 Mar 2025' })).toBeOnTheScreen()
     expect(getButton(ARCHIVED_ROW_NAME)).toBeOnTheScreen()
   })
 
@@ -73,6 +73,16 @@ describe('a range older than 13 months', () => {
     await app.waitForIdle()
 
     expect(getButton(ARCHIVED_ROW_NAME)).toBeOnTheScreen()
+  })
+
+  it('shows no count of released entries while some are missing', async () => {
+    await renderApp({
+      url: '/entries?range=allDates',
+      entries: [...OPTIONS.entries, buildServerTimeEntry({ status: 'released' })],
+      isOnline: false,
+    })
+
+    expect(screen.getByLabelText('Released')).toBeOnTheScreen()
   })
 
   it('keeps the stored entries on screen offline, and says what the totals omit', async () => {

@@ -16,14 +16,28 @@ describe('getArchiveRange', () => {
     expect(getArchiveRange(OLD_RANGE, RETENTION_START_DATE)).toEqual(OLD_RANGE)
   })
 
-  it('truncates a range that overlaps the retained dates', () => {
-    expect(getArchiveRange({ from: '2025-12-01', to: '2025-12-31' }, RETENTION_START_DATE)).toEqual(
-      { from: '2025-12-01', to: '2025-12-21' },
-    )
-  })
+  it.each(['2025-12-22', '2025-12-31'])(
+    'truncates a range that ends on the retained date %s',
+    (to) => {
+      expect(getArchiveRange({ from: '2025-12-01', to }, RETENTION_START_DATE)).toEqual({
+        from: '2025-12-01',
+        to: '2025-12-21',
+      })
+    },
+  )
 })
 
 describe('fetchArchivedEntries', () => {
+  it('requests only released entries, since the phone retains all others', async () => {
+    const listEntries = jest.fn().mockResolvedValue({ entries: [], cursor: '', hasMore: false })
+
+    await fetchArchivedEntries({ listEntries }, OLD_RANGE)
+
+    expect(listEntries.mock.calls).toMatchObject([
+      [{ from: '2025-03-01', to: '2025-03-31', status: 'released' }],
+    ])
+  })
+
   it('follows the cursor to the last page', async () => {
     const listEntries = jest
       .fn()

@@ -7,6 +7,13 @@ describe('parseRangeParams', () => {
     expect(parseRangeParams(CUSTOM_RANGE)).toEqual({ from: '2027-01-04', to: '2027-01-08' })
   })
 
+  it('reads a range of one date', () => {
+    expect(parseRangeParams({ from: '2027-01-04', to: '2027-01-04' })).toEqual({
+      from: '2027-01-04',
+      to: '2027-01-04',
+    })
+  })
+
   it('reads a preset that was merged over a custom range', () => {
     expect(parseRangeParams({ ...CUSTOM_RANGE, ...buildRangeParams('lastWeek') })).toBe('lastWeek')
   })

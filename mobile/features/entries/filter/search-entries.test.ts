@@ -27,6 +27,10 @@ describe('searchEntries', () => {
     expect(searchIds(query)).toEqual([expectedId])
   })
 
+  it('does not match inside a word', () => {
+    expect(searchIds('hibits')).toEqual([])
+  })
+
   it('requires every word of the query', () => {
     expect(searchIds('courier exhibits')).toEqual([])
   })

@@ -1,5 +1,5 @@
 import { buildLocalTimeEntry } from '@/test/builders'
-import { countByStatus, filterByStatus } from './status-filter'
+import { countByStatus, filterByStatus, includesReleased } from './status-filter'
 
 const ENTRIES = [
   buildLocalTimeEntry({ id: 'draft' }),
@@ -26,5 +26,15 @@ describe('countByStatus', () => {
       rejected: 1,
       released: 1,
     })
+  })
+})
+
+describe('includesReleased', () => {
+  it.each([
+    ['all', true],
+    ['released', true],
+    ['draft', false],
+  ] as const)('for the filter %s is %s', (status, expected) => {
+    expect(includesReleased(status)).toBe(expected)
   })
 })

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import type { Entry } from '@tenths/api-client'
-import { buildServerTimeEntry } from '@/test/builders'
+import { getUserData } from '@/dev/api/mock-state'
+import { buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
 
@@ -23,6 +24,32 @@ describe('an entry row', () => {
     await app.user.press(getButton(ROW_NAME))
 
     expect(screen).toHavePathname(`/time/${entry.id}`)
+  })
+
+  it('states the additional time of a timer that another phone stopped', async () => {
+    const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 600 })
+    await renderApp({
+      url: '/entries',
+      timers: [timer],
+      async prepareAccount({ timerStore }, server) {
+        const userData = getUserData(server.state)
+        const { userId } = userData
+        userData.changeCounter += 1
+        userData.timers.set(timer.id, {
+          ...timer,
+          state: 'stopped',
+          userId,
+          version: userData.changeCounter,
+        })
+        await timerStore.saveTimer({
+          ...timer,
+          accumulatedSeconds: 11_400,
+          updatedAt: '2027-01-22T13:00:00.000Z',
+        })
+      },
+    })
+
+    expect(screen.getByText('Keep or discard the timer’s extra 3.0 h.')).toBeOnTheScreen()
   })
 
   it('asks for confirmation before a release', async () => {

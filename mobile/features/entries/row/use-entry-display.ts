@@ -4,6 +4,8 @@ import { formatCode, joinLabels } from '@/features/codes/code-labels'
 import { calculateAmount } from '@/features/rules/amounts'
 import { getDisplayStatus } from '@/features/rules/entry-state'
 import { getEntryText } from '@/features/rules/entry-text'
+import { roundTimerSeconds } from '@/features/rules/hours'
+import { getUnroundedSeconds } from '@/features/rules/round-entry'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { findEntryProblem, type EntryProblem } from '../entry-problems'
@@ -36,7 +38,8 @@ export function useEntryDisplay(entry: LocalEntry): EntryDisplay {
   const { t } = useTranslation('entries')
   const { formatAmount, formatDuration } = useValueLabels()
   const getViolationMessage = useViolationMessage()
-  const problem = findEntryProblem(entry, useRequirementContext())
+  const context = useRequirementContext()
+  const problem = findEntryProblem(entry, context)
   const isNonBillable = entry.kind === 'time' && !entry.billable
 
   function formatValue(): string {
@@ -50,7 +53,12 @@ export function useEntryDisplay(entry: LocalEntry): EntryDisplay {
   function formatReason(): string | null {
     if (problem === 'rejected') return entry.rejectReason
     if (problem === 'refused') return entry.violations.map(getViolationMessage).join(' ')
-    if (problem === 'conflict' || problem === 'additionalTime') return t(`row.${problem}`)
+    if (problem === 'conflict') return t('row.conflict')
+    if (problem === 'additionalTime' && entry.kind === 'time') {
+      const client = context.codes.getClient(entry.clientId)
+      const minutes = roundTimerSeconds(getUnroundedSeconds(entry), context.firm, client)
+      return t('row.additionalTime', { duration: formatDuration(minutes) })
+    }
     return null
   }
 
