@@ -11,7 +11,7 @@ export function deriveOfferId({ id, updatedAt }: TimerInput): string {
 
 /** Whether `entryId` has the form of an offer for an action that followed the last on `timer`. */
 export function isLaterOfferId(entryId: string, timer: TimerInput): boolean {
-  const hasTimerPrefix = entryId.startsWith(timer.id.slice(0, -LAST_GROUP_LENGTH))
+  const hasTimerPrefix = entryId.startsWith(getIdPrefix(timer.id))
   return hasTimerPrefix && entryId !== timer.id && entryId > deriveOfferId(timer)
 }
 
@@ -20,7 +20,12 @@ export function deriveCopyId({ id, version }: Entry): string {
   return replaceLastGroup(id, parseInt(id.slice(-LAST_GROUP_LENGTH), 16) + version)
 }
 
+/** Returns the part of `id` that every id derived from it shares. */
+export function getIdPrefix(id: string): string {
+  return id.slice(0, -LAST_GROUP_LENGTH)
+}
+
 function replaceLastGroup(id: string, value: number): string {
   const digits = value.toString(16).padStart(LAST_GROUP_LENGTH, '0')
-  return id.slice(0, -LAST_GROUP_LENGTH) + digits.slice(-LAST_GROUP_LENGTH)
+  return getIdPrefix(id) + digits.slice(-LAST_GROUP_LENGTH)
 }

@@ -15,6 +15,8 @@ export interface EntryChange extends EntryMutation {
   createdAt: string
   /** The drafts that took over part of this entry's time. They are sent once this change applies. */
   splitDraftIds?: string[]
+  /** None of the edits in this change altered the duration. */
+  isDurationUnchanged?: boolean
 }
 
 const conflictReasonSchema = z.enum([
@@ -54,6 +56,7 @@ const entryChangeSchema: z.ZodType<EntryChange> = z.object({
   labels: codeLabelsSchema,
   createdAt: z.string(),
   splitDraftIds: z.array(z.string()).optional(),
+  isDurationUnchanged: z.boolean().optional(),
 })
 
 export const entryRecordSchema: z.ZodType<EntryRecord> = z.object({

@@ -53,6 +53,23 @@ test('a queued release cannot be deleted', async () => {
   await expect(entryStore.deleteEntry(draft)).rejects.toThrow('queued for release')
 })
 
+test('a release with other content is refused while one is queued', async () => {
+  const { entryStore } = await openStoreWithDraft()
+  await entryStore.releaseEntries([buildEdit({ id: 'entry-1' })])
+
+  const release = entryStore.releaseEntries([buildEdit({ id: 'entry-1', durationMinutes: 90 })])
+
+  await expect(release).rejects.toThrow('queued for release')
+})
+
+test('listUnsyncedInputs omits a deleted entry', async () => {
+  const { entryStore, draft } = await openStoreWithDraft()
+
+  await entryStore.deleteEntry(draft)
+
+  expect(entryStore.listUnsyncedInputs()).toEqual([])
+})
+
 test('releasing twice at once queues one release', async () => {
   const { entryStore } = await openTestStores()
   const edit = buildEdit()
@@ -71,6 +88,15 @@ test('releasing a batch notifies subscribers once', async () => {
 
   expect(entryStore.getSnapshot()).toMatchObject([{ isQueued: true }, { isQueued: true }])
   expect(listener).toHaveBeenCalledTimes(1)
+})
+
+test('an edit after an unsynced split keeps its new drafts waiting', async () => {
+  const { entryStore } = await openStoreWithDraft()
+  await entryStore.saveEntry({ ...buildEdit({ id: 'entry-1' }), splitDraftIds: ['entry-2'] })
+
+  await entryStore.saveEntry(buildEdit({ id: 'entry-1', narrative: 'Edited' }))
+
+  expect(entryStore.listSplitDraftIds('entry-1')).toEqual(['entry-2'])
 })
 
 test('createEntryIfAbsent does not restore a deleted entry', async () => {

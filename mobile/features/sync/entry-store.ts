@@ -1,6 +1,6 @@
 import type { CodeLabels, EntryAction, EntryInput, WarningType } from '@tenths/api-client'
 import type { Clock } from '@/lib/clock'
-import { createEntryQueries, getQueryIndexKeys, type EntryQueries } from './entry-queries'
+import { createEntryQueries, type EntryQueries } from './entry-queries'
 import {
   advanceBaseVersion,
   extractEntryInput,
@@ -8,11 +8,12 @@ import {
   type EntryRecord,
 } from './entry-record'
 import { settleRedundantConflict } from './entry-results'
-import { inheritEarlierTimers, listTimerIds } from './entry-timers'
+import { inheritEarlierTimers } from './entry-timers'
 import type { LocalEntry } from './local-entry'
+import { hasSameDuration } from './merge-duration'
 import type { RecordStore, RecordUpdater } from './record-store'
 import { resolveConflict, type ConflictChoice } from './resolve-conflict'
-import { getSplitIndexKey, listSplitDraftIds } from './split-drafts'
+import { listSplitDraftIds } from './split-drafts'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
 import { withdrawRelease } from './withdraw-release'
 
@@ -58,24 +59,6 @@ interface EntryStoreOptions {
   onEdit: () => void
 }
 
-export function getEntryIndexKeys(record: EntryRecord): string[] {
-  const { serverRow, localChange } = record
-  const indexKeys = getQueryIndexKeys(record)
-  if (localChange) indexKeys.push(UNSYNCED_INDEX_KEY)
-  for (const timerId of [serverRow, localChange?.entry].flatMap(listTimerIds)) {
-    indexKeys.push(`timer/${timerId}`)
-  }
-  for (const draftId of localChange?.splitDraftIds ?? []) indexKeys.push(getSplitIndexKey(draftId))
-  return indexKeys
-}
-
-export function findRecordForTimer(
-  records: RecordStore<EntryRecord>,
-  timerId: string,
-): EntryRecord | undefined {
-  return records.getRecord(timerId) ?? records.findRecords(`timer/${timerId}`)[0]
-}
-
 export function createEntryStore(options: EntryStoreOptions): EntryStore {
   const { records, clock, createId, onEdit } = options
   const queries = createEntryQueries(records)
@@ -99,6 +82,9 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
       labels,
       createdAt: (record?.serverRow ?? record?.localChange)?.createdAt ?? clock().toISOString(),
       splitDraftIds: [...(record?.localChange?.splitDraftIds ?? []), ...splitDraftIds],
+      isDurationUnchanged:
+        hasSameDuration(entry, replacedEntry) &&
+        (!record?.localChange || record.localChange.isDurationUnchanged),
     }
     const edited = { ...record, id: entry.id, localChange, violations: undefined }
     return settleRedundantConflict(edited, createId)

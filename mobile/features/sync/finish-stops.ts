@@ -1,6 +1,6 @@
 import { listTimesBeyondStop, type TimerStop } from './additional-time'
 import type { EntryRecord } from './entry-record'
-import { findRecordForTimer } from './entry-store'
+import { findRecordForTimer } from './entry-index'
 import type { SyncContext } from './sync-context'
 import {
   appendAdditionalTime,

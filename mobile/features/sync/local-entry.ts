@@ -8,6 +8,7 @@ import type {
   Violation,
 } from '@tenths/api-client'
 import { extractEntryInput, type EntryChange, type EntryRecord } from './entry-record'
+import { mergeDuration } from './merge-duration'
 
 export type SyncState = 'local' | 'synced' | 'conflict'
 
@@ -24,7 +25,7 @@ export type EntryVersion = EntryInput & { labels: CodeLabels }
 
 export interface EntryConflict {
   kind: ConflictKind
-  /** Null if the entry was deleted on this phone. */
+  /** What keeping the phone's version saves. Null if the entry was deleted on this phone. */
   phoneVersion: (EntryVersion & { baseVersion: number }) | null
   /** Null if the server has no such entry, or only its tombstone. */
   serverVersion: Entry | null
@@ -109,11 +110,14 @@ export function deriveLocalEntry(record: EntryRecord): LocalEntry | undefined {
 }
 
 function describeConflict(record: EntryRecord, change: EntryChange): EntryConflict {
-  const { action, entry, labels, baseVersion } = change
+  const { action, labels, baseVersion } = change
+  const kind = getConflictKind(record)
+  const serverVersion = record.serverRow && !record.serverRow.isDeleted ? record.serverRow : null
+  const entry = kind === 'edited_elsewhere' ? mergeDuration(change, serverVersion) : change.entry
   return {
-    kind: getConflictKind(record),
+    kind,
     phoneVersion: action === 'delete' ? null : { ...entry, labels, baseVersion },
-    serverVersion: record.serverRow && !record.serverRow.isDeleted ? record.serverRow : null,
+    serverVersion,
     wasReleased: record.conflictReason === 'server_restored_after_release',
   }
 }

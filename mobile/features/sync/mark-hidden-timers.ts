@@ -1,5 +1,5 @@
 import type { Entry } from '@tenths/api-client'
-import { findRecordForTimer } from './entry-store'
+import { findRecordForTimer } from './entry-index'
 import { listTimerIds } from './entry-timers'
 import type { SyncContext } from './sync-context'
 import { deriveActiveTimer, type TimerRecord } from './timer-record'

@@ -38,8 +38,9 @@ export async function resolveConflict(
   const record = records.getRecord(id)
   if (!record?.conflictReason || !record.localChange) return
 
+  const conflict = deriveLocalEntry(record)?.conflict
   const shownVersion = shownEntry.conflict?.serverVersion?.version
-  if (deriveLocalEntry(record)?.conflict?.serverVersion?.version !== shownVersion) {
+  if (conflict?.serverVersion?.version !== shownVersion) {
     throw new Error(`Cannot resolve entry ${id}: server version ${shownVersion} is out of date`)
   }
 
@@ -61,13 +62,15 @@ export async function resolveConflict(
   if (choice.keep === 'server') return endConflict()
 
   const { serverRow, localChange } = record
-  const entry = extractEntryInput(choice.entry ?? localChange.entry)
+  const entry = extractEntryInput(choice.entry ?? conflict?.phoneVersion ?? localChange.entry)
   const keptChange: EntryChange = {
     ...localChange,
     mutationId: createId(),
     action: localChange.action === 'delete' ? 'delete' : 'save',
     baseVersion: serverRow?.version ?? 0,
     entry: record.conflictReason === 'timer_already_recorded' ? detachTimers(entry) : entry,
+    // The user has now chosen this duration.
+    isDurationUnchanged: false,
   }
   const isServerRowFinal = serverRow?.status === 'released' || serverRow?.isDeleted
   if (!isServerRowFinal) return endConflict(keptChange)

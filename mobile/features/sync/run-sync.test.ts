@@ -74,6 +74,20 @@ describe('pulling entries', () => {
     })
   })
 
+  test('does not filter by release date once the phone has an entry', async () => {
+    const { phone } = await createMockPhone()
+    await phone.entryStore.saveEntry(buildEdit())
+    const queries: string[] = []
+    phone.interceptOnce('/entries', (request, sendRequest) => {
+      queries.push(new URL(request.url).search)
+      return sendRequest(request)
+    })
+
+    await phone.sync()
+
+    expect(queries).toEqual([''])
+  })
+
   test("recovers the server's copy of an unreadable entry and keeps the unreadable text", async () => {
     const { phone, mockApi } = await createMockPhone()
     mockApi.putEntries([buildServerTimeEntry({ id: 'entry-1' })])
@@ -99,6 +113,21 @@ describe('timers', () => {
 
     expect(mockApi.getTimers()).toMatchObject([{ state: 'stopped', accumulatedSeconds: 3600 }])
     expect(phone.entryStore.getSnapshot()).toHaveLength(1)
+  })
+
+  test('an offer repeated after an interruption does not replace the accepted draft', async () => {
+    const { phone } = await createMockPhone()
+    const timer = buildTimer()
+    const additionalTimes = [{ entryId: 'offer-1', seconds: 3600, timer }]
+    await phone.internals.timerRecords.updateRecord(timer.id, () => ({
+      id: timer.id,
+      additionalTimes,
+    }))
+    await phone.entryStore.saveEntry(buildEdit({ id: 'offer-1', narrative: 'Accepted' }))
+
+    await phone.sync()
+
+    expect(phone.getEntry('offer-1')).toMatchObject({ narrative: 'Accepted', conflict: null })
   })
 
   test('a timer that the server cannot store stays on the phone', async () => {

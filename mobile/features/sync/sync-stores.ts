@@ -3,8 +3,9 @@ import type { KeyValueStorage } from '@/lib/key-value-storage'
 import { createObservable } from '@/lib/observable'
 import type { ValueStore } from '@/lib/value-store'
 import { openCheckpointStore, type CheckpointStore } from './checkpoint-store'
+import { getEntryIndexKeys } from './entry-index'
 import { entryRecordSchema, type EntryRecord } from './entry-record'
-import { createEntryStore, getEntryIndexKeys, type EntryStore } from './entry-store'
+import { createEntryStore, type EntryStore } from './entry-store'
 import {
   createPreferenceStore,
   openPreferenceRecord,

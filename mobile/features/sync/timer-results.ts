@@ -1,6 +1,6 @@
 import type { Timer, TimerMutationResult } from '@tenths/api-client'
 import { listTimesBeyondStop } from './additional-time'
-import { findRecordForTimer } from './entry-store'
+import { findRecordForTimer } from './entry-index'
 import { isOwnStop } from './finish-stops'
 import { resolveTimerConflict } from './resolve-timer-conflict'
 import type { SyncContext } from './sync-context'

@@ -3,7 +3,7 @@ import type { Clock } from '@/lib/clock'
 import { memoizeByIdentity } from '@/lib/memoize'
 import { deriveObservable, type Observable } from '@/lib/observable'
 import type { EntryRecord } from './entry-record'
-import { findRecordForTimer } from './entry-store'
+import { findRecordForTimer } from './entry-index'
 import { finishStops } from './finish-stops'
 import type { RecordStore } from './record-store'
 import {

@@ -1,7 +1,7 @@
 import { convertToEdit } from '@/features/sync/entry-store'
 import { loseRequest } from '../test-phone'
 import { setUpGoServer } from './test-account'
-import { acceptOffers, createPhones, listOffers, recordHourOnB } from './timer-phones'
+import { acceptOffers, createPhones, listOffers, recordHourOnB } from './two-phones'
 
 const getServer = setUpGoServer()
 
@@ -85,6 +85,30 @@ describe("B's synced hour, which A replaces and accepts as a draft", () => {
     const expected = { state: 'running', accumulatedSeconds: 1200 }
     expect(phoneA.timerStore.getTimer(id)).toMatchObject(expected)
     expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 600 }])
+  })
+
+  test('is not deducted once its draft is deleted', async () => {
+    const { phoneA, phoneB, syncBoth, id } = await acceptHourOnA()
+    await phoneA.entryStore.deleteEntry(phoneA.entryStore.getSnapshot()[0]!)
+    await phoneB.timerActions.resumeTimer(id)
+
+    await syncBoth()
+
+    expect(phoneA.timerStore.getTimer(id)?.accumulatedSeconds).toBe(4800)
+  })
+
+  test("is not deducted from B's later time if its draft was lengthened", async () => {
+    const { account, phoneA, phoneB, setTime, syncBoth, id } = await acceptHourOnA()
+    const { id: draftId, baseVersion } = phoneA.entryStore.getSnapshot()[0]!
+    const edit = account.buildEdit({ id: draftId, durationMinutes: 120, unroundedSeconds: 7200 })
+    await phoneA.entryStore.saveEntry({ ...edit, baseVersion })
+    await phoneB.timerActions.resumeTimer(id)
+    setTime('15:00')
+    await phoneB.timerActions.pauseTimer(id)
+
+    await syncBoth()
+
+    expect(phoneA.timerStore.getTimer(id)?.accumulatedSeconds).toBe(3600)
   })
 
   test("blocks the entry of offline B's stop", async () => {

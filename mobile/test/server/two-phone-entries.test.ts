@@ -1,21 +1,16 @@
 import { convertToEdit } from '@/features/sync/entry-store'
-import { createTestAccount, setUpGoServer } from './test-account'
+import { setUpGoServer } from './test-account'
+import { createPhones } from './two-phones'
 
 const getServer = setUpGoServer()
 
 /** Creates two phones that have both synced one draft. */
 async function createSharedDraft() {
-  const account = await createTestAccount(getServer())
-  const phoneA = await account.createPhone()
-  const edit = account.buildEdit({ narrative: 'Original' })
-  await phoneA.entryStore.saveEntry(edit)
-  await phoneA.sync()
-  const phoneB = await account.createPhone()
-
-  async function syncBoth() {
-    for (const phone of [phoneA, phoneB, phoneA]) await phone.sync()
-  }
-  return { account, phoneA, phoneB, syncBoth, id: edit.entry.id }
+  const phones = await createPhones(getServer())
+  const edit = phones.account.buildEdit({ narrative: 'Original' })
+  await phones.phoneA.entryStore.saveEntry(edit)
+  await phones.syncBoth()
+  return { ...phones, id: edit.entry.id }
 }
 
 async function createEditConflict() {

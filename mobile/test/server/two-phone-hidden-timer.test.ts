@@ -1,7 +1,7 @@
 import { convertToEdit } from '@/features/sync/entry-store'
 import { loseRequest } from '../test-phone'
 import { setUpGoServer } from './test-account'
-import { createPausedTimer, createPhones, listOffers, recordHourOnB } from './timer-phones'
+import { createPausedTimer, createPhones, listOffers, recordHourOnB } from './two-phones'
 
 const getServer = setUpGoServer()
 

@@ -1,6 +1,6 @@
 import { loseResponse } from '../test-phone'
 import { setUpGoServer } from './test-account'
-import { acceptOffers, createPhones, listOffers, recordHourOnB } from './timer-phones'
+import { acceptOffers, createPhones, listOffers, recordHourOnB } from './two-phones'
 
 const getServer = setUpGoServer()
 
@@ -69,6 +69,16 @@ test("B's synced hour is offered with its later time when A has stopped an older
   await syncBoth()
 
   expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 3600 }, { unroundedSeconds: 1800 }])
+})
+
+test("B's synced hour is not offered on A too when A stops an older state", async () => {
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
+  await phoneB.sync()
+  await phoneA.timerActions.stopTimer(id)
+
+  await syncBoth()
+
+  expect(listOffers(phoneA)).toEqual([])
 })
 
 test("a later edit of the note keeps B's offline hour on the timer", async () => {

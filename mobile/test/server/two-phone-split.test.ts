@@ -81,6 +81,19 @@ test.each([
   },
 )
 
+test('keeping an edit of the narrative does not restore time that was split off elsewhere', async () => {
+  const { phone, otherPhone, id, splitDraft, listRows } = await createSharedDraft()
+  await splitDraft(otherPhone, id, 24)
+  await otherPhone.sync()
+  await phone.editNarrative(id, 'Edited here')
+  await phone.sync()
+
+  await phone.entryStore.resolveConflict(phone.getEntry(id), { keep: 'phone' })
+  await phone.sync()
+
+  expect(await listRows()).toEqual(['24 draft', '36 draft'])
+})
+
 test('the same split on two phones adds its new draft once', async () => {
   const { phone, otherPhone, id, splitDraft, listRows } = await createSharedDraft()
   await splitDraft(phone, id, 24)

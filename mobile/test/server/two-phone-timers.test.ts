@@ -1,6 +1,6 @@
 import { loseRequest, loseResponse } from '../test-phone'
 import { setUpGoServer } from './test-account'
-import { createPausedTimer, createPhones, listOffers } from './timer-phones'
+import { createPausedTimer, createPhones, listOffers } from './two-phones'
 
 const getServer = setUpGoServer()
 
@@ -30,6 +30,18 @@ test('of two actions on one timer, the later wins whichever syncs first', async 
   await syncBoth()
 
   expect(phoneB.timerStore.getTimer(id)?.note).toBe('Later')
+})
+
+test('an offline discard stands over a later resume that synced first', async () => {
+  const { account, phoneA, phoneB, setTime, id } = await createPausedTimer(getServer())
+  await phoneA.timerActions.discardTimer(id)
+  setTime('11:00')
+  await phoneB.timerActions.resumeTimer(id)
+  await phoneB.sync()
+
+  await phoneA.sync()
+
+  expect(await account.listTimerRows()).toMatchObject([{ state: 'stopped' }])
 })
 
 test.each(['stopTimer', 'discardTimer'] as const)(

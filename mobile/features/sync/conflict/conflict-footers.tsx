@@ -31,8 +31,13 @@ export function ChoiceFooter(props: FooterProps & { selectedSide: Side | null })
   )
 }
 
+interface OfferFooterProps extends FooterProps {
+  /** Another entry has some or all of this time, so saving is not the primary action. */
+  isAlreadyRecorded: boolean
+}
+
 /** For a version on the phone that can only become a draft of its own. */
-export function OfferFooter({ isBusy, onKeep }: FooterProps): ReactElement {
+export function OfferFooter({ isBusy, onKeep, isAlreadyRecorded }: OfferFooterProps): ReactElement {
   const { t } = useTranslation('sync')
   const [isConfirming, setIsConfirming] = useState(false)
 
@@ -52,6 +57,7 @@ export function OfferFooter({ isBusy, onKeep }: FooterProps): ReactElement {
         />
         <Button
           label={t('action.saveDraft')}
+          variant={isAlreadyRecorded ? 'secondary' : 'primary'}
           isDisabled={isBusy}
           onPress={() => onKeep('phone', t('toast.saved'))}
         />

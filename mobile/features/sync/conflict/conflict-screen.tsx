@@ -7,12 +7,14 @@ import { Banner } from '@/components/ui/banner'
 import { useToast } from '@/components/ui/toast'
 import { useExclusiveAction, type ExclusiveAction } from '@/components/ui/use-exclusive-action'
 import { useAccount } from '@/features/account/account-context'
-import { useEntry, useIsReadOnly } from '@/features/account/account-hooks'
+import { useEntries, useEntry, useIsReadOnly } from '@/features/account/account-hooks'
 import { useFrozenValue } from '@/lib/use-frozen-value'
 import { useGoBack } from '@/lib/use-go-back'
 import type { EntryConflict, LocalEntry } from '../local-entry'
 import { ChoiceFooter, OfferFooter } from './conflict-footers'
 import { ConflictSummary } from './conflict-summary'
+import { MergedDurationNotice } from './merged-duration-notice'
+import { SameTimerEntryList } from './same-timer-entry-list'
 import { SplitDraftList } from './split-draft-list'
 import { SplitElsewhereWarning } from './split-elsewhere-warning'
 import { useRoundedConflict } from './use-rounded-conflict'
@@ -43,8 +45,12 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
   const showToast = useToast()
   const goBack = useGoBack()
   const conflict = useRoundedConflict(storedConflict)
+  const splitDraftIds = entryStore.listSplitDraftIds(entry.id)
+  const splitDrafts = useEntries().filter(({ id }) => splitDraftIds.includes(id))
   const [selectedSide, setSelectedSide] = useState<Side | null>(null)
-  const isChoice = conflict.serverVersion !== null && conflict.serverVersion.status !== 'released'
+  const isReleased = conflict.serverVersion?.status === 'released'
+  const isChoice = conflict.serverVersion !== null && !isReleased
+  const isAlreadyRecorded = isReleased || conflict.kind === 'timer_already_recorded'
   const offerTitle = conflict.kind === 'additional_time' ? 'additionalTime' : 'offer'
 
   function keepVersion(keep: Side, toastMessage: string): Promise<void> {
@@ -59,7 +65,11 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
   const footer = isChoice ? (
     <ChoiceFooter selectedSide={selectedSide} isBusy={action.isBusy} onKeep={keepVersion} />
   ) : (
-    <OfferFooter isBusy={action.isBusy} onKeep={keepVersion} />
+    <OfferFooter
+      isAlreadyRecorded={isAlreadyRecorded}
+      isBusy={action.isBusy}
+      onKeep={keepVersion}
+    />
   )
 
   return (
@@ -74,13 +84,15 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
       {conflict.wasReleased && (
         <Banner tone="warning" title={t('wasReleased.title')} message={t('wasReleased.message')} />
       )}
-      <SplitElsewhereWarning conflict={conflict} />
-      <SplitDraftList entryId={entry.id} />
+      <MergedDurationNotice entry={entry} />
+      <SplitElsewhereWarning conflict={conflict} splitDrafts={splitDrafts} />
+      <SplitDraftList drafts={splitDrafts} />
       <VersionList
         conflict={conflict}
         selectedSide={selectedSide}
         onSelect={isChoice && !isReadOnly ? setSelectedSide : undefined}
       />
+      <SameTimerEntryList entry={entry} />
     </Screen>
   )
 }

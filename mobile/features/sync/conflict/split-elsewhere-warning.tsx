@@ -2,13 +2,15 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { useEntries } from '@/features/account/account-hooks'
-import { getEntryMinutes } from '@/features/rules/day-totals'
+import { getEntryMinutes, sumMinutes } from '@/features/rules/day-totals'
 import { formatHours } from '@/features/rules/hours'
-import type { EntryConflict } from '../local-entry'
+import type { EntryConflict, LocalEntry } from '../local-entry'
 import { EntrySummaryList } from './entry-summary-list'
 
 interface SplitElsewhereWarningProps {
   conflict: EntryConflict
+  /** The drafts that are kept with the phone's version. */
+  splitDrafts: readonly LocalEntry[]
 }
 
 /**
@@ -22,7 +24,8 @@ export function SplitElsewhereWarning(props: SplitElsewhereWarningProps): ReactE
   const isEditConflict = kind === 'edited_elsewhere' || kind === 'released_elsewhere'
   if (!isEditConflict || !phoneVersion || !serverVersion) return null
 
-  const missingMinutes = getEntryMinutes(phoneVersion) - getEntryMinutes(serverVersion)
+  const phoneMinutes = sumMinutes([phoneVersion, ...props.splitDrafts])
+  const missingMinutes = phoneMinutes - getEntryMinutes(serverVersion)
   if (missingMinutes <= 0) return null
 
   const possibleParts = entries

@@ -64,9 +64,9 @@ export function useVersionFields(): (version: EntryVersion) => VersionField[] {
 
   return (version) => {
     const { labels, udf } = version
-    const matter = joinLabels([labels.matterName, labels.clientName, formatMatterNumber(labels)])
+    const client = joinLabels([labels.clientName, formatMatterNumber(labels)])
     return [
-      createField('matter', matter),
+      createField('matter', [labels.matterName, client].filter(Boolean).join('\n')),
       createField('date', formatLongDate(version.date)),
       ...(version.kind === 'time'
         ? listTimeFields(version, labels)

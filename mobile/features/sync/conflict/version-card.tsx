@@ -86,14 +86,16 @@ function FieldLine({ field }: { field: ComparedField }): ReactElement {
         isDifferent && 'bg-warning-fill',
       )}
     >
-      <Text
-        variant="small"
-        weight={isDifferent ? 'semibold' : 'regular'}
-        color={isDifferent ? 'warning' : 'muted'}
-        className={clsx(!isCompact && 'w-24')}
-      >
-        {isDifferent ? t('version.differs', { label }) : label}
-      </Text>
+      <View className={isCompact ? 'flex-row flex-wrap items-baseline gap-x-2' : 'w-24'}>
+        <Text variant="small" color="muted">
+          {label}
+        </Text>
+        {isDifferent && (
+          <Text variant="caption" weight="semibold" color="warning">
+            {t('version.different')}
+          </Text>
+        )}
+      </View>
       <Text
         variant="dense"
         color={value ? 'foreground' : 'muted'}

@@ -81,6 +81,12 @@ export function isTimerConflict({ kind }: EntryConflict): boolean {
   return kind === 'additional_time' || kind === 'timer_already_recorded'
 }
 
+/** Returns the phone's side of a conflict as the user saved it, before any duration was merged. */
+export function getSavedVersion(entry: LocalEntry): EntryInput | null {
+  const phoneVersion = entry.conflict?.phoneVersion ?? null
+  return phoneVersion && entry.conflict?.kind === 'edited_elsewhere' ? entry : phoneVersion
+}
+
 export async function chooseVersion(
   world: World,
   device: Device,
@@ -89,6 +95,7 @@ export async function chooseVersion(
 ): Promise<void> {
   if (!entry.conflict) return
   const { phoneVersion, serverVersion } = entry.conflict
+  const savedVersion = getSavedVersion(entry)
   const resolveConflict = () => device.phone.entryStore.resolveConflict(entry, { keep })
   recordWriter(world.ledger, entry.id, device.index)
   const timerHistory = getTimerHistory(world.ledger, entry.id)
@@ -99,13 +106,16 @@ export async function chooseVersion(
 
   if (keep === 'server') {
     if (serverVersion) getHistory(world.ledger, serverVersion).isSavedAgain = true
-    return supersedeVersion(world, device, phoneVersion, resolveConflict)
+    return supersedeVersion(world, device, savedVersion, resolveConflict)
   }
 
   const history = phoneVersion && getHistory(world.ledger, phoneVersion)
   if (history) history.isSavedAgain = true
   if (serverVersion && serverVersion.status !== 'released') {
-    return supersedeVersion(world, device, serverVersion, resolveConflict)
+    const isMerged = savedVersion && getHistory(world.ledger, savedVersion) !== history
+    return supersedeVersion(world, device, serverVersion, () =>
+      supersedeVersion(world, device, isMerged ? savedVersion : null, resolveConflict),
+    )
   }
   history?.copyKeys.add(`${device.index}/${entry.id}`)
   if (!isTimerConflict(entry.conflict)) history?.copiedEntryIds.add(entry.id)

@@ -1,5 +1,5 @@
 import type { EntryRow, TimerRow } from '../support/rows'
-import { isTimerConflict } from './entry-actions'
+import { getSavedVersion, isTimerConflict } from './entry-actions'
 import { InjectedError } from './faults'
 import { getFingerprint, getOriginId, type VersionHistory } from './ledger'
 import type { World } from './world'
@@ -37,9 +37,7 @@ export function checkNoSpuriousConflicts({ devices, ledger }: World): void {
 export function checkNoDataLoss({ devices, ledger }: World, rows: EntryRow[]): void {
   const conflictFingerprints = devices
     .flatMap(({ phone }) => phone.entryStore.getSnapshot())
-    .flatMap((entry) =>
-      entry.conflict ? getFingerprint(entry.conflict.phoneVersion ?? entry) : [],
-    )
+    .flatMap((entry) => (entry.conflict ? getFingerprint(getSavedVersion(entry) ?? entry) : []))
 
   /** Returns the versions, apart from those shown in a conflict, that `isViolation` accepts. */
   function findVersions(isViolation: (history: VersionHistory, rows: EntryRow[]) => boolean) {

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Text } from '@/components/ui/text'
+import { useEntries } from '@/features/account/account-hooks'
+import { getIdPrefix } from '../derived-ids'
+import { listTimerIds } from '../entry-timers'
+import type { LocalEntry } from '../local-entry'
+import { EntrySummaryList } from './entry-summary-list'
+
+/** In a conflict about a timer, lists the other entries that have time from it. */
+export function SameTimerEntryList({ entry }: { entry: LocalEntry }): ReactElement | null {
+  const { t } = useTranslation('sync')
+  const entries = useEntries()
+  const kind = entry.conflict?.kind
+  if (kind !== 'additional_time' && kind !== 'timer_already_recorded') return null
+
+  const idPrefixes = listIdPrefixes(entry)
+  const sameTimerEntries = entries
+    .filter(({ id, conflict }) => id !== entry.id && !conflict)
+    .filter((other) => listIdPrefixes(other).some((prefix) => idPrefixes.includes(prefix)))
+  if (sameTimerEntries.length === 0) return null
+
+  return (
+    <>
+      <Text role="heading" weight="semibold">
+        {t('sameTimer')}
+      </Text>
+      <EntrySummaryList entries={sameTimerEntries} />
+    </>
+  )
+}
+
+/** An offer names no timer, but its id derives from one. */
+function listIdPrefixes(entry: LocalEntry): string[] {
+  return [entry.id, ...listTimerIds(entry)].map(getIdPrefix)
+}

@@ -1,0 +1,12 @@
+import { buildExpenseInput } from '@/test/builders'
+import { advanceBaseVersion, hasSameContent } from './entry-record'
+
+test("a base version does not advance past another phone's write", () => {
+  expect(advanceBaseVersion(1, { first: 2, last: 3 })).toBe(1)
+})
+
+test('a unit rate that the server reformatted is the same content', () => {
+  const expense = buildExpenseInput({ unitRate: '12.50' })
+
+  expect(hasSameContent(expense, { ...expense, unitRate: '12.5' })).toBe(true)
+})
