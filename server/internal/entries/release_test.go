@@ -38,6 +38,16 @@ func TestAReleaseOnAMatterThatHasClosedIsStoredAsADraftWithTheReason(t *testing.
 	assert.Equal(t, []api.Violation{{Field: "matterId", Reason: "closed"}}, stored.Violations)
 }
 
+func TestACorrectionClearsTheViolationsOfARefusedRelease(t *testing.T) {
+	h := newHarness(t)
+	entry := h.BuildTimeEntry()
+	refused := h.pushEntry(releaseAction, 0, editNarrative(entry, ""))
+
+	h.syncEntry(saveAction, *refused.AppliedVersion, entry)
+
+	assert.Empty(t, h.loadEntry(entry.ID).Violations)
+}
+
 func TestAChangedRoundingUnitRefusesAReleaseWithoutChangingItsHours(t *testing.T) {
 	h := newHarness(t, func(firm *firms.Firm) { firm.RoundingMinutes = 15 })
 	entry := h.BuildTimeEntry(withMinutes(18))

@@ -59,6 +59,24 @@ func TestRowsArePagedByLineNumber(t *testing.T) {
 	assert.Equal(t, []int{1, 2, 3, 4, 5}, lineNumbers)
 }
 
+func TestTheReversalOfAnExpenseHasItsNegatedValues(t *testing.T) {
+	h := newHarness(t)
+	key := h.ReleaseEntry(t, h.db, h.BuildExpense())
+	h.CreateBatch(t, h.db)
+	h.RejectEntries(t, h.db, key)
+	h.CreateBatch(t, h.db)
+
+	page := testserver.DecodeBody[api.ExportRowPage](t, h.sendGet("/integration/batches/2/rows"))
+
+	assert.Equal(t, []api.ExportRow{{
+		LineNumber: 1, RowType: "reversal", TimekeeperID: h.User.ID, EntryID: key.ID, ReleaseNumber: 1, ReleasedAt: fixtures.Now,
+		Kind: "expense", Date: "2027-01-22", TimekeeperName: "Test User", TimekeeperEmail: h.User.Email,
+		ClientNumber: "10234", ClientName: "Alder Logistics", MatterNumber: "0017", MatterName: "Harbour Lease Dispute",
+		ExpenseCode: new("E107"), ExpenseLabel: new("Delivery"), Billable: true, Narrative: "Courier to the court", UDF: map[string]string{},
+		Quantity: new("-3"), UnitRate: new("12.50"), Amount: new("-37.50"), Currency: new("USD"), RejectReason: new("Too vague"),
+	}}, page.Rows)
+}
+
 func TestANarrativeIsNotEscapedInJSON(t *testing.T) {
 	h := newHarness(t)
 	h.ReleaseTime(t, h.db, fixtures.WithNarrative("=1+1"))
