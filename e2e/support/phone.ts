@@ -39,6 +39,8 @@ export class Phone {
   async tapButton(name: string | RegExp): Promise<void> {
     await this.getButton(name).click()
     this.tapCount += 1
+    // A sheet holds the keyboard focus until it has slid out.
+    await this.page.locator('[data-testid=sheet][aria-hidden=true]').waitFor({ state: 'detached' })
   }
 
   async openTab(name: 'Today' | 'Entries' | 'Settings'): Promise<void> {
@@ -56,6 +58,11 @@ export class Phone {
     await this.getField('Firm identifier').fill(login.firmId)
     await this.tapButton('Find firm')
     await this.tapButton('Continue to sign in')
+    await this.submitHostedPage(login)
+  }
+
+  /** Taps Sign in and completes the page that it opens. */
+  async submitHostedPage(login: Login): Promise<void> {
     const [hostedPage] = await Promise.all([
       this.page.waitForEvent('popup'),
       this.tapButton('Sign in'),

@@ -14,7 +14,7 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   isLoading?: boolean
   isConfirmDisabled?: boolean
   cancelLabel?: string
-  /** A third choice, such as Discard beside Save, or Sync first beside Sign out. */
+  /** A third choice, such as Discard beside Save. */
   alternative?: Action
 }
 

@@ -14,6 +14,8 @@ import type { SheetMotion } from './use-sheet-motion'
 
 const TOP_MARGIN_POINTS = 24
 
+const styles = StyleSheet.create({ exiting: { pointerEvents: 'none' } })
+
 export interface SheetContentProps {
   title: string
   description?: string
@@ -29,14 +31,19 @@ export function SheetPanel({
   description,
   size = 'content',
   footer,
-  motion: { panelStyle, scrimStyle, dragGesture, dismissSheet },
+  motion: { panelStyle, scrimStyle, dragGesture, isExiting, dismissSheet },
   children,
 }: SheetContentProps & { motion: SheetMotion }): ReactElement {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
 
   return (
-    <>
+    <View
+      testID="sheet"
+      aria-hidden={isExiting}
+      className="flex-1"
+      style={isExiting && styles.exiting}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <View className="flex-1 bg-black/45" />
       </Animated.View>
@@ -72,8 +79,8 @@ export function SheetPanel({
           </View>
         </Animated.View>
       </KeyboardAvoidingArea>
-      <ToastOutlet position={{ top: insets.top }} />
-    </>
+      {!isExiting && <ToastOutlet position={{ top: insets.top }} />}
+    </View>
   )
 }
 

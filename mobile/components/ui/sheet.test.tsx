@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Keyboard, Modal, Platform, TextInput } from 'react-native'
-import { State } from 'react-native-gesture-handler'
+import { State, type PanGesture } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { renderWithServices } from '@/test/render-with-services'
 import { Sheet } from './sheet'
+import { SheetPresence } from './sheet-presence'
 import { TextField } from './text-field'
 
 function renderSheet(onClose = jest.fn()) {
@@ -83,4 +84,75 @@ test('a short drag leaves the sheet open', async () => {
   await dragSheet(40)
 
   expect(onClose).not.toHaveBeenCalled()
+})
+
+test('a drag during the exit motion does not keep the sheet open', async () => {
+  const onClose = jest.fn()
+  renderSheet(onClose)
+  const dragGesture = getByGestureTestId('sheet-drag') as PanGesture
+  const endDrag = dragGesture.handlers.onEnd as (event: { translationY: number }) => void
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')
+
+  endDrag({ translationY: 10 })
+  await act(() => jest.advanceTimersByTimeAsync(500))
+
+  expect(onClose).toHaveBeenCalledTimes(1)
+})
+
+describe('a sheet that its owner closes', () => {
+  const INCLUDING_HIDDEN = { includeHiddenElements: true }
+
+  function closeSheet(onClose = jest.fn()) {
+    renderSheet(onClose)
+    screen.rerender(<Sheet isOpen={false} title="" onClose={onClose} />)
+  }
+
+  function buildSiblings(openTitle: string) {
+    return (
+      <>
+        <Sheet isOpen={openTitle === 'Release'} title="Release" onClose={jest.fn()} />
+        <SheetPresence>
+          {openTitle === 'Menu' && <Sheet isOpen title="Menu" onClose={jest.fn()} />}
+        </SheetPresence>
+      </>
+    )
+  }
+
+  test('keeps its last content while it slides out', () => {
+    closeSheet()
+
+    expect(screen.getByText('Daily goal', INCLUDING_HIDDEN)).toBeOnTheScreen()
+  })
+
+  test('takes no touches while it slides out', () => {
+    closeSheet()
+
+    expect(screen.getByTestId('sheet', INCLUDING_HIDDEN)).toHaveStyle({ pointerEvents: 'none' })
+  })
+
+  test('is unmounted after 180 ms, without a call to onClose', async () => {
+    const onClose = jest.fn()
+    closeSheet(onClose)
+
+    await act(() => jest.advanceTimersByTimeAsync(180))
+
+    expect(screen.queryByTestId('sheet', INCLUDING_HIDDEN)).toBeNull()
+    expect(onClose).not.toHaveBeenCalled()
+  })
+
+  test('slides out when it is removed from SheetPresence', () => {
+    renderWithServices(buildSiblings('Menu'))
+
+    screen.rerender(buildSiblings(''))
+
+    expect(screen.getByText('Menu', INCLUDING_HIDDEN)).toBeOnTheScreen()
+  })
+
+  test('is unmounted at once when a sibling opens', () => {
+    renderWithServices(buildSiblings('Menu'))
+
+    screen.rerender(buildSiblings('Release'))
+
+    expect(screen.getByTestId('sheet', INCLUDING_HIDDEN)).toHaveTextContent(/^Release/)
+  })
 })

@@ -1,9 +1,11 @@
-import { useDeferredValue, useEffect, type ReactElement } from 'react'
+import { use, useDeferredValue, useEffect, type ReactElement } from 'react'
 import { Keyboard, Modal } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useFrozenValue } from '@/lib/use-frozen-value'
 import { RevealInputContext } from '../layout/reveal-input-context'
 import { SheetDismissContext } from './sheet-dismiss-context'
 import { SheetPanel, type SheetContentProps } from './sheet-panel'
+import { removeClosedSheets, SheetClosedContext, SheetPresence } from './sheet-presence'
 import { useSheetMotion } from './use-sheet-motion'
 
 export interface SheetProps extends SheetContentProps {
@@ -13,20 +15,27 @@ export interface SheetProps extends SheetContentProps {
 
 /** A bottom sheet. To show two at once, render the second among the children of the first. */
 export function Sheet({ isOpen, ...modalProps }: SheetProps): ReactElement | null {
-  // iOS refuses to present a Modal beside another. Opening one commit later than closing lets a
-  // single event handler close one sheet and open its sibling.
+  // iOS refuses to present a Modal beside another, so this one mounts in a later commit than the
+  // removal of a sibling that the same event handler closed.
   const isPresentable = useDeferredValue(isOpen, false)
 
-  // KeyboardAvoidingView ignores a keyboard that was already open when it mounted.
   useEffect(() => {
-    if (isOpen) Keyboard.dismiss()
+    if (!isOpen) return
+    removeClosedSheets()
+    // KeyboardAvoidingView ignores a keyboard that was already open when it mounted.
+    Keyboard.dismiss()
   }, [isOpen])
 
-  return isOpen && isPresentable ? <SheetModal {...modalProps} /> : null
+  return <SheetPresence>{isOpen && isPresentable && <SheetModal {...modalProps} />}</SheetPresence>
 }
 
-function SheetModal({ onClose, ...contentProps }: Omit<SheetProps, 'isOpen'>): ReactElement {
-  const motion = useSheetMotion(onClose)
+function SheetModal(props: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const isClosed = use(SheetClosedContext)
+  const { onClose, ...contentProps } = useFrozenValue(props, isClosed)
+  const motion = useSheetMotion(isClosed, () => {
+    if (!isClosed) onClose()
+    removeClosedSheets()
+  })
 
   return (
     <Modal

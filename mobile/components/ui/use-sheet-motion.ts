@@ -14,31 +14,31 @@ export interface SheetMotion {
   panelStyle: AnimatedViewStyle
   scrimStyle: AnimatedViewStyle
   dragGesture: PanGesture
-  /** Slides the sheet out, then calls `onClose`. */
+  isExiting: boolean
+  /** Slides the sheet out, then calls `onExitEnd`. */
   dismissSheet(): void
 }
 
 /** Slides a sheet in and out, and lets it be dragged away. `withTiming` honours Reduce Motion. */
-export function useSheetMotion(onClose: () => void): SheetMotion {
+export function useSheetMotion(isClosed: boolean, onExitEnd: () => void): SheetMotion {
   const { height } = useWindowDimensions()
   const offset = useSharedValue(height)
   const [isDismissing, setIsDismissing] = useState(false)
+  const isExiting = isClosed || isDismissing
 
   // If the owner keeps the sheet open, for example to ask about unsaved input, it slides back in.
-  const finishDismissal = useEffectEvent(() => {
+  const finishExit = useEffectEvent(() => {
     setIsDismissing(false)
-    onClose()
+    onExitEnd()
   })
 
   useEffect(() => {
-    // `scheduleOnRN` needs a function that was created on the JavaScript thread.
-    const handleExitEnd = (): void => finishDismissal()
-    offset.set(
-      withTiming(isDismissing ? height : 0, TIMING, (isFinished) => {
-        if (isFinished && isDismissing) scheduleOnRN(handleExitEnd)
-      }),
-    )
-  }, [height, isDismissing, offset])
+    offset.set(withTiming(isExiting ? height : 0, TIMING))
+    if (!isExiting) return undefined
+    // A timeout, because a drag that is still in progress can cancel the animation.
+    const timeoutId = setTimeout(finishExit, MOTION_DURATION_MS)
+    return () => clearTimeout(timeoutId)
+  }, [height, isExiting, offset])
 
   const dismissSheet = (): void => setIsDismissing(true)
 
@@ -55,5 +55,5 @@ export function useSheetMotion(onClose: () => void): SheetMotion {
       else offset.set(withTiming(0, TIMING))
     })
 
-  return { panelStyle, scrimStyle, dragGesture, dismissSheet }
+  return { panelStyle, scrimStyle, dragGesture, isExiting, dismissSheet }
 }

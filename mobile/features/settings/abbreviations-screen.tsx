@@ -11,6 +11,7 @@ import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { SearchField } from '@/components/ui/search-field'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { useIsReadOnly, usePreferences } from '@/features/account/account-hooks'
 import { useGoBack } from '@/lib/use-go-back'
 import { MAX_ABBREVIATION_COUNT, searchAbbreviations } from './abbreviation-form'
@@ -76,7 +77,9 @@ export function AbbreviationsScreen(): ReactElement {
           </ListItem>
         )}
       />
-      {edited && <AbbreviationSheet original={edited} onClose={() => setEdited(null)} />}
+      <SheetPresence>
+        {edited && <AbbreviationSheet original={edited} onClose={() => setEdited(null)} />}
+      </SheetPresence>
     </Screen>
   )
 }

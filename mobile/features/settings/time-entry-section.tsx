@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { ListGroup } from '@/components/data/list-group'
 import { Section } from '@/components/data/section'
 import { SettingsRow } from '@/components/data/settings-row'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { useFirmSettings, useIsReadOnly, usePreferences } from '@/features/account/account-hooks'
 import { createWorkSchedule } from '@/features/calendar/daily-goal'
 import { TaskSheet } from '@/features/codes/task-sheet'
@@ -87,9 +88,11 @@ export function TimeEntrySection(): ReactElement {
         onChange={(taskId) => updatePreferences({ defaultTaskId: taskId })}
         onClose={closeSheet}
       />
-      {(openSheet === 'dailyGoal' || openSheet === 'annualTarget') && (
-        <GoalSheet goal={openSheet} onClose={closeSheet} />
-      )}
+      <SheetPresence>
+        {(openSheet === 'dailyGoal' || openSheet === 'annualTarget') && (
+          <GoalSheet goal={openSheet} onClose={closeSheet} />
+        )}
+      </SheetPresence>
       <ReminderSheet isOpen={openSheet === 'reminder'} onClose={closeSheet} />
     </Section>
   )
