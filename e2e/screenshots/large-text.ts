@@ -12,6 +12,7 @@ const MAX_FONT_SCALES = {
   '.text-heading': 1.75,
   '[data-testid="avatar"] *': 1,
   '[data-testid="week-row"] *': 1.2,
+  '[data-testid="swipe-action"] *': 1.2,
   '[data-testid="segmented-ring"] *': 1,
 }
 

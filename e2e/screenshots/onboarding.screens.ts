@@ -37,6 +37,21 @@ test('firm connect and sign-in', async ({ phone, page, expectedErrors }) => {
   await captureHostedPage(hostedPage, 'reset-password-sent')
 })
 
+test('connect and sign-in failures', async ({ phone, page, user, expectedErrors }) => {
+  expectedErrors.push(/ERR_FAILED/)
+  await page.route('**/firms/*', (route) => route.abort(), { times: 1 })
+  await phone.launchApp()
+  await phone.getField('Firm identifier').fill(user.firmId)
+  await phone.tapButton('Find firm')
+  await phone.getButton('Retry').waitFor()
+  await captureScreen(page, 'connect-offline')
+
+  await page.route('**/auth/token', (route) => route.abort())
+  await phone.submitLogin(user)
+  await phone.getText('We couldn’t finish signing you in').waitFor()
+  await captureScreen(page, 'sign-in-failed')
+})
+
 test('first download and security check', async ({ phone, page, expectedErrors }) => {
   expectedErrors.push(/ERR_FAILED .*\/codes/)
   const codesUrl = /\/codes(\?|$)/

@@ -1,11 +1,11 @@
 // Draws the images in assets/ from the brand mark's geometry and the palette.
 import { chromium } from '@playwright/test'
 import path from 'node:path'
-import { buildRingSegmentPaths } from '../components/ui/ring-segments'
+import { findChromium } from '../../e2e/support/chromium'
+import { buildRingSegmentPaths, MARK_RING } from '../components/ui/ring-segments'
 import palettes from '../lib/colors.json'
 
 const IMAGE_SIZE = 1024
-const FILLED_SEGMENT_COUNT = 3
 
 const IMAGES = [
   { fileName: 'icon.png', ringSize: 680, background: palettes.light.hero },
@@ -15,10 +15,11 @@ const IMAGES = [
 ]
 
 function buildHtml(size: number, background: string): string {
-  const strokeWidth = size * 0.14
-  const segments = buildRingSegmentPaths({ size, strokeWidth, gapDegrees: 5 }).map(
+  const { strokeRatio, gapDegrees, emptyOpacity, filledCount } = MARK_RING
+  const strokeWidth = size * strokeRatio
+  const segments = buildRingSegmentPaths({ size, strokeWidth, gapDegrees }).map(
     (segment, index) =>
-      `<path d="${segment}" opacity="${index < FILLED_SEGMENT_COUNT ? 1 : 0.3}"/>`,
+      `<path d="${segment}" opacity="${index < filledCount ? 1 : emptyOpacity}"/>`,
   )
   return `
     <body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${background}">
@@ -29,7 +30,7 @@ function buildHtml(size: number, background: string): string {
 }
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH })
+  const browser = await chromium.launch({ executablePath: findChromium() })
   const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } })
   for (const { fileName, ringSize, background } of IMAGES) {
     await page.setContent(buildHtml(ringSize, background))

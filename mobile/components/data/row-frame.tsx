@@ -37,7 +37,9 @@ export function RowFrame({
           {children}
         </Pressable>
       ) : (
-        <View className={contentClassName}>{children}</View>
+        <View accessible={accessibilityLabel !== undefined} className={contentClassName}>
+          {children}
+        </View>
       )}
       {trailing ? <View className="min-h-12 flex-row items-center pr-3">{trailing}</View> : null}
     </View>

@@ -85,6 +85,7 @@ function SwipeAction({ label, icon, isDestructive, onPress }: RowAction): ReactE
       role="button"
       aria-label={label}
       onPress={onPress}
+      testID="swipe-action"
       style={{ width: ACTION_WIDTH_POINTS }}
       className={clsx(
         'items-center justify-center gap-1 px-1 active:opacity-70',

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import { StatusBar } from 'react-native'
 import { ServicesContext } from '@/services/services-context'
 import { createTestServices } from '@/test/test-services'
 import { ErrorBoundary } from './error-boundary'
@@ -27,4 +28,10 @@ test('Retry renders the app again', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }))
 
   expect(retry).toHaveBeenCalledTimes(1)
+})
+
+test('the status bar is dark on the light background', () => {
+  renderBoundary({})
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('dark-content')
 })

@@ -7,6 +7,7 @@ import { IconTile } from '../ui/icon-tile'
 import { ToastProvider } from '../ui/toast'
 import { Intro } from './intro'
 import { Screen } from './screen'
+import { ThemeProvider } from './theme-provider'
 
 /** expo-router shows this in place of the root layout, providers included, when rendering throws. */
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
@@ -18,14 +19,16 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
   }, [crashReporter, error])
 
   return (
-    <ToastProvider>
-      <Screen footer={<Button label={t('retry')} onPress={retry} />}>
-        <Intro
-          graphic={<IconTile icon="alert-circle-outline" />}
-          title={t('crash.title')}
-          message={t('crash.message')}
-        />
-      </Screen>
-    </ToastProvider>
+    <ThemeProvider>
+      <ToastProvider>
+        <Screen footer={<Button label={t('retry')} onPress={retry} />}>
+          <Intro
+            graphic={<IconTile icon="alert-circle-outline" />}
+            title={t('crash.title')}
+            message={t('crash.message')}
+          />
+        </Screen>
+      </ToastProvider>
+    </ThemeProvider>
   )
 }

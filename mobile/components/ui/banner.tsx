@@ -20,7 +20,7 @@ const TONES = {
 
 export type BannerTone = keyof typeof TONES
 
-interface BannerProps {
+export interface BannerProps {
   tone?: BannerTone
   icon?: IconName
   title?: string

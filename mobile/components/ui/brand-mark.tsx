@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
+import { MARK_RING } from './ring-segments'
 import { SegmentedRing } from './segmented-ring'
 
-export function BrandMark({ size = 88 }: { size?: number }): ReactElement {
+export function BrandMark(): ReactElement {
   return (
-    <View
-      className="items-center justify-center bg-hero"
-      style={{ width: size, height: size, borderRadius: size / 4 }}
-    >
-      <SegmentedRing variant="mark" size={Math.round(size * 0.68)} filledCount={3} />
+    <View className="h-[88px] w-[88px] items-center justify-center rounded-[22px] bg-hero">
+      <SegmentedRing variant="mark" size={60} filledCount={MARK_RING.filledCount} />
     </View>
   )
 }

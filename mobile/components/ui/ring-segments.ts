@@ -1,5 +1,8 @@
 const SEGMENT_COUNT = 10
 
+/** The ring of the brand mark, as the app and its icons draw it. */
+export const MARK_RING = { strokeRatio: 0.14, gapDegrees: 5, emptyOpacity: 0.3, filledCount: 3 }
+
 interface RingGeometry {
   size: number
   strokeWidth: number

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { useColors } from '@/lib/theme'
-import { buildRingSegmentPaths } from './ring-segments'
+import { buildRingSegmentPaths, MARK_RING } from './ring-segments'
 
 const VARIANTS = {
   timer: { strokeRatio: 0.056, gapDegrees: 4, fillColor: 'hero-accent', emptyOpacity: 0.16 },
-  mark: { strokeRatio: 0.14, gapDegrees: 5, fillColor: 'hero-foreground', emptyOpacity: 0.3 },
+  mark: { ...MARK_RING, fillColor: 'hero-foreground' },
 } as const
 
 interface SegmentedRingProps {

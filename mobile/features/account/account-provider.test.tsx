@@ -45,6 +45,27 @@ test('signing in and opening the app are recorded as activity', async () => {
   ).toEqual(['app_opened', 'signed_in'])
 })
 
+test('a return to the foreground is recorded as activity', async () => {
+  const app = await renderApp()
+
+  await app.returnToForeground()
+
+  expect(app.server.getActivityEvents().map(({ type }) => type)).toEqual([
+    'app_opened',
+    'app_opened',
+  ])
+})
+
+test('a policy set while the app was closed applies to that launch', async () => {
+  await renderApp({
+    async prepareAccount(_account, server) {
+      server.state.firm.requirePin = true
+    },
+  })
+
+  expect(screen.getByRole('heading', { name: 'Security check' })).toBeOnTheScreen()
+})
+
 test('a policy change locks the app at the next launch, deep links included', async () => {
   const app = await renderApp()
   app.server.state.firm.requirePin = true

@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Intro } from '@/components/layout/intro'
 import { Screen } from '@/components/layout/screen'
-import { Banner } from '@/components/ui/banner'
 import { BrandMark } from '@/components/ui/brand-mark'
 import { Button } from '@/components/ui/button'
 import { ButtonRow } from '@/components/ui/button-row'
+import { ErrorBanner } from '@/components/ui/error-banner'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Text } from '@/components/ui/text'
 import { useAuth, useSessionState } from '@/features/auth/session-context'
 import { SignInFailureBanner } from '@/features/auth/sign-in-failure-banner'
 import { SignOutSheet } from '@/features/auth/sign-out-sheet'
+import type { DownloadProgress } from '@/features/codes/code-store'
 import { useObservable } from '@/lib/use-observable'
 import { useAccount } from './account-context'
 import { useSyncStatus } from './account-hooks'
@@ -19,17 +20,26 @@ import { getSyncProblem } from './sync-problem'
 
 export function FirstDownloadScreen(): ReactElement {
   const { t } = useTranslation(['account', 'auth', 'common'])
-  const { firmId, syncEngine } = useAccount()
+  const { firmId, codeStore, syncEngine } = useAccount()
   const { signInFlow } = useAuth()
   const firmName = useSessionState().firm?.firmName
   const status = useSyncStatus()
-  const problem = status.isSyncing ? null : getSyncProblem(status)
+  const progress = useObservable(codeStore.downloadProgress)
+  const [isRetryRequested, setIsRetryRequested] = useState(false)
   const [isSignOutOpen, setIsSignOutOpen] = useState(false)
+  // An automatic retry leaves the failure and its buttons on screen until rows arrive.
+  const problem = isRetryRequested || progress ? null : getSyncProblem(status)
+
+  async function retryDownload(): Promise<void> {
+    setIsRetryRequested(true)
+    await syncEngine.requestSync()
+    setIsRetryRequested(false)
+  }
 
   const recoveryAction =
     problem === 'unauthorized'
       ? { label: t('auth:signIn.action'), onPress: () => signInFlow.signIn(firmId) }
-      : { label: t('common:retry'), onPress: syncEngine.requestSync }
+      : { label: t('common:retry'), onPress: retryDownload }
 
   return (
     <Screen
@@ -47,14 +57,14 @@ export function FirstDownloadScreen(): ReactElement {
       }
     >
       <Intro
-        graphic={<BrandMark size={88} />}
+        graphic={<BrandMark />}
         title={t('download.title')}
         message={t('download.message', { firmName })}
       />
       {problem ? (
-        <Banner tone="destructive" message={t(`download.failure.${problem}`)} />
+        <ErrorBanner message={t(`download.failure.${problem}`)} />
       ) : (
-        <DownloadProgress />
+        <DownloadProgressBar progress={progress} />
       )}
       {problem === 'unauthorized' && <SignInFailureBanner />}
       <SignOutSheet isOpen={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
@@ -62,9 +72,8 @@ export function FirstDownloadScreen(): ReactElement {
   )
 }
 
-function DownloadProgress(): ReactElement {
+function DownloadProgressBar({ progress }: { progress: DownloadProgress | null }): ReactElement {
   const { t } = useTranslation('account')
-  const progress = useObservable(useAccount().codeStore.downloadProgress)
   const fraction = progress?.totalCount ? progress.receivedCount / progress.totalCount : 0
 
   return (

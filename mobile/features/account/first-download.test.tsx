@@ -44,6 +44,15 @@ test('Retry finishes a failed download', async () => {
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
 })
 
+test('an automatic retry leaves the failure and its buttons on screen', async () => {
+  const app = await signInWithHandlers(createFailingCodesHandler())
+  httpServer.use(http.get('*/codes', () => new Promise<void>(() => undefined)))
+
+  await app.returnToForeground()
+
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen()
+})
+
 test('a relaunch finishes an interrupted download without another sign-in', async () => {
   const app = await signInWithHandlers(createFailingCodesHandler())
   httpServer.use(...app.server.handlers)

@@ -72,6 +72,14 @@ test('entering the foreground requests a sync', () => {
   expect(requestSync).toHaveBeenCalledTimes(1)
 })
 
+test('leaving the foreground requests a sync', () => {
+  const { isActive, requestSync } = startTriggers()
+
+  isActive.setSnapshot(false)
+
+  expect(requestSync).toHaveBeenCalledTimes(1)
+})
+
 test('the socket is open only in the foreground', () => {
   const { isActive, openSockets } = startTriggers({ isActiveAtLaunch: false })
   expect(openSockets.size).toBe(0)

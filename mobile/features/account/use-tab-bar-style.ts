@@ -1,11 +1,16 @@
 import { useMemo } from 'react'
-import type { ViewStyle } from 'react-native'
+import { Platform, useWindowDimensions, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-const TAB_BAR_HEIGHT = 56
+const HEIGHT_WITHOUT_LABEL = 40
+export const TAB_LABEL_LINE_HEIGHT = 16
 
 /** A screen that hides the tab bar restores it with this style. */
 export function useTabBarStyle(): ViewStyle {
   const { bottom } = useSafeAreaInsets()
-  return useMemo(() => ({ height: TAB_BAR_HEIGHT + bottom, elevation: 0 }), [bottom])
+  const { fontScale } = useWindowDimensions()
+  // iOS does not scale tab labels; it shows them large on a long press.
+  const labelScale = Platform.OS === 'android' ? fontScale : 1
+  const height = HEIGHT_WITHOUT_LABEL + TAB_LABEL_LINE_HEIGHT * labelScale + bottom
+  return useMemo(() => ({ height, elevation: 0 }), [height])
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 import { connectFirm, fillField, findFirm, pressButton } from '@/test/app-actions'
 import { renderApp } from '@/test/render-app'
 
@@ -52,6 +53,16 @@ test('a lookup that failed offline can be retried', async () => {
   await pressButton(app, 'Retry')
 
   expect(screen.getByText('Northgate Law LLP')).toBeOnTheScreen()
+})
+
+test('a failed lookup is announced', async () => {
+  const app = await renderApp({ isSignedIn: false, isOnline: false })
+
+  await findFirm(app, 'northgate')
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'We couldn’t look up your firm. Check your connection and try again.',
+  )
 })
 
 test('the connected firm is remembered after a relaunch', async () => {

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { Intro } from '@/components/layout/intro'
 import { Screen } from '@/components/layout/screen'
-import { Banner } from '@/components/ui/banner'
 import { BrandMark } from '@/components/ui/brand-mark'
 import { Button } from '@/components/ui/button'
+import { ErrorBanner } from '@/components/ui/error-banner'
 import { TextField } from '@/components/ui/text-field'
 import { useReportSaveFailure } from '@/components/ui/use-report-save-failure'
 import { useServices } from '@/services/services-context'
@@ -72,11 +72,7 @@ export function ConnectScreen(): ReactElement {
         />
       }
     >
-      <Intro
-        graphic={<BrandMark size={88} />}
-        title={t('connect.title')}
-        message={t('connect.tagline')}
-      />
+      <Intro graphic={<BrandMark />} title={t('connect.title')} message={t('connect.tagline')} />
       <TextField
         label={t('connect.firmIdentifier')}
         value={identifier}
@@ -92,8 +88,7 @@ export function ConnectScreen(): ReactElement {
       />
       {lookup.data && <FirmLookupResult firm={lookup.data} />}
       {lookup.isError && !isRefusal(lookup.error) && (
-        <Banner
-          tone="destructive"
+        <ErrorBanner
           icon="cloud-offline-outline"
           message={t('connect.unreachable')}
           action={{ label: t('common:retry'), onPress: findFirm }}

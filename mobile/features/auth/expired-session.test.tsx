@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native'
 import { fillField, pressButton } from '@/test/app-actions'
-import { buildEdit, buildServerTimeEntry, buildUser } from '@/test/builders'
+import {
+  buildEdit,
+  buildServerExpenseEntry,
+  buildServerTimeEntry,
+  buildUser,
+} from '@/test/builders'
 import { renderApp, type TestApp } from '@/test/render-app'
 
 const OTHER_USER = buildUser({ id: 'user-2', name: 'Ben Adler' })
@@ -39,6 +44,25 @@ test('the queue syncs when the same user signs in', async () => {
   expect(screen.queryByText('Sign in again to sync.')).toBeNull()
 })
 
+test('a second tap on Sign in opens no second browser', async () => {
+  const app = await renderExpiredSessionWithDraft()
+  app.services.authBrowser.openSignIn.mockReturnValue(new Promise(() => undefined))
+  await pressButton(app, 'Sign in')
+
+  await pressButton(app, 'Sign in')
+
+  expect(app.services.authBrowser.openSignIn).toHaveBeenCalledTimes(1)
+})
+
+test('a sign-in that fails offline sends no crash report', async () => {
+  const app = await renderExpiredSessionWithDraft()
+  await app.goOffline()
+
+  await pressButton(app, 'Sign in')
+
+  expect(app.services.crashReporter.recordError).not.toHaveBeenCalled()
+})
+
 test('time can be recorded with no network to sign in with', async () => {
   const app = await renderExpiredSessionWithDraft()
   await app.goOffline()
@@ -72,6 +96,32 @@ describe('a different user signs in', () => {
 
     expect(screen.getByText('1 unsynced entry')).toBeOnTheScreen()
     expect(screen.queryByText('Harbour Lease Dispute', { includeHiddenElements: true })).toBeNull()
+  })
+
+  test('a receipt that has not uploaded needs a confirmation', async () => {
+    const app = await renderApp({
+      receiptsEnabled: true,
+      entries: [buildServerExpenseEntry({ receiptIds: ['receipt-1'] })],
+      async prepareAccount({ receiptStore }, server) {
+        server.revokeTokens()
+        await receiptStore.addReceipt('receipt-1', async () => '/9j/4AAQ')
+      },
+    })
+
+    await signInAsOtherUser(app)
+
+    expect(screen.getByText('1 receipt that hasn’t uploaded')).toBeOnTheScreen()
+  })
+
+  test('a policy that changed since launch applies to the second user', async () => {
+    const app = await renderApp({
+      prepareAccount: async (_account, server) => server.revokeTokens(),
+    })
+    app.server.state.firm.requirePin = true
+
+    await signInAsOtherUser(app)
+
+    expect(screen.getByRole('heading', { name: 'Security check' })).toBeOnTheScreen()
   })
 
   test('confirming removes the first user’s data without sending it', async () => {

@@ -41,11 +41,7 @@ export function SignInScreen(): ReactElement {
         </ButtonRow>
       }
     >
-      <Intro
-        graphic={<BrandMark size={88} />}
-        title={t('signIn.title')}
-        message={t('signIn.message')}
-      />
+      <Intro graphic={<BrandMark />} title={t('signIn.title')} message={t('signIn.message')} />
       <FirmCard firmName={firm.firmName} subtitle={firm.firmId} />
       <SignInFailureBanner />
     </Screen>

@@ -32,7 +32,7 @@ test('the warning counts unsynced entries, queued releases and timers', async ()
     async prepareAccount({ entryStore, timerStore }) {
       await entryStore.saveEntry(buildEdit())
       await entryStore.saveEntry(buildEdit())
-      await entryStore.releaseEntry(buildEdit())
+      await entryStore.releaseEntries([buildEdit()])
       await timerStore.saveTimer(buildTimer())
     },
   })

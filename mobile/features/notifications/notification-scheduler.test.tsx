@@ -95,3 +95,12 @@ test('reaching the goal offline cancels today’s reminder', async () => {
 
   expect(app.services.notifications.scheduled.has(TODAY_REMINDER_ID)).toBe(false)
 })
+
+test('a lapsed licence cancels the evening reminders', async () => {
+  const app = await renderShortDay()
+  app.server.state.firm.licenceActive = false
+
+  await app.returnToForeground()
+
+  expect(app.services.notifications.scheduled.size).toBe(0)
+})

@@ -4,15 +4,19 @@ import { View } from 'react-native'
 import { ListGroup } from '@/components/data/list-group'
 import { Intro } from '@/components/layout/intro'
 import { Screen } from '@/components/layout/screen'
-import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { ButtonRow } from '@/components/ui/button-row'
+import { ErrorBanner } from '@/components/ui/error-banner'
 import { IconTile } from '@/components/ui/icon-tile'
 import { LinkButton } from '@/components/ui/link-button'
-import { useAnnouncement } from '@/components/ui/use-announcement'
 import { useServices } from '@/services/services-context'
 import { CheckRow } from './check-row'
-import { findFailedCheck, type CheckResult, type SecurityPolicy } from './security-checks'
+import {
+  findFailedCheck,
+  getPolicyKey,
+  type CheckResult,
+  type SecurityPolicy,
+} from './security-checks'
 
 interface SecurityCheckScreenProps {
   policy: SecurityPolicy
@@ -20,11 +24,6 @@ interface SecurityCheckScreenProps {
   results: readonly CheckResult[]
   runChecks(): Promise<CheckResult[]>
   onSignOut(): void
-}
-
-function getExplanationKey(policy: SecurityPolicy): 'pin' | 'encryption' | 'both' {
-  if (!policy.requireEncryption) return 'pin'
-  return policy.requirePin ? 'both' : 'encryption'
 }
 
 export function SecurityCheckScreen({
@@ -38,7 +37,6 @@ export function SecurityCheckScreen({
   const { crashReporter, devicePolicy } = useServices()
   const [errorMessage, setErrorMessage] = useState<string>()
   const failedCheck = findFailedCheck(results)
-  useAnnouncement(errorMessage)
 
   async function retryChecks(): Promise<void> {
     if (findFailedCheck(await runChecks())) setErrorMessage(t('stillBlocked'))
@@ -63,7 +61,7 @@ export function SecurityCheckScreen({
 
   const footer = (
     <>
-      {errorMessage ? <Banner tone="destructive" message={errorMessage} /> : null}
+      {errorMessage ? <ErrorBanner message={errorMessage} /> : null}
       <ButtonRow>
         <Button label={t('common:retry')} variant="secondary" onPress={retryChecks} />
         <Button
@@ -79,7 +77,7 @@ export function SecurityCheckScreen({
       <Intro
         graphic={<IconTile icon="shield-checkmark-outline" />}
         title={t('title')}
-        message={t(`explanation.${getExplanationKey(policy)}`, { firmName })}
+        message={t(`explanation.${getPolicyKey(policy)}`, { firmName })}
       />
       <ListGroup>
         {results.map((result) => (

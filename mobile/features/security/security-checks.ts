@@ -22,6 +22,12 @@ export function hasRequirements(policy: SecurityPolicy): boolean {
   return policy.requirePin || policy.requireEncryption
 }
 
+/** Returns the translation key that names the requirements of `policy`, which must have some. */
+export function getPolicyKey(policy: SecurityPolicy): 'both' | 'pin' | 'encryption' {
+  if (!policy.requireEncryption) return 'pin'
+  return policy.requirePin ? 'both' : 'encryption'
+}
+
 function listRequiredChecks(policy: SecurityPolicy, isAdminSupported: boolean): CheckType[] {
   const types: CheckType[] = []
   if (isAdminSupported && hasRequirements(policy)) types.push('admin')

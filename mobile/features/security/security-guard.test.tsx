@@ -137,6 +137,24 @@ test('a policy received by the launch sync applies at once', async () => {
   expect(await screen.findByRole('heading', { name: 'Security check' })).toBeOnTheScreen()
 })
 
+test('a slow check of an earlier policy does not unlock the app', async () => {
+  const { appState, devicePolicy } = await renderGuard(
+    { isStorageEncrypted: false },
+    { policy: PIN_POLICY, isLaunchSyncFinished: false },
+  )
+  const pendingChecks: ((isPinSet: boolean) => void)[] = []
+  jest
+    .spyOn(devicePolicy, 'isPinSet')
+    .mockReturnValueOnce(new Promise((resolve) => pendingChecks.push(resolve)))
+  appState.setActive(false)
+  appState.setActive(true)
+  await screen.rerenderAsync(buildGuard())
+
+  await act(async () => pendingChecks.forEach((resolve) => resolve(true)))
+
+  expect(screen.getByRole('heading', { name: 'Security check' })).toBeOnTheScreen()
+})
+
 test('a policy received after the launch sync waits for the next launch', async () => {
   await renderGuard({ isPinSet: false }, { policy: NO_POLICY })
 

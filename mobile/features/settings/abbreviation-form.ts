@@ -1,6 +1,7 @@
 import type { Abbreviation } from '@tenths/api-client'
 import { z } from 'zod'
 import { sanitizeText } from '@/features/rules/limits'
+import { compareText } from '@/lib/compare-text'
 
 // The limits of `Preferences.abbreviations` in the API contract.
 export const MAX_ABBREVIATION_COUNT = 500
@@ -59,5 +60,7 @@ export function searchAbbreviations(
     .filter(({ shortcut, expansion }) =>
       `${shortcut} ${expansion}`.toLowerCase().includes(searchText),
     )
-    .sort((first, second) => first.shortcut.localeCompare(second.shortcut))
+    .sort((first, second) =>
+      compareText(first.shortcut.toLowerCase(), second.shortcut.toLowerCase()),
+    )
 }

@@ -29,7 +29,7 @@ export function AbbreviationSheet({ original, onClose }: AbbreviationSheetProps)
   const { t } = useTranslation(['settings', 'common'])
   const updatePreferences = useUpdatePreferences()
   const showToast = useToast()
-  const expansionInput = useRef<TextInput>(null)
+  const expansionInputRef = useRef<TextInput>(null)
   const otherAbbreviations = removeAbbreviation(usePreferences().abbreviations, original.shortcut)
   const [isDiscardOpen, setIsDiscardOpen] = useState(false)
   const isNew = original === EMPTY_ABBREVIATION
@@ -98,14 +98,14 @@ export function AbbreviationSheet({ original, onClose }: AbbreviationSheetProps)
               autoFocus={isNew}
               returnKeyType="next"
               submitBehavior="submit"
-              onSubmitEditing={() => expansionInput.current?.focus()}
+              onSubmitEditing={() => expansionInputRef.current?.focus()}
             />
           )}
         </form.Field>
         <form.Field name="expansion">
           {(field) => (
             <TextField
-              ref={expansionInput}
+              ref={expansionInputRef}
               label={t('abbreviations.expansion')}
               placeholder={t('abbreviations.expansionPlaceholder')}
               value={field.state.value}

@@ -100,3 +100,14 @@ test('nothing can be added at the limit of 500', async () => {
   expect(screen.getByText(/^You have 500 abbreviations/)).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Add abbreviation' })).toBeNull()
 })
+
+test('a lapsed licence makes the list read-only', async () => {
+  await renderApp({
+    url: '/abbreviations',
+    firm: { licenceActive: false },
+    preferences: { abbreviations: [TELEPHONE] },
+  })
+
+  expect(screen.getByRole('button', { name: 'Add abbreviation' })).toBeDisabled()
+  expect(screen.queryByRole('button', { name: /^tcw/ })).toBeNull()
+})

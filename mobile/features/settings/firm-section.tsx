@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/data/list-group'
 import { Section } from '@/components/data/section'
 import { SettingsRow } from '@/components/data/settings-row'
 import { useFirmSettings } from '@/features/account/account-hooks'
+import { getPolicyKey, hasRequirements } from '@/features/security/security-checks'
 
 export function FirmSection(): ReactElement {
   const { t } = useTranslation('settings')
@@ -21,17 +22,9 @@ export function FirmSection(): ReactElement {
         <SettingsRow
           icon="shield-checkmark-outline"
           label={t('firm.security')}
-          value={t(`firm.policy.${getPolicyKey(firm)}`)}
+          value={t(`firm.policy.${hasRequirements(firm) ? getPolicyKey(firm) : 'none'}`)}
         />
       </ListGroup>
     </Section>
   )
-}
-
-function getPolicyKey({
-  requirePin,
-  requireEncryption,
-}: FirmSettings): 'both' | 'pin' | 'encryption' | 'none' {
-  if (requirePin) return requireEncryption ? 'both' : 'pin'
-  return requireEncryption ? 'encryption' : 'none'
 }

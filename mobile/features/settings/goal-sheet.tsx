@@ -39,6 +39,7 @@ export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
   const [text, setText] = useState(storedMinutes === null ? '' : formatMinutes(storedMinutes))
   const [wasSubmitted, setWasSubmitted] = useState(false)
   const minutes = parseText(text)
+  const isValid = minutes !== null || text.trim() === ''
 
   async function saveGoal(value: number | null): Promise<void> {
     if (await updatePreferences({ [field]: value })) onClose()
@@ -46,7 +47,7 @@ export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
 
   function submitText(): void {
     setWasSubmitted(true)
-    if (minutes !== null) void saveGoal(minutes)
+    if (isValid) void saveGoal(minutes)
   }
 
   return (
@@ -74,7 +75,7 @@ export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitText}
-        error={wasSubmitted && minutes === null ? t(`${goal}.error`) : undefined}
+        error={wasSubmitted && !isValid ? t(`${goal}.error`) : undefined}
         inputMode={inputMode}
         maxLength={MAX_NUMBER_TEXT_LENGTH}
         autoFocus

@@ -38,6 +38,14 @@ describe('sync', () => {
     expect(screen.getByText('Last synced 2 minutes ago')).toBeOnTheScreen()
   })
 
+  test('Sync now is recorded as activity', async () => {
+    const app = await renderSettings()
+
+    await pressButton(app, 'Sync now')
+
+    expect(app.server.getActivityEvents().at(-1)?.type).toBe('sync_requested')
+  })
+
   test('Sync now downloads changes', async () => {
     const app = await renderSettings()
     app.server.state.firm.roundingMinutes = 10
@@ -46,6 +54,13 @@ describe('sync', () => {
 
     expect(screen.getByText('10-minute units')).toBeOnTheScreen()
   })
+})
+
+test('a lapsed licence makes the preferences read-only', async () => {
+  await renderSettings({ firm: { licenceActive: false } })
+
+  expect(screen.getByText('Daily goal')).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: /^Daily goal/ })).toBeNull()
 })
 
 test('a default task chosen offline reaches the server on reconnect', async () => {
@@ -85,6 +100,16 @@ describe('goals', () => {
 
     await pressButton(app, 'Daily goal, 5.0 h')
     await pressButton(app, 'Use firm’s default')
+
+    expect(screen.getByRole('button', { name: 'Daily goal, 7.5 h' })).toBeOnTheScreen()
+  })
+
+  test('a blank daily goal means the firm’s default', async () => {
+    const app = await renderSettings({ preferences: { dailyGoalMinutes: 360 } })
+
+    await pressButton(app, 'Daily goal, 6.0 h')
+    await fillField(app, 'Hours a day', '')
+    await pressButton(app, 'Save')
 
     expect(screen.getByRole('button', { name: 'Daily goal, 7.5 h' })).toBeOnTheScreen()
   })
