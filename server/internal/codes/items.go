@@ -85,7 +85,12 @@ func newItemQuery(db *gorm.DB, firmID string, codeType Type) itemQuery {
 // ListItems returns one page of codes, ordered by number.
 func ListItems(ctx context.Context, db *gorm.DB, filter ItemFilter) (items []Item, counts ItemCounts, err error) {
 	query := newItemQuery(db.WithContext(ctx), filter.FirmID, filter.Type)
-	rows := query.rows.Scopes(filter.MatchSearch(query.searchText))
+	var rows *gorm.DB
+	if filter.Type == TypeMatters {
+		rows = searchMatters(query.rows, filter, query.searchText)
+	} else {
+		rows = query.rows.Scopes(filter.MatchSearch(query.searchText))
+	}
 	if filter.ClientID != nil {
 		rows = rows.Where("client_id = ?", filter.ClientID)
 	}

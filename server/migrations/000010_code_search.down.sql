@@ -1,0 +1,2 @@
+ALTER TABLE clients DROP search_text;
+ALTER TABLE matters DROP search_text;
