@@ -49,3 +49,15 @@ func (s *Service) ListUnreleasedWork(ctx context.Context, firmID string, today t
 	}
 	return items, nil
 }
+
+// CountLockedDrafts returns the count of active users' drafts that lockDate prevents from being released.
+func (s *Service) CountLockedDrafts(ctx context.Context, firmID string, lockDate time.Time) (int, error) {
+	var count int64
+	err := s.db.WithContext(ctx).Table("entries").Joins("JOIN users ON users.id = user_id AND active").
+		Where("entries.firm_id = ? AND status = 'draft' AND NOT is_deleted AND NOT was_rejected AND work_date < ?", firmID, lockDate).
+		Count(&count).Error
+	if err != nil {
+		return 0, fmt.Errorf("count locked drafts of firm %s: %w", firmID, err)
+	}
+	return int(count), nil
+}

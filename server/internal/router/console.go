@@ -28,6 +28,6 @@ func registerConsole(routes console.Routes, dependencies Dependencies, services 
 		Uploads: imports.NewUploadStore(dependencies.DB, dependencies.Clock),
 	}.RegisterRoutes(routes)
 	peoplepages.Handler{DB: dependencies.DB, Clock: dependencies.Clock, People: services.people, Mail: services.mail}.RegisterRoutes(routes)
-	settingspages.Handler{Editor: services.settingsEditor, IsMailEnabled: services.mail.IsEnabled()}.RegisterRoutes(routes)
+	settingspages.Handler{Editor: services.settingsEditor, Overview: services.overview, IsMailEnabled: services.mail.IsEnabled()}.RegisterRoutes(routes)
 	auditpages.Handler{DB: dependencies.DB, Clock: dependencies.Clock}.RegisterRoutes(routes)
 }

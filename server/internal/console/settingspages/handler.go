@@ -5,6 +5,7 @@ import (
 	"embed"
 
 	"tenths/server/internal/console"
+	"tenths/server/internal/overview"
 	"tenths/server/internal/settings"
 )
 
@@ -19,6 +20,7 @@ var templateFiles embed.FS
 // Handler serves the pages.
 type Handler struct {
 	Editor        *settings.Editor
+	Overview      *overview.Service
 	IsMailEnabled bool
 }
 

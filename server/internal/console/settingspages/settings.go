@@ -5,7 +5,6 @@ import (
 	"slices"
 	"strconv"
 	"strings"
-	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/shopspring/decimal"
@@ -73,6 +72,7 @@ func (h Handler) submitSettings(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
+	h.warnAboutLockedDrafts(c, readLockDate(form))
 	console.Redirect(c, settingsPath, "Saved the settings.")
 	return nil
 }
@@ -125,15 +125,6 @@ func readWorkingDays(form console.Form) []int {
 		}
 	}
 	return days
-}
-
-func readLockDate(form console.Form) *time.Time {
-	if form.Get("lockDate") == "" {
-		return nil
-	}
-	date, violation := rules.ParseWorkDate(form.Get("lockDate"))
-	form.Errors.Check(violation == nil, "lockDate", "Enter a date from 2000 to 2099, or leave this empty.")
-	return &date
 }
 
 func (h Handler) renderSettings(c *gin.Context, form console.Form) {

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tenths/server/api"
+	"tenths/server/internal/fixtures"
 	"tenths/server/internal/settings"
 	"tenths/server/internal/testserver"
 )
@@ -49,6 +50,20 @@ func TestTheLockDateCanBeCleared(t *testing.T) {
 	console.EditForm(t, settingsPath, url.Values{"lockDate": {""}})
 
 	assert.Nil(t, pullSettings(t, console).LockDate)
+}
+
+func TestALockDateCountsTheDraftsThatCanNoLongerBeReleased(t *testing.T) {
+	console := testserver.StartConsole(t)
+	db := console.Server.DB
+	for _, tenant := range []fixtures.Tenant{console.Tenant, fixtures.CreateTenant(t, db)} {
+		tenant.PushEntry(t, db, api.EntryActionSave, tenant.BuildTimeEntry(fixtures.WithTime("2026-12-31", 60)))
+		tenant.PushEntry(t, db, api.EntryActionSave, tenant.BuildTimeEntry(fixtures.WithTime("2027-01-01", 60)))
+	}
+
+	page := console.FollowRedirect(t, console.EditForm(t, settingsPath, url.Values{"lockDate": {"2027-01-01"}}))
+
+	assert.Equal(t, []string{"1 draft dated before the lock date can’t be released. The Export page shows who has unreleased work."},
+		page.ListTexts(t, ".notice-warning"))
 }
 
 func TestAnInvalidSettingIsMarkedAndKept(t *testing.T) {

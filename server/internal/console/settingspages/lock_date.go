@@ -1,0 +1,33 @@
+package settingspages
+
+import (
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"tenths/server/internal/console"
+	"tenths/server/internal/rules"
+)
+
+func readLockDate(form console.Form) *time.Time {
+	if form.Get("lockDate") == "" {
+		return nil
+	}
+	date, violation := rules.ParseWorkDate(form.Get("lockDate"))
+	form.Errors.Check(violation == nil, "lockDate", "Enter a date from 2000 to 2099, or leave this empty.")
+	return &date
+}
+
+// warnAboutLockedDrafts only logs a failure, because the settings are already saved.
+func (h Handler) warnAboutLockedDrafts(c *gin.Context, lockDate *time.Time) {
+	if lockDate == nil {
+		return
+	}
+	count, err := h.Overview.CountLockedDrafts(c.Request.Context(), console.GetFirm(c).ID, *lockDate)
+	if err != nil {
+		_ = c.Error(err)
+	} else if count > 0 {
+		console.SetWarning(c, console.FormatQuantity(count, "draft", "drafts")+
+			" dated before the lock date can’t be released. The Export page shows who has unreleased work.")
+	}
+}
