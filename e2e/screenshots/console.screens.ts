@@ -1,8 +1,7 @@
-import { createTestFirm, createTestUser, DEV_LOGINS } from '@/test/server/support/accounts'
+import { DEV_LOGINS } from '@/test/server/support/accounts'
 import { setLicenceActive } from '@/test/server/support/firm-actions'
-import { FirmConsole } from '../support/firm-console'
-import { test as base } from '../support/fixtures'
-import { captureConsolePage, captureHostedPage, DESKTOP_VIEWPORT } from './capture'
+import { captureConsolePage, DESKTOP_VIEWPORT } from './capture'
+import { test } from './console-fixtures'
 
 const PATHS_BY_STATE_NAME = {
   clients: '/codes/clients',
@@ -17,15 +16,18 @@ const PATHS_BY_STATE_NAME = {
   activity: '/audit/activity',
   'not-found': '/people/unknown',
 }
+const EMPTY_PATHS_BY_STATE_NAME = {
+  'overview-empty': '',
+  'export-empty': '/exports',
+  'tasks-empty': '/codes/tasks',
+  'fields-empty': '/settings/fields',
+  'audit-empty': '/audit',
+  'activity-empty': '/audit/activity',
+}
 const INVALID_MATTERS_CSV = `Client Number,Client Name,Matter Number,Matter Name,Status
 10234,Alder Logistics,0090,Berth Licence,Open
 10234,Alder Logistics,0091,Crane Purchase,Pending
 `
-
-const test = base.extend<{ firmConsole: FirmConsole }>({
-  baseURL: ({ server }, provideFixture) => provideFixture(server.baseUrl),
-  firmConsole: ({ page }, provideFixture) => provideFixture(new FirmConsole(page)),
-})
 
 test.use({ viewport: DESKTOP_VIEWPORT })
 
@@ -41,6 +43,12 @@ test('console billing', async ({ firmConsole, page }) => {
   await captureConsolePage(page, 'export')
   await firmConsole.clickButton('Create batch')
   await captureConsolePage(page, 'export-created')
+  await page.goto('/console/review?show=exported&from=2000-01-01')
+  await page.getByRole('row').getByRole('checkbox').last().check()
+  await page.getByLabel('Reason').fill('Name the document')
+  await firmConsole.clickButton('Reject 1 entry')
+  await page.getByRole('link', { name: 'Export', exact: true }).click()
+  await captureConsolePage(page, 'export-reversal')
   await page.goto('/console/api-keys')
   await captureConsolePage(page, 'api-keys-empty')
   await page.getByLabel('Name of the new key').fill('Billing system')
@@ -50,8 +58,13 @@ test('console billing', async ({ firmConsole, page }) => {
   await captureConsolePage(page, 'audit')
 })
 
-test('console lists and forms', async ({ firmConsole, page, expectedErrors }) => {
+test('console lists and forms', async ({ firmConsole, page, server, expectedErrors }) => {
   expectedErrors.push(/^404 .*\/unknown/)
+  await server.database.query(
+    `INSERT INTO activity_events (user_id, id, firm_id, type, occurred_at)
+     SELECT id, gen_random_uuid(), firm_id, type, now()
+     FROM users, unnest(ARRAY['app_opened', 'app_opened', 'timer_started']) type`,
+  )
   await firmConsole.signIn(DEV_LOGINS.administrator)
   for (const [stateName, pagePath] of Object.entries(PATHS_BY_STATE_NAME)) {
     await page.goto(`/console${pagePath}`)
@@ -68,34 +81,77 @@ test('console lists and forms', async ({ firmConsole, page, expectedErrors }) =>
   await captureConsolePage(page, 'person')
 })
 
-test('console import', async ({ firmConsole, page }) => {
+test('console review', async ({ firmConsole, page, expectedErrors }) => {
+  expectedErrors.push(/^400 .*\/review/)
+  await firmConsole.signIn(DEV_LOGINS.administrator)
+  await page.goto('/console/review?group=matter&from=2000-01-01')
+  await captureConsolePage(page, 'review-by-matter')
+  await page.goto('/console/review?from=2027-01-06&to=2027-01-05')
+  await captureConsolePage(page, 'review-invalid-dates')
+  await page.goto('/console/review?show=expenses&from=2000-01-01')
+  await page.getByLabel('Select all entries on this page').check()
+  await firmConsole.clickButton(/^Reject \d+/)
+  await captureConsolePage(page, 'review-missing-reason')
+})
+
+test('console import', async ({ firmConsole, page, expectedErrors }) => {
+  expectedErrors.push(/^400 .*\/import\//)
   await firmConsole.signIn(DEV_LOGINS.administrator)
   await page.goto('/console/codes/matters/import')
   await captureConsolePage(page, 'import')
-  await page.getByLabel('File', { exact: true }).setInputFiles({
-    name: 'matters.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(INVALID_MATTERS_CSV),
-  })
-  await firmConsole.clickButton('Preview')
+  await firmConsole.previewMatters('Client Number,Matter Number')
+  await captureConsolePage(page, 'import-empty-file')
+  await firmConsole.previewMatters(INVALID_MATTERS_CSV)
   await captureConsolePage(page, 'import-errors')
+  await firmConsole.previewMatters(INVALID_MATTERS_CSV.replace('Pending', 'Closed'))
+  await captureConsolePage(page, 'import-preview')
 })
 
-test('console of a new firm', async ({ firmConsole, page, server }) => {
-  const firm = await createTestFirm(server.database)
-  const user = await createTestUser(server.database, firm.id)
-  await server.database.query(`UPDATE users SET role = 'administrator' WHERE id = $1`, [user.id])
-  await page.goto('/console')
-  await captureHostedPage(page, 'console-sign-in')
-  await firmConsole.signIn(user)
-  await captureConsolePage(page, 'overview-empty')
-
-  const link = await firmConsole.addTimekeeper('Sam Reyes', 'sam@tenths.example')
+test('console of a new firm', async ({ administrator, firmConsole, page, server }) => {
+  await firmConsole.signIn(administrator)
+  for (const [stateName, pagePath] of Object.entries(EMPTY_PATHS_BY_STATE_NAME)) {
+    await page.goto(`/console${pagePath}`)
+    await captureConsolePage(page, stateName)
+  }
+  await firmConsole.addTimekeeper('Sam Reyes', 'sam@tenths.example')
   await captureConsolePage(page, 'person-link')
-  await page.goto(link)
-  await captureHostedPage(page, 'set-password')
+  await page.getByRole('link', { name: 'Done' }).click()
+  await page.getByRole('link', { name: 'Sam Reyes' }).click()
+  await captureConsolePage(page, 'person-invited')
+  page.once('dialog', (dialog) => void dialog.accept())
+  await firmConsole.clickButton('Deactivate')
+  await captureConsolePage(page, 'person-deactivated')
 
-  await setLicenceActive(server.database, firm.id, false)
+  await setLicenceActive(server.database, administrator.firmId, false)
   await page.goto('/console/review')
   await captureConsolePage(page, 'review-read-only')
+  await page.setViewportSize({ width: 768, height: 1024 })
+  await firmConsole.clickButton('Menu')
+  await captureConsolePage(page, 'menu')
+})
+
+test('console form errors', async ({
+  administrator,
+  firmConsole,
+  page,
+  server,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/^400 .*\/(new|settings)$/)
+  await server.database.query('UPDATE firms SET sso_enabled = true WHERE id = $1', [
+    administrator.firmId,
+  ])
+  await firmConsole.signIn(administrator)
+  await page.goto('/console/people/new')
+  await firmConsole.clickButton('Add person')
+  await captureConsolePage(page, 'person-errors')
+  await page.goto('/console/codes/expense-codes/new')
+  await page.getByLabel('Unit rate').fill('free')
+  await firmConsole.clickButton('Add expense code')
+  await captureConsolePage(page, 'expense-code-errors')
+  await page.goto('/console/settings')
+  await page.getByLabel('Rounding unit').fill('0')
+  await page.getByLabel('Turn passwords off').check()
+  await firmConsole.clickButton('Save settings')
+  await captureConsolePage(page, 'settings-errors')
 })

@@ -26,12 +26,16 @@ export class FirmConsole {
     await expect(this.page.getByRole('heading', { name: 'Overview' })).toBeVisible()
   }
 
-  async importMatters(csv: string): Promise<void> {
+  async previewMatters(csv: string): Promise<void> {
     await this.page.goto('/console/codes/matters/import')
     await this.page
       .getByLabel('File', { exact: true })
       .setInputFiles({ name: 'matters.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) })
     await this.clickButton('Preview')
+  }
+
+  async importMatters(csv: string): Promise<void> {
+    await this.previewMatters(csv)
     await this.clickButton(/^Import \d+ rows?$/)
     await expect(this.page.getByRole('status')).toBeVisible()
   }
