@@ -45,6 +45,12 @@ func buildPlan(db *gorm.DB, batch Batch) (*plan, error) {
 	for _, input := range inputs {
 		p.addInput(input)
 	}
+	// A new code's other values can be checked without its key, so a form shows every error at once.
+	if batch.IsCreateOnly && len(inputs) == 0 {
+		for index := range batch.Inputs {
+			p.addInput(&batch.Inputs[index])
+		}
+	}
 	return p, p.errors.ToError()
 }
 

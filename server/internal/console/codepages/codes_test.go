@@ -28,6 +28,8 @@ func TestTheMatterListIsFiltered(t *testing.T) {
 		"":                    {"Harbour Lease Dispute", "50% Stake"},
 		"search=LEASE+alder":  {"Harbour Lease Dispute"},
 		"search=10234-0017":   {"Harbour Lease Dispute"},
+		"search=0017-10234":   {},
+		"search=alder+stake":  {},
 		"search=o'brien":      {"50% Stake"},
 		"search=%25":          {"50% Stake"},
 		"search=%00%FFstake":  {"50% Stake"},
@@ -100,10 +102,34 @@ func TestARefusedCodeKeepsItsInputAndShowsEveryError(t *testing.T) {
 	}, response.ListTexts(t, ".field-error"))
 }
 
+func TestAnEmptyFormShowsEveryError(t *testing.T) {
+	response := testserver.StartConsole(t).PostForm(t, "/console/codes/matters/new", nil)
+
+	assert.Equal(t, []string{"Enter the client number.", "Enter the matter number.", "Enter the matter name."}, response.ListTexts(t, ".field-error"))
+}
+
 func TestLoadingUTBMSAddsTheMissingCodes(t *testing.T) {
 	console := testserver.StartConsole(t)
 
 	console.PostForm(t, "/console/codes/tasks/utbms", nil)
 
 	assert.Len(t, pullCodes(t, console).ExpenseCodes, 24)
+}
+
+func TestRenamingAMatterKeepsAnAllowedTaskThatIsClosed(t *testing.T) {
+	console := testserver.StartConsole(t)
+	fixtures.CreateMatter(t, console.Server.DB, console.Client, func(matter *codes.Matter) { matter.AllowedTaskIDs = []string{console.Task.ID} })
+	console.EditForm(t, "/console/codes/tasks/"+console.Task.ID, url.Values{"status": {"closed"}})
+
+	console.EditForm(t, "/console/codes/matters/"+console.Matter.ID, url.Values{"name": {"Appeal"}})
+
+	assert.Equal(t, []string{console.Task.ID}, pullCodes(t, console).Matters[0].AllowedTaskIDs)
+}
+
+func TestTheNumberOfAStoredCodeCannotBeChanged(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.EditForm(t, "/console/codes/tasks/"+console.Task.ID, url.Values{"number": {"L999"}, "name": {"Renamed"}})
+
+	assert.Equal(t, []api.Task{{ID: console.Task.ID, Code: "L330", Label: "Renamed", Open: true}}, pullCodes(t, console).Tasks)
 }

@@ -23,7 +23,8 @@ var (
 
 var invalidLinkMessage = web.Message{
 	Title: "This link no longer works",
-	Text:  "It has been used, replaced or has expired. For a new one, choose “Forgot your password?” when you sign in.",
+	Text:  "It has expired, or has already been used or replaced.",
+	Link:  web.Link{Label: "Get a new link", URL: console.ResetPath},
 }
 
 // PasswordHandler serves the page that a set-password link opens. The link is its only credential.

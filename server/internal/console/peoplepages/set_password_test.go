@@ -81,7 +81,7 @@ func TestALinkStopsWorking(t *testing.T) {
 
 			response := setPassword(t, console, linkPath, testserver.Password)
 
-			assert.Equal(t, []string{"This link no longer works"}, response.ListTexts(t, "h1"))
+			assert.Equal(t, []string{"This link no longer works", "Get a new link"}, response.ListTexts(t, "h1, a"))
 		})
 	}
 }
@@ -95,4 +95,10 @@ func TestALinkIsNeitherStoredNorLogged(t *testing.T) {
 
 	assert.NotContains(t, strings.Join(testdb.DumpRows(t, console.Server.DB), "\n"), token)
 	assert.NotContains(t, console.Server.StopAndReadLog(t), token)
+}
+
+func TestALinkIsNotSentAsAReferrer(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	assert.Equal(t, "strict-origin", console.GetPage(t, issueLink(t, console)).Header.Get("Referrer-Policy"))
 }

@@ -142,13 +142,14 @@ a {
   justify-content: center;
   gap: 8px;
   min-height: var(--control-height);
-  padding: 0 16px;
+  padding: 0.25em 16px;
   border: 1px solid var(--border);
   border-radius: var(--radius);
   background: var(--card);
   color: inherit;
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
   transition: filter var(--motion-duration);

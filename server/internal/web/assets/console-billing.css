@@ -1,10 +1,5 @@
 /* The Review, Export and API keys pages. */
 
-.workspace {
-  /* The height of a field's label, by which a button is offset to align with the input. */
-  --label-offset: calc(var(--text-small) * 1.45 + 6px);
-}
-
 .section-header {
   align-items: center;
   row-gap: 12px;
@@ -19,6 +14,7 @@
 }
 
 .totals small {
+  display: inline-block;
   color: var(--muted);
   font-size: var(--text-small);
   font-weight: 400;
@@ -32,6 +28,10 @@
   justify-content: end;
 }
 
+.row-actions .button {
+  min-width: 4rem;
+}
+
 .inline-form {
   display: flex;
   flex-wrap: wrap;
@@ -41,12 +41,19 @@
 }
 
 .inline-form .field {
-  flex: 0 1 22rem;
+  flex: 1 1 22rem;
 }
 
 .review-filters {
-  align-items: start;
   column-gap: 8px;
+}
+
+.review-filters .field {
+  flex-basis: 8rem;
+}
+
+.review-filters input {
+  padding-inline: 8px;
 }
 
 .review-filters .input::placeholder {
@@ -54,7 +61,7 @@
 }
 
 .review-filters .button-row {
-  margin-top: var(--label-offset);
+  flex-basis: 100%;
 }
 
 .review-filters a {
@@ -77,10 +84,6 @@
 
 .selection-footer {
   box-shadow: 0 -8px 16px -12px rgb(0 0 0 / 30%);
-}
-
-.selection-footer .field {
-  flex-grow: 1;
 }
 
 .entry-table td {
@@ -114,6 +117,10 @@
   white-space: pre-line;
 }
 
+.entry-details span {
+  display: inline-block;
+}
+
 .entry-details span:not(:last-child)::after {
   content: ' ·';
 }
@@ -126,6 +133,14 @@
 }
 
 @media (width >= 40rem) {
+  .inline-form:not(.selection-footer) .field {
+    flex-grow: 0;
+  }
+
+  .review-filters .button-row {
+    flex-basis: auto;
+  }
+
   .inline-form > .button {
     margin-top: var(--label-offset);
   }

@@ -24,7 +24,8 @@
 
 .choice-list,
 .scroll-box {
-  max-height: 26rem;
+  /* This cuts a row in half, which shows that the list scrolls. */
+  max-height: 27rem;
   overflow-y: auto;
   border: 1px solid var(--border);
   border-radius: var(--radius);
@@ -87,4 +88,18 @@
 .scroll-box .input {
   min-width: 5rem;
   max-width: 8rem;
+}
+
+@media (width < 24rem) {
+  .scroll-box .table :is(th, td) {
+    padding-right: 8px;
+  }
+
+  .scroll-box .table tr > :first-child {
+    padding-left: 8px;
+  }
+
+  .scroll-box .input {
+    min-width: 4rem;
+  }
 }

@@ -13,7 +13,7 @@
 }
 
 .card-body {
-  padding: 20px;
+  padding: 16px;
 }
 
 .card-header {
@@ -147,8 +147,8 @@
 
 .tabs {
   display: flex;
-  gap: 24px;
-  overflow-x: auto;
+  flex-wrap: wrap;
+  gap: 0 clamp(16px, 4vw, 1.5rem);
   box-shadow: inset 0 -1px var(--border);
 }
 

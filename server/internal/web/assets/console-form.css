@@ -137,6 +137,12 @@ select.input {
   }
 }
 
+@media (width < 24rem) {
+  .form-footer .button {
+    flex-grow: 1;
+  }
+}
+
 @media (width >= 68rem) {
   .form-section {
     grid-template-columns: 15rem minmax(0, 40rem);

@@ -46,15 +46,8 @@
   flex: 1 1 8.5rem;
 }
 
-/* An error is taken out of the flow, so that the controls stay on one line. */
 .filter-line:has(.field-error) {
-  position: relative;
-  padding-bottom: 36px;
-}
-
-.filter-line .field-error {
-  position: absolute;
-  inset: auto 16px 10px;
+  align-items: start;
 }
 
 .search-field {
@@ -188,6 +181,10 @@
 }
 
 @media (width >= 40rem) {
+  .filter-line:has(.field-error) > :not(.field) {
+    margin-top: var(--label-offset);
+  }
+
   .filter-line-compact .field {
     flex: 0 1 10.5rem;
   }

@@ -2,6 +2,8 @@
 
 .shell {
   --control-height: 2.5rem;
+  /* The height of a field's label, by which a button is offset to align with the input. */
+  --label-offset: calc(var(--text-small) * 1.45 + 6px);
   --radius: 8px;
   --radius-card: 12px;
   --shell: light-dark(#0d2450, #0b1a38);
@@ -191,6 +193,11 @@
     flex-direction: column;
     justify-content: space-between;
     margin: 0;
+  }
+
+  /* The popover stays open if the window widens, as when a tablet is turned. */
+  .menu:popover-open {
+    width: 14.5rem;
   }
 
   .workspace {

@@ -22,9 +22,6 @@ for (const input of document.querySelectorAll('[data-max-bytes]')) {
   })
 }
 
-document
-  .querySelector('.tabs [aria-current]')
-  ?.scrollIntoView({ block: 'nearest', inline: 'center' })
 document.querySelector('[aria-invalid="true"]')?.focus()
 
 for (const form of document.querySelectorAll('[data-submit-on-change]')) {
