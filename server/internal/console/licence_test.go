@@ -29,3 +29,9 @@ func TestALapsedLicenceStillOffersToRemoveAPersonsAccess(t *testing.T) {
 
 	assert.Equal(t, []string{"Sign out everywhere", "Deactivate"}, page.ListTexts(t, enabledButtonSelector))
 }
+
+func TestALapsedLicenceShowsANotice(t *testing.T) {
+	page := testserver.StartConsole(t, fixtures.WithLapsedLicence).GetPage(t, "/console/people")
+
+	assert.Equal(t, []string{"Your firm has no active licence."}, page.ListTexts(t, ".notice strong"))
+}

@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"tenths/server/internal/fixtures"
 	"tenths/server/internal/testserver"
@@ -83,23 +82,6 @@ func TestEveryConsolePostRefusesACrossSiteRequest(t *testing.T) {
 	}
 }
 
-func TestAFailedQueryShowsTheErrorPageWithRetry(t *testing.T) {
-	console := testserver.StartConsole(t)
-	require.NoError(t, console.Server.DB.Exec("ALTER TABLE tasks RENAME TO unavailable_tasks").Error)
-
-	response := console.GetPage(t, "/console/codes/tasks")
-
-	assert.Equal(t, http.StatusInternalServerError, response.Status)
-	assert.Equal(t, []string{"Retry"}, response.ListTexts(t, `main a[href="/console/codes/tasks"]`))
-}
-
-func TestALapsedLicenceShowsANotice(t *testing.T) {
-	console := testserver.StartConsole(t)
-	require.NoError(t, console.Server.DB.Model(&console.Firm).Update("licence_active", false).Error)
-
-	assert.Equal(t, []string{"Your firm has no active licence."}, console.GetPage(t, "/console/people").ListTexts(t, ".notice strong"))
-}
-
 func TestASessionExpiresAfterTwelveHours(t *testing.T) {
 	console := testserver.StartConsole(t)
 
@@ -108,4 +90,20 @@ func TestASessionExpiresAfterTwelveHours(t *testing.T) {
 
 	console.Server.Clock.Advance(time.Second)
 	assert.Equal(t, http.StatusSeeOther, console.GetPage(t, "/console/people").Status)
+}
+
+func TestAnUnknownFirmIsExplainedBesideItsField(t *testing.T) {
+	form := buildSignInForm(users.User{FirmID: "nowhere", Email: "ada@firm.example"}, testserver.Password)
+
+	response := testserver.StartConsole(t).PostForm(t, "/console/sign-in", form)
+
+	assert.Equal(t, []string{"Firm not found. Use the identifier that you enter in the app."}, response.ListTexts(t, "#firm-note"))
+}
+
+func TestAPasswordIsNotTrimmed(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.PostForm(t, "/console/sign-in", buildSignInForm(console.Administrator, testserver.Password+" "))
+
+	assert.Equal(t, http.StatusUnauthorized, response.Status)
 }

@@ -44,6 +44,20 @@ func TestAnExpenseOnANonBillableMatterIsNotBillable(t *testing.T) {
 	assert.Equal(t, [][]string{{"No"}}, h.exportColumns("Billable"))
 }
 
+func TestNonBillableTimeOnABillableMatterIsNotBillable(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db, func(entry *api.TimeEntryInput) { entry.Billable = false })
+
+	assert.Equal(t, [][]string{{"No"}}, h.exportColumns("Billable"))
+}
+
+func TestAnExpenseHasTheFirmsCurrency(t *testing.T) {
+	h := newHarness(t, func(firm *firms.Firm) { firm.Currency = "GBP" })
+	h.ReleaseEntry(t, h.db, h.BuildExpense())
+
+	assert.Equal(t, [][]string{{"GBP"}}, h.exportColumns("Currency"))
+}
+
 func TestEveryUserDefinedValueHasAColumnWithADistinctHeader(t *testing.T) {
 	h := newHarness(t, func(firm *firms.Firm) {
 		firm.UDFDefs = []api.UDFDef{{Key: "location", Label: "Work location"}, {Key: "hearing", Label: "Date"}}
@@ -72,6 +86,20 @@ func TestCSVEscapesFormulasAndNothingElse(t *testing.T) {
 
 		assert.Equal(t, [][]string{{expected}}, h.exportColumns("Narrative"))
 	}
+}
+
+func TestCSVEscapesAFormulaInAHeader(t *testing.T) {
+	h := newHarness(t, func(firm *firms.Firm) { firm.UDFDefs = []api.UDFDef{{Key: "extra", Label: "=1+1"}} })
+	h.ReleaseTime(t, h.db)
+
+	assert.Contains(t, h.readCSV(h.CreateBatch(t, h.db))[0], "'=1+1")
+}
+
+func TestCSVStartsWithAByteOrderMark(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+
+	assert.Regexp(t, "^\uFEFFRow Type,", string(h.downloadFile(h.CreateBatch(t, h.db), exports.FormatCSV)))
 }
 
 func TestXLSXStoresTextUnchangedInStringCells(t *testing.T) {

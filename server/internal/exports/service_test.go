@@ -143,3 +143,24 @@ func TestCreatingAndDownloadingABatchAreAudited(t *testing.T) {
 	require.NoError(t, h.db.Model(&audit.Event{}).Where("details->>'batchNumber' = '1'").Order("id").Pluck("action", &actions).Error)
 	assert.Equal(t, []string{"export_created", "export_downloaded"}, actions)
 }
+
+func TestPendingTotalsOmitAnotherFirm(t *testing.T) {
+	h := newHarness(t)
+	h.addPendingRows()
+
+	pending, err := h.service.SumPending(t.Context(), fixtures.CreateFirm(t, h.db).ID)
+
+	require.NoError(t, err)
+	assert.False(t, pending.HasRows())
+}
+
+func TestAReversalDoesNotWaitForTheThroughDate(t *testing.T) {
+	h := newHarness(t)
+	h.addPendingRows()
+
+	batch := h.CreateBatch(t, h.db, func(request *exports.BatchRequest) {
+		request.ThroughDate = new(time.Date(2026, time.December, 31, 0, 0, 0, 0, time.UTC))
+	})
+
+	assert.Equal(t, 1, batch.ReversalCount)
+}

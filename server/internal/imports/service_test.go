@@ -1,6 +1,8 @@
 package imports_test
 
 import (
+	"fmt"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -137,6 +139,7 @@ func TestAnInvalidRowIsNamedAndNothingIsWritten(t *testing.T) {
 		"Row 3: Client 00412 has a different name on row 2.":           cleanFile + "00412,Birch,1,Appeal,Open,Yes\n",
 		"Row 3: Status is “Pending”. Use Open or Closed.":              cleanFile + "10234,,1,Appeal,Pending,Yes\n",
 		"Row 3: A spreadsheet has shortened the number to 2.03E+14.":   cleanFile + "10234,,2.03E+14,Appeal,Open,Yes\n",
+		"Row 3: Enter the matter number.":                              cleanFile + "10234,,,Appeal,Open,Yes\n",
 		"Row 3: Enter the matter name.":                                cleanFile + "10234,,1,,Open,Yes\n",
 		"Row 3: The row has 7 values but the header has 6.":            cleanFile + "10234,,1,Lease, North,Open,Yes\n",
 		"Row 1: Missing column: the header has no “Client Number”.":    "Matter Number,Matter Name\n1,Appeal\n",
@@ -153,4 +156,33 @@ func TestAnInvalidRowIsNamedAndNothingIsWritten(t *testing.T) {
 			assert.Equal(t, expectedRows, testdb.DumpRows(t, h.db))
 		})
 	}
+}
+
+func TestALargeFileIsMatchedWithTheStoredCodes(t *testing.T) {
+	var content strings.Builder
+	content.WriteString("Number,Name\n10234,Alder Logistics\n")
+	for number := range 5000 {
+		fmt.Fprintf(&content, "%d,Birch\n", number)
+	}
+
+	assert.Equal(t, codes.Result{CreatedCount: 5000, UnchangedCount: 1}, newHarness(t).importFile(t, codes.TypeClients, content.String()).Result)
+}
+
+func TestANewExpenseCodeWithARateRequiresAQuantity(t *testing.T) {
+	h := newHarness(t)
+
+	h.importFile(t, codes.TypeExpenseCodes, "Code,Description,Rate\nE1,Miles,0.655\nE2,Meals,\n")
+
+	var perUnitCodes []string
+	require.NoError(t, h.db.Table("expense_codes").Where("requires_quantity").Pluck("code", &perUnitCodes).Error)
+	assert.ElementsMatch(t, []string{"E1", "E107"}, perUnitCodes)
+}
+
+func TestAClosedClientStaysClosedWhenAMattersFileRenamesIt(t *testing.T) {
+	h := newHarness(t)
+	fixtures.CreateClient(t, h.db, h.Firm.ID, func(client *codes.Client) { client.IsOpen = false })
+
+	h.importFile(t, codes.TypeMatters, "Client Number,Client Name,Matter Number\n10234,Alder Group,0017\n")
+
+	assert.False(t, reloadRow[codes.Client](t, h.db, h.Client.ID).IsOpen)
 }

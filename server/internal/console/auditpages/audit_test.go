@@ -89,3 +89,14 @@ func TestActivityCountsTheFirmsEventsAndPeopleInThePeriod(t *testing.T) {
 
 	assert.Equal(t, []string{"Timer started 3 2"}, console.GetPage(t, "/console/audit/activity").ListTexts(t, "tbody tr"))
 }
+
+func TestAnInvalidDateIsExplainedBesideItsField(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	for query, expected := range map[string]string{
+		"from=yesterday":                "Enter a date.",
+		"from=2027-01-06&to=2027-01-05": "Choose a date on or after From.",
+	} {
+		assert.Equal(t, []string{expected}, console.GetPage(t, "/console/audit?"+query).ListTexts(t, ".field-error"), query)
+	}
+}

@@ -101,3 +101,13 @@ func TestAReadFailureAbortsTheDownloadInsteadOfTruncatingIt(t *testing.T) {
 
 	assert.ErrorIs(t, err, io.ErrUnexpectedEOF)
 }
+
+func TestAConfirmationIsShownOnce(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+
+	page := h.FollowRedirect(t, h.PostForm(t, "/console/exports", nil))
+
+	assert.Equal(t, []string{"Batch 1 is ready to download."}, page.ListTexts(t, "[role=status]"))
+	assert.Contains(t, page.Header.Get("Set-Cookie"), "tenths_flash=; Path=/console; Max-Age=0")
+}

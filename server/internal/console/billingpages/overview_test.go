@@ -130,3 +130,12 @@ func TestMissingTimeOmitsAnotherFirmsUsers(t *testing.T) {
 
 	assert.Empty(t, h.listOutstandingSince("2027-01-22"))
 }
+
+func TestADeletedDraftDoesNotCountTowardsTheGoal(t *testing.T) {
+	h := newHarness(t)
+	entry := h.BuildTimeEntry(fixtures.WithTime("2027-01-21", 450))
+	h.PushEntry(t, h.db, api.EntryActionSave, entry)
+	h.PushEntry(t, h.db, api.EntryActionDelete, entry)
+
+	assert.Len(t, h.listOutstandingSince("2027-01-21"), 1)
+}

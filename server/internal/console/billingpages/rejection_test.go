@@ -89,3 +89,25 @@ func TestAMalformedEntryKeyIsRefused(t *testing.T) {
 
 	assert.Equal(t, http.StatusBadRequest, response.Status)
 }
+
+func TestTheConfirmationCountsReversalsAndEarlierRejections(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	h.CreateBatch(t, h.db)
+	h.ReleaseTime(t, h.db)
+	key := h.ReleaseTime(t, h.db)
+	form := h.fillRejectionForm("/console/review", "Name the document")
+	h.RejectEntries(t, h.db, key)
+
+	page := h.FollowRedirect(t, h.PostForm(t, "/console/review", form))
+
+	assert.Equal(t, []string{"2 entries rejected and returned for correction. " +
+		"1 entry had been exported, and will be reversed in the next batch. 1 entry had already been rejected.",
+	}, page.ListTexts(t, "[role=status]"))
+}
+
+func TestARejectionWithoutASelectionIsExplained(t *testing.T) {
+	response := newHarness(t).PostForm(t, "/console/review", url.Values{"reason": {"Name the document"}})
+
+	assert.Equal(t, []string{"Select the entries to reject."}, response.ListTexts(t, ".alert"))
+}

@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tenths/server/api"
 	"tenths/server/internal/codes"
 	"tenths/server/internal/fixtures"
 	"tenths/server/internal/users"
@@ -131,4 +132,20 @@ func TestAPagePastTheEndRedirectsToTheFirst(t *testing.T) {
 	h := newHarness(t)
 
 	assert.Equal(t, "/console/review?show=unexported", h.GetPage(t, "/console/review?show=unexported&page=2").Header.Get("Location"))
+}
+
+func TestBillableHoursOmitNonBillableTime(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	h.ReleaseTime(t, h.db, func(entry *api.TimeEntryInput) { entry.Billable = false })
+
+	assert.Equal(t, []string{"2.0", "1.0"}, h.readTexts("/console/review", ".totals dd")[:2])
+}
+
+func TestAnotherFirmsClientNumberIsNotAnExactMatch(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	fixtures.CreateClient(t, h.db, fixtures.CreateFirm(t, h.db).ID, func(client *codes.Client) { client.Number = "1023" })
+
+	assert.Equal(t, []string{"Draft reply brief"}, h.readTexts("/console/review?client=1023", ".narrative"))
 }

@@ -75,3 +75,12 @@ func TestGuidelinesRefuseAnotherFirmsExpenseCode(t *testing.T) {
 
 	assert.Equal(t, []string{"Choose from the firm’s expense codes."}, response.ListTexts(t, ".field-error"))
 }
+
+func TestSavingGuidelinesDoesNotReopenAClient(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.EditForm(t, "/console/codes/clients/"+console.Client.ID, url.Values{"status": {"closed"}})
+
+	console.PostForm(t, getGuidelinesPath(console), buildGuidelinesForm(console.ExpenseCode.ID))
+
+	assert.False(t, pullCodes(t, console).Clients[0].Open)
+}

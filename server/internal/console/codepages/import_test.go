@@ -99,3 +99,31 @@ func TestAnOversizedUploadIsRefusedBeforeItIsSent(t *testing.T) {
 	assert.Equal(t, http.StatusRequestEntityTooLarge, response.Status)
 	assert.Equal(t, []string{"The file is larger than 25 MB. Split it into smaller files."}, response.ListTexts(t, "#file-note"))
 }
+
+func TestThePreviewShowsEveryParsedValue(t *testing.T) {
+	console := testserver.StartConsole(t)
+	cases := []struct {
+		codeType, content string
+		expected          []string
+	}{
+		{
+			"matters", "Client No,Client,Matter No,Matter,Status,Billable,Tasks\n2,Birch,1,Appeal,c,y,L330\n",
+			[]string{"2", "Birch", "1", "Appeal", "Closed", "Yes", "L330"},
+		},
+		{"expense-codes", "Code;Name;Status;Rate;Per unit\nE1;Miles;;0,655;n\n", []string{"E1", "Miles", "", "0.655", "No"}},
+	}
+
+	for _, testCase := range cases {
+		upload := testserver.BuildUpload(t, "/console/codes/"+testCase.codeType+"/import", "codes.csv", testCase.content)
+
+		assert.Equal(t, testCase.expected, console.FollowRedirect(t, console.SendRequest(t, upload)).ListTexts(t, "td:not(.muted)"))
+	}
+}
+
+func TestAnUploadIsImportedOnlyOnce(t *testing.T) {
+	console := testserver.StartConsole(t)
+	previewPath := uploadClients(t, console, "Number,Name\n2,Birch\n")
+	console.PostForm(t, previewPath, nil)
+
+	assert.Equal(t, http.StatusNotFound, console.PostForm(t, previewPath, nil).Status)
+}

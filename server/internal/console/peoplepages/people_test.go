@@ -105,3 +105,35 @@ func TestTheListOmitsThePeopleOfAnotherFirm(t *testing.T) {
 
 	assert.Equal(t, []string{"Ada Admin", "Test User"}, console.GetPage(t, "/console/people").ListTexts(t, ".row-link"))
 }
+
+func TestADeactivatedAdministratorDoesNotReplaceTheLastOne(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.PostForm(t, getPersonPath(console.Server.OpenConsole(t, console.Firm.ID).Administrator)+"/deactivate", nil)
+
+	assert.Equal(t, http.StatusConflict, console.PostForm(t, getPersonPath(console.Administrator)+"/deactivate", nil).Status)
+}
+
+func TestAnotherFirmsAdministratorDoesNotReplaceTheLastOne(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.Server.OpenConsole(t, fixtures.CreateFirm(t, console.Server.DB).ID)
+
+	assert.Equal(t, http.StatusConflict, console.PostForm(t, getPersonPath(console.Administrator)+"/deactivate", nil).Status)
+}
+
+func TestADeactivatedPersonGetsNoLinkOrInvitation(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.PostForm(t, getPersonPath(console.User)+"/deactivate", nil)
+
+	for _, action := range []string{"/password-link", "/invitation"} {
+		assert.Equal(t, http.StatusConflict, console.PostForm(t, getPersonPath(console.User)+action, nil).Status, action)
+	}
+}
+
+func TestThePhoneCountOmitsRevokedSessions(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.Server.IssueToken(t, console.User)
+	console.PostForm(t, getPersonPath(console.User)+"/sign-out", nil)
+	console.Server.IssueToken(t, console.User)
+
+	assert.Contains(t, console.GetPage(t, getPersonPath(console.User)).Body, "Signed in on 1 phone.")
+}
