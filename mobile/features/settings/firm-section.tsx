@@ -1,4 +1,3 @@
-import type { FirmSettings } from '@tenths/api-client'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListGroup } from '@/components/data/list-group'
