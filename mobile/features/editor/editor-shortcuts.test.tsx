@@ -1,13 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { http } from 'msw'
 import { pressButtons } from '@/test/app-actions'
-import {
-  buildClient,
-  buildGuidelines,
-  buildMatter,
-  buildServerTimeEntry,
-  buildTimer,
-} from '@/test/builders'
+import { buildClient, buildGuidelines, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { httpServer, renderApp } from '@/test/render-app'
 

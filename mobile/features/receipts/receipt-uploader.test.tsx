@@ -124,6 +124,17 @@ it.each([
   },
 )
 
+it('keeps the phone’s copy of a receipt that is refused after its draft has synced', async () => {
+  const app = await openExpense()
+  failUploads(503, 'unavailable')
+  await pressButtons(app, 'Take photo', 'Save draft')
+  failUploads(413, 'too_large')
+
+  await app.returnToForeground()
+
+  expect(await listStoredReceipts(app)).toHaveLength(1)
+})
+
 it('does not release an expense again while it has the refused receipt', async () => {
   const app = await openExpense()
   failUploads(413, 'too_large')

@@ -7,7 +7,7 @@ import {
 } from '@/test/builders'
 import { createCodeLookup } from '@/test/code-lookup'
 import { buildRequirementContext } from '@/test/requirement-context'
-import { isDraftIncomplete } from './entry-state'
+import { isDraftIncomplete, isFromLongTimer } from './entry-state'
 
 const context = buildRequirementContext()
 
@@ -56,4 +56,13 @@ it.each([
   ['a released entry', buildLocalTimeEntry({ status: 'released', narrative: '' })],
 ])('does not mark %s', (_case, entry) => {
   expect(isDraftIncomplete(entry, context)).toBe(false)
+})
+
+it.each([
+  [240, false],
+  [246, true],
+])('reports whether a timer of %d minutes is long: %p', (durationMinutes, expected) => {
+  expect(isFromLongTimer(buildLocalTimeEntry({ durationMinutes, timerId: 'timer-1' }))).toBe(
+    expected,
+  )
 })

@@ -71,11 +71,25 @@ describe('the day’s limit', () => {
     ])
   })
 
+  it('does not count the hours of another date', () => {
+    const context = buildFormContext({ entries: [{ ...forgottenTimer, date: '2027-01-21' }] })
+
+    expect(findBlockingViolations(buildTimeValues(), 'save', context)).toEqual([])
+  })
+
   it('allows a save that shortens a day which is still over it', () => {
     const values = buildTimeValues({ id: forgottenTimer.id, hours: '28' })
     const context = buildFormContext({ entries: [forgottenTimer] })
 
     expect(findBlockingViolations(values, 'save', context)).toEqual([])
+  })
+
+  it('blocks a save that adds to a day which is already over it', () => {
+    const context = buildFormContext({ entries: [forgottenTimer] })
+
+    expect(listReasons(findBlockingViolations(buildTimeValues(), 'save', context))).toEqual([
+      'durationMinutes: day_limit_exceeded',
+    ])
   })
 
   it('allows a release on a day that another draft has taken over it', () => {

@@ -40,6 +40,15 @@ it('proposes one entry for each task, with its itemised time', () => {
   ])
 })
 
+it('divides the time evenly if only some tasks are itemised', () => {
+  const context = buildContext({ narrative: 'Draft brief (.2); call with client on exhibits' })
+
+  expect(listEntries(planSplit(proposeParts(context), context))).toMatchObject([
+    { durationMinutes: 30 },
+    { durationMinutes: 30 },
+  ])
+})
+
 it('leaves the id and the timer with the first entry only', () => {
   const context = buildContext({ id: 'original', timerId: 'timer' })
 

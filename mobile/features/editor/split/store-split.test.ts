@@ -53,6 +53,14 @@ it('replaces the original with its parts', async () => {
   expect(listMinutes(stores.entryStore)).toEqual([30, 18, 12])
 })
 
+it('links the new drafts to the shortened original', async () => {
+  const { stores } = await openLimitedStores(Infinity)
+
+  await storeSplit(stores, original, drafts)
+
+  expect(stores.entryStore.listSplitDraftIds(original.id)).toHaveLength(2)
+})
+
 it.each([
   [0, [60]],
   [1, [60]],
