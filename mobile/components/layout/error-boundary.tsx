@@ -2,11 +2,8 @@ import type { ErrorBoundaryProps } from 'expo-router'
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '@/services/services-context'
-import { Button } from '../ui/button'
-import { IconTile } from '../ui/icon-tile'
 import { ToastProvider } from '../ui/toast'
-import { Intro } from './intro'
-import { Screen } from './screen'
+import { FailureScreen } from './failure-screen'
 import { ThemeProvider } from './theme-provider'
 
 /** expo-router shows this in place of the root layout, providers included, when rendering throws. */
@@ -21,13 +18,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
   return (
     <ThemeProvider>
       <ToastProvider>
-        <Screen footer={<Button label={t('retry')} onPress={retry} />}>
-          <Intro
-            graphic={<IconTile icon="alert-circle-outline" />}
-            title={t('crash.title')}
-            message={t('crash.message')}
-          />
-        </Screen>
+        <FailureScreen title={t('crash.title')} message={t('crash.message')} onRetry={retry} />
       </ToastProvider>
     </ThemeProvider>
   )

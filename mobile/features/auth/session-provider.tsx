@@ -1,8 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { ErrorState } from '@/components/data/error-state'
+import { FailureScreen } from '@/components/layout/failure-screen'
 import { Screen } from '@/components/layout/screen'
 import { useObservable } from '@/lib/use-observable'
 import type { Services } from '@/services/services'
@@ -31,15 +30,11 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   if (status === 'loading') return <Screen isScrollable={false} />
   if (status === 'failed') {
     return (
-      <Screen>
-        <View className="pt-24">
-          <ErrorState
-            title={t('loadFailed.title')}
-            message={t('loadFailed.message')}
-            onRetry={sessionStore.loadSession}
-          />
-        </View>
-      </Screen>
+      <FailureScreen
+        title={t('loadFailed.title')}
+        message={t('loadFailed.message')}
+        onRetry={sessionStore.loadSession}
+      />
     )
   }
   return (
