@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Section } from '@/components/data/section'
 import { LinkButton } from '@/components/ui/link-button'
 import { ProgressBar } from '@/components/ui/progress-bar'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { Text } from '@/components/ui/text'
 import { useIsReadOnly, usePreferences } from '@/features/account/account-hooks'
 import { useStoredEntries } from '@/features/entries/use-stored-entries'
@@ -65,7 +66,9 @@ export function AnnualTarget({ timesheet }: { timesheet: Timesheet }): ReactElem
           </>
         )}
       </View>
-      {isEditing && <GoalSheet goal="annualTarget" onClose={() => setIsEditing(false)} />}
+      <SheetPresence>
+        {isEditing && <GoalSheet goal="annualTarget" onClose={() => setIsEditing(false)} />}
+      </SheetPresence>
     </Section>
   )
 }

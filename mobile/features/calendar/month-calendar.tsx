@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { RefreshControl, View } from 'react-native'
 import { FormScrollView } from '@/components/layout/form-scroll-view'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { StatusBanners } from '@/features/account/status-banners'
 import { ArchivePlaceholder } from '@/features/entries/archive/archive-status'
 import { usePullToRefresh } from '@/features/entries/use-pull-to-refresh'
@@ -44,9 +45,11 @@ export function MonthCalendar(): ReactElement {
         {!archiveRequest && <MissingTime days={summary.days} onPressDate={setOpenDate} />}
         <AnnualTarget timesheet={timesheet} />
       </FormScrollView>
-      {openDate && (
-        <DaySheet day={summarizeDay(openDate, timesheet)} onClose={() => setOpenDate(null)} />
-      )}
+      <SheetPresence>
+        {openDate && (
+          <DaySheet day={summarizeDay(openDate, timesheet)} onClose={() => setOpenDate(null)} />
+        )}
+      </SheetPresence>
     </>
   )
 }

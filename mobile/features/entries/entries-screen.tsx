@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/screen'
 import { Button } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
 import { LinkButton } from '@/components/ui/link-button'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { MonthCalendar } from '@/features/calendar/month-calendar'
 import { EntryList } from './entry-list'
 import { ReleaseSheet } from './release/release-sheet'
@@ -49,13 +50,15 @@ export function EntriesScreen(): ReactElement {
       isScrollable={false}
     >
       {viewName === 'calendar' ? <MonthCalendar /> : <EntryList selection={selection} />}
-      {releaseIds && (
-        <ReleaseSheet
-          entryIds={releaseIds}
-          onClose={() => setReleaseIds(null)}
-          onReleased={endSelection}
-        />
-      )}
+      <SheetPresence>
+        {releaseIds && (
+          <ReleaseSheet
+            entryIds={releaseIds}
+            onClose={() => setReleaseIds(null)}
+            onReleased={endSelection}
+          />
+        )}
+      </SheetPresence>
     </Screen>
   )
 }

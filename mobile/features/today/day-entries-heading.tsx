@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { LinkButton } from '@/components/ui/link-button'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { Text } from '@/components/ui/text'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { ReleaseSheet } from '@/features/entries/release/release-sheet'
@@ -27,7 +28,9 @@ export function DayEntriesHeading({ entries }: { entries: readonly LocalEntry[] 
           onPress={() => setReleaseIds(draftIds)}
         />
       )}
-      {releaseIds && <ReleaseSheet entryIds={releaseIds} onClose={() => setReleaseIds(null)} />}
+      <SheetPresence>
+        {releaseIds && <ReleaseSheet entryIds={releaseIds} onClose={() => setReleaseIds(null)} />}
+      </SheetPresence>
     </View>
   )
 }

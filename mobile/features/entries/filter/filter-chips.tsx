@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import { OptionSheet } from '@/components/ui/option-sheet'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { useToday } from '@/lib/use-today'
 import { getMonthRange } from '@/lib/work-date'
 import { RANGE_PRESETS } from '../date-ranges'
@@ -69,13 +70,15 @@ export function FilterChips({ filter, statusCounts }: FilterChipsProps): ReactEl
         onSelect={selectRangeOption}
         onClose={() => setOpenSheet(null)}
       />
-      {openSheet === 'custom' && (
-        <CustomRangeSheet
-          initialRange={rangeOption === 'allDates' ? getMonthRange(today) : filter.range}
-          onSelect={filter.setRange}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
+      <SheetPresence>
+        {openSheet === 'custom' && (
+          <CustomRangeSheet
+            initialRange={rangeOption === 'allDates' ? getMonthRange(today) : filter.range}
+            onSelect={filter.setRange}
+            onClose={() => setOpenSheet(null)}
+          />
+        )}
+      </SheetPresence>
     </>
   )
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { RowAction } from '@/components/ui/action'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { getDuplicateHref } from '@/features/editor/entry-routes'
 import { useDeleteEntry } from '@/features/editor/use-delete-entry'
 import type { LocalEntry } from '@/features/sync/local-entry'
@@ -66,8 +67,12 @@ export function EntryActionsProvider({
   return (
     <EntryActionsContext value={{ createAction, openMenu: setMenuEntry }}>
       {children}
-      {menuEntry && <EntryMenu initialEntry={menuEntry} onClose={() => setMenuEntry(null)} />}
-      {releaseIds && <ReleaseSheet entryIds={releaseIds} onClose={() => setReleaseIds(null)} />}
+      <SheetPresence>
+        {menuEntry && <EntryMenu initialEntry={menuEntry} onClose={() => setMenuEntry(null)} />}
+      </SheetPresence>
+      <SheetPresence>
+        {releaseIds && <ReleaseSheet entryIds={releaseIds} onClose={() => setReleaseIds(null)} />}
+      </SheetPresence>
     </EntryActionsContext>
   )
 }

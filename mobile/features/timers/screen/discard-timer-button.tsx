@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { IconButton } from '@/components/ui/icon-button'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { formatElapsedTime } from '../elapsed-time'
 import { useTimerReading } from '../use-timer-reading'
@@ -23,7 +24,9 @@ export function DiscardTimerButton(props: DiscardTimerProps): ReactElement {
         onPress={() => setIsConfirming(true)}
         className="-mr-2.5"
       />
-      {isConfirming && <DiscardConfirmation {...props} onClose={() => setIsConfirming(false)} />}
+      <SheetPresence>
+        {isConfirming && <DiscardConfirmation {...props} onClose={() => setIsConfirming(false)} />}
+      </SheetPresence>
     </>
   )
 }

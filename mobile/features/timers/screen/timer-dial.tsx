@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/chip'
 import { HeroCard } from '@/components/ui/hero-card'
 import { IconButton } from '@/components/ui/icon-button'
 import { SegmentedRing } from '@/components/ui/segmented-ring'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { Text } from '@/components/ui/text'
 import { useFirmSettings } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
@@ -73,14 +74,16 @@ export function TimerDial({ timer, clientId, isReadOnly, onAdjust }: TimerDialPr
           />
         </>
       )}
-      {isEditing && (
-        <ElapsedTimeSheet
-          timer={timer}
-          roundingMinutes={minutes}
-          onAdjust={onAdjust}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
+      <SheetPresence>
+        {isEditing && (
+          <ElapsedTimeSheet
+            timer={timer}
+            roundingMinutes={minutes}
+            onAdjust={onAdjust}
+            onClose={() => setIsEditing(false)}
+          />
+        )}
+      </SheetPresence>
     </HeroCard>
   )
 }
