@@ -143,6 +143,19 @@ describe('the release summary', () => {
     expect(listServerStatuses(app)).toEqual(['draft', 'draft'])
   })
 
+  it('leaves an unselected draft as a draft', async () => {
+    const app = await selectAllDrafts({
+      entries: [buildServerTimeEntry(), buildServerExpenseEntry()],
+    })
+    await app.user.press(screen.getByRole('checkbox', { name: /\$37\.50, Draft/ }))
+    await app.user.press(getButton('Release selected'))
+
+    await app.user.press(getButton('Release'))
+    await app.waitForIdle()
+
+    expect(listServerStatuses(app)).toEqual(['released', 'draft'])
+  })
+
   it('dates its rows when they span several days', async () => {
     await openReleaseSummary({
       entries: [buildServerTimeEntry(), buildServerExpenseEntry({ date: '2027-01-20' })],

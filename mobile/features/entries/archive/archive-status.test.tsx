@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { http, HttpResponse } from 'msw'
+import { RefreshControl } from 'react-native'
 import { buildServerTimeEntry } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { httpServer, renderApp } from '@/test/render-app'
@@ -70,6 +71,16 @@ describe('a range older than 13 months', () => {
     })
 
     await app.user.press(getButton('Retry'))
+    await app.waitForIdle()
+
+    expect(getButton(ARCHIVED_ROW_NAME)).toBeOnTheScreen()
+  })
+
+  it('loads on pull to refresh after a reconnection', async () => {
+    const app = await renderApp({ ...OPTIONS, isOnline: false })
+    await app.goOnline()
+
+    act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
     await app.waitForIdle()
 
     expect(getButton(ARCHIVED_ROW_NAME)).toBeOnTheScreen()
