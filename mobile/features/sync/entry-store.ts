@@ -38,7 +38,6 @@ export interface EntryStore extends EntryQueries {
   /** Returns the content of every save and release that the server has not applied. */
   listUnsyncedInputs: () => EntryInput[]
   saveEntry: (edit: EntryEdit) => Promise<void>
-  releaseEntry: (edit: EntryEdit) => Promise<void>
   /** Notifies once for the whole batch. After a failure, the earlier `edits` stay queued. */
   releaseEntries: (edits: readonly EntryEdit[]) => Promise<void>
   /** Makes a queued entry a draft again. Resolves to false if its release has been sent. */
@@ -109,7 +108,6 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
           localChange && localChange.action !== 'delete' ? [localChange.entry] : [],
         ),
     saveEntry: (edit) => writeEdit('save', edit),
-    releaseEntry: (edit) => writeEdit('release', edit),
     releaseEntries: (edits) =>
       records
         .updateRecords(
