@@ -101,6 +101,19 @@ func TestAnExportDuringARejectionOmitsTheEntry(t *testing.T) {
 	assert.ErrorIs(t, err, exports.ErrNothingToExport)
 }
 
+func TestAnExportWaitsForARejectionAndIncludesItsReversal(t *testing.T) {
+	h := newHarness(t)
+	key := h.ReleaseTime(t, h.db)
+	h.CreateBatch(t, h.db)
+	rejection := h.beginTransaction()
+	h.RejectEntries(t, rejection, key)
+
+	var batch exports.Batch
+	h.commitWhileBlocking(rejection, func() { batch = h.CreateBatch(t, h.db) })
+
+	assert.Equal(t, 1, batch.ReversalCount)
+}
+
 func TestTwoConcurrentRejectionsGiveOneReversal(t *testing.T) {
 	h := newHarness(t)
 	key := h.ReleaseTime(t, h.db)
