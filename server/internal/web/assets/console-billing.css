@@ -48,12 +48,21 @@
   column-gap: 8px;
 }
 
+/* These widths fit the filters and both actions on one line in a 1280px window. */
 .review-filters .field {
-  flex-basis: 8rem;
+  flex-basis: 7.875rem;
+}
+
+.review-filters .field:has(select) {
+  flex-basis: 9.25rem;
 }
 
 .review-filters input {
-  padding-inline: 8px;
+  padding-inline: 8px 6px;
+}
+
+.review-filters select {
+  padding-inline: 8px 28px;
 }
 
 .review-filters .input::placeholder {
