@@ -13,6 +13,7 @@ import type { TimerDetails } from './timer-actions'
 type TestTimers = Awaited<ReturnType<typeof openTestTimers>>
 
 const QUARTER_HOUR_CLIENT = buildClient({ guidelines: buildGuidelines({ roundingMinutes: 15 }) })
+const ABBREVIATIONS = [{ shortcut: 'oc', expansion: 'opposing counsel' }]
 const LOCATION_FIELD: UdfDef = {
   key: 'location',
   label: 'Work location',
@@ -60,6 +61,21 @@ describe('the draft from a stopped timer', () => {
     )
 
     expect(draft).toMatchObject({ narrative: 'Review lease' })
+  })
+
+  it('expands an abbreviation that ends the note', async () => {
+    const app = await openTestTimers({ preferences: { abbreviations: ABBREVIATIONS } })
+
+    const draft = await recordDraft(app, { minutes: 6 }, { note: 'Call with oc' })
+
+    expect(draft).toMatchObject({ narrative: 'Call with opposing counsel' })
+  })
+
+  it('keeps an abbreviation whose expansion exceeds the length limit', async () => {
+    const app = await openTestTimers({ preferences: { abbreviations: ABBREVIATIONS } })
+    const note = ' oc'.padStart(4000, 'a')
+
+    expect(await recordDraft(app, { minutes: 6 }, { note })).toMatchObject({ narrative: note })
   })
 
   it('has the task, activity and user-defined fields last used with the matter', async () => {

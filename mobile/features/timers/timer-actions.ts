@@ -6,7 +6,7 @@ import type { LocalEntry, LocalTimeEntry } from '@/features/sync/local-entry'
 import type { LocalTimer, TimerStore } from '@/features/sync/timer-store'
 import type { Clock } from '@/lib/clock'
 import { createTaskQueue } from '@/lib/task-queue'
-import { buildContinuedDraft, buildNewDraft, getContinuableDraft } from './timer-entry'
+import { buildContinuedDraft, buildNewDraft, expandNote, getContinuableDraft } from './timer-entry'
 import { sortTimers } from './timer-order'
 import {
   buildUnstartedTimer,
@@ -172,8 +172,9 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
         const timer = timerStore.getTimer(id)
         if (!timer) return null
         const stoppedTimer = toStoppedTimer(timer, now)
+        const { abbreviations } = dependencies.getPreferences()
         // The entry is written first: a timer counts as stopped once an entry refers to it.
-        const entryId = await writeDraft(stoppedTimer)
+        const entryId = await writeDraft(expandNote(stoppedTimer, abbreviations))
         await timerStore.saveTimer(stoppedTimer)
         return entryId
       }),

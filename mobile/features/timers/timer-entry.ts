@@ -1,6 +1,7 @@
-import type { TimeEntryInput } from '@tenths/api-client'
+import type { Abbreviation, TimeEntryInput } from '@tenths/api-client'
 import { buildCodeLabels, pickMatterLabels } from '@/features/codes/code-labels'
 import { findUsableTaskId } from '@/features/codes/code-selection'
+import { expandFinalAbbreviation } from '@/features/rules/abbreviations'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import { roundTimerSeconds } from '@/features/rules/hours'
 import { suggestValues, type SuggestionContext } from '@/features/rules/last-used'
@@ -10,6 +11,12 @@ import type { EntryEdit } from '@/features/sync/entry-store'
 import type { LocalEntry, LocalTimeEntry } from '@/features/sync/local-entry'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { clampSeconds } from './elapsed-time'
+
+/** Expands an abbreviation that ends the note, unless the result would exceed `MAX_TEXT_LENGTH`. */
+export function expandNote(timer: LocalTimer, abbreviations: readonly Abbreviation[]): LocalTimer {
+  const note = expandFinalAbbreviation('', timer.note, abbreviations)
+  return countCodePoints(note) <= MAX_TEXT_LENGTH ? { ...timer, note } : timer
+}
 
 function appendNote(narrative: string, note: string): string {
   const parts = [narrative.trim(), note.trim()].filter(Boolean)

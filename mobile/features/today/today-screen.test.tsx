@@ -138,6 +138,7 @@ describe('the week strip', () => {
 
   it.each([
     ['New time', '/time/new?date=2027-01-20'],
+    ['Add time', '/time/new?date=2027-01-20'],
     ['New expense', '/expense/new?date=2027-01-20'],
   ])('dates %s by the selected day', async (buttonName, expectedUrl) => {
     const app = await renderApp()

@@ -133,6 +133,21 @@ describe('a running timer', () => {
     expect(await screen.findByLabelText('Narrative')).toHaveDisplayValue('Review lease')
   })
 
+  it('shows what it bills by the client’s rounding unit', async () => {
+    const clients = [buildClient({ guidelines: buildGuidelines({ roundingMinutes: 15 }) })]
+    await renderTimer({}, { codes: { clients } })
+
+    expect(screen.getByText('bills 0.25 h')).toBeOnTheScreen()
+  })
+
+  it('removes NUL characters from a pasted note', async () => {
+    const app = await renderTimer()
+
+    await app.user.paste(screen.getByLabelText('Note'), 'Review\0 lease')
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Review lease')
+  })
+
   it('subtracts one rounding unit', async () => {
     const app = await renderTimer()
 
@@ -204,6 +219,7 @@ describe('a running timer', () => {
 
     expect(getButton('Resume')).toBeDisabled()
     expect(getButton('Stop')).toBeDisabled()
+    expect(screen.queryByRole('button', { name: /^(Discard|Add|Edit) / })).toBeNull()
   })
 })
 
@@ -251,6 +267,13 @@ describe('a timer that continues a draft', () => {
     await pressButton(app, 'Open draft')
 
     expect(screen).toHavePathname(`/time/${draft.id}`)
+  })
+
+  it('says that Stop makes a new draft once its draft is released', async () => {
+    const entry = buildServerTimeEntry({ status: 'released' })
+    await renderTimer({ continuedEntryId: entry.id }, { entries: [entry] })
+
+    expect(screen.getByText(/Stop makes a new draft\.$/)).toBeOnTheScreen()
   })
 
   it('no longer continues a released draft once another matter is chosen', async () => {
