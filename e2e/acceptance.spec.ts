@@ -1,6 +1,7 @@
 import { createTestFirm, createTestUser, DEV_LOGINS } from '@/test/server/support/accounts'
 import { closeMatter } from '@/test/server/support/firm-actions'
 import { listEntryRows } from '@/test/server/support/rows'
+import { setClockToStartOfDay } from './support/clock'
 import { expect, test } from './support/fixtures'
 import { OFFLINE_ERROR, type Phone } from './support/phone'
 
@@ -11,6 +12,8 @@ async function startTimer(phone: Phone, matterName: string) {
   await expect(phone.getButton('Pause')).toBeVisible()
   await phone.tapButton('Back')
 }
+
+test.beforeEach(({ context }) => setClockToStartOfDay(context))
 
 test('acceptance 1: an unknown firm is not found', async ({ phone, expectedErrors }) => {
   expectedErrors.push(/^404 .*\/firms\/nowhere/)
@@ -74,22 +77,28 @@ test('acceptance 6: a timer keeps counting while the app is killed', async ({
   await phone.signIn(user)
   await startTimer(phone, 'Series B Financing')
 
-  await page.goto('about:blank')
+  await phone.killApp()
   await page.clock.setFixedTime('2027-01-22T14:10')
   await phone.launchApp()
 
   await expect(page.getByRole('timer')).toHaveText('0:10:00')
 })
 
-test('acceptance 7: a draft on a closed matter is not released', async ({ phone, server }) => {
+test('acceptance 7: a draft on a closed matter is not released', async ({
+  phone,
+  page,
+  server,
+}) => {
   const firm = await createTestFirm(server.database)
   const user = await createTestUser(server.database, firm.id)
   await phone.signIn(user)
   await phone.fillTimeEntry({ matterName: 'Harbour Lease Dispute' })
   await phone.tapButton('Save draft')
   await expect.poll(() => listEntryRows(server.database, user.id)).toHaveLength(1)
+  // A sync that is still running could otherwise send the request that is awaited below.
+  await phone.killApp()
   await closeMatter(server.database, firm.id, firm.matterId)
-  await Promise.all([phone.page.waitForResponse('**/codes?*'), phone.launchApp()])
+  await Promise.all([page.waitForResponse('**/codes?*'), phone.launchApp()])
   await phone.tapButton(/^Harbour Lease Dispute, 0\.5 h, Draft/)
 
   await phone.tapButton('Release')

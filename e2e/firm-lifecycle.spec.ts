@@ -1,5 +1,6 @@
 import { SERVER_SETUP_TIMEOUT_MS } from '@/test/server/support/go-server'
 import { collectBrowserErrors } from './support/browser-errors'
+import { setClockToStartOfDay } from './support/clock'
 import { FirmConsole } from './support/firm-console'
 import { expect, test as base } from './support/fixtures'
 import { Phone } from './support/phone'
@@ -38,6 +39,8 @@ const test = base.extend<{ productionServer: ProductionServer; firmConsole: Firm
 
 test.use({ ignoreHTTPSErrors: true })
 
+test.beforeEach(({ context }) => setClockToStartOfDay(context))
+
 /** Returns the administrator's set-password link. */
 async function createFirm(server: ProductionServer): Promise<string> {
   const output = await server.runTenths(
@@ -46,6 +49,8 @@ async function createFirm(server: ProductionServer): Promise<string> {
     '--name=Ashby LLP',
     '--admin-name=Ada Ashby',
     `--admin-email=${ADMINISTRATOR.email}`,
+    // The console's default period follows the firm's date, which must be the phone's too.
+    `--time-zone=${Intl.DateTimeFormat().resolvedOptions().timeZone}`,
   )
   const link = /https:\S+/.exec(output)?.[0]
   if (!link) throw new Error(`create-firm printed no link: ${output}`)

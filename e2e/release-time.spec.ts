@@ -1,4 +1,5 @@
 import { listEntryRows } from '@/test/server/support/rows'
+import { setClockToStartOfDay } from './support/clock'
 import { expect, test } from './support/fixtures'
 import { OFFLINE_ERROR, type Phone } from './support/phone'
 
@@ -18,6 +19,8 @@ async function timeAndReleaseMatter(phone: Phone) {
   await phone.getField('Narrative').fill('Call with general counsel on closing terms')
   await phone.tapButton('Release')
 }
+
+test.beforeEach(({ context }) => setClockToStartOfDay(context))
 
 test('a timed matter is released into PostgreSQL', async ({ phone, server, user }) => {
   await phone.signIn(user)

@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test'
 import { listEntryRows } from '@/test/server/support/rows'
+import { setClockToStartOfDay } from './support/clock'
 import { expect, test } from './support/fixtures'
 import type { Phone } from './support/phone'
 
@@ -24,7 +25,10 @@ async function pinMatter(phone: Phone, matterName: string) {
   await phone.tapButton('Back')
 }
 
-test.beforeEach(({ phone, user }) => phone.signIn(user))
+test.beforeEach(async ({ context, phone, user }) => {
+  await setClockToStartOfDay(context)
+  await phone.signIn(user)
+})
 
 test('tap count: starting a timer on a pinned matter takes 1', async ({ phone }) => {
   await pinMatter(phone, 'Series B Financing')

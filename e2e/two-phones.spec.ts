@@ -1,11 +1,15 @@
+import { collectBrowserErrors } from './support/browser-errors'
+import { setClockToStartOfDay } from './support/clock'
 import { expect, test as base } from './support/fixtures'
 import { OFFLINE_ERROR, Phone } from './support/phone'
 
 const test = base.extend<{ secondPhone: Phone }>({
   secondPhone: async ({ browser, server }, provideFixture) => {
     const context = await browser.newContext()
+    const errors = collectBrowserErrors(context)
     await provideFixture(await Phone.create(await context.newPage(), server.baseUrl))
     await context.close()
+    expect(errors).toEqual([])
   },
 })
 
@@ -16,8 +20,10 @@ async function editNarrative(phone: Phone, narrative: string) {
 }
 
 test.beforeEach(async ({ phone, secondPhone, user }) => {
-  await phone.signIn(user)
-  await secondPhone.signIn(user)
+  for (const device of [phone, secondPhone]) {
+    await setClockToStartOfDay(device.page.context())
+    await device.signIn(user)
+  }
 })
 
 test('a timer reaches the other phone without a refresh', async ({ phone, secondPhone }) => {

@@ -52,6 +52,10 @@ export class Phone {
     await this.page.goto(`${process.env.APP_URL}${route}`)
   }
 
+  async killApp(): Promise<void> {
+    await this.page.goto('about:blank')
+  }
+
   /** Launches the app, connects to the firm and completes the hosted sign-in page. */
   async submitLogin(login: Login): Promise<void> {
     await this.launchApp()
