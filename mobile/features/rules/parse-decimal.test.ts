@@ -84,3 +84,12 @@ it.each(['80', '$80', 'US$80', '80 $', 'USD 80'])(
 it.each(['£80', '80,50 €', 'CA$80', '80 EUR'])('finds a foreign currency in %p for USD', (text) => {
   expect(hasForeignCurrency(text, 'USD', '$')).toBe(true)
 })
+
+it.each([
+  ['$80', 'USD', 'US$'],
+  ['$80', 'CAD', 'CA$'],
+  ['AU$80', 'AUD', 'A$'],
+  ['R$80', 'BRL', 'R$'],
+])('finds no foreign currency in %p for %s, shown as %s', (text, currency, currencySymbol) => {
+  expect(hasForeignCurrency(text, currency, currencySymbol)).toBe(false)
+})

@@ -32,7 +32,10 @@ export function hasForeignCurrency(
   if (text.length > MAX_NUMBER_TEXT_LENGTH) return false
   return [CURRENCY_PREFIX, CURRENCY_SUFFIX].some((pattern) => {
     const affix = pattern.exec(text.trim())?.[0].trim() ?? ''
-    return !currency.startsWith(affix.replace(currencySymbol, ''))
+    const letters = affix.replace(/[^A-Z]/g, '')
+    const hasOwnLetters = currency.startsWith(letters) || currencySymbol.startsWith(letters)
+    // Hermes ignores `narrowSymbol`, so on a phone `currencySymbol` can be `US$` instead of `$`.
+    return !hasOwnLetters || !currencySymbol.includes(affix.slice(letters.length))
   })
 }
 
