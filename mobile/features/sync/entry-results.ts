@@ -6,6 +6,7 @@ import {
   type EntryChange,
   type EntryRecord,
 } from './entry-record'
+import { hasSameDuration } from './merge-duration'
 import { selectNewerRow } from './sync-record'
 
 /** Returns `record` after the server's answer to its `sentMutation`. */
@@ -28,7 +29,9 @@ export function applyEntryResult(
     const splitDraftIds = localChange.splitDraftIds?.filter(
       (draftId) => !sentMutation.splitDraftIds?.includes(draftId),
     )
-    return { ...answered, ownVersions, localChange: { ...localChange, baseVersion, splitDraftIds } }
+    const isDurationUnchanged = hasSameDuration(localChange.entry, sentMutation.entry)
+    const laterChange = { ...localChange, baseVersion, splitDraftIds, isDurationUnchanged }
+    return { ...answered, ownVersions, localChange: laterChange }
   }
   if (result.reason === 'unstorable') {
     return isEditedSinceSent ? answered : markUnstorable(answered, localChange, result.violations)

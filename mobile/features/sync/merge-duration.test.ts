@@ -1,6 +1,7 @@
 import type { TimeEntry, TimeEntryInput } from '@tenths/api-client'
 import { buildEdit, buildServerTimeEntry } from '@/test/builders'
 import { createMockPhone } from '@/test/mock-phone'
+import { loseResponse } from '@/test/test-phone'
 
 const ID = 'entry-1'
 const NINETY_MINUTES = { durationMinutes: 90, unroundedSeconds: 5400 }
@@ -60,4 +61,17 @@ test("the phone's version has its own duration if only the unrounded time was al
   const { phone } = await createConflict([{ unroundedSeconds: 3500 }], NINETY_MINUTES)
 
   expect(phone.getEntry(ID).conflict?.phoneVersion).toMatchObject({ unroundedSeconds: 3500 })
+})
+
+test('an edit of the narrative after a lost response takes the duration set elsewhere', async () => {
+  const { phone, mockApi } = await createMockPhone()
+  await phone.entryStore.saveEntry(buildEdit({ id: ID }))
+  phone.interceptOnce('/entries/push', loseResponse)
+  await phone.sync()
+  await phone.editNarrative(ID, 'Edited here')
+  mockApi.putEntries([buildServerTimeEntry({ id: ID, ...NINETY_MINUTES })])
+
+  await phone.sync()
+
+  expect(phone.getEntry(ID).conflict?.phoneVersion).toMatchObject({ durationMinutes: 90 })
 })
