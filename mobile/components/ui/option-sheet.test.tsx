@@ -71,7 +71,7 @@ test('search ignores case and word order', async () => {
   expect(screen.getByRole('button', { name: /Task$/ })).toHaveTextContent('L700 Task')
 })
 
-test('a search without matches says so', async () => {
+test('a search without matches shows the empty state', async () => {
   await renderOptionSheet({ optionCount: 9 })
 
   await fireEventAsync.changeText(screen.getByRole('searchbox'), 'appeal')

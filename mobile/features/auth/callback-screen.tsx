@@ -5,7 +5,7 @@ import { useAuth } from './session-context'
 
 /**
  * Receives the sign-in redirect when it arrives as a deep link: on Android, and after the app was
- * killed behind the browser. It leaves at once, and the screen below shows the progress.
+ * killed while the browser was open. It leaves at once, and the screen below shows the progress.
  */
 export function CallbackScreen(): ReactElement {
   const { signInFlow } = useAuth()

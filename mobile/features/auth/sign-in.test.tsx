@@ -103,7 +103,7 @@ test('a redirect delivered to both the browser call and the router is exchanged 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
 })
 
-test('the redirect signs in after the app was killed behind the browser', async () => {
+test('the redirect signs in after the app was killed while the browser was open', async () => {
   const { app, openSignIn } = await renderSignIn()
   openSignIn.mockReturnValue(new Promise(() => undefined))
   await pressButton(app, 'Sign in')

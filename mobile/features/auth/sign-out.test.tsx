@@ -141,7 +141,7 @@ test('the next launch finishes an interrupted sign-out', async () => {
   expect(screen).toHavePathname('/connect')
 })
 
-test('a sign-out that cannot be stored says so', async () => {
+test('a sign-out that cannot be stored shows an error', async () => {
   const app = await renderApp({ url: '/settings' })
   jest.spyOn(app.services.storage, 'setItem').mockRejectedValueOnce(new Error('I/O error'))
 

@@ -7,7 +7,7 @@ export function getEditorHref({ kind, id }: EntryReference): string {
   return `/${kind}/${id}`
 }
 
-/** Returns the screen that opens `entry`: its editor, unless a conflict has to be settled first. */
+/** Returns the screen that opens `entry`: its editor, unless a conflict has to be resolved first. */
 export function getEntryHref(entry: LocalEntry): string {
   return entry.conflict ? `/conflict/${entry.id}` : getEditorHref(entry)
 }

@@ -71,7 +71,7 @@ describe('hours', () => {
     expect(screen.getByLabelText('New value')).toHaveDisplayValue('17:30')
   })
 
-  it('says so when a changed unit rounds a draft differently', async () => {
+  it('shows a hint when a changed unit rounds a draft differently', async () => {
     const entry = buildServerTimeEntry({ durationMinutes: 18, unroundedSeconds: 840 })
 
     await openEntry(entry, { firm: { roundingMinutes: 15 } })

@@ -173,7 +173,7 @@ describe('filters', () => {
 })
 
 describe('search', () => {
-  it('looks beyond this week while no range is chosen', async () => {
+  it('searches outside this week while no range is chosen', async () => {
     const app = await renderApp({ url: '/entries', entries: ENTRIES, isOnline: false })
 
     await app.user.type(screen.getByLabelText('Search entries'), 'sched')

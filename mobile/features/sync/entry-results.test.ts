@@ -1,7 +1,7 @@
 import type { EntryMutationResult } from '@tenths/api-client'
 import { buildEdit, buildServerTimeEntry } from '@/test/builders'
 import type { EntryChange, EntryRecord } from './entry-record'
-import { applyEntryResult, settleRedundantConflict } from './entry-results'
+import { applyEntryResult, resolveRedundantConflict } from './entry-results'
 
 const id = 'entry-1'
 const createId = () => 'new-mutation'
@@ -41,7 +41,7 @@ describe('applyEntryResult', () => {
   })
 })
 
-describe('settleRedundantConflict', () => {
+describe('resolveRedundantConflict', () => {
   const refusedRelease: EntryRecord = {
     id,
     localChange: { ...SAVE, action: 'release' },
@@ -51,9 +51,9 @@ describe('settleRedundantConflict', () => {
   test('queues a release again on a newer draft with the same content', () => {
     const serverRow = buildServerTimeEntry({ id, version: 2 })
 
-    const settled = settleRedundantConflict({ ...refusedRelease, serverRow }, createId)
+    const resolved = resolveRedundantConflict({ ...refusedRelease, serverRow }, createId)
 
-    expect(settled?.localChange).toMatchObject({
+    expect(resolved?.localChange).toMatchObject({
       mutationId: 'new-mutation',
       action: 'release',
       baseVersion: 2,
@@ -63,15 +63,15 @@ describe('settleRedundantConflict', () => {
   test('drops a release of content that the firm has rejected', () => {
     const serverRow = buildServerTimeEntry({ id, status: 'rejected' })
 
-    const settled = settleRedundantConflict({ ...refusedRelease, serverRow }, createId)
+    const resolved = resolveRedundantConflict({ ...refusedRelease, serverRow }, createId)
 
-    expect(settled).toEqual({ id, serverRow })
+    expect(resolved).toEqual({ id, serverRow })
   })
 
   test('drops a longer offer whose accepted draft was deleted', () => {
     const serverRow = buildServerTimeEntry({ id, unroundedSeconds: 600, isDeleted: true })
     const offer: EntryRecord = { id, localChange: SAVE, conflictReason: 'additional_time' }
 
-    expect(settleRedundantConflict({ ...offer, serverRow }, createId)).toEqual({ id, serverRow })
+    expect(resolveRedundantConflict({ ...offer, serverRow }, createId)).toEqual({ id, serverRow })
   })
 })

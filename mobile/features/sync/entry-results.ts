@@ -38,11 +38,11 @@ export function applyEntryResult(
   }
   const conflictReason =
     result.reason === 'already_stopped' ? 'timer_already_recorded' : 'changed_elsewhere'
-  return settleRedundantConflict({ ...answered, conflictReason }, createId)
+  return resolveRedundantConflict({ ...answered, conflictReason }, createId)
 }
 
 /** Resolves a conflict that leaves the user nothing to choose; returns any other unchanged. */
-export function settleRedundantConflict(
+export function resolveRedundantConflict(
   record: EntryRecord,
   createId: () => string,
 ): EntryRecord | undefined {

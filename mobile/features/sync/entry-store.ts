@@ -7,7 +7,7 @@ import {
   hasSameContent,
   type EntryRecord,
 } from './entry-record'
-import { settleRedundantConflict } from './entry-results'
+import { resolveRedundantConflict } from './entry-results'
 import { inheritEarlierTimers } from './entry-timers'
 import type { LocalEntry } from './local-entry'
 import { hasSameDuration } from './merge-duration'
@@ -86,7 +86,7 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
         (!record?.localChange || record.localChange.isDurationUnchanged),
     }
     const edited = { ...record, id: entry.id, localChange, violations: undefined }
-    return settleRedundantConflict(edited, createId)
+    return resolveRedundantConflict(edited, createId)
   }
 
   async function writeRecord(id: string, updater: RecordUpdater<EntryRecord>): Promise<void> {

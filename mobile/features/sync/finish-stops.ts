@@ -43,10 +43,10 @@ export async function finishStops(context: StopContext): Promise<void> {
 
 /** Whether this phone's Stop wrote `entryRecord`. An edit of another phone's entry is not a stop. */
 export function isOwnStop({ hiddenAt }: TimerRecord, entryRecord: EntryRecord): boolean {
-  return !hiddenAt && isLastWrittenHere(entryRecord)
+  return !hiddenAt && isLastWriteLocal(entryRecord)
 }
 
-function isLastWrittenHere({ localChange, serverRow, ownVersions }: EntryRecord): boolean {
+function isLastWriteLocal({ localChange, serverRow, ownVersions }: EntryRecord): boolean {
   return localChange !== undefined || ownVersions?.last === serverRow?.version
 }
 

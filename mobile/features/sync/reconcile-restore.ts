@@ -5,7 +5,7 @@ import {
   type EntryChange,
   type EntryRecord,
 } from './entry-record'
-import { settleRedundantConflict } from './entry-results'
+import { resolveRedundantConflict } from './entry-results'
 import { createTimerChange, type TimerRecord } from './timer-record'
 
 type UnkeyedChange = Omit<EntryChange, 'mutationId'>
@@ -22,16 +22,16 @@ export function reconcileEntry(
   if (!record) return restoredRow && { id: restoredRow.id, serverRow: restoredRow }
 
   const { id, serverRow } = record
-  // An unanswered release may have been applied, and billed, before the restore undid it.
-  const isReleaseUnanswered = record.sentMutation?.action === 'release'
+  // An unacknowledged release may have been applied, and billed, before the restore undid it.
+  const isReleaseUnacknowledged = record.sentMutation?.action === 'release'
   // `tenths reset-sync` never reuses a version, so an equal version is the same row.
-  if (serverRow?.version === restoredRow?.version && !isReleaseUnanswered) return record
+  if (serverRow?.version === restoredRow?.version && !isReleaseUnacknowledged) return record
   if (!record.localChange && serverRow && restoredRow && hasSameState(serverRow, restoredRow)) {
     return { id, serverRow: restoredRow }
   }
 
   const wasReleased =
-    isReleaseUnanswered ||
+    isReleaseUnacknowledged ||
     serverRow?.status === 'released' ||
     record.conflictReason === 'server_restored_after_release'
   const change = getPhoneVersion(record)
@@ -41,7 +41,7 @@ export function reconcileEntry(
     localChange: change && { ...change, mutationId: createId() },
     conflictReason: wasReleased ? 'server_restored_after_release' : 'server_restored',
   }
-  return settleRedundantConflict(conflictRecord, createId)
+  return resolveRedundantConflict(conflictRecord, createId)
 }
 
 /** A timer that differs is resent with no base version, so the later action wins. */

@@ -6,7 +6,7 @@ import {
   type EntryChange,
   type EntryRecord,
 } from './entry-record'
-import { discardLocalChange, settleRedundantConflict } from './entry-results'
+import { discardLocalChange, resolveRedundantConflict } from './entry-results'
 import { detachTimers } from './entry-timers'
 import { deriveLocalEntry, type LocalEntry } from './local-entry'
 import type { RecordStore } from './record-store'
@@ -106,6 +106,6 @@ function copyAsNewDraft(
     if (!draft) return { id, localChange }
     if (draft.localChange) return draft
     const conflict: EntryRecord = { ...draft, localChange, conflictReason: 'changed_elsewhere' }
-    return settleRedundantConflict(conflict, createId)
+    return resolveRedundantConflict(conflict, createId)
   })
 }

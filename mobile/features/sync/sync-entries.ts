@@ -1,7 +1,7 @@
 import type { Entry, EntryMutation } from '@tenths/api-client'
 import { includesAcceptedTime, isStopOfSharedTimer } from './accepted-time'
 import type { EntryChange, EntryRecord } from './entry-record'
-import { applyEntryResult, settleRedundantConflict } from './entry-results'
+import { applyEntryResult, resolveRedundantConflict } from './entry-results'
 import { markHiddenTimers } from './mark-hidden-timers'
 import { pushChanges } from './push-changes'
 import { getRetentionStartDate } from './retention'
@@ -74,7 +74,7 @@ function reviewBlockedChanges(context: SyncContext): Promise<void> {
     if (record && !record.conflictReason && includesAcceptedTime(context, record)) {
       return { ...record, conflictReason: 'timer_already_recorded' }
     }
-    return record && settleRedundantConflict(record, createId)
+    return record && resolveRedundantConflict(record, createId)
   }
 
   const records = entryRecords.findRecords(UNSYNCED_INDEX_KEY)

@@ -46,7 +46,7 @@ test('a release whose response was lost cannot be withdrawn', async () => {
   expect(phone.getEntry(ID)).toMatchObject({ isQueued: true, canWithdrawRelease: false })
 })
 
-test('a release queued behind an unanswered save can be withdrawn', async () => {
+test('a release queued behind an unacknowledged save can be withdrawn', async () => {
   const { phone, mockApi } = await createMockPhone()
   await phone.entryStore.saveEntry(buildEdit({ id: ID, narrative: 'Saved wording' }))
   phone.interceptOnce('/entries/push', loseResponse)

@@ -80,7 +80,7 @@ describe.each([
     expect(firm).toMatchObject({ firmId: backend.firmId, licenceActive: true })
   })
 
-  test('answers 404 for an unknown firm', async () => {
+  test('returns 404 for an unknown firm', async () => {
     const lookup = backend.api.getFirm('unknown')
 
     await expect(lookup).rejects.toMatchObject({ status: 404, reason: 'not_found' })
@@ -92,13 +92,13 @@ describe.each([
     await expect(backend.api.createToken(body)).rejects.toMatchObject({ reason: 'invalid_grant' })
   })
 
-  test('answers 401 for a revoked token', async () => {
+  test('returns 401 for a revoked token', async () => {
     await backend.api.revokeToken()
 
     await expect(backend.api.getSettings()).rejects.toMatchObject({ status: 401 })
   })
 
-  test('answers 403 with reason licence once the licence lapses', async () => {
+  test('returns 403 with reason licence once the licence lapses', async () => {
     await backend.lapseLicence()
 
     const request = backend.api.getSettings()

@@ -107,7 +107,7 @@ describe('a phone connected to a second server process', () => {
     expect(codeStore.getSnapshot().getMatter(account.firm.matterId)?.open).toBe(false)
   })
 
-  test('learns that the licence has lapsed', async () => {
+  test('receives a licence lapse', async () => {
     const { waitForSync } = await createListeningPhone(replicaUrl)
 
     const status = await waitForSync(() => setLicence('lapsed'))
@@ -115,7 +115,7 @@ describe('a phone connected to a second server process', () => {
     expect(status.isLicenceLapsed).toBe(true)
   })
 
-  test('learns that the licence is renewed', async () => {
+  test('receives a licence renewal', async () => {
     await setLicence('lapsed')
     const { waitForSync } = await createListeningPhone(replicaUrl)
 

@@ -13,7 +13,7 @@ interface PushLog {
   account: TestAccount
   acknowledgedIds: string[]
   /** The batch that was in flight when the server died. */
-  unansweredBatch: EntryMutation[]
+  unacknowledgedBatch: EntryMutation[]
 }
 
 function buildBatch(account: TestAccount): EntryMutation[] {
@@ -37,7 +37,7 @@ async function pushUntilFailure(
       await account.api.pushEntries({ syncEpoch, mutations })
     } catch (error) {
       if (!(error instanceof ApiUnreachableError)) throw error
-      return { account, acknowledgedIds, unansweredBatch: mutations }
+      return { account, acknowledgedIds, unacknowledgedBatch: mutations }
     }
     acknowledgedIds.push(...mutations.map(({ entry }) => entry.id))
     onAcknowledged()
@@ -80,9 +80,9 @@ describe('after SIGKILL under concurrent pushes', () => {
     }
   })
 
-  test('an unanswered batch is stored whole or not at all', async () => {
-    for (const { account, unansweredBatch } of logs) {
-      const ids = unansweredBatch.map(({ entry }) => entry.id)
+  test('an unacknowledged batch is stored whole or not at all', async () => {
+    for (const { account, unacknowledgedBatch } of logs) {
+      const ids = unacknowledgedBatch.map(({ entry }) => entry.id)
 
       expect([0, BATCH_SIZE]).toContain(await countStored(account, ids))
     }

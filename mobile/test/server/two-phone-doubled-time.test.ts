@@ -6,7 +6,7 @@ import { acceptOffers, createPhones, listOffers, recordHourOnB } from './two-pho
 const getServer = setUpGoServer()
 
 describe('a one-hour draft to which A adds a shared timer of 30 minutes, then another', () => {
-  async function continueTwice() {
+  async function continueDraftTwice() {
     const context = await createPhones(getServer())
     const { account, phoneA, setTime, syncBoth } = context
     const edit = account.buildEdit()
@@ -23,7 +23,7 @@ describe('a one-hour draft to which A adds a shared timer of 30 minutes, then an
   }
 
   async function stopAsNewEntryOnB() {
-    const context = await continueTwice()
+    const context = await continueDraftTwice()
     const { phoneB, draftId, timerId } = context
     await phoneB.entryStore.deleteEntry(phoneB.getEntry(draftId))
     await phoneB.timerActions.stopTimer(timerId)
@@ -51,7 +51,7 @@ describe('a one-hour draft to which A adds a shared timer of 30 minutes, then an
   })
 
   test("ends the earlier timer on B before A's stop arrives", async () => {
-    const { phoneA, phoneB } = await continueTwice()
+    const { phoneA, phoneB } = await continueDraftTwice()
     phoneA.interceptOnce('/timers/sync', loseRequest)
     await phoneA.sync()
 

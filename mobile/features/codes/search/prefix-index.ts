@@ -1,4 +1,4 @@
-/** A shorter prefix puts rare and common words in one posting list, which defeats `sortByRarity`. */
+/** A shorter prefix puts rare and common words in one posting list, which defeats `sortByCandidateCount`. */
 const PREFIX_LENGTH = 3
 
 export interface SearchDocument {
@@ -59,7 +59,7 @@ export function countPostings(postingLists: readonly unknown[][]): number {
 }
 
 /** Sorts `tokens` by ascending candidate count, so that a scan is short and rejects a row early. */
-export function sortByRarity(
+export function sortByCandidateCount(
   tokens: readonly string[],
   countCandidates: (token: string) => number,
 ): string[] {

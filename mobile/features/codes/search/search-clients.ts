@@ -1,5 +1,5 @@
 import { compareText } from '@/lib/compare-text'
-import { countPostings, sortByRarity } from './prefix-index'
+import { countPostings, sortByCandidateCount } from './prefix-index'
 import type { ClientDocument, SearchIndex } from './search-index'
 import { buildSearchResults, collectMatches, type SearchResults } from './search-results'
 import { buildNumberKey, tokenizeQuery } from './tokenize'
@@ -13,7 +13,7 @@ export function searchClients(
   query: string,
   clientIds?: readonly string[],
 ): SearchResults {
-  const tokens = sortByRarity(tokenizeQuery(query), (token) =>
+  const tokens = sortByCandidateCount(tokenizeQuery(query), (token) =>
     countPostings(clientPrefixes.findPostingLists(token)),
   )
   const wordPrefixes = tokens.map((token) => ` ${token}`)

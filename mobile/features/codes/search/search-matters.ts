@@ -1,5 +1,5 @@
 import { compareText } from '@/lib/compare-text'
-import { countPostings, sortByRarity, type SearchDocument } from './prefix-index'
+import { countPostings, sortByCandidateCount, type SearchDocument } from './prefix-index'
 import type { MatterDocument, SearchIndex } from './search-index'
 import { buildSearchResults, collectMatches, type SearchResults } from './search-results'
 import { buildNumberKey, foldText, splitWords, tokenizeQuery } from './tokenize'
@@ -81,7 +81,9 @@ export function searchMatters(
   query: string,
   { clientId, matterIds }: MatterFilter = {},
 ): SearchResults {
-  const tokens = sortByRarity(tokenizeQuery(query), (token) => estimateCandidateCount(index, token))
+  const tokens = sortByCandidateCount(tokenizeQuery(query), (token) =>
+    estimateCandidateCount(index, token),
+  )
   const wordPrefixes = tokens.map((token) => ` ${token}`)
 
   function isSelectable({ isOpen, client }: MatterDocument): boolean {

@@ -109,7 +109,7 @@ describe('two versions of a draft', () => {
     expect(screen.getByRole('radio', { name: /Newest wording/ })).not.toBeChecked()
   })
 
-  test('keeps both versions and says so if the choice cannot be stored', async () => {
+  test('keeps both versions and shows an error if the choice cannot be stored', async () => {
     const app = await renderConflict({ narrative: 'Other wording' })
     await app.user.press(screen.getByRole('radio', { name: /Other wording/ }))
     jest.spyOn(app.services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'))
@@ -217,7 +217,7 @@ test('a split lists the parts that depend on the choice', async () => {
   expect(screen.getByText('Call with client on exhibits')).toBeOnTheScreen()
 })
 
-test('an entry with no conflict has nothing to decide', async () => {
+test('an entry with no conflict shows no version choice', async () => {
   await renderApp({ url: CONFLICT_URL, entries: [ORIGINAL] })
 
   expect(screen.getByRole('heading', { name: 'Nothing to decide' })).toBeOnTheScreen()

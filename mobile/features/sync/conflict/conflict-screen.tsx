@@ -25,7 +25,7 @@ export function ConflictScreen(): ReactElement {
   const action = useExclusiveAction()
   // The conflict stays on screen while the screen closes after the user's choice.
   const entry = useFrozenValue(useEntry(id), action.isBusy)
-  if (!entry?.conflict) return <SettledConflict />
+  if (!entry?.conflict) return <ResolvedConflict />
 
   // A newer server version clears the selection, so the user never confirms unseen content.
   const key = entry.conflict.serverVersion?.version
@@ -97,7 +97,7 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
   )
 }
 
-function SettledConflict(): ReactElement {
+function ResolvedConflict(): ReactElement {
   const { t } = useTranslation('sync')
   const goBack = useGoBack()
 

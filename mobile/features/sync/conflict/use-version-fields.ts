@@ -4,6 +4,7 @@ import { useFirmSettings } from '@/features/account/account-hooks'
 import { formatCode, formatMatterNumber, joinLabels } from '@/features/codes/code-labels'
 import { useValueLabels } from '@/features/entries/use-value-labels'
 import { calculateAmount } from '@/features/rules/amounts'
+import { getUdfValue } from '@/features/rules/udf-rules'
 import { formatElapsedTime } from '@/features/timers/elapsed-time'
 import type strings from '@/lib/i18n/en/sync.json'
 import { useFormatters } from '@/lib/use-formatters'
@@ -71,7 +72,11 @@ export function useVersionFields(): (version: EntryVersion) => VersionField[] {
       ...(version.kind === 'time'
         ? listTimeFields(version, labels)
         : listExpenseFields(version, labels)),
-      ...udfDefs.map(({ key, label }) => ({ key: `udf.${key}`, label, value: udf[key] ?? '' })),
+      ...udfDefs.map(({ key, label }) => ({
+        key: `udf.${key}`,
+        label,
+        value: getUdfValue(udf, key),
+      })),
     ]
   }
 }

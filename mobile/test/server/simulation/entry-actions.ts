@@ -1,20 +1,20 @@
 import type { EntryInput } from '@tenths/api-client'
 import { convertToEdit, type EntryEdit } from '@/features/sync/entry-store'
 import type { EntryConflict, LocalEntry } from '@/features/sync/local-entry'
-import { getHistory, getTimerHistory, recordWriter } from './ledger'
-import type { Device, World } from './world'
+import { getHistory, getTimerHistory, recordWriter } from './expected-state'
+import type { Device, Simulation } from './simulation'
 
 // Each action records its intent before the write, because a killed app may have stored it, and
 // its confirmation after.
 
 /** Runs `write`, which replaces `entry`. A write that visibly failed supersedes nothing. */
 export async function supersedeVersion(
-  { ledger }: World,
+  { expectedState }: Simulation,
   device: Device,
   entry: EntryInput | null | undefined,
   write: () => Promise<unknown>,
 ): Promise<void> {
-  const history = entry ? getHistory(ledger, entry) : undefined
+  const history = entry ? getHistory(expectedState, entry) : undefined
   const shownEntry = entry && device.phone.entryStore.getEntry(entry.id)
   try {
     await write()
@@ -26,15 +26,23 @@ export async function supersedeVersion(
   if (history) history.supersededCount += 1
 }
 
-export async function saveEntry(world: World, device: Device, edit: EntryEdit): Promise<void> {
-  recordWriter(world.ledger, edit.entry.id, device.index)
+export async function saveEntry(
+  simulation: Simulation,
+  device: Device,
+  edit: EntryEdit,
+): Promise<void> {
+  recordWriter(simulation.expectedState, edit.entry.id, device.index)
   await device.phone.entryStore.saveEntry(edit)
-  getHistory(world.ledger, edit.entry).isConfirmed = true
+  getHistory(simulation.expectedState, edit.entry).isConfirmed = true
 }
 
-export async function releaseEntry(world: World, device: Device, edit: EntryEdit): Promise<void> {
-  const history = getHistory(world.ledger, edit.entry)
-  recordWriter(world.ledger, edit.entry.id, device.index)
+export async function releaseEntry(
+  simulation: Simulation,
+  device: Device,
+  edit: EntryEdit,
+): Promise<void> {
+  const history = getHistory(simulation.expectedState, edit.entry)
+  recordWriter(simulation.expectedState, edit.entry.id, device.index)
   history.releaseRequestCount += 1
   await device.phone.entryStore.releaseEntries([edit])
   history.isConfirmed = true
@@ -42,35 +50,49 @@ export async function releaseEntry(world: World, device: Device, edit: EntryEdit
 }
 
 export async function withdrawRelease(
-  { ledger }: World,
+  { expectedState }: Simulation,
   device: Device,
   entry: LocalEntry,
 ): Promise<void> {
-  const history = getHistory(ledger, entry)
+  const history = getHistory(expectedState, entry)
   history.isSavedAgain ||= entry.canWithdrawRelease
   if (await device.phone.entryStore.withdrawRelease(entry.id)) history.releaseRequestCount -= 1
 }
 
-export function editEntry(world: World, device: Device, shownEntry: LocalEntry): Promise<void> {
-  const text = `Edit ${world.createId()}`
+export function editEntry(
+  simulation: Simulation,
+  device: Device,
+  shownEntry: LocalEntry,
+): Promise<void> {
+  const text = `Edit ${simulation.createId()}`
   const entry =
     shownEntry.kind === 'time'
       ? { ...shownEntry, narrative: text }
       : { ...shownEntry, description: text }
   const edit = { ...convertToEdit(shownEntry), entry }
-  return supersedeVersion(world, device, shownEntry, () => saveEntry(world, device, edit))
+  return supersedeVersion(simulation, device, shownEntry, () => saveEntry(simulation, device, edit))
 }
 
-export async function deleteEntry(world: World, device: Device, entry: LocalEntry): Promise<void> {
-  recordWriter(world.ledger, entry.id, device.index)
-  getTimerHistory(world.ledger, entry.id).canBeShorter = true
-  await supersedeVersion(world, device, entry, () => device.phone.entryStore.deleteEntry(entry))
-  getHistory(world.ledger, entry).isDeleteConfirmed = true
+export async function deleteEntry(
+  simulation: Simulation,
+  device: Device,
+  entry: LocalEntry,
+): Promise<void> {
+  recordWriter(simulation.expectedState, entry.id, device.index)
+  getTimerHistory(simulation.expectedState, entry.id).canBeShorter = true
+  await supersedeVersion(simulation, device, entry, () =>
+    device.phone.entryStore.deleteEntry(entry),
+  )
+  getHistory(simulation.expectedState, entry).isDeleteConfirmed = true
   device.deletedEntry = entry
 }
 
-export async function undoDelete(world: World, device: Device, entry: LocalEntry): Promise<void> {
-  const history = getHistory(world.ledger, entry)
+export async function undoDelete(
+  simulation: Simulation,
+  device: Device,
+  entry: LocalEntry,
+): Promise<void> {
+  const history = getHistory(simulation.expectedState, entry)
   history.isSavedAgain = true
   await device.phone.entryStore.restoreEntry(entry)
   history.supersededCount -= 1
@@ -88,7 +110,7 @@ export function getSavedVersion(entry: LocalEntry): EntryInput | null {
 }
 
 export async function chooseVersion(
-  world: World,
+  simulation: Simulation,
   device: Device,
   entry: LocalEntry,
   keep: 'phone' | 'server',
@@ -97,24 +119,24 @@ export async function chooseVersion(
   const { phoneVersion, serverVersion } = entry.conflict
   const savedVersion = getSavedVersion(entry)
   const resolveConflict = () => device.phone.entryStore.resolveConflict(entry, { keep })
-  recordWriter(world.ledger, entry.id, device.index)
-  const timerHistory = getTimerHistory(world.ledger, entry.id)
+  recordWriter(simulation.expectedState, entry.id, device.index)
+  const timerHistory = getTimerHistory(simulation.expectedState, entry.id)
   const isReleased = serverVersion?.status === 'released'
   timerHistory.canBeShorter ||= keep === 'server' || (serverVersion !== null && !isReleased)
   timerHistory.canBeLonger ||=
     keep === 'phone' && entry.conflict.kind !== 'additional_time' && (!serverVersion || isReleased)
 
   if (keep === 'server') {
-    if (serverVersion) getHistory(world.ledger, serverVersion).isSavedAgain = true
-    return supersedeVersion(world, device, savedVersion, resolveConflict)
+    if (serverVersion) getHistory(simulation.expectedState, serverVersion).isSavedAgain = true
+    return supersedeVersion(simulation, device, savedVersion, resolveConflict)
   }
 
-  const history = phoneVersion && getHistory(world.ledger, phoneVersion)
+  const history = phoneVersion && getHistory(simulation.expectedState, phoneVersion)
   if (history) history.isSavedAgain = true
   if (serverVersion && serverVersion.status !== 'released') {
-    const isMerged = savedVersion && getHistory(world.ledger, savedVersion) !== history
-    return supersedeVersion(world, device, serverVersion, () =>
-      supersedeVersion(world, device, isMerged ? savedVersion : null, resolveConflict),
+    const isMerged = savedVersion && getHistory(simulation.expectedState, savedVersion) !== history
+    return supersedeVersion(simulation, device, serverVersion, () =>
+      supersedeVersion(simulation, device, isMerged ? savedVersion : null, resolveConflict),
     )
   }
   history?.copyKeys.add(`${device.index}/${entry.id}`)

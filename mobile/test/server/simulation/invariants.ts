@@ -1,17 +1,17 @@
 import type { EntryRow, TimerRow } from '../support/rows'
 import { getSavedVersion, isTimerConflict } from './entry-actions'
 import { InjectedError } from './faults'
-import { getFingerprint, getOriginId, type VersionHistory } from './ledger'
-import type { World } from './world'
+import { getFingerprint, getOriginId, type VersionHistory } from './expected-state'
+import type { Simulation } from './simulation'
 
 const MAX_DAY_MINUTES = 24 * 60
 
 /** Fails with `label` and the offending items in the message. */
-export function expectNone(label: string, items: unknown[]): void {
+export function expectEmptyList(label: string, items: unknown[]): void {
   expect({ [label]: items }).toEqual({ [label]: [] })
 }
 
-export function checkReleasedEntries({ releasedRows }: World, rows: EntryRow[]): void {
+export function checkReleasedEntries({ releasedRows }: Simulation, rows: EntryRow[]): void {
   const minutesByDate = new Map<string, number>()
   for (const row of rows.filter(({ status }) => status === 'released')) {
     if (!releasedRows.has(row.id)) releasedRows.set(row.id, row)
@@ -19,42 +19,42 @@ export function checkReleasedEntries({ releasedRows }: World, rows: EntryRow[]):
   }
 
   expect(rows).toEqual(expect.arrayContaining([...releasedRows.values()]))
-  expectNone(
+  expectEmptyList(
     'dates over the daily limit',
     [...minutesByDate].filter(([, minutes]) => minutes > MAX_DAY_MINUTES),
   )
 }
 
 /** A phone that conflicts with itself invites the user to record the same time again. */
-export function checkNoSpuriousConflicts({ devices, ledger }: World): void {
+export function checkNoSpuriousConflicts({ devices, expectedState }: Simulation): void {
   const falseConflicts = devices
     .flatMap(({ phone }) => phone.entryStore.getSnapshot())
     .filter(({ conflict }) => conflict && !isTimerConflict(conflict))
-    .filter(({ id }) => (ledger.phonesByOriginId.get(getOriginId(id))?.size ?? 0) < 2)
-  expectNone('conflicts on entries that only one phone wrote', falseConflicts)
+    .filter(({ id }) => (expectedState.phonesByOriginId.get(getOriginId(id))?.size ?? 0) < 2)
+  expectEmptyList('conflicts on entries that only one phone wrote', falseConflicts)
 }
 
-export function checkNoDataLoss({ devices, ledger }: World, rows: EntryRow[]): void {
+export function checkNoDataLoss({ devices, expectedState }: Simulation, rows: EntryRow[]): void {
   const conflictFingerprints = devices
     .flatMap(({ phone }) => phone.entryStore.getSnapshot())
     .flatMap((entry) => (entry.conflict ? getFingerprint(getSavedVersion(entry) ?? entry) : []))
 
   /** Returns the versions, apart from those shown in a conflict, that `isViolation` accepts. */
   function findVersions(isViolation: (history: VersionHistory, rows: EntryRow[]) => boolean) {
-    return [...ledger.versions].filter(([fingerprint, history]) => {
+    return [...expectedState.versions].filter(([fingerprint, history]) => {
       const matchingRows = rows.filter((row) => getFingerprint(row) === fingerprint)
       return !conflictFingerprints.includes(fingerprint) && isViolation(history, matchingRows)
     })
   }
 
-  expectNone(
+  expectEmptyList(
     'lost saves',
     findVersions(
       (history, matches) =>
         history.isConfirmed && history.supersededCount === 0 && matches.length === 0,
     ),
   )
-  expectNone(
+  expectEmptyList(
     'releases left as drafts with no reason',
     findVersions(
       (history, matches) =>
@@ -63,14 +63,14 @@ export function checkNoDataLoss({ devices, ledger }: World, rows: EntryRow[]): v
         matches.some((row) => row.status === 'draft' && row.violationCount === 0),
     ),
   )
-  expectNone(
+  expectEmptyList(
     'releases that were withdrawn or never requested',
     findVersions(
       (history, matches) =>
         history.releaseRequestCount === 0 && matches.some((row) => row.status === 'released'),
     ),
   )
-  expectNone(
+  expectEmptyList(
     'deleted entries that returned',
     findVersions(
       (history, matches) =>
@@ -83,9 +83,9 @@ export function checkNoDataLoss({ devices, ledger }: World, rows: EntryRow[]): v
 }
 
 /** A version exists once, plus once for each conflict in which the user asked for a new draft. */
-export function checkNoDuplicates({ ledger }: World, rows: EntryRow[]): void {
+export function checkNoDuplicates({ expectedState }: Simulation, rows: EntryRow[]): void {
   const duplicates = rows.filter((row) => {
-    const history = ledger.versions.get(getFingerprint(row))
+    const history = expectedState.versions.get(getFingerprint(row))
     const matches = rows.filter((other) => getFingerprint(other) === getFingerprint(row))
     if (!history) return matches.length > 1
 
@@ -94,8 +94,8 @@ export function checkNoDuplicates({ ledger }: World, rows: EntryRow[]): void {
     const otherRows = matches.filter(({ id }) => !copiedEntryIds.has(id))
     return otherRows.length > originalCount + copyKeys.size
   })
-  expectNone('duplicate entries', duplicates)
-  expectNone(
+  expectEmptyList('duplicate entries', duplicates)
+  expectEmptyList(
     'entries that share a timer',
     rows.filter((row) =>
       rows.some((other) => other !== row && row.timerId && other.timerId === row.timerId),
@@ -103,24 +103,27 @@ export function checkNoDuplicates({ ledger }: World, rows: EntryRow[]): void {
   )
 }
 
-export function checkTimers({ ledger }: World, rows: TimerRow[]): void {
+export function checkTimers({ expectedState }: Simulation, rows: TimerRow[]): void {
   const activeIds = rows.filter(({ state }) => state !== 'stopped').map(({ id }) => id)
 
-  expectNone('further running timers', rows.filter(({ state }) => state === 'running').slice(1))
-  expectNone(
-    'stopped timers that returned',
-    activeIds.filter((id) => ledger.endedTimers.get(id)),
+  expectEmptyList(
+    'further running timers',
+    rows.filter(({ state }) => state === 'running').slice(1),
   )
-  expectNone(
+  expectEmptyList(
+    'stopped timers that returned',
+    activeIds.filter((id) => expectedState.endedTimers.get(id)),
+  )
+  expectEmptyList(
     'lost timers',
-    [...ledger.startedTimerIds].filter(
-      (id) => !ledger.endedTimers.has(id) && !activeIds.includes(id),
+    [...expectedState.startedTimerIds].filter(
+      (id) => !expectedState.endedTimers.has(id) && !activeIds.includes(id),
     ),
   )
 }
 
 export function checkPhonesEqualServer(
-  { devices }: World,
+  { devices }: Simulation,
   entryRows: EntryRow[],
   timerRows: TimerRow[],
 ): void {
@@ -136,7 +139,7 @@ export function checkPhonesEqualServer(
       unsyncedEntryCount: 0,
       unsyncedTimerCount: 0,
     })
-    expectNone(
+    expectEmptyList(
       'reported errors',
       phone.reportedErrors.filter((error) => !(error instanceof InjectedError)),
     )

@@ -2,45 +2,57 @@ import { addMinutes } from 'date-fns/addMinutes'
 import { closeMatter, rejectEntry } from '../support/firm-actions'
 import { createInterceptor, InjectedError } from './faults'
 import { selectItem, type Step, type StorageFault, type UserAction } from './schedule'
-import { recordTimerChanges } from './timer-ledger'
+import { recordTimerChanges } from './expected-timer-state'
 import { performAction } from './user-actions'
-import type { Device, World } from './world'
+import type { Device, Simulation } from './simulation'
 
-export async function performStep(world: World, device: Device, step: Step): Promise<unknown> {
-  const { firm, user, server } = world.account
+export async function performStep(
+  simulation: Simulation,
+  device: Device,
+  step: Step,
+): Promise<unknown> {
+  const { firm, user, server } = simulation.account
   switch (step.type) {
     case 'act':
-      return recordTimerChanges(world, device, () =>
-        runWithFault(device, step.storageFault, () => performAction(world, device, step.action)),
+      return recordTimerChanges(simulation, device, () =>
+        runWithFault(device, step.storageFault, () =>
+          performAction(simulation, device, step.action),
+        ),
       )
     case 'actDuringPush':
-      return actDuringPush(world, device, step.action)
+      return performActionDuringPush(simulation, device, step.action)
     case 'sync':
-      return syncWithFaults(world, device, step)
+      return syncWithFaults(simulation, device, step)
     case 'syncAllAtOnce':
-      return Promise.all(world.devices.map(({ phone }) => phone.sync()))
+      return Promise.all(simulation.devices.map(({ phone }) => phone.sync()))
     case 'skewClock':
       device.phone.now = addMinutes(device.phone.now, step.minutes)
       return
     case 'closeMatter':
       return closeMatter(server.database, firm.id, firm.secondMatterId)
     case 'deliverLateRequest': {
-      const request = selectItem(world.lateRequests, step.index)
-      return request && deliverLateRequest(world, request)
+      const request = selectItem(simulation.lateRequests, step.index)
+      return request && deliverLateRequest(simulation, request)
     }
     case 'rejectEntry': {
-      const entryId = selectItem([...world.releasedRows.keys()], step.index)
+      const entryId = selectItem([...simulation.releasedRows.keys()], step.index)
       if (!entryId) return
-      world.releasedRows.delete(entryId)
+      simulation.releasedRows.delete(entryId)
       return rejectEntry(server.database, user.id, entryId, 'Name the subject')
     }
   }
 }
 
-async function actDuringPush(world: World, device: Device, action: UserAction): Promise<void> {
+async function performActionDuringPush(
+  simulation: Simulation,
+  device: Device,
+  action: UserAction,
+): Promise<void> {
   let outcome: Promise<void> | undefined
   const removeInterceptor = device.phone.interceptOnce('/entries/push', async (request, send) => {
-    outcome = recordTimerChanges(world, device, () => performAction(world, device, action))
+    outcome = recordTimerChanges(simulation, device, () =>
+      performAction(simulation, device, action),
+    )
     await outcome
     return send(request)
   })
@@ -51,7 +63,7 @@ async function actDuringPush(world: World, device: Device, action: UserAction): 
 }
 
 async function syncWithFaults(
-  { lateRequests }: World,
+  { lateRequests }: Simulation,
   device: Device,
   { networkFault, storageFault }: Extract<Step, { type: 'sync' }>,
 ): Promise<void> {
@@ -81,7 +93,7 @@ async function runWithFault(
 }
 
 /** The first delivery can be the request's first arrival. The second must change nothing. */
-export async function deliverLateRequest({ account }: World, request: Request): Promise<void> {
+export async function deliverLateRequest({ account }: Simulation, request: Request): Promise<void> {
   async function deliverAndReadRows() {
     await (await fetch(request.clone())).text()
     return Promise.all([account.listEntryRows(), account.listTimerRows()])

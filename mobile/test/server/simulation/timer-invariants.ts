@@ -1,8 +1,8 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds'
 import type { EntryRow } from '../support/rows'
-import { expectNone } from './invariants'
-import { getOriginId } from './ledger'
-import { getDevice, type World } from './world'
+import { expectEmptyList } from './invariants'
+import { getOriginId } from './expected-state'
+import { getDevice, type Simulation } from './simulation'
 
 /** The app does not offer a difference under one minute. */
 const TOLERANCE_SECONDS = 60
@@ -12,24 +12,24 @@ interface RecordedTime {
   seconds: number
 }
 
-/** Checks each timer's seconds, in the timer, entries and offers, against the ledger's bounds. */
-export function checkTimerSeconds(world: World, rows: EntryRow[]): void {
-  const allTimes = listRecordedTimes(world, rows)
-  const timers = [...world.ledger.timers]
+/** Checks each timer's seconds, in the timer, entries and offers, against the expected bounds. */
+export function checkTimerSeconds(simulation: Simulation, rows: EntryRow[]): void {
+  const allTimes = listRecordedTimes(simulation, rows)
+  const timers = [...simulation.expectedState.timers]
     .filter(([, history]) => history.secondsByStart.size > 0)
     .map(([originId, history]) => ({
       history,
       times: allTimes.filter(({ id }) => getOriginId(id) === originId),
     }))
 
-  expectNone(
+  expectEmptyList(
     'timers that lost seconds',
     timers.filter(
       ({ history, times }) =>
         !history.canBeShorter && sumSeconds(times) < history.confirmedSeconds - TOLERANCE_SECONDS,
     ),
   )
-  expectNone(
+  expectEmptyList(
     'timers whose seconds count twice',
     timers.filter(({ history, times }) => {
       const runSeconds = [...history.secondsByStart.values()].reduce((sum, next) => sum + next, 0)
@@ -44,8 +44,8 @@ export function checkTimerSeconds(world: World, rows: EntryRow[]): void {
 }
 
 /** Versions of one entry replace each other, so only the longest counts. */
-function listRecordedTimes(world: World, rows: EntryRow[]): RecordedTime[] {
-  const phoneVersions = world.devices
+function listRecordedTimes(simulation: Simulation, rows: EntryRow[]): RecordedTime[] {
+  const phoneVersions = simulation.devices
     .flatMap(({ phone }) => phone.entryStore.getSnapshot())
     .map(({ conflict }) => conflict?.phoneVersion)
     .filter((version) => version?.kind === 'time')
@@ -54,8 +54,8 @@ function listRecordedTimes(world: World, rows: EntryRow[]): RecordedTime[] {
     secondsById.set(id, Math.max(secondsById.get(id) ?? 0, unroundedSeconds ?? 0))
   }
 
-  const { latestInstant } = world.ledger
-  for (const timer of getDevice(world, 0).phone.timerStore.getSnapshot()) {
+  const { latestInstant } = simulation.expectedState
+  for (const timer of getDevice(simulation, 0).phone.timerStore.getSnapshot()) {
     const runningSeconds = differenceInSeconds(latestInstant, timer.startedAt ?? latestInstant)
     secondsById.set(timer.id, timer.accumulatedSeconds + runningSeconds)
   }

@@ -11,11 +11,11 @@ import {
 } from './entry-actions'
 import { selectItem, type UserAction } from './schedule'
 import { discardTimer, startTimer, stopTimer } from './timer-actions'
-import type { Device, World } from './world'
+import type { Device, Simulation } from './simulation'
 
 /** Performs `action` if the phone's screens would offer it; otherwise does nothing. */
 export async function performAction(
-  world: World,
+  simulation: Simulation,
   device: Device,
   action: UserAction,
 ): Promise<void> {
@@ -23,7 +23,7 @@ export async function performAction(
   const { editorEntry, deletedEntry } = device
   device.editorEntry = undefined
   device.deletedEntry = undefined
-  if (!('index' in action)) return createEntry(world, device, action)
+  if (!('index' in action)) return createEntry(simulation, device, action)
 
   const { entryStore, timerStore, timerActions } = device.phone
   const entries = entryStore.getSnapshot()
@@ -46,51 +46,53 @@ export async function performAction(
 
   switch (action.type) {
     case 'edit':
-      return entry && editEntry(world, device, entry)
+      return entry && editEntry(simulation, device, entry)
     case 'openEditor':
       device.editorEntry = entry
       return
     case 'release':
-      return entry && releaseEntry(world, device, convertToEdit(entry))
+      return entry && releaseEntry(simulation, device, convertToEdit(entry))
     case 'withdrawRelease':
-      return queuedEntry && withdrawRelease(world, device, queuedEntry)
+      return queuedEntry && withdrawRelease(simulation, device, queuedEntry)
     case 'delete':
-      return entry?.status === 'draft' ? deleteEntry(world, device, entry) : undefined
+      return entry?.status === 'draft' ? deleteEntry(simulation, device, entry) : undefined
     case 'undoDelete':
-      return deletedEntry && undoDelete(world, device, deletedEntry)
+      return deletedEntry && undoDelete(simulation, device, deletedEntry)
     case 'keepPhone':
-      return conflictEntry && chooseVersion(world, device, conflictEntry, 'phone')
+      return conflictEntry && chooseVersion(simulation, device, conflictEntry, 'phone')
     case 'keepServer':
-      return conflictEntry && chooseVersion(world, device, conflictEntry, 'server')
+      return conflictEntry && chooseVersion(simulation, device, conflictEntry, 'server')
     case 'startTimer':
-      return startTimer(world, device, null)
+      return startTimer(simulation, device, null)
     case 'continueDraft':
-      return startTimer(world, device, entry?.kind === 'time' ? entry.id : null)
+      return startTimer(simulation, device, entry?.kind === 'time' ? entry.id : null)
     case 'pauseTimer':
       return timer && timerActions.pauseTimer(timer.id)
     case 'resumeTimer':
       return timer && timerActions.resumeTimer(timer.id)
     case 'stopTimer':
-      return timer && stopTimer(world, device, timer)
+      return timer && stopTimer(simulation, device, timer)
     case 'discardTimer':
-      return timer && discardTimer(world, device, timer)
+      return timer && discardTimer(simulation, device, timer)
   }
 }
 
 function createEntry(
-  world: World,
+  simulation: Simulation,
   device: Device,
   { type, durationMinutes, usesSecondMatter }: Exclude<UserAction, { index: number }>,
 ): Promise<void> {
-  const { clientId, matterId, secondMatterId, expenseCodeId } = world.account.firm
-  const id = world.createId()
+  const { clientId, matterId, secondMatterId, expenseCodeId } = simulation.account.firm
+  const id = simulation.createId()
   const codes = { id, clientId, matterId: usesSecondMatter ? secondMatterId : matterId }
 
   if (type === 'createExpense') {
     const entry = buildExpenseInput({ ...codes, expenseCodeId, description: `Expense ${id}` })
-    return saveEntry(world, device, { entry, labels: {}, baseVersion: 0 })
+    return saveEntry(simulation, device, { entry, labels: {}, baseVersion: 0 })
   }
   const unroundedSeconds = durationMinutes * 60
   const edit = buildEdit({ ...codes, durationMinutes, unroundedSeconds, narrative: `Time ${id}` })
-  return type === 'createTime' ? saveEntry(world, device, edit) : releaseEntry(world, device, edit)
+  return type === 'createTime'
+    ? saveEntry(simulation, device, edit)
+    : releaseEntry(simulation, device, edit)
 }

@@ -1,12 +1,19 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds'
 import { max } from 'date-fns/max'
 import { deriveOfferId } from '@/features/sync/derived-ids'
-import { getTimerHistory } from './ledger'
-import type { Device, World } from './world'
+import { getTimerHistory } from './expected-state'
+import type { Device, Simulation } from './simulation'
 
 /** Extends each period that is running on a phone or the server to the latest clock reading. */
-export async function recordRunningPeriods({ account, devices, ledger }: World): Promise<void> {
-  ledger.latestInstant = max([ledger.latestInstant, ...devices.map(({ phone }) => phone.now)])
+export async function recordRunningPeriods({
+  account,
+  devices,
+  expectedState,
+}: Simulation): Promise<void> {
+  expectedState.latestInstant = max([
+    expectedState.latestInstant,
+    ...devices.map(({ phone }) => phone.now),
+  ])
   const { rows } = await account.server.database.query<{ id: string; startedAt: Date | null }>(
     'SELECT id, started_at AS "startedAt" FROM timers WHERE user_id = $1',
     [account.user.id],
@@ -14,14 +21,16 @@ export async function recordRunningPeriods({ account, devices, ledger }: World):
   const shownTimers = devices.flatMap(({ phone }) => phone.timerStore.getSnapshot())
   for (const { id, startedAt } of [...rows, ...shownTimers]) {
     if (!startedAt) continue
-    const seconds = differenceInSeconds(ledger.latestInstant, startedAt, { roundingMethod: 'ceil' })
-    getTimerHistory(ledger, id).secondsByStart.set(new Date(startedAt).getTime(), seconds)
+    const seconds = differenceInSeconds(expectedState.latestInstant, startedAt, {
+      roundingMethod: 'ceil',
+    })
+    getTimerHistory(expectedState, id).secondsByStart.set(new Date(startedAt).getTime(), seconds)
   }
 }
 
 /** Runs a user's action, and records the time on each timer that it changed or ended. */
 export async function recordTimerChanges(
-  { ledger }: World,
+  { expectedState }: Simulation,
   { phone }: Device,
   runAction: () => Promise<void>,
 ): Promise<void> {
@@ -29,7 +38,7 @@ export async function recordTimerChanges(
   await runAction()
   for (const timer of shownTimers) {
     if (phone.timerStore.getTimer(timer.id)?.state === timer.state) continue
-    const history = getTimerHistory(ledger, timer.id)
+    const history = getTimerHistory(expectedState, timer.id)
     const runningSeconds = Math.max(differenceInSeconds(phone.now, timer.startedAt ?? phone.now), 0)
     const seconds = timer.accumulatedSeconds + runningSeconds
     history.confirmedSeconds = Math.max(history.confirmedSeconds, seconds)

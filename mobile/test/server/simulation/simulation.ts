@@ -5,7 +5,7 @@ import type { GoServer } from '../support/go-server'
 import type { EntryRow } from '../support/rows'
 import { createTestAccount, type TestAccount } from '../test-account'
 import { createFaultyStorage, type FaultyStorage } from './faults'
-import { createLedger, type Ledger } from './ledger'
+import { createExpectedState, type ExpectedState } from './expected-state'
 import { PHONE_COUNT } from './schedule'
 
 export interface Device {
@@ -19,10 +19,10 @@ export interface Device {
 }
 
 /** The state of one schedule: a new user with several phones. */
-export interface World {
+export interface Simulation {
   account: TestAccount
   devices: Device[]
-  ledger: Ledger
+  expectedState: ExpectedState
   lateRequests: Request[]
   /** Each released entry as it was first seen in PostgreSQL. */
   releasedRows: Map<string, EntryRow>
@@ -30,7 +30,7 @@ export interface World {
   createId: () => string
 }
 
-export async function createWorld(server: GoServer): Promise<World> {
+export async function createSimulation(server: GoServer): Promise<Simulation> {
   const account = await createTestAccount(server)
   let idCount = 0
   function createId(): string {
@@ -47,11 +47,11 @@ export async function createWorld(server: GoServer): Promise<World> {
     phone.now = addMilliseconds(phone.now, index * 10)
     devices.push({ index, phone, storage })
   }
-  const ledger = createLedger()
-  return { account, devices, ledger, lateRequests: [], releasedRows: new Map(), createId }
+  const expectedState = createExpectedState()
+  return { account, devices, expectedState, lateRequests: [], releasedRows: new Map(), createId }
 }
 
-export function getDevice({ devices }: World, phoneIndex: number): Device {
+export function getDevice({ devices }: Simulation, phoneIndex: number): Device {
   const device = devices[phoneIndex]
   if (!device) throw new Error(`phoneIndex ${phoneIndex} is out of range`)
   return device

@@ -41,7 +41,7 @@ export interface TimerHistory {
  * The independent record of what the user did and was told. It is written only from the user's
  * side of the stores, and knows nothing of versions, mutations or the server.
  */
-export interface Ledger {
+export interface ExpectedState {
   versions: Map<string, VersionHistory>
   phonesByOriginId: Map<string, Set<number>>
   /** Keyed by origin id. */
@@ -53,7 +53,7 @@ export interface Ledger {
   endedTimers: Map<string, boolean>
 }
 
-export function createLedger(): Ledger {
+export function createExpectedState(): ExpectedState {
   return {
     versions: new Map(),
     phonesByOriginId: new Map(),
@@ -71,8 +71,8 @@ export function getFingerprint(entry: EntryInput | EntryRow): string {
   return JSON.stringify([text, seconds, entry.date, entry.matterId])
 }
 
-export function getHistory(ledger: Ledger, entry: EntryInput): VersionHistory {
-  const history = ledger.versions.get(getFingerprint(entry)) ?? {
+export function getHistory(expectedState: ExpectedState, entry: EntryInput): VersionHistory {
+  const history = expectedState.versions.get(getFingerprint(entry)) ?? {
     isConfirmed: false,
     isReleaseConfirmed: false,
     isDeleteConfirmed: false,
@@ -82,13 +82,17 @@ export function getHistory(ledger: Ledger, entry: EntryInput): VersionHistory {
     copyKeys: new Set(),
     copiedEntryIds: new Set(),
   }
-  ledger.versions.set(getFingerprint(entry), history)
+  expectedState.versions.set(getFingerprint(entry), history)
   return history
 }
 
-export function recordWriter(ledger: Ledger, entryId: string, phoneIndex: number): void {
-  const phoneIndexes = ledger.phonesByOriginId.get(getOriginId(entryId)) ?? new Set()
-  ledger.phonesByOriginId.set(getOriginId(entryId), phoneIndexes.add(phoneIndex))
+export function recordWriter(
+  expectedState: ExpectedState,
+  entryId: string,
+  phoneIndex: number,
+): void {
+  const phoneIndexes = expectedState.phonesByOriginId.get(getOriginId(entryId)) ?? new Set()
+  expectedState.phonesByOriginId.set(getOriginId(entryId), phoneIndexes.add(phoneIndex))
 }
 
 /** Returns the first group of `id`, which a timer or entry shares with its offers and copies. */
@@ -97,8 +101,8 @@ export function getOriginId(id: string): string {
 }
 
 /** `id` names the timer, or an entry made from it. */
-export function getTimerHistory(ledger: Ledger, id: string): TimerHistory {
-  const history = ledger.timers.get(getOriginId(id)) ?? {
+export function getTimerHistory(expectedState: ExpectedState, id: string): TimerHistory {
+  const history = expectedState.timers.get(getOriginId(id)) ?? {
     secondsByStart: new Map(),
     confirmedSeconds: 0,
     contestedOfferIds: new Set(),
@@ -106,6 +110,6 @@ export function getTimerHistory(ledger: Ledger, id: string): TimerHistory {
     canBeShorter: false,
     canBeLonger: false,
   }
-  ledger.timers.set(getOriginId(id), history)
+  expectedState.timers.set(getOriginId(id), history)
   return history
 }
