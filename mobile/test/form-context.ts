@@ -23,6 +23,7 @@ export function buildFormContext({
     codes: createCodeLookup(codes),
     entries: [],
     receiptsEnabled: false,
+    receiptStatuses: new Map(),
     abbreviations: [],
     currencySymbol: '$',
     decimalSeparator: '.',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { useToast } from '@/components/ui/toast'
 import { useAccount } from '@/features/account/account-context'
 import { buildCodeLabels } from '@/features/codes/code-labels'
-import { hasRefusedReceipt } from '@/features/receipts/receipt-status'
 import { useRelease } from '@/features/rules/use-release'
 import { findWarnings } from '@/features/rules/warnings'
 import type { LocalEntry } from '@/features/sync/local-entry'
@@ -23,7 +22,7 @@ export function useSubmitEntry(
   onBlocked: (violations: Violation[], action: SubmitAction) => void,
 ): SubmitEntry {
   const { t } = useTranslation('editor')
-  const { entryStore, receiptStore, activityQueue } = useAccount()
+  const { entryStore, activityQueue } = useAccount()
   const context = useFormContext()
   const { isReady, releaseEdits } = useRelease()
   const showToast = useToast()
@@ -34,9 +33,6 @@ export function useSubmitEntry(
       return undefined
     }
     const violations = findBlockingViolations(values, action, context)
-    if (action === 'release' && hasRefusedReceipt(values, receiptStore.getSnapshot())) {
-      violations.push({ field: 'receiptIds', reason: 'invalid' })
-    }
     if (violations.length > 0) {
       onBlocked(violations, action)
       return undefined

@@ -1,4 +1,4 @@
-import { buildLocalTimeEntry } from '@/test/builders'
+import { buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
 import { buildFormContext } from '@/test/form-context'
 import { checkReleases } from './check-release'
 
@@ -89,4 +89,25 @@ it('omits an entry that is already queued', () => {
   expect(checkReleases([buildEntryWithHours(1, { isQueued: true })], buildFormContext())).toEqual(
     [],
   )
+})
+
+it.each([
+  ['tooLarge', [{ field: 'receiptIds', reason: 'invalid' }]],
+  ['queued', []],
+] as const)('for an expense whose receipt is %s, finds %j', (status, expectedViolations) => {
+  const expense = buildLocalExpenseEntry({ receiptIds: ['receipt-1'] })
+  const context = buildFormContext({ receiptStatuses: new Map([['receipt-1', status]]) })
+
+  expect(checkReleases([expense], context)[0]?.violations).toEqual(expectedViolations)
+})
+
+it('does not compare a draft with the entries of other dates', () => {
+  const draft = buildEntryWithHours(1)
+  const getId = jest.fn()
+  const earlierEntry = buildEntryWithHours(1, { date: '2026-12-01' })
+  Object.defineProperty(earlierEntry, 'id', { get: getId })
+
+  checkReleases([draft], buildFormContext({ entries: [earlierEntry, draft] }))
+
+  expect(getId).not.toHaveBeenCalled()
 })

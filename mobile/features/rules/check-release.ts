@@ -1,6 +1,8 @@
 import type { EntryInput, FirmSettings, Violation, WarningType } from '@tenths/api-client'
 import type { CodeLookup } from '@/features/codes/code-lookup'
+import { hasRefusedReceipt, type ReceiptStatuses } from '@/features/receipts/receipt-status'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import type { WorkDate } from '@/lib/work-date'
 import { getEntryMinutes, sumDayMinutes } from './day-totals'
 import { isEntryLocked } from './entry-state'
 import { roundEntryMinutes } from './round-entry'
@@ -11,6 +13,7 @@ import { findWarnings } from './warnings'
 export interface RuleContext {
   firm: FirmSettings
   receiptsEnabled: boolean
+  receiptStatuses: ReceiptStatuses
   codes: CodeLookup
   entries: readonly LocalEntry[]
 }
@@ -30,15 +33,18 @@ export interface ReleaseCheck {
  */
 export function findReleaseViolations(
   entry: EntryInput,
-  { entries, ...context }: RuleContext,
+  { entries, receiptStatuses, ...context }: RuleContext,
   releasedTogether: readonly EntryInput[] = [],
 ): Violation[] {
   const lockedEntries = entries.filter((other) => other.id !== entry.id && isEntryLocked(other))
-  return validateRelease(entry, {
+  const violations = validateRelease(entry, {
     ...context,
     otherMinutes: sumDayMinutes([...lockedEntries, ...releasedTogether], entry.date),
     wasRejected: entries.some((other) => other.id === entry.id && other.wasRejected),
   })
+  return hasRefusedReceipt(entry, receiptStatuses)
+    ? [...violations, { field: 'receiptIds', reason: 'invalid' }]
+    : violations
 }
 
 /** Checks `candidates` in order for release as one batch. Those that are not editable are omitted. */
@@ -46,7 +52,8 @@ export function checkReleases(
   candidates: readonly LocalEntry[],
   context: RuleContext,
 ): ReleaseCheck[] {
-  const { firm, codes, entries } = context
+  const { firm, codes } = context
+  const entriesByDate = indexByDate(context.entries)
   const checks: ReleaseCheck[] = []
   const validEntries: LocalEntry[] = []
 
@@ -56,7 +63,9 @@ export function checkReleases(
         ? { ...stored, durationMinutes: roundEntryMinutes(stored, firm, codes) }
         : stored
     const storedMinutes = getEntryMinutes(stored)
-    const violations = findReleaseViolations(entry, context, validEntries)
+    // No rule or warning compares entries of different dates.
+    const entries = entriesByDate.get(entry.date) ?? []
+    const violations = findReleaseViolations(entry, { ...context, entries }, validEntries)
     if (violations.length === 0) validEntries.push(entry)
     checks.push({
       entry,
@@ -66,4 +75,14 @@ export function checkReleases(
     })
   }
   return checks
+}
+
+function indexByDate(entries: readonly LocalEntry[]): Map<WorkDate, LocalEntry[]> {
+  const entriesByDate = new Map<WorkDate, LocalEntry[]>()
+  for (const entry of entries) {
+    const dayEntries = entriesByDate.get(entry.date)
+    if (dayEntries) dayEntries.push(entry)
+    else entriesByDate.set(entry.date, [entry])
+  }
+  return entriesByDate
 }
