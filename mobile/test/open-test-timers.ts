@@ -3,7 +3,6 @@ import type { CodePage, FirmSettings, Preferences } from '@tenths/api-client'
 import type { Duration } from 'date-fns'
 import { add } from 'date-fns/add'
 import { createCodeStore } from '@/features/codes/code-store'
-import { createTimerActions } from '@/features/timers/timer-actions'
 import {
   buildActivityCode,
   buildClient,
@@ -15,6 +14,7 @@ import {
 import { buildCodePage, createCodeApi } from './code-pages'
 import { createMemoryStorage } from './memory-storage'
 import { openTestStores } from './open-test-stores'
+import { createTestTimerActions } from './test-timer-actions'
 
 export const TEST_MATTER = { clientId: 'client-1', matterId: 'matter-1', labels: {} }
 
@@ -39,7 +39,7 @@ export async function openTestTimers(options: TestTimerOptions = {}) {
   async function launchApp() {
     const { timerStore, entryStore } = await openTestStores({ storage, clock: getNow })
     const codeStore = createCodeStore({ storage })
-    const actions = createTimerActions({
+    const actions = createTestTimerActions({
       timerStore,
       entryStore,
       codeStore,

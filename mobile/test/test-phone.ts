@@ -6,11 +6,11 @@ import type { SyncStep } from '@/features/sync/run-sync'
 import { createSyncEngine, type SyncEngine } from '@/features/sync/sync-engine'
 import type { SyncStatus } from '@/features/sync/sync-status'
 import { openSyncStores, type SyncStores } from '@/features/sync/sync-stores'
-import { createTimerActions, type TimerActions } from '@/features/timers/timer-actions'
 import type { Clock } from '@/lib/clock'
 import type { KeyValueStorage } from '@/lib/key-value-storage'
 import { buildFirmSettings } from './builders'
 import { createMemoryStorage } from './memory-storage'
+import { createTestTimerActions, type TestTimerActions } from './test-timer-actions'
 
 export type SendRequest = (request: Request) => Promise<Response>
 
@@ -19,7 +19,7 @@ export type Interceptor = (request: Request, sendRequest: SendRequest) => Promis
 
 interface RunningApp extends SyncStores {
   engine: SyncEngine
-  timerActions: TimerActions
+  timerActions: TestTimerActions
 }
 
 /** The app's stores, timer actions and sync engine without screens. It has no sync triggers. */
@@ -87,7 +87,7 @@ export async function createTestPhone(options: TestPhoneOptions): Promise<TestPh
         extraSteps,
         schedule: recordRetry,
       }),
-      timerActions: createTimerActions({
+      timerActions: createTestTimerActions({
         ...stores,
         codeStore: createCodeStore({ storage }),
         getFirmSettings: buildFirmSettings,

@@ -20,7 +20,7 @@ export interface TimerStore extends Observable<readonly LocalTimer[]> {
   getTimer: (id: string) => LocalTimer | undefined
   /** A stopped `timer` must carry its final elapsed time in `accumulatedSeconds`. */
   saveTimer: (timer: LocalTimer) => Promise<void>
-  /** Completes each interrupted Stop. Call it before replacing an entry's `timerId`. */
+  /** Completes each interrupted Stop. Call it before adding another timer's time to an entry. */
   finishStops: () => Promise<void>
 }
 

@@ -37,7 +37,6 @@ export interface TimerDependencies {
 export interface TimerActions {
   /** Stores a timer that has not started, unless `id` exists. */
   createTimer(id: string): Promise<void>
-  startTimer(details?: TimerDetails): Promise<string>
   /** Resumes the latest timer that bills the matter for today, or starts a new one. */
   switchToMatter(matter: PinnedMatter): Promise<string>
   /** Starts a new timer with the codes and narrative of `entry`. */
@@ -125,7 +124,7 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
     }
     const draft = findContinuedDraft(stoppedTimer)
     if (draft) {
-      // The save replaces the draft's timerId, which may be the only record of an interrupted Stop.
+      // An interrupted Stop takes its elapsed time from the draft, which this save increases.
       await timerStore.finishStops()
       await entryStore.saveEntry(buildContinuedDraft(stoppedTimer, draft, context))
       return draft.id
@@ -139,7 +138,6 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
       enqueueAction(async (now) => {
         if (!timerStore.getTimer(id)) await timerStore.saveTimer(buildUnstartedTimer(id, now))
       }),
-    startTimer: (details = {}) => resumeOrStartTimer(details),
     switchToMatter: ({ clientId, matterId, labels }) =>
       resumeOrStartTimer({ clientId, matterId, labels }, (timer, newTimer) => {
         const destination = findContinuedDraft(timer) ?? timer

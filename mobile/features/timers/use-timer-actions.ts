@@ -7,9 +7,7 @@ import type { TimerActions } from './timer-actions'
 
 /** Each resolves to whether it was stored. A failure is reported to the user and never rejects. */
 export type TimerCommands = {
-  [Name in Exclude<keyof TimerActions, 'startTimer'>]: (
-    ...parameters: Parameters<TimerActions[Name]>
-  ) => Promise<boolean>
+  [Name in keyof TimerActions]: (...parameters: Parameters<TimerActions[Name]>) => Promise<boolean>
 }
 
 interface TimerActionOptions {
