@@ -2,7 +2,7 @@ import type { EntryInput } from '@tenths/api-client'
 import { expandFinalAbbreviation } from '@/features/rules/abbreviations'
 import { getEntryText } from '@/features/rules/entry-text'
 import { sanitizeText } from '@/features/rules/limits'
-import { parseDecimal } from '@/features/rules/parse-decimal'
+import { hasForeignCurrency, parseDecimal } from '@/features/rules/parse-decimal'
 import { getUdfValue, listUdfDefs } from '@/features/rules/udf-rules'
 import { resolveDuration } from './duration-input'
 import type { FormContext } from './form-context'
@@ -16,7 +16,7 @@ export function buildEntry(values: FormValues, context: FormContext): EntryInput
       ...values,
       udf,
       quantity: parseDecimal(values.quantity, context.decimalSeparator),
-      unitRate: parseDecimal(values.unitRate, context.decimalSeparator),
+      unitRate: parseUnitRate(values.unitRate, context),
       description: sanitizeText(completeText(values, context)),
     }
   }
@@ -29,6 +29,11 @@ export function buildEntry(values: FormValues, context: FormContext): EntryInput
     billable: values.billable && context.codes.getMatter(values.matterId)?.billable !== false,
     narrative: sanitizeText(completeText(values, context)),
   }
+}
+
+function parseUnitRate(text: string, context: FormContext): string | null {
+  if (hasForeignCurrency(text, context.firm.currency, context.currencySymbol)) return null
+  return parseDecimal(text, context.decimalSeparator)
 }
 
 /** Returns the narrative or description with its last word expanded, since no space follows it. */

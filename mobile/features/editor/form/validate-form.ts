@@ -27,8 +27,8 @@ export function findBlockingViolations(
 ): Violation[] {
   const entry = buildEntry(values, context)
   return keepFirstPerField([
-    ...findInputViolations(values, entry),
     checkCurrency(values, context),
+    ...findInputViolations(values, entry),
     checkTypedMinimum(values, entry, context),
     checkRaisedDayTotal(entry, action, context),
     ...(action === 'release' ? findReleaseViolations(entry, context) : []),
