@@ -24,7 +24,7 @@ type QueueState = z.infer<typeof queueSchema>
 
 export interface ActivityQueue {
   /** Never throws. Past `MAX_QUEUED_EVENT_COUNT`, the oldest event is dropped. */
-  recordEvent: (type: ActivityEventType) => void
+  recordEvent: (type: ActivityEventType, count?: number) => void
   /** Resolves on an API failure too, because activity data must not fail a sync run. */
   flushEvents: (api: Pick<ApiClient, 'recordActivity'>) => Promise<void>
 }
@@ -46,9 +46,10 @@ export async function openActivityQueue(options: ActivityQueueOptions): Promise<
   })
 
   return {
-    recordEvent(type) {
-      const event = { id: createId(), type, at: clock().toISOString() }
-      queue.updateValue((state) => appendEvent(state, event)).catch(reportError)
+    recordEvent(type, count = 1) {
+      const at = clock().toISOString()
+      const events = Array.from({ length: count }, () => ({ id: createId(), type, at }))
+      queue.updateValue((state) => appendEvents(state, events)).catch(reportError)
     },
 
     async flushEvents(api) {
@@ -70,8 +71,8 @@ function isTemporaryFailure(error: unknown): boolean {
   return error instanceof ApiUnreachableError || isRefusal(error, 'unauthorized', 'licence')
 }
 
-function appendEvent(state: QueueState, event: ActivityEvent): QueueState {
-  return { ...state, events: [...state.events, event].slice(-MAX_QUEUED_EVENT_COUNT) }
+function appendEvents(state: QueueState, events: ActivityEvent[]): QueueState {
+  return { ...state, events: [...state.events, ...events].slice(-MAX_QUEUED_EVENT_COUNT) }
 }
 
 function countRefusal(state: QueueState, batch: ActivityEvent[]): QueueState {

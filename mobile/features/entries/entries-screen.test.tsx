@@ -143,6 +143,18 @@ describe('the release summary', () => {
     expect(listServerStatuses(app)).toEqual(['draft', 'draft'])
   })
 
+  it('records one activity event for each entry', async () => {
+    const app = await openReleaseSummary({
+      entries: [buildServerTimeEntry(), buildServerExpenseEntry()],
+    })
+
+    await app.user.press(getButton('Release'))
+    await app.returnToForeground()
+
+    const events = app.server.getActivityEvents()
+    expect(events.filter(({ type }) => type === 'entry_released')).toHaveLength(2)
+  })
+
   it('leaves an unselected draft as a draft', async () => {
     const app = await selectAllDrafts({
       entries: [buildServerTimeEntry(), buildServerExpenseEntry()],

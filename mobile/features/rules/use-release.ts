@@ -44,7 +44,7 @@ export function useRelease(): Release {
       return 0
     }
 
-    activityQueue.recordEvent('entry_released')
+    activityQueue.recordEvent('entry_released', count)
     const { isOffline, needsSignIn } = syncEngine.status.getSnapshot()
     haptics.playSuccess()
     showToast({
