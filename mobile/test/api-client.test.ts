@@ -83,3 +83,19 @@ test('aborting a bound signal fails the request in flight', async () => {
 
   await expect(request).rejects.toThrow(ApiUnreachableError)
 })
+
+describe('downloadReceipt', () => {
+  function downloadThreeBytes(contentLength: string): Promise<string> {
+    const headers = { 'Content-Type': 'image/jpeg', 'Content-Length': contentLength }
+    const api = createClient(async () => new Response(Uint8Array.of(0xff, 0xd8, 0xff), { headers }))
+    return api.downloadReceipt('receipt-1')
+  }
+
+  test('returns a complete image as a data URI', async () => {
+    expect(await downloadThreeBytes('3')).toBe('data:image/jpeg;base64,/9j/')
+  })
+
+  test('rejects a body that is shorter than its Content-Length', async () => {
+    await expect(downloadThreeBytes('4')).rejects.toThrow(ApiUnreachableError)
+  })
+})

@@ -49,10 +49,12 @@ export interface ApiClient {
   bindSignal(cancelSignal: AbortSignal): ApiClient
 }
 
-/** Returns undefined if `response` is not an image, such as a proxy's sign-in page. */
+/** Returns undefined if `response` is not a complete image, such as a proxy's sign-in page. */
 function buildImageUri(content: ArrayBuffer, response: Response): string | undefined {
   const contentType = response.headers.get('Content-Type')
   if (!contentType?.startsWith('image/')) return undefined
+  // On Android, Expo's fetch resolves with the bytes received so far if the connection drops.
+  if (content.byteLength < Number(response.headers.get('Content-Length'))) return undefined
   return `data:${contentType};base64,${fromByteArray(new Uint8Array(content))}`
 }
 
