@@ -124,7 +124,7 @@ test('conflicts between timers', async ({ phone, firm, otherDevice }) => {
   await phone.getButton('Stop timer').waitFor()
   const stop = { state: 'stopped', startedAt: null, accumulatedSeconds: 1200 } as const
   await otherDevice.pushTimer({ ...longerTimer, ...stop })
-  await captureConflict(phone, /Conflict.*Review/, 'conflict-additional-time')
+  await captureConflict(phone, /Extra time.*Review/, 'conflict-additional-time')
 
   const recordedTimer = buildRunningTimer(firm, 'Prepare the deposition outline')
   await otherDevice.pushTimer(recordedTimer)

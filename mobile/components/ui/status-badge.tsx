@@ -14,6 +14,7 @@ const COLOR_CLASS_NAMES = {
 const STATUS_COLORS = {
   draft: 'warning',
   incomplete: 'warning',
+  additionalTime: 'warning',
   queued: 'link',
   released: 'success',
   rejected: 'destructive',

@@ -100,6 +100,7 @@ describe('the line for what needs action', () => {
     })
 
     expect(screen.getByText('1 timer has extra time')).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: /, Extra time, Keep or discard/ })).toBeOnTheScreen()
   })
 })
 

@@ -25,6 +25,7 @@ export function EntryRowContent({
   const { t } = useTranslation(['entries', 'common'])
   const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
   const { title, value, text, codes, reason, badge } = useEntryDisplay(entry)
+  const reasonColor = badge === 'additionalTime' ? 'warning' : 'destructive'
   const labelParts = [title, value, t(`common:status.${badge}`), reason, codes, text]
 
   return (
@@ -59,7 +60,7 @@ export function EntryRowContent({
         >
           <Text
             variant="small"
-            color={reason ? 'destructive' : 'muted'}
+            color={reason ? reasonColor : 'muted'}
             numberOfLines={reason || isStacked ? 3 : 1}
             className="shrink grow py-0.5"
           >

@@ -16,7 +16,7 @@ const PROBLEM_BADGES: Record<EntryProblem, BadgeStatus> = {
   rejected: 'rejected',
   refused: 'draft',
   conflict: 'conflict',
-  additionalTime: 'conflict',
+  additionalTime: 'additionalTime',
   incomplete: 'incomplete',
 }
 
