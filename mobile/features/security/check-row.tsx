@@ -5,13 +5,22 @@ import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import type { CheckResult } from './security-checks'
 
-export function CheckRow({ result }: { result: CheckResult }): ReactElement {
+interface CheckRowProps {
+  result: CheckResult
+  /** Whether the screen offers Grant permission instead of the button that the other steps name. */
+  needsPermission: boolean
+}
+
+export function CheckRow({ result, needsPermission }: CheckRowProps): ReactElement {
   const { t } = useTranslation('security')
   const { type, hasPassed } = result
-  const stepsKey =
-    Platform.OS === 'ios' && type !== 'admin'
-      ? (`checks.${type}.failedOnIos` as const)
-      : (`checks.${type}.failed` as const)
+
+  function getMessage(): string {
+    if (hasPassed) return t(`checks.${type}.passed`)
+    if (type === 'admin') return t('checks.admin.failed')
+    if (needsPermission) return t(`checks.${type}.awaitingPermission`)
+    return t(Platform.OS === 'ios' ? `checks.${type}.failedOnIos` : `checks.${type}.failed`)
+  }
 
   return (
     <View accessible className="flex-row gap-3 p-3.5">
@@ -23,7 +32,7 @@ export function CheckRow({ result }: { result: CheckResult }): ReactElement {
       <View className="flex-1">
         <Text weight="semibold">{t(`checks.${type}.title`)}</Text>
         <Text variant="small" color="muted">
-          {hasPassed ? t(`checks.${type}.passed`) : t(stepsKey)}
+          {getMessage()}
         </Text>
       </View>
     </View>

@@ -81,7 +81,7 @@ export function SecurityCheckScreen({
       />
       <ListGroup>
         {results.map((result) => (
-          <CheckRow key={result.type} result={result} />
+          <CheckRow key={result.type} result={result} needsPermission={failedCheck === 'admin'} />
         ))}
       </ListGroup>
       <View className="items-center py-3">

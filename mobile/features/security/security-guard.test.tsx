@@ -89,6 +89,15 @@ test('Retry says so when the phone still fails', async () => {
   expect(await screen.findByText(/This phone isn’t ready yet/)).toBeOnTheScreen()
 })
 
+test('no step names Open phone settings while the button is Grant permission', async () => {
+  await renderGuard({ isAdminActive: false, isPinSet: false, isStorageEncrypted: false })
+
+  expect(
+    screen.getByText('Not set. You’ll add one after granting the permission.'),
+  ).toBeOnTheScreen()
+  expect(screen.queryByText(/Open phone settings/)).not.toBeOnTheScreen()
+})
+
 test('granting the administrator permission admits the phone without Retry', async () => {
   await renderGuard({ isAdminActive: false })
 
