@@ -22,48 +22,46 @@ type unpaddedCode struct {
 	clientNumber, number, name string
 }
 
-// paddedCodeIndex holds the keys of the stored codes whose number starts with a zero.
-type paddedCodeIndex map[unpaddedCode]codeKey
+// storedCodeIndex holds the keys of stored codes. Of two that differ only in leading zeros, it holds the longer.
+type storedCodeIndex map[unpaddedCode]codeKey
 
-func (i paddedCodeIndex) addCode(key codeKey, name string) {
-	if number := trimLeadingZeros(key.number); number != key.number {
-		i[unpaddedCode{key.clientNumber, number, name}] = key
+func (i storedCodeIndex) addCode(key codeKey, name string) {
+	code := unpaddedCode{key.clientNumber, trimLeadingZeros(key.number), name}
+	if len(key.number) > len(i[code].number) {
+		i[code] = key
 	}
 }
 
-// describeMissingZeros returns "" unless a stored code differs only by having more leading zeros.
-func (i paddedCodeIndex) describeMissingZeros(codeType Type, key codeKey, name string) string {
-	storedKey := i[unpaddedCode{key.clientNumber, trimLeadingZeros(key.number), name}]
-	if len(storedKey.number) <= len(key.number) {
-		return ""
+// describeReformatting returns "" unless key is a stored code's, with a number format or fewer leading zeros.
+func (i storedCodeIndex) describeReformatting(codeType Type, key codeKey, name string) string {
+	unformattedNumber := removeNumberFormat(key.number)
+	storedKey, isStored := i[unpaddedCode{key.clientNumber, trimLeadingZeros(unformattedNumber), name}]
+	switch {
+	case isStored && unformattedNumber != key.number:
+		return fmt.Sprintf(numberFormatMessage, codeType.GetNouns().Singular, storedKey)
+	case len(storedKey.number) > len(key.number):
+		return fmt.Sprintf(missingZerosMessage, codeType.GetNouns().Singular, storedKey)
 	}
-	return fmt.Sprintf(missingZerosMessage, codeType.GetNouns().Singular, storedKey)
+	return ""
 }
 
 // checkReformattedNumbers refuses a row that would add 17 beside a stored 0017 of the same name, or
 // 10,234 beside 10234, because the duplicate could never be deleted.
 func (p *plan) checkReformattedNumbers(inputs []*Input) {
-	paddedCodes, paddedClients := paddedCodeIndex{}, paddedCodeIndex{}
+	storedCodes, storedClients := storedCodeIndex{}, storedCodeIndex{}
 	for key, code := range p.storedByKey {
-		paddedCodes.addCode(key, code.Name)
+		storedCodes.addCode(key, code.Name)
 	}
 	for number, client := range p.clients.storedByNumber {
-		paddedClients.addCode(codeKey{number: number}, client.Name)
+		storedClients.addCode(codeKey{number: number}, client.Name)
 	}
 	for _, input := range inputs {
 		if p.clients.storedByNumber[input.ClientNumber] == nil {
 			p.errors.Add(input.RowNumber, FieldClientNumber,
-				paddedClients.describeMissingZeros(TypeClients, codeKey{number: input.ClientNumber}, input.ClientName))
-			if stored := p.clients.storedByNumber[removeNumberFormat(input.ClientNumber)]; stored != nil && stored.Name == input.ClientName {
-				p.errors.Add(input.RowNumber, FieldClientNumber, fmt.Sprintf(numberFormatMessage, TypeClients.GetNouns().Singular, stored.Number))
-			}
+				storedClients.describeReformatting(TypeClients, codeKey{number: input.ClientNumber}, input.ClientName))
 		}
 		if p.storedByKey[input.getKey()] == nil {
-			p.errors.Add(input.RowNumber, FieldNumber, paddedCodes.describeMissingZeros(p.batch.Type, input.getKey(), input.Name))
-			key := codeKey{input.ClientNumber, removeNumberFormat(input.Number)}
-			if stored := p.storedByKey[key]; stored != nil && stored.Name == input.Name {
-				p.errors.Add(input.RowNumber, FieldNumber, fmt.Sprintf(numberFormatMessage, p.batch.Type.GetNouns().Singular, key))
-			}
+			p.errors.Add(input.RowNumber, FieldNumber, storedCodes.describeReformatting(p.batch.Type, input.getKey(), input.Name))
 		}
 	}
 }

@@ -27,7 +27,8 @@ var (
 	// Excel shows a number of 12 or more digits in this form, and saves it to CSV that way.
 	shortenedNumberPattern = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
 	// No name contains a control character, an undecodable byte, or mojibake as in "CafÃ©", "MÃ¼ller" and "Oâ€™Brien".
-	corruptTextPattern = regexp.MustCompile(`[\p{Cc}\x{FFFD}]|â€|\p{Ll}Ã|Ã[^[:ascii:]]\p{Ll}`)
+	// Ã is a real letter before an ASCII letter or after two capitals, as in "JoÃo" and "MAÇÃ’s".
+	corruptTextPattern = regexp.MustCompile(`[\p{Cc}\x{FFFD}]|â€|\p{Ll}Ã([^A-Za-z]|$)|(^|\P{Lu})\p{Lu}?Ã[^[:ascii:]]\p{Ll}`)
 
 	invisibleCharacterRemover = strings.NewReplacer("\uFEFF", "", "\u200B", "")
 )
@@ -56,11 +57,6 @@ type rowParser struct {
 }
 
 func (p *rowParser) parseRow(row row) codes.Input {
-	if len(row.cells) > len(p.header) {
-		p.errors.Add(row.number, "", fmt.Sprintf(
-			"The row has %d values but the header has %d. Give every column a header, and put quotes around a value that contains a comma.",
-			len(row.cells), len(p.header)))
-	}
 	input := codes.Input{
 		RowNumber:        row.number,
 		ClientNumber:     p.parseKey(row, codes.FieldClientNumber),
@@ -91,7 +87,7 @@ func (p *rowParser) parseText(row row, field codes.Field) string {
 	text := p.getCell(row.cells, field)
 	if corruptTextPattern.MatchString(text) {
 		p.errors.Add(row.number, field, fmt.Sprintf(
-			"“%.40s” has garbled characters, as happens when a file mixes text encodings. Export it again as CSV UTF-8 or XLSX.",
+			"“%.40s” has garbled characters, as happens when a file mixes text encodings. Correct it, or export the file again as CSV UTF-8 or XLSX.",
 			strings.ToValidUTF8(text, "\uFFFD")))
 	}
 	return text

@@ -143,12 +143,26 @@ func TestAClientCalledTotalIsNotATotalRow(t *testing.T) {
 	}
 }
 
+func TestARowOfAClientNumberedTotalIsNotATotalRow(t *testing.T) {
+	codeTypeByContent := map[string]codes.Type{
+		"Client Number,Matter Number,Matter Name\nTOTAL,0017,2026/114\n":   codes.TypeMatters,
+		"Client Number,Matter Number,Matter Name\nTOTAL-01,0017,Records\n": codes.TypeMatters,
+		"Client Number,Matter Number,Matter Name,Billable\nTOTAL,17,,0\n":  codes.TypeMatters,
+		"Number,Name,Active\nTOTAL,,0\n":                                   codes.TypeClients,
+	}
+	for content, codeType := range codeTypeByContent {
+		assert.Len(t, parseInputs(t, codeType, content), 1, content)
+	}
+}
+
 func TestAFileOfMixedEncodingsNamesTheGarbledRow(t *testing.T) {
 	contentByExpectedMessage := map[string]string{
-		"Row 2: “CafÃ©” has garbled characters":       "Number,Name\n1,Café\n2,M\xFCller\n",
-		"Row 2: “Ã‰cole” has garbled characters":      "Number,Name\n1,École\n2,M\xFCller\n",
-		"Row 2: “Oâ€™Brien” has garbled characters":   "Number,Name\n1,O’Brien\n2,M\xFCller\n",
-		"Row 3: “M\uFFFDller” has garbled characters": "\uFEFFNumber,Name\n1,Café\n2,M\xFCller\n",
+		"Row 2: “CafÃ©” has garbled characters":        "Number,Name\n1,Café\n2,M\xFCller\n",
+		"Row 2: “SocietÃ Alfa” has garbled characters": "Number,Name\n1,Società Alfa\n2,M\xFCller\n",
+		"Row 2: “MÃ¼ller” has garbled characters":      "Number,Name\n1,Müller\n2,M\xFCller\n",
+		"Row 2: “Ã‰cole” has garbled characters":       "Number,Name\n1,École\n2,M\xFCller\n",
+		"Row 2: “Oâ€™Brien” has garbled characters":    "Number,Name\n1,O’Brien\n2,M\xFCller\n",
+		"Row 3: “M\uFFFDller” has garbled characters":  "\uFEFFNumber,Name\n1,Café\n2,M\xFCller\n",
 	}
 	for expectedMessage, content := range contentByExpectedMessage {
 		file, err := imports.ParseFile([]byte(content), codes.TypeClients, nil)
@@ -159,7 +173,16 @@ func TestAFileOfMixedEncodingsNamesTheGarbledRow(t *testing.T) {
 }
 
 func TestAPortugueseNameIsNotGarbled(t *testing.T) {
-	assert.Equal(t, "IRMÃ’S São João", parseInputs(t, codes.TypeClients, "Number,Name\n1,IRMÃ’S São João\n")[0].Name)
+	for _, name := range []string{"IRMÃ’S São João", "MAÇÃ’s", "AMANHÃ–consultoria", "JoÃo Silva"} {
+		assert.Equal(t, name, parseInputs(t, codes.TypeClients, "Number,Name\n1,"+name)[0].Name)
+	}
+}
+
+func TestAnUnquotedCommaIsReportedOnce(t *testing.T) {
+	file, err := imports.ParseFile([]byte("Number,Name\n1,Smith, Jones\n"), codes.TypeClients, nil)
+
+	require.NoError(t, err)
+	assert.Len(t, file.Errors, 1)
 }
 
 func TestAnUnquotedCommaIsFoundWhenTheLastCellIsEmpty(t *testing.T) {

@@ -61,3 +61,9 @@ func TestANumberThatASpreadsheetFormattedIsRefused(t *testing.T) {
 		}
 	}
 }
+
+func TestAFormattedNumberThatAlsoLostItsLeadingZerosIsRefused(t *testing.T) {
+	report := newHarness(t).importFile(t, codes.TypeMatters, shortHeader+"10234,,17.0,Harbour Lease Dispute\n")
+
+	assert.ErrorContains(t, report.Errors, "Row 2: The firm already has this matter as 10234-0017.")
+}

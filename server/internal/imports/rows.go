@@ -40,7 +40,15 @@ func (t table) parseRows() ([]codes.Input, codes.InputErrors, error) {
 func (p *rowParser) isTotalRow(row row) bool {
 	hasTotalKey := totalRowPattern.MatchString(p.getCell(row.cells, codes.FieldNumber)) ||
 		totalRowPattern.MatchString(p.getCell(row.cells, codes.FieldClientNumber))
-	return hasTotalKey && p.mapping.hasField(codes.FieldName) && totalRowPattern.MatchString(strings.Join(row.cells, " "))
+	return hasTotalKey && p.mapping.hasField(codes.FieldName) && !p.hasCodeValues(row) &&
+		totalRowPattern.MatchString(strings.Join(row.cells, " "))
+}
+
+// hasCodeValues reports whether row has what no total has: a status, a billable flag, or a matter's whole key and name.
+func (p *rowParser) hasCodeValues(row row) bool {
+	hasValue := func(field codes.Field) bool { return p.getCell(row.cells, field) != "" }
+	isNamedMatter := hasValue(codes.FieldClientNumber) && hasValue(codes.FieldNumber) && hasValue(codes.FieldName)
+	return isNamedMatter || hasValue(codes.FieldOpen) || hasValue(codes.FieldBillable)
 }
 
 type rowWidth struct {
