@@ -63,7 +63,7 @@ func (s *Service) OpenFile(ctx context.Context, batch Batch, format Format, acto
 	if !isKnown || (format == FormatXLSX && !batch.FitsWorksheet()) {
 		return File{}, apperror.New(api.ErrorReasonNotFound, "export batch %d is not available in format %q", batch.Number, format)
 	}
-	if err := s.RecordDownload(ctx, batch, actor); err != nil {
+	if err := s.RecordDownload(ctx, batch, format, actor); err != nil {
 		return File{}, err
 	}
 	return File{

@@ -19,7 +19,7 @@ import (
 const (
 	// ActionCreated has the details `batchNumber`, `rowCount` and `reversalCount`.
 	ActionCreated audit.Action = "export_created"
-	// ActionDownloaded has the detail `batchNumber`.
+	// ActionDownloaded has the details `batchNumber` and `format`.
 	ActionDownloaded audit.Action = "export_downloaded"
 )
 
@@ -74,13 +74,13 @@ func (s *Service) CreateBatch(ctx context.Context, request BatchRequest) (Batch,
 	return batch, nil
 }
 
-// RecordDownload adds to the audit log that actor reads batch.
-func (s *Service) RecordDownload(ctx context.Context, batch Batch, actor audit.Actor) error {
+// RecordDownload adds to the audit log that actor reads batch. format is empty for the integration API.
+func (s *Service) RecordDownload(ctx context.Context, batch Batch, format Format, actor audit.Actor) error {
 	return audit.RecordEvent(s.db.WithContext(ctx), audit.Event{
 		FirmID:    batch.FirmID,
 		Actor:     actor,
 		Action:    ActionDownloaded,
-		Details:   map[string]any{"batchNumber": batch.Number},
+		Details:   map[string]any{"batchNumber": batch.Number, "format": format},
 		CreatedAt: s.clock.Now(),
 	})
 }

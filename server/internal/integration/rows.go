@@ -19,7 +19,7 @@ func (h *Handler) ListExportRows(ctx context.Context, request api.ListExportRows
 	afterLineNumber := *request.Params.After
 	// One pass through the pages is one event in the audit log.
 	if afterLineNumber == 0 {
-		if err := h.exports.RecordDownload(ctx, batch, principal.GetActor()); err != nil {
+		if err := h.exports.RecordDownload(ctx, batch, "", principal.GetActor()); err != nil {
 			return nil, err
 		}
 	}

@@ -1,6 +1,7 @@
 package auditpages_test
 
 import (
+	"net/http"
 	"net/url"
 	"testing"
 	"time"
@@ -99,4 +100,18 @@ func TestAnInvalidDateIsExplainedBesideItsField(t *testing.T) {
 	} {
 		assert.Equal(t, []string{expected}, console.GetPage(t, "/console/audit?"+query).ListTexts(t, ".field-error"), query)
 	}
+}
+
+func TestADownloadNamesItsFormat(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.ReleaseTime(t, console.Server.DB)
+	console.CreateBatch(t, console.Server.DB)
+	key := console.CreateAPIKey(t, console.Server.DB)
+
+	console.GetPage(t, "/console/exports/1/csv")
+	console.GetPage(t, "/console/exports/1/xlsx")
+	console.Server.SendRequest(t, testserver.Request{Method: http.MethodGet, Path: "/integration/batches/1/rows", Token: key.Secret})
+
+	assert.Equal(t, []string{"Downloaded batch 1", "Downloaded batch 1 as XLSX", "Downloaded batch 1 as CSV"},
+		listEvents(t, console.ConsoleSession, "search=downloaded"))
 }

@@ -24,6 +24,7 @@ type details struct {
 	Number, Name, FileName, Reason string
 	EntryIDs                       []string
 	BatchNumber, RowCount          int
+	Format                         exports.Format
 	Differences                    audit.Differences
 }
 
@@ -55,7 +56,7 @@ var sentenceByAction = map[audit.Action]string{
 	entries.ActionReleased:          "Released {entries}",
 	entries.ActionRejected:          "Rejected {entries}",
 	exports.ActionCreated:           "Exported batch {batch} with {rows}",
-	exports.ActionDownloaded:        "Downloaded batch {batch}",
+	exports.ActionDownloaded:        "Downloaded batch {batch}{format}",
 	codes.ActionCodeAdded:           "Added {code} {number}",
 	codes.ActionCodeChanged:         "Changed {code} {number}",
 	codes.ActionCodeClosed:          "Closed {code} {number}",
@@ -81,11 +82,14 @@ var sentenceByAction = map[audit.Action]string{
 	apikeys.ActionRevoked:           "Revoked the API key {name}",
 }
 
+var suffixByFormat = map[exports.Format]string{exports.FormatCSV: " as CSV", exports.FormatXLSX: " as XLSX"}
+
 func describeEvent(action audit.Action, details details) string {
 	return strings.NewReplacer(
 		"{entries}", console.FormatQuantity(len(details.EntryIDs), "entry", "entries"),
 		"{rows}", console.FormatQuantity(details.RowCount, "row", "rows"),
 		"{batch}", fmt.Sprint(details.BatchNumber),
+		"{format}", suffixByFormat[details.Format],
 		"{code}", details.CodeType.GetNouns().Singular,
 		"{codes}", details.CodeType.GetNouns().Plural,
 		"{source}", cmp.Or(details.FileName, "the integration API"),
