@@ -8,10 +8,12 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
 	"tenths/server/internal/apperror"
+	"tenths/server/internal/rules"
 )
 
 var decimalCommaPattern = regexp.MustCompile(`^(\d*),(\d{1,2})$`)
@@ -98,6 +100,19 @@ func (f Form) GetDecimal(name string) string {
 		return "0" + text
 	}
 	return text
+}
+
+// ReadWorkDate returns nil for an empty field, and for an invalid one, whose error it adds to the form.
+func (f Form) ReadWorkDate(name string) *time.Time {
+	if f.Get(name) == "" {
+		return nil
+	}
+	date, violation := rules.ParseWorkDate(f.Get(name))
+	if violation != nil {
+		f.Errors.Add(name, "Enter a date from 2000 to 2099.")
+		return nil
+	}
+	return &date
 }
 
 // GetLines returns the distinct non-empty lines of the field name.

@@ -54,7 +54,7 @@ func (h Handler) renderExports(c *gin.Context, status int, view exportsView) (er
 func (h Handler) submitBatch(c *gin.Context) error {
 	principal := auth.GetPrincipal(c.Request.Context())
 	view := exportsView{Form: console.ReadForm(c), List: newUnfilteredList(c)}
-	throughDate := readDate(view.Form, "throughDate")
+	throughDate := view.Form.ReadWorkDate("throughDate")
 	if len(view.Form.Errors) > 0 {
 		return h.renderExports(c, http.StatusBadRequest, view)
 	}

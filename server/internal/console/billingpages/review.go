@@ -135,7 +135,7 @@ func readFilter(form console.Form, firmID string, defaultPeriod overview.Period)
 		form.Set("from", defaultPeriod.From.Format(time.DateOnly))
 		form.Set("to", defaultPeriod.To.Format(time.DateOnly))
 	}
-	from, to := readDate(form, "from"), readDate(form, "to")
+	from, to := form.ReadWorkDate("from"), form.ReadWorkDate("to")
 	form.Errors.Check(from == nil || to == nil || !to.Before(*from), "to", "Enter the From date or a later one.")
 	return review.Filter{
 		FirmID: firmID,

@@ -6,17 +6,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"tenths/server/internal/console"
-	"tenths/server/internal/rules"
 )
-
-func readLockDate(form console.Form) *time.Time {
-	if form.Get("lockDate") == "" {
-		return nil
-	}
-	date, violation := rules.ParseWorkDate(form.Get("lockDate"))
-	form.Errors.Check(violation == nil, "lockDate", "Enter a date from 2000 to 2099, or leave this empty.")
-	return &date
-}
 
 // warnAboutLockedDrafts only logs a failure, because the settings are already saved.
 func (h Handler) warnAboutLockedDrafts(c *gin.Context, lockDate *time.Time) {

@@ -72,7 +72,7 @@ func (h Handler) submitSettings(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	h.warnAboutLockedDrafts(c, readLockDate(form))
+	h.warnAboutLockedDrafts(c, form.ReadWorkDate("lockDate"))
 	console.Redirect(c, settingsPath, "Saved the settings.")
 	return nil
 }
@@ -96,7 +96,7 @@ func applyForm(form console.Form, firm *firms.Firm) {
 		firm.DailyGoalMinutes = rules.ConvertToMinutes(hours)
 	}
 	firm.WorkingDays = readWorkingDays(form)
-	firm.LockDate = readLockDate(form)
+	firm.LockDate = form.ReadWorkDate("lockDate")
 }
 
 // applySignInPolicy lets only an administrator who has used single sign-on turn passwords off, which
