@@ -66,7 +66,7 @@ func readTable[Row model[Code], Code any](r *pageReader, table tableIndex, codes
 		r.pass.Position = cursor.Position{Version: r.pass.SinceVersion + 1}
 	}
 	var rows []Row
-	err := query.Scopes(r.pass.Position.SelectFollowing).Limit(r.remainingCount + 1).Find(&rows).Error
+	err := query.Scopes(r.pass.Position.SelectRowsAfter).Limit(r.remainingCount + 1).Find(&rows).Error
 	if err != nil {
 		return fmt.Errorf("list %T of firm %s: %w", rows, r.firmID, err)
 	}

@@ -23,8 +23,8 @@ type Position struct {
 	ID      uuid.UUID
 }
 
-// SelectFollowing is a GORM scope that selects the rows after the position, in feed order.
-func (p Position) SelectFollowing(query *gorm.DB) *gorm.DB {
+// SelectRowsAfter is a GORM scope that selects the rows after the position, in feed order.
+func (p Position) SelectRowsAfter(query *gorm.DB) *gorm.DB {
 	return query.Where("(version, id) > (?, ?)", p.Version, p.ID).Order("version, id")
 }
 

@@ -180,12 +180,12 @@ func TestOnlyAPushThatChangesAnEntryPublishesAnEvent(t *testing.T) {
 func recordStatements(t *testing.T, db *gorm.DB) *[]string {
 	t.Helper()
 	var statements []string
-	record := func(tx *gorm.DB) { statements = append(statements, tx.Statement.SQL.String()) }
-	require.NoError(t, db.Callback().Create().After("*").Register("record", record))
-	require.NoError(t, db.Callback().Query().After("*").Register("record", record))
-	require.NoError(t, db.Callback().Update().After("*").Register("record", record))
-	require.NoError(t, db.Callback().Row().After("*").Register("record", record))
-	require.NoError(t, db.Callback().Raw().After("*").Register("record", record))
+	recordStatement := func(tx *gorm.DB) { statements = append(statements, tx.Statement.SQL.String()) }
+	require.NoError(t, db.Callback().Create().After("*").Register("record", recordStatement))
+	require.NoError(t, db.Callback().Query().After("*").Register("record", recordStatement))
+	require.NoError(t, db.Callback().Update().After("*").Register("record", recordStatement))
+	require.NoError(t, db.Callback().Row().After("*").Register("record", recordStatement))
+	require.NoError(t, db.Callback().Raw().After("*").Register("record", recordStatement))
 	return &statements
 }
 

@@ -76,7 +76,7 @@ func listEntries(db *gorm.DB, userID uuid.UUID, filter api.ListEntriesParams, po
 		query = query.Where("(status <> 'released' OR work_date >= ?)", filter.ReleasedFrom.Time)
 	}
 	var entries []*Entry
-	if err := query.Scopes(position.SelectFollowing).Limit(limit).Find(&entries).Error; err != nil {
+	if err := query.Scopes(position.SelectRowsAfter).Limit(limit).Find(&entries).Error; err != nil {
 		return nil, fmt.Errorf("list entries of user %s: %w", userID, err)
 	}
 	return entries, nil

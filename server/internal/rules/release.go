@@ -104,7 +104,7 @@ func (r *release) checkUDF(definition api.UDFDef) *api.Violation {
 	isOption := definition.Options != nil && slices.Contains(*definition.Options, value)
 	switch {
 	case value == "":
-		return checkAbsence(definition.Required)
+		return checkMissingValue(definition.Required)
 	case definition.Type == api.UDFDefTypeNumber && !udfNumberPattern.MatchString(value):
 		return newViolation(api.ViolationReasonInvalid)
 	case definition.Type == api.UDFDefTypeCode && !isOption:
@@ -113,8 +113,8 @@ func (r *release) checkUDF(definition api.UDFDef) *api.Violation {
 	return nil
 }
 
-// checkAbsence returns the violation, if any, of a field that has no value.
-func checkAbsence(isRequired bool) *api.Violation {
+// checkMissingValue returns the violation, if any, of a field that has no value.
+func checkMissingValue(isRequired bool) *api.Violation {
 	if isRequired {
 		return newViolation(api.ViolationReasonRequired)
 	}

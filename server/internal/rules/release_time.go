@@ -11,7 +11,7 @@ func (r *release) checkTask() *api.Violation {
 	matter, task := r.codes.Matter, r.codes.Task
 	switch {
 	case r.entry.TaskID == nil:
-		return checkAbsence(r.guidelines.TaskRequired)
+		return checkMissingValue(r.guidelines.TaskRequired)
 	case task == nil:
 		return newViolation(api.ViolationReasonUnknownCode)
 	case !task.Open:
@@ -25,7 +25,7 @@ func (r *release) checkTask() *api.Violation {
 func (r *release) checkActivityCode() *api.Violation {
 	switch {
 	case r.entry.ActivityCodeID == nil:
-		return checkAbsence(r.guidelines.ActivityRequired)
+		return checkMissingValue(r.guidelines.ActivityRequired)
 	case r.codes.ActivityCode == nil:
 		return newViolation(api.ViolationReasonUnknownCode)
 	case !r.codes.ActivityCode.Open:

@@ -13,7 +13,7 @@ import (
 	"tenths/server/internal/testserver"
 )
 
-func TestSettingsCarryEveryFirmField(t *testing.T) {
+func TestSettingsIncludeEveryFirmField(t *testing.T) {
 	server := testserver.Start(t)
 	firm := fixtures.CreateFirm(t, server.DB, func(firm *firms.Firm) {
 		firm.ID = "harrow"
@@ -38,7 +38,7 @@ func TestSettingsCarryEveryFirmField(t *testing.T) {
 	}`, string(settings.Firm))
 }
 
-func TestSettingsCarryTheSyncEpoch(t *testing.T) {
+func TestSettingsIncludeTheSyncEpoch(t *testing.T) {
 	server := testserver.Start(t)
 	firm := fixtures.CreateFirm(t, server.DB)
 	token := server.IssueToken(t, fixtures.CreateUser(t, server.DB, firm.ID))

@@ -126,11 +126,11 @@ func TestEveryRefusedAccountGetsTheWrongPasswordPage(t *testing.T) {
 	server, user := startWithUser(t)
 	expected := server.SendRequest(t, testserver.BuildSignInRequest(user.FirmID, user.Email, "wrong"))
 	require.Contains(t, expected.Body, "That email and password don’t match.")
-	deactivate := func(user *users.User) { user.Active = false }
+	deactivateUser := func(user *users.User) { user.Active = false }
 	emailByCase := map[string]string{
 		"unknown email":    "unknown@firm.example",
 		"no password set":  fixtures.CreateUser(t, server.DB, user.FirmID).Email,
-		"deactivated user": fixtures.CreateUser(t, server.DB, user.FirmID, testserver.WithPassword(t), deactivate).Email,
+		"deactivated user": fixtures.CreateUser(t, server.DB, user.FirmID, testserver.WithPassword(t), deactivateUser).Email,
 	}
 	for name, email := range emailByCase {
 		t.Run(name, func(t *testing.T) {

@@ -13,7 +13,7 @@ import (
 	"tenths/server/internal/users"
 )
 
-func turnPasswordsOff(t *testing.T, administrator testserver.ConsoleSession) testserver.Response {
+func disablePasswords(t *testing.T, administrator testserver.ConsoleSession) testserver.Response {
 	t.Helper()
 	return administrator.EditForm(t, "/console/settings", url.Values{"passwordsDisabled": {"on"}})
 }
@@ -21,7 +21,7 @@ func turnPasswordsOff(t *testing.T, administrator testserver.ConsoleSession) tes
 func TestAnAdministratorMustUseSingleSignOnBeforeTurningPasswordsOff(t *testing.T) {
 	h := newHarness(t)
 
-	response := turnPasswordsOff(t, h.OpenConsole(t, h.user.FirmID))
+	response := disablePasswords(t, h.OpenConsole(t, h.user.FirmID))
 
 	assert.Equal(t, []string{"Sign in once with single sign-on first, so that you can’t be locked out."}, response.ListTexts(t, ".field-error"))
 }
@@ -32,7 +32,7 @@ func TestTurningPasswordsOffRemovesTheHostedForm(t *testing.T) {
 	h.user = administrator.Administrator
 	h.requireSignedIn(h.signIn(nil))
 
-	turnPasswordsOff(t, administrator)
+	disablePasswords(t, administrator)
 
 	page := h.SendRequest(t, testserver.Request{Path: testserver.BuildSignInPath(h.user.FirmID, nil)})
 	assert.Equal(t, []string{"Continue with single sign-on"}, page.ListTexts(t, "a, form"))

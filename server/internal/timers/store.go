@@ -36,7 +36,7 @@ func upsertTimers(tx *gorm.DB, timers []*Timer) error {
 
 func listTimers(db *gorm.DB, userID uuid.UUID, position cursor.Position, limit int) ([]*Timer, error) {
 	var timers []*Timer
-	err := db.Where("user_id = ?", userID).Scopes(position.SelectFollowing).Limit(limit).Find(&timers).Error
+	err := db.Where("user_id = ?", userID).Scopes(position.SelectRowsAfter).Limit(limit).Find(&timers).Error
 	if err != nil {
 		return nil, fmt.Errorf("list timers of user %s: %w", userID, err)
 	}

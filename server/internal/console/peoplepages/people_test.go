@@ -61,7 +61,7 @@ func TestAnAdministratorWithoutAPasswordDoesNotReplaceTheLastOne(t *testing.T) {
 	assert.Equal(t, http.StatusConflict, response.Status)
 }
 
-func TestADemotedAdministratorLosesTheConsoleAtOnce(t *testing.T) {
+func TestADemotedAdministratorLosesConsoleAccessImmediately(t *testing.T) {
 	console := testserver.StartConsole(t)
 	colleague := console.Server.OpenConsole(t, console.Firm.ID)
 
