@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"tenths/server/internal/database"
 	"tenths/server/internal/firms"
 	"tenths/server/internal/testdb"
 )
@@ -159,4 +160,33 @@ func TestImportCodesFailsWithTheRowAndTheCause(t *testing.T) {
 	_, err := runCommand(t, "import-codes --firm northgate --code-type tasks", writeFile(t, "Code,Description\nL1,A\nL1,B\n"))
 
 	assert.EqualError(t, err, "nothing was imported\nRow 3: Duplicate code: L1 is also on row 2.")
+}
+
+func TestImportCodesRefusesAnUnknownCodeType(t *testing.T) {
+	configureFirm(t)
+
+	_, err := runCommand(t, "import-codes --firm northgate --code-type matter", writeFile(t, "Code,Name\n1,Appeal\n"))
+
+	assert.ErrorContains(t, err, `--code-type is "matter"`)
+}
+
+func TestImportCodesCountsTheClientsOfAMattersFile(t *testing.T) {
+	configureFirm(t)
+	path := writeFile(t, "Client Number,Client Name,Matter Number,Matter Name\n1,Birch,1,Appeal\n")
+
+	output, err := runCommand(t, "import-codes --firm northgate --code-type matters", path)
+
+	require.NoError(t, err)
+	assert.Contains(t, output, "clients: 1 added, 0 renamed")
+}
+
+func TestMigratePreparesAnEmptyDatabase(t *testing.T) {
+	db := configureDatabase(t)
+	require.NoError(t, db.Exec("DROP SCHEMA public CASCADE").Error)
+	require.NoError(t, db.Exec("CREATE SCHEMA public").Error)
+
+	_, err := runCommand(t, "migrate")
+
+	require.NoError(t, err)
+	assert.NoError(t, database.CheckSchema(t.Context(), db))
 }

@@ -25,7 +25,7 @@ func TestAFailedQueryShowsTheErrorPageWithRetry(t *testing.T) {
 func TestAnUnknownPageLinksBackToTheConsole(t *testing.T) {
 	console := testserver.StartConsole(t)
 
-	for _, path := range []string{"/unknown", "/codes/unknown", "/codes/matters/" + console.Matter.ID + "/guidelines"} {
+	for _, path := range []string{"/unknown", "/codes/unknown", "/people/not-a-uuid", "/codes/matters/" + console.Matter.ID + "/guidelines"} {
 		response := console.GetPage(t, "/console"+path)
 
 		assert.Equal(t, []string{"Page not found"}, response.ListTexts(t, `main:has(a[href="/console"]) h1`), path)
@@ -39,4 +39,20 @@ func TestAnOversizedFormIsRefused(t *testing.T) {
 	})
 
 	assert.Equal(t, []string{"That was too much to send at once"}, response.ListTexts(t, "h1"))
+}
+
+func TestAFailedSessionQueryIsNotASignOut(t *testing.T) {
+	console := testserver.StartConsole(t)
+	require.NoError(t, console.Server.DB.Exec("ALTER TABLE session_tokens RENAME TO unavailable_tokens").Error)
+
+	assert.Equal(t, http.StatusInternalServerError, console.GetPage(t, "/console/people").Status)
+}
+
+func TestAMalformedFormIsRefused(t *testing.T) {
+	response := testserver.StartConsole(t).SendRequest(t, testserver.Request{
+		Method: http.MethodPost, Path: "/console/exports", Body: strings.NewReader("throughDate=%zz"),
+		Headers: map[string]string{"Content-Type": "application/x-www-form-urlencoded"},
+	})
+
+	assert.Equal(t, []string{"That request wasn’t valid"}, response.ListTexts(t, "h1"))
 }

@@ -210,6 +210,7 @@ func TestAnExplicitMappingReadsUnknownHeaders(t *testing.T) {
 func TestUnusableFilesAreRefusedWithTheirCause(t *testing.T) {
 	contentByExpectedMessage := map[string]string{
 		"The file has no rows to import.":             "Number,Name\n",
+		"It needs a header row":                       "",
 		"The file can’t be read.":                     "\xD0\xCF\x11\xE0\x00\x00",
 		"as XLSX without a password":                  "PK\x03\x04 truncated",
 		"Row 2: a value starts with a quotation mark": "Number,Name\n1,\"Alder\n2,Birch\n",

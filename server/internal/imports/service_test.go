@@ -140,6 +140,8 @@ func TestAnInvalidRowIsNamedAndNothingIsWritten(t *testing.T) {
 		"Row 3: Status is “Pending”. Use Open or Closed.":              cleanFile + "10234,,1,Appeal,Pending,Yes\n",
 		"Row 3: A spreadsheet has shortened the number to 2.03E+14.":   cleanFile + "10234,,2.03E+14,Appeal,Open,Yes\n",
 		"Row 3: Enter the matter number.":                              cleanFile + "10234,,,Appeal,Open,Yes\n",
+		"Row 3: Shorten the matter number to 64 characters.":           cleanFile + "10234,," + strings.Repeat("1", 65) + ",Appeal\n",
+		"Row 3: Shorten the matter name to 500 characters.":            cleanFile + "10234,,1," + strings.Repeat("a", 501) + "\n",
 		"Row 3: Enter the matter name.":                                cleanFile + "10234,,1,,Open,Yes\n",
 		"Row 3: The row has 7 values but the header has 6.":            cleanFile + "10234,,1,Lease, North,Open,Yes\n",
 		"Row 1: Missing column: the header has no “Client Number”.":    "Matter Number,Matter Name\n1,Appeal\n",

@@ -2,6 +2,7 @@ package integration_test
 
 import (
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 
@@ -74,4 +75,16 @@ func TestPaddedValuesMatchTheStoredCode(t *testing.T) {
 	result := h.upsertCodes("matters", `[{"clientNumber": " 10234 ", "number": "1  ", "name": "Lease ", "allowedTaskCodes": ["L330 "]}]`)
 
 	assert.Equal(t, api.UpsertResult{UnchangedCount: 1}, result)
+}
+
+func TestANameWithANULCharacterIsRefused(t *testing.T) {
+	response := newHarness(t).sendPost("/integration/clients", []api.ClientUpsert{{Number: "1", Name: new("Birch\x00")}})
+
+	assert.Contains(t, response.Body, "Row 1: The client name has a character that can’t be stored.")
+}
+
+func TestARefusalDescribesOnlyTheFirstTwentyErrors(t *testing.T) {
+	response := newHarness(t).sendPost("/integration/clients", slices.Repeat([]api.ClientUpsert{{Number: " "}}, 23))
+
+	assert.Contains(t, response.Body, `Row 20: Enter the client number.\nand 3 more`)
 }

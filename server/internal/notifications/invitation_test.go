@@ -112,3 +112,22 @@ func TestAnInvitationIsQueuedAfterItsRequestIsCancelled(t *testing.T) {
 
 	assert.Len(t, queue.TakeTasks(), 1)
 }
+
+func TestTheConsoleReportsARepeatedInvitationThatWasNotQueued(t *testing.T) {
+	h := newHarness(t, testserver.WithoutMail)
+	console := h.OpenConsole(t, h.Firm.ID)
+
+	page := console.FollowRedirect(t, console.PostForm(t, "/console/people/"+h.User.ID.String()+"/invitation", nil))
+
+	assert.Equal(t, []string{"No email was sent, because this server isn’t set up to send email. Tell Test User how to sign in yourself."},
+		page.ListTexts(t, ".notice-warning"))
+}
+
+func TestAnInvitationMentionsTheFirmsSingleSignOn(t *testing.T) {
+	h := newHarness(t)
+	h.StartProvider(t, h.Firm.ID)
+
+	h.addPerson(t)
+
+	assert.Contains(t, h.DeliverOneMail(t).Text, "use your firm’s single sign-on")
+}

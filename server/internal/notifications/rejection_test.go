@@ -123,3 +123,11 @@ func TestSignInAndReleaseWorkWhileRedisIsDown(t *testing.T) {
 
 	assert.Contains(t, response.Body, `"status":"released"`)
 }
+
+func TestANoticeThatSpansTwoYearsNamesBoth(t *testing.T) {
+	h := newHarness(t)
+
+	rejectInConsole(t, h.OpenConsole(t, h.Firm.ID), h.ReleaseTime(t, h.DB, fixtures.WithTime("2026-12-31", 60)), h.ReleaseTime(t, h.DB))
+
+	assert.Contains(t, h.DeliverOneMail(t).Text, "Dated: 31 Dec 2026 – 22 Jan 2027\n")
+}

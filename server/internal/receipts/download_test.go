@@ -10,6 +10,7 @@ import (
 
 	"tenths/server/api"
 	"tenths/server/internal/fixtures"
+	"tenths/server/internal/receipts"
 	"tenths/server/internal/testserver"
 )
 
@@ -68,4 +69,13 @@ func TestAReceiptWhoseObjectIsLostIsNotFound(t *testing.T) {
 	require.NoError(t, h.objects.DeleteObject(t.Context(), h.bucket.ListKeys(t)[0]))
 
 	h.downloadReceipt(id).RequireError(t, http.StatusNotFound, api.ErrorReasonNotFound)
+}
+
+func TestAReceiptIsNotFoundOnceTheStoreIsUnconfigured(t *testing.T) {
+	h := newHarness(t)
+	key := receipts.Key{FirmID: h.Firm.ID, UserID: h.User.ID, ID: h.createReceipt(buildJPEG(100))}
+
+	_, err := receipts.NewService(h.server.DB, h.server.Clock, nil).OpenReceipt(t.Context(), key)
+
+	assert.EqualError(t, err, "receipt not found")
 }

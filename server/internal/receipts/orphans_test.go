@@ -1,6 +1,7 @@
 package receipts_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -145,4 +146,15 @@ func TestAnOrphanThatAnUncommittedPushReleasesIsKept(t *testing.T) {
 	require.NoError(t, <-cleanupResult)
 
 	assert.Len(t, h.bucket.ListKeys(t), 1)
+}
+
+func TestAWorkerWithoutAStoreKeepsAnOrphan(t *testing.T) {
+	h := newHarness(t)
+	id := h.createOrphan()
+	h.server.Clock.Advance(30 * day)
+
+	_, err := receipts.NewService(h.server.DB, h.server.Clock, nil).DeleteOrphans(t.Context())
+
+	require.NoError(t, err)
+	assert.Equal(t, http.StatusOK, h.downloadReceipt(id).Status)
 }

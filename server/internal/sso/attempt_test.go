@@ -2,6 +2,7 @@ package sso_test
 
 import (
 	"net/http"
+	"net/url"
 	"testing"
 	"time"
 
@@ -150,4 +151,12 @@ func TestLogsAWrongClientSecretWithoutQuotingIt(t *testing.T) {
 	log := h.StopAndReadLog(t)
 	assert.Contains(t, log, "invalid_client")
 	assert.NotContains(t, log, "WRONG-SECRET")
+}
+
+func TestTheConsoleExplainsThatAFirmHasNoProvider(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.PostForm(t, "/console/sso", url.Values{"firm": {console.Firm.ID}})
+
+	assert.Equal(t, []string{"This firm doesn’t use single sign-on. Sign in with your password."}, response.ListTexts(t, "#firm-note"))
 }

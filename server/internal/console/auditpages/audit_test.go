@@ -61,6 +61,7 @@ func TestSavingAnUnchangedFormIsNotLogged(t *testing.T) {
 
 	console.EditForm(t, "/console/settings", nil)
 	console.EditForm(t, "/console/codes/matters/"+console.Matter.ID, nil)
+	console.EditForm(t, "/console/people/"+console.User.ID.String(), nil)
 
 	assert.Empty(t, listEvents(t, console.ConsoleSession, ""))
 }
@@ -114,4 +115,13 @@ func TestADownloadNamesItsFormat(t *testing.T) {
 
 	assert.Equal(t, []string{"Downloaded batch 1", "Downloaded batch 1 as XLSX", "Downloaded batch 1 as CSV"},
 		listEvents(t, console.ConsoleSession, "search=downloaded"))
+}
+
+func TestLoadingUTBMSAgainIsNotLogged(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.PostForm(t, "/console/codes/tasks/utbms", nil)
+	console.PostForm(t, "/console/codes/tasks/utbms", nil)
+
+	assert.Len(t, listEvents(t, console.ConsoleSession, ""), 1)
 }

@@ -33,6 +33,7 @@ func TestTheMatterListIsFiltered(t *testing.T) {
 		"search=o'brien":      {"50% Stake"},
 		"search=%25":          {"50% Stake"},
 		"search=%00%FFstake":  {"50% Stake"},
+		"status=open":         {"Harbour Lease Dispute"},
 		"status=closed":       {"50% Stake"},
 		"client=" + client.ID: {"50% Stake"},
 	}

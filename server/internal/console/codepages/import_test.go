@@ -127,3 +127,9 @@ func TestAnUploadIsImportedOnlyOnce(t *testing.T) {
 
 	assert.Equal(t, http.StatusNotFound, console.PostForm(t, previewPath, nil).Status)
 }
+
+func TestAnUploadWithoutAFileAsksForOne(t *testing.T) {
+	response := testserver.StartConsole(t).PostForm(t, importPath, nil)
+
+	assert.Equal(t, []string{"Choose a CSV or XLSX file."}, response.ListTexts(t, ".field-error"))
+}
