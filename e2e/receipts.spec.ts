@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test'
 import type { Pool } from 'pg'
 import { setClockToStartOfDay } from './support/clock'
 import { expect, test } from './support/fixtures'
-import { OFFLINE_ERROR, type Phone } from './support/phone'
+import { OFFLINE_ERROR } from './support/phone'
+
+const JPEG_FILE = { name: 'receipt.jpg', mimeType: 'image/jpeg' }
 
 /** Returns a JPEG of random noise, which compresses worse than any real photo. */
 async function createPhoto(page: Page, size: { width: number; height: number }): Promise<Buffer> {
@@ -16,22 +18,6 @@ async function createPhoto(page: Page, size: { width: number; height: number }):
     return canvas.toDataURL('image/jpeg')
   }, size)
   return Buffer.from(dataUri.slice(dataUri.indexOf(',') + 1), 'base64')
-}
-
-async function fillExpense(phone: Phone, photo: Buffer) {
-  await phone.tapButton('New expense')
-  await phone.chooseMatter('Series B Financing')
-  await phone.tapButton('Expense code')
-  await phone.tapButton(/E107/)
-  await phone.getField('Quantity').fill('3')
-  await phone.getField('Unit rate').fill('12.50')
-  await phone.getField('Description').fill('Courier to the court')
-  const [fileChooser] = await Promise.all([
-    phone.page.waitForEvent('filechooser'),
-    phone.tapButton('Choose photo'),
-  ])
-  await fileChooser.setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: photo })
-  await expect(phone.getButton('Receipt 1, not uploaded yet')).toBeVisible()
 }
 
 async function listReleasedReceiptSizes(database: Pool, userId: string): Promise<number[]> {
@@ -58,7 +44,9 @@ test('a receipt attached offline survives a restart and is released with its exp
 }) => {
   expectedErrors.push(OFFLINE_ERROR)
   await phone.goOffline()
-  await fillExpense(phone, await createPhoto(page, { width: 300, height: 400 }))
+  await phone.fillExpense([
+    { ...JPEG_FILE, buffer: await createPhoto(page, { width: 300, height: 400 }) },
+  ])
   await phone.tapButton('Release')
   await expect(phone.getButton(/^Series B Financing, .*Queued/)).toBeVisible()
 
@@ -75,7 +63,7 @@ test('a receipt attached offline survives a restart and is released with its exp
 test('a 12-megapixel photo is stored in less than 1 MB', async ({ phone, page, user, server }) => {
   const photo = await createPhoto(page, { width: 3000, height: 4000 })
   expect(photo.length).toBeGreaterThan(5_000_000)
-  await fillExpense(phone, photo)
+  await phone.fillExpense([{ ...JPEG_FILE, buffer: photo }])
 
   await phone.tapButton('Release')
 

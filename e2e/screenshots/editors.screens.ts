@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import { test } from '../support/fixtures'
-import { OFFLINE_ERROR, Phone } from '../support/phone'
+import { OFFLINE_ERROR, type Phone } from '../support/phone'
 import { captureScreen } from './capture'
 
 async function createReceiptPhoto(page: Page): Promise<Buffer> {
@@ -14,21 +14,9 @@ async function createReceiptPhoto(page: Page): Promise<Buffer> {
   return photo
 }
 
-/** Opens a new expense from Today and fills it in, without saving. */
-async function fillExpense(phone: Phone, receiptCount: number): Promise<void> {
+async function fillExpenseWithReceipts(phone: Phone, receiptCount: number): Promise<void> {
   const buffer = await createReceiptPhoto(phone.page)
-  await phone.tapButton('New expense')
-  await phone.chooseMatter('Series B Financing')
-  await phone.tapButton('Expense code')
-  await phone.tapButton(/E107/)
-  await phone.getField('Quantity').fill('3')
-  await phone.getField('Unit rate').fill('12.50')
-  await phone.getField('Description').fill('Courier to the court')
-  const [fileChooser] = await Promise.all([
-    phone.page.waitForEvent('filechooser'),
-    phone.tapButton('Choose photo'),
-  ])
-  await fileChooser.setFiles(
+  await phone.fillExpense(
     Array(receiptCount).fill({ name: 'receipt.png', mimeType: 'image/png', buffer }),
   )
   await phone.getButton(`Receipt ${receiptCount}, not uploaded yet`).locator('img').waitFor()
@@ -89,14 +77,12 @@ test('day limit and split errors', async ({ phone, page }) => {
   await captureScreen(page, 'split-errors')
 })
 
-test('entry changed on another phone', async ({ phone, page, browser, server, user }) => {
+test('entry changed on another phone', async ({ phone, page, secondPhone, user }) => {
   await phone.fillTimeEntry()
   await Promise.all([page.waitForResponse('**/entries/push'), phone.tapButton('Save draft')])
   await phone.tapButton(/^Series B Financing, 0\.5 h/)
   await phone.getField('Hours').fill('0.6')
   await phone.getField('Hours').blur()
-  const secondContext = await browser.newContext()
-  const secondPhone = await Phone.create(await secondContext.newPage(), server.baseUrl)
   await secondPhone.signIn(user)
 
   await secondPhone.tapButton(/^Series B Financing, 0\.5 h/)
@@ -108,12 +94,11 @@ test('entry changed on another phone', async ({ phone, page, browser, server, us
   await secondPhone.tapButton(/^Series B Financing, 0\.8 h/)
   await secondPhone.tapButton('Delete')
   await phone.getButton('Save as new draft').waitFor()
-  await secondContext.close()
   await captureScreen(page, 'time-deleted-elsewhere')
 })
 
 test('receipt limit and denied camera', async ({ phone, page }) => {
-  await fillExpense(phone, 10)
+  await fillExpenseWithReceipts(phone, 10)
   await captureReceipts(page, 'expense-receipt-limit')
 
   await phone.tapButton(/^Receipt 10/)
@@ -130,7 +115,7 @@ test('refused receipt', async ({ phone, page, expectedErrors }) => {
   await page.route('**/receipts/*', (route) =>
     route.fulfill({ status: 413, json: { reason: 'too_large', message: '' } }),
   )
-  await fillExpense(phone, 2)
+  await fillExpenseWithReceipts(phone, 2)
   await phone.tapButton('Release')
 
   await phone.tapButton(/^Series B Financing, .*Draft/)
@@ -141,7 +126,7 @@ test('refused receipt', async ({ phone, page, expectedErrors }) => {
 
 test('receipts without a connection', async ({ phone, page, expectedErrors }) => {
   expectedErrors.push(OFFLINE_ERROR)
-  await fillExpense(phone, 1)
+  await fillExpenseWithReceipts(phone, 1)
   await phone.goOffline()
   await phone.tapButton('Release')
   await phone.tapButton(/^Series B Financing, .*Queued/)

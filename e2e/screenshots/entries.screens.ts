@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto'
 import type { Locator, Page } from '@playwright/test'
-import { createApiClient, type EntryInput } from '@tenths/api-client'
+import type { EntryInput } from '@tenths/api-client'
 import { addDaysToWorkDate, toWorkDate } from '@/lib/work-date'
 import { buildExpenseInput, buildTimeInput } from '@/test/builders'
 import { createTestFirm, createTestUser, type TestFirm } from '@/test/server/support/accounts'
 import { closeMatter, setLicenceActive } from '@/test/server/support/firm-actions'
 import type { GoServer } from '@/test/server/support/go-server'
-import { createSession } from '@/test/server/support/sign-in'
 import { test } from '../support/fixtures'
 import { OFFLINE_ERROR, type Phone } from '../support/phone'
 import { captureScreen } from './capture'
+import { createOtherDevice } from './other-device'
 
 const LONG_MATTER_NAME =
   'Consolidated Harbour Authority Berth Access, Dredging and Demurrage Arbitrations'
@@ -49,15 +49,8 @@ async function openEntries(phone: Phone, server: GoServer): Promise<TestFirm> {
     LONG_MATTER_NAME,
   ])
   const user = await createTestUser(server.database, firm.id)
-  const { token } = await createSession(server, user)
-  const api = createApiClient({ baseUrl: server.baseUrl, token })
-  const { syncEpoch } = await api.getSettings()
-  for (const entry of buildDrafts(firm)) {
-    await api.pushEntries({
-      syncEpoch,
-      mutations: [{ mutationId: randomUUID(), action: 'save', baseVersion: 0, entry }],
-    })
-  }
+  const otherDevice = await createOtherDevice(server, user)
+  for (const entry of buildDrafts(firm)) await otherDevice.pushEntry(entry)
   await phone.signIn(user)
   await phone.openTab('Entries')
   return firm

@@ -1,6 +1,6 @@
 import { subHours } from 'date-fns/subHours'
 import { test } from '../support/fixtures'
-import { OFFLINE_ERROR, Phone } from '../support/phone'
+import { OFFLINE_ERROR, type Phone } from '../support/phone'
 import { captureScreen } from './capture'
 
 /** Starts a timer from Today and stays on its screen. */
@@ -81,12 +81,10 @@ test('interrupted work', async ({ phone, page, user }) => {
   await captureScreen(page, 'timer-continued-draft')
 })
 
-test('offered timer time', async ({ phone, page, browser, server, user, expectedErrors }) => {
+test('offered timer time', async ({ phone, page, secondPhone, user, expectedErrors }) => {
   expectedErrors.push(OFFLINE_ERROR)
   await phone.signIn(user)
   await startTimer(phone, 'Patent Appeal')
-  const secondContext = await browser.newContext()
-  const secondPhone = await Phone.create(await secondContext.newPage(), server.baseUrl)
   await secondPhone.signIn(user)
   await secondPhone.tapButton(/^Running timer/)
 
@@ -98,7 +96,6 @@ test('offered timer time', async ({ phone, page, browser, server, user, expected
     ),
     secondPhone.tapButton('Discard'),
   ])
-  await secondContext.close()
   await setElapsedTime(phone, '3')
   await phone.tapButton('Back')
   await phone.goOnline()

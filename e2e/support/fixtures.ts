@@ -15,6 +15,8 @@ interface TestFixtures {
   user: TestUser
   /** The app, not yet launched. */
   phone: Phone
+  /** The app in a browser context of its own. */
+  secondPhone: Phone
 }
 
 export const test = base.extend<TestFixtures, { server: GoServer }>({
@@ -41,6 +43,13 @@ export const test = base.extend<TestFixtures, { server: GoServer }>({
   },
   phone: async ({ page, server }, provideFixture) => {
     await provideFixture(await Phone.create(page, server.baseUrl))
+  },
+  secondPhone: async ({ browser, server }, provideFixture) => {
+    const context = await browser.newContext()
+    const errors = collectBrowserErrors(context)
+    await provideFixture(await Phone.create(await context.newPage(), server.baseUrl))
+    await context.close()
+    expect(errors).toEqual([])
   },
 })
 

@@ -104,6 +104,23 @@ export class Phone {
     await this.getField('Narrative').fill(narrative)
   }
 
+  /** Opens a new expense from Today and fills it in, without saving. */
+  async fillExpense(photos: { name: string; mimeType: string; buffer: Buffer }[]): Promise<void> {
+    await this.tapButton('New expense')
+    await this.chooseMatter('Series B Financing')
+    await this.tapButton('Expense code')
+    await this.tapButton(/E107/)
+    await this.getField('Quantity').fill('3')
+    await this.getField('Unit rate').fill('12.50')
+    await this.getField('Description').fill('Courier to the court')
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.tapButton('Choose photo'),
+    ])
+    await fileChooser.setFiles(photos)
+    await this.getButton(`Receipt ${photos.length}, not uploaded yet`).waitFor()
+  }
+
   async goOffline(): Promise<void> {
     // An installed app needs no network to launch, so its own files stay reachable.
     await this.page.route(`${process.env.APP_URL}/**`, async (route) =>
