@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { useState } from 'react'
 import { Keyboard, Modal, Platform, TextInput } from 'react-native'
 import { State, type PanGesture } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
@@ -99,6 +100,38 @@ test('a drag during the exit motion does not keep the sheet open', async () => {
   expect(onClose).toHaveBeenCalledTimes(1)
 })
 
+describe('a sheet inside another', () => {
+  function NestedSheets() {
+    const [isInnerOpen, setIsInnerOpen] = useState(true)
+    return (
+      <Sheet isOpen title="Reminder" onClose={jest.fn()}>
+        <Sheet isOpen={isInnerOpen} title="Time" onClose={() => setIsInnerOpen(false)} />
+      </Sheet>
+    )
+  }
+
+  test('presents no second Modal', () => {
+    renderWithServices(<NestedSheets />)
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1)
+  })
+
+  test('hides the outer sheet from screen readers', () => {
+    renderWithServices(<NestedSheets />)
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Time')
+  })
+
+  test('returns to the outer sheet on Android Back', async () => {
+    renderWithServices(<NestedSheets />)
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')
+    await act(() => jest.advanceTimersByTimeAsync(500))
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Reminder')
+  })
+})
+
 describe('a sheet that its owner closes', () => {
   const INCLUDING_HIDDEN = { includeHiddenElements: true }
 
@@ -124,7 +157,7 @@ describe('a sheet that its owner closes', () => {
     expect(screen.getByText('Daily goal', INCLUDING_HIDDEN)).toBeOnTheScreen()
   })
 
-  test('takes no touches while it slides out', () => {
+  test('ignores touches while it slides out', () => {
     closeSheet()
 
     expect(screen.getByTestId('sheet', INCLUDING_HIDDEN)).toHaveStyle({ pointerEvents: 'none' })

@@ -1,9 +1,8 @@
 import { use, useDeferredValue, useEffect, type ReactElement } from 'react'
-import { Keyboard, Modal } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { Keyboard } from 'react-native'
 import { useFrozenValue } from '@/lib/use-frozen-value'
-import { RevealInputContext } from '../layout/reveal-input-context'
 import { SheetDismissContext } from './sheet-dismiss-context'
+import { SheetModal } from './sheet-modal'
 import { SheetPanel, type SheetContentProps } from './sheet-panel'
 import { removeClosedSheets, SheetClosedContext, SheetPresence } from './sheet-presence'
 import { useSheetMotion } from './use-sheet-motion'
@@ -13,8 +12,8 @@ export interface SheetProps extends SheetContentProps {
   onClose(): void
 }
 
-/** A bottom sheet. To show two at once, render the second among the children of the first. */
-export function Sheet({ isOpen, ...modalProps }: SheetProps): ReactElement | null {
+/** A bottom sheet. At most two show at once; render the second among the children of the first. */
+export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
   // iOS refuses to present a Modal beside another, so this one mounts in a later commit than the
   // removal of a sibling that the same event handler closed.
   const isPresentable = useDeferredValue(isOpen, false)
@@ -26,10 +25,12 @@ export function Sheet({ isOpen, ...modalProps }: SheetProps): ReactElement | nul
     Keyboard.dismiss()
   }, [isOpen])
 
-  return <SheetPresence>{isOpen && isPresentable && <SheetModal {...modalProps} />}</SheetPresence>
+  return (
+    <SheetPresence>{isOpen && isPresentable && <AnimatedSheet {...sheetProps} />}</SheetPresence>
+  )
 }
 
-function SheetModal(props: Omit<SheetProps, 'isOpen'>): ReactElement {
+function AnimatedSheet(props: Omit<SheetProps, 'isOpen'>): ReactElement {
   const isClosed = use(SheetClosedContext)
   const { onClose, ...contentProps } = useFrozenValue(props, isClosed)
   const motion = useSheetMotion(isClosed, () => {
@@ -38,22 +39,10 @@ function SheetModal(props: Omit<SheetProps, 'isOpen'>): ReactElement {
   })
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={contentProps.title}
-      onRequestClose={motion.dismissSheet}
-    >
-      {/* On Android a Modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        {/* The sheet's inputs must not scroll the form that renders the sheet. */}
-        <RevealInputContext value={null}>
-          <SheetDismissContext value={motion.dismissSheet}>
-            <SheetPanel {...contentProps} motion={motion} />
-          </SheetDismissContext>
-        </RevealInputContext>
-      </GestureHandlerRootView>
-    </Modal>
+    <SheetModal title={contentProps.title} onRequestClose={motion.dismissSheet}>
+      <SheetDismissContext value={motion.dismissSheet}>
+        <SheetPanel {...contentProps} motion={motion} />
+      </SheetDismissContext>
+    </SheetModal>
   )
 }
