@@ -137,6 +137,19 @@ describe('a different user signs in', () => {
     )
   })
 
+  test('the second user does not see the first user’s search', async () => {
+    const app = await renderApp({
+      url: '/entries',
+      entries: [buildServerTimeEntry()],
+      prepareAccount: async (_account, server) => server.revokeTokens(),
+    })
+    await fillField(app, 'Search entries', 'Harbour')
+
+    await signInAsOtherUser(app)
+
+    expect(screen.queryByDisplayValue('Harbour', { includeHiddenElements: true })).toBeNull()
+  })
+
   test('declining keeps the queue for the first user', async () => {
     const app = await renderExpiredSessionWithDraft()
     await signInAsOtherUser(app)
