@@ -124,6 +124,8 @@ test('conflicts between timers', async ({ phone, firm, otherDevice }) => {
   await phone.getButton('Stop timer').waitFor()
   const stop = { state: 'stopped', startedAt: null, accumulatedSeconds: 1200 } as const
   await otherDevice.pushTimer({ ...longerTimer, ...stop })
+  await phone.getButton(/Extra time.*Review/).waitFor()
+  await captureScreen(phone.page, 'today-additional-time')
   await captureConflict(phone, /Extra time.*Review/, 'conflict-additional-time')
 
   const recordedTimer = buildRunningTimer(firm, 'Prepare the deposition outline')

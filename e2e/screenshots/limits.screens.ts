@@ -7,6 +7,7 @@ const LONG_MATTER_NAME =
   'Consolidated Harbour Authority Berth Access, Dredging and Demurrage Arbitrations'
 const LONG_NARRATIVE = 'Review the landlord’s second document production. '.repeat(40)
 const TIMER_COUNT = 12
+const ABBREVIATION_COUNT = 9
 
 test('long content', async ({ phone, page, server }) => {
   const firm = await createTestFirm(server.database)
@@ -38,6 +39,20 @@ test('long content', async ({ phone, page, server }) => {
     await phone.tapButton('Back')
   }
   await captureScreen(page, 'long-today')
+})
+
+test('abbreviation search', async ({ phone, page, user }) => {
+  await phone.signIn(user)
+  await phone.openTab('Settings')
+  await phone.tapButton(/^Abbreviations/)
+  for (let index = 1; index <= ABBREVIATION_COUNT; index += 1) {
+    await phone.tapButton('Add abbreviation')
+    await phone.getField('Shortcut').fill(`ex${index}`)
+    await phone.getField('Expands to').fill(`Exhibit ${index}`)
+    await phone.tapButton('Save')
+  }
+  await page.getByRole('searchbox', { name: 'Search abbreviations' }).fill('hearing')
+  await captureScreen(page, 'abbreviations-no-match')
 })
 
 test('lapsed licence and expired session', async ({ phone, page, server, expectedErrors }) => {

@@ -60,6 +60,13 @@ test('expense editor', async ({ phone, page }) => {
 
   await phone.chooseMatter('Patent Appeal')
   await phone.tapButton(/^Expense code/)
+  await phone.tapButton(/E112/)
+  await phone.getField('Amount').fill('€80,50')
+  await captureScreen(page, 'expense-foreign-amount')
+  await phone.getField('Amount').fill('605')
+  await captureScreen(page, 'expense-amount')
+
+  await phone.tapButton(/^Expense code/)
   await phone.tapButton(/E107/)
   await phone.getField('Quantity').fill('3')
   await phone.getField('Unit rate').fill('12.50')

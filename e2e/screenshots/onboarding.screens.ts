@@ -1,6 +1,9 @@
+import type { CodePage } from '@tenths/api-client'
 import { DEV_LOGINS } from '@/test/server/support/accounts'
 import { expect, test } from '../support/fixtures'
 import { captureHostedPage, captureScreen } from './capture'
+
+const CODES_URL = /\/codes(\?|$)/
 
 test('firm connect and sign-in', async ({ phone, page, expectedErrors }) => {
   expectedErrors.push(/^404 .*\/firms\/nowhere/, /^4\d\d .*\/auth\/sign-in/)
@@ -52,21 +55,38 @@ test('connect and sign-in failures', async ({ phone, page, user, expectedErrors 
   await captureScreen(page, 'sign-in-failed')
 })
 
+test('first download in progress', async ({ phone, page, user }) => {
+  // The first page announces a second, whose request stays pending.
+  await page.route(CODES_URL, () => undefined)
+  await page.route(
+    CODES_URL,
+    async (route) => {
+      const response = await route.fetch()
+      const codePage = (await response.json()) as CodePage
+      const json = { ...codePage, hasMore: true, totalCount: codePage.totalCount * 2 }
+      await route.fulfill({ response, json })
+    },
+    { times: 1 },
+  )
+  await phone.submitLogin(user)
+  await phone.getText(/\d of .* clients, matters and codes/).waitFor()
+  await captureScreen(page, 'download-progress')
+})
+
 test('first download and security check', async ({ phone, page, expectedErrors }) => {
   expectedErrors.push(/ERR_FAILED .*\/codes/)
-  const codesUrl = /\/codes(\?|$)/
   const pendingRequests: (() => Promise<void>)[] = []
-  await page.route(codesUrl, (route) => pendingRequests.push(() => route.abort()))
+  await page.route(CODES_URL, (route) => pendingRequests.push(() => route.abort()))
   await phone.submitLogin(DEV_LOGINS.encryptionRequired)
   await phone.getHeading('Getting ready').waitFor()
   await captureScreen(page, 'download')
 
   await Promise.all(pendingRequests.map((abortRequest) => abortRequest()))
-  await page.route(codesUrl, (route) => route.abort())
+  await page.route(CODES_URL, (route) => route.abort())
   await phone.getText('The download stopped').waitFor()
   await captureScreen(page, 'download-error')
 
-  await page.unroute(codesUrl)
+  await page.unroute(CODES_URL)
   await phone.launchApp()
   await phone.getButton('Grant permission').waitFor()
   await captureScreen(page, 'security-permission')
