@@ -21,7 +21,11 @@ const MODES = {
 }
 
 /** Stands in for the native pickers in the browser preview and in tests. */
-export function TextDateTimePicker({
+export function TextDateTimePicker(props: DateTimePickerProps): ReactElement | null {
+  return props.isOpen ? <TextPickerSheet {...props} /> : null
+}
+
+function TextPickerSheet({
   mode,
   title,
   value,

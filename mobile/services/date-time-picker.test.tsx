@@ -1,7 +1,8 @@
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { fireEvent, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { renderWithServices } from '@/test/render-with-services'
-import { AndroidDateTimePicker, IosDateTimePicker } from './date-time-picker'
+import { AndroidDateTimePicker, DateTimePicker, IosDateTimePicker } from './date-time-picker'
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -65,4 +66,14 @@ test('the iOS sheet confirms the selected date once, on Done', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Done' }))
 
   expect(props.onConfirm.mock.calls).toEqual([[SELECTED_DATE]])
+})
+
+test('the iOS sheet stays mounted while it slides out', () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'ios')
+  renderWithServices(<DateTimePicker {...buildProps()} isOpen />)
+
+  screen.rerender(<DateTimePicker {...buildProps()} isOpen={false} />)
+  platform.restore()
+
+  expect(screen.getByTestId('sheet', { includeHiddenElements: true })).toBeOnTheScreen()
 })

@@ -3,9 +3,12 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { useColors } from '@/lib/theme'
 import { MAX_WORK_DATE, MIN_WORK_DATE, parseWorkDate } from '@/lib/work-date'
 import type { DateTimePickerProps } from './services'
+
+type OpenPickerProps = Omit<DateTimePickerProps, 'isOpen'>
 
 const DATE_BOUNDS = {
   minimumDate: parseWorkDate(MIN_WORK_DATE),
@@ -13,12 +16,7 @@ const DATE_BOUNDS = {
 }
 
 /** Android's picker is a system dialog with its own buttons. */
-export function AndroidDateTimePicker({
-  mode,
-  value,
-  onConfirm,
-  onCancel,
-}: DateTimePickerProps): null {
+export function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }: OpenPickerProps): null {
   const confirmValue = useEffectEvent(onConfirm)
   const cancelPicker = useEffectEvent(onCancel)
   // Opening the dialog again would reset the user's selection, so later values are ignored.
@@ -47,7 +45,7 @@ export function IosDateTimePicker({
   value,
   onConfirm,
   onCancel,
-}: DateTimePickerProps): ReactElement {
+}: OpenPickerProps): ReactElement {
   const { t } = useTranslation()
   const colors = useColors()
   const [selectedValue, setSelectedValue] = useState(value)
@@ -75,4 +73,7 @@ export function IosDateTimePicker({
   )
 }
 
-export const DateTimePicker = Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker
+export function DateTimePicker({ isOpen, ...props }: DateTimePickerProps): ReactElement | null {
+  if (Platform.OS === 'android') return isOpen ? <AndroidDateTimePicker {...props} /> : null
+  return <SheetPresence>{isOpen && <IosDateTimePicker {...props} />}</SheetPresence>
+}

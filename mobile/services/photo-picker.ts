@@ -14,6 +14,10 @@ export const photoPicker: PhotoPicker = {
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
     }).then(listUris),
+  async recoverPhotos() {
+    const result = await ImagePicker.getPendingResultAsync()
+    return result && 'assets' in result ? listUris(result) : []
+  },
   encodeJpeg,
 }
 

@@ -50,8 +50,8 @@ export interface CryptoProvider {
   hashSha256(text: string): Promise<string>
 }
 
-/** The picker is open for as long as it is mounted. */
 export interface DateTimePickerProps {
+  isOpen: boolean
   mode: 'date' | 'time'
   title: string
   value: Date
@@ -125,6 +125,8 @@ export interface PhotoPicker {
   openSettings(): Promise<void>
   takePhoto(): Promise<string[]>
   choosePhotos(maxCount: number): Promise<string[]>
+  /** Resolves once to the result that arrived after Android destroyed the app's activity, if any. */
+  recoverPhotos(): Promise<string[]>
   /** Resolves to base64. The photo's metadata, including its location, is not copied. */
   encodeJpeg(uri: string, options: JpegOptions): Promise<string>
 }

@@ -80,6 +80,7 @@ export function createTestServices(overrides: Partial<Services> = {}): TestServi
       openSettings: jest.fn().mockResolvedValue(undefined),
       takePhoto: jest.fn().mockResolvedValue(['file:///camera.jpg']),
       choosePhotos: jest.fn().mockResolvedValue(['file:///library.jpg']),
+      recoverPhotos: jest.fn().mockResolvedValue([]),
       encodeJpeg: jest.fn().mockResolvedValue('/9j/4AAQ'),
     },
     setNow: now.setSnapshot,

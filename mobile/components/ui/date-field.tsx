@@ -30,15 +30,14 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
         icon="calendar-outline"
         onPress={() => setIsPickerOpen(true)}
       />
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="date"
-          title={fieldProps.label}
-          value={date}
-          onConfirm={confirmDate}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
+      <DateTimePicker
+        isOpen={isPickerOpen}
+        mode="date"
+        title={fieldProps.label}
+        value={date}
+        onConfirm={confirmDate}
+        onCancel={() => setIsPickerOpen(false)}
+      />
     </>
   )
 }

@@ -35,15 +35,14 @@ export function TimeField({
         icon="time-outline"
         onPress={() => setIsPickerOpen(true)}
       />
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="time"
-          title={fieldProps.label}
-          value={parseTimeOfDay(value || initialTime || toTimeOfDay(clock()))}
-          onConfirm={confirmTime}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
+      <DateTimePicker
+        isOpen={isPickerOpen}
+        mode="time"
+        title={fieldProps.label}
+        value={parseTimeOfDay(value || initialTime || toTimeOfDay(clock()))}
+        onConfirm={confirmTime}
+        onCancel={() => setIsPickerOpen(false)}
+      />
     </>
   )
 }

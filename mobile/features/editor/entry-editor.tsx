@@ -37,6 +37,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
   const entry = useFrozenValue(useEntryIncludingArchive(id), isBusy)
 
   const [showsMissingValues, setShowsMissingValues] = useState(entry !== undefined)
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
   const form = useEntryForm(snapshot.values, showsMissingValues)
   const { base, isOutdated, loadEntry } = useFormBase(form, snapshot.base, entry)
   const { scrollViewRef, setFieldOffset, scrollToFirstField } = useErrorScroll()
@@ -92,7 +93,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
             <EditorNotice
               mode={mode}
               isOutdated={isOutdated}
-              isRestored={base === snapshot.base && snapshot.values !== base.values}
+              isRestored={base === snapshot.base && !isDeepEqual(snapshot.values, base.values)}
               onLoadEntry={loadEntry}
               onOpenConflict={actions.openConflict}
             />
@@ -100,13 +101,19 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
           {kind === 'time' ? (
             <TimeFields onSplit={mode === 'editable' ? actions.splitDraft : undefined} />
           ) : (
-            <ExpenseFields />
+            <ExpenseFields
+              pickerState={{
+                wasInterrupted: snapshot.isPickerOpen ?? false,
+                setIsOpen: setIsPickerOpen,
+              }}
+            />
           )}
         </Screen>
       )}
       <UnsavedChangesGuard
         base={base}
         isLeaving={isLeaving}
+        isPickerOpen={isPickerOpen}
         saveLabel={t(mode === 'detached' ? 'actions.saveAsNew' : 'common:save')}
         onSave={mode === 'detached' ? actions.saveAsNewDraft : actions.saveDraft}
         onDiscard={actions.discardChanges}

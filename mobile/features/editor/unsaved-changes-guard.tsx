@@ -14,6 +14,8 @@ interface UnsavedChangesGuardProps {
   base: FormBase
   /** Whether the input has been saved or discarded, and the screen is closing. */
   isLeaving: boolean
+  /** Android can destroy the app behind the camera, so an unchanged form is stored then too. */
+  isPickerOpen: boolean
   saveLabel: string
   onSave: LeaveHandler
   onDiscard: LeaveHandler
@@ -23,6 +25,7 @@ interface UnsavedChangesGuardProps {
 export function UnsavedChangesGuard({
   base,
   isLeaving,
+  isPickerOpen,
   saveLabel,
   onSave,
   onDiscard,
@@ -35,11 +38,12 @@ export function UnsavedChangesGuard({
   const { resumeNavigation, cancelNavigation } = useBlockedNavigation(hasChanges)
 
   useEffect(() => {
-    const write = hasChanges
-      ? unsavedFormStore.saveForm({ base, values })
-      : unsavedFormStore.deleteForm(values.id)
+    const write =
+      hasChanges || (isPickerOpen && !isLeaving)
+        ? unsavedFormStore.saveForm({ base, values, isPickerOpen })
+        : unsavedFormStore.deleteForm(values.id)
     write.catch(crashReporter.recordError)
-  }, [base, crashReporter, hasChanges, unsavedFormStore, values])
+  }, [base, crashReporter, hasChanges, isLeaving, isPickerOpen, unsavedFormStore, values])
 
   function resolveLeavePrompt(handleLeave: LeaveHandler): void {
     cancelNavigation()

@@ -9,7 +9,12 @@ const formBaseSchema = z.object({
   version: z.number().nullable(),
 })
 
-const formSnapshotSchema = z.object({ base: formBaseSchema, values: formValuesSchema })
+const formSnapshotSchema = z.object({
+  base: formBaseSchema,
+  values: formValuesSchema,
+  /** Whether this form was waiting for the camera or the photo library. */
+  isPickerOpen: z.boolean().optional(),
+})
 
 /** What the user's changes are relative to. */
 export type FormBase = z.infer<typeof formBaseSchema>

@@ -7,18 +7,27 @@ import { Text } from '@/components/ui/text'
 import { useAnnouncement } from '@/components/ui/use-announcement'
 import { useServices } from '@/services/services-context'
 import { MAX_RECEIPT_COUNT } from './receipt-ids'
-import { useAttachPhotos, type UpdateReceiptIds } from './use-attach-photos'
+import { useAttachPhotos, type PickerState, type UpdateReceiptIds } from './use-attach-photos'
 
 interface AttachControlsProps {
   receiptCount: number
+  pickerState: PickerState
   onUpdate: UpdateReceiptIds
 }
 
-export function AttachControls({ receiptCount, onUpdate }: AttachControlsProps): ReactElement {
+export function AttachControls({
+  receiptCount,
+  pickerState,
+  onUpdate,
+}: AttachControlsProps): ReactElement {
   const { t } = useTranslation('receipts')
   const { photoPicker, crashReporter } = useServices()
   const remainingCount = MAX_RECEIPT_COUNT - receiptCount
-  const { failure, takePhoto, choosePhotos } = useAttachPhotos(remainingCount, onUpdate)
+  const { failure, takePhoto, choosePhotos } = useAttachPhotos(
+    remainingCount,
+    pickerState,
+    onUpdate,
+  )
   const message = failure ? t(`failures.${failure}`) : undefined
   const settingsAction = {
     label: t('openSettings'),

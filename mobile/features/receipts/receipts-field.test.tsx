@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { getUserData } from '@/dev/api/mock-state'
 import { pressButtons } from '@/test/app-actions'
 import { buildClient, buildGuidelines, buildServerExpenseEntry } from '@/test/builders'
@@ -64,6 +64,17 @@ it('saves an expense without its removed receipt', async () => {
   await pressButtons(app, 'Receipt 1', 'Next receipt', 'Remove receipt', 'Save draft')
 
   expect(app.server.getEntries()).toMatchObject([{ receiptIds: ['receipt-1'] }])
+})
+
+it('slides the viewer out after Remove receipt', async () => {
+  const app = await openExpense({ receiptIds: ['receipt-1'] })
+  await pressButtons(app, 'Receipt 1')
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Remove receipt' })))
+
+  expect(screen.getByTestId('sheet', { includeHiddenElements: true })).toHaveStyle({
+    pointerEvents: 'none',
+  })
 })
 
 it('restores a removed receipt on Undo', async () => {
@@ -133,6 +144,38 @@ it('keeps the receipt of an unsaved expense when the app is killed', async () =>
   await app.relaunch()
 
   expect(screen.getByRole('button', { name: 'Receipt 1, not uploaded yet' })).toBeOnTheScreen()
+})
+
+describe('when the app is destroyed behind the camera', () => {
+  async function relaunchBehindCamera(recoveredUris: string[]) {
+    const app = await renderApp({ receiptsEnabled: true, url: '/expense/new' })
+    app.services.photoPicker.takePhoto.mockReturnValue(new Promise(() => undefined))
+    app.services.photoPicker.recoverPhotos.mockResolvedValueOnce(recoveredUris)
+    await pressButtons(app, 'Take photo')
+    await app.relaunch()
+  }
+
+  it('reopens the expense with the recovered photo', async () => {
+    await relaunchBehindCamera(['file:///camera.jpg'])
+
+    expect(countThumbnails()).toBe(1)
+  })
+
+  it('says so if the photo cannot be recovered', async () => {
+    await relaunchBehindCamera([])
+
+    expect(screen.getByText('We couldn’t get that photo. Try again.')).toBeOnTheScreen()
+  })
+})
+
+it('does not reopen an unchanged expense whose camera was cancelled', async () => {
+  const app = await openExpense()
+  app.services.photoPicker.takePhoto.mockResolvedValue([])
+  await pressButtons(app, 'Take photo')
+
+  await app.relaunch()
+
+  expect(screen).toHavePathname('/')
 })
 
 it('deletes a discarded receipt at the next launch', async () => {

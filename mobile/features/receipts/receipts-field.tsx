@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Field } from '@/components/ui/field'
+import { SheetPresence } from '@/components/ui/sheet-presence'
 import { useToast } from '@/components/ui/toast'
 import { useAccount } from '@/features/account/account-context'
 import { useSettings } from '@/features/account/account-hooks'
@@ -11,18 +12,19 @@ import { MAX_RECEIPT_COUNT } from './receipt-ids'
 import { isPending, isRefused } from './receipt-status'
 import { ReceiptThumbnail } from './receipt-thumbnail'
 import { ReceiptViewer } from './receipt-viewer'
-import type { UpdateReceiptIds } from './use-attach-photos'
+import type { PickerState, UpdateReceiptIds } from './use-attach-photos'
 
 interface ReceiptsFieldProps {
   receiptIds: readonly string[]
   error: string | undefined
   isReadOnly: boolean
   isReleaseQueued: boolean
+  pickerState: PickerState
   onUpdate: UpdateReceiptIds
 }
 
 export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
-  const { receiptIds, error, isReadOnly, isReleaseQueued, onUpdate } = props
+  const { receiptIds, error, isReadOnly, isReleaseQueued, pickerState, onUpdate } = props
   const { t } = useTranslation(['receipts', 'common'])
   const statusById = useObservable(useAccount().receiptStore)
   const canAttach = useSettings().receiptsEnabled && !isReadOnly
@@ -65,18 +67,26 @@ export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
             ))}
           </View>
         )}
-        {canAttach && <AttachControls receiptCount={receiptIds.length} onUpdate={onUpdate} />}
+        {canAttach && (
+          <AttachControls
+            receiptCount={receiptIds.length}
+            pickerState={pickerState}
+            onUpdate={onUpdate}
+          />
+        )}
       </View>
-      {shownId !== undefined && receiptIds.includes(shownId) && (
-        <ReceiptViewer
-          receiptIds={receiptIds}
-          shownId={shownId}
-          status={statusById.get(shownId)}
-          onShow={setShownId}
-          onRemove={isReadOnly ? undefined : () => removeReceipt(shownId)}
-          onClose={() => setShownId(undefined)}
-        />
-      )}
+      <SheetPresence>
+        {shownId !== undefined && receiptIds.includes(shownId) && (
+          <ReceiptViewer
+            receiptIds={receiptIds}
+            shownId={shownId}
+            status={statusById.get(shownId)}
+            onShow={setShownId}
+            onRemove={isReadOnly ? undefined : () => removeReceipt(shownId)}
+            onClose={() => setShownId(undefined)}
+          />
+        )}
+      </SheetPresence>
     </Field>
   )
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useAccount } from '@/features/account/account-context'
 import { useServices } from '@/services/services-context'
 import { scalePhoto } from './scale-photo'
@@ -7,6 +7,12 @@ export type AttachFailure = 'cameraDenied' | 'pickerFailed' | 'photoFailed' | 't
 
 export type UpdateReceiptIds = (updater: (receiptIds: string[]) => string[]) => void
 
+export interface PickerState {
+  /** Whether the app was last destroyed while this form had the camera or photo library open. */
+  wasInterrupted: boolean
+  setIsOpen: (isOpen: boolean) => void
+}
+
 interface AttachPhotos {
   /** The failure of the last attempt, if any. */
   failure: AttachFailure | null
@@ -14,7 +20,11 @@ interface AttachPhotos {
   choosePhotos: () => void
 }
 
-export function useAttachPhotos(maxCount: number, updateIds: UpdateReceiptIds): AttachPhotos {
+export function useAttachPhotos(
+  maxCount: number,
+  pickerState: PickerState,
+  updateIds: UpdateReceiptIds,
+): AttachPhotos {
   const { photoPicker, crypto, crashReporter } = useServices()
   const { receiptStore, syncEngine } = useAccount()
   const [failure, setFailure] = useState<AttachFailure | null>(null)
@@ -42,6 +52,7 @@ export function useAttachPhotos(maxCount: number, updateIds: UpdateReceiptIds): 
   async function attachPhotos(pickPhotos: () => Promise<string[]>): Promise<void> {
     if (isPickerOpenRef.current) return
     isPickerOpenRef.current = true
+    pickerState.setIsOpen(true)
     setFailure(null)
     try {
       const uris = await pickPhotos()
@@ -52,6 +63,7 @@ export function useAttachPhotos(maxCount: number, updateIds: UpdateReceiptIds): 
       reportFailure('pickerFailed')
     }
     isPickerOpenRef.current = false
+    pickerState.setIsOpen(false)
   }
 
   async function openCamera(): Promise<string[]> {
@@ -59,6 +71,17 @@ export function useAttachPhotos(maxCount: number, updateIds: UpdateReceiptIds): 
     setFailure('cameraDenied')
     return []
   }
+
+  async function recoverPhotos(): Promise<string[]> {
+    const uris = await photoPicker.recoverPhotos()
+    if (uris.length === 0) setFailure('pickerFailed')
+    return uris
+  }
+
+  const resumeInterruptedPicker = useEffectEvent(() => {
+    if (pickerState.wasInterrupted) void attachPhotos(recoverPhotos)
+  })
+  useEffect(() => resumeInterruptedPicker(), [])
 
   return {
     failure,

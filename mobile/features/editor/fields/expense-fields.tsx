@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { ExpenseCodeField } from '@/features/codes/expense-code-field'
 import { ReceiptsField } from '@/features/receipts/receipts-field'
+import type { PickerState } from '@/features/receipts/use-attach-photos'
 import { useEditor, useEntryField, useFormSelector } from '../editor-context'
 import { changeExpenseCode } from '../form/code-changes'
 import { replaceValues } from '../use-entry-form'
@@ -13,14 +14,14 @@ import { QuantityRateRow } from './quantity-rate-row'
 import { TextRow } from './text-row'
 import { UdfRows } from './udf-rows'
 
-export function ExpenseFields(): ReactElement {
+export function ExpenseFields({ pickerState }: { pickerState: PickerState }): ReactElement {
   return (
     <>
       <DateCodeRow />
       <ClientMatterRows />
       <QuantityRateRow />
       <TextRow name="description" />
-      <ReceiptsRow />
+      <ReceiptsRow pickerState={pickerState} />
       <UdfRows kind="expense" />
     </>
   )
@@ -53,7 +54,7 @@ function DateCodeRow(): ReactElement {
   )
 }
 
-function ReceiptsRow(): ReactElement {
+function ReceiptsRow({ pickerState }: { pickerState: PickerState }): ReactElement {
   const { form, entry } = useEditor()
   const { value, error, isReadOnly } = useEntryField('receiptIds')
 
@@ -64,6 +65,7 @@ function ReceiptsRow(): ReactElement {
         error={error}
         isReadOnly={isReadOnly}
         isReleaseQueued={entry?.isQueued ?? false}
+        pickerState={pickerState}
         onUpdate={(updater) => form.setFieldValue('receiptIds', updater)}
       />
     </FormRow>
