@@ -6,6 +6,7 @@ import type { LocalEntry, LocalTimeEntry } from '@/features/sync/local-entry'
 import type { LocalTimer, TimerStore } from '@/features/sync/timer-store'
 import type { Clock } from '@/lib/clock'
 import { createTaskQueue } from '@/lib/task-queue'
+import { calculateElapsedSeconds } from './elapsed-time'
 import { buildContinuedDraft, buildNewDraft, expandNote, getContinuableDraft } from './timer-entry'
 import { sortTimers } from './timer-order'
 import {
@@ -47,6 +48,7 @@ export interface TimerActions {
   resumeTimer(id: string): Promise<void>
   updateTimer(id: string, details: TimerDetails): Promise<void>
   adjustTimer(id: string, deltaSeconds: number): Promise<void>
+  setElapsedTime(id: string, seconds: number): Promise<void>
   discardTimer(id: string): Promise<void>
   /** Resolves to the id of the draft that holds the time, or null if it was already stopped. */
   stopTimer(id: string): Promise<string | null>
@@ -163,6 +165,10 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
       changeTimer(id, (timer, now) => ({ ...timer, ...details, updatedAt: now.toISOString() })),
     adjustTimer: (id, deltaSeconds) =>
       changeTimer(id, (timer, now) => toAdjustedTimer(timer, deltaSeconds, now)),
+    setElapsedTime: (id, seconds) =>
+      changeTimer(id, (timer, now) =>
+        toAdjustedTimer(timer, seconds - calculateElapsedSeconds(timer, now), now),
+      ),
     discardTimer: (id) => changeTimer(id, toStoppedTimer),
     stopTimer: (id) =>
       enqueueAction(async (now) => {

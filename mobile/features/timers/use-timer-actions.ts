@@ -65,6 +65,7 @@ export function useTimerActions({
     },
     updateTimer: (id, details) => reportOutcome(actions.updateTimer(id, details)),
     adjustTimer: (id, deltaSeconds) => reportOutcome(actions.adjustTimer(id, deltaSeconds)),
+    setElapsedTime: (id, seconds) => reportOutcome(actions.setElapsedTime(id, seconds)),
     discardTimer: (id) => reportOutcome(actions.discardTimer(id), 'timer_discarded'),
     stopTimer: (id) => reportOutcome(stopTimer(id), 'timer_stopped'),
   }

@@ -5,26 +5,20 @@ import { HOURS_KEYBOARD } from '@/components/ui/hours-keyboard'
 import { TextField } from '@/components/ui/text-field'
 import { MAX_DURATION_SECONDS, MAX_NUMBER_TEXT_LENGTH } from '@/features/rules/limits'
 import { parseHours } from '@/features/rules/parse-hours'
-import type { LocalTimer } from '@/features/sync/timer-store'
-import { useServices } from '@/services/services-context'
-import { calculateElapsedSeconds } from '../elapsed-time'
 
 interface ElapsedTimeSheetProps {
-  timer: LocalTimer
   roundingMinutes: number
-  onAdjust(deltaSeconds: number): void
+  onSave(seconds: number): void
   onClose(): void
 }
 
 /** Sets the elapsed time directly, for a timer that was left running for hours. */
 export function ElapsedTimeSheet({
-  timer,
   roundingMinutes,
-  onAdjust,
+  onSave,
   onClose,
 }: ElapsedTimeSheetProps): ReactElement {
   const { t } = useTranslation(['timers', 'common'])
-  const { clock } = useServices()
   const [text, setText] = useState('')
   const [refusedText, setRefusedText] = useState<string>()
 
@@ -34,7 +28,7 @@ export function ElapsedTimeSheet({
       setRefusedText(text)
       return
     }
-    onAdjust(seconds - calculateElapsedSeconds(timer, clock()))
+    onSave(seconds)
     onClose()
   }
 

@@ -30,9 +30,16 @@ interface TimerDialProps {
   clientId: string | null
   isReadOnly: boolean
   onAdjust(deltaSeconds: number): void
+  onSetElapsedTime(seconds: number): void
 }
 
-export function TimerDial({ timer, clientId, isReadOnly, onAdjust }: TimerDialProps): ReactElement {
+export function TimerDial({
+  timer,
+  clientId,
+  isReadOnly,
+  onAdjust,
+  onSetElapsedTime,
+}: TimerDialProps): ReactElement {
   const { t } = useTranslation('timers')
   const { haptics } = useServices()
   const minutes = getRoundingMinutes(useFirmSettings(), useCodes().getClient(clientId))
@@ -77,9 +84,8 @@ export function TimerDial({ timer, clientId, isReadOnly, onAdjust }: TimerDialPr
       <SheetPresence>
         {isEditing && (
           <ElapsedTimeSheet
-            timer={timer}
             roundingMinutes={minutes}
-            onAdjust={onAdjust}
+            onSave={onSetElapsedTime}
             onClose={() => setIsEditing(false)}
           />
         )}

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns/subMinutes'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { pressButton } from '@/test/app-actions'
@@ -162,6 +162,19 @@ describe('a running timer', () => {
     await app.user.press(getButton('Edit elapsed time'))
     await app.user.paste(screen.getByLabelText('Elapsed time'), '1:30')
     await app.user.press(getButton('Save'))
+
+    expect(screen.getByRole('timer')).toHaveTextContent('1:30:00')
+  })
+
+  it('keeps a typed elapsed time that the keyboard submits again as the sheet closes', async () => {
+    const app = await renderTimer({ accumulatedSeconds: 108_000 })
+    await app.user.press(getButton('Edit elapsed time'))
+    const input = screen.getByLabelText('Elapsed time')
+    await app.user.paste(input, '1:30')
+
+    fireEvent.press(getButton('Save'))
+    fireEvent(input, 'submitEditing')
+    await app.waitForIdle()
 
     expect(screen.getByRole('timer')).toHaveTextContent('1:30:00')
   })

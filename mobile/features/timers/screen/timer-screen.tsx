@@ -66,6 +66,7 @@ export function TimerScreen({ id }: { id?: string }): ReactElement {
         clientId={clientId}
         isReadOnly={isReadOnly}
         onAdjust={editor.adjustTimer}
+        onSetElapsedTime={editor.setElapsedTime}
       />
       <ClientField
         value={clientId}

@@ -27,6 +27,7 @@ export interface TimerEditor {
   runTimer(): Promise<void>
   pauseTimer(): Promise<boolean>
   adjustTimer(deltaSeconds: number): Promise<void>
+  setElapsedTime(seconds: number): Promise<void>
   stopTimer(): Promise<void>
   discardTimer(): Promise<void>
 }
@@ -107,6 +108,10 @@ export function useTimerEditor(timerId: string, isNew: boolean): TimerEditor {
     async adjustTimer(deltaSeconds) {
       storeNewTimer()
       await actions.adjustTimer(timerId, deltaSeconds)
+    },
+    async setElapsedTime(seconds) {
+      storeNewTimer()
+      await actions.setElapsedTime(timerId, seconds)
     },
     async stopTimer() {
       if (unsavedNote && !(await saveDetails(unsavedNote))) return
