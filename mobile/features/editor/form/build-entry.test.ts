@@ -57,6 +57,14 @@ describe('an abbreviation that ends the narrative', () => {
       narrative: 'Email oc',
     })
   })
+
+  it('stays if the text is a copy of another entry’s', () => {
+    const entries = [buildLocalTimeEntry({ narrative: 'Email oc' })]
+
+    expect(buildEntry(values, buildFormContext({ abbreviations, entries }))).toMatchObject({
+      narrative: 'Email oc',
+    })
+  })
 })
 
 it('removes NUL from pasted text', () => {

@@ -38,9 +38,11 @@ function parseUnitRate(text: string, context: FormContext): string | null {
 
 /** Returns the narrative or description with its last word expanded, since no space follows it. */
 export function completeText(values: FormValues, { entries, abbreviations }: FormContext): string {
+  const text = getEntryText(values)
+  // The user did not type the text of a duplicate or a recent wording.
+  if (entries.some((entry) => getEntryText(entry) === text)) return text
   const stored = entries.find(({ id }) => id === values.id)
-  const storedText = stored ? getEntryText(stored) : ''
-  return expandFinalAbbreviation(storedText, getEntryText(values), abbreviations)
+  return expandFinalAbbreviation(stored ? getEntryText(stored) : '', text, abbreviations)
 }
 
 // The values of fields that the firm has removed are dropped, which also bounds their number.
