@@ -14,7 +14,7 @@ function expectReadOnly() {
   expect(screen.queryAllByRole('button', { name: /^(Delete|Save draft|Release)$/ })).toEqual([])
 }
 
-async function changeElsewhere(app: TestApp, changes: Partial<TimeEntry>) {
+async function changeEntryOnServer(app: TestApp, changes: Partial<TimeEntry>) {
   app.server.putEntries([{ ...draft, ...changes }])
   await app.returnToForeground()
 }
@@ -128,7 +128,7 @@ describe('when the entry changes elsewhere', () => {
     const app = await openEntry(draft)
     await commitFieldText('Narrative', 'Mine')
 
-    await changeElsewhere(app, { durationMinutes: 120, unroundedSeconds: 7200 })
+    await changeEntryOnServer(app, { durationMinutes: 120, unroundedSeconds: 7200 })
     await pressButtons(app, 'Save draft')
 
     expect(app.server.getEntries()).toMatchObject([{ narrative: 'Mine', durationMinutes: 120 }])
@@ -138,7 +138,7 @@ describe('when the entry changes elsewhere', () => {
     const app = await openEntry(draft)
     await commitFieldText('Narrative', 'Mine')
 
-    await changeElsewhere(app, { narrative: 'Theirs' })
+    await changeEntryOnServer(app, { narrative: 'Theirs' })
     expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Mine')
 
     await pressButtons(app, 'Load latest')
@@ -149,7 +149,7 @@ describe('when the entry changes elsewhere', () => {
     const app = await openEntry(draft)
     await commitFieldText('Narrative', 'Mine')
 
-    await changeElsewhere(app, { narrative: 'Theirs' })
+    await changeEntryOnServer(app, { narrative: 'Theirs' })
 
     expect(screen.getByRole('button', { name: 'Release' })).toBeDisabled()
   })
@@ -157,7 +157,7 @@ describe('when the entry changes elsewhere', () => {
   it('leads to the conflict, and overwrites nothing, if the user saves that field', async () => {
     const app = await openEntry(draft)
     await commitFieldText('Narrative', 'Mine')
-    await changeElsewhere(app, { narrative: 'Theirs' })
+    await changeEntryOnServer(app, { narrative: 'Theirs' })
 
     await pressButtons(app, 'Save draft')
     await app.relaunch({ url: `/time/${draft.id}` })
@@ -166,10 +166,33 @@ describe('when the entry changes elsewhere', () => {
     expect(app.server.getEntries()).toMatchObject([{ narrative: 'Theirs' }])
   })
 
+  it('keeps a timer added elsewhere if the user keeps their narrative in the conflict', async () => {
+    const app = await openEntry(draft)
+    await commitFieldText('Narrative', 'Mine')
+    const addedTimer = { durationMinutes: 120, unroundedSeconds: 7200, timerId: 'timer-1' }
+    await changeEntryOnServer(app, { ...addedTimer, narrative: 'Theirs' })
+    await pressButtons(app, 'Save draft', /^Harbour Lease Dispute/)
+
+    await app.user.press(screen.getByRole('radio', { name: /Mine/ }))
+    await pressButtons(app, /^Keep/)
+
+    expect(app.server.getEntries()).toMatchObject([{ narrative: 'Mine', durationMinutes: 120 }])
+  })
+
+  it('keeps typed hours in the user’s version of the conflict', async () => {
+    const app = await openEntry(draft)
+    await commitFieldText('Hours', '3')
+    await changeEntryOnServer(app, { durationMinutes: 120, unroundedSeconds: 7200 })
+
+    await pressButtons(app, 'Save draft', /^Harbour Lease Dispute/)
+
+    expect(screen.getByRole('radio', { name: /3\.0.h/ })).toBeOnTheScreen()
+  })
+
   it('says that an untouched entry is gone once it is deleted', async () => {
     const app = await openEntry(draft)
 
-    await changeElsewhere(app, { isDeleted: true })
+    await changeEntryOnServer(app, { isDeleted: true })
 
     expect(screen.getByText('Entry not found')).toBeOnTheScreen()
   })
@@ -180,7 +203,7 @@ describe('when the entry changes elsewhere', () => {
       const app = await openEntry(draft)
       await commitFieldText('Narrative', 'Mine')
 
-      await changeElsewhere(app, change)
+      await changeEntryOnServer(app, change)
       await pressButtons(app, 'Save as new draft')
 
       expect(app.server.getEntries()).toMatchObject([

@@ -44,6 +44,7 @@ export function useSubmitEntry(
     const edit = {
       entry,
       baseVersion,
+      isDurationUnedited: values.kind === 'time' && values.duration.source === 'stored',
       labels: { ...storedLabels, ...buildCodeLabels(entry, context.codes) },
     }
 

@@ -26,6 +26,8 @@ export interface EntryEdit {
   warnings?: WarningType[]
   /** For a split, the new drafts that take the time that this edit removes. */
   splitDraftIds?: string[]
+  /** The user did not edit the hours, which differ from the stored ones if a pull changed those. */
+  isDurationUnedited?: boolean
 }
 
 /**
@@ -65,7 +67,7 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
   function applyEdit(
     record: EntryRecord | undefined,
     action: EntryAction,
-    { entry, labels, baseVersion, warnings, splitDraftIds = [] }: EntryEdit,
+    { entry, labels, baseVersion, warnings, splitDraftIds = [], isDurationUnedited }: EntryEdit,
   ): EntryRecord | undefined {
     if (record?.localChange?.action === 'release' && !record.conflictReason) {
       if (action === 'release' && hasSameContent(entry, record.localChange.entry)) return record
@@ -82,7 +84,7 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
       createdAt: (record?.serverRow ?? record?.localChange)?.createdAt ?? clock().toISOString(),
       splitDraftIds: [...(record?.localChange?.splitDraftIds ?? []), ...splitDraftIds],
       isDurationUnchanged:
-        hasSameDuration(entry, replacedEntry) &&
+        (isDurationUnedited || hasSameDuration(entry, replacedEntry)) &&
         (!record?.localChange || record.localChange.isDurationUnchanged),
     }
     const edited = { ...record, id: entry.id, localChange, violations: undefined }
