@@ -155,3 +155,24 @@ test('console form errors', async ({
   await firmConsole.clickButton('Save settings')
   await captureConsolePage(page, 'settings-errors')
 })
+
+test('console server error', async ({ firmConsole, page, server, expectedErrors }) => {
+  expectedErrors.push(/^500 .*\/api-keys$/)
+  await firmConsole.signIn(DEV_LOGINS.administrator)
+  await server.database.query('ALTER TABLE api_keys RENAME TO unavailable_api_keys')
+  await page.goto('/console/api-keys')
+  await server.database.query('ALTER TABLE unavailable_api_keys RENAME TO api_keys')
+  await captureConsolePage(page, 'server-error')
+})
+
+test.describe('with a coarse pointer, which enlarges input text', () => {
+  test.use({ hasTouch: true })
+
+  test('console filters', async ({ firmConsole, page }) => {
+    await firmConsole.signIn(DEV_LOGINS.administrator)
+    await page.goto('/console/review?group=client&show=unexported')
+    await captureConsolePage(page, 'review-touch')
+    await page.goto('/console/audit/activity')
+    await captureConsolePage(page, 'activity-touch')
+  })
+})

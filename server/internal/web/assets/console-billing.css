@@ -14,7 +14,6 @@
 }
 
 .totals small {
-  display: inline-block;
   color: var(--muted);
   font-size: var(--text-small);
   font-weight: 400;
@@ -48,13 +47,8 @@
   column-gap: 8px;
 }
 
-/* These widths fit the filters and both actions on one line in a 1280px window. */
-.review-filters .field {
-  flex-basis: 7.875rem;
-}
-
 .review-filters .field:has(select) {
-  flex-basis: 9.25rem;
+  min-width: max-content;
 }
 
 .review-filters input {
@@ -62,7 +56,8 @@
 }
 
 .review-filters select {
-  padding-inline: 8px 28px;
+  padding-inline: 8px 1.5rem;
+  background-position: right 0.375rem center;
 }
 
 .review-filters .input::placeholder {
@@ -74,13 +69,9 @@
 }
 
 .review-filters a {
-  padding: 12px 4px;
+  padding-inline: 4px;
   font-size: var(--text-small);
-  line-height: 1;
-}
-
-.group-heading {
-  text-transform: capitalize;
+  line-height: var(--control-height);
 }
 
 .selection {
@@ -89,10 +80,6 @@
 
 .selection:not(:has(tbody :checked)) .selection-footer {
   display: none;
-}
-
-.selection-footer {
-  box-shadow: 0 -8px 16px -12px rgb(0 0 0 / 30%);
 }
 
 .entry-table td {
@@ -152,6 +139,13 @@
 
   .inline-form > .button {
     margin-top: var(--label-offset);
+  }
+}
+
+/* With the smaller input text, the filters and both actions fit on one line in a 1280px window. */
+@media (width >= 40rem) and (pointer: fine) {
+  .review-filters .field {
+    flex-basis: 7.875rem;
   }
 }
 

@@ -8,6 +8,12 @@
   cursor: pointer;
 }
 
+/* The padding makes a one-line choice a 44px touch target. */
+.stack > .choice {
+  margin-block: -8px;
+  padding-block: 12px;
+}
+
 .workspace :is([type='checkbox'], [type='radio']) {
   flex: none;
   width: 1.125rem;
@@ -24,8 +30,6 @@
 
 .choice-list,
 .scroll-box {
-  /* This cuts a row in half, which shows that the list scrolls. */
-  max-height: 27rem;
   overflow-y: auto;
   border: 1px solid var(--border);
   border-radius: var(--radius);
@@ -61,6 +65,8 @@
 
 .scroll-box {
   position: relative;
+  /* The header and 7.5 rows: the partial row shows that the table scrolls. */
+  max-height: calc(2rem + 7.5 * (var(--control-height) + 17px));
 }
 
 .scroll-box.unbounded {

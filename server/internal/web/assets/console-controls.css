@@ -52,6 +52,16 @@
   cursor: not-allowed;
 }
 
+/* Extends the touch target of a small link without moving its text. */
+.breadcrumb a,
+.card-header > a,
+.chart-legend a {
+  position: relative;
+  display: inline-block;
+  margin-block: -1em;
+  padding-block: 1em;
+}
+
 .notice {
   display: flex;
   gap: 10px;
@@ -84,6 +94,11 @@
   font-size: var(--text-caption);
   font-weight: 600;
   white-space: nowrap;
+}
+
+/* A badge's fill alone is not visible on the workspace. */
+.page-header .badge {
+  border: 1px solid color-mix(in srgb, currentColor 22%, transparent);
 }
 
 .badge-info {
@@ -196,4 +211,19 @@
   background: var(--tint);
   box-shadow: inset 0 0 0 1px var(--primary);
   color: var(--link);
+}
+
+/* Labels wrap, so that five tabs stay on one row. */
+@media (20rem <= width < 26.5rem) {
+  .tabs {
+    flex-wrap: nowrap;
+    column-gap: 3vw;
+  }
+
+  .tabs a {
+    flex: auto;
+    line-height: 1.15;
+    text-align: center;
+    white-space: normal;
+  }
 }

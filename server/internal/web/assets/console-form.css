@@ -85,8 +85,8 @@ textarea.input {
 }
 
 select.input {
-  padding-right: 32px;
-  background: var(--card) url('chevron.svg') no-repeat right 10px center / 16px;
+  padding-right: 2rem;
+  background: var(--card) url('chevron.svg') no-repeat right 0.625rem center / 1rem;
   text-overflow: ellipsis;
   appearance: none;
 }
@@ -100,6 +100,7 @@ select.input {
   padding: 24px 16px;
   border-style: dashed;
   background: var(--workspace);
+  font-size: 0.875rem;
   cursor: pointer;
 }
 

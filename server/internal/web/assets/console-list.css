@@ -20,6 +20,10 @@
 }
 
 .totals dd {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  column-gap: 0.25em;
   margin: 0;
   font-size: 1.375rem;
   font-weight: 600;
@@ -43,7 +47,7 @@
 }
 
 .filter-line .field {
-  flex: 1 1 8.5rem;
+  flex: 1 1 8.75rem;
 }
 
 .filter-line:has(.field-error) {

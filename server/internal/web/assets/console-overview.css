@@ -48,7 +48,7 @@
 
 .month-picker .button {
   width: var(--control-height);
-  background: var(--card) url('chevron.svg') no-repeat center / 16px;
+  background: var(--card) url('chevron.svg') no-repeat center / 1rem;
   rotate: 90deg;
 }
 

@@ -149,9 +149,11 @@
   display: none;
 }
 
+.breadcrumb {
+  margin-bottom: 4px;
+}
+
 .breadcrumb a {
-  display: inline-block;
-  padding-block: 4px;
   font-size: var(--text-small);
   font-weight: 600;
   text-decoration: none;
@@ -164,6 +166,18 @@
 @media (pointer: coarse), (width < 56rem) {
   .shell {
     --control-height: 2.75rem;
+  }
+}
+
+@media (width < 56rem) {
+  /* Scrolling the page would move the button that closes the menu out of view. */
+  html:has(.menu:popover-open) {
+    overflow: hidden;
+  }
+
+  .sidebar:has(.menu:popover-open) .menu-button {
+    background: var(--shell-active);
+    color: var(--hero-foreground);
   }
 }
 
