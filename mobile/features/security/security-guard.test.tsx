@@ -81,7 +81,7 @@ test('Retry admits the phone once a PIN is set', async () => {
   expect(await screen.findByText('Protected content')).toBeOnTheScreen()
 })
 
-test('Retry says so when the phone still fails', async () => {
+test('Retry shows an error when the phone still fails', async () => {
   await renderGuard({ isPinSet: false })
 
   await pressButton('Retry')
