@@ -3,7 +3,10 @@ import { useObservable } from '@/lib/use-observable'
 import { useAccount } from './account-context'
 import { FirstDownloadScreen } from './first-download-screen'
 
-/** The only place where the app waits for the network. Settings are always loaded inside it. */
+/**
+ * The only place where the app waits for the network. Settings are always loaded inside it.
+ * A different user starts with no data, so it also unmounts the previous user's screens.
+ */
 export function FirstDownloadGuard({ children }: { children: ReactNode }): ReactNode {
   const { settingsStore, syncEngine } = useAccount()
   const settings = useObservable(settingsStore)

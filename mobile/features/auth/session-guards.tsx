@@ -14,8 +14,7 @@ export function SignedInGuard({ children }: GuardProps): ReactNode {
   if (state.status !== 'signedIn') return <Redirect href={state.firm ? '/sign-in' : '/connect'} />
 
   return (
-    // The key discards all screen state when another user signs in.
-    <AccountProvider key={state.user.id} account={state.account}>
+    <AccountProvider account={state.account}>
       <UserSwitchGuard userName={state.user.name}>{children}</UserSwitchGuard>
     </AccountProvider>
   )
