@@ -1,6 +1,6 @@
 import { loseRequest, loseResponse } from '../test-phone'
 import { setUpGoServer } from './test-account'
-import { createPausedTimer, createPhones, listOffers, recordHourOnB } from './two-phones'
+import { createPausedTimer, createPhones, listOffers } from './two-phones'
 
 const getServer = setUpGoServer()
 
@@ -197,12 +197,17 @@ describe('a timer that A adds to its draft while offline B stops it as a new ent
 })
 
 test('continuing the draft of an interrupted Stop on A does not reduce the time offered on B', async () => {
-  const { phoneA, phoneB, setTime, syncBoth, id } = await recordHourOnB(getServer())
+  const { phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
+  const id = await phoneA.timerActions.startTimer()
+  await syncBoth()
+  setTime('10:20')
+  await phoneA.timerActions.pauseTimer(id)
   jest.spyOn(phoneA.timerStore, 'saveTimer').mockRejectedValueOnce(new Error('process killed'))
   await expect(phoneA.timerActions.stopTimer(id)).rejects.toThrow('process killed')
   const laterId = await phoneA.timerActions.startTimer({ continuedEntryId: id })
-  setTime('14:00')
+  setTime('11:20')
   await phoneA.timerActions.stopTimer(laterId)
+  await phoneB.timerActions.pauseTimer(id)
 
   await syncBoth()
 
