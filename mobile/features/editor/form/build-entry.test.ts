@@ -4,7 +4,7 @@ import {
   buildMatter,
   buildTimeInput,
 } from '@/test/builders'
-import { buildFormContext, buildTimeValues } from '@/test/form-context'
+import { buildExpenseValues, buildFormContext, buildTimeValues } from '@/test/form-context'
 import { buildEntry } from './build-entry'
 import { convertToFormValues } from './form-values'
 
@@ -107,4 +107,10 @@ it('drops the value of a user-defined field that the firm has removed', () => {
   const values = buildTimeValues({ udf: { site: 'Court' } })
 
   expect(buildEntry(values, buildFormContext()).udf).toEqual({})
+})
+
+it('does not read a rate in a foreign currency as one in the firm’s', () => {
+  const values = buildExpenseValues({ unitRate: '€80,50' })
+
+  expect(buildEntry(values, buildFormContext())).toMatchObject({ unitRate: null })
 })
