@@ -119,3 +119,20 @@ func TestAnOversizedMessageClosesItsSocket(t *testing.T) {
 
 	assert.Equal(t, websocket.CloseMessageTooBig, readCloseCode(t, socket))
 }
+
+func TestATokenInTheURLIsRefused(t *testing.T) {
+	h := newHarness(t)
+
+	assert.Equal(t, http.StatusUnauthorized, h.SendRequest(t, testserver.Request{Path: "/events?token=" + h.token}).Status)
+}
+
+func TestAMessageHoldsOnlyItsTopic(t *testing.T) {
+	h := newHarness(t)
+	socket := openSocket(t, h.URL, h.token)
+
+	require.NoError(t, events.Notify(t.Context(), h.DB, h.buildUserEvent(events.TopicEntries)))
+
+	_, message, err := socket.ReadMessage()
+	require.NoError(t, err)
+	assert.JSONEq(t, `{"topic": "entries"}`, string(message))
+}

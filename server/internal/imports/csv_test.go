@@ -198,6 +198,15 @@ func TestADelimiterAtTheEndOfEveryRowIsIgnored(t *testing.T) {
 	assert.Len(t, parseInputs(t, codes.TypeClients, "Number,Name\n1,Alder,\n2,Birch,\n"), 2)
 }
 
+func TestEachDocumentedStatusIsRead(t *testing.T) {
+	wordPairs := [][2]string{{"Open", "Closed"}, {"Active", "Inactive"}, {"Yes", "No"}, {"Y", "N"}, {"True", "False"}, {"1", "0"}}
+	for _, words := range wordPairs {
+		inputs := parseInputs(t, codes.TypeClients, fmt.Sprintf("Number,Status\n7,%s\n8,%s\n", words[0], words[1]))
+
+		assert.Equal(t, []codes.Input{{Number: "7", IsOpen: new(true)}, {Number: "8", IsOpen: new(false)}}, inputs, words)
+	}
+}
+
 func TestAnExplicitMappingReadsUnknownHeaders(t *testing.T) {
 	mapping := imports.Mapping{codes.FieldNumber: 1, codes.FieldName: 0}
 

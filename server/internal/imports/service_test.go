@@ -188,3 +188,9 @@ func TestAClosedClientStaysClosedWhenAMattersFileRenamesIt(t *testing.T) {
 
 	assert.False(t, reloadRow[codes.Client](t, h.db, h.Client.ID).IsOpen)
 }
+
+func TestTwoClientsCanHaveTheSameMatterNumber(t *testing.T) {
+	report := newHarness(t).importFile(t, codes.TypeMatters, matterHeader+"1,Birch,0001,Appeal\n2,Cedar,0001,Appeal\n")
+
+	assert.Equal(t, codes.Result{CreatedCount: 2, CreatedClientCount: 2}, report.Result)
+}

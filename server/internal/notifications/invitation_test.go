@@ -131,3 +131,12 @@ func TestAnInvitationMentionsTheFirmsSingleSignOn(t *testing.T) {
 
 	assert.Contains(t, h.DeliverOneMail(t).Text, "use your firm’s single sign-on")
 }
+
+func TestAPersonWhoHasJoinedIsNotInvitedAgain(t *testing.T) {
+	h := newHarness(t)
+	require.NoError(t, h.DB.Model(&h.User).Update("sso_subject", "subject-1").Error)
+
+	h.OpenConsole(t, h.Firm.ID).PostForm(t, "/console/people/"+h.User.ID.String()+"/invitation", nil)
+
+	assert.Empty(t, h.DeliverMail(t))
+}

@@ -1,6 +1,7 @@
 package sso_test
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 
@@ -9,6 +10,7 @@ import (
 	"tenths/server/internal/fixtures"
 	"tenths/server/internal/testdb"
 	"tenths/server/internal/testoidc"
+	"tenths/server/internal/testserver"
 	"tenths/server/internal/users"
 )
 
@@ -106,4 +108,14 @@ func TestAnUnlinkedUserCanBindAnotherSubject(t *testing.T) {
 	h.OpenConsole(t, h.user.FirmID).PostForm(t, "/console/people/"+h.user.ID.String()+"/unlink", nil)
 
 	h.requireSignedIn(h.signIn(testoidc.Claims{"sub": "subject-2"}))
+}
+
+func TestUnlinkingAUserEndsTheirSessions(t *testing.T) {
+	h := newHarness(t)
+	h.updateUser("sso_subject", "subject-1")
+	token := h.IssueToken(t, h.user)
+
+	h.OpenConsole(t, h.user.FirmID).PostForm(t, "/console/people/"+h.user.ID.String()+"/unlink", nil)
+
+	assert.Equal(t, http.StatusUnauthorized, h.SendRequest(t, testserver.Request{Path: "/settings", Token: token}).Status)
 }

@@ -138,3 +138,13 @@ func TestTheKeyPatternIsThatOfTheOpenAPIFile(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, settings.UDFKeyPattern, spec.Components.Schemas["UdfDef"].Value.Properties["key"].Value.Pattern)
 }
+
+func TestANewFirmHasTheDocumentedDefaults(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	assert.Equal(t, url.Values{
+		"firmName": {console.Firm.Name}, "timeZone": {"UTC"}, "currency": {"USD"}, "roundingMinutes": {"6"},
+		"minEntryHours": {"0.1"}, "maxDayHours": {"24"}, "narrativeRequired": {"on"},
+		"workingDays": {"1", "2", "3", "4", "5"}, "dailyGoal": {"7.5"}, "lockDate": {""},
+	}, console.GetPage(t, settingsPath).ReadFormValues(t))
+}
