@@ -23,7 +23,7 @@ import type {
   LocalExpenseEntry,
   LocalTimeEntry,
 } from '@/features/sync/local-entry'
-import { DEFAULT_PREFERENCES } from '@/features/sync/preference-store'
+import { DEFAULT_PREFERENCES } from '@/features/sync/synced-preferences'
 import type { LocalTimer } from '@/features/sync/timer-store'
 
 const WORK_DATE = '2027-01-22'

@@ -91,7 +91,7 @@ export async function createTestPhone(options: TestPhoneOptions): Promise<TestPh
         ...stores,
         codeStore: createCodeStore({ storage }),
         getFirmSettings: buildFirmSettings,
-        getPreferences: stores.preferenceStore.getSnapshot,
+        getPreferences: stores.syncedPreferences.getSnapshot,
         clock,
         createId,
       }),

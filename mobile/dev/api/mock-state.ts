@@ -8,7 +8,7 @@ import type {
   Timer,
   User,
 } from '@tenths/api-client'
-import { DEFAULT_PREFERENCES } from '@/features/sync/preference-store'
+import { DEFAULT_PREFERENCES } from '@/features/sync/synced-preferences'
 import type { Clock } from '@/lib/clock'
 
 export type CodeLists = Omit<CodePage, 'totalCount' | 'cursor' | 'hasMore'>

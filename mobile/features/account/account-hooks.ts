@@ -50,7 +50,7 @@ export function useFirmSettings(): FirmSettings {
 }
 
 export function usePreferences(): Preferences {
-  return useObservable(useAccount().preferenceStore)
+  return useObservable(useAccount().syncedPreferences)
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -54,7 +54,7 @@ export async function openAccount(
     openUnsavedFormStore(storage),
     openReceiptStore(storage),
   ])
-  const { entryStore, timerStore, settingsStore, preferenceStore } = stores
+  const { entryStore, timerStore, settingsStore, syncedPreferences } = stores
   await completePendingSplit({ storage, entryStore }).catch(reportError)
   // Orphans are deleted at launch, when no pending Undo can restore a reference to one. The cleanup
   // is skipped while an entry is unreadable, because its references are unknown.
@@ -70,7 +70,7 @@ export async function openAccount(
     entryStore,
     codeStore,
     getFirmSettings: () => requireSettings(settingsStore.getSnapshot()).firm,
-    getPreferences: preferenceStore.getSnapshot,
+    getPreferences: syncedPreferences.getSnapshot,
     clock,
     createId,
   })

@@ -1,19 +1,19 @@
 import { useReportSaveFailure } from '@/components/ui/use-report-save-failure'
 import { useAccount } from '@/features/account/account-context'
-import type { PreferenceStore } from '@/features/sync/preference-store'
+import type { SyncedPreferences } from '@/features/sync/synced-preferences'
 
 type UpdatePreferences = (
-  ...edit: Parameters<PreferenceStore['updatePreferences']>
+  ...edit: Parameters<SyncedPreferences['updatePreferences']>
 ) => Promise<boolean>
 
 /** The returned function resolves to whether the edit was stored, and shows a toast if not. */
 export function useUpdatePreferences(): UpdatePreferences {
-  const { preferenceStore } = useAccount()
+  const { syncedPreferences } = useAccount()
   const reportSaveFailure = useReportSaveFailure()
 
   return async (edit) => {
     try {
-      await preferenceStore.updatePreferences(edit)
+      await syncedPreferences.updatePreferences(edit)
       return true
     } catch (error) {
       reportSaveFailure(error)

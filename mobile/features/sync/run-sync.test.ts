@@ -145,38 +145,41 @@ describe('preferences', () => {
   test('an offline edit survives a relaunch and reaches a new phone', async () => {
     const { phone, mockApi } = await createMockPhone()
     const { phone: newPhone } = await createMockPhone(mockApi)
-    await phone.preferenceStore.updatePreferences({ dailyGoalMinutes: 420 })
+    await phone.syncedPreferences.updatePreferences({ dailyGoalMinutes: 420 })
     await phone.relaunch()
 
     await phone.sync()
     await newPhone.sync()
 
-    expect(newPhone.preferenceStore.getSnapshot().dailyGoalMinutes).toBe(420)
+    expect(newPhone.syncedPreferences.getSnapshot().dailyGoalMinutes).toBe(420)
   })
 
   test('an edit made while the field is being sent is kept', async () => {
     const { phone } = await createMockPhone()
-    await phone.preferenceStore.updatePreferences({ dailyGoalMinutes: 420 })
+    await phone.syncedPreferences.updatePreferences({ dailyGoalMinutes: 420 })
     phone.interceptOnce('/preferences', async (request, sendRequest) => {
-      await phone.preferenceStore.updatePreferences({ dailyGoalMinutes: 480 })
+      await phone.syncedPreferences.updatePreferences({ dailyGoalMinutes: 480 })
       return sendRequest(request)
     })
 
     await phone.sync()
 
-    expect(phone.preferenceStore.getSnapshot().dailyGoalMinutes).toBe(480)
+    expect(phone.syncedPreferences.getSnapshot().dailyGoalMinutes).toBe(480)
   })
 
   test('a refused field is reverted and blocks no other', async () => {
     const { phone } = await createMockPhone()
-    await phone.preferenceStore.updatePreferences({ dailyGoalMinutes: 0, daysOff: ['2027-01-29'] })
+    await phone.syncedPreferences.updatePreferences({
+      dailyGoalMinutes: 0,
+      daysOff: ['2027-01-29'],
+    })
     phone.interceptOnce('/preferences', async () =>
       Response.json({ reason: 'invalid_request', message: '' }, { status: 400 }),
     )
 
     await phone.sync()
 
-    expect(phone.preferenceStore.getSnapshot()).toMatchObject({
+    expect(phone.syncedPreferences.getSnapshot()).toMatchObject({
       dailyGoalMinutes: null,
       daysOff: ['2027-01-29'],
     })

@@ -1,5 +1,5 @@
 import { isRefusal, type PreferenceField, type Preferences } from '@tenths/api-client'
-import { DEFAULT_PREFERENCES, preferencesSchema } from './preference-store'
+import { DEFAULT_PREFERENCES, preferencesSchema } from './synced-preferences'
 import type { SyncContext } from './sync-context'
 
 /** Stores `preferences`, then sends each edited field alone, so a refused one blocks no other. */

@@ -7,11 +7,11 @@ import { getEntryIndexKeys } from './entry-index'
 import { entryRecordSchema, type EntryRecord } from './entry-record'
 import { createEntryStore, type EntryStore } from './entry-store'
 import {
-  createPreferenceStore,
+  createSyncedPreferences,
   openPreferenceRecord,
   type PreferenceRecord,
-  type PreferenceStore,
-} from './preference-store'
+  type SyncedPreferences,
+} from './synced-preferences'
 import { openRecordStore, type RecordStore } from './record-store'
 import { openSettingsStore, type SettingsStore } from './settings-store'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
@@ -31,7 +31,7 @@ export interface SyncStores {
   entryStore: EntryStore
   timerStore: TimerStore
   settingsStore: SettingsStore
-  preferenceStore: PreferenceStore
+  syncedPreferences: SyncedPreferences
   /** Calls `listener` after each stored edit by the user, and never for the engine's writes. */
   subscribeToEdits: (listener: () => void) => () => void
   internals: SyncInternals
@@ -78,7 +78,7 @@ export async function openSyncStores(options: SyncStoresOptions): Promise<SyncSt
     entryStore: createEntryStore({ records: entryRecords, clock, createId, onEdit }),
     timerStore: createTimerStore({ records: timerRecords, entryRecords, clock, createId, onEdit }),
     settingsStore,
-    preferenceStore: createPreferenceStore(preferenceRecord, onEdit),
+    syncedPreferences: createSyncedPreferences(preferenceRecord, onEdit),
     subscribeToEdits: editCount.subscribe,
     internals: { entryRecords, timerRecords, preferenceRecord, checkpoint, createId },
   }

@@ -150,12 +150,12 @@ test('a draft released on both phones is released once, with no conflict', async
 
 test('different preferences edited on two phones are both kept', async () => {
   const { phoneA, phoneB, syncBoth } = await createSharedDraft()
-  await phoneA.preferenceStore.updatePreferences({ dailyGoalMinutes: 420 })
-  await phoneB.preferenceStore.updatePreferences({ daysOff: ['2027-01-29'] })
+  await phoneA.syncedPreferences.updatePreferences({ dailyGoalMinutes: 420 })
+  await phoneB.syncedPreferences.updatePreferences({ daysOff: ['2027-01-29'] })
 
   await syncBoth()
 
-  expect(phoneA.preferenceStore.getSnapshot()).toMatchObject({
+  expect(phoneA.syncedPreferences.getSnapshot()).toMatchObject({
     dailyGoalMinutes: 420,
     daysOff: ['2027-01-29'],
   })

@@ -1,10 +1,10 @@
 import type { WarningType } from '@tenths/api-client'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDebounce } from 'use-debounce'
 import { Banner } from '@/components/ui/banner'
 import { getEntryMinutes } from '@/features/rules/day-totals'
 import { findWarnings } from '@/features/rules/warnings'
-import { useDebouncedValue } from '@/lib/use-debounced-value'
 import { useFormSelector } from '../editor-context'
 import { buildEntry } from '../form/build-entry'
 import { useFormContext } from '../use-form-context'
@@ -17,7 +17,7 @@ export function WarningBanners({ onSplit }: { onSplit?: () => void }): ReactElem
   const { t } = useTranslation(['rules', 'editor'])
   const context = useFormContext()
   const typedEntry = useFormSelector((values) => buildEntry(values, context))
-  const entry = useDebouncedValue(typedEntry, WARNING_DELAY_MS)
+  const [entry] = useDebounce(typedEntry, WARNING_DELAY_MS)
   const client = context.codes.getClient(entry.clientId)
   const canSplit = onSplit && getEntryMinutes(entry) > 0
   const splitAction = canSplit ? { label: t('editor:actions.split'), onPress: onSplit } : undefined

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDebounce } from 'use-debounce'
 import { Button } from '@/components/ui/button'
 import { ButtonRow } from '@/components/ui/button-row'
 import type { LocalTimer } from '@/features/sync/timer-store'
-import { useDebouncedValue } from '@/lib/use-debounced-value'
 import { hasStarted } from '../timer-transitions'
 import { DOUBLE_TAP_INTERVAL_MS } from './use-open-draft'
 import type { TimerEditor } from './use-timer-editor'
@@ -18,7 +18,7 @@ interface TimerControlsProps {
 export function TimerControls({ timer, editor, isReadOnly }: TimerControlsProps): ReactElement {
   const { t } = useTranslation('timers')
   // Pause and Stop appear at the position of Start, so they wait until a double tap is over.
-  const isStarted = useDebouncedValue(hasStarted(timer), DOUBLE_TAP_INTERVAL_MS)
+  const [isStarted] = useDebounce(hasStarted(timer), DOUBLE_TAP_INTERVAL_MS)
 
   if (!isStarted) {
     return (

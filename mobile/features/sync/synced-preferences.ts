@@ -8,7 +8,7 @@ import { codeLabelsSchema } from './entry-schema'
 
 type PreferenceEdit = Partial<Preferences> | ((current: Preferences) => Partial<Preferences>)
 
-export interface PreferenceStore extends Observable<Preferences> {
+export interface SyncedPreferences extends Observable<Preferences> {
   /** Pass a function to edit a list, so that the edit starts from the latest stored value. */
   updatePreferences: (edit: PreferenceEdit) => Promise<void>
 }
@@ -55,10 +55,10 @@ export function openPreferenceRecord(
   })
 }
 
-export function createPreferenceStore(
+export function createSyncedPreferences(
   record: ValueStore<PreferenceRecord>,
   onEdit: () => void,
-): PreferenceStore {
+): SyncedPreferences {
   return {
     ...deriveObservable([record], () => mergePreferences(record.getSnapshot()), isDeepEqual),
     async updatePreferences(edit) {
