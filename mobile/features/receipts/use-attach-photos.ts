@@ -49,16 +49,19 @@ export function useAttachPhotos(
     void syncEngine.requestSync()
   }
 
-  async function attachPhotos(pickPhotos: () => Promise<string[]>): Promise<void> {
+  function attachPhotos(uris: string[]): void {
+    // The picker of older Android versions ignores the selection limit.
+    if (uris.length > maxCount) setFailure('tooMany')
+    for (const uri of uris.slice(0, maxCount)) void attachPhoto(uri)
+  }
+
+  async function runPicker(pickPhotos: () => Promise<string[]>): Promise<void> {
     if (isPickerOpenRef.current) return
     isPickerOpenRef.current = true
     pickerState.setIsOpen(true)
     setFailure(null)
     try {
-      const uris = await pickPhotos()
-      // The picker of older Android versions ignores the selection limit.
-      if (uris.length > maxCount) setFailure('tooMany')
-      for (const uri of uris.slice(0, maxCount)) void attachPhoto(uri)
+      attachPhotos(await pickPhotos())
     } catch {
       reportFailure('pickerFailed')
     }
@@ -72,20 +75,18 @@ export function useAttachPhotos(
     return []
   }
 
-  async function recoverPhotos(): Promise<string[]> {
-    const uris = await photoPicker.recoverPhotos()
-    if (uris.length === 0) setFailure('pickerFailed')
-    return uris
-  }
-
-  const resumeInterruptedPicker = useEffectEvent(() => {
-    if (pickerState.wasInterrupted) void attachPhotos(recoverPhotos)
+  const recoverPhotos = useEffectEvent(() => {
+    if (!pickerState.wasInterrupted) return
+    photoPicker.recoverPhotos().then(
+      (uris) => (uris.length > 0 ? attachPhotos(uris) : setFailure('pickerFailed')),
+      () => reportFailure('pickerFailed'),
+    )
   })
-  useEffect(() => resumeInterruptedPicker(), [])
+  useEffect(() => recoverPhotos(), [])
 
   return {
     failure,
-    takePhoto: () => void attachPhotos(openCamera),
-    choosePhotos: () => void attachPhotos(() => photoPicker.choosePhotos(maxCount)),
+    takePhoto: () => void runPicker(openCamera),
+    choosePhotos: () => void runPicker(() => photoPicker.choosePhotos(maxCount)),
   }
 }
