@@ -32,7 +32,7 @@ test('of two actions on one timer, the later wins whichever syncs first', async 
   expect(phoneB.timerStore.getTimer(id)?.note).toBe('Later')
 })
 
-test('an offline discard stands over a later resume that synced first', async () => {
+test('an offline discard overrides a later resume that synced first', async () => {
   const { account, phoneA, phoneB, setTime, id } = await createPausedTimer(getServer())
   await phoneA.timerActions.discardTimer(id)
   setTime('11:00')
@@ -107,7 +107,7 @@ test("additional time on a continued draft does not subtract the draft's earlier
   expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
 })
 
-test('a phone that only watched a timer run is offered nothing after the stop', async () => {
+test('a phone that only pulled a running timer is offered nothing after the stop', async () => {
   const { phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
   const id = await phoneA.timerActions.startTimer()
   await syncBoth()
