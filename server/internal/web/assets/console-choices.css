@@ -22,6 +22,10 @@
   accent-color: var(--primary);
 }
 
+.choice + .field-error {
+  margin: -14px 0 0 calc(1.125rem + 10px);
+}
+
 .choice small {
   display: block;
   color: var(--muted);
