@@ -26,9 +26,8 @@ var (
 
 	// Excel shows a number of 12 or more digits in this form, and saves it to CSV that way.
 	shortenedNumberPattern = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
-	// No name contains a control character, an undecodable byte, or mojibake as in "CafÃ©", "MÃ¼ller" and "Oâ€™Brien".
-	// Ã is a real letter before an ASCII letter or after two capitals, as in "JoÃo" and "MAÇÃ’s".
-	corruptTextPattern = regexp.MustCompile(`[\p{Cc}\x{FFFD}]|â€|\p{Ll}Ã([^A-Za-z]|$)|(^|\P{Lu})\p{Lu}?Ã[^[:ascii:]]\p{Ll}`)
+	// A decoder replaces an invalid byte with U+FFFD.
+	corruptTextPattern = regexp.MustCompile(`[\p{Cc}\x{FFFD}]`)
 
 	invisibleCharacterRemover = strings.NewReplacer("\uFEFF", "", "\u200B", "")
 )

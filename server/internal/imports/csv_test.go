@@ -155,26 +155,16 @@ func TestARowOfAClientNumberedTotalIsNotATotalRow(t *testing.T) {
 	}
 }
 
-func TestAFileOfMixedEncodingsNamesTheGarbledRow(t *testing.T) {
+func TestAControlCharacterOrAnUndecodableByteIsRefused(t *testing.T) {
 	contentByExpectedMessage := map[string]string{
-		"Row 2: “CafÃ©” has garbled characters":        "Number,Name\n1,Café\n2,M\xFCller\n",
-		"Row 2: “SocietÃ Alfa” has garbled characters": "Number,Name\n1,Società Alfa\n2,M\xFCller\n",
-		"Row 2: “MÃ¼ller” has garbled characters":      "Number,Name\n1,Müller\n2,M\xFCller\n",
-		"Row 2: “Ã‰cole” has garbled characters":       "Number,Name\n1,École\n2,M\xFCller\n",
-		"Row 2: “Oâ€™Brien” has garbled characters":    "Number,Name\n1,O’Brien\n2,M\xFCller\n",
-		"Row 3: “M\uFFFDller” has garbled characters":  "\uFEFFNumber,Name\n1,Café\n2,M\xFCller\n",
+		"Row 2: “Al\x01der” has garbled characters":   "Number,Name\n1,Al\x01der\n",
+		"Row 3: “M\uFFFDller” has garbled characters": "\uFEFFNumber,Name\n1,Café\n2,M\xFCller\n",
 	}
 	for expectedMessage, content := range contentByExpectedMessage {
 		file, err := imports.ParseFile([]byte(content), codes.TypeClients, nil)
 
 		require.NoError(t, err)
 		assert.ErrorContains(t, file.Errors, expectedMessage)
-	}
-}
-
-func TestAPortugueseNameIsNotGarbled(t *testing.T) {
-	for _, name := range []string{"IRMÃ’S São João", "MAÇÃ’s", "AMANHÃ–consultoria", "JoÃo Silva"} {
-		assert.Equal(t, name, parseInputs(t, codes.TypeClients, "Number,Name\n1,"+name)[0].Name)
 	}
 }
 
