@@ -107,3 +107,11 @@ func TestAPasswordIsNotTrimmed(t *testing.T) {
 
 	assert.Equal(t, http.StatusUnauthorized, response.Status)
 }
+
+func TestAWrongPasswordFocusesThePasswordField(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.PostForm(t, "/console/sign-in", buildSignInForm(console.Administrator, "wrong password"))
+
+	assert.Equal(t, []string{"Password"}, response.ListTexts(t, ".field:has([autofocus]) label"))
+}

@@ -23,7 +23,7 @@ var messageBySSOError = map[error]web.Message{
 		Text:  "Tenths couldn’t confirm who you are with your firm’s sign-in service. Try again, and tell your administrator if it keeps happening.",
 	},
 	sso.ErrInvalidAttempt: {
-		Title: "That sign-in has expired",
+		Title: "Sign-in has expired",
 		Text:  "It took too long, or began in another browser. Start again from the Tenths app or the console.",
 	},
 	sso.ErrDenied: {

@@ -16,7 +16,7 @@ import (
 )
 
 const (
-	expiredTitle     = "That sign-in has expired"
+	expiredTitle     = "Sign-in has expired"
 	unavailableTitle = "Single sign-on isn’t working"
 )
 

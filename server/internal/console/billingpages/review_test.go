@@ -149,3 +149,10 @@ func TestAnotherFirmsClientNumberIsNotAnExactMatch(t *testing.T) {
 
 	assert.Equal(t, []string{"Draft reply brief"}, h.readTexts("/console/review?client=1023", ".narrative"))
 }
+
+func TestAReviewCheckboxNamesTheHoursOfItsEntry(t *testing.T) {
+	h := newHarness(t)
+	h.releaseTwoEntries()
+
+	assert.Equal(t, []string{"Birch"}, h.readTexts("/console/review", `tr:has([aria-label$="6 Jan 2027, 2.0 h"]) .narrative`))
+}
