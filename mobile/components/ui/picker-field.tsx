@@ -31,6 +31,7 @@ export function PickerField({
   const { label, error, isReadOnly } = fieldProps
   const emptyText = isReadOnly ? t('none') : (placeholder ?? t('choose'))
   const valueText = [value, description].filter(Boolean).join(' ')
+  const emptyLabel = isReadOnly ? `${label}, ${emptyText}` : label
 
   function openPicker(): void {
     Keyboard.dismiss()
@@ -41,7 +42,7 @@ export function PickerField({
     <Field {...fieldProps}>
       <Pressable
         role="button"
-        aria-label={valueText ? `${label}, ${valueText}` : label}
+        aria-label={valueText ? `${label}, ${valueText}` : emptyLabel}
         accessibilityHint={error}
         disabled={isReadOnly}
         onPress={openPicker}

@@ -28,8 +28,6 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactElemen
 
   const sheetActions: RowAction[] = [
     { label: t('actions.saveAndNew'), icon: 'add-circle-outline', onPress: actions.saveAndNew },
-    { label: t('actions.duplicate'), icon: 'copy-outline', onPress: actions.duplicateEntry },
-    { label: t('actions.startTimer'), icon: 'play-outline', ...timerAction },
   ]
   if (hasHours && isDraft) {
     sheetActions.push({
@@ -39,6 +37,10 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactElemen
       onPress: actions.continueDraft,
     })
   }
+  sheetActions.push(
+    { label: t('actions.startTimer'), icon: 'play-outline', ...timerAction },
+    { label: t('actions.duplicate'), icon: 'copy-outline', onPress: actions.duplicateEntry },
+  )
   if (hasHours) {
     sheetActions.push({
       label: t('actions.split'),

@@ -54,6 +54,15 @@ describe('sync', () => {
 
     expect(screen.getByText('10-minute units')).toBeOnTheScreen()
   })
+
+  test('Sync now is disabled once the session has expired', async () => {
+    const app = await renderSettings()
+    app.server.revokeTokens()
+
+    await pressButton(app, 'Sync now')
+
+    expect(screen.getByRole('button', { name: 'Sync now' })).toBeDisabled()
+  })
 })
 
 test('a lapsed licence makes the preferences read-only', async () => {

@@ -62,7 +62,7 @@ export function SyncSection(): ReactElement {
             <Chip
               label={t('sync.syncNow')}
               variant="tint"
-              isDisabled={isSyncRequested}
+              isDisabled={summary === 'syncing' || summary === 'unauthorized'}
               onPress={syncNow}
             />
           }

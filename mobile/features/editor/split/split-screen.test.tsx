@@ -46,6 +46,15 @@ it('cannot be confirmed while the last entry has no time', async () => {
   expect(screen.getByRole('button', { name: 'Split into 2 drafts' })).toBeDisabled()
 })
 
+it('shows the limit beside a total that leaves the last entry no time', async () => {
+  const app = await openEntry(buildServerTimeEntry())
+  await pressButtons(app, 'More actions', 'Split')
+
+  await commitFieldText('Hours', '1.5')
+
+  expect(screen.getByLabelText('Total so far (keep it under 1.0 h), 1.5 h')).toBeOnTheScreen()
+})
+
 it('is unavailable once the entry is released elsewhere', async () => {
   const draft = buildServerTimeEntry()
   const app = await renderApp({ url: `/split/${draft.id}`, entries: [draft] })

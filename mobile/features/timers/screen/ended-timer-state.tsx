@@ -14,7 +14,7 @@ export function EndedTimerState({ timerId }: { timerId: string }): ReactElement 
     <EmptyState
       icon="stopwatch-outline"
       title={t('stopped.title')}
-      message={t('stopped.message')}
+      message={t(entryId ? 'stopped.messageWithEntry' : 'stopped.message')}
       action={
         entryId
           ? { label: t('stopped.openEntry'), onPress: () => router.replace(`/time/${entryId}`) }

@@ -1,7 +1,7 @@
 import { minutesToSeconds } from 'date-fns/minutesToSeconds'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
 import { HeroCard } from '@/components/ui/hero-card'
 import { IconButton } from '@/components/ui/icon-button'
@@ -12,12 +12,14 @@ import { useFirmSettings } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
 import { formatHours, getRoundingMinutes } from '@/features/rules/hours'
 import type { LocalTimer } from '@/features/sync/timer-store'
-import { useIsCompact } from '@/lib/use-is-compact'
 import { useServices } from '@/services/services-context'
 import { countTenthsInHour, formatElapsedTime, WIDE_CLOCK_SECONDS } from '../elapsed-time'
 import { hasStarted } from '../timer-transitions'
 import { useTimerReading } from '../use-timer-reading'
 import { ElapsedTimeSheet } from './elapsed-time-sheet'
+
+/** In a shorter window, the regular dial pushes the Matter field out of view. */
+const REGULAR_DIAL_MIN_WINDOW_HEIGHT = 650
 
 const DIAL_SIZES = {
   regular: { ringSize: 224, clockVariant: 'timer', wideClockVariant: 'display' },
@@ -97,8 +99,9 @@ export function TimerDial({
 function DialClock({ timer }: { timer: LocalTimer }): ReactElement {
   const { t } = useTranslation('timers')
   const { elapsedSeconds, billedMinutes, includesDraft } = useTimerReading(timer)
+  const { height } = useWindowDimensions()
   const { ringSize, clockVariant, wideClockVariant } =
-    DIAL_SIZES[useIsCompact() ? 'compact' : 'regular']
+    DIAL_SIZES[height < REGULAR_DIAL_MIN_WINDOW_HEIGHT ? 'compact' : 'regular']
 
   // The ring does not grow with the system text size, so the text inside it is capped.
   return (

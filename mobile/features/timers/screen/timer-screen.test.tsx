@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns/subMinutes'
+import { Dimensions } from 'react-native'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { pressButton } from '@/test/app-actions'
 import {
@@ -19,6 +20,14 @@ function renderTimer(overrides: Partial<LocalTimer> = {}, options: RenderAppOpti
   const timer = buildTimer({ startedAt: subMinutes(NOW, 14).toISOString(), ...overrides })
   return renderApp({ url: `/timer/${timer.id}`, timers: [timer], ...options })
 }
+
+it('keeps the dial at full size with large text', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } })
+
+  await renderTimer()
+
+  expect(screen.getByTestId('segmented-ring')).toHaveStyle({ width: 224 })
+})
 
 describe('a new timer', () => {
   it('starts without a matter', async () => {
@@ -301,6 +310,14 @@ describe('a timer that continues a draft', () => {
 })
 
 describe('an ended timer', () => {
+  it('confirms that its time is saved when it has an entry', async () => {
+    const { id: timerId } = buildTimer()
+
+    await renderApp({ url: `/timer/${timerId}`, entries: [buildServerTimeEntry({ timerId })] })
+
+    expect(screen.getByText('It was stopped, and its time is saved in an entry.')).toBeOnTheScreen()
+  })
+
   it('leads to its entry', async () => {
     const { id: timerId } = buildTimer()
     const entry = buildServerTimeEntry({ timerId })
