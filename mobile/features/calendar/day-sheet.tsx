@@ -21,7 +21,8 @@ export function DaySheet({ day, onClose }: DaySheetProps): ReactElement {
   const { formatDay } = useDateLabels()
   const updatePreferences = useUpdatePreferences()
   const isReadOnly = useIsReadOnly()
-  const description = useDayDescription(day)
+  // The "today" suffix describes the cell's highlight, which the sheet does not have.
+  const description = useDayDescription({ ...day, isToday: false })
   const { date, goalMinutes, isDayOff } = day
 
   const addTimeAction: RowAction = {

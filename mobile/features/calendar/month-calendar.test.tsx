@@ -37,6 +37,14 @@ describe('the month', () => {
     expect(getButton(/20 January, 4\.1 h recorded, 3\.4 h short$/)).toBeOnTheScreen()
   })
 
+  it('describes today by its hours alone in the day sheet', async () => {
+    const app = await renderCalendar({ entries: [buildServerTimeEntry({ date: '2027-01-22' })] })
+
+    await app.user.press(getButton(/22 January, 1\.0 h recorded, today$/))
+
+    expect(screen.getByText('1.0 h recorded')).toBeOnTheScreen()
+  })
+
   it('shows the entries of a day in the list', async () => {
     const app = await renderCalendar()
 
@@ -70,6 +78,14 @@ describe('the month', () => {
     await renderCalendar({ entries: [buildServerTimeEntry({ date: '2026-12-01' })] })
 
     expect(screen.getByLabelText('Goal to date, 120.0 h')).toBeOnTheScreen()
+  })
+
+  it('shows the whole goal before it begins', async () => {
+    const app = await renderCalendar()
+
+    await app.user.press(getButton('Next month'))
+
+    expect(screen.getByLabelText('Goal, 150.0 h')).toBeOnTheScreen()
   })
 
   it('fetches a month older than the retained entries', async () => {

@@ -7,7 +7,7 @@ import { HeroTotal } from '@/features/entries/hero-total'
 import { useValueLabels } from '@/features/entries/use-value-labels'
 import { useFormatters } from '@/lib/use-formatters'
 import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
-import type { DateRange, WorkDate } from '@/lib/work-date'
+import { isInRange, type DateRange, type WorkDate } from '@/lib/work-date'
 import type { PeriodSummary } from './timesheet'
 
 interface MonthHeroProps {
@@ -22,24 +22,24 @@ export function MonthHero({ month, today, summary }: MonthHeroProps): ReactEleme
   const { formatDuration } = useValueLabels()
   const monthName = useFormatters().formatMonth(month.from)
   const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
-  const hasEnded = month.to < today
+  const isCurrent = isInRange(today, month)
 
   return (
     <HeroCard className="gap-2.5">
       <View className={isStacked ? 'gap-2' : 'flex-row justify-between gap-3'}>
         <HeroTotal
-          label={hasEnded ? monthName : t('month.soFar', { month: monthName })}
-          value={summary ? formatDuration(summary.minutesToDate) : '–'}
+          label={isCurrent ? t('month.soFar', { month: monthName }) : monthName}
+          value={summary ? formatDuration(summary.recordedMinutes) : '–'}
         />
         <HeroTotal
-          label={hasEnded ? t('month.goal') : t('month.goalToDate')}
-          value={summary ? formatDuration(summary.goalMinutesToDate) : '–'}
+          label={isCurrent ? t('month.goalToDate') : t('month.goal')}
+          value={summary ? formatDuration(summary.goalMinutes) : '–'}
           className={isStacked ? 'items-start' : 'items-end'}
         />
       </View>
       <ProgressBar
         variant="hero"
-        progress={summary ? summary.minutesToDate / summary.goalMinutesToDate : 0}
+        progress={summary ? summary.recordedMinutes / summary.goalMinutes : 0}
       />
     </HeroCard>
   )

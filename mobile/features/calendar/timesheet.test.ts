@@ -4,6 +4,7 @@ import { createTimesheet, summarizeDay, summarizePeriod } from './timesheet'
 
 const TODAY = '2027-01-22'
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' }
+const FEBRUARY = { from: '2027-02-01', to: '2027-02-28' }
 const DECEMBER_ENTRY = buildTimeInput({ date: '2026-12-01' })
 
 function buildTimesheet(entries: EntryInput[], daysOff: string[] = []) {
@@ -61,11 +62,11 @@ describe('summarizePeriod', () => {
 
   it('sums the goal of the working days up to today, without days off', () => {
     const timesheet = buildTimesheet([DECEMBER_ENTRY], ['2027-01-01'])
-    expect(summarizePeriod(JANUARY, timesheet).goalMinutesToDate).toBe(6750)
+    expect(summarizePeriod(JANUARY, timesheet).goalMinutes).toBe(6750)
   })
 
   it('gives a new user the goal of today only', () => {
-    expect(summarizePeriod(JANUARY, buildTimesheet([])).goalMinutesToDate).toBe(450)
+    expect(summarizePeriod(JANUARY, buildTimesheet([])).goalMinutes).toBe(450)
   })
 
   it('omits time dated in the future from the total to date', () => {
@@ -73,6 +74,15 @@ describe('summarizePeriod', () => {
       buildTimeInput({ date: TODAY, durationMinutes: 30 }),
       buildTimeInput({ date: '2027-01-25', durationMinutes: 60 }),
     ])
-    expect(summarizePeriod(JANUARY, timesheet).minutesToDate).toBe(30)
+    expect(summarizePeriod(JANUARY, timesheet).recordedMinutes).toBe(30)
+  })
+
+  it('sums the whole goal of a future month, without days off', () => {
+    expect(summarizePeriod(FEBRUARY, buildTimesheet([], ['2027-02-01'])).goalMinutes).toBe(8550)
+  })
+
+  it('sums the time already recorded in a future month', () => {
+    const timesheet = buildTimesheet([buildTimeInput({ date: '2027-02-01', durationMinutes: 60 })])
+    expect(summarizePeriod(FEBRUARY, timesheet).recordedMinutes).toBe(60)
   })
 })

@@ -23,10 +23,11 @@ export interface DaySummary {
   isToday: boolean
 }
 
+/** The totals stop at `today`, unless the period begins after it. */
 export interface PeriodSummary {
   days: DaySummary[]
-  minutesToDate: number
-  goalMinutesToDate: number
+  recordedMinutes: number
+  goalMinutes: number
 }
 
 export function createTimesheet(
@@ -61,13 +62,14 @@ export function summarizeDay(date: WorkDate, timesheet: Timesheet): DaySummary {
 
 export function summarizePeriod(range: DateRange, timesheet: Timesheet): PeriodSummary {
   const days = listWorkDates(range).map((date) => summarizeDay(date, timesheet))
+  const isFuture = range.from > timesheet.today
   return {
     days,
-    minutesToDate: days
-      .filter((day) => day.date <= timesheet.today)
+    recordedMinutes: days
+      .filter((day) => isFuture || day.date <= timesheet.today)
       .reduce((total, day) => total + day.recordedMinutes, 0),
-    goalMinutesToDate: days
-      .filter((day) => day.isGoalDue)
+    goalMinutes: days
+      .filter((day) => isFuture || day.isGoalDue)
       .reduce((total, day) => total + day.goalMinutes, 0),
   }
 }
