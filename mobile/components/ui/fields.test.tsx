@@ -41,6 +41,12 @@ test('a read-only text field cannot be edited', () => {
   expect(screen.getByLabelText('Narrative')).toBeDisabled()
 })
 
+test('an empty read-only text field shows None instead of its placeholder', () => {
+  renderWithServices(<TextField label="Note" placeholder="What you did" isReadOnly />)
+
+  expect(screen.getByPlaceholderText('None')).toBeOnTheScreen()
+})
+
 test('a read-only picker cannot be opened', () => {
   renderWithServices(<PickerField label="Client" value="Alder" isReadOnly onPress={jest.fn()} />)
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Field, type FieldProps } from './field'
 import { TextControl, type TextControlProps } from './text-control'
 
@@ -11,9 +12,12 @@ export function TextField({
   errorAction,
   hint,
   className,
+  placeholder,
   accessibilityLabel = label,
   ...controlProps
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation()
+
   return (
     <Field
       label={label}
@@ -27,6 +31,7 @@ export function TextField({
         aria-label={accessibilityLabel}
         accessibilityHint={error ?? hint}
         hasError={Boolean(error)}
+        placeholder={controlProps.isReadOnly ? t('none') : placeholder}
         {...controlProps}
       />
     </Field>

@@ -23,6 +23,8 @@ export function QuantityRateRow(): ReactElement {
       values.quantity === '1' &&
       codes.getExpenseCode(values.expenseCodeId)?.requiresQuantity === false,
   )
+  const showsNone = unitRate.isReadOnly && unitRate.value === ''
+  const needsCurrencySymbol = !showsNone && !unitRate.value.includes(currencySymbol)
 
   return (
     <FormRow fieldNames={['quantity', 'unitRate']}>
@@ -48,7 +50,7 @@ export function QuantityRateRow(): ReactElement {
           maxLength={MAX_INPUT_LENGTH}
           onChangeText={setUnitRate}
           leading={
-            !unitRate.value.includes(currencySymbol) && (
+            needsCurrencySymbol && (
               <Text aria-hidden color="muted" className="-mr-2 pl-2.5">
                 {currencySymbol}
               </Text>

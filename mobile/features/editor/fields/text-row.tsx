@@ -29,7 +29,7 @@ export function TextRow({ name, onSplit }: TextRowProps): ReactElement {
         multiline
         maxLength={MAX_INPUT_LENGTH}
         label={t(`fields.${name}`)}
-        placeholder={field.isReadOnly ? undefined : t(`placeholders.${name}`)}
+        placeholder={t(`placeholders.${name}`)}
         onChangeText={(text) =>
           onChange(expandAbbreviation(field.value, text, context.abbreviations))
         }

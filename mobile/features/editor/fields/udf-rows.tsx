@@ -1,6 +1,5 @@
 import type { EntryInput, UdfDef } from '@tenths/api-client'
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { OptionSheet } from '@/components/ui/option-sheet'
 import { PickerField } from '@/components/ui/picker-field'
@@ -28,7 +27,6 @@ export function UdfRows({ kind }: Pick<EntryInput, 'kind'>): ReactElement[] {
 
 function UdfField({ definition }: { definition: UdfDef }): ReactElement {
   const { key, label, type, options = [] } = definition
-  const { t } = useTranslation()
   const { form } = useEditor()
   const { error, isReadOnly } = useEntryField(`udf.${key}`)
   const value = useFormSelector(({ udf }) => getUdfValue(udf, key))
@@ -46,7 +44,6 @@ function UdfField({ definition }: { definition: UdfDef }): ReactElement {
     return (
       <TextField
         {...fieldProps}
-        placeholder={isReadOnly ? t('none') : undefined}
         keyboardType={keyboardType}
         returnKeyType="done"
         maxLength={MAX_INPUT_LENGTH}

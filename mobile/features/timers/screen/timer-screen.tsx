@@ -84,7 +84,7 @@ export function TimerScreen({ id }: { id?: string }): ReactElement {
       />
       <TextField
         label={t('note.label')}
-        placeholder={isReadOnly ? undefined : t('note.placeholder')}
+        placeholder={t('note.placeholder')}
         value={editor.note}
         onChangeText={editor.changeNote}
         maxLength={MAX_TEXT_LENGTH}
