@@ -26,6 +26,16 @@ test('a blank identifier gets an inline error', async () => {
   expect(screen.getByText('Enter your firm’s identifier.')).toBeOnTheScreen()
 })
 
+test('an unknown identifier shows what to do next', async () => {
+  const app = await renderApp({ isSignedIn: false })
+
+  await findFirm(app, 'nowhere')
+
+  expect(
+    screen.getByText('Check the spelling, or ask your firm’s administrator.'),
+  ).toBeOnTheScreen()
+})
+
 test('an unlicensed firm cannot continue', async () => {
   const app = await renderApp({ isSignedIn: false })
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { Intro } from '@/components/layout/intro'
 import { Screen } from '@/components/layout/screen'
+import { Banner } from '@/components/ui/banner'
 import { BrandMark } from '@/components/ui/brand-mark'
 import { Button } from '@/components/ui/button'
 import { ErrorBanner } from '@/components/ui/error-banner'
@@ -87,6 +88,7 @@ export function ConnectScreen(): ReactElement {
         returnKeyType="go"
       />
       {lookup.data && <FirmLookupResult firm={lookup.data} />}
+      {isRefusal(lookup.error) && <Banner message={t('connect.notFoundHelp')} />}
       {lookup.isError && !isRefusal(lookup.error) && (
         <ErrorBanner
           icon="cloud-offline-outline"
