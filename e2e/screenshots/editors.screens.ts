@@ -97,6 +97,13 @@ test('entry changed on another phone', async ({ phone, page, secondPhone, user }
   await captureScreen(page, 'time-deleted-elsewhere')
 })
 
+test('attached receipt', async ({ phone, page }) => {
+  await fillExpenseWithReceipts(phone, 1)
+  await captureScreen(page, 'expense-receipt')
+  await phone.tapButton(/^Receipt 1/)
+  await captureScreen(page, 'receipt-viewer')
+})
+
 test('receipt limit and denied camera', async ({ phone, page }) => {
   await fillExpenseWithReceipts(phone, 10)
   await captureReceipts(page, 'expense-receipt-limit')
@@ -105,7 +112,7 @@ test('receipt limit and denied camera', async ({ phone, page }) => {
   await phone.tapButton('Remove receipt')
   await page.evaluate(() => localStorage.setItem('dev.camera-denied', 'true'))
   await phone.tapButton('Take photo')
-  await phone.getButton('Open Settings').waitFor()
+  await phone.getButton('Phone settings').waitFor()
   await phone.getButton('Undo').waitFor({ state: 'hidden' })
   await captureReceipts(page, 'expense-camera-denied')
 })

@@ -65,20 +65,4 @@ test('expense editor', async ({ phone, page }) => {
   await captureScreen(page, 'expense-foreign-amount')
   await phone.getField('Amount').fill('605')
   await captureScreen(page, 'expense-amount')
-
-  await phone.tapButton(/^Expense code/)
-  await phone.tapButton(/E107/)
-  await phone.getField('Quantity').fill('3')
-  await phone.getField('Unit rate').fill('12.50')
-  await phone.getField('Description').fill('Courier, bound briefs to the court')
-  const photo = await page.screenshot()
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    phone.tapButton('Choose photo'),
-  ])
-  await fileChooser.setFiles({ name: 'receipt.png', mimeType: 'image/png', buffer: photo })
-  await phone.getButton(/^Receipt 1/).scrollIntoViewIfNeeded()
-  await captureScreen(page, 'expense-receipt')
-  await phone.tapButton(/^Receipt 1/)
-  await captureScreen(page, 'receipt-viewer')
 })

@@ -30,7 +30,7 @@ it('leads to Settings if the camera is not allowed', async () => {
   const app = await openExpense()
   app.services.photoPicker.requestCameraPermission.mockResolvedValue(false)
 
-  await pressButtons(app, 'Take photo', 'Open Settings')
+  await pressButtons(app, 'Take photo', 'Phone settings')
 
   expect(app.services.photoPicker.openSettings).toHaveBeenCalledTimes(1)
   expect(app.services.photoPicker.takePhoto).not.toHaveBeenCalled()
