@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
+import { useRefusalMessage } from '@/features/entries/use-refusal-message'
 import { useWithdrawRelease } from '@/features/entries/use-withdraw-release'
 import { isFromLongTimer } from '@/features/rules/entry-state'
-import { useViolationMessage } from '@/features/rules/use-violation-message'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useEditor, useFormSelector } from './editor-context'
 import type { EditorMode } from './editor-mode'
@@ -28,7 +28,7 @@ export function EditorNotice({
   const { t } = useTranslation('editor', { keyPrefix: 'notices' })
   const { entry } = useEditor()
   const matterId = useFormSelector((values) => values.matterId)
-  const getViolationMessage = useViolationMessage()
+  const getRefusalMessage = useRefusalMessage()
 
   if (mode === 'detached') {
     return <Banner tone="warning" message={t(entry ? 'releasedElsewhere' : 'deletedElsewhere')} />
@@ -47,7 +47,7 @@ export function EditorNotice({
   }
   // With another matter chosen, "This matter is closed" would read as a statement about that one.
   if (entry?.matterId === matterId && entry.violations.length > 0) {
-    const message = entry.violations.map(getViolationMessage).join(' ')
+    const message = getRefusalMessage(entry)
     return <Banner tone="destructive" title={t('refusedTitle')} message={message} />
   }
   if (entry?.status === 'rejected' || entry?.rejectReason) {

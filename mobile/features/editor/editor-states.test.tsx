@@ -105,6 +105,22 @@ it('hides the server’s refusal once another matter is chosen', async () => {
   expect(screen.queryByText(/This matter is closed/)).not.toBeOnTheScreen()
 })
 
+it('says that a refused entry can be released once its matter is reopened', async () => {
+  const app = await openEntry(draft, { isOnline: false })
+  await pressButtons(app, 'Release', /^Harbour Lease Dispute/)
+  app.server.putCodes({ matters: [buildMatter({ open: false })] })
+  await app.goOnline()
+
+  app.server.putCodes({ matters: [buildMatter({ open: true })] })
+  await app.returnToForeground()
+
+  expect(
+    screen.getByText(
+      'Not accepted at the last sync. Its matter, code or period was closed then. Try releasing it again.',
+    ),
+  ).toBeOnTheScreen()
+})
+
 it('asks to check the hours of a timer that ran for over four hours', async () => {
   await openEntry(buildServerTimeEntry({ timerId: 'timer-1', durationMinutes: 246 }))
 

@@ -1,7 +1,8 @@
+import type { Violation } from '@tenths/api-client'
 import type { ConflictKind, LocalTimeEntry } from '@/features/sync/local-entry'
-import { buildLocalTimeEntry } from '@/test/builders'
+import { buildFirmSettings, buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
 import { buildRequirementContext } from '@/test/requirement-context'
-import { findEntryProblem, type EntryProblem } from './entry-problems'
+import { findEntryProblem, listUnresolvedViolations, type EntryProblem } from './entry-problems'
 
 function buildConflict(kind: ConflictKind) {
   return { kind, phoneVersion: null, serverVersion: null, wasReleased: false }
@@ -36,5 +37,35 @@ describe('findEntryProblem', () => {
     expect(findEntryProblem(buildLocalTimeEntry(overrides), buildRequirementContext())).toBe(
       expectedProblem,
     )
+  })
+})
+
+describe('listUnresolvedViolations', () => {
+  const lockedDate: Violation = { field: 'date', reason: 'date_locked', detail: '2027-02-01' }
+
+  it.each<[string, Violation]>([
+    ['matter', { field: 'matterId', reason: 'closed' }],
+    ['period', lockedDate],
+  ])('omits the violation of a %s that has reopened', (_subject, violation) => {
+    const entry = buildLocalTimeEntry({ violations: [violation] })
+
+    expect(listUnresolvedViolations(entry, buildRequirementContext())).toEqual([])
+  })
+
+  it('keeps the violation of a period that is still locked', () => {
+    const entry = buildLocalTimeEntry({ date: '2027-01-22', violations: [lockedDate] })
+    const context = {
+      ...buildRequirementContext(),
+      firm: buildFirmSettings({ lockDate: '2027-02-01' }),
+    }
+
+    expect(listUnresolvedViolations(entry, context)).toEqual([lockedDate])
+  })
+
+  it('keeps a violation that only the server can check', () => {
+    const violation: Violation = { field: 'receiptIds', reason: 'unknown_code' }
+    const entry = buildLocalExpenseEntry({ violations: [violation] })
+
+    expect(listUnresolvedViolations(entry, buildRequirementContext())).toEqual([violation])
   })
 })

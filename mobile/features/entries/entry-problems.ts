@@ -1,4 +1,6 @@
+import type { Violation } from '@tenths/api-client'
 import { isDraftIncomplete, type RequirementContext } from '@/features/rules/entry-state'
+import { validateRelease } from '@/features/rules/validate-release'
 import type { LocalEntry } from '@/features/sync/local-entry'
 
 /** In descending order of urgency. */
@@ -23,4 +25,17 @@ export function findEntryProblem(
   if (entry.status === 'rejected') return 'rejected'
   if (entry.violations.length > 0) return 'refused'
   return isDraftIncomplete(entry, context) ? 'incomplete' : null
+}
+
+/** Returns the server's violations of `entry`, without those of a code or period that has reopened. */
+export function listUnresolvedViolations(
+  entry: LocalEntry,
+  context: RequirementContext,
+): Violation[] {
+  const releaseContext = { ...context, otherMinutes: 0, wasRejected: entry.wasRejected }
+  const invalidFields = validateRelease(entry, releaseContext).map(({ field }) => field)
+  return entry.violations.filter(({ field, reason }) => {
+    const canReopen = reason === 'closed' || reason === 'date_locked'
+    return !canReopen || invalidFields.includes(field)
+  })
 }

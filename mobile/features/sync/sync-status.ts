@@ -1,7 +1,9 @@
 import isDeepEqual from 'fast-deep-equal'
 import { deriveObservable, type Observable } from '@/lib/observable'
+import { findRecordForTimer } from './entry-index'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
 import type { SyncStores } from './sync-stores'
+import { deriveActiveTimer } from './timer-record'
 
 export interface RunStatus {
   isSyncing: boolean
@@ -18,6 +20,7 @@ export interface UnsyncedCounts {
   unsyncedEntryCount: number
   queuedReleaseCount: number
   conflictCount: number
+  /** Excludes stopped timers whose time is in an entry. */
   unsyncedTimerCount: number
   unreadableEntryCount: number
 }
@@ -31,11 +34,16 @@ export interface SyncStatus extends RunStatus, UnsyncedCounts {
 export function countUnsynced({ internals }: SyncStores): UnsyncedCounts {
   const records = internals.entryRecords.findRecords(UNSYNCED_INDEX_KEY)
   const queued = records.filter((record) => !record.conflictReason)
+  const timers = internals.timerRecords
+    .findRecords(UNSYNCED_INDEX_KEY)
+    .filter(
+      (timer) => deriveActiveTimer(timer) || !findRecordForTimer(internals.entryRecords, timer.id),
+    )
   return {
     unsyncedEntryCount: records.length,
     queuedReleaseCount: queued.filter((record) => record.localChange?.action === 'release').length,
     conflictCount: records.length - queued.length,
-    unsyncedTimerCount: internals.timerRecords.findRecords(UNSYNCED_INDEX_KEY).length,
+    unsyncedTimerCount: timers.length,
     unreadableEntryCount: internals.entryRecords.countUnreadable(),
   }
 }

@@ -6,9 +6,9 @@ import { getDisplayStatus } from '@/features/rules/entry-state'
 import { getEntryText } from '@/features/rules/entry-text'
 import { roundTimerSeconds } from '@/features/rules/hours'
 import { getUnroundedSeconds } from '@/features/rules/round-entry'
-import { useViolationMessage } from '@/features/rules/use-violation-message'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { findEntryProblem, type EntryProblem } from '../entry-problems'
+import { useRefusalMessage } from '../use-refusal-message'
 import { useRequirementContext } from '../use-requirement-context'
 import { useValueLabels } from '../use-value-labels'
 
@@ -37,7 +37,7 @@ export interface EntryDisplay {
 export function useEntryDisplay(entry: LocalEntry): EntryDisplay {
   const { t } = useTranslation('entries')
   const { formatAmount, formatDuration } = useValueLabels()
-  const getViolationMessage = useViolationMessage()
+  const getRefusalMessage = useRefusalMessage()
   const context = useRequirementContext()
   const problem = findEntryProblem(entry, context)
   const isNonBillable = entry.kind === 'time' && !entry.billable
@@ -52,7 +52,7 @@ export function useEntryDisplay(entry: LocalEntry): EntryDisplay {
 
   function formatReason(): string | null {
     if (problem === 'rejected') return entry.rejectReason
-    if (problem === 'refused') return entry.violations.map(getViolationMessage).join(' ')
+    if (problem === 'refused') return getRefusalMessage(entry)
     if (problem === 'conflict') return t('row.conflict')
     if (problem === 'additionalTime' && entry.kind === 'time') {
       const client = context.codes.getClient(entry.clientId)

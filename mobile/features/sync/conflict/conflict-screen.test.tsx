@@ -80,6 +80,25 @@ describe('two versions of a draft', () => {
     expect(screen.queryByText('Earlier work')).not.toBeOnTheScreen()
   })
 
+  test('lists no entry older than the entry of a timer that both phones stopped', async () => {
+    const olderEntry = buildServerTimeEntry({
+      narrative: 'Earlier work',
+      createdAt: '2027-01-22T08:00:00Z',
+    })
+    await renderApp({
+      url: CONFLICT_URL,
+      entries: [olderEntry],
+      async prepareAccount({ entryStore, syncEngine }, server) {
+        await entryStore.saveEntry(buildEdit({ id: ORIGINAL.id, durationMinutes: 66 }))
+        server.putEntries([{ ...ORIGINAL, createdAt: '2027-01-22T09:00:00Z' }])
+        await syncEngine.requestSync()
+      },
+    })
+
+    expect(screen.getByText(/could count 0\.1 h twice/)).toBeOnTheScreen()
+    expect(screen.queryByText('Earlier work')).not.toBeOnTheScreen()
+  })
+
   test('selects neither until the user does', async () => {
     await renderConflict({ narrative: 'Other wording' })
 
@@ -132,6 +151,12 @@ describe('two versions of a draft', () => {
 })
 
 describe('an edit of an entry that is final on the server', () => {
+  test('warns that all of its hours could count twice beside a shorter release', async () => {
+    await renderConflict({ status: 'released', durationMinutes: 36 })
+
+    expect(screen.getByText(/could count 1\.0 h twice/)).toBeOnTheScreen()
+  })
+
   test('becomes a new draft beside the released entry', async () => {
     const app = await renderConflict({ status: 'released' })
     expect(screen.getByRole('heading', { name: 'Already released' })).toBeOnTheScreen()

@@ -1,3 +1,4 @@
+import { isBefore } from 'date-fns/isBefore'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
@@ -27,19 +28,23 @@ export function SplitElsewhereWarning(props: SplitElsewhereWarningProps): ReactE
   const phoneMinutes = sumMinutes([phoneVersion, ...props.splitDrafts])
   const missingMinutes = phoneMinutes - getEntryMinutes(serverVersion)
   if (missingMinutes <= 0) return null
+  // The phone's version replaces a draft, but is saved in addition to a released entry.
+  const duplicateMinutes = kind === 'released_elsewhere' ? phoneMinutes : missingMinutes
 
   const possibleParts = entries
     .filter(({ kind, date }) => kind === 'time' && date === serverVersion.date)
     .filter(
       ({ id, baseVersion }) => id !== serverVersion.id && baseVersion > phoneVersion.baseVersion,
     )
+    // If both phones stopped one timer, `phoneVersion.baseVersion` is 0 and excludes no entry.
+    .filter(({ createdAt }) => !isBefore(createdAt, serverVersion.createdAt))
 
   return (
     <>
       <Banner
         tone="warning"
         icon="git-branch-outline"
-        title={t('splitElsewhere.title', { hours: formatHours(missingMinutes) })}
+        title={t('splitElsewhere.title', { hours: formatHours(duplicateMinutes) })}
         message={t('splitElsewhere.message', { count: possibleParts.length })}
       />
       {possibleParts.length > 0 && <EntrySummaryList entries={possibleParts} />}

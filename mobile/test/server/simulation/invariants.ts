@@ -1,3 +1,4 @@
+import { UNSYNCED_INDEX_KEY } from '@/features/sync/sync-record'
 import type { EntryRow, TimerRow } from '../support/rows'
 import { getSavedVersion, isTimerConflict } from './entry-actions'
 import { InjectedError } from './faults'
@@ -135,10 +136,8 @@ export function checkPhonesEqualServer(
     const actualEntries = entries.map((entry) => [entry.id, entry.status, getFingerprint(entry)])
     expect(actualEntries).toEqual(expectedEntries)
     expect(sortById(phone.timerStore.getSnapshot())).toMatchObject(expectedTimers)
-    expect(phone.engine.status.getSnapshot()).toMatchObject({
-      unsyncedEntryCount: 0,
-      unsyncedTimerCount: 0,
-    })
+    expect(phone.engine.status.getSnapshot().unsyncedEntryCount).toBe(0)
+    expectEmptyList('unsynced timers', phone.internals.timerRecords.findRecords(UNSYNCED_INDEX_KEY))
     expectEmptyList(
       'reported errors',
       phone.reportedErrors.filter((error) => !(error instanceof InjectedError)),
