@@ -58,6 +58,8 @@ func TestLayoutsGiveTheSameResultAsACleanFile(t *testing.T) {
 	contentByName := map[string]string{
 		"semicolons":             strings.ReplaceAll(cleanFile, ",", ";"),
 		"tabs":                   strings.ReplaceAll(cleanFile, ",", "\t"),
+		"vertical bars":          strings.ReplaceAll(cleanFile, ",", "|"),
+		"29 title rows":          strings.Repeat("Report\n", 29) + cleanFile,
 		"padded cells":           strings.ReplaceAll(cleanFile, ",", " ,\u00a0"),
 		"CRLF":                   strings.ReplaceAll(cleanFile, "\n", "\r\n"),
 		"CR":                     strings.ReplaceAll(cleanFile, "\n", "\r"),
