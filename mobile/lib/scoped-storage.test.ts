@@ -16,6 +16,16 @@ test('a scope lists and reads only its own keys', async () => {
   expect(await first.multiGet(await first.getAllKeys())).toEqual([['note', 'first']])
 })
 
+test('the same userId in another firm is a separate scope', async () => {
+  const storage = createMemoryStorage()
+  const northgate = createScopedStorage(storage, { firmId: 'northgate', userId: 'user-1' })
+  const southgate = createScopedStorage(storage, { firmId: 'southgate', userId: 'user-1' })
+
+  await northgate.setItem('note', 'first')
+
+  expect(await southgate.getItem('note')).toBeNull()
+})
+
 test('clearing a scope leaves the others', async () => {
   const { first, second } = await createScopes()
 

@@ -75,6 +75,18 @@ test.each([
   expect(onFailure).toHaveBeenCalledWith(expect.any(ApiUnreachableError))
 })
 
+test('a receipt upload times out after 90 seconds', async () => {
+  jest.useFakeTimers()
+  const onFailure = jest.fn()
+  void createClient(waitForAbort).uploadReceipt('receipt-1', '/9j/').catch(onFailure)
+
+  await jest.advanceTimersByTimeAsync(89_999)
+  expect(onFailure).not.toHaveBeenCalled()
+  await jest.advanceTimersByTimeAsync(1)
+
+  expect(onFailure).toHaveBeenCalledWith(expect.any(ApiUnreachableError))
+})
+
 test('aborting a bound signal fails the request in flight', async () => {
   const controller = new AbortController()
   const request = createClient(waitForAbort).bindSignal(controller.signal).getSettings()

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
+import { storeSplit } from '@/features/editor/split/store-split'
 import { connectFirm, pressButton } from '@/test/app-actions'
-import { buildServerTimeEntry } from '@/test/builders'
+import { buildEdit, buildLocalTimeEntry, buildServerTimeEntry } from '@/test/builders'
 import { renderApp } from '@/test/render-app'
 
 test('Today renders before any code is read', async () => {
@@ -17,6 +18,26 @@ test('Today renders before any code is read', async () => {
   await app.relaunch()
 
   expect(wasEntryShownAtFirstRead).toBe(true)
+})
+
+test('a launch completes a split that was interrupted after the original was shortened', async () => {
+  const original = buildLocalTimeEntry({ baseVersion: 0 })
+  const drafts = [
+    buildEdit({ id: original.id, durationMinutes: 42, unroundedSeconds: 2520 }),
+    buildEdit({ durationMinutes: 18, unroundedSeconds: 1080 }),
+  ]
+
+  const app = await renderApp({
+    async prepareAccount(account) {
+      await account.entryStore.saveEntry(buildEdit({ id: original.id }))
+      jest
+        .spyOn(account.entryStore, 'createEntryIfAbsent')
+        .mockRejectedValue(new Error('Disk full'))
+      await expect(storeSplit(account, original, drafts)).rejects.toThrow('Disk full')
+    },
+  })
+
+  expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 42 }, { durationMinutes: 18 }])
 })
 
 test('crash reports carry the user and firm ids until sign-out', async () => {

@@ -1,6 +1,6 @@
-import { buildEdit, buildServerTimeEntry } from '@/test/builders'
+import { buildEdit, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { createMockPhone } from '@/test/mock-phone'
-import { loseRequest, type Interceptor } from '@/test/test-phone'
+import { loseRequest, type Interceptor, type TestPhone } from '@/test/test-phone'
 
 async function createPhoneWithDraft() {
   const context = await createMockPhone()
@@ -15,6 +15,17 @@ const timeOut: Interceptor = async (request, sendRequest) => {
 }
 
 afterEach(() => jest.useRealTimers())
+
+/** Runs one sync that fails when it writes the storage key `failingKey`. */
+async function syncWithWriteFailure(phone: TestPhone, failingKey: string): Promise<void> {
+  const { setItem } = phone.storage
+  const setItemSpy = jest.spyOn(phone.storage, 'setItem').mockImplementation(async (key, value) => {
+    if (key === failingKey) throw new Error('Disk full')
+    await setItem(key, value)
+  })
+  expect(await phone.sync()).toMatchObject({ hasFailed: true })
+  setItemSpy.mockRestore()
+}
 
 test('the first successful run completes the first download', async () => {
   const { phone } = await createMockPhone()
@@ -59,6 +70,17 @@ test('the retry delay doubles with each failure and resets after a success', asy
   expect(phone.retryDelaysMs).toEqual([1000, 2000, 4000, 1000])
 })
 
+test('the retry delay is capped at 2.5 minutes with minimum jitter', async () => {
+  const { phone, mockApi } = await createMockPhone()
+  const random = jest.spyOn(Math, 'random').mockReturnValue(0)
+  mockApi.state.isOffline = true
+
+  for (let failureCount = 0; failureCount < 10; failureCount += 1) await phone.sync()
+
+  random.mockRestore()
+  expect(phone.retryDelaysMs.slice(-3)).toEqual([128_000, 150_000, 150_000])
+})
+
 test('after a 401 the status asks for sign-in, also once the network is gone', async () => {
   const { phone, mockApi } = await createPhoneWithDraft()
   mockApi.revokeTokens()
@@ -86,6 +108,28 @@ test('a storage failure that repeats is reported once', async () => {
   await phone.sync()
 
   expect(phone.reportedErrors).toEqual([new Error('Disk full')])
+})
+
+test('a pulled entry that could not be stored is pulled again', async () => {
+  const { phone, mockApi } = await createMockPhone()
+  mockApi.putEntries([buildServerTimeEntry({ id: 'entry-1' })])
+  await syncWithWriteFailure(phone, 'entry/entry-1')
+
+  await phone.sync()
+
+  expect(phone.entryStore.getSnapshot()).toMatchObject([{ id: 'entry-1' }])
+})
+
+test('a pulled timer that could not be stored is pulled again', async () => {
+  const { phone, mockApi } = await createMockPhone()
+  const { phone: otherPhone } = await createMockPhone(mockApi)
+  await otherPhone.timerStore.saveTimer(buildTimer({ id: 'timer-1' }))
+  await otherPhone.sync()
+  await syncWithWriteFailure(phone, 'timer/timer-1')
+
+  await phone.sync()
+
+  expect(phone.timerStore.getSnapshot()).toMatchObject([{ id: 'timer-1' }])
 })
 
 test('requests made during a run share one follow-up run', async () => {

@@ -117,6 +117,13 @@ describe('the line for earlier drafts', () => {
     expect(screen.getByText('1 earlier draft isn’t released')).toBeOnTheScreen()
   })
 
+  it('is absent while an entry needs action', async () => {
+    await renderApp({ entries: [...entries, buildRejectedEntry()] })
+
+    expect(getButton('Fix')).toBeOnTheScreen()
+    expect(screen.queryByText(/earlier draft/)).toBeNull()
+  })
+
   it('does not count a queued release', async () => {
     await renderApp({
       isOnline: false,

@@ -20,6 +20,12 @@ describe('saving a draft', () => {
     expect(findBlockingViolations(values, 'save', buildFormContext())).toEqual([])
   })
 
+  it('accepts a quantity and a unit rate with four decimal places', () => {
+    const values = buildExpenseValues({ quantity: '1.2345', unitRate: '0.6555' })
+
+    expect(findBlockingViolations(values, 'save', buildFormContext())).toEqual([])
+  })
+
   it('accepts 10 minutes where the minimum is 0.17 h', () => {
     const context = buildFormContext({ firm: { roundingMinutes: 10, minEntryHours: '0.17' } })
 
