@@ -194,3 +194,14 @@ func TestTwoClientsCanHaveTheSameMatterNumber(t *testing.T) {
 
 	assert.Equal(t, codes.Result{CreatedCount: 2, CreatedClientCount: 2}, report.Result)
 }
+
+func TestANewMatterStartsOpenAndBillable(t *testing.T) {
+	h := newHarness(t)
+
+	h.importFile(t, codes.TypeMatters, "Client Number,Matter Number,Matter Name\n10234,0018,Appeal\n")
+
+	var matter codes.Matter
+	require.NoError(t, h.db.Take(&matter, "number = ?", "0018").Error)
+	assert.True(t, matter.IsOpen)
+	assert.True(t, matter.IsBillable)
+}

@@ -16,6 +16,16 @@ import (
 	"tenths/server/internal/testserver"
 )
 
+func buildPreferenceListUpdate(field string, item any, itemCount int) testserver.Request {
+	preferences := map[string]any{
+		"pinnedMatters": []any{}, "abbreviations": []any{}, "daysOff": []any{},
+		"defaultTaskId": nil, "dailyGoalMinutes": nil, "annualTargetMinutes": nil, "eveningReminderTime": nil,
+	}
+	preferences[field] = slices.Repeat([]any{item}, itemCount)
+	body := map[string]any{"updateMask": []string{field}, "preferences": preferences}
+	return testserver.Request{Method: http.MethodPatch, Path: "/preferences", Body: body}
+}
+
 func TestEachLimitAcceptsItsValueAndRefusesTheNext(t *testing.T) {
 	t.Parallel()
 	s := startSession(t)
@@ -44,6 +54,15 @@ func TestEachLimitAcceptsItsValueAndRefusesTheNext(t *testing.T) {
 			return s.buildTimerSync(slices.Repeat([]api.TimerMutation{fixtures.BuildTimerMutation(0, s.BuildTimer())}, size)...)
 		}},
 		"activity events": {200, http.StatusBadRequest, buildActivityBatch},
+		"pinned matters": {100, http.StatusBadRequest, func(size int) testserver.Request {
+			return buildPreferenceListUpdate("pinnedMatters", api.PinnedMatter{}, size)
+		}},
+		"abbreviations": {500, http.StatusBadRequest, func(size int) testserver.Request {
+			return buildPreferenceListUpdate("abbreviations", api.Abbreviation{Shortcut: "tc", Expansion: "Telephone call"}, size)
+		}},
+		"days off": {2000, http.StatusBadRequest, func(size int) testserver.Request {
+			return buildPreferenceListUpdate("daysOff", "2027-01-04", size)
+		}},
 		"entry page size": {500, http.StatusBadRequest, func(size int) testserver.Request {
 			return testserver.Request{Path: fmt.Sprintf("/entries?limit=%d", size)}
 		}},
