@@ -14,7 +14,7 @@ interface UnsavedChangesGuardProps {
   base: FormBase
   /** Whether the input has been saved or discarded, and the screen is closing. */
   isLeaving: boolean
-  /** Android can destroy the app behind the camera, so an unchanged form is stored then too. */
+  /** Android can destroy the app while a picker is open, so an unchanged form is stored then too. */
   isPickerOpen: boolean
   saveLabel: string
   onSave: LeaveHandler

@@ -146,8 +146,8 @@ it('keeps the receipt of an unsaved expense when the app is killed', async () =>
   expect(screen.getByRole('button', { name: 'Receipt 1, not uploaded yet' })).toBeOnTheScreen()
 })
 
-describe('when the app is destroyed behind the camera', () => {
-  async function relaunchBehindCamera(recoveredUris: string[]) {
+describe('when the app is destroyed while the camera is open', () => {
+  async function relaunchWithCameraOpen(recoveredUris: string[]) {
     const app = await renderApp({ receiptsEnabled: true, url: '/expense/new' })
     app.services.photoPicker.takePhoto.mockReturnValue(new Promise(() => undefined))
     app.services.photoPicker.recoverPhotos.mockResolvedValueOnce(recoveredUris)
@@ -156,13 +156,13 @@ describe('when the app is destroyed behind the camera', () => {
   }
 
   it('reopens the expense with the recovered photo', async () => {
-    await relaunchBehindCamera(['file:///camera.jpg'])
+    await relaunchWithCameraOpen(['file:///camera.jpg'])
 
     expect(countThumbnails()).toBe(1)
   })
 
   it('says so if the photo cannot be recovered', async () => {
-    await relaunchBehindCamera([])
+    await relaunchWithCameraOpen([])
 
     expect(screen.getByText('We couldn’t get that photo. Try again.')).toBeOnTheScreen()
   })
