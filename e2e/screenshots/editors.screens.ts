@@ -126,6 +126,7 @@ test('refused receipt', async ({ phone, page, expectedErrors }) => {
   await phone.tapButton('Release')
 
   await phone.tapButton(/^Series B Financing, .*Draft/)
+  await captureScreen(page, 'expense-refused')
   await captureReceipts(page, 'expense-receipt-refused')
   await phone.tapButton('Receipt 1, not accepted')
   await captureScreen(page, 'receipt-viewer-refused')

@@ -26,7 +26,7 @@ function buildDrafts({
   const values = { date, clientId, matterId }
   return [
     buildTimeInput({ ...values, date: addDaysToWorkDate(date, -8) }),
-    buildExpenseInput({ ...values, expenseCodeId, description: '' }),
+    buildExpenseInput({ ...values, expenseCodeId, description: '', unitRate: null }),
     buildTimeInput({
       ...values,
       matterId: secondMatterId,
@@ -133,4 +133,7 @@ test('annual target and read-only entries', async ({ phone, page, server, expect
   await phone.launchApp('/entries')
   await phone.getText('licence has lapsed').waitFor()
   await captureScreen(page, 'read-only-entries')
+  await phone.getText('No description').click()
+  await phone.getField('Unit rate').waitFor()
+  await captureScreen(page, 'read-only-expense')
 })

@@ -75,7 +75,7 @@ export function SheetPanel({
               {description ? <Text color="muted">{description}</Text> : null}
               {children}
             </SheetBody>
-            {footer && <View className="gap-2 px-4 pb-3 pt-1">{footer}</View>}
+            {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
           </View>
         </Animated.View>
       </KeyboardAvoidingArea>

@@ -51,7 +51,6 @@ export function AnnualTarget({ timesheet }: { timesheet: Timesheet }): ReactElem
           </Text>
           {!isReadOnly && (
             <LinkButton
-              size="small"
               label={hasTarget ? t('year.changeTarget') : t('year.setTarget')}
               onPress={() => setIsEditing(true)}
             />

@@ -57,6 +57,12 @@ describe('matter search', () => {
     expect(listMatterNames()).toEqual(['Harbour Lease Dispute'])
   })
 
+  it('keeps the matches while a query ends in a stop word', async () => {
+    await searchMatters(await renderNewTimer(), 'alder v')
+
+    expect(listMatterNames()).toEqual(['Harbour Lease Dispute'])
+  })
+
   it('underlines the match', async () => {
     await searchMatters(await renderNewTimer(), 'muller')
 

@@ -44,7 +44,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactElemen
   if (hasHours) {
     sheetActions.push({
       label: t('actions.split'),
-      icon: 'git-branch-outline',
+      icon: 'cut-outline',
       onPress: actions.splitDraft,
     })
   }

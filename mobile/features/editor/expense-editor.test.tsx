@@ -42,6 +42,19 @@ it('hides the quantity of a code that takes one figure', async () => {
   expect(screen.queryByLabelText('Quantity')).not.toBeOnTheScreen()
 })
 
+it.each([
+  ['Enter the unit rate.', true],
+  ['Enter the amount.', false],
+])('shows %j if requiresQuantity is %s', async (expectedMessage, requiresQuantity) => {
+  const expenseCodes = [buildExpenseCode({ requiresQuantity })]
+  const entry = buildServerExpenseEntry({ quantity: '1', unitRate: null })
+  const app = await openEntry(entry, { codes: { expenseCodes } })
+
+  await pressButtons(app, 'Release')
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
+})
+
 it('shows the client’s cap while the rate is typed', async () => {
   const guidelines = buildGuidelines({ unitRateCaps: { 'expense-code-1': '20' } })
   await openEntry(buildServerExpenseEntry(), { codes: { clients: [buildClient({ guidelines })] } })

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next'
 import { formatHours } from '@/features/rules/hours'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import { buildEntry } from './form/build-entry'
+import { hasFixedQuantity } from './form/fixed-quantity'
 import type { FormValues } from './form/form-values'
 import { calculateDayMinutes, findVisibleViolations } from './form/validate-form'
 import { useFormContext } from './use-form-context'
@@ -42,6 +43,8 @@ export function useEntryForm(defaultValues: FormValues, showsMissingValues: bool
   const validateValues = useCallback<FormValidateFn<FormValues>>(
     ({ value }) => {
       function getMessage(violation: Violation): string {
+        if (violation.field === 'unitRate' && violation.reason === 'required')
+          return t(hasFixedQuantity(value, context.codes) ? 'amountRequired' : 'unitRateRequired')
         if (violation.reason !== 'day_limit_exceeded') return getViolationMessage(violation)
         const dayMinutes = calculateDayMinutes(buildEntry(value, context), context.entries)
         return t('hours.dayLimit', {

@@ -124,6 +124,21 @@ it.each([
   },
 )
 
+it('counts the receipts that were refused for the same reason', async () => {
+  const app = await openExpense()
+  failUploads(413, 'too_large')
+
+  await pressButtons(
+    app,
+    'Take photo',
+    'Take photo',
+    'Release',
+    /^Harbour Lease Dispute, \$37\.50, Draft/,
+  )
+
+  expect(screen.getByText(/^2 receipts are too large/)).toBeOnTheScreen()
+})
+
 it('keeps the phone’s copy of a receipt that is refused after its draft has synced', async () => {
   const app = await openExpense()
   failUploads(503, 'unavailable')

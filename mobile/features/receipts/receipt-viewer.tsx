@@ -30,7 +30,9 @@ export function ReceiptViewer(props: ReceiptViewerProps): ReactElement {
   return (
     <Sheet isOpen size="full" title={title} onClose={onClose}>
       <View className="flex-1 gap-3 pb-3">
-        {isRefused(status) && <Banner tone="destructive" message={t(`refusals.${status}`)} />}
+        {isRefused(status) && (
+          <Banner tone="destructive" message={t(`refusals.${status}`, { count: 1 })} />
+        )}
         <View className="flex-1 justify-center">
           <ViewerImage key={shownId} id={shownId} label={title} />
         </View>

@@ -34,6 +34,7 @@ export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
 
   const statuses = receiptIds.map((id) => statusById.get(id))
   const refusal = statuses.find(isRefused)
+  const refusalCount = statuses.filter((status) => status === refusal).length
   const pendingCount = statuses.filter(isPending).length
   const isReleaseWaiting = isReleaseQueued && pendingCount > 0
 
@@ -50,7 +51,7 @@ export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
   return (
     <Field
       label={t('label')}
-      error={refusal ? t(`refusals.${refusal}`) : error}
+      error={refusal ? t(`refusals.${refusal}`, { count: refusalCount }) : error}
       hint={isReleaseWaiting ? t('releaseWaiting', { count: pendingCount }) : undefined}
     >
       <View className="gap-2">

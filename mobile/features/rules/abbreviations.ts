@@ -33,7 +33,7 @@ export function expandFinalAbbreviation(
   return text.slice(0, -match.shortcut.length) + match.expansion
 }
 
-function endsWithWord(text: string, word: string): boolean {
+export function endsWithWord(text: string, word: string): boolean {
   return isWordBefore(text, text.length, word)
 }
 

@@ -18,7 +18,7 @@ import { MAX_ABBREVIATION_COUNT, searchAbbreviations } from './abbreviation-form
 import { AbbreviationSheet, EMPTY_ABBREVIATION } from './abbreviation-sheet'
 
 const MIN_SEARCHABLE_COUNT = 9
-const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 16 }
+const LIST_PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 }
 
 export function AbbreviationsScreen(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'abbreviations' })
@@ -50,7 +50,7 @@ export function AbbreviationsScreen(): ReactElement {
       isScrollable={false}
     >
       {(abbreviations.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
-        <View className="px-4 pb-3">
+        <View className="px-4 pb-2 pt-1">
           <SearchField label={t('search')} value={query} onChangeText={setQuery} />
         </View>
       )}

@@ -71,6 +71,15 @@ describe('the draft from a stopped timer', () => {
     expect(draft).toMatchObject({ narrative: 'Call with opposing counsel' })
   })
 
+  it('keeps an abbreviation that ends a note copied from an entry', async () => {
+    const app = await openTestTimers({ preferences: { abbreviations: ABBREVIATIONS } })
+    await app.entryStore.saveEntry(buildEdit({ narrative: 'Travel to OC' }))
+
+    const draft = await recordDraft(app, { minutes: 6 }, { note: 'Travel to OC' })
+
+    expect(draft).toMatchObject({ narrative: 'Travel to OC' })
+  })
+
   it('keeps an abbreviation whose expansion exceeds the length limit', async () => {
     const app = await openTestTimers({ preferences: { abbreviations: ABBREVIATIONS } })
     const note = ' oc'.padStart(4000, 'a')

@@ -177,8 +177,9 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
         if (!timer) return null
         const stoppedTimer = toStoppedTimer(timer, now)
         const { abbreviations } = dependencies.getPreferences()
+        const expandedTimer = expandNote(stoppedTimer, abbreviations, entryStore.getSnapshot())
         // The entry is written first: a timer counts as stopped once an entry refers to it.
-        const entryId = await writeDraft(expandNote(stoppedTimer, abbreviations))
+        const entryId = await writeDraft(expandedTimer)
         await timerStore.saveTimer(stoppedTimer)
         return entryId
       }),

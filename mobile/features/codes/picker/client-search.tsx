@@ -5,6 +5,7 @@ import { ListRow } from '@/components/data/list-row'
 import { Chip } from '@/components/ui/chip'
 import { Icon } from '@/components/ui/icon'
 import { SearchField } from '@/components/ui/search-field'
+import { dropUnmatchedStopWord } from '../search/tokenize'
 import { useCodes } from '../use-codes'
 import { HighlightedText } from './highlighted-text'
 import { ResultList } from './result-list'
@@ -21,8 +22,9 @@ export function ClientSearch({ selectedId, onSelect }: ClientSearchProps): React
   const recentIds = useRecentIds('clientId')
   const [query, setQuery] = useState('')
 
-  const results = codes.searchClients(query)
-  const recentResults = codes.searchClients(query, recentIds)
+  const searchQuery = dropUnmatchedStopWord(query, () => codes.searchClients(query).ids.length > 0)
+  const results = codes.searchClients(searchQuery)
+  const recentResults = codes.searchClients(searchQuery, recentIds)
 
   function renderRow(clientId: string): ReactElement | null {
     const client = codes.getClient(clientId)

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/data/empty-state'
 import { Chip } from '@/components/ui/chip'
 import { SearchField } from '@/components/ui/search-field'
 import { buildCodeLabels } from '../code-labels'
+import { dropUnmatchedStopWord } from '../search/tokenize'
 import { useCodes } from '../use-codes'
 import { usePinnedMatters } from '../use-pinned-matters'
 import { MatterRow } from './matter-row'
@@ -35,9 +36,13 @@ export function MatterSearch({
   const [clientId, setClientId] = useState(initialClientId)
 
   const client = codes.getClient(clientId)
-  const results = codes.searchMatters(query, { clientId })
-  const recentResults = codes.searchMatters(query, { clientId, matterIds: recentIds })
-  const pinnedResults = codes.searchMatters(query, { clientId, matterIds: initialPinnedIds })
+  const searchQuery = dropUnmatchedStopWord(
+    query,
+    () => codes.searchMatters(query, { clientId }).ids.length > 0,
+  )
+  const results = codes.searchMatters(searchQuery, { clientId })
+  const recentResults = codes.searchMatters(searchQuery, { clientId, matterIds: recentIds })
+  const pinnedResults = codes.searchMatters(searchQuery, { clientId, matterIds: initialPinnedIds })
 
   function renderRow(matterId: string): ReactElement | null {
     const matter = codes.getMatter(matterId)

@@ -52,15 +52,26 @@ export function buildSearchText(text: string): string {
   return ` ${words.join(' ')}`.replace(LEADING_ZEROS, ' ')
 }
 
+function splitQueryWords(query: string): string[] {
+  return splitWords(foldText(query).replace(QUERY_JOINERS, '$1'))
+}
+
 /**
  * Splits `query` into the word prefixes that a match must contain, without leading zeros or stop
  * words. The last word is always kept, because `re` can be the start of `renewal`.
  */
 export function tokenizeQuery(query: string): string[] {
-  return splitWords(foldText(query).replace(QUERY_JOINERS, '$1'))
+  return splitQueryWords(query)
     .filter((word, index, words) => !STOP_WORDS.has(word) || index === words.length - 1)
     .map((word) => word.replace(/^0+/, ''))
     .filter((word) => word !== '')
+}
+
+/** Returns `query` without its stop words if it ends in one and has no matches, as in `alder v`. */
+export function dropUnmatchedStopWord(query: string, hasMatches: () => boolean): string {
+  const words = splitQueryWords(query)
+  if (!STOP_WORDS.has(words.at(-1) ?? '') || hasMatches()) return query
+  return words.filter((word) => !STOP_WORDS.has(word)).join(' ')
 }
 
 /** Normalises a number for exact comparison: `10234-0017` and `10234.17` give the same key. */

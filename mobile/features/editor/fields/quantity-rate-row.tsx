@@ -5,6 +5,7 @@ import { FieldRow } from '@/components/ui/field-row'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { useEntryField, useFormSelector } from '../editor-context'
+import { hasFixedQuantity } from '../form/fixed-quantity'
 import { MAX_INPUT_LENGTH } from '../form/form-values'
 import { useFormContext } from '../use-form-context'
 import { FormRow } from './form-row'
@@ -16,13 +17,7 @@ export function QuantityRateRow(): ReactElement {
   const unitRateRef = useRef<TextInput>(null)
   const { onChange: setQuantity, ...quantity } = useEntryField('quantity')
   const { onChange: setUnitRate, ...unitRate } = useEntryField('unitRate')
-  // A draft saved before its code lost `requiresQuantity` stays editable until it is corrected.
-  const isQuantityFixed = useFormSelector(
-    (values) =>
-      values.kind === 'expense' &&
-      values.quantity === '1' &&
-      codes.getExpenseCode(values.expenseCodeId)?.requiresQuantity === false,
-  )
+  const isQuantityFixed = useFormSelector((values) => hasFixedQuantity(values, codes))
   const showsNone = unitRate.isReadOnly && unitRate.value === ''
   const needsCurrencySymbol = !showsNone && !unitRate.value.includes(currencySymbol)
 

@@ -10,6 +10,8 @@ import {
 import { buildFormContext, buildTimeValues } from '@/test/form-context'
 import { addPart, divideEvenly, planSplit, proposeParts, type PlannedPart } from './split-plan'
 
+const ABBREVIATIONS = [{ shortcut: 'oc', expansion: 'opposing counsel' }]
+
 function buildContext(overrides: Partial<LocalTimeEntry>) {
   const original = buildLocalTimeEntry(overrides)
   const quarterHourClient = buildClient({
@@ -47,6 +49,28 @@ it('divides the time evenly if only some tasks are itemised', () => {
     { durationMinutes: 30 },
     { durationMinutes: 30 },
   ])
+})
+
+it('keeps an abbreviation that ends a task of the original', () => {
+  const context = {
+    ...buildContext({ narrative: 'Travel to OC; attend hearing' }),
+    abbreviations: ABBREVIATIONS,
+  }
+
+  const plan = planSplit(proposeParts(context), context)
+
+  expect(plan[0]?.entry).toMatchObject({ narrative: 'Travel to OC' })
+})
+
+it('expands an abbreviation typed at the end of a part', () => {
+  const context = { ...buildContext({}), abbreviations: ABBREVIATIONS }
+
+  const plan = planSplit(
+    [buildTimeValues({ narrative: 'Call with oc' }), buildTimeValues()],
+    context,
+  )
+
+  expect(plan[0]?.entry).toMatchObject({ narrative: 'Call with opposing counsel' })
 })
 
 it('leaves the id and the timer with the first entry only', () => {

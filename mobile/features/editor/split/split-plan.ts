@@ -1,5 +1,6 @@
 import type { EntryInput, TimeEntryInput, Violation } from '@tenths/api-client'
 import { secondsInMinute } from 'date-fns/constants'
+import { endsWithWord } from '@/features/rules/abbreviations'
 import { getEntryMinutes, sumDayMinutes, sumMinutes } from '@/features/rules/day-totals'
 import { divideSeconds } from '@/features/rules/divide-seconds'
 import { getRoundingMinutes, roundUpSeconds } from '@/features/rules/hours'
@@ -62,11 +63,12 @@ export function addPart(parts: readonly TimeFormValues[], context: SplitContext)
 
 /** Builds each part's entry. The last takes the time that is left, so the total is always exact. */
 export function planSplit(parts: readonly TimeFormValues[], context: SplitContext): PlannedPart[] {
+  const partContext = omitCopiedAbbreviations(context)
   const drafts = parts
     .map((part, index) =>
       index === parts.length - 1 ? assignRemainder(part, parts, context) : part,
     )
-    .map((values) => ({ values, entry: buildEntry(values, context) }))
+    .map((values) => ({ values, entry: buildEntry(values, partContext) }))
   const dayLimitViolation = checkRoundedTotal(
     drafts.map(({ entry }) => entry),
     context,
@@ -81,6 +83,15 @@ export function planSplit(parts: readonly TimeFormValues[], context: SplitContex
     const violations = [...findInputViolations(values, entry), hoursViolation]
     return { values, entry, violations: violations.filter((violation) => violation !== null) }
   })
+}
+
+/** Omits each shortcut that ends a task of `original`, because a part gets it without typing. */
+function omitCopiedAbbreviations(context: SplitContext): SplitContext {
+  const tasks = findNarrativeTasks(context.original.narrative)
+  const abbreviations = context.abbreviations.filter(
+    ({ shortcut }) => !tasks.some(({ text }) => endsWithWord(text, shortcut)),
+  )
+  return { ...context, abbreviations }
 }
 
 function assignHours(

@@ -34,7 +34,7 @@ export function SplitScreen(): ReactElement {
         <LoadingState />
       ) : (
         <EmptyState
-          icon="git-branch-outline"
+          icon="cut-outline"
           message={t('split.unavailable')}
           action={{ label: t('missing.action'), onPress: goBack }}
         />

@@ -89,10 +89,8 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
 
 function CheckNote({ tone, message }: CheckNoteProps): ReactElement {
   return (
-    <View className="flex-row gap-1.5">
-      <View className="pt-px">
-        <Icon name={NOTE_ICONS[tone]} size={15} color={tone} />
-      </View>
+    <View className="flex-row items-center gap-1.5">
+      <Icon name={NOTE_ICONS[tone]} size={15} color={tone} />
       <Text variant="small" color={tone} className="flex-1">
         {message}
       </Text>

@@ -13,7 +13,7 @@ export function SplitDraftList({ drafts }: { drafts: readonly LocalEntry[] }): R
     <>
       <Banner
         tone="warning"
-        icon="git-branch-outline"
+        icon="cut-outline"
         title={t('split.title')}
         message={t('split.message', { count: drafts.length })}
       />

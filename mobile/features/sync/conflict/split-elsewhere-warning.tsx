@@ -43,7 +43,7 @@ export function SplitElsewhereWarning(props: SplitElsewhereWarningProps): ReactE
     <>
       <Banner
         tone="warning"
-        icon="git-branch-outline"
+        icon="cut-outline"
         title={t('splitElsewhere.title', { hours: formatHours(duplicateMinutes) })}
         message={t('splitElsewhere.message', { count: possibleParts.length })}
       />

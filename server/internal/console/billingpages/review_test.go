@@ -91,6 +91,18 @@ func TestEachGroupingSumsItsHours(t *testing.T) {
 	}
 }
 
+func TestOnlyTheEntryTabExplainsSelection(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+
+	for path, expected := range map[string]string{
+		"/console/review":              "Released time and expenses. Select entries to reject them with a reason.",
+		"/console/review?group=matter": "Released time and expenses.",
+	} {
+		assert.Equal(t, []string{expected}, h.readTexts(path, "h1 + p"), path)
+	}
+}
+
 func TestAGroupLinksToItsEntries(t *testing.T) {
 	h := newHarness(t)
 	h.releaseTwoEntries()

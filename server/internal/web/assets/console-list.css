@@ -208,6 +208,7 @@
   }
 
   .filter-line .segments,
+  .filter-line-compact > .button:last-child,
   .search-field {
     flex: 1 1 100%;
   }
