@@ -1,5 +1,5 @@
 import type { EntryInput } from '@tenths/api-client'
-import { expandFinalAbbreviation } from '@/features/rules/abbreviations'
+import { endsWithWord, expandFinalAbbreviation } from '@/features/rules/abbreviations'
 import { getEntryText } from '@/features/rules/entry-text'
 import { sanitizeText } from '@/features/rules/limits'
 import { hasForeignCurrency, parseDecimal } from '@/features/rules/parse-decimal'
@@ -39,6 +39,7 @@ function parseUnitRate(text: string, context: FormContext): string | null {
 /** Returns the narrative or description with its last word expanded, since no space follows it. */
 export function completeText(values: FormValues, { entries, abbreviations }: FormContext): string {
   const text = getEntryText(values)
+  if (!abbreviations.some(({ shortcut }) => endsWithWord(text, shortcut))) return text
   // The user did not type the text of a duplicate or a recent wording.
   if (entries.some((entry) => getEntryText(entry) === text)) return text
   const stored = entries.find(({ id }) => id === values.id)
