@@ -6,6 +6,9 @@ import { calculateAmount } from '@/features/rules/amounts'
 import { formatHours } from '@/features/rules/hours'
 import { formatDecimalInput } from '@/features/rules/parse-decimal'
 import { useFormatters } from '@/lib/use-formatters'
+import { useToday } from '@/lib/use-today'
+import { getWeekRange, isInRange } from '@/lib/work-date'
+import { useServices } from '@/services/services-context'
 import { useEditor, useFormSelector } from './editor-context'
 import { buildEntry } from './form/build-entry'
 import { calculateDayMinutes } from './form/validate-form'
@@ -16,12 +19,16 @@ export function EditorTotal(): ReactElement {
   const { t } = useTranslation(['editor', 'common'])
   const { entry: storedEntry, isReadOnly } = useEditor()
   const context = useFormContext()
-  const { formatWeekday, formatCurrency } = useFormatters()
+  const { formatWeekday, formatDayMonth, formatCurrency } = useFormatters()
+  const { locale } = useServices()
+  const currentWeek = getWeekRange(useToday(), locale.weekStartsOn)
 
   function describeTotal(entry: EntryInput): Total {
     if (entry.kind === 'time') {
       return {
-        label: t('totals.day', { weekday: formatWeekday(entry.date, 'long') }),
+        label: isInRange(entry.date, currentWeek)
+          ? t('totals.day', { weekday: formatWeekday(entry.date, 'long') })
+          : t('totals.date', { date: formatDayMonth(entry.date) }),
         value: t('common:hours', {
           hours: formatHours(calculateDayMinutes(entry, context.entries)),
         }),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { useEntryQuery, useFirmSettings } from '@/features/account/account-hooks'
 import { useDateLabels } from '@/features/entries/use-date-labels'
-import { convertHoursToMinutes, formatHours } from '@/features/rules/hours'
+import { formatHours } from '@/features/rules/hours'
 import type { WorkDate } from '@/lib/work-date'
 import { listDaysOverLimit } from './day-limit'
 import { selectEntriesOnOpenDates } from './entry-selectors'
@@ -34,7 +34,7 @@ export function DayLimitBanner({
       message={t('dayLimit.message', {
         date: formatDay(day.date),
         hours: formatHours(day.totalMinutes),
-        limit: formatHours(convertHoursToMinutes(firm.maxDayHours)),
+        limit: Number(firm.maxDayHours),
       })}
       action={day.date === selectedDate ? undefined : action}
     />

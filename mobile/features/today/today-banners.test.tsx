@@ -151,7 +151,7 @@ describe('the flag for a date over the daily limit', () => {
     await renderApp({ entries })
 
     expect(
-      screen.getByText(/21 January has 30\.0 hours, over the daily limit of 24\.0\.$/),
+      screen.getByText(/21 January has 30\.0 h, over the daily limit of 24 h\.$/),
     ).toBeOnTheScreen()
   })
 
