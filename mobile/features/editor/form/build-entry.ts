@@ -31,7 +31,7 @@ export function buildEntry(values: FormValues, context: FormContext): EntryInput
   }
 }
 
-function parseUnitRate(text: string, context: FormContext): string | null {
+export function parseUnitRate(text: string, context: FormContext): string | null {
   if (hasForeignCurrency(text, context.firm.currency, context.currencySymbol)) return null
   return parseDecimal(text, context.decimalSeparator)
 }

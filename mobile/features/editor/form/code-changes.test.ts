@@ -125,7 +125,21 @@ describe('choosing an expense code', () => {
   })
 
   it('keeps a typed rate if it has no rate', () => {
-    expect(changeExpenseCode(buildExpenseValues(), 'court-fee', context).unitRate).toBe('12.50')
+    const values = buildExpenseValues({ expenseCodeId: 'mileage', quantity: '3', unitRate: '0.45' })
+
+    expect(changeExpenseCode(values, 'expense-code-1', context).unitRate).toBe('0.45')
+  })
+
+  it('keeps the amount of a typed quantity and rate if it requires no quantity', () => {
+    const values = buildExpenseValues({ quantity: '3', unitRate: '12.50' })
+
+    expect(changeExpenseCode(values, 'court-fee', context).unitRate).toBe('37.50')
+  })
+
+  it('keeps a typed rate as the amount if the quantity is empty', () => {
+    const values = buildExpenseValues({ quantity: '', unitRate: '12.50' })
+
+    expect(changeExpenseCode(values, 'court-fee', context).unitRate).toBe('12.50')
   })
 
   it('keeps a typed rate if the code is unchanged', () => {

@@ -1,6 +1,9 @@
 import Decimal from 'decimal.js'
 import { applyCodeChange, type CodeChange } from '@/features/codes/code-selection'
+import { calculateAmount } from '@/features/rules/amounts'
 import { suggestValues } from '@/features/rules/last-used'
+import { parseDecimal } from '@/features/rules/parse-decimal'
+import { parseUnitRate } from './build-entry'
 import type { FormContext } from './form-context'
 import { formatRateInput, type ExpenseFormValues, type FormValues } from './form-values'
 
@@ -55,12 +58,21 @@ export function changeExpenseCode(
   if (expenseCodeId === values.expenseCodeId) return values
   const code = context.codes.getExpenseCode(expenseCodeId)
   const typedRate = values.unitRate === formatDefaultRate(values, context) ? '' : values.unitRate
-  return {
-    ...values,
-    expenseCodeId,
-    quantity: code?.requiresQuantity === false ? '1' : values.quantity,
-    unitRate: formatDefaultRate({ ...values, expenseCodeId }, context) || typedRate,
-  }
+  const withCode = { ...values, expenseCodeId, unitRate: typedRate }
+  const changed =
+    code?.requiresQuantity === false ? convertToUnitQuantity(withCode, context) : withCode
+  return { ...changed, unitRate: formatDefaultRate(changed, context) || changed.unitRate }
+}
+
+/** Sets `quantity` to 1 and `unitRate` to the amount, so that the amount does not change. */
+function convertToUnitQuantity(values: ExpenseFormValues, context: FormContext): ExpenseFormValues {
+  const { decimalSeparator } = context
+  const amount = calculateAmount(
+    parseDecimal(values.quantity, decimalSeparator),
+    parseUnitRate(values.unitRate, context),
+  )
+  const unitRate = amount === null ? values.unitRate : formatRateInput(amount, decimalSeparator)
+  return { ...values, quantity: '1', unitRate }
 }
 
 /** A rate that was filled in follows the client's cap; a typed rate stays. */
