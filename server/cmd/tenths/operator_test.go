@@ -13,6 +13,7 @@ import (
 	"tenths/server/internal/database"
 	"tenths/server/internal/firms"
 	"tenths/server/internal/testdb"
+	"tenths/server/internal/users"
 )
 
 const createFirmLine = "create-firm --id NorthGate --name Northgate --admin-name Helen --admin-email "
@@ -189,4 +190,14 @@ func TestMigratePreparesAnEmptyDatabase(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.NoError(t, database.CheckSchema(t.Context(), db))
+}
+
+func TestCreateFirmCreatesALicensedFirmWithAnAdministrator(t *testing.T) {
+	db := configureFirm(t)
+
+	user, err := users.GetUserByEmail(t.Context(), db, "northgate", "helen@northgate.example")
+
+	require.NoError(t, err)
+	assert.Equal(t, users.RoleAdministrator, user.Role)
+	assert.True(t, loadFirm(t, db).LicenceActive)
 }

@@ -90,3 +90,11 @@ func TestServeWithACertificateRefusesPlainHTTP(t *testing.T) {
 	defer response.Body.Close()
 	assert.Equal(t, http.StatusBadRequest, response.StatusCode)
 }
+
+func TestServeRefusesTLS11(t *testing.T) {
+	dialer := tls.Dialer{Config: &tls.Config{RootCAs: configureCertificate(t), MinVersion: tls.VersionTLS11, MaxVersion: tls.VersionTLS11}}
+
+	_, err := dialer.DialContext(t.Context(), "tcp", startServeCommand(t))
+
+	assert.ErrorContains(t, err, "protocol version not supported")
+}

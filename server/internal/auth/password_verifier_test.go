@@ -151,3 +151,12 @@ func TestTheSameEmailAtAnotherFirmHasItsOwnLimit(t *testing.T) {
 
 	assert.Empty(t, otherFirm.verifyPassword(t, user.Email, testserver.Password, officeIP))
 }
+
+func TestAddressesInOneIPv6SubnetShareTheLimit(t *testing.T) {
+	f := createPasswordFixture(t)
+	user := f.createUser(t)
+
+	f.failAttempts(t, 10, user.Email, "2001:db8::1")
+
+	assert.Equal(t, api.ErrorReasonRateLimited, f.verifyPassword(t, user.Email, testserver.Password, "2001:db8::2"))
+}

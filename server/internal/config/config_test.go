@@ -1,6 +1,7 @@
 package config_test
 
 import (
+	"log/slog"
 	"maps"
 	"strings"
 	"testing"
@@ -71,6 +72,7 @@ func TestUnsafeConfigurationIsRefusedByVariableName(t *testing.T) {
 		"no public URL":           {environment{"PUBLIC_URL": ""}, "PUBLIC_URL"},
 		"plain HTTP public URL":   {environment{"PUBLIC_URL": "http://tenths.example"}, "PUBLIC_URL"},
 		"public URL with a path":  {environment{"PUBLIC_URL": "https://tenths.example/time"}, "PUBLIC_URL"},
+		"partial object store":    {environment{"S3_BUCKET": "receipts"}, "S3_ENDPOINT"},
 		"no TLS":                  {environment{"TLS_CERT_FILE": "", "TLS_KEY_FILE": ""}, "TLS_PROXIES"},
 	}
 	for name, testCase := range cases {
@@ -80,4 +82,15 @@ func TestUnsafeConfigurationIsRefusedByVariableName(t *testing.T) {
 			assert.ErrorContains(t, err, testCase.expectedVariable)
 		})
 	}
+}
+
+func TestOptionalVariablesHaveTheDocumentedDefaults(t *testing.T) {
+	server, err := loadServer(t, environment{"LISTEN_HOST": "", "LOG_LEVEL": "", "REDIS_QUEUE": "", "S3_REGION": "", "S3_PATH_STYLE": ""})
+
+	require.NoError(t, err)
+	assert.Empty(t, server.Host)
+	assert.Equal(t, slog.LevelInfo, server.LogLevel)
+	assert.Equal(t, "tenths", server.Queue.Name)
+	assert.Equal(t, "us-east-1", server.ObjectStore.Region)
+	assert.True(t, server.ObjectStore.UsePathStyle)
 }

@@ -56,3 +56,12 @@ func TestAMalformedFormIsRefused(t *testing.T) {
 
 	assert.Equal(t, []string{"That request wasn’t valid"}, response.ListTexts(t, "h1"))
 }
+
+func TestAChunkedFormIsLimitedTo1MiB(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	for byteCount, expectedStatus := range map[int]int{1 << 20: http.StatusSeeOther, 1<<20 + 1: http.StatusRequestEntityTooLarge} {
+		request := testserver.BuildChunkedForm("/console/codes/tasks/utbms", byteCount)
+		assert.Equal(t, expectedStatus, console.SendRequest(t, request).Status, byteCount)
+	}
+}

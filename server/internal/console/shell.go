@@ -3,6 +3,7 @@
 package console
 
 import (
+	"errors"
 	"net/http"
 	"net/url"
 
@@ -51,7 +52,7 @@ func NewShell(db *gorm.DB, tokens *auth.TokenService, passwords *auth.PasswordVe
 
 // RegisterRoutes adds sign-in and sign-out to router, and returns the groups for the pages.
 func (s *Shell) RegisterRoutes(router gin.IRouter) Routes {
-	public := router.Group(BasePath, web.RejectCrossOrigin, s.setCookiePolicy)
+	public := router.Group(BasePath, web.RecoverPanics(RenderError), web.RejectCrossOrigin, s.setCookiePolicy)
 	public.GET("/sign-in", showSignIn)
 	public.POST("/sign-in", ParseForm, s.submitSignIn)
 
@@ -67,10 +68,19 @@ func (s *Shell) RegisterRoutes(router gin.IRouter) Routes {
 // ParseForm is the middleware that ReadForm needs. It refuses an unreadable body, which a handler
 // would treat as a form with empty fields.
 func ParseForm(c *gin.Context) {
-	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxFormBytes)
 	if c.Request.ContentLength > maxFormBytes {
-		RenderError(c, apperror.New(api.ErrorReasonTooLarge, "form exceeds %d bytes", maxFormBytes))
-	} else if err := c.Request.ParseForm(); err != nil {
+		RenderError(c, newFormTooLargeError(maxFormBytes))
+		return
+	}
+	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxFormBytes)
+	err := c.Request.ParseForm()
+	if sizeError, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		RenderError(c, newFormTooLargeError(sizeError.Limit))
+	} else if err != nil {
 		RenderError(c, apperror.New(api.ErrorReasonInvalidRequest, "parse form: %v", err))
 	}
+}
+
+func newFormTooLargeError(maxBytes int64) error {
+	return apperror.New(api.ErrorReasonTooLarge, "form exceeds %d bytes", maxBytes)
 }

@@ -115,3 +115,22 @@ func TestAWrongPasswordFocusesThePasswordField(t *testing.T) {
 
 	assert.Equal(t, []string{"Password"}, response.ListTexts(t, ".field:has([autofocus]) label"))
 }
+
+func TestAnAdministratorCanSignInWhileTheLicenceIsLapsed(t *testing.T) {
+	console := testserver.StartConsole(t, fixtures.WithLapsedLicence)
+
+	response := console.PostForm(t, "/console/sign-in", buildSignInForm(console.Administrator, testserver.Password))
+
+	assert.Equal(t, "/console", response.Header.Get("Location"))
+}
+
+func TestFailuresOnTheHostedPageCountAgainstTheConsole(t *testing.T) {
+	console := testserver.StartConsole(t)
+	for range 10 {
+		console.Server.SendRequest(t, testserver.BuildSignInRequest(console.Firm.ID, console.Administrator.Email, "wrong"))
+	}
+
+	response := console.PostForm(t, "/console/sign-in", buildSignInForm(console.Administrator, testserver.Password))
+
+	assert.Equal(t, http.StatusTooManyRequests, response.Status)
+}

@@ -209,3 +209,15 @@ func TestAPushOfAnySizeRunsEightStatements(t *testing.T) {
 		assert.Len(t, *statements, 8)
 	}
 }
+
+func TestTheSchemaRefusesAnotherFirmsCode(t *testing.T) {
+	h := newHarness(t)
+	h.syncEntry(saveAction, 0, h.BuildTimeEntry())
+	other := fixtures.CreateTenant(t, h.db)
+
+	for column, id := range map[string]string{
+		"client_id": other.Client.ID, "matter_id": other.Matter.ID, "task_id": other.Task.ID, "activity_code_id": other.ActivityCode.ID,
+	} {
+		assert.ErrorIs(t, h.db.Exec("UPDATE entries SET "+column+" = ?", id).Error, gorm.ErrForeignKeyViolated, column)
+	}
+}

@@ -140,3 +140,13 @@ func TestARejectionNamesAtMostAThousandEntries(t *testing.T) {
 
 	assert.EqualError(t, err, "at most 1000 entries can be rejected at once")
 }
+
+func TestARejectionAtBothLimitsIsAccepted(t *testing.T) {
+	h := newHarness(t)
+	rejection := h.buildRejection(make([]uuid.UUID, 1000)...)
+	rejection.Reason = strings.Repeat("é", 500)
+
+	_, err := h.service.RejectEntries(t.Context(), rejection)
+
+	assert.NoError(t, err)
+}

@@ -10,6 +10,7 @@ import (
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
+	"tenths/server/internal/web"
 )
 
 const (
@@ -35,6 +36,7 @@ func (h *Hub) ServeEvents(c *gin.Context) {
 		apperror.Respond(c, err)
 		return
 	}
+	web.SetLogIdentity(c, subscriber.FirmID, subscriber.UserID.String())
 	if !websocket.IsWebSocketUpgrade(c.Request) {
 		apperror.Respond(c, apperror.New(api.ErrorReasonInvalidRequest, "GET /events requires a WebSocket upgrade"))
 		return

@@ -136,3 +136,23 @@ func TestAMessageHoldsOnlyItsTopic(t *testing.T) {
 	require.NoError(t, err)
 	assert.JSONEq(t, `{"topic": "entries"}`, string(message))
 }
+
+func TestTheRequestLogNamesTheUserOfASocket(t *testing.T) {
+	h := newHarness(t)
+
+	h.SendRequest(t, testserver.Request{Path: "/events", Headers: map[string]string{"Sec-WebSocket-Protocol": "bearer." + h.token}})
+
+	assert.Contains(t, h.StopAndReadLog(t), `"user_id":"`+h.tenant.User.ID.String()+`"`)
+}
+
+func TestSixteenSocketsOfOneUserStayOpen(t *testing.T) {
+	h := newHarness(t)
+	oldest := openSocket(t, h.URL, h.token)
+	for range 15 {
+		openSocket(t, h.URL, h.token)
+	}
+
+	require.NoError(t, events.Notify(t.Context(), h.DB, h.buildUserEvent(events.TopicEntries)))
+
+	assert.Equal(t, "entries", readTopic(t, oldest))
+}

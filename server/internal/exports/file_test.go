@@ -9,6 +9,7 @@ import (
 	"github.com/xuri/excelize/v2"
 
 	"tenths/server/api"
+	"tenths/server/internal/audit"
 	"tenths/server/internal/codes"
 	"tenths/server/internal/exports"
 	"tenths/server/internal/firms"
@@ -166,6 +167,24 @@ func TestAFileOfSeveralReadPagesHasEachEntryOnce(t *testing.T) {
 func TestAWorksheetLeavesOneRowForTheHeader(t *testing.T) {
 	assert.True(t, exports.Batch{Totals: exports.Totals{EntryCount: 1_048_575}}.FitsWorksheet())
 	assert.False(t, exports.Batch{Totals: exports.Totals{EntryCount: 1_048_576}}.FitsWorksheet())
+}
+
+func TestABatchThatExceedsAWorksheetIsAvailableOnlyAsCSV(t *testing.T) {
+	h := newHarness(t)
+	batch := exports.Batch{FirmID: h.Firm.ID, Number: 1, Totals: exports.Totals{EntryCount: 1_048_576}}
+
+	_, csvErr := h.service.OpenFile(t.Context(), batch, exports.FormatCSV, audit.Actor{Label: "Billing"})
+	_, xlsxErr := h.service.OpenFile(t.Context(), batch, exports.FormatXLSX, audit.Actor{Label: "Billing"})
+
+	require.NoError(t, csvErr)
+	assert.EqualError(t, xlsxErr, `export batch 1 is not available in format "xlsx"`)
+}
+
+func TestUserDefinedFieldsFollowAllOtherColumns(t *testing.T) {
+	h := newHarness(t, func(firm *firms.Firm) { firm.UDFDefs = []api.UDFDef{{Key: "location", Label: "Location"}} })
+	h.ReleaseTime(t, h.db)
+
+	assert.Equal(t, []string{"Batch Number", "Location"}, h.readCSV(h.CreateBatch(t, h.db))[0][28:])
 }
 
 type xlsxCell struct {

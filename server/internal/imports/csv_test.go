@@ -270,3 +270,16 @@ func FuzzParseFileReportsOnlyUserErrors(f *testing.F) {
 		assert.NotEqual(t, api.ErrorReasonInternal, apperror.GetReason(err))
 	})
 }
+
+func TestActiveIsNotABillableValue(t *testing.T) {
+	file, err := imports.ParseFile([]byte(matterHeader+"1,Birch,1,Appeal,Active,Active\n"), codes.TypeMatters, nil)
+
+	require.NoError(t, err)
+	assert.EqualError(t, file.Errors, "Row 2: Billable is “Active”. Use Yes or No.")
+}
+
+func TestAFileAtTheRowLimitIsRead(t *testing.T) {
+	_, err := imports.ParseFile([]byte("Number,Name\n"+strings.Repeat("1,A\n", 150_000)), codes.TypeClients, nil)
+
+	assert.NoError(t, err)
+}

@@ -205,3 +205,33 @@ func TestANewMatterStartsOpenAndBillable(t *testing.T) {
 	assert.True(t, matter.IsOpen)
 	assert.True(t, matter.IsBillable)
 }
+
+func TestAnEmptyCellKeepsTheStoredValue(t *testing.T) {
+	h := newHarness(t)
+	fixtures.CreateMatter(t, h.db, h.Client, func(matter *codes.Matter) { matter.IsBillable = false })
+
+	assert.Equal(t, codes.Result{UnchangedCount: 1}, h.importFile(t, codes.TypeMatters, matterHeader+"10234,,0017,,,\n").Result)
+}
+
+func TestAnEmptyAllowedTasksCellAllowsEveryTask(t *testing.T) {
+	h := newHarness(t)
+	fixtures.CreateMatter(t, h.db, h.Client, func(matter *codes.Matter) { matter.AllowedTaskIDs = []string{h.Task.ID} })
+
+	h.importFile(t, codes.TypeMatters, "Client Number,Matter Number,Allowed Tasks\n10234,0017,\n")
+
+	assert.Empty(t, reloadRow[codes.Matter](t, h.db, h.Matter.ID).AllowedTaskIDs)
+}
+
+func TestARowThatTheFileOmitsIsUnchanged(t *testing.T) {
+	h := newHarness(t)
+
+	require.Equal(t, 1, h.importFile(t, codes.TypeMatters, cleanFile).Result.CreatedCount)
+
+	assert.Equal(t, h.Matter, reloadRow[codes.Matter](t, h.db, h.Matter.ID))
+}
+
+func TestANumberAndANameAtTheirLimitsAreImported(t *testing.T) {
+	content := "Number,Name\n" + strings.Repeat("A", 64) + "," + strings.Repeat("é", 500)
+
+	assert.Equal(t, codes.Result{CreatedCount: 1}, newHarness(t).importFile(t, codes.TypeClients, content).Result)
+}

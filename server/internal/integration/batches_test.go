@@ -120,3 +120,12 @@ func TestReadingEveryPageOfABatchIsAuditedOnce(t *testing.T) {
 	require.NoError(t, h.db.Model(&audit.Event{}).Where("action = ?", exports.ActionDownloaded).Pluck("actor_label", &actorLabels).Error)
 	assert.Equal(t, []string{"API key Billing system"}, actorLabels)
 }
+
+func TestAPageHasAtMost2000Rows(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+	h.CreateBatch(t, h.db)
+
+	assert.Equal(t, http.StatusOK, h.sendGet("/integration/batches/1/rows?limit=2000").Status)
+	assert.Equal(t, http.StatusBadRequest, h.sendGet("/integration/batches/1/rows?limit=2001").Status)
+}

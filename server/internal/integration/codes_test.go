@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"tenths/server/api"
+	"tenths/server/internal/codes"
 	"tenths/server/internal/testserver"
 )
 
@@ -87,4 +88,22 @@ func TestARefusalDescribesOnlyTheFirstTwentyErrors(t *testing.T) {
 	response := newHarness(t).sendPost("/integration/clients", slices.Repeat([]api.ClientUpsert{{Number: " "}}, 23))
 
 	assert.Contains(t, response.Body, `Row 20: Enter the client number.\nand 3 more`)
+}
+
+func TestEachUpsertTakesAtMost5000Rows(t *testing.T) {
+	h := newHarness(t)
+
+	for _, codeType := range codes.Types {
+		response := h.sendPost("/integration/"+string(codeType), make([]struct{}, 5001))
+		assert.Contains(t, response.Body, "maximum number of items is 5000", codeType)
+	}
+}
+
+func TestAnOmittedPropertyKeepsItsStoredValue(t *testing.T) {
+	h := newHarness(t)
+	h.upsertCodes("expense-codes", `[{"code": "E107", "open": false, "unitRate": "0.655"}]`)
+	h.upsertCodes("matters", `[{"clientNumber": "10234", "number": "0017", "billable": false, "allowedTaskCodes": ["L330"]}]`)
+
+	assert.Equal(t, api.UpsertResult{UnchangedCount: 1}, h.upsertCodes("expense-codes", `[{"code": "E107"}]`))
+	assert.Equal(t, api.UpsertResult{UnchangedCount: 1}, h.upsertCodes("matters", `[{"clientNumber": "10234", "number": "0017"}]`))
 }

@@ -54,3 +54,10 @@ func TestRenderHTMLEscapesNames(t *testing.T) {
 	require.NoError(t, err)
 	assert.Contains(t, html, "Hello &lt;b&gt;Maya&lt;/b&gt;,")
 }
+
+func TestRenderHTMLLoadsNoRemoteResource(t *testing.T) {
+	html, err := buildMessage().RenderHTML()
+
+	require.NoError(t, err)
+	assert.NotRegexp(t, `src=|background=|url\(|<link|@import`, html)
+}

@@ -121,3 +121,10 @@ func TestRefusesAnInvalidSenderAddress(t *testing.T) {
 
 	assert.ErrorContains(t, err, `parse sender address "Tenths"`)
 }
+
+func TestReportsRefusedContentAsUndeliverable(t *testing.T) {
+	server := testsmtp.Start(t, testsmtp.StartTLS)
+	server.SetFailures(testsmtp.Failures{Data: &smtp.SMTPError{Code: 554, Message: "Blocked"}})
+
+	assert.ErrorIs(t, server.NewSender(t).SendMessage(t.Context(), buildMessage()), mail.ErrUndeliverable)
+}

@@ -131,3 +131,14 @@ func TestANoticeThatSpansTwoYearsNamesBoth(t *testing.T) {
 
 	assert.Contains(t, h.DeliverOneMail(t).Text, "Dated: 31 Dec 2026 – 22 Jan 2027\n")
 }
+
+func TestAQueuedNoticeHoldsOnlyIDsCountsAndDates(t *testing.T) {
+	h := newHarness(t)
+
+	h.rejectThroughAPI(t, h.ReleaseTime(t, h.DB))
+
+	assert.JSONEq(t, fmt.Sprintf(`{
+		"Recipient": {"FirmID": %q, "UserID": %q}, "TimeEntryCount": 1, "ExpenseCount": 0,
+		"WorkDates": {"From": "2027-01-22T00:00:00Z", "To": "2027-01-22T00:00:00Z"}
+	}`, h.Firm.ID, h.User.ID), string(h.Queue.TakeTasks()[0].Payload()))
+}

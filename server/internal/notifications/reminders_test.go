@@ -164,3 +164,11 @@ func TestAnAdministratorSwitchesRemindersOn(t *testing.T) {
 	h.enqueueReminders(t, mondayMorning)
 	assert.Equal(t, h.User.Email, h.DeliverOneMail(t).Recipient)
 }
+
+func TestRemindersStayDueForTwoDays(t *testing.T) {
+	h := newReminderHarness(t)
+
+	h.enqueueReminders(t, "2027-01-27T08:59:00Z")
+
+	assert.Len(t, h.Queue.TakeTasks(), 1)
+}

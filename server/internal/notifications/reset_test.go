@@ -187,3 +187,25 @@ func TestAQueuedResetIsDroppedOncePasswordsAreOff(t *testing.T) {
 
 	assert.Empty(t, h.DeliverMail(t))
 }
+
+func TestAResetLinkWorksForAnHour(t *testing.T) {
+	h := newHarness(t)
+	linkPath := h.receiveResetLink(t)
+
+	h.Clock.Advance(time.Hour - time.Second)
+
+	assert.Equal(t, http.StatusOK, h.setPassword(t, linkPath))
+}
+
+func TestTheResetLimitEndsAfterAnHour(t *testing.T) {
+	h := newHarness(t)
+	for range 3 {
+		h.requestReset(t, h.User.Email)
+	}
+
+	h.Clock.Advance(time.Hour - time.Second)
+	assert.Equal(t, http.StatusTooManyRequests, h.requestReset(t, h.User.Email).Status)
+
+	h.Clock.Advance(time.Second)
+	assert.Equal(t, http.StatusOK, h.requestReset(t, h.User.Email).Status)
+}

@@ -42,7 +42,7 @@ const outstandingTimeQuery = `
 			coalesce(document->'daysOff', '[]') AS days_off,
 			least(
 				CASE role WHEN 'timekeeper' THEN (created_at AT TIME ZONE @timeZone)::date END,
-				(SELECT min(work_date) FROM entries WHERE user_id = users.id)
+				(SELECT min(work_date) FROM entries WHERE user_id = users.id AND NOT is_deleted)
 			) AS first_date
 		FROM users LEFT JOIN preferences ON preferences.user_id = users.id
 		WHERE users.firm_id = @firmID AND active

@@ -93,3 +93,39 @@ func TestSigningOutIsPublishedToThePersonsSockets(t *testing.T) {
 
 	assert.Equal(t, []events.Event{{FirmID: user.FirmID, UserID: user.ID, Topic: events.TopicSessions}}, h.publisher.ListEvents())
 }
+
+func TestDeactivationIsPublishedToThePersonsSockets(t *testing.T) {
+	h := newHarness(t)
+	user := fixtures.CreateUser(t, h.db, h.author.FirmID)
+
+	require.NoError(t, h.service.DeactivatePerson(t.Context(), h.author, user.ID))
+
+	assert.Equal(t, []events.Event{{FirmID: user.FirmID, UserID: user.ID, Topic: events.TopicSessions}}, h.publisher.ListEvents())
+}
+
+func TestEachChangeOfAccessIsAudited(t *testing.T) {
+	h := newHarness(t)
+	user := fixtures.CreateUser(t, h.db, h.author.FirmID, func(user *users.User) { user.SSOSubject = new("subject-1") })
+
+	_, err := h.service.IssueLink(t.Context(), h.author, user.ID)
+	require.NoError(t, err)
+	require.NoError(t, h.service.SignOutPerson(t.Context(), h.author, user.ID))
+	require.NoError(t, h.service.UnlinkPerson(t.Context(), h.author, user.ID))
+	require.NoError(t, h.service.DeactivatePerson(t.Context(), h.author, user.ID))
+	require.NoError(t, h.service.ReactivatePerson(t.Context(), h.author, user.ID))
+
+	var actions []string
+	require.NoError(t, h.db.Table("audit_events").Order("id").Pluck("action", &actions).Error)
+	assert.Equal(t, []string{"password_link_issued", "person_signed_out", "sso_account_unlinked", "person_deactivated", "person_reactivated"}, actions)
+}
+
+func TestAChangeIsRolledBackIfItsAuditEventFails(t *testing.T) {
+	h := newHarness(t)
+	user := fixtures.CreateUser(t, h.db, h.author.FirmID)
+	require.NoError(t, h.db.Exec("ALTER TABLE audit_events ADD CONSTRAINT injected_failure CHECK (false)").Error)
+	expectedRows := testdb.DumpRows(t, h.db)
+
+	require.Error(t, h.service.DeactivatePerson(t.Context(), h.author, user.ID))
+
+	assert.Equal(t, expectedRows, testdb.DumpRows(t, h.db))
+}

@@ -16,6 +16,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tenths/server/api"
+	"tenths/server/internal/apperror"
+	"tenths/server/internal/web"
 )
 
 // limitedRoute runs one request at a time, and counts those that reach its handler.
@@ -27,7 +29,7 @@ type limitedRoute struct {
 func newLimitedRoute(handleRequest gin.HandlerFunc) *limitedRoute {
 	route := &limitedRoute{engine: gin.New()}
 	countRequest := func(*gin.Context) { route.startedCount.Add(1) }
-	route.engine.POST("/", recoverPanics(), limitConcurrency(1), countRequest, handleRequest)
+	route.engine.POST("/", web.RecoverPanics(apperror.Respond), limitConcurrency(1), countRequest, handleRequest)
 	return route
 }
 

@@ -12,7 +12,7 @@ import (
 
 // registerHostedPages adds the pages that a user sees before signing in.
 func registerHostedPages(engine *gin.Engine, shell *console.Shell, dependencies Dependencies, services services) {
-	routes := engine.Group("", web.RejectCrossOrigin, limitBody(maxSignInBodyBytes))
+	routes := engine.Group("", web.RecoverPanics(web.RenderUnexpectedError), web.RejectCrossOrigin, limitBody(maxSignInBodyBytes))
 	signin.PageHandler{
 		Service:           services.signIn,
 		Passwords:         services.passwords,

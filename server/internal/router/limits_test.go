@@ -119,3 +119,13 @@ func TestLargestBatchThatTheAppBuildsIsApplied(t *testing.T) {
 		assert.True(t, result.IsApplied, result.Violations)
 	}
 }
+
+func TestAChunkedHostedFormIsLimitedTo16KiB(t *testing.T) {
+	t.Parallel()
+	s := startSession(t)
+
+	for _, path := range []string{testserver.BuildSignInPath(s.Firm.ID, nil), "/console/reset-password", createLinkPath(t, s)} {
+		assert.Equal(t, http.StatusBadRequest, s.server.SendRequest(t, testserver.BuildChunkedForm(path, 16<<10)).Status, path)
+		assert.Equal(t, http.StatusRequestEntityTooLarge, s.server.SendRequest(t, testserver.BuildChunkedForm(path, 16<<10+1)).Status, path)
+	}
+}

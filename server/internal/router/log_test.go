@@ -86,3 +86,22 @@ func TestLogOmitsTheRequestOfAPanic(t *testing.T) {
 	require.Contains(t, log, "panic: injected failure")
 	assert.NotContains(t, log, "Confidential")
 }
+
+func TestRequestLogHasTheDurationAndClientAddress(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	server.SendRequest(t, testserver.Request{Path: "/health/live"})
+
+	assert.Regexp(t, `"duration_ms":\d+,"client_ip":"127\.0\.0\.1"`, server.StopAndReadLog(t))
+}
+
+func TestRequestLogNamesTheAPIKey(t *testing.T) {
+	t.Parallel()
+	s := startSession(t)
+	key := s.CreateAPIKey(t, s.server.DB)
+
+	s.server.SendRequest(t, testserver.Request{Path: "/integration/batches", Token: key.Secret})
+
+	assert.Contains(t, s.server.StopAndReadLog(t), `"user_id":"api-key:`+key.ID.String()+`"`)
+}

@@ -1,10 +1,8 @@
 package router
 
 import (
-	"fmt"
 	"log/slog"
 	"net/http"
-	"runtime/debug"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -43,13 +41,6 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 		}
 		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
 	}
-}
-
-// recoverPanics passes no writer to Gin, whose own report includes the URL and cookies.
-func recoverPanics() gin.HandlerFunc {
-	return gin.CustomRecoveryWithWriter(nil, func(c *gin.Context, recovered any) {
-		apperror.Respond(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
-	})
 }
 
 // limitBody refuses a declared length above maxBytes before reading, and bounds a chunked body.

@@ -96,7 +96,7 @@ func newEngine(dependencies Dependencies) (*gin.Engine, error) {
 	if err := engine.SetTrustedProxies(dependencies.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("set trusted proxies: %w", err)
 	}
-	engine.Use(logRequests(dependencies.Logger), recoverPanics(), web.SetSecurityHeaders)
+	engine.Use(logRequests(dependencies.Logger), web.RecoverPanics(apperror.Respond), web.SetSecurityHeaders)
 	engine.Use(dependencies.Middleware...)
 	engine.NoRoute(respondNotFound)
 	return engine, nil

@@ -14,6 +14,8 @@ import (
 
 	"tenths/server/api"
 	"tenths/server/internal/database"
+	"tenths/server/internal/firms"
+	"tenths/server/internal/fixtures"
 	"tenths/server/internal/router"
 	"tenths/server/internal/testserver"
 )
@@ -86,4 +88,27 @@ func TestRequestInFlightFinishesDuringShutdown(t *testing.T) {
 func isListening(server *testserver.Server) bool {
 	connection, err := net.Dial("tcp", strings.TrimPrefix(server.URL, "http://"))
 	return err == nil && connection.Close() == nil
+}
+
+func TestPanicInAPageShowsTheErrorPage(t *testing.T) {
+	t.Parallel()
+	console := testserver.StartConsole(t)
+	require.NoError(t, console.Server.DB.Callback().Query().Register("panic", func(*gorm.DB) { panic("injected failure") }))
+
+	for _, path := range []string{"/console/people", testserver.BuildSignInPath(console.Firm.ID, nil)} {
+		response := console.GetPage(t, path)
+
+		assert.Equal(t, http.StatusInternalServerError, response.Status, path)
+		assert.Equal(t, []string{"Something went wrong"}, response.ListTexts(t, "h1"), path)
+	}
+}
+
+func TestFirmLookupReturnsOnlyTheNameAndLicenceState(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	fixtures.CreateFirm(t, server.DB, fixtures.WithLapsedLicence, func(firm *firms.Firm) { firm.ID = "harrow" })
+
+	response := server.SendRequest(t, testserver.Request{Path: "/firms/harrow"})
+
+	assert.JSONEq(t, `{"firmId": "harrow", "firmName": "Test Firm LLP", "licenceActive": false}`, response.Body)
 }

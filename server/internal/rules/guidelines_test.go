@@ -32,3 +32,7 @@ func TestValidateGuidelinesRefusesAValuePastALimit(t *testing.T) {
 		assert.Equal(t, rules.Violations{expected}, rules.ValidateGuidelines(guidelines))
 	}
 }
+
+func TestValidateGuidelinesAcceptsTwoHundredPhrases(t *testing.T) {
+	assert.Empty(t, rules.ValidateGuidelines(api.ClientGuidelines{ForbiddenPhrases: slices.Repeat([]string{"a"}, 200)}))
+}

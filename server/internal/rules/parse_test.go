@@ -65,7 +65,10 @@ func TestParseEntryAcceptsValuesAtTheLimits(t *testing.T) {
 			"date": "2000-01-01", "narrative": strings.Repeat("😀", 4000), "durationMinutes": 600_000,
 			"unroundedSeconds": 36_000_000, "udf": buildUDF(30, strings.Repeat("é", 200)),
 		},
-		"expense": {"date": "2099-12-31", "quantity": "999999.9999", "unitRate": "99999999.9999"},
+		"expense": {
+			"date": "2099-12-31", "quantity": "999999.9999", "unitRate": "99999999.9999",
+			"receiptIds": slices.Repeat([]uuid.UUID{uuid.Max}, 10),
+		},
 	} {
 		_, violations := rules.ParseEntry(mergeObjects[api.EntryInput](t, defaults[kind], overrides))
 

@@ -101,3 +101,12 @@ func TestDatabaseDoesNotHoldTheCode(t *testing.T) {
 
 	assert.NotContains(t, strings.Join(testdb.DumpRows(t, server.DB), "\n"), code)
 }
+
+func TestCodeWorksForTwoMinutes(t *testing.T) {
+	server, user := startWithUser(t)
+	code := server.RequestSignInCode(t, user)
+
+	server.Clock.Advance(2*time.Minute - time.Second)
+
+	assert.Equal(t, http.StatusOK, server.SendRequest(t, testserver.BuildTokenRequest(code)).Status)
+}

@@ -44,7 +44,7 @@ type PageHandler struct {
 // RegisterRoutes adds the pages to routes. Each form posts to its own URL, query included.
 func (h PageHandler) RegisterRoutes(routes gin.IRoutes) {
 	routes.GET(appSignInPath, h.withRequest(showForm))
-	routes.POST(appSignInPath, h.withRequest(h.submitForm))
+	routes.POST(appSignInPath, console.ParseForm, h.withRequest(h.submitForm))
 
 	routes.GET(appResetPath, h.requireMail(appSignInPath), h.withRequest(showAppReset))
 	routes.POST(appResetPath, h.requireMail(appSignInPath), console.ParseForm, h.withRequest(h.submitAppReset))

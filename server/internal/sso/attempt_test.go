@@ -160,3 +160,21 @@ func TestTheConsoleExplainsThatAFirmHasNoProvider(t *testing.T) {
 
 	assert.Equal(t, []string{"This firm doesn’t use single sign-on. Sign in with your password."}, response.ListTexts(t, "#firm-note"))
 }
+
+func TestAnAttemptWorksForFifteenMinutes(t *testing.T) {
+	h := newHarness(t)
+	callback := h.buildCallback(h.startAttempt(), nil)
+
+	h.Clock.Advance(15*time.Minute - time.Second)
+
+	h.requireSignedIn(h.SendRequest(t, callback))
+}
+
+func TestSendsTheDocumentedScopesAndRedirectURI(t *testing.T) {
+	h := newHarness(t)
+
+	query := parseLocation(t, h.startAttempt()).Query()
+
+	assert.Equal(t, "openid email", query.Get("scope"))
+	assert.Equal(t, "https://tenths.example/auth/sso/callback/"+h.user.FirmID, query.Get("redirect_uri"))
+}

@@ -10,9 +10,11 @@ import (
 	"tenths/server/internal/audit"
 	"tenths/server/internal/changes"
 	"tenths/server/internal/fixtures"
+	"tenths/server/internal/router"
 	"tenths/server/internal/sso"
 	"tenths/server/internal/testdb"
 	"tenths/server/internal/testoidc"
+	"tenths/server/internal/testserver"
 	"tenths/server/internal/users"
 )
 
@@ -88,4 +90,15 @@ func TestRemovingTheProviderUnlinksUsers(t *testing.T) {
 	require.NoError(t, sso.RemoveProvider(t.Context(), changes.NewCommitter(h.DB, h.Clock, &fixtures.Publisher{}), author))
 
 	assert.Nil(t, h.loadSubject(h.user))
+}
+
+func TestAnotherTokenSecretCannotDecryptTheClientSecret(t *testing.T) {
+	h := newHarness(t)
+	server := testserver.Start(t, func(dependencies *router.Dependencies) {
+		dependencies.DB, dependencies.TokenSecret = h.DB, []byte("another secret")
+	})
+
+	server.SendRequest(t, testserver.Request{Path: testserver.BuildSSOPath(h.user.FirmID)})
+
+	assert.Contains(t, server.StopAndReadLog(t), "stored under another TOKEN_SECRET")
 }

@@ -98,3 +98,11 @@ func (r Response) RequireError(t testing.TB, expectedStatus int, expectedReason 
 	require.NoError(t, json.Unmarshal([]byte(r.Body), &body), r.Body)
 	require.Equal(t, expectedReason, body.Reason)
 }
+
+// BuildChunkedForm returns a POST whose form has byteCount bytes and no declared length.
+func BuildChunkedForm(path string, byteCount int) Request {
+	return Request{
+		Method: http.MethodPost, Path: path, Body: io.MultiReader(strings.NewReader(strings.Repeat("a", byteCount))),
+		Headers: map[string]string{"Content-Type": "application/x-www-form-urlencoded"},
+	}
+}

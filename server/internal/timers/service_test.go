@@ -1,6 +1,7 @@
 package timers_test
 
 import (
+	"strings"
 	"testing"
 	"time"
 
@@ -130,4 +131,13 @@ func TestASyncWithAnotherEpochIsRefused(t *testing.T) {
 	_, err := h.service.SyncTimers(t.Context(), h.Principal, api.TimerSync{SyncEpoch: "old"})
 
 	assert.Equal(t, api.ErrorReasonSyncEpochChanged, apperror.GetReason(err))
+}
+
+func TestANoteHasAtMost4000CodePoints(t *testing.T) {
+	h := newHarness(t)
+
+	for length, expected := range map[int]string{4000: "synced", 4001: "unstorable"} {
+		timer := h.BuildTimer(func(timer *api.TimerInput) { timer.Note = strings.Repeat("😀", length) })
+		assert.Equal(t, expected, h.pushTimer(0, timer), length)
+	}
 }

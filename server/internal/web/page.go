@@ -37,14 +37,21 @@ func (p Page) MustExtend(files fs.FS, patterns ...string) Page {
 	return Page{template: template.Must(template.Must(p.template.Clone()).ParseFS(files, patterns...))}
 }
 
-// Render writes the page. The output is buffered, so that a template error sends no partial page.
+// Render writes the page, or the error page if its template fails.
 func (p Page) Render(c *gin.Context, status int, data any) {
+	if err := p.writeDocument(c, status, data); err != nil {
+		RenderUnexpectedError(c, err)
+	}
+}
+
+// writeDocument buffers the output, so that a template error sends no partial page.
+func (p Page) writeDocument(c *gin.Context, status int, data any) error {
 	var output bytes.Buffer
 	if err := p.template.ExecuteTemplate(&output, "document", data); err != nil {
-		apperror.Respond(c, fmt.Errorf("render page: %w", err))
-		return
+		return fmt.Errorf("render page: %w", err)
 	}
 	c.Data(status, "text/html; charset=utf-8", output.Bytes())
+	return nil
 }
 
 // Message is a page that states an outcome and what to do next, in the user's words.
@@ -68,7 +75,9 @@ var UnexpectedErrorMessage = Message{
 
 // RenderMessage writes message as a page.
 func RenderMessage(c *gin.Context, status int, message Message) {
-	messagePage.Render(c, status, message)
+	if err := messagePage.writeDocument(c, status, message); err != nil {
+		apperror.Respond(c, err)
+	}
 }
 
 // RenderError aborts the request with message and err's status, and records err for the request log.
@@ -76,4 +85,9 @@ func RenderError(c *gin.Context, err error, message Message) {
 	_ = c.Error(err)
 	c.Abort()
 	RenderMessage(c, apperror.GetStatus(err), message)
+}
+
+// RenderUnexpectedError is RenderError with UnexpectedErrorMessage.
+func RenderUnexpectedError(c *gin.Context, err error) {
+	RenderError(c, err, UnexpectedErrorMessage)
 }

@@ -125,3 +125,39 @@ func TestLoadingUTBMSAgainIsNotLogged(t *testing.T) {
 
 	assert.Len(t, listEvents(t, console.ConsoleSession, ""), 1)
 }
+
+func TestAnEditedCodeIsLoggedWithItsOldAndNewValues(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.EditForm(t, "/console/codes/tasks/"+console.Task.ID, url.Values{"name": {"Hearings"}})
+
+	assert.Equal(t, []string{"Changed task L330 Name: Depositions → Hearings"}, listEvents(t, console.ConsoleSession, ""))
+}
+
+func TestAnImportIsLoggedWithItsCounts(t *testing.T) {
+	console := testserver.StartConsole(t)
+	upload := testserver.BuildUpload(t, "/console/codes/clients/import", "clients.csv", "Number,Name\n10234,Alder Group\n2,Birch\n3,Cedar\n")
+
+	console.PostForm(t, console.SendRequest(t, upload).Header.Get("Location"), nil)
+
+	assert.Contains(t, listEvents(t, console.ConsoleSession, "")[0], "2 added, 1 updated, 0 unchanged")
+}
+
+func TestSavingUnchangedGuidelinesIsNotLogged(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	for range 2 {
+		console.EditForm(t, "/console/codes/clients/"+console.Client.ID+"/guidelines", url.Values{"taskRequired": {"on"}})
+	}
+
+	assert.Len(t, listEvents(t, console.ConsoleSession, ""), 1)
+}
+
+func TestBothTabsStartWithTheLastThirtyDays(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	for _, path := range []string{"/console/audit", "/console/audit/activity"} {
+		form := console.GetPage(t, path).ReadFormValues(t)
+		assert.Equal(t, []string{"2026-12-24", "2027-01-22"}, []string{form.Get("from"), form.Get("to")}, path)
+	}
+}

@@ -109,3 +109,19 @@ func TestTheKeyListOmitsAnotherFirmsKeys(t *testing.T) {
 
 	assert.Equal(t, []string{"Ledger"}, h.readTexts("/console/api-keys", "tbody strong"))
 }
+
+func TestAKeyWorksAfterItsCreatorIsDeactivated(t *testing.T) {
+	h := newHarness(t)
+	secret := h.issueKey()
+
+	response := h.server.OpenConsole(t, h.Firm.ID).PostForm(t, fmt.Sprintf("/console/people/%s/deactivate", h.Administrator.ID), nil)
+
+	require.Equal(t, http.StatusSeeOther, response.Status)
+	assert.Equal(t, http.StatusOK, h.getAPIStatus(secret))
+}
+
+func TestAKeyDoesNotAuthenticateTheAppsAPI(t *testing.T) {
+	h := newHarness(t)
+
+	assert.Equal(t, http.StatusUnauthorized, h.server.SendRequest(t, testserver.Request{Path: "/codes", Token: h.issueKey()}).Status)
+}

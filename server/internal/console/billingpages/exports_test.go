@@ -111,3 +111,12 @@ func TestAConfirmationIsShownOnce(t *testing.T) {
 	assert.Equal(t, []string{"Batch 1 is ready to download."}, page.ListTexts(t, "[role=status]"))
 	assert.Contains(t, page.Header.Get("Set-Cookie"), "tenths_flash=; Path=/console; Max-Age=0")
 }
+
+func TestTheReleasesOfADeactivatedUserAreExported(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+
+	require.Equal(t, http.StatusSeeOther, h.PostForm(t, "/console/people/"+h.User.ID.String()+"/deactivate", nil).Status)
+
+	assert.Equal(t, 1, h.CreateBatch(t, h.db).EntryCount)
+}

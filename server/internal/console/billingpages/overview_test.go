@@ -139,3 +139,24 @@ func TestADeletedDraftDoesNotCountTowardsTheGoal(t *testing.T) {
 
 	assert.Len(t, h.listOutstandingSince("2027-01-21"), 1)
 }
+
+func TestTimeIsExpectedFromAFirstEntryThatPrecedesTheAccount(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db, fixtures.WithTime("2027-01-19", 450))
+
+	for _, role := range []string{"timekeeper", "administrator"} {
+		h.updateUser("role", role)
+
+		assert.Equal(t, []string{"Test User " + h.User.Email + " 15.0 h 2 short days, latest 21 Jan None"}, h.listOutstandingSince("2027-01-22"), role)
+	}
+}
+
+func TestADeletedDraftIsNotAFirstEntry(t *testing.T) {
+	h := newHarness(t)
+	h.updateUser("role", "administrator")
+	entry := h.BuildTimeEntry(fixtures.WithTime("2027-01-19", 60))
+	h.PushEntry(t, h.db, api.EntryActionSave, entry)
+	h.PushEntry(t, h.db, api.EntryActionDelete, entry)
+
+	assert.Empty(t, h.listOutstandingSince("2027-01-04"))
+}

@@ -168,3 +168,12 @@ func TestAReviewCheckboxNamesTheHoursOfItsEntry(t *testing.T) {
 
 	assert.Equal(t, []string{"Birch"}, h.readTexts("/console/review", `tr:has([aria-label$="6 Jan 2027, 2.0 h"]) .narrative`))
 }
+
+func TestAWholeEmailSelectsOnlyThatTimekeeper(t *testing.T) {
+	h := newHarness(t)
+	h.releaseTwoEntries()
+	h.updateUser("email", "am@firm.example")
+	require.NoError(t, h.db.Exec("UPDATE users SET email = ? WHERE name LIKE 'Sam%'", "sam@firm.example").Error)
+
+	assert.Equal(t, []string{"Alder"}, h.readTexts("/console/review?timekeeper=am@firm.example", ".narrative"))
+}

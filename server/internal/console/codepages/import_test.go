@@ -133,3 +133,12 @@ func TestAnUploadWithoutAFileAsksForOne(t *testing.T) {
 
 	assert.Equal(t, []string{"Choose a CSV or XLSX file."}, response.ListTexts(t, ".field-error"))
 }
+
+func TestAnUploadIsKeptForAnHour(t *testing.T) {
+	console := testserver.StartConsole(t)
+	previewPath := uploadClients(t, console, "Number,Name\n2,Birch\n")
+
+	console.Server.Clock.Advance(time.Hour - time.Second)
+
+	assert.Equal(t, http.StatusOK, console.GetPage(t, previewPath).Status)
+}

@@ -43,7 +43,7 @@ func (h PasswordHandler) RegisterRoutes(routes gin.IRoutes) {
 	routes.GET(passwordlinks.PagePath, h.withLink(func(c *gin.Context, view setPasswordView) {
 		setPasswordPage.Render(c, http.StatusOK, view)
 	}))
-	routes.POST(passwordlinks.PagePath, h.withLink(h.submitPassword))
+	routes.POST(passwordlinks.PagePath, console.ParseForm, h.withLink(h.submitPassword))
 }
 
 func (h PasswordHandler) withLink(next func(*gin.Context, setPasswordView)) gin.HandlerFunc {

@@ -69,6 +69,10 @@ func TestALinkStopsWorking(t *testing.T) {
 		"once its user is signed out": func(t *testing.T, console testserver.TenantConsole, _ string) {
 			console.PostForm(t, getPersonPath(console.User)+"/sign-out", nil)
 		},
+		"once its user is deactivated, even if reactivated": func(t *testing.T, console testserver.TenantConsole, _ string) {
+			console.PostForm(t, getPersonPath(console.User)+"/deactivate", nil)
+			console.PostForm(t, getPersonPath(console.User)+"/reactivate", nil)
+		},
 		"once the email changes": func(t *testing.T, console testserver.TenantConsole, _ string) {
 			console.EditForm(t, getPersonPath(console.User), url.Values{"email": {"corrected@firm.example"}})
 		},
@@ -101,4 +105,13 @@ func TestALinkIsNotSentAsAReferrer(t *testing.T) {
 	console := testserver.StartConsole(t)
 
 	assert.Equal(t, "strict-origin", console.GetPage(t, issueLink(t, console)).Header.Get("Referrer-Policy"))
+}
+
+func TestALinkWorksForSevenDays(t *testing.T) {
+	console := testserver.StartConsole(t)
+	linkPath := issueLink(t, console)
+
+	console.Server.Clock.Advance(7*24*time.Hour - time.Second)
+
+	assert.Equal(t, http.StatusOK, console.GetPage(t, linkPath).Status)
 }

@@ -1,6 +1,7 @@
 package settingspages_test
 
 import (
+	"net/http"
 	"net/url"
 	"testing"
 	"time"
@@ -122,6 +123,7 @@ func TestAnInvalidKeyIsExplained(t *testing.T) {
 	console := testserver.StartConsole(t)
 	console.EditForm(t, newFieldPath, url.Values{"key": {"location"}, "label": {"Location"}})
 	expectedMessageByKey := map[string]string{
+		"1st":         "Start with a letter, then use only letters, digits, - and _.",
 		"cost.centre": "Start with a letter, then use only letters, digits, - and _.",
 		"location":    "Another field already has this key.",
 	}
@@ -147,4 +149,33 @@ func TestANewFirmHasTheDocumentedDefaults(t *testing.T) {
 		"minEntryHours": {"0.1"}, "maxDayHours": {"24"}, "narrativeRequired": {"on"},
 		"workingDays": {"1", "2", "3", "4", "5"}, "dailyGoal": {"7.5"}, "lockDate": {""},
 	}, console.GetPage(t, settingsPath).ReadFormValues(t))
+}
+
+func TestTheKeyOfAFieldCannotBeChanged(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.EditForm(t, newFieldPath, url.Values{"key": {"location"}, "label": {"Location"}})
+
+	console.EditForm(t, "/console/settings/fields/location", url.Values{"key": {"office"}, "label": {"Office"}})
+
+	assert.Equal(t, []api.UDFDef{{Key: "location", Label: "Office", Type: "text", AppliesTo: "both"}}, pullSettings(t, console).UDFDefs)
+}
+
+func TestTheRoundingUnitCanBeOneToSixtyMinutes(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	for _, minutes := range []string{"1", "60"} {
+		assert.Equal(t, http.StatusSeeOther, console.EditForm(t, settingsPath, url.Values{"roundingMinutes": {minutes}}).Status, minutes)
+	}
+}
+
+func TestALockDateDoesNotCountTheCorrectionOfARejection(t *testing.T) {
+	console := testserver.StartConsole(t)
+	db, entry := console.Server.DB, console.BuildTimeEntry(fixtures.WithTime("2026-12-31", 60))
+	console.RejectEntries(t, db, console.ReleaseEntry(t, db, entry))
+	console.PushEntry(t, db, api.EntryActionSave, entry)
+
+	page := console.FollowRedirect(t, console.EditForm(t, settingsPath, url.Values{"lockDate": {"2027-01-01"}}))
+
+	require.Equal(t, http.StatusOK, page.Status)
+	assert.Empty(t, page.ListTexts(t, ".notice-warning"))
 }
