@@ -25,7 +25,10 @@ export function validateRelease(entry: EntryInput, context: ReleaseContext): Vio
   ].filter((violation) => violation !== null)
 }
 
-function checkLockDate(date: string, { firm, wasRejected }: ReleaseContext): Violation | null {
+export function checkLockDate(
+  date: string,
+  { firm, wasRejected }: Pick<ReleaseContext, 'firm' | 'wasRejected'>,
+): Violation | null {
   return firm.lockDate !== null && date < firm.lockDate && !wasRejected
     ? { field: 'date', reason: 'date_locked', detail: firm.lockDate }
     : null

@@ -64,3 +64,27 @@ it('is unavailable once the entry is released elsewhere', async () => {
 
   expect(screen.getByText('Only a draft with hours can be split.')).toBeOnTheScreen()
 })
+
+describe('a rejected entry', () => {
+  const entry = buildServerTimeEntry({ date: '2026-12-29', status: 'rejected', wasRejected: true })
+
+  it('cannot be split if it is dated before lockDate', async () => {
+    await renderApp({
+      url: `/split/${entry.id}`,
+      entries: [entry],
+      firm: { lockDate: '2026-12-30' },
+    })
+
+    expect(screen.getByText(/^Billing is closed for this date/)).toBeOnTheScreen()
+  })
+
+  it('can be split if it is dated on lockDate', async () => {
+    await renderApp({
+      url: `/split/${entry.id}`,
+      entries: [entry],
+      firm: { lockDate: '2026-12-29' },
+    })
+
+    expect(screen.getByRole('button', { name: 'Split into 2 drafts' })).toBeEnabled()
+  })
+})

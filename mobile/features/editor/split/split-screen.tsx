@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/data/empty-state'
 import { LoadingState } from '@/components/data/loading-state'
 import { Screen } from '@/components/layout/screen'
-import { useEntry, useIsReadOnly } from '@/features/account/account-hooks'
+import { useEntry, useFirmSettings, useIsReadOnly } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
+import { checkLockDate } from '@/features/rules/validate-release'
 import { extractEntryInput } from '@/features/sync/entry-record'
 import { useFrozenValue } from '@/lib/use-frozen-value'
 import { useGoBack } from '@/lib/use-go-back'
@@ -16,12 +17,20 @@ export function SplitScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
   const goBack = useGoBack()
   const { isReady } = useCodes()
+  const firm = useFirmSettings()
   const isReadOnly = useIsReadOnly()
   // The split's own writes shorten the entry. Ignoring them lets a retry repeat the same plan.
   const [isConfirmed, setIsConfirmed] = useState(false)
   const entry = useFrozenValue(useEntry(id), isConfirmed)
+  // A rejected entry is exempt from `lockDate`, but the drafts split from it would not be.
+  const wouldLockDrafts =
+    entry?.wasRejected && checkLockDate(entry.date, { firm, wasRejected: false }) !== null
   const canSplit =
-    entry?.kind === 'time' && entry.isEditable && entry.durationMinutes && !isReadOnly
+    entry?.kind === 'time' &&
+    entry.isEditable &&
+    entry.durationMinutes &&
+    !isReadOnly &&
+    !wouldLockDrafts
 
   if (canSplit && isReady) {
     // A change from elsewhere starts a new plan, since the old one would not add up.
@@ -35,7 +44,7 @@ export function SplitScreen(): ReactElement {
       ) : (
         <EmptyState
           icon="cut-outline"
-          message={t('split.unavailable')}
+          message={t(wouldLockDrafts ? 'split.dateLocked' : 'split.unavailable')}
           action={{ label: t('missing.action'), onPress: goBack }}
         />
       )}
