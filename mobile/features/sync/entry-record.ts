@@ -34,6 +34,8 @@ export interface EntryRecord extends SyncRecord<Entry, EntryChange> {
   violations?: Violation[]
   /** Every version after `first`, up to `last`, was written by this phone. */
   ownVersions?: { first: number; last: number }
+  /** Until this draft syncs, the conflicting change of another entry that it was copied from. */
+  copiedMutationId?: string
 }
 
 const entryChangeSchema: z.ZodType<EntryChange> = z.object({
@@ -67,6 +69,7 @@ export const entryRecordSchema: z.ZodType<EntryRecord> = z.object({
   conflictReason: conflictReasonSchema.optional(),
   violations: z.array(violationSchema).optional(),
   ownVersions: z.object({ first: z.number(), last: z.number() }).optional(),
+  copiedMutationId: z.string().optional(),
 })
 
 /** Returns only the fields of `entry` that a mutation carries. */

@@ -41,3 +41,33 @@ test('a copy gets another id if the derived one has an unsent edit', async () =>
     { narrative: 'Kept' },
   ])
 })
+
+describe('after the app is killed between storing a copy and ending its conflict', () => {
+  async function interruptCopy() {
+    const phone = await createConflict({ status: 'released' })
+    const { setItem } = phone.storage
+    jest
+      .spyOn(phone.storage, 'setItem')
+      .mockImplementationOnce(setItem)
+      .mockRejectedValueOnce(new Error('process killed'))
+    const resolution = phone.entryStore.resolveConflict(phone.getEntry(ID), { keep: 'phone' })
+    await expect(resolution).rejects.toThrow('process killed')
+    await phone.relaunch()
+    return phone
+  }
+
+  test('a sync ends the conflict', async () => {
+    const phone = await interruptCopy()
+
+    expect(await phone.sync()).toMatchObject({ conflictCount: 0 })
+  })
+
+  test('repeating the choice makes no second copy, although the first was edited', async () => {
+    const phone = await interruptCopy()
+    await phone.entryStore.saveEntry(buildEdit({ id: COPY_ID, narrative: 'Edited copy' }))
+
+    await phone.entryStore.resolveConflict(phone.getEntry(ID), { keep: 'phone' })
+
+    expect(phone.entryStore.listUnsyncedInputs()).toMatchObject([{ narrative: 'Edited copy' }])
+  })
+})

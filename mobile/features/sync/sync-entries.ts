@@ -1,5 +1,6 @@
 import type { Entry, EntryMutation } from '@tenths/api-client'
 import { includesAcceptedTime, isStopOfSharedTimer } from './accepted-time'
+import { finishCopies } from './conflict-copies'
 import type { EntryChange, EntryRecord } from './entry-record'
 import { applyEntryResult, resolveRedundantConflict } from './entry-results'
 import { markHiddenTimers } from './mark-hidden-timers'
@@ -10,6 +11,7 @@ import type { SyncContext } from './sync-context'
 import { selectNewerRow, UNSYNCED_INDEX_KEY } from './sync-record'
 
 export async function syncEntries(context: SyncContext): Promise<void> {
+  await finishCopies(context.entryRecords)
   // The pull can show that another phone has already recorded part of a stopped timer's time.
   await pushEntries(context, (record) => isStopOfSharedTimer(context, record))
   await pullEntries(context)
