@@ -51,6 +51,8 @@ test('acceptance 4: starting a second timer pauses the first', async ({ phone, u
   await phone.signIn(user)
 
   await startTimer(phone, 'Series B Financing')
+  // A timer that is paused within its first second counts as not started.
+  await expect(phone.page.getByRole('timer')).not.toHaveText('0:00:00')
   await startTimer(phone, 'Patent Appeal')
 
   await expect(phone.getButton(/^Paused timer: Series B Financing/)).toBeVisible()

@@ -43,6 +43,8 @@ test('tap count: switching to a timer on a pinned matter takes 1', async ({ phon
   await pinMatter(phone, 'Series B Financing')
   await pinMatter(phone, 'Patent Appeal')
   await phone.tapButton('Start timer: Series B Financing')
+  // A timer that is paused within its first second counts as not started.
+  await expect(phone.page.getByRole('timer')).not.toHaveText('0:00:00')
 
   const tapCount = await countTaps(phone, () => phone.tapButton('Start timer: Patent Appeal'))
 

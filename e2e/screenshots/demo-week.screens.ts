@@ -50,6 +50,7 @@ test('time editor', async ({ phone, page }) => {
     .getField('Narrative')
     .fill('Prepare outline for site manager deposition; call with client on exhibits')
   await phone.getField('Narrative').blur()
+  await phone.getText('asks for one task per entry').waitFor()
   await captureScreen(page, 'time-warning')
   await phone.tapButton('Back')
   await captureScreen(page, 'time-unsaved-changes')

@@ -17,6 +17,7 @@ interface IconButtonProps extends Action {
   variant?: keyof typeof VARIANTS
   color?: ColorToken
   isDisabled?: boolean
+  accessibilityHint?: string
   className?: string
 }
 
@@ -27,12 +28,14 @@ export function IconButton({
   variant = 'plain',
   color = VARIANTS[variant].color,
   isDisabled = false,
+  accessibilityHint,
   className,
 }: IconButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={accessibilityHint}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(

@@ -12,7 +12,7 @@ import { useValueLabels } from '@/features/entries/use-value-labels'
 import { formatHours } from '@/features/rules/hours'
 import { GoalSheet } from '@/features/settings/goal-sheet'
 import { formatAnnualTarget } from '@/features/settings/goal-text'
-import { getYearRange } from '@/lib/work-date'
+import { getYearRange, parseWorkDate } from '@/lib/work-date'
 import { calculateRequiredDailyMinutes, sumBillableMinutesToDate } from './annual-progress'
 import type { Timesheet } from './timesheet'
 
@@ -37,7 +37,7 @@ export function AnnualTarget({ timesheet }: { timesheet: Timesheet }): ReactElem
   }
 
   return (
-    <Section label={t('year.title')}>
+    <Section label={t('year.title', { year: parseWorkDate(today).getFullYear() })}>
       <View className="gap-2 rounded-control border border-border bg-card px-3.5 py-3">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="heading">

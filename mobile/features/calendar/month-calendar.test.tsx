@@ -186,6 +186,14 @@ describe('the annual target', () => {
     expect(screen.getByText('15.3 h of 900 h')).toBeOnTheScreen()
   })
 
+  it('names the current year under a month of an earlier year', async () => {
+    const app = await renderCalendar()
+
+    await openEarlierMonth(app, 1)
+
+    expect(screen.getByText('Billable in 2027')).toBeOnTheScreen()
+  })
+
   it('is reached at exactly its hours', async () => {
     await renderCalendar({ preferences: { annualTargetMinutes: 918 } })
 

@@ -12,3 +12,9 @@ it('names a day of another week by its date', async () => {
 
   expect(screen.getByText('14 Jan total with this entry')).toBeOnTheScreen()
 })
+
+it('shows a dash for an expense that has no amount yet', async () => {
+  await renderApp({ url: '/expense/new' })
+
+  expect(screen.getByLabelText('Amount, –')).toBeOnTheScreen()
+})

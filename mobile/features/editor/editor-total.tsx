@@ -35,7 +35,8 @@ export function EditorTotal(): ReactElement {
       }
     }
     const { currency } = context.firm
-    const value = formatCurrency(calculateAmount(entry.quantity, entry.unitRate) ?? '0', currency)
+    const amount = calculateAmount(entry.quantity, entry.unitRate)
+    const value = amount === null ? '–' : formatCurrency(amount, currency)
     if (entry.quantity === null || entry.unitRate === null || Number(entry.quantity) === 1) {
       return { label: t('totals.amount'), value }
     }

@@ -61,7 +61,7 @@ export function AbbreviationsScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           query ? (
-            <EmptyState icon="search-outline" message={t('noMatch')} />
+            <EmptyState icon="search" message={t('noMatch')} />
           ) : (
             <EmptyState icon="text-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
           )

@@ -21,12 +21,13 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
   const isCompact = useIsCompact()
   const { name, clientName, destination } = useTimerSummary(timer)
   const elapsedTime = formatElapsedTime(timer.accumulatedSeconds)
-  const status = t(hasStarted(timer) ? 'status.paused' : 'status.notStarted')
+  const isStarted = hasStarted(timer)
+  const status = t(isStarted ? 'status.paused' : 'status.notStarted')
 
   return (
     <RowFrame
       accessibilityLabel={joinLabels([
-        t('openPaused', { name, elapsedTime }),
+        isStarted ? t('openPaused', { name, elapsedTime }) : t('openNotStarted', { name }),
         destination,
         clientName,
       ])}
@@ -36,7 +37,7 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
           <IconButton
             icon="play"
             variant="tint"
-            label={t('resumeNamed', { name })}
+            label={t(isStarted ? 'resumeNamed' : 'startNamed', { name })}
             onPress={() => resumeTimer(timer.id)}
           />
         )

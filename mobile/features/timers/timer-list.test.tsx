@@ -121,6 +121,14 @@ describe('timers on Today', () => {
     expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen()
   })
 
+  it('announces a timer that never ran as not started', async () => {
+    const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 0 })
+    await renderApp({ timers: [timer] })
+
+    expect(getButton(/^Timer not started: Harbour Lease Dispute/)).toBeOnTheScreen()
+    expect(getButton('Start timer: Harbour Lease Dispute')).toBeOnTheScreen()
+  })
+
   it('collapses 12 paused timers until the user asks for all', async () => {
     const timers = Array.from({ length: 12 }, () =>
       buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 60 }),

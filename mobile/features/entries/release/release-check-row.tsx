@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { joinLabels } from '@/features/codes/code-labels'
 import type { ReleaseCheck } from '@/features/rules/check-release'
 import { isFromLongTimer } from '@/features/rules/entry-state'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
@@ -32,8 +33,35 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
   const { formatDayMonth } = useFormatters()
   const getViolationMessage = useViolationMessage()
 
+  function listNotes(): CheckNoteProps[] {
+    const notes: CheckNoteProps[] = violations.map((violation) => ({
+      tone: 'destructive',
+      message: getViolationMessage(violation),
+    }))
+    if (isFromLongTimer(entry)) {
+      notes.push({ tone: 'warning', message: t('editor:notices.longTimer') })
+    }
+    if (previousMinutes !== null) {
+      const previous = formatDuration(previousMinutes)
+      notes.push({ tone: 'warning', message: t('release.rounded', { previous, current: value }) })
+    }
+    for (const warning of warnings) {
+      const message = t(`rules:warnings.${warning}`, { client: entry.labels.clientName })
+      notes.push({ tone: 'warning', message })
+    }
+    return notes
+  }
+
+  const notes = listNotes()
+  const date = showsDate ? formatDayMonth(entry.date) : undefined
+
   return (
-    <Pressable role="button" onPress={onPress} className="gap-1 px-3.5 py-2.5 active:bg-surface">
+    <Pressable
+      role="button"
+      aria-label={joinLabels([title, value, date, ...notes.map(({ message }) => message), text])}
+      onPress={onPress}
+      className="gap-1 px-3.5 py-2.5 active:bg-surface"
+    >
       <View className="min-h-6 flex-row items-center gap-3">
         <View className="flex-1">
           <Text weight="semibold" numberOfLines={2}>
@@ -49,7 +77,7 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
           <Text weight="semibold">{value}</Text>
           {showsDate && (
             <Text variant="small" color="muted">
-              {formatDayMonth(entry.date)}
+              {date}
             </Text>
           )}
         </View>
@@ -57,31 +85,8 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
           <Icon name="chevron-forward" size={16} color="muted" />
         )}
       </View>
-      {violations.map((violation) => (
-        <CheckNote
-          key={violation.field}
-          tone="destructive"
-          message={getViolationMessage(violation)}
-        />
-      ))}
-      {isFromLongTimer(entry) && (
-        <CheckNote tone="warning" message={t('editor:notices.longTimer')} />
-      )}
-      {previousMinutes !== null && (
-        <CheckNote
-          tone="warning"
-          message={t('release.rounded', {
-            previous: formatDuration(previousMinutes),
-            current: value,
-          })}
-        />
-      )}
-      {warnings.map((warning) => (
-        <CheckNote
-          key={warning}
-          tone="warning"
-          message={t(`rules:warnings.${warning}`, { client: entry.labels.clientName })}
-        />
+      {notes.map((note, index) => (
+        <CheckNote key={index} {...note} />
       ))}
     </Pressable>
   )

@@ -44,9 +44,11 @@ export function EntryRowContent({
           >
             {title}
           </Text>
-          <Text weight="semibold" color={value ? 'foreground' : 'muted'}>
-            {value || '–'}
-          </Text>
+          {(value !== '' || !isStacked) && (
+            <Text weight="semibold" color={value ? 'foreground' : 'muted'}>
+              {value || '–'}
+            </Text>
+          )}
         </View>
         <Text variant="small" color={text ? 'foreground' : 'muted'} numberOfLines={2}>
           {text || t(`row.noText.${entry.kind}`)}

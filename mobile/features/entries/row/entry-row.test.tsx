@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import type { Entry } from '@tenths/api-client'
+import { Dimensions } from 'react-native'
 import { getUserData } from '@/dev/api/mock-state'
 import { buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
@@ -25,6 +26,29 @@ describe('an entry row', () => {
 
     expect(screen).toHavePathname(`/time/${entry.id}`)
   })
+
+  it('gives its hours as the accessibility hint of its menu button', async () => {
+    await renderApp({ url: '/entries', entries: [buildServerTimeEntry()] })
+
+    expect(screen.getByHintText('1.0 h')).toHaveAccessibleName(MENU_BUTTON_NAME)
+  })
+
+  it.each([
+    { fontScale: 1, dashCount: 1 },
+    { fontScale: 2, dashCount: 0 },
+  ])(
+    'shows $dashCount dashes for missing hours at font scale $fontScale',
+    async ({ fontScale, dashCount }) => {
+      Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } })
+
+      await renderApp({
+        url: '/entries',
+        entries: [buildServerTimeEntry({ durationMinutes: null })],
+      })
+
+      expect(screen.queryAllByText('–')).toHaveLength(dashCount)
+    },
+  )
 
   it('states the additional time of a timer that another phone stopped', async () => {
     const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 600 })
@@ -56,6 +80,16 @@ describe('an entry row', () => {
     await runMenuAction(buildServerTimeEntry(), 'Release')
 
     expect(screen.getByRole('heading', { name: 'Release 1 entry?' })).toBeOnTheScreen()
+  })
+
+  it('announces the hours and warnings before the narrative in the release confirmation', async () => {
+    const entry = buildServerTimeEntry({ durationMinutes: 57, narrative: 'Review the lease' })
+
+    await runMenuAction(entry, 'Release')
+
+    expect(
+      getButton(/^Harbour Lease Dispute · 1\.0.h · .*0\.95.h.* · Review the lease$/),
+    ).toBeOnTheScreen()
   })
 
   it('undoes a release that was queued offline', async () => {

@@ -10,6 +10,7 @@ import type { LocalEntry } from '@/features/sync/local-entry'
 import { listActionNames, splitSwipeActions } from './action-names'
 import { useEntryActions } from './entry-actions-context'
 import { EntryRowContent } from './entry-row-content'
+import { useEntryDisplay } from './use-entry-display'
 
 interface EntryRowProps {
   entry: LocalEntry
@@ -21,6 +22,7 @@ interface EntryRowProps {
 export function EntryRow({ entry, onSelect }: EntryRowProps): ReactElement {
   const { t } = useTranslation('entries')
   const { createAction, openMenu } = useEntryActions()
+  const { title, value } = useEntryDisplay(entry)
   const actionNames = useIsReadOnly() ? [] : listActionNames(entry)
   const { leading, trailing } = splitSwipeActions(actionNames)
   const hasActions = actionNames.length > 0
@@ -49,7 +51,8 @@ export function EntryRow({ entry, onSelect }: EntryRowProps): ReactElement {
       {hasActions && (
         <IconButton
           icon="ellipsis-horizontal"
-          label={t('actions.menu', { title: entry.labels.matterName ?? t('row.noMatter') })}
+          label={t('actions.menu', { title })}
+          accessibilityHint={value}
           onPress={() => openMenu(entry)}
           className="absolute bottom-0 right-0"
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Text } from '@/components/ui/text'
+import { Section } from '@/components/data/section'
 import { useEntries } from '@/features/account/account-hooks'
 import { getIdPrefix } from '../derived-ids'
 import { listTimerIds } from '../entry-timers'
@@ -21,12 +21,9 @@ export function SameTimerEntryList({ entry }: { entry: LocalEntry }): ReactEleme
   if (sameTimerEntries.length === 0) return null
 
   return (
-    <>
-      <Text role="heading" weight="semibold">
-        {t('sameTimer')}
-      </Text>
+    <Section label={t('sameTimer')}>
       <EntrySummaryList entries={sameTimerEntries} />
-    </>
+    </Section>
   )
 }
 
