@@ -70,7 +70,7 @@ type Link struct {
 // UnexpectedErrorMessage is the Message for a failure that the user cannot correct.
 var UnexpectedErrorMessage = Message{
 	Title: "Something went wrong",
-	Text:  "Tenths couldn’t finish that. Go back and try again in a moment.",
+	Text:  "Tenths couldn’t finish that. Try again in a moment.",
 }
 
 // RenderMessage writes message as a page.

@@ -77,6 +77,13 @@
   max-height: none;
 }
 
+/* Wrapped rows differ in height, so no height is sure to show a partial row. */
+@media (width < 26.5rem) {
+  .scroll-box {
+    max-height: none;
+  }
+}
+
 .cell-choice {
   display: grid;
   place-items: center;

@@ -221,7 +221,7 @@
   }
 
   .tabs a {
-    flex: auto;
+    flex: 1 1 min-content;
     line-height: 1.15;
     text-align: center;
     white-space: normal;

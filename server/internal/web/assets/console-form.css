@@ -146,6 +146,6 @@ select.input {
 
 @media (width >= 68rem) {
   .form-section {
-    grid-template-columns: 15rem minmax(0, 40rem);
+    grid-template-columns: 15rem minmax(0, 1fr);
   }
 }
