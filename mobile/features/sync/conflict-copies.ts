@@ -12,8 +12,8 @@ export interface ConflictContext {
 }
 
 /**
- * Saves `change` as the one draft that all phones derive from `serverRow`, or under a new id if that
- * draft has another unsent edit. `copiedMutationId` identifies the change that is in conflict.
+ * Saves `change` as the one draft that all phones derive from `serverRow`. If that draft has another
+ * unsent edit, the copy's id is `copiedMutationId`, which identifies the change that is in conflict.
  */
 export function copyAsNewDraft(
   { records, createId }: ConflictContext,
@@ -29,7 +29,7 @@ export function copyAsNewDraft(
     unsentChange &&
     (unsentChange.action === 'delete' ||
       !hasSameContent(unsentChange.entry, { ...content, id: sharedId }))
-  const id = hasOtherEdit ? createId() : sharedId
+  const id = hasOtherEdit || records.getRecord(copiedMutationId) ? copiedMutationId : sharedId
   const localChange = { ...change, baseVersion: 0, entry: { ...content, id } }
   const copy = { id, localChange, copiedMutationId }
 
@@ -44,7 +44,12 @@ export function copyAsNewDraft(
 /** Ends each conflict whose change was copied just before a crash or a failed write. */
 export function finishCopies(records: RecordStore<EntryRecord>): Promise<void> {
   const unsyncedRecords = records.findRecords(UNSYNCED_INDEX_KEY)
-  const copiedMutationIds = new Set(unsyncedRecords.map((record) => record.copiedMutationId))
+  const copiedMutationIds = new Set(
+    unsyncedRecords
+      // The user can have deleted the copy because the conflict showed the same time.
+      .filter((record) => record.localChange?.action !== 'delete')
+      .map((record) => record.copiedMutationId),
+  )
 
   function discardCopiedChange(record: EntryRecord | undefined): EntryRecord | undefined {
     const isCopied = record?.localChange && copiedMutationIds.has(record.localChange.mutationId)

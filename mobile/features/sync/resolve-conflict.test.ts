@@ -70,4 +70,12 @@ describe('after the app is killed between storing a copy and ending its conflict
 
     expect(phone.entryStore.listUnsyncedInputs()).toMatchObject([{ narrative: 'Edited copy' }])
   })
+
+  test('the conflict remains if the user deletes the copy', async () => {
+    const phone = await interruptCopy()
+
+    await phone.entryStore.deleteEntry(phone.getEntry(COPY_ID))
+
+    expect(await phone.sync()).toMatchObject({ conflictCount: 1 })
+  })
 })
