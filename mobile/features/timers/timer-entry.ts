@@ -3,7 +3,7 @@ import { buildCodeLabels, pickMatterLabels } from '@/features/codes/code-labels'
 import { findUsableTaskId } from '@/features/codes/code-selection'
 import { expandFinalAbbreviation } from '@/features/rules/abbreviations'
 import { isEditableDraft } from '@/features/rules/entry-state'
-import { getEntryText } from '@/features/rules/entry-text'
+import { isCopiedText } from '@/features/rules/entry-text'
 import { roundTimerSeconds } from '@/features/rules/hours'
 import { suggestValues, type SuggestionContext } from '@/features/rules/last-used'
 import { countCodePoints, MAX_TEXT_LENGTH } from '@/features/rules/limits'
@@ -19,8 +19,7 @@ export function expandNote(
   abbreviations: readonly Abbreviation[],
   entries: readonly LocalEntry[],
 ): LocalTimer {
-  // The user did not type a note that was copied from an entry.
-  if (entries.some((entry) => getEntryText(entry) === timer.note)) return timer
+  if (isCopiedText(timer.note, entries)) return timer
   const note = expandFinalAbbreviation('', timer.note, abbreviations)
   return countCodePoints(note) <= MAX_TEXT_LENGTH ? { ...timer, note } : timer
 }

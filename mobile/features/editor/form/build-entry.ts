@@ -1,6 +1,6 @@
 import type { EntryInput } from '@tenths/api-client'
 import { endsWithWord, expandFinalAbbreviation } from '@/features/rules/abbreviations'
-import { getEntryText } from '@/features/rules/entry-text'
+import { getEntryText, isCopiedText } from '@/features/rules/entry-text'
 import { sanitizeText } from '@/features/rules/limits'
 import { hasForeignCurrency, parseDecimal } from '@/features/rules/parse-decimal'
 import { getUdfValue, listUdfDefs } from '@/features/rules/udf-rules'
@@ -40,8 +40,7 @@ export function parseUnitRate(text: string, context: FormContext): string | null
 export function completeText(values: FormValues, { entries, abbreviations }: FormContext): string {
   const text = getEntryText(values)
   if (!abbreviations.some(({ shortcut }) => endsWithWord(text, shortcut))) return text
-  // The user did not type the text of a duplicate or a recent wording.
-  if (entries.some((entry) => getEntryText(entry) === text)) return text
+  if (isCopiedText(text, entries)) return text
   const stored = entries.find(({ id }) => id === values.id)
   return expandFinalAbbreviation(stored ? getEntryText(stored) : '', text, abbreviations)
 }
