@@ -63,7 +63,7 @@ describe('a lapsed licence', () => {
   })
 
   test('lets a running timer be paused', async () => {
-    const app = await renderApp({ firm, timers: [buildTimer()] })
+    const app = await renderApp({ firm, timers: [buildTimer({ accumulatedSeconds: 60 })] })
 
     await pressButton(app, 'Pause timer')
 
