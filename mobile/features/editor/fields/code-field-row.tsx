@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { FieldRow } from '@/components/ui/field-row'
 import { TWO_COLUMN_MIN_WIDTH } from '@/lib/use-is-compact'
 
-const AVERAGE_CHARACTER_POINTS = 6.3
+const AVERAGE_CHARACTER_POINTS = 6.2
 // Half of the row's margins and gap, plus a picker's border, padding and icon.
 const COLUMN_INSET_POINTS = 70
 
