@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { AxeBuilder } from '@axe-core/playwright'
 import { expect, type Page, type ViewportSize } from '@playwright/test'
+import { setColorScheme } from './color-scheme'
 import { enlargeAppText, enlargePageText, type EnlargeText } from './large-text'
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots')
@@ -85,13 +86,6 @@ async function captureVariants(
   await saveImage('large-text', options.defaultViewport)
   await restoreText()
   await page.setViewportSize(options.defaultViewport)
-}
-
-/** Chromium fires no change event if a render reads the media query before the next frame. */
-async function setColorScheme(page: Page, colorScheme: 'dark' | 'light'): Promise<void> {
-  await waitForStableLayout(page)
-  await page.emulateMedia({ colorScheme })
-  await page.evaluate(() => new Promise(requestAnimationFrame))
 }
 
 /** Lists measure and position their rows over several renders after a resize. */
