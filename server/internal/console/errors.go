@@ -26,14 +26,6 @@ var messageByReason = map[api.ErrorReason]web.Message{
 		Title: "Nothing was changed",
 		Text:  "Changes need an active licence. Try again once your firm has renewed it.",
 	},
-	api.ErrorReasonInvalidRequest: {
-		Title: "That request wasn’t valid",
-		Text:  "Nothing was changed. Go back, reload the page and try again.",
-	},
-	api.ErrorReasonTooLarge: {
-		Title: "That was too much to send at once",
-		Text:  "Nothing was changed. Go back, shorten the longest text and try again.",
-	},
 }
 
 type errorView struct {
@@ -44,7 +36,7 @@ type errorView struct {
 
 // RenderError aborts the request with the page for err's reason, and records err for the request log.
 func RenderError(c *gin.Context, err error) {
-	view := errorView{Message: cmp.Or(messageByReason[apperror.GetReason(err)], web.UnexpectedErrorMessage)}
+	view := errorView{Message: cmp.Or(messageByReason[apperror.GetReason(err)], web.DescribeFormError(err))}
 	if !auth.HasPrincipal(c.Request.Context()) {
 		view.Link = web.Link{Label: "Go to the console", URL: BasePath}
 		web.RenderError(c, err, view.Message)

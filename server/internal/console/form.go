@@ -46,7 +46,7 @@ func NewForm(values url.Values) Form {
 	return Form{Values: values, Errors: apperror.FieldErrors{}}
 }
 
-// ReadForm returns the posted form, or the query parameters of a GET. Each value is sanitised.
+// ReadForm returns the form that web.ParseForm parsed, or the query parameters of a GET. Each value is sanitised.
 func ReadForm(c *gin.Context) Form {
 	submitted := c.Request.PostForm
 	if c.Request.Method == http.MethodGet {

@@ -3,15 +3,11 @@
 package console
 
 import (
-	"errors"
-	"net/http"
 	"net/url"
 
 	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
 
-	"tenths/server/api"
-	"tenths/server/internal/apperror"
 	"tenths/server/internal/auth"
 	"tenths/server/internal/web"
 )
@@ -52,35 +48,16 @@ func NewShell(db *gorm.DB, tokens *auth.TokenService, passwords *auth.PasswordVe
 
 // RegisterRoutes adds sign-in and sign-out to router, and returns the groups for the pages.
 func (s *Shell) RegisterRoutes(router gin.IRouter) Routes {
+	parseForm := web.ParseForm(maxFormBytes, RenderError)
 	public := router.Group(BasePath, web.RecoverPanics(RenderError), web.RejectCrossOrigin, s.setCookiePolicy)
 	public.GET("/sign-in", showSignIn)
-	public.POST("/sign-in", ParseForm, s.submitSignIn)
+	public.POST("/sign-in", parseForm, s.submitSignIn)
 
 	authenticated := public.Group("", s.requireAdministrator)
 	authenticated.POST("/sign-out", s.submitSignOut)
 	return Routes{
-		IRoutes:       authenticated.Group("", requireLicenceForChanges, ParseForm),
-		LicenceExempt: authenticated.Group("", ParseForm),
+		IRoutes:       authenticated.Group("", requireLicenceForChanges, parseForm),
+		LicenceExempt: authenticated.Group("", parseForm),
 		Upload:        authenticated.Group("", requireLicenceForChanges),
 	}
-}
-
-// ParseForm is the middleware that ReadForm needs. It refuses an unreadable body, which a handler
-// would treat as a form with empty fields.
-func ParseForm(c *gin.Context) {
-	if c.Request.ContentLength > maxFormBytes {
-		RenderError(c, newFormTooLargeError(maxFormBytes))
-		return
-	}
-	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxFormBytes)
-	err := c.Request.ParseForm()
-	if sizeError, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		RenderError(c, newFormTooLargeError(sizeError.Limit))
-	} else if err != nil {
-		RenderError(c, apperror.New(api.ErrorReasonInvalidRequest, "parse form: %v", err))
-	}
-}
-
-func newFormTooLargeError(maxBytes int64) error {
-	return apperror.New(api.ErrorReasonTooLarge, "form exceeds %d bytes", maxBytes)
 }

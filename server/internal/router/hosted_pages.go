@@ -12,7 +12,8 @@ import (
 
 // registerHostedPages adds the pages that a user sees before signing in.
 func registerHostedPages(engine *gin.Engine, shell *console.Shell, dependencies Dependencies, services services) {
-	routes := engine.Group("", web.RecoverPanics(web.RenderUnexpectedError), web.RejectCrossOrigin, limitBody(maxSignInBodyBytes))
+	pages := engine.Group("", web.RecoverPanics(web.RenderUnexpectedError), web.RejectCrossOrigin)
+	forms := pages.Group("", web.ParseForm(maxSignInBodyBytes, web.RenderFormError))
 	signin.PageHandler{
 		Service:           services.signIn,
 		Passwords:         services.passwords,
@@ -21,6 +22,6 @@ func registerHostedPages(engine *gin.Engine, shell *console.Shell, dependencies 
 		Console:           shell,
 		PublicURL:         dependencies.PublicURL,
 		IsRedirectAllowed: dependencies.IsRedirectAllowed,
-	}.RegisterRoutes(routes)
-	peoplepages.PasswordHandler{Links: services.passwordLinks}.RegisterRoutes(routes)
+	}.RegisterRoutes(pages, forms)
+	peoplepages.PasswordHandler{Links: services.passwordLinks}.RegisterRoutes(pages, forms)
 }

@@ -41,21 +41,22 @@ type PageHandler struct {
 	IsRedirectAllowed RedirectPolicy
 }
 
-// RegisterRoutes adds the pages to routes. Each form posts to its own URL, query included.
-func (h PageHandler) RegisterRoutes(routes gin.IRoutes) {
-	routes.GET(appSignInPath, h.withRequest(showForm))
-	routes.POST(appSignInPath, console.ParseForm, h.withRequest(h.submitForm))
+// RegisterRoutes adds the GET routes to pages, and the POST routes to forms, which must parse the body.
+// Each form posts to its own URL, query included.
+func (h PageHandler) RegisterRoutes(pages, forms gin.IRoutes) {
+	pages.GET(appSignInPath, h.withRequest(showForm))
+	forms.POST(appSignInPath, h.withRequest(h.submitForm))
 
-	routes.GET(appResetPath, h.requireMail(appSignInPath), h.withRequest(showAppReset))
-	routes.POST(appResetPath, h.requireMail(appSignInPath), console.ParseForm, h.withRequest(h.submitAppReset))
-	routes.GET(console.ResetPath, h.requireMail(console.SignInPath), showConsoleReset)
-	routes.POST(console.ResetPath, h.requireMail(console.SignInPath), console.ParseForm, h.submitConsoleReset)
+	pages.GET(appResetPath, h.requireMail(appSignInPath), h.withRequest(showAppReset))
+	forms.POST(appResetPath, h.requireMail(appSignInPath), h.withRequest(h.submitAppReset))
+	pages.GET(console.ResetPath, h.requireMail(console.SignInPath), showConsoleReset)
+	forms.POST(console.ResetPath, h.requireMail(console.SignInPath), h.submitConsoleReset)
 
 	// This is a link, because a form could not follow a provider's redirects under the page's CSP.
-	routes.GET(appSSOPath, h.withRequest(h.startAppSSO))
-	routes.GET(console.SSOPath, showConsoleSSO)
-	routes.POST(console.SSOPath, console.ParseForm, h.startConsoleSSO)
-	routes.GET(sso.CallbackPath+"/:firm", h.finishSSO)
+	pages.GET(appSSOPath, h.withRequest(h.startAppSSO))
+	pages.GET(console.SSOPath, showConsoleSSO)
+	forms.POST(console.SSOPath, h.startConsoleSSO)
+	pages.GET(sso.CallbackPath+"/:firm", h.finishSSO)
 }
 
 // withRequest calls next only for a valid authorization request to a licensed firm.

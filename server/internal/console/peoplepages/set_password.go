@@ -38,12 +38,13 @@ type setPasswordView struct {
 	MinLength int
 }
 
-// RegisterRoutes adds the page to routes. The form posts to its own URL, query included.
-func (h PasswordHandler) RegisterRoutes(routes gin.IRoutes) {
-	routes.GET(passwordlinks.PagePath, h.withLink(func(c *gin.Context, view setPasswordView) {
+// RegisterRoutes adds the GET route to pages, and the POST route to forms, which must parse the body.
+// The form posts to its own URL, query included.
+func (h PasswordHandler) RegisterRoutes(pages, forms gin.IRoutes) {
+	pages.GET(passwordlinks.PagePath, h.withLink(func(c *gin.Context, view setPasswordView) {
 		setPasswordPage.Render(c, http.StatusOK, view)
 	}))
-	routes.POST(passwordlinks.PagePath, console.ParseForm, h.withLink(h.submitPassword))
+	forms.POST(passwordlinks.PagePath, h.withLink(h.submitPassword))
 }
 
 func (h PasswordHandler) withLink(next func(*gin.Context, setPasswordView)) gin.HandlerFunc {
