@@ -2,14 +2,18 @@ package signin
 
 import (
 	"errors"
+	"net/url"
 
 	"github.com/gin-gonic/gin"
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
+	"tenths/server/internal/console"
 	"tenths/server/internal/sso"
 	"tenths/server/internal/web"
 )
+
+const expiredTitle = "Sign-in has expired"
 
 var errNotAdministrator = apperror.New(api.ErrorReasonForbidden, "the user is not an administrator")
 
@@ -23,8 +27,8 @@ var messageBySSOError = map[error]web.Message{
 		Text:  "Tenths couldn’t confirm who you are with your firm’s sign-in service. Try again, and tell your administrator if it keeps happening.",
 	},
 	sso.ErrInvalidAttempt: {
-		Title: "Sign-in has expired",
-		Text:  "It took too long, or began in another browser. Start again from the Tenths app or the console.",
+		Title: expiredTitle,
+		Text:  "It took too long, or a newer sign-in replaced it.",
 	},
 	sso.ErrDenied: {
 		Title: "You weren’t signed in",
@@ -48,7 +52,16 @@ var messageBySSOError = map[error]web.Message{
 	},
 }
 
-// renderSSOError links back to signInPath unless it is empty.
+// renderMissingAttempt addresses users of both the app and the console, because only the attempt
+// records where the sign-in began. The app's page cannot be linked without its authorization request.
+func renderMissingAttempt(c *gin.Context, err error) {
+	web.RenderError(c, err, web.Message{
+		Title: expiredTitle,
+		Text:  "Close this page and sign in again from the Tenths app. If you’re an administrator who was opening the console, continue below.",
+		Link:  web.Link{Label: "Sign in to the console", URL: console.SignInPath + "?firm=" + url.QueryEscape(c.Param("firm"))},
+	})
+}
+
 func renderSSOError(c *gin.Context, err error, signInPath string) {
 	message := web.UnexpectedErrorMessage
 	for knownError, knownMessage := range messageBySSOError {

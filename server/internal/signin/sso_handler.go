@@ -66,7 +66,7 @@ func (h PageHandler) finishSSO(c *gin.Context) {
 	encryptedAttempt, _ := c.Cookie(attemptCookieName)
 	attempt, err := h.SSO.DecryptAttempt(encryptedAttempt)
 	if err != nil {
-		renderSSOError(c, err, "")
+		renderMissingAttempt(c, err)
 		return
 	}
 	user, err := h.SSO.FinishAttempt(c.Request.Context(), attempt, c.Param("firm"), c.Request.URL.Query())

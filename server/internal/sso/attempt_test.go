@@ -124,6 +124,23 @@ func TestLinksBackToSignInAfterACancellation(t *testing.T) {
 	assert.Equal(t, testserver.BuildSignInPath(h.user.FirmID, nil), response.FindElements(t, "main a").AttrOr("href", ""))
 }
 
+func TestAnExpiredAttemptLinksBackToSignIn(t *testing.T) {
+	h := newHarness(t)
+	callback := h.buildCallback(h.startAttempt(), nil)
+	h.Clock.Advance(15 * time.Minute)
+
+	response := h.SendRequest(t, callback)
+
+	assert.Equal(t, testserver.BuildSignInPath(h.user.FirmID, nil), response.FindElements(t, "main a").AttrOr("href", ""))
+}
+
+func TestAMissingAttemptDirectsToTheAppAndLinksToTheConsole(t *testing.T) {
+	response := newHarness(t).SendRequest(t, testserver.Request{Path: "/auth/sso/callback/northgate"})
+
+	assert.Contains(t, response.Body, "Close this page and sign in again from the Tenths app.")
+	assert.Equal(t, "/console/sign-in?firm=northgate", response.FindElements(t, "main a").AttrOr("href", ""))
+}
+
 func TestExplainsThatTheProviderIsDown(t *testing.T) {
 	h := newHarness(t)
 	require.NoError(t, h.provider.Shutdown())
