@@ -17,6 +17,8 @@ type InputError struct {
 	RowNumber int
 	Field     Field
 	Message   string
+	// UnparsedText is the text of a cell that could not be parsed, and is therefore absent from its Input.
+	UnparsedText string
 }
 
 // InputErrors is an error with the reason invalid_request.
@@ -27,6 +29,21 @@ func (e *InputErrors) Add(rowNumber int, field Field, message string) {
 	if message != "" {
 		*e = append(*e, InputError{RowNumber: rowNumber, Field: field, Message: message})
 	}
+}
+
+// AddUnparsed records message for a cell whose text could not be parsed.
+func (e *InputErrors) AddUnparsed(rowNumber int, field Field, text, message string) {
+	*e = append(*e, InputError{RowNumber: rowNumber, Field: field, Message: message, UnparsedText: text})
+}
+
+// FindUnparsedText returns the text that AddUnparsed recorded for a cell, or "".
+func (e InputErrors) FindUnparsedText(rowNumber int, field Field) string {
+	for _, inputError := range e {
+		if inputError.RowNumber == rowNumber && inputError.Field == field && inputError.UnparsedText != "" {
+			return inputError.UnparsedText
+		}
+	}
+	return ""
 }
 
 // SortByRow orders the errors by row number.

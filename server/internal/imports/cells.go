@@ -113,7 +113,7 @@ func (p *rowParser) parseBoolean(row row, field codes.Field, expectedWords strin
 	case slices.Contains(falseWords, word) || slices.Contains(falseWordsByField[field], word):
 		return new(false)
 	case word != "":
-		p.errors.Add(row.number, field, fmt.Sprintf("%.40s is “%.40s”. Use %s.", p.getCell(p.header, field), cell, expectedWords))
+		p.errors.AddUnparsed(row.number, field, cell, fmt.Sprintf("%.40s is “%.40s”. Use %s.", p.getCell(p.header, field), cell, expectedWords))
 	}
 	return nil
 }

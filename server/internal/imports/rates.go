@@ -73,7 +73,7 @@ func normalizeRates(inputs []codes.Input, isSheet bool) codes.InputErrors {
 			*input.UnitRate = commaNumber
 		default:
 			*input.UnitRate = ""
-			inputErrors.Add(input.RowNumber, codes.FieldUnitRate, fmt.Sprintf("The unit rate “%.40s” %s", text, message))
+			inputErrors.AddUnparsed(input.RowNumber, codes.FieldUnitRate, text, fmt.Sprintf("The unit rate “%.40s” %s", text, message))
 		}
 	}
 	return inputErrors

@@ -120,6 +120,16 @@ func TestThePreviewShowsEveryParsedValue(t *testing.T) {
 	}
 }
 
+func TestThePreviewQuotesTheValuesThatCannotBeParsed(t *testing.T) {
+	console := testserver.StartConsole(t)
+	upload := testserver.BuildUpload(t, "/console/codes/expense-codes/import", "codes.csv",
+		"Code,Name,Status,Rate\nE1,Miles,Pending,0.5\nE2,Copies,Open,free\n")
+
+	response := console.FollowRedirect(t, console.SendRequest(t, upload))
+
+	assert.Equal(t, []string{"E1", "Miles", "“Pending”", "0.5", "E2", "Copies", "Open", "“free”"}, response.ListTexts(t, ".table-scroll td:not(.muted)"))
+}
+
 func TestAnUploadIsImportedOnlyOnce(t *testing.T) {
 	console := testserver.StartConsole(t)
 	previewPath := uploadClients(t, console, "Number,Name\n2,Birch\n")
