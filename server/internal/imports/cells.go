@@ -5,6 +5,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -25,9 +26,8 @@ var (
 	}
 
 	// Excel shows a number of 12 or more digits in this form, and saves it to CSV that way.
-	shortenedNumberPattern = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
-	// A decoder replaces an invalid byte with U+FFFD.
-	corruptTextPattern = regexp.MustCompile(`[\p{Cc}\x{FFFD}]`)
+	shortenedNumberPattern  = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
+	controlCharacterPattern = regexp.MustCompile(`\p{Cc}`)
 
 	invisibleCharacterRemover = strings.NewReplacer("\uFEFF", "", "\u200B", "")
 )
@@ -84,12 +84,22 @@ func (p *rowParser) getCell(cells []string, field codes.Field) string {
 
 func (p *rowParser) parseText(row row, field codes.Field) string {
 	text := p.getCell(row.cells, field)
-	if corruptTextPattern.MatchString(text) {
-		p.errors.Add(row.number, field, fmt.Sprintf(
-			"“%.40s” has garbled characters, as happens when a file mixes text encodings. Correct it, or export the file again as CSV UTF-8 or XLSX.",
-			strings.ToValidUTF8(text, "\uFFFD")))
-	}
+	p.errors.Add(row.number, field, describeInvalidCharacter(text))
 	return text
+}
+
+// describeInvalidCharacter returns "" unless text has a control character, or the U+FFFD with which a
+// decoder replaces an invalid byte.
+func describeInvalidCharacter(text string) string {
+	switch {
+	case controlCharacterPattern.MatchString(text):
+		return fmt.Sprintf("“%.40s” has an invisible control character. Type the value again.", controlCharacterPattern.ReplaceAllString(text, "□"))
+	case strings.ContainsRune(text, utf8.RuneError):
+		return fmt.Sprintf(
+			"“%.40s” has garbled characters, as happens when a file mixes text encodings. Correct it, or export the file again as CSV UTF-8 or XLSX.",
+			strings.ToValidUTF8(text, "\uFFFD"))
+	}
+	return ""
 }
 
 func (p *rowParser) parseKey(row row, field codes.Field) string {

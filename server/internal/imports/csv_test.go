@@ -157,17 +157,18 @@ func TestARowOfAClientNumberedTotalIsNotATotalRow(t *testing.T) {
 	}
 }
 
-func TestAControlCharacterOrAnUndecodableByteIsRefused(t *testing.T) {
-	contentByExpectedMessage := map[string]string{
-		"Row 2: “Al\x01der” has garbled characters":   "Number,Name\n1,Al\x01der\n",
-		"Row 3: “M\uFFFDller” has garbled characters": "\uFEFFNumber,Name\n1,Café\n2,M\xFCller\n",
-	}
-	for expectedMessage, content := range contentByExpectedMessage {
-		file, err := imports.ParseFile([]byte(content), codes.TypeClients, nil)
+func TestAControlCharacterIsRefused(t *testing.T) {
+	file, err := imports.ParseFile([]byte("Number,Name\n1,Al\x01der\n"), codes.TypeClients, nil)
 
-		require.NoError(t, err)
-		assert.ErrorContains(t, file.Errors, expectedMessage)
-	}
+	require.NoError(t, err)
+	assert.EqualError(t, file.Errors, "Row 2: “Al□der” has an invisible control character. Type the value again.")
+}
+
+func TestAnUndecodableByteIsRefused(t *testing.T) {
+	file, err := imports.ParseFile([]byte("\uFEFFNumber,Name\n1,Café\n2,M\xFCller\n"), codes.TypeClients, nil)
+
+	require.NoError(t, err)
+	assert.ErrorContains(t, file.Errors, "Row 3: “M\uFFFDller” has garbled characters")
 }
 
 func TestAnUnquotedCommaIsReportedOnce(t *testing.T) {
