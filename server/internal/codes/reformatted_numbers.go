@@ -11,10 +11,15 @@ const missingZerosMessage = "The firm already has this %s as %s. Has a spreadshe
 
 const numberFormatMessage = "The firm already has this %s as %s. Has a spreadsheet formatted the number? Save the column as text."
 
+const thousandsSeparatorMessage = "“%s” has a thousands separator. Has a spreadsheet formatted the number? Save the column as text. " +
+	"If the separator belongs there, add this %s in the console first."
+
 var (
-	groupedIntegerPattern = regexp.MustCompile(`^\d{1,3}([,. ]\d{3})+$`)
-	zeroFractionPattern   = regexp.MustCompile(`[.,]00?$`)
-	separatorRemover      = strings.NewReplacer(",", "", ".", "", " ", "")
+	// A point is no evidence of a number format, because firms use numbers such as 412.001 and 101.00.
+	thousandsSeparatorPattern = regexp.MustCompile(`^[1-9]\d{0,2}([, '’]\d{3})+([.,]00?)?$`)
+	groupedIntegerPattern     = regexp.MustCompile(`^\d{1,3}([,. ]\d{3})+$`)
+	zeroFractionPattern       = regexp.MustCompile(`[.,]00?$`)
+	separatorRemover          = strings.NewReplacer(",", "", ".", "", " ", "")
 )
 
 // unpaddedCode identifies a code after a spreadsheet has converted its number to an integer.
@@ -32,7 +37,8 @@ func (i storedCodeIndex) addCode(key codeKey, name string) {
 	}
 }
 
-// describeReformatting returns "" unless key is a stored code's, with a number format or fewer leading zeros.
+// describeReformatting returns "" unless key has a thousands separator, or is a stored code's with a
+// number format or fewer leading zeros.
 func (i storedCodeIndex) describeReformatting(codeType Type, key codeKey, name string) string {
 	unformattedNumber := removeNumberFormat(key.number)
 	storedKey, isStored := i[unpaddedCode{key.clientNumber, trimLeadingZeros(unformattedNumber), name}]
@@ -41,12 +47,14 @@ func (i storedCodeIndex) describeReformatting(codeType Type, key codeKey, name s
 		return fmt.Sprintf(numberFormatMessage, codeType.GetNouns().Singular, storedKey)
 	case len(storedKey.number) > len(key.number):
 		return fmt.Sprintf(missingZerosMessage, codeType.GetNouns().Singular, storedKey)
+	case thousandsSeparatorPattern.MatchString(key.number):
+		return fmt.Sprintf(thousandsSeparatorMessage, key.number, codeType.GetNouns().Singular)
 	}
 	return ""
 }
 
 // checkReformattedNumbers refuses a row that would add 17 beside a stored 0017 of the same name, or
-// 10,234 beside 10234, because the duplicate could never be deleted.
+// a number such as 10,234, because the code could never be deleted.
 func (p *plan) checkReformattedNumbers(inputs []*Input) {
 	storedCodes, storedClients := storedCodeIndex{}, storedCodeIndex{}
 	for key, code := range p.storedByKey {

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tenths/server/internal/codes"
+	"tenths/server/internal/fixtures"
 )
 
 const shortHeader = "Client Number,Client Name,Matter Number,Matter Name\n"
@@ -66,4 +67,32 @@ func TestAFormattedNumberThatAlsoLostItsLeadingZerosIsRefused(t *testing.T) {
 	report := newHarness(t).importFile(t, codes.TypeMatters, shortHeader+"10234,,17.0,Harbour Lease Dispute\n")
 
 	assert.ErrorContains(t, report.Errors, "Row 2: The firm already has this matter as 10234-0017.")
+}
+
+func TestANewNumberWithAThousandsSeparatorIsRefused(t *testing.T) {
+	h := newHarness(t)
+
+	for _, number := range []string{"77,412", "77 412", "77'412", "77,412.00", "1,077,412"} {
+		for codeType, content := range map[codes.Type]string{
+			codes.TypeClients: "Number;Name\n" + number + ";Birch\n",
+			codes.TypeMatters: "Client No;Client;Matter No;Matter\n" + number + ";Birch;1;Appeal\n",
+		} {
+			assert.ErrorContains(t, h.importFile(t, codeType, content).Errors, "Row 2: “"+number+"” has a thousands separator.", content)
+		}
+	}
+}
+
+func TestANewNumberWithAPointOrALeadingZeroIsImported(t *testing.T) {
+	report := newHarness(t).importFile(t, codes.TypeClients, "Number,Name\n412.001,Birch\n101.00,Cedar\n001 412,Elm\n")
+
+	assert.Equal(t, codes.Result{CreatedCount: 3}, report.Result)
+}
+
+func TestAStoredNumberWithAThousandsSeparatorIsUpdated(t *testing.T) {
+	h := newHarness(t)
+	fixtures.CreateClient(t, h.db, h.Firm.ID, func(client *codes.Client) { client.Number = "77 412" })
+
+	report := h.importFile(t, codes.TypeClients, "Number,Name\n77 412,Birch\n")
+
+	assert.Equal(t, codes.Result{UpdatedCount: 1}, report.Result)
 }
