@@ -6,6 +6,7 @@ import (
 	"errors"
 	"io"
 	"iter"
+	"regexp"
 	"strings"
 	"unicode/utf8"
 
@@ -19,10 +20,20 @@ import (
 
 var delimiters = []rune{',', ';', '\t', '|'}
 
+// misdecodedWordPattern matches a word in which a UTF-8 accented letter (é as Ã©) or punctuation mark
+// (’ as â€™) was decoded as Windows-1252. A closing quotation mark can follow a Portuguese Ã.
+var misdecodedWordPattern = regexp.MustCompile(`\pL*(Ã[¡-º¼-¿„…†‡ˆ‰‘“–˜œšŸ]|â€\S)\pL*`)
+
 func listTextSources(content []byte) ([]source, error) {
 	text, err := decodeText(content)
 	if err != nil || bytes.IndexByte(text, 0) >= 0 {
 		return nil, errUnreadable
+	}
+	if !utf8.Valid(content) {
+		if word := misdecodedWordPattern.Find(text); word != nil {
+			return nil, apperror.New(api.ErrorReasonInvalidRequest,
+				"The file mixes text encodings, which garbles words such as “%.40s”. Export it again as CSV UTF-8 or XLSX.", word)
+		}
 	}
 	// Excel for Mac ends lines with a bare CR, which encoding/csv does not accept.
 	if bytes.IndexByte(text, '\n') < 0 {

@@ -105,6 +105,20 @@ func TestWindows1252IsDecodedWhenItsFirstAccentedLettersAreAlsoValidUTF8(t *test
 	assert.Equal(t, "JOSÉ’S", parseInputs(t, codes.TypeClients, encodeText(t, "Windows-1252", text))[0].Name)
 }
 
+func TestAFileThatMixesUTF8AndWindows1252IsRefused(t *testing.T) {
+	for name, expectedWord := range map[string]string{"Café": "CafÃ©", "ÖZIL": "Ã–ZIL", "O’Brien": "Oâ€™Brien"} {
+		_, err := imports.ParseFile([]byte("Number,Name\n1,"+name+"\n2,M\xFCller\n"), codes.TypeClients, nil)
+
+		assert.ErrorContains(t, err, "The file mixes text encodings, which garbles words such as “"+expectedWord+"”.")
+	}
+}
+
+func TestPortugueseInWindows1252IsNotTakenForMixedEncodings(t *testing.T) {
+	content := encodeText(t, "Windows-1252", "Number,Name\n1,SÃO JOÃO “IRMÃ” «MAÇÃ»\n")
+
+	assert.Equal(t, "SÃO JOÃO “IRMÃ” «MAÇÃ»", parseInputs(t, codes.TypeClients, content)[0].Name)
+}
+
 func TestNameAndStatusBetweenTheClientAndMatterNumbersDescribeTheClient(t *testing.T) {
 	content := "Client No,Name,Status,Matter No,Description,Status,Billable\n00412,O’Brien,Open,0017,Café Lease,Closed,Yes\n"
 
