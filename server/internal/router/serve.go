@@ -33,14 +33,7 @@ func (r *Router) Serve(ctx context.Context, listener net.Listener) error {
 	background.Go(func() { r.publisher.Run(backgroundCtx) })
 	background.Go(func() { r.hub.Run(backgroundCtx) })
 
-	server := &http.Server{
-		Handler:           handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       readTimeout,
-		WriteTimeout:      writeTimeout,
-		IdleTimeout:       idleTimeout,
-		ErrorLog:          slog.NewLogLogger(r.logger.Handler(), slog.LevelWarn),
-	}
+	server := newHTTPServer(handler, r.logger)
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
 	r.logger.Info("listening", "address", listener.Addr().String())
@@ -57,4 +50,15 @@ func (r *Router) Serve(ctx context.Context, listener net.Listener) error {
 		return fmt.Errorf("finish requests within %s: %w", shutdownTimeout, err)
 	}
 	return nil
+}
+
+func newHTTPServer(handler http.Handler, logger *slog.Logger) *http.Server {
+	return &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
+		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
+	}
 }
