@@ -54,10 +54,14 @@
   align-items: start;
 }
 
+/* The margin is on the control before the search field, so that a wrapped field aligns left. */
+.filter-line:has(.search-field) > :is(.segments, .button) {
+  margin-right: auto;
+}
+
 .search-field {
   position: relative;
   flex: 0 1 20rem;
-  margin-left: auto;
 }
 
 .search-field .input {
