@@ -2,6 +2,7 @@ package codes
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"strings"
@@ -13,6 +14,12 @@ import (
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/listing"
 )
+
+// The first clause reads stored lower-case text, and lets PostgreSQL filter the matters before it
+// joins their clients. The second checks a word such as 10234-0017, which can span the two.
+const matterSearchCondition = `(stored.search_text LIKE lower(@segment) OR client_id IN (
+		SELECT id FROM clients WHERE firm_id = @firmID AND search_text LIKE lower(@segment)))
+	AND (@word = @segment OR clients.name || ' ' || clients.number || '-' || stored.search_text ILIKE @word)`
 
 // Item is a code as the console shows it.
 type Item struct {
@@ -58,17 +65,17 @@ func (c ItemCounts) SelectCount(isOpen *bool) int {
 
 // itemQuery reads one type of code as Item rows.
 type itemQuery struct {
-	rows                       *gorm.DB
-	columns, order, searchText string
+	rows                            *gorm.DB
+	columns, order, searchCondition string
 }
 
 func newItemQuery(db *gorm.DB, firmID string, codeType Type) itemQuery {
 	table := tableByType[codeType]
 	query := itemQuery{
-		rows:       table.selectRows(db, firmID),
-		columns:    strings.Join(table.listColumns(), ", "),
-		order:      table.numberColumn,
-		searchText: table.numberColumn + " || ' ' || " + table.nameColumn,
+		rows:            table.selectRows(db, firmID),
+		columns:         strings.Join(table.listColumns(), ", "),
+		order:           table.numberColumn,
+		searchCondition: table.numberColumn + " || ' ' || " + table.nameColumn + " ILIKE @word",
 	}
 	switch codeType {
 	case TypeClients:
@@ -77,7 +84,7 @@ func newItemQuery(db *gorm.DB, firmID string, codeType Type) itemQuery {
 		query.rows = query.rows.Joins("JOIN clients ON clients.firm_id = stored.firm_id AND clients.id = client_id")
 		query.columns += ", clients.number AS client_number, clients.name AS client_name, clients.is_open AS is_client_open"
 		query.order = "clients.number, " + query.order
-		query.searchText = "clients.name || ' ' || clients.number || '-' || " + query.searchText
+		query.searchCondition = matterSearchCondition
 	}
 	return query
 }
@@ -85,12 +92,7 @@ func newItemQuery(db *gorm.DB, firmID string, codeType Type) itemQuery {
 // ListItems returns one page of codes, ordered by number.
 func ListItems(ctx context.Context, db *gorm.DB, filter ItemFilter) (items []Item, counts ItemCounts, err error) {
 	query := newItemQuery(db.WithContext(ctx), filter.FirmID, filter.Type)
-	var rows *gorm.DB
-	if filter.Type == TypeMatters {
-		rows = searchMatters(query.rows, filter, query.searchText)
-	} else {
-		rows = query.rows.Scopes(filter.MatchSearch(query.searchText))
-	}
+	rows := query.rows.Scopes(filter.MatchSearch(query.searchCondition, sql.Named("firmID", filter.FirmID)))
 	if filter.ClientID != nil {
 		rows = rows.Where("client_id = ?", filter.ClientID)
 	}

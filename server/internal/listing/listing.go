@@ -2,6 +2,8 @@
 package listing
 
 import (
+	"database/sql"
+	"slices"
 	"strings"
 
 	"gorm.io/gorm"
@@ -28,14 +30,21 @@ func (q Query) SelectPage(db *gorm.DB) *gorm.DB {
 	return db.Limit(PageSize).Offset(q.PageIndex * PageSize)
 }
 
-// MatchSearch returns a GORM scope that keeps the rows in which sqlExpression contains every word
-// of the search, in any letter case. sqlExpression must be a constant.
-func (q Query) MatchSearch(sqlExpression string) func(*gorm.DB) *gorm.DB {
+// MatchSearch returns a GORM scope that keeps the rows for which condition, a constant, is true of
+// every word of the search. In condition, @word is the LIKE pattern of text that contains the word,
+// and @segment that of its longest part between hyphens. arguments are further sql.Named values.
+func (q Query) MatchSearch(condition string, arguments ...any) func(*gorm.DB) *gorm.DB {
 	words := strings.Fields(q.Search)
 	return func(db *gorm.DB) *gorm.DB {
 		for _, word := range words[:min(len(words), maxSearchWordCount)] {
-			db = db.Where("("+sqlExpression+") ILIKE ?", "%"+likeEscaper.Replace(word)+"%")
+			segment := slices.MaxFunc(strings.Split(word, "-"), func(left, right string) int { return len(left) - len(right) })
+			patterns := []any{sql.Named("word", buildPattern(word)), sql.Named("segment", buildPattern(segment))}
+			db = db.Where(condition, slices.Concat(patterns, arguments)...)
 		}
 		return db
 	}
+}
+
+func buildPattern(text string) string {
+	return "%" + likeEscaper.Replace(text) + "%"
 }

@@ -42,6 +42,17 @@ func TestTheMatterListIsFiltered(t *testing.T) {
 	}
 }
 
+func TestTheMatterSearchMatchesAHyphenatedWordAsAWhole(t *testing.T) {
+	console := testserver.StartConsole(t)
+	client := fixtures.CreateClient(t, console.Server.DB, console.Firm.ID, func(client *codes.Client) { client.Number, client.Name = "C-204", "Smith-Jones" })
+	fixtures.CreateMatter(t, console.Server.DB, client, func(matter *codes.Matter) { matter.Number, matter.Name = "00031", "Buy-out" })
+	expectedCountBySearch := map[string]int{"c-204-00031": 1, "204-000": 1, "-00031": 1, "smith-jones": 1, "BUY-OUT": 1, "jones-smith": 0, "204-0017": 0}
+
+	for search, expectedCount := range expectedCountBySearch {
+		assert.Len(t, console.GetPage(t, "/console/codes/matters?search="+search).ListTexts(t, ".row-link"), expectedCount, search)
+	}
+}
+
 func TestTheNextPageKeepsTheSearch(t *testing.T) {
 	console := testserver.StartConsole(t)
 	clients := make([]codes.Client, 51)
