@@ -7,6 +7,9 @@ import { OFFLINE_ERROR, type Phone } from '../support/phone'
 import { captureScreen } from './capture'
 import { createOtherDevice, type OtherDevice } from './other-device'
 
+// After a restore, the server refuses the code cursor of the old epoch.
+const STALE_CODE_CURSOR_ERROR = /^409 .*\/codes/
+
 const test = base.extend<{ firm: TestFirm; otherDevice: OtherDevice }>({
   firm: async ({ server }, provideFixture) => {
     await provideFixture(await createTestFirm(server.database))
@@ -46,6 +49,14 @@ async function editEntry(
   for (const [field, value] of Object.entries(valuesByField))
     await phone.getField(field).fill(value)
   await phone.tapButton('Save draft')
+}
+
+async function splitEntryOffline(phone: Phone, rowName: RegExp): Promise<void> {
+  await phone.tapButton(rowName)
+  await phone.goOffline()
+  await phone.tapButton('More actions')
+  await phone.tapButton('Split')
+  await phone.tapButton('Split into 2 drafts')
 }
 
 async function captureConflict(phone: Phone, rowName: RegExp, stateName: string): Promise<void> {
@@ -106,16 +117,23 @@ test('conflicts with released and deleted entries', async ({ phone, page, firm, 
 test('conflicts between splits', async ({ phone, firm, otherDevice }) => {
   const draft = buildDraft(firm, 'Revise the lease; call with client on exhibits')
   await otherDevice.pushEntry(draft)
-  await phone.tapButton(/Revise/)
-  await phone.goOffline()
-  await phone.tapButton('More actions')
-  await phone.tapButton('Split')
-  await phone.tapButton('Split into 2 drafts')
+  await splitEntryOffline(phone, /Revise/)
   await otherDevice.pushEntry(setMinutes({ ...draft, narrative: 'Revise the lease' }, 36))
-  await otherDevice.pushEntry(setMinutes(buildDraft(firm, 'Call on the exhibit list'), 24))
+  const part = setMinutes(buildDraft(firm, 'Call on the exhibit list'), 24)
+  await otherDevice.pushEntry(part, 'save', draft.id)
   await phone.goOnline()
 
   await captureConflict(phone, /Conflict.*Revise/, 'conflict-split')
+})
+
+test('conflicts between a split and a release', async ({ phone, firm, otherDevice }) => {
+  const draft = buildDraft(firm, 'Revise the lease; call with client on exhibits')
+  await otherDevice.pushEntry(draft)
+  await splitEntryOffline(phone, /Revise/)
+  await otherDevice.pushEntry(draft, 'release')
+  await phone.goOnline()
+
+  await captureConflict(phone, /Conflict.*Revise/, 'conflict-split-released')
 })
 
 test('conflicts between timers', async ({ phone, firm, otherDevice }) => {
@@ -143,8 +161,7 @@ test('conflicts between timers', async ({ phone, firm, otherDevice }) => {
 })
 
 test('conflicts after a restore', async ({ phone, server, firm, otherDevice, expectedErrors }) => {
-  // The server refuses the code cursor of the old epoch.
-  expectedErrors.push(/^409 .*\/codes/)
+  expectedErrors.push(STALE_CODE_CURSOR_ERROR)
   const missing = buildDraft(firm, 'Revise the lease')
   const differing = buildDraft(firm, 'Research the notice period')
   await otherDevice.pushEntry(missing, 'release')
@@ -164,4 +181,32 @@ test('conflicts after a restore', async ({ phone, server, firm, otherDevice, exp
 
   await captureConflict(phone, /Conflict.*Revise/, 'conflict-restore-missing')
   await captureConflict(phone, /Conflict.*Research/, 'conflict-restore-differs')
+})
+
+test('conflicts of a split after a restore', async ({
+  phone,
+  server,
+  firm,
+  otherDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(STALE_CODE_CURSOR_ERROR)
+  const original = setMinutes(buildDraft(firm, 'Revise the lease'), 36)
+  const part = setMinutes(buildDraft(firm, 'Call on the exhibit list'), 24)
+  await otherDevice.pushEntry(original)
+  await otherDevice.pushEntry(part, 'release', original.id)
+  await phone.getButton(/Call on/).waitFor()
+  await server.database.query(
+    `WITH part AS (DELETE FROM entries WHERE id = $2),
+       original AS (
+         UPDATE entries SET duration_minutes = 60, unrounded_seconds = 3600, version = version + 1
+         WHERE id = $3
+       )
+     UPDATE firms SET sync_epoch = gen_random_uuid() WHERE id = $1`,
+    [firm.id, part.id, original.id],
+  )
+  await phone.launchApp()
+
+  await captureConflict(phone, /Conflict.*Revise/, 'conflict-restore-split')
+  await captureConflict(phone, /Conflict.*Call on/, 'conflict-restore-split-part')
 })

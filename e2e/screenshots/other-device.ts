@@ -11,7 +11,7 @@ import { createSession } from '@/test/server/support/sign-in'
 
 /** A second device of one user. Each write is based on the version that it last wrote. */
 export interface OtherDevice {
-  pushEntry: (entry: EntryInput, action?: EntryAction) => Promise<void>
+  pushEntry: (entry: EntryInput, action?: EntryAction, splitFromId?: string) => Promise<void>
   pushTimer: (timer: TimerInput) => Promise<void>
 }
 
@@ -26,8 +26,8 @@ export async function createOtherDevice(server: GoServer, user: TestUser): Promi
   }
 
   return {
-    async pushEntry(entry, action = 'save') {
-      const mutations = [{ ...createMutation(entry.id), action, entry }]
+    async pushEntry(entry, action = 'save', splitFromId) {
+      const mutations = [{ ...createMutation(entry.id), action, entry, splitFromId }]
       const { results } = await api.pushEntries({ syncEpoch, mutations })
       versionsById.set(entry.id, results[0]?.appliedVersion)
     },

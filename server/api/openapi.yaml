@@ -806,6 +806,10 @@ components:
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
         releasedAt: { type: string, format: date-time, nullable: true }
+        splitFromId:
+          type: string
+          format: uuid
+          description: The entry that this one was split from.
     TimeEntry:
       allOf:
         - $ref: '#/components/schemas/TimeEntryInput'
@@ -895,6 +899,10 @@ components:
           description: |
             When the entry was first saved on the phone. A new entry stores it, unless it is in the
             future or before the year 2000.
+        splitFromId:
+          type: string
+          format: uuid
+          description: The entry that this one was split from. Only a new entry stores it.
         warnings:
           type: array
           description: For a release, the warnings that the user was shown.

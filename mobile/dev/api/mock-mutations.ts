@@ -74,6 +74,7 @@ function writeEntry(state: MockState, data: UserData, mutation: EntryMutation): 
     createdAt: stored?.createdAt ?? mutation.createdAt ?? now,
     updatedAt: now,
     releasedAt: isReleased ? now : null,
+    splitFromId: (stored ?? mutation).splitFromId,
   })
   data.entries.set(entry.id, row)
   const reason = isRefused ? 'refused' : undefined

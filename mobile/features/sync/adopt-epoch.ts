@@ -1,4 +1,4 @@
-import { reconcileEntry, reconcileTimer } from './reconcile-restore'
+import { reconcileEntries, reconcileTimer } from './reconcile-restore'
 import type { SyncContext } from './sync-context'
 
 interface Page<Row> {
@@ -36,11 +36,7 @@ async function reconcileRecords(context: SyncContext): Promise<void> {
     return { ...page, rows: page.timers }
   })
 
-  await entryRecords.updateRecords(
-    entryRecords
-      .listRecords()
-      .map(({ id }) => [id, (record) => reconcileEntry(record, entries.get(id), createId)]),
-  )
+  await entryRecords.updateRecords(reconcileEntries(entryRecords.listRecords(), entries, createId))
   await timerRecords.updateRecords(
     timerRecords
       .listRecords()

@@ -57,6 +57,7 @@ const entryChangeSchema: z.ZodType<EntryChange> = z.object({
     .optional(),
   labels: codeLabelsSchema,
   createdAt: z.string(),
+  splitFromId: z.string().optional(),
   splitDraftIds: z.array(z.string()).optional(),
   isDurationUnchanged: z.boolean().optional(),
 })

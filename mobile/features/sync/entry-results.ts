@@ -49,7 +49,7 @@ export function resolveRedundantConflict(
   const { id, serverRow, localChange, conflictReason } = record
   if (!localChange || !conflictReason) return record
   // Two phones that make the same split agree on this entry, but each has its own new drafts.
-  if (conflictReason === 'changed_elsewhere' && localChange.splitDraftIds?.length) return record
+  if (serverRow && localChange.splitDraftIds?.length) return record
   // Another phone has offered the same time, and the user has accepted it there.
   if (conflictReason === 'additional_time' && serverRow) {
     return isLongerOffer(localChange.entry, serverRow) ? record : discardLocalChange(record)

@@ -77,6 +77,7 @@ const entryStateShape = {
   createdAt: z.string(),
   updatedAt: z.string(),
   releasedAt: z.string().nullable(),
+  splitFromId: z.string().optional(),
 }
 
 export const serverEntrySchema: z.ZodType<Entry> = z.discriminatedUnion('kind', [

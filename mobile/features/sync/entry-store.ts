@@ -26,6 +26,8 @@ export interface EntryEdit {
   warnings?: WarningType[]
   /** For a split, the new drafts that take the time that this edit removes. */
   splitDraftIds?: string[]
+  /** For a new draft of a split, the entry that its time comes from. */
+  splitFromId?: string
   /** The user did not edit the hours, which differ from the stored ones if a pull changed those. */
   isDurationUnedited?: boolean
 }
@@ -45,7 +47,7 @@ export interface EntryStore extends EntryQueries {
   /** Makes a queued entry a draft again. Resolves to false if its release has been sent. */
   withdrawRelease: (id: string) => Promise<boolean>
   /** Saves a draft unless an entry or tombstone already has its id. */
-  createEntryIfAbsent: (draft: Pick<EntryEdit, 'entry' | 'labels'>) => Promise<void>
+  createEntryIfAbsent: (draft: Pick<EntryEdit, 'entry' | 'labels' | 'splitFromId'>) => Promise<void>
   deleteEntry: (entry: LocalEntry) => Promise<void>
   /** Undoes `deleteEntry(entry)`, also after the deletion has synced. */
   restoreEntry: (entry: LocalEntry) => Promise<void>
@@ -67,8 +69,9 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
   function applyEdit(
     record: EntryRecord | undefined,
     action: EntryAction,
-    { entry, labels, baseVersion, warnings, splitDraftIds = [], isDurationUnedited }: EntryEdit,
+    edit: EntryEdit,
   ): EntryRecord | undefined {
+    const { entry, labels, baseVersion, warnings, splitDraftIds = [], isDurationUnedited } = edit
     if (record?.localChange?.action === 'release' && !record.conflictReason) {
       if (action === 'release' && hasSameContent(entry, record.localChange.entry)) return record
       throw new Error(`Cannot ${action} entry ${entry.id}: it is queued for release`)
@@ -82,6 +85,7 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
       warnings,
       labels,
       createdAt: (record?.serverRow ?? record?.localChange)?.createdAt ?? clock().toISOString(),
+      splitFromId: (record?.serverRow ?? record?.localChange ?? edit).splitFromId,
       splitDraftIds: [...(record?.localChange?.splitDraftIds ?? []), ...splitDraftIds],
       isDurationUnchanged:
         (isDurationUnedited || hasSameDuration(entry, replacedEntry)) &&

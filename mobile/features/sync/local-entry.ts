@@ -52,6 +52,8 @@ export interface LocalEntryState {
   /** The version to pass back with an edit of this snapshot. */
   baseVersion: number
   createdAt: string
+  /** The entry that this one was split from. */
+  splitFromId?: string
 }
 
 export type LocalTimeEntry = TimeEntryInput & LocalEntryState
@@ -73,6 +75,7 @@ export function convertServerEntry(entry: Entry): LocalEntry {
     conflict: null,
     baseVersion: entry.version,
     createdAt: entry.createdAt,
+    splitFromId: entry.splitFromId,
   }
 }
 
@@ -106,6 +109,7 @@ export function deriveLocalEntry(record: EntryRecord): LocalEntry | undefined {
     conflict,
     baseVersion: localChange.baseVersion,
     createdAt: localChange.createdAt,
+    splitFromId: localChange.splitFromId,
   }
 }
 

@@ -6,17 +6,49 @@ import {
   type EntryRecord,
 } from './entry-record'
 import { resolveRedundantConflict } from './entry-results'
+import { deriveLocalEntry } from './local-entry'
+import { mergeDuration } from './merge-duration'
+import type { RecordUpdate } from './record-store'
+import { listSplitParts, type SplitPart } from './split-drafts'
 import { createTimerChange, type TimerRecord } from './timer-record'
 
 type UnkeyedChange = Omit<EntryChange, 'mutationId'>
 
 /**
- * Returns `record` for a server that was restored from a backup and now has `restoredRow`.
- * Applying it twice gives the same state, so an interrupted recovery can start again.
+ * Returns the updates of `records` for a server that was restored from a backup and now has
+ * `restoredRows`. They are idempotent, so an interrupted recovery can start again.
  */
-export function reconcileEntry(
+export function reconcileEntries(
+  records: readonly EntryRecord[],
+  restoredRows: ReadonlyMap<string, Entry>,
+  createId: () => string,
+): RecordUpdate<EntryRecord>[] {
+  const missingParts = records
+    .filter(({ id }) => !restoredRows.has(id))
+    .map(convertToSplitPart)
+    .filter((part) => part.splitFromId)
+  const livePartIds = missingParts.filter((part) => !part.isDeleted).map(({ id }) => id)
+  const restoredIds = records.filter(({ id }) => restoredRows.has(id)).map(({ id }) => id)
+  // In case of an interruption, a part is a conflict before a choice for its original can discard
+  // it, and a deleted part links the two until the original is updated.
+  const orderedIds = new Set([...livePartIds, ...restoredIds, ...records.map(({ id }) => id)])
+
+  return [...orderedIds].map((id) => {
+    const restoredRow = restoredRows.get(id)
+    const parts = restoredRow && !restoredRow.isDeleted ? listSplitParts(missingParts, id) : []
+    const missingPartIds = parts.filter((part) => !part.isDeleted).map((part) => part.id)
+    return [id, (record) => reconcileEntry(record, restoredRow, missingPartIds, createId)]
+  })
+}
+
+/**
+ * `restoredRow` can include the time of `missingPartIds`, so they become the drafts of an unsent
+ * split: they wait for this entry's conflict, and are discarded with the phone's version.
+ */
+function reconcileEntry(
   record: EntryRecord | undefined,
   restoredRow: Entry | undefined,
+  missingPartIds: readonly string[],
   createId: () => string,
 ): EntryRecord | undefined {
   if (!record) return restoredRow && { id: restoredRow.id, serverRow: restoredRow }
@@ -25,8 +57,12 @@ export function reconcileEntry(
   // An unacknowledged release may have been applied, and billed, before the restore undid it.
   const isReleaseUnacknowledged = record.sentMutation?.action === 'release'
   // `tenths reset-sync` never reuses a version, so an equal version is the same row.
-  if (serverRow?.version === restoredRow?.version && !isReleaseUnacknowledged) return record
-  if (!record.localChange && serverRow && restoredRow && hasSameState(serverRow, restoredRow)) {
+  if (serverRow?.version === restoredRow?.version && !isReleaseUnacknowledged) {
+    // This server has not applied `sentMutation`, and resending it would not wait for a split.
+    return record.sentMutation ? { ...record, sentMutation: undefined } : record
+  }
+  const hasUnsyncedWork = record.localChange !== undefined || missingPartIds.length > 0
+  if (!hasUnsyncedWork && serverRow && restoredRow && hasSameState(serverRow, restoredRow)) {
     return { id, serverRow: restoredRow }
   }
 
@@ -35,10 +71,11 @@ export function reconcileEntry(
     serverRow?.status === 'released' ||
     record.conflictReason === 'server_restored_after_release'
   const change = getPhoneVersion(record)
+  const splitDraftIds = [...new Set([...(change?.splitDraftIds ?? []), ...missingPartIds])]
   const conflictRecord: EntryRecord = {
     id,
     serverRow: restoredRow,
-    localChange: change && { ...change, mutationId: createId() },
+    localChange: change && { ...change, mutationId: createId(), splitDraftIds },
     conflictReason: wasReleased ? 'server_restored_after_release' : 'server_restored',
   }
   return resolveRedundantConflict(conflictRecord, createId)
@@ -59,6 +96,12 @@ export function reconcileTimer(
   return { id, additionalTimes, localChange: createTimerChange(timer, createId(), 0) }
 }
 
+function convertToSplitPart(record: EntryRecord): SplitPart & { isDeleted: boolean } {
+  const { id, serverRow, localChange } = record
+  const splitFromId = (serverRow ?? localChange)?.splitFromId
+  return { id, splitFromId, isDeleted: deriveLocalEntry(record) === undefined }
+}
+
 function hasSameState(left: Entry, right: Entry): boolean {
   return (
     left.status === right.status &&
@@ -70,8 +113,9 @@ function hasSameState(left: Entry, right: Entry): boolean {
 function getPhoneVersion({ serverRow, localChange }: EntryRecord): UnkeyedChange | undefined {
   // A released entry cannot be deleted, so such a change says nothing about the entry's state.
   const isChangeVoid = serverRow?.status === 'released' && localChange?.action === 'delete'
-  if (localChange && !isChangeVoid) return localChange
-  return serverRow && convertToChange(serverRow)
+  if (!localChange || isChangeVoid) return serverRow && convertToChange(serverRow)
+  const liveRow = serverRow && !serverRow.isDeleted ? serverRow : null
+  return { ...localChange, entry: mergeDuration(localChange, liveRow) }
 }
 
 function convertToChange(row: Entry): UnkeyedChange {
@@ -81,5 +125,6 @@ function convertToChange(row: Entry): UnkeyedChange {
     entry: extractEntryInput(row),
     labels: row.labels,
     createdAt: row.createdAt,
+    splitFromId: row.splitFromId,
   }
 }

@@ -6,7 +6,7 @@ import { applyEntryResult, resolveRedundantConflict } from './entry-results'
 import { markHiddenTimers } from './mark-hidden-timers'
 import { pushChanges } from './push-changes'
 import { getRetentionStartDate } from './retention'
-import { isSplitPending } from './split-drafts'
+import { isSplitPending, omitSyncedDraftIds } from './split-drafts'
 import type { SyncContext } from './sync-context'
 import { selectNewerRow, UNSYNCED_INDEX_KEY } from './sync-record'
 
@@ -76,7 +76,7 @@ function reviewBlockedChanges(context: SyncContext): Promise<void> {
     if (record && !record.conflictReason && includesAcceptedTime(context, record)) {
       return { ...record, conflictReason: 'timer_already_recorded' }
     }
-    return record && resolveRedundantConflict(record, createId)
+    return record && resolveRedundantConflict(omitSyncedDraftIds(entryRecords, record), createId)
   }
 
   const records = entryRecords.findRecords(UNSYNCED_INDEX_KEY)
@@ -89,6 +89,6 @@ function applyPulledEntry(record: EntryRecord | undefined, entry: Entry): EntryR
 }
 
 function convertToMutation(change: EntryChange): EntryMutation {
-  const { mutationId, action, baseVersion, entry, warnings, createdAt } = change
-  return { mutationId, action, baseVersion, entry, warnings, createdAt }
+  const { mutationId, action, baseVersion, entry, warnings, createdAt, splitFromId } = change
+  return { mutationId, action, baseVersion, entry, warnings, createdAt, splitFromId }
 }

@@ -161,6 +161,15 @@ describe.each([
     expect(result).toMatchObject({ isApplied: false, reason: 'already_released' })
   })
 
+  test('keeps the splitFromId of a new entry after an edit that omits it', async () => {
+    const splitFromId = randomUUID()
+    const save = await pushEntry({ splitFromId })
+
+    const result = await pushEntry({ baseVersion: save?.appliedVersion })
+
+    expect(result).toMatchObject({ isApplied: true, entry: { splitFromId } })
+  })
+
   test('lists a tombstone in the change feed but not in a date range', async () => {
     const save = await pushEntry()
     await pushEntry({ action: 'delete', baseVersion: save?.appliedVersion })

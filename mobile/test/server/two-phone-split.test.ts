@@ -1,13 +1,9 @@
-import { storeSplit } from '@/features/editor/split/store-split'
 import { convertToEdit } from '@/features/sync/entry-store'
+import { splitDraft } from '../split-draft'
 import { loseResponse, type TestPhone } from '../test-phone'
 import { createTestAccount, setUpGoServer } from './test-account'
 
 const getServer = setUpGoServer()
-
-function buildDuration(minutes: number) {
-  return { durationMinutes: minutes, unroundedSeconds: minutes * 60 }
-}
 
 /** Creates two phones that have both synced one draft of 60 minutes. */
 async function createSharedDraft() {
@@ -17,23 +13,12 @@ async function createSharedDraft() {
   await otherPhone.entryStore.saveEntry(edit)
   await otherPhone.sync()
 
-  /** Returns the id of the new draft, which has `movedMinutes`. */
-  async function splitDraft(phone: TestPhone, id: string, movedMinutes: number) {
-    const original = phone.getEntry(id)
-    if (original.kind !== 'time') throw new Error(`Entry ${id} is not a time entry`)
-    const keptMinutes = (original.durationMinutes ?? 0) - movedMinutes
-    const shortened = account.buildEdit({ id, ...buildDuration(keptMinutes) })
-    const newDraft = account.buildEdit(buildDuration(movedMinutes))
-    await storeSplit(phone, original, [shortened, newDraft])
-    return newDraft.entry.id
-  }
-
   async function listRows() {
     const rows = await account.listEntryRows()
     return rows.map((row) => `${row.durationMinutes} ${row.status}`).sort()
   }
 
-  return { phone: await account.createPhone(), otherPhone, id: edit.entry.id, splitDraft, listRows }
+  return { phone: await account.createPhone(), otherPhone, id: edit.entry.id, listRows }
 }
 
 function releaseEntry(phone: TestPhone, id: string) {
@@ -41,7 +26,7 @@ function releaseEntry(phone: TestPhone, id: string) {
 }
 
 test('a split and the release of its new draft sync in one run', async () => {
-  const { phone, id, splitDraft, listRows } = await createSharedDraft()
+  const { phone, id, listRows } = await createSharedDraft()
   await releaseEntry(phone, await splitDraft(phone, id, 24))
 
   await phone.sync()
@@ -50,7 +35,7 @@ test('a split and the release of its new draft sync in one run', async () => {
 })
 
 test('a part of an entry that was released elsewhere is not released too', async () => {
-  const { phone, otherPhone, id, splitDraft, listRows } = await createSharedDraft()
+  const { phone, otherPhone, id, listRows } = await createSharedDraft()
   await releaseEntry(phone, await splitDraft(phone, id, 24))
   await releaseEntry(otherPhone, id)
   await otherPhone.sync()
@@ -66,7 +51,7 @@ test.each([
 ] as const)(
   "keeping the %s's version of a repeated split keeps 60 minutes",
   async (keep, expected) => {
-    const { phone, otherPhone, id, splitDraft, listRows } = await createSharedDraft()
+    const { phone, otherPhone, id, listRows } = await createSharedDraft()
     const partId = await splitDraft(phone, id, 24)
     await releaseEntry(phone, await splitDraft(phone, partId, 6))
     await otherPhone.editNarrative(id, 'Edited elsewhere')
@@ -82,7 +67,7 @@ test.each([
 )
 
 test('keeping an edit of the narrative does not restore time that was split off elsewhere', async () => {
-  const { phone, otherPhone, id, splitDraft, listRows } = await createSharedDraft()
+  const { phone, otherPhone, id, listRows } = await createSharedDraft()
   await splitDraft(otherPhone, id, 24)
   await otherPhone.sync()
   await phone.editNarrative(id, 'Edited here')
@@ -95,7 +80,7 @@ test('keeping an edit of the narrative does not restore time that was split off 
 })
 
 test('the same split on two phones adds its new draft once', async () => {
-  const { phone, otherPhone, id, splitDraft, listRows } = await createSharedDraft()
+  const { phone, otherPhone, id, listRows } = await createSharedDraft()
   await splitDraft(phone, id, 24)
   await splitDraft(otherPhone, id, 24)
   await otherPhone.sync()
@@ -106,7 +91,7 @@ test('the same split on two phones adds its new draft once', async () => {
 })
 
 test('a conflict after the server accepted the split does not discard its new draft', async () => {
-  const { phone, otherPhone, id, splitDraft, listRows } = await createSharedDraft()
+  const { phone, otherPhone, id, listRows } = await createSharedDraft()
   await splitDraft(phone, id, 24)
   phone.interceptOnce('/entries/push', loseResponse)
   await phone.sync()

@@ -40,7 +40,7 @@ func (p *push) applyMutation(mutation parsedMutation) mutations.Decision {
 		return mutations.NewConflict(api.ConflictReasonAlreadyStopped)
 	}
 
-	entry := p.writeDraft(mutation.content, stored)
+	entry := p.writeDraft(mutation.content, mutation.SplitFromID, stored)
 	// The phone's time keeps the order of entries that were created offline and pushed together.
 	if stored == nil && p.isPlausibleInstant(mutation.CreatedAt) {
 		entry.CreatedAt = mutation.CreatedAt.UTC().Truncate(time.Microsecond)
@@ -77,8 +77,8 @@ func findConflict(mutation parsedMutation, stored *Entry) api.ConflictReason {
 	return api.ConflictReasonVersionMismatch
 }
 
-// writeDraft replaces stored, which may be nil, with a draft of content.
-func (p *push) writeDraft(content rules.EntryContent, stored *Entry) *Entry {
+// writeDraft replaces stored, which may be nil, with a draft of content. Only a new entry takes splitFromID.
+func (p *push) writeDraft(content rules.EntryContent, splitFromID *uuid.UUID, stored *Entry) *Entry {
 	entry := &Entry{
 		UserID:          p.principal.User.ID,
 		FirmID:          p.principal.Firm.ID,
@@ -90,9 +90,11 @@ func (p *push) writeDraft(content rules.EntryContent, stored *Entry) *Entry {
 		ReleaseWarnings: []api.WarningType{},
 		CreatedAt:       p.now,
 		UpdatedAt:       p.now,
+		SplitFromID:     splitFromID,
 	}
 	if stored != nil {
 		entry.CreatedAt = stored.CreatedAt
+		entry.SplitFromID = stored.SplitFromID
 		entry.WasRejected = stored.WasRejected
 		entry.ReleaseCount = stored.ReleaseCount
 	}
@@ -116,7 +118,7 @@ func (p *push) deleteEntry(mutation parsedMutation, stored *Entry) {
 		}
 	}
 	p.lookup.ClearUnknownCodes(&content.CodeIDs)
-	p.writeDraft(content, stored).IsDeleted = true
+	p.writeDraft(content, mutation.SplitFromID, stored).IsDeleted = true
 }
 
 // releaseEntry releases the draft that mutation wrote, or returns the rules that it breaks.

@@ -28,6 +28,8 @@ type Entry struct {
 	CreatedAt       time.Time         `json:"created_at"`
 	UpdatedAt       time.Time         `gorm:"autoUpdateTime:false" json:"updated_at"`
 	ReleasedAt      *time.Time        `json:"released_at"`
+	// SplitFromID is the entry that this one was split from. It never changes.
+	SplitFromID *uuid.UUID `json:"split_from_id"`
 	// ExportBatchNumber is the batch that holds the latest release. An edit resets it.
 	ExportBatchNumber *int `json:"export_batch_number"`
 }

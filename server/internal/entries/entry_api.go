@@ -55,6 +55,7 @@ func (e *Entry) toTimeEntry(labels api.CodeLabels) api.TimeEntry {
 		CreatedAt:        e.CreatedAt.UTC(),
 		UpdatedAt:        e.UpdatedAt.UTC(),
 		ReleasedAt:       convertToUTC(e.ReleasedAt),
+		SplitFromID:      e.SplitFromID,
 	}
 	if e.DurationMinutes != nil {
 		entry.Hours = new(rules.FormatHours(*e.DurationMinutes))
@@ -87,6 +88,7 @@ func (e *Entry) toExpenseEntry(labels api.CodeLabels) api.ExpenseEntry {
 		CreatedAt:     e.CreatedAt.UTC(),
 		UpdatedAt:     e.UpdatedAt.UTC(),
 		ReleasedAt:    convertToUTC(e.ReleasedAt),
+		SplitFromID:   e.SplitFromID,
 	}
 }
 

@@ -61,6 +61,15 @@ it('links the new drafts to the shortened original', async () => {
   expect(stores.entryStore.listSplitDraftIds(original.id)).toHaveLength(2)
 })
 
+it('names the original in each new draft', async () => {
+  const { stores } = await openLimitedStores(Infinity)
+
+  await storeSplit(stores, original, drafts)
+
+  const splitFromIds = stores.entryStore.getSnapshot().map((entry) => entry.splitFromId)
+  expect(splitFromIds).toEqual([undefined, original.id, original.id])
+})
+
 it.each([
   [0, [60]],
   [1, [60]],

@@ -63,7 +63,9 @@ export async function completePendingSplit({ storage, entryStore }: SplitStores)
 
   const { originalId, originalSeconds, newDrafts } = journal.value
   if (!hasDuration(entryStore, originalId, originalSeconds)) {
-    for (const draft of newDrafts) await entryStore.createEntryIfAbsent(draft)
+    for (const draft of newDrafts) {
+      await entryStore.createEntryIfAbsent({ ...draft, splitFromId: originalId })
+    }
   }
   await storage.removeItem(JOURNAL_KEY)
 }

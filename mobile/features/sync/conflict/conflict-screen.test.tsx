@@ -7,6 +7,11 @@ import { renderApp } from '@/test/render-app'
 import { deriveOfferId } from '../derived-ids'
 
 const ORIGINAL = buildServerTimeEntry({ narrative: 'Original wording' })
+const PART = buildServerTimeEntry({
+  durationMinutes: 24,
+  narrative: 'Call with client',
+  splitFromId: ORIGINAL.id,
+})
 const CONFLICT_URL = `/conflict/${ORIGINAL.id}`
 
 /** Opens the conflict between an offline edit and `serverChange`. */
@@ -63,40 +68,21 @@ describe('two versions of a draft', () => {
     expect(screen.getByText(/could count 0\.4 h twice/)).toBeOnTheScreen()
   })
 
-  test("lists the newer entries of the day that can hold the other version's missing hours", async () => {
+  test('lists only the parts that the other device split from the entry', async () => {
     await renderApp({
       url: CONFLICT_URL,
-      entries: [buildServerTimeEntry({ narrative: 'Earlier work' }), ORIGINAL],
+      entries: [ORIGINAL],
       async prepareAccount({ entryStore, syncEngine }, server) {
-        const baseVersion = entryStore.getEntry(ORIGINAL.id)?.baseVersion
-        await entryStore.saveEntry(buildEdit({ id: ORIGINAL.id, durationMinutes: 66 }, baseVersion))
-        const part = buildServerTimeEntry({ durationMinutes: 24, narrative: 'Call with client' })
-        server.putEntries([{ ...ORIGINAL, durationMinutes: 36 }, part])
+        await entryStore.saveEntry(buildEdit({ id: ORIGINAL.id, durationMinutes: 66 }, 1))
+        const unrelatedEntry = buildServerTimeEntry({ narrative: 'Unrelated work' })
+        server.putEntries([{ ...ORIGINAL, durationMinutes: 36 }, PART, unrelatedEntry])
         await syncEngine.requestSync()
       },
     })
 
+    expect(screen.getByText(/so that time is already in the entry below/)).toBeOnTheScreen()
     expect(screen.getByText('Call with client')).toBeOnTheScreen()
-    expect(screen.queryByText('Earlier work')).not.toBeOnTheScreen()
-  })
-
-  test('lists no entry older than the entry of a timer that both phones stopped', async () => {
-    const olderEntry = buildServerTimeEntry({
-      narrative: 'Earlier work',
-      createdAt: '2027-01-22T08:00:00Z',
-    })
-    await renderApp({
-      url: CONFLICT_URL,
-      entries: [olderEntry],
-      async prepareAccount({ entryStore, syncEngine }, server) {
-        await entryStore.saveEntry(buildEdit({ id: ORIGINAL.id, durationMinutes: 66 }))
-        server.putEntries([{ ...ORIGINAL, createdAt: '2027-01-22T09:00:00Z' }])
-        await syncEngine.requestSync()
-      },
-    })
-
-    expect(screen.getByText(/could count 0\.1 h twice/)).toBeOnTheScreen()
-    expect(screen.queryByText('Earlier work')).not.toBeOnTheScreen()
+    expect(screen.queryByText('Unrelated work')).not.toBeOnTheScreen()
   })
 
   test('selects neither until the user does', async () => {
@@ -233,6 +219,47 @@ test('a released entry that a restore lost carries a billing warning and returns
   await pressButton(app, 'Save as draft')
 
   expect(app.server.getEntries()).toMatchObject([{ id: ORIGINAL.id, status: 'draft' }])
+})
+
+describe('a split that a restore undid', () => {
+  function renderUndoneSplit(url: string, part: TimeEntry) {
+    return renderApp({
+      url,
+      entries: [{ ...ORIGINAL, durationMinutes: 36 }, part],
+      async prepareAccount({ syncEngine }, server) {
+        getUserData(server.state).entries.clear()
+        server.putEntries([ORIGINAL])
+        server.state.syncEpoch = 'epoch-2'
+        await syncEngine.requestSync()
+      },
+    })
+  }
+
+  test("lists the missing part in the original's conflict", async () => {
+    await renderUndoneSplit(CONFLICT_URL, PART)
+
+    expect(screen.getByText(/Its other part is kept only if/)).toBeOnTheScreen()
+    expect(screen.getByText('Call with client')).toBeOnTheScreen()
+  })
+
+  test("shows the original in the part's conflict", async () => {
+    await renderUndoneSplit(`/conflict/${PART.id}`, PART)
+
+    expect(screen.getByText(/This 0\.4 h was split from the entry below/)).toBeOnTheScreen()
+    expect(screen.getByText('Original wording')).toBeOnTheScreen()
+  })
+
+  test("warns in the original's conflict that a released part may have been billed", async () => {
+    await renderUndoneSplit(CONFLICT_URL, { ...PART, status: 'released' })
+
+    expect(screen.getByText(/You had released 0\.4 h split from this entry/)).toBeOnTheScreen()
+  })
+})
+
+test('a split of a released entry warns that the release has its time', async () => {
+  await renderSplitConflict({ status: 'released' })
+
+  expect(screen.getByText(/That time is already in the released entry/)).toBeOnTheScreen()
 })
 
 test('a split lists the parts that depend on the choice', async () => {

@@ -13,10 +13,12 @@ import { useGoBack } from '@/lib/use-go-back'
 import type { EntryConflict, LocalEntry } from '../local-entry'
 import { ChoiceFooter, OfferFooter } from './conflict-footers'
 import { ConflictSummary } from './conflict-summary'
+import { DuplicateTimeWarning } from './duplicate-time-warning'
 import { MergedDurationNotice } from './merged-duration-notice'
 import { SameTimerEntryList } from './same-timer-entry-list'
 import { SplitDraftList } from './split-draft-list'
-import { SplitElsewhereWarning } from './split-elsewhere-warning'
+import { SplitOriginalNotice } from './split-original-notice'
+import { UndoneReleaseWarning } from './undone-release-warning'
 import { useRoundedConflict } from './use-rounded-conflict'
 import { VersionList, type Side } from './version-list'
 
@@ -81,11 +83,10 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
     >
       {isReadOnly && <Banner icon="lock-closed-outline" message={t('readOnly')} />}
       <ConflictSummary kind={conflict.kind} />
-      {conflict.wasReleased && (
-        <Banner tone="warning" title={t('wasReleased.title')} message={t('wasReleased.message')} />
-      )}
+      <UndoneReleaseWarning conflict={conflict} splitDrafts={splitDrafts} />
       <MergedDurationNotice entry={entry} />
-      <SplitElsewhereWarning conflict={conflict} splitDrafts={splitDrafts} />
+      <DuplicateTimeWarning conflict={conflict} splitDrafts={splitDrafts} />
+      <SplitOriginalNotice entry={entry} />
       <SplitDraftList drafts={splitDrafts} />
       <VersionList
         conflict={conflict}

@@ -1,0 +1,44 @@
+import { getEntryMinutes, sumMinutes } from '@/features/rules/day-totals'
+import type { EntryConflict, LocalEntry } from '../local-entry'
+import { listSplitParts } from '../split-drafts'
+
+interface DuplicateTime {
+  minutes: number
+  /** What already has that time. */
+  source: 'serverParts' | 'unsentParts' | 'release'
+  /** The entries that another phone split from the server's version. */
+  serverParts: LocalEntry[]
+}
+
+/**
+ * Returns the time that a split would count twice if the user kept the phone's version of
+ * `conflict` with its `splitDrafts`, or null if there is none.
+ */
+export function findDuplicateTime(
+  { kind, phoneVersion, serverVersion }: EntryConflict,
+  splitDrafts: readonly LocalEntry[],
+  entries: readonly LocalEntry[],
+): DuplicateTime | null {
+  if (!serverVersion) return null
+
+  // The phone's version already omits the parts that the server had when the edit began.
+  const serverParts = listSplitParts(entries, serverVersion.id).filter(
+    (part) => part.baseVersion > (phoneVersion?.baseVersion ?? 0) && !splitDrafts.includes(part),
+  )
+  const phoneMinutes = sumMinutes(phoneVersion ? [phoneVersion, ...splitDrafts] : splitDrafts)
+  const serverMinutes = getEntryMinutes(serverVersion)
+  const isReleased = serverVersion.status === 'released'
+  // The phone's version replaces a draft, but is saved in addition to a released entry.
+  const addedMinutes = isReleased ? phoneMinutes : phoneMinutes - serverMinutes
+  if (addedMinutes <= 0) return null
+
+  const retainedEntries = isReleased ? [serverVersion, ...serverParts] : serverParts
+  const minutes = Math.min(addedMinutes, sumMinutes(retainedEntries))
+  if (serverParts.length > 0) return { minutes, source: 'serverParts', serverParts }
+  if (isReleased && splitDrafts.length > 0) return { minutes, source: 'release', serverParts }
+
+  // The other phone sends its parts after the shortened original, so they can still be unsent.
+  const isEditConflict = kind === 'edited_elsewhere' || kind === 'released_elsewhere'
+  if (!isEditConflict || phoneMinutes <= serverMinutes) return null
+  return { minutes: addedMinutes, source: 'unsentParts', serverParts }
+}

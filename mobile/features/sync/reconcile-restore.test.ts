@@ -1,0 +1,115 @@
+import type { Entry } from '@tenths/api-client'
+import type { MockApi } from '@/dev/api/mock-api'
+import { getUserData } from '@/dev/api/mock-state'
+import { getEntryMinutes } from '@/features/rules/day-totals'
+import { buildServerTimeEntry } from '@/test/builders'
+import { createMockPhone } from '@/test/mock-phone'
+import { splitDraft } from '@/test/split-draft'
+import { loseResponse } from '@/test/test-phone'
+
+const ORIGINAL = buildServerTimeEntry()
+const SHORTENED = { ...ORIGINAL, durationMinutes: 36, unroundedSeconds: 2160 }
+const PART = buildServerTimeEntry({
+  durationMinutes: 24,
+  unroundedSeconds: 1440,
+  splitFromId: ORIGINAL.id,
+})
+
+async function createSyncedPhone(entries: Entry[]) {
+  const { phone, mockApi } = await createMockPhone()
+  mockApi.putEntries(entries)
+  await phone.sync()
+  return { phone, mockApi }
+}
+
+function restoreBackup(mockApi: MockApi, entries: Entry[]) {
+  const userData = getUserData(mockApi.state)
+  userData.entries.clear()
+  userData.resultsByMutationId.clear()
+  mockApi.putEntries(entries)
+  mockApi.state.syncEpoch = 'epoch-2'
+}
+
+describe('the missing part of a split', () => {
+  test('still needs its own choice after the original is kept, if it had been released', async () => {
+    const { phone, mockApi } = await createSyncedPhone([SHORTENED, { ...PART, status: 'released' }])
+    restoreBackup(mockApi, [ORIGINAL])
+    await phone.sync()
+
+    await phone.entryStore.resolveConflict(phone.getEntry(ORIGINAL.id), { keep: 'phone' })
+
+    expect(phone.getEntry(PART.id).conflict).toMatchObject({ wasReleased: true })
+  })
+
+  test.each([
+    ['no original', []],
+    ['only the tombstone of the original', [{ ...ORIGINAL, isDeleted: true }]],
+  ])('is independent if the backup has %s', async (_name, backup) => {
+    const { phone, mockApi } = await createSyncedPhone([SHORTENED, PART])
+    restoreBackup(mockApi, backup)
+
+    await phone.sync()
+
+    expect(phone.entryStore.listSplitDraftIds(ORIGINAL.id)).toEqual([])
+  })
+
+  test('depends on the original through a part that was deleted', async () => {
+    const { phone, mockApi } = await createSyncedPhone([SHORTENED, PART])
+    const nestedPartId = await splitDraft(phone, PART.id, 6)
+    await phone.entryStore.deleteEntry(phone.getEntry(PART.id))
+    await phone.sync()
+    restoreBackup(mockApi, [ORIGINAL])
+
+    await phone.sync()
+
+    expect(phone.entryStore.listSplitDraftIds(ORIGINAL.id)).toEqual([nestedPartId])
+  })
+
+  test('is not resent if its request was unanswered', async () => {
+    const { phone, mockApi } = await createSyncedPhone([SHORTENED])
+    await phone.entryStore.createEntryIfAbsent({
+      entry: PART,
+      labels: {},
+      splitFromId: ORIGINAL.id,
+    })
+    phone.interceptOnce('/entries/push', loseResponse)
+    await phone.sync()
+    restoreBackup(mockApi, [ORIGINAL])
+
+    await phone.sync()
+
+    expect(mockApi.getEntries().map(getEntryMinutes)).toEqual([60])
+  })
+
+  test("is not included in an edit of the narrative that predates the other phone's split", async () => {
+    const { phone, mockApi } = await createSyncedPhone([ORIGINAL])
+    await phone.editNarrative(ORIGINAL.id, 'Edited here')
+    mockApi.putEntries([SHORTENED, PART])
+    await phone.sync()
+    restoreBackup(mockApi, [ORIGINAL])
+
+    await phone.sync()
+
+    expect(phone.getEntry(ORIGINAL.id).conflict?.phoneVersion).toMatchObject({
+      durationMinutes: 36,
+    })
+  })
+
+  test('is not sent if the user kept it during an interrupted recovery', async () => {
+    const { phone, mockApi } = await createSyncedPhone([SHORTENED, PART])
+    restoreBackup(mockApi, [ORIGINAL])
+    const { setItem } = phone.storage
+    const setItemSpy = jest
+      .spyOn(phone.storage, 'setItem')
+      .mockImplementation((key, value) =>
+        key.endsWith(ORIGINAL.id) ? Promise.reject(new Error('Disk full')) : setItem(key, value),
+      )
+    await phone.sync()
+    await phone.entryStore.resolveConflict(phone.getEntry(PART.id), { keep: 'phone' })
+    setItemSpy.mockRestore()
+
+    await phone.sync()
+
+    expect(phone.getEntry(PART.id).syncState).toBe('local')
+  })
+})

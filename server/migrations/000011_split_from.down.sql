@@ -1,0 +1,1 @@
+ALTER TABLE entries DROP split_from_id;
