@@ -35,7 +35,7 @@ test('offline work', async ({ phone, page, expectedErrors }) => {
   await phone.fillTimeEntry()
   await phone.tapButton('Release')
   await captureScreen(page, 'today-offline')
-  await phone.tapButton('Release 2 drafts')
+  await phone.tapButton('Release 1 of 2 drafts')
   await captureScreen(page, 'release-summary-invalid')
   await phone.tapButton('Cancel')
 

@@ -8,13 +8,22 @@ import { useIsReadOnly } from '@/features/account/account-hooks'
 import { ReleaseSheet } from '@/features/entries/release/release-sheet'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import { useReleasableCount } from './use-releasable-count'
 
-/** Counts a day's entries, and releases all of its drafts in two taps. */
+/** Counts a day's entries, and releases its valid drafts in two taps. */
 export function DayEntriesHeading({ entries }: { entries: readonly LocalEntry[] }): ReactElement {
   const { t } = useTranslation('today')
   const isReadOnly = useIsReadOnly()
   const [releaseIds, setReleaseIds] = useState<string[] | null>(null)
   const draftIds = entries.filter(isEditableDraft).map((entry) => entry.id)
+  const releasableCount = useReleasableCount(entries)
+
+  function getLinkLabel(): string {
+    const count = draftIds.length
+    if (releasableCount === 0) return t('reviewDrafts', { count })
+    if (releasableCount < count) return t('releaseSomeDrafts', { releasableCount, count })
+    return t('releaseDrafts', { count })
+  }
 
   // The vertical padding contains the link's 44-point target, which the first row would cover.
   return (
@@ -23,10 +32,7 @@ export function DayEntriesHeading({ entries }: { entries: readonly LocalEntry[] 
         {t('entryCount', { count: entries.length })}
       </Text>
       {draftIds.length > 0 && !isReadOnly && (
-        <LinkButton
-          label={t('releaseDrafts', { count: draftIds.length })}
-          onPress={() => setReleaseIds(draftIds)}
-        />
+        <LinkButton label={getLinkLabel()} onPress={() => setReleaseIds(draftIds)} />
       )}
       <SheetPresence>
         {releaseIds && <ReleaseSheet entryIds={releaseIds} onClose={() => setReleaseIds(null)} />}

@@ -97,6 +97,23 @@ describe('the release link', () => {
 
     expect(getButton('Release 1 draft')).toBeOnTheScreen()
   })
+
+  it('does not promise to release an incomplete draft', async () => {
+    await renderApp({ entries: [buildServerTimeEntry(), buildServerTimeEntry({ narrative: '' })] })
+
+    expect(getButton('Release 1 of 2 drafts')).toBeOnTheScreen()
+  })
+
+  it('offers a review of drafts before the lock date', async () => {
+    const app = await renderApp({
+      firm: { lockDate: '2027-01-23' },
+      entries: [buildServerTimeEntry(), buildServerExpenseEntry()],
+    })
+
+    await app.user.press(getButton('Review 2 drafts'))
+
+    expect(screen.getByRole('heading', { name: 'Not ready to release' })).toBeOnTheScreen()
+  })
 })
 
 describe('before any code chunk is read', () => {
@@ -117,7 +134,7 @@ describe('before any code chunk is read', () => {
       prepareServices: blockCodeReads,
     })
 
-    await app.user.press(getButton('Release 1 draft'))
+    await app.user.press(getButton('Review 1 draft'))
 
     expect(screen.getByRole('heading', { name: 'Checking entries' })).toBeOnTheScreen()
     expect(getButton('Release')).toBeDisabled()

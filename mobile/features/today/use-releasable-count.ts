@@ -1,0 +1,18 @@
+import { useAccount } from '@/features/account/account-context'
+import { summarizeRelease } from '@/features/entries/release/release-summary'
+import { useRequirementContext } from '@/features/entries/use-requirement-context'
+import { checkReleases } from '@/features/rules/check-release'
+import { isEditableDraft } from '@/features/rules/entry-state'
+import type { LocalEntry } from '@/features/sync/local-entry'
+import { useObservable } from '@/lib/use-observable'
+
+/**
+ * Counts the drafts in `dayEntries` that pass the release rules. A draft whose codes are not loaded
+ * does not pass. No rule compares entries of different dates, so no other entry is read.
+ */
+export function useReleasableCount(dayEntries: readonly LocalEntry[]): number {
+  const receiptStatuses = useObservable(useAccount().receiptStore)
+  const context = { ...useRequirementContext(), receiptStatuses, entries: dayEntries }
+  const checks = checkReleases(dayEntries.filter(isEditableDraft), context)
+  return summarizeRelease(checks).validChecks.length
+}
