@@ -136,9 +136,18 @@ describe('timers on Today', () => {
     const app = await renderApp({ timers })
     expect(screen.getAllByRole('button', { name: /^Paused timer/ })).toHaveLength(2)
 
-    await app.user.press(getButton('Show all 12 paused timers'))
+    await app.user.press(getButton('Show 10 more timers'))
 
     expect(screen.getAllByRole('button', { name: /^Paused timer/ })).toHaveLength(12)
+  })
+
+  it('does not call collapsed timers that never ran paused', async () => {
+    const timers = Array.from({ length: 4 }, () =>
+      buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 0 }),
+    )
+    await renderApp({ timers })
+
+    expect(getButton('Show 2 more timers')).toBeOnTheScreen()
   })
 
   it('allows only Pause while the licence is lapsed', async () => {

@@ -40,7 +40,7 @@ export function TimerList(): ReactElement | null {
               <Text weight="semibold" color="link" className="flex-1">
                 {isExpanded
                   ? t('list.showFewer')
-                  : t('list.showAll', { total: pausedTimers.length })}
+                  : t('list.showMore', { hiddenCount: pausedTimers.length - visibleTimers.length })}
               </Text>
               <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="link" />
             </RowFrame>
