@@ -37,6 +37,11 @@ test('offline work', async ({ phone, page, expectedErrors }) => {
   await captureScreen(page, 'today-offline')
   await phone.tapButton('Release 1 of 2 drafts')
   await captureScreen(page, 'release-summary-invalid')
+  await phone.tapButton(/^Patent Appeal/)
+  await phone.getField('Narrative').fill('Draft the reply brief')
+  await phone.tapButton('Save draft')
+  await phone.getHeading('Release 2 entries?').waitFor()
+  await captureScreen(page, 'release-summary-corrected')
   await phone.tapButton('Cancel')
 
   await phone.openTab('Settings')

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
-import { BackHandler, Platform } from 'react-native'
+import { router } from 'expo-router'
+import { BackHandler, Modal, Platform } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { pressButtons } from '@/test/app-actions'
 import {
   buildClient,
   buildGuidelines,
@@ -8,6 +10,7 @@ import {
   buildServerExpenseEntry,
   buildServerTimeEntry,
 } from '@/test/builders'
+import { commitFieldText } from '@/test/editor-driver'
 import { getButton } from '@/test/queries'
 import { renderApp, type RenderAppOptions, type TestApp } from '@/test/render-app'
 
@@ -211,6 +214,48 @@ describe('the release summary', () => {
       await openReleaseSummary({ ...options, entries: [invalidEntry] })
 
       expect(getButton('Release')).toBeDisabled()
+    })
+  })
+
+  describe('after one of its entries is opened', () => {
+    async function openFromSummary(narrative: string) {
+      const app = await openReleaseSummary({ entries: [buildServerTimeEntry({ narrative })] })
+      await pressButtons(app, /^Harbour Lease Dispute/)
+      return app
+    }
+
+    it('returns with the saved correction', async () => {
+      const app = await openFromSummary('')
+
+      await commitFieldText('Narrative', 'Review the lease')
+      await pressButtons(app, 'Save draft')
+
+      expect(screen.getByRole('heading', { name: 'Release 1 entry?' })).toBeOnTheScreen()
+    })
+
+    it('does not cover the editor', async () => {
+      await openFromSummary('')
+
+      expect(screen.UNSAFE_queryByType(Modal)).toBeNull()
+    })
+
+    it('does not return once the editor has released its last draft', async () => {
+      const app = await openFromSummary('Review the lease')
+
+      await pressButtons(app, 'Release')
+
+      expect(screen).toHavePathname('/entries')
+      expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen()
+    })
+
+    it('does not return once the editor has led to another tab', async () => {
+      const app = await openFromSummary('Review the lease')
+      await pressButtons(app, 'More actions', /^Start timer/)
+
+      act(() => router.navigate('/entries'))
+      await app.waitForIdle()
+
+      expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen()
     })
   })
 

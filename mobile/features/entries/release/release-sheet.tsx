@@ -1,16 +1,17 @@
 import { router } from 'expo-router'
-import { useMemo, useState, type ReactElement } from 'react'
+import { useEffect, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
+import { removeClosedSheets } from '@/components/ui/sheet-presence'
 import { useIsReadOnly, useOpenEntries } from '@/features/account/account-hooks'
 import { CodeLoadingNotice } from '@/features/codes/picker/code-loading-notice'
 import { getEntryHref } from '@/features/editor/entry-routes'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import { useRelease } from '@/features/rules/use-release'
-import type { LocalEntry } from '@/features/sync/local-entry'
 import { sortNewestFirst } from '../day-groups'
 import { ReleaseDetails } from './release-details'
 import { summarizeRelease, type ReleaseSummary } from './release-summary'
+import { useTabVisibility } from './use-tab-visibility'
 
 interface ReleaseSheetProps {
   entryIds: readonly string[]
@@ -18,12 +19,16 @@ interface ReleaseSheetProps {
   onReleased?(): void
 }
 
-/** Shows what a release would send to billing, and releases the valid entries on confirmation. */
+/**
+ * Shows what a release would send to billing, and releases the valid entries on confirmation.
+ * It is hidden while one of its entries is open in the editor, and is shown again afterwards.
+ */
 export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProps): ReactElement {
   const { t } = useTranslation('entries')
   const { isReady, checkEntries, releaseEntries } = useRelease()
   const entries = useOpenEntries()
   const isReadOnly = useIsReadOnly()
+  const tabVisibility = useTabVisibility()
   // Each entry stops being a draft as it is queued, so the confirmed summary is kept on screen.
   const [confirmedSummary, setConfirmedSummary] = useState<ReleaseSummary | null>(null)
 
@@ -55,15 +60,19 @@ export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProp
     onReleased?.()
   }
 
-  function openEntry(entry: LocalEntry): void {
-    onClose()
-    router.navigate(getEntryHref(entry))
-  }
-
   const state = getState()
+  // The editor led to another tab, or it released or deleted the last draft.
+  const isObsolete =
+    tabVisibility === 'inactive' || (tabVisibility === 'covered' && state === 'empty')
+  useEffect(() => {
+    if (!isObsolete) return
+    onClose()
+    removeClosedSheets()
+  }, [isObsolete, onClose])
+
   return (
     <ConfirmSheet
-      isOpen
+      isOpen={tabVisibility === 'visible'}
       title={t(`release.${state}.title`, { count: totalCount, validCount })}
       description={t(`release.${state}.description`, { count: totalCount })}
       confirmLabel={t('actions.release')}
@@ -73,7 +82,10 @@ export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProp
       onClose={onClose}
     >
       {isReady ? (
-        <ReleaseDetails summary={summary} onOpenEntry={openEntry} />
+        <ReleaseDetails
+          summary={summary}
+          onOpenEntry={(entry) => router.navigate(getEntryHref(entry))}
+        />
       ) : (
         <CodeLoadingNotice />
       )}
