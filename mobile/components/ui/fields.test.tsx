@@ -62,6 +62,14 @@ test('a date field reports the picked work date', () => {
   expect(onChange).toHaveBeenCalledWith('2027-01-20')
 })
 
+test('the picker closes once a value is picked', () => {
+  renderWithServices(<DateField label="Date" value="2027-01-22" onChange={jest.fn()} />)
+
+  pickValue(/^Date/, '2027-01-20')
+
+  expect(screen.queryByLabelText('New value')).not.toBeOnTheScreen()
+})
+
 test('a date in another year shows its year', () => {
   renderWithServices(<DateField label="Date" value="2026-12-30" onChange={jest.fn()} />)
 

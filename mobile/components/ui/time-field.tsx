@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { parseTimeOfDay, toTimeOfDay, type TimeOfDay } from '@/lib/time-of-day'
 import { useFormatters } from '@/lib/use-formatters'
 import { useServices } from '@/services/services-context'
+import { DateTimeField } from './date-time-field'
 import type { FieldProps } from './field'
-import { PickerField } from './picker-field'
 
 interface TimeFieldProps extends FieldProps {
   value: TimeOfDay | null
@@ -18,31 +18,16 @@ export function TimeField({
   onChange,
   ...fieldProps
 }: TimeFieldProps): ReactElement {
-  const { clock, DateTimePicker } = useServices()
+  const { clock } = useServices()
   const { formatTime } = useFormatters()
-  const [isPickerOpen, setIsPickerOpen] = useState(false)
-
-  function confirmTime(selectedTime: Date): void {
-    setIsPickerOpen(false)
-    onChange(toTimeOfDay(selectedTime))
-  }
 
   return (
-    <>
-      <PickerField
-        {...fieldProps}
-        value={value && formatTime(parseTimeOfDay(value))}
-        icon="time-outline"
-        onPress={() => setIsPickerOpen(true)}
-      />
-      <DateTimePicker
-        isOpen={isPickerOpen}
-        mode="time"
-        title={fieldProps.label}
-        value={parseTimeOfDay(value || initialTime || toTimeOfDay(clock()))}
-        onConfirm={confirmTime}
-        onCancel={() => setIsPickerOpen(false)}
-      />
-    </>
+    <DateTimeField
+      {...fieldProps}
+      mode="time"
+      displayValue={value && formatTime(parseTimeOfDay(value))}
+      pickerValue={parseTimeOfDay(value || initialTime || toTimeOfDay(clock()))}
+      onChange={(selectedTime) => onChange(toTimeOfDay(selectedTime))}
+    />
   )
 }
