@@ -96,6 +96,11 @@ test('entry actions', async ({ phone, page, server }) => {
   await phone.tapButton('Delete')
   await phone.getButton('Undo').waitFor()
   await captureScreen(page, 'entries-undo')
+
+  await phone.openTab('Today')
+  await phone.tapButton('New time')
+  await phone.searchMatters('')
+  await captureScreen(page, 'search-matters-undo')
 })
 
 test('queued and refused releases', async ({ phone, page, server, expectedErrors }) => {

@@ -21,6 +21,8 @@ interface ScreenProps {
   isScrollable?: boolean
   /** A tab bar below the screen already covers the bottom inset. */
   hasTabBar?: boolean
+  /** Keeps the previous screen's confirmation toast. A tab always does. */
+  keepsConfirmation?: boolean
   scrollViewRef?: Ref<ScrollView>
   children?: ReactNode
 }
@@ -34,6 +36,7 @@ export function Screen({
   footer,
   isScrollable = true,
   hasTabBar = false,
+  keepsConfirmation,
   scrollViewRef,
   children,
 }: ScreenProps): ReactElement {
@@ -55,7 +58,11 @@ export function Screen({
           ) : (
             children
           )}
-          {hasTabBar ? <TabToastOutlet /> : <ToastOutlet position={TOAST_POSITION} />}
+          {hasTabBar ? (
+            <TabToastOutlet />
+          ) : (
+            <ToastOutlet position={TOAST_POSITION} keepsConfirmation={keepsConfirmation} />
+          )}
         </View>
         {footer ? (
           <View className="gap-2 border-t border-border bg-card px-4 py-2.5">{footer}</View>
@@ -68,5 +75,5 @@ export function Screen({
 
 /** A tab stays mounted behind the other tabs, so it has an outlet only while it is focused. */
 function TabToastOutlet(): ReactElement | null {
-  return useIsFocused() ? <ToastOutlet position={TOAST_POSITION} /> : null
+  return useIsFocused() ? <ToastOutlet position={TOAST_POSITION} keepsConfirmation /> : null
 }

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx'
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
@@ -36,6 +36,9 @@ export function SheetPanel({
 }: SheetContentProps & { motion: SheetMotion }): ReactElement {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  // The panel stays below a toast. The height is kept afterwards, so that rows do not move again.
+  const [toastHeight, setToastHeight] = useState(0)
+  const topMargin = insets.top + toastHeight + TOP_MARGIN_POINTS
 
   return (
     <View
@@ -49,10 +52,11 @@ export function SheetPanel({
       </Animated.View>
       <KeyboardAvoidingArea bottomInset={insets.bottom}>
         <Pressable
+          testID="sheet-backdrop"
           aria-hidden
           tabIndex={-1}
           onPress={dismissSheet}
-          style={{ minHeight: insets.top + TOP_MARGIN_POINTS, flexGrow: size === 'full' ? 0 : 1 }}
+          style={{ minHeight: topMargin, flexGrow: size === 'full' ? 0 : 1 }}
         />
         <Animated.View style={[size === 'full' ? { flex: 1 } : { flexShrink: 1 }, panelStyle]}>
           <View
@@ -79,7 +83,12 @@ export function SheetPanel({
           </View>
         </Animated.View>
       </KeyboardAvoidingArea>
-      {!isExiting && <ToastOutlet position={{ top: insets.top }} />}
+      {!isExiting && (
+        <ToastOutlet
+          position={{ top: insets.top }}
+          onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
+        />
+      )}
     </View>
   )
 }

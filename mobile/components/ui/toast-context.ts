@@ -10,6 +10,8 @@ export interface Toast {
 export interface ToastControls {
   showToast(toast: Toast): void
   hideToast(): void
+  /** Hides the current toast unless it has an action or reports an error. */
+  hideConfirmation(): void
   /** Makes `outletId` the active outlet until the returned function is called. */
   registerOutlet(outletId: string): () => void
 }

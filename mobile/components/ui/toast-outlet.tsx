@@ -1,5 +1,5 @@
 import { use, useEffect, useId, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
 import { Icon } from './icon'
 import { LinkButton } from './link-button'
 import { Text } from './text'
@@ -13,15 +13,25 @@ const styles = StyleSheet.create({
 
 interface ToastOutletProps {
   position: { top: number } | { bottom: number }
+  /** Shows a confirmation from before the outlet mounted. By default, mounting hides it. */
+  keepsConfirmation?: boolean
+  onLayout?: ViewProps['onLayout']
 }
 
 /** Each screen and sheet has an outlet. The last one mounted is on top, so it shows the toast. */
-export function ToastOutlet({ position }: ToastOutletProps): ReactElement | null {
+export function ToastOutlet({
+  position,
+  keepsConfirmation = false,
+  onLayout,
+}: ToastOutletProps): ReactElement | null {
   const outletId = useId()
-  const { hideToast, registerOutlet } = useToastControls()
+  const { hideToast, hideConfirmation, registerOutlet } = useToastControls()
   const { toast, activeOutletId } = use(ToastStateContext)
 
   useEffect(() => registerOutlet(outletId), [outletId, registerOutlet])
+  useEffect(() => {
+    if (!keepsConfirmation) hideConfirmation()
+  }, [keepsConfirmation, hideConfirmation])
 
   if (!toast || activeOutletId !== outletId) return null
 
@@ -31,6 +41,7 @@ export function ToastOutlet({ position }: ToastOutletProps): ReactElement | null
     <View
       className="absolute left-4 right-4 my-2 min-h-12 flex-row items-center gap-4 rounded-control bg-foreground px-4 py-3"
       style={[styles.toast, position]}
+      onLayout={onLayout}
     >
       <View className="flex-1 flex-row items-center gap-2" style={styles.message}>
         <Icon

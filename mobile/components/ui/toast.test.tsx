@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { useState, type ReactElement } from 'react'
 import { KeyboardAvoidingView, Modal } from 'react-native'
 import { renderWithServices } from '@/test/render-with-services'
 import { Screen } from '../layout/screen'
@@ -72,4 +73,61 @@ test('a toast appears above an open sheet', () => {
   pressButton('Show')
 
   expect(within(screen.UNSAFE_getByType(Modal)).getByRole('alert')).toHaveTextContent('Not saved')
+})
+
+describe('a toast from before a sheet or screen opened', () => {
+  const sheet = <Sheet isOpen title="Choose matter" size="full" onClose={jest.fn()} />
+  const undoToast = { message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } }
+
+  function OpenButton({ children }: { children: ReactElement }) {
+    const [isOpen, setIsOpen] = useState(false)
+    return isOpen ? children : <Button label="Open" onPress={() => setIsOpen(true)} />
+  }
+
+  function openAfterToast(toast: Toast, element: ReactElement) {
+    renderWithServices(
+      <>
+        <Screen footer={<ToastButton {...toast} />} />
+        <OpenButton>{element}</OpenButton>
+      </>,
+    )
+    pressButton('Show')
+    pressButton('Open')
+  }
+
+  it.each([
+    ['sheet', sheet],
+    ['screen', <Screen key="screen" />],
+  ])('is hidden by the %s if it only confirms', (_name, element) => {
+    openAfterToast({ message: 'Draft saved' }, element)
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen()
+  })
+
+  it('stays if it reports an error', () => {
+    openAfterToast({ message: 'Not saved', tone: 'error' }, sheet)
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Not saved')
+  })
+
+  it('offers Undo for the whole timeout', () => {
+    openAfterToast(undoToast, sheet)
+
+    act(() => jest.advanceTimersByTime(7_999))
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen()
+  })
+
+  it('moves a full-height sheet down by its own height', () => {
+    openAfterToast(undoToast, sheet)
+    const getTopMargin = (): number =>
+      screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }).props.style.minHeight
+    const initialMargin = getTopMargin()
+
+    fireEvent(screen.getByRole('button', { name: 'Undo' }), 'layout', {
+      nativeEvent: { layout: { height: 48 } },
+    })
+
+    expect(getTopMargin() - initialMargin).toBe(48)
+  })
 })

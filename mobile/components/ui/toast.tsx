@@ -23,7 +23,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(() => {
     if (!toast) return undefined
-    const timeoutMs = toast.action || toast.tone === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS
+    const timeoutMs = isConfirmation(toast) ? SHORT_TIMEOUT_MS : LONG_TIMEOUT_MS
     const timeoutId = setTimeout(() => setToast(null), timeoutMs)
     return () => clearTimeout(timeoutId)
   }, [toast])
@@ -32,6 +32,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     () => ({
       showToast: setToast,
       hideToast: () => setToast(null),
+      hideConfirmation: () =>
+        setToast((current) => (current && isConfirmation(current) ? null : current)),
       registerOutlet: (outletId) => {
         setOutletIds((ids) => [...ids, outletId])
         return () => setOutletIds((ids) => ids.filter((id) => id !== outletId))
@@ -47,4 +49,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       </ToastStateContext>
     </ToastControlsContext>
   )
+}
+
+function isConfirmation(toast: Toast): boolean {
+  return !toast.action && toast.tone !== 'error'
 }

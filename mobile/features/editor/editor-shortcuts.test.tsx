@@ -65,6 +65,14 @@ it('opens an empty entry on the same date after Save and new', async () => {
   ])
 })
 
+it('confirms Save and new in the next editor', async () => {
+  const app = await renderApp({ url: '/time/new?date=2027-01-20' })
+
+  await pressButtons(app, 'More actions', 'Save and new')
+
+  expect(screen.getByText(/^Draft saved for Wed,? 20 Jan$/)).toBeOnTheScreen()
+})
+
 it('duplicates a released entry as a draft for today', async () => {
   const app = await openEntry(earlierEntry)
 
