@@ -95,6 +95,14 @@ describe('matter search', () => {
     expect(screen.queryByText('No matching open matters')).toBeNull()
   })
 
+  it('says what to try when nothing matches', async () => {
+    await searchMatters(await renderNewTimer(), 'zzzz')
+
+    expect(
+      screen.getByText('Check the spelling, or try the client’s name or the matter number.'),
+    ).toBeOnTheScreen()
+  })
+
   it('does not list a matter of another client', async () => {
     const app = await renderNewTimer()
     await selectAlder(app)

@@ -67,7 +67,13 @@ export function ClientSearch({ selectedId, onSelect }: ClientSearchProps): React
         ]}
         hasMore={results.hasMore}
         renderRow={renderRow}
-        emptyState={<EmptyState icon="search" message={t('client.noMatches')} />}
+        emptyState={
+          <EmptyState
+            icon="search"
+            title={t('client.noMatches')}
+            message={t('client.noMatchesHint')}
+          />
+        }
       />
     </>
   )

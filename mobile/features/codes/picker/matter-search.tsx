@@ -96,7 +96,8 @@ export function MatterSearch({
         emptyState={
           <EmptyState
             icon="search"
-            message={t('matter.noMatches')}
+            title={t('matter.noMatches')}
+            message={t(clientId ? 'matter.noMatchesForClientHint' : 'matter.noMatchesHint')}
             action={
               clientId
                 ? { label: t('matter.searchAllClients'), onPress: () => setClientId(null) }
