@@ -1,6 +1,7 @@
 package audit
 
 import (
+	"cmp"
 	"fmt"
 	"reflect"
 )
@@ -18,8 +19,8 @@ type Differences []Difference
 
 // Compare records the field label with both values, if they differ.
 func (d *Differences) Compare(label string, oldValue, newValue any) {
-	if difference := (Difference{label, formatValue(oldValue), formatValue(newValue)}); difference.Old != difference.New {
-		*d = append(*d, difference)
+	if oldText, newText := formatValue(oldValue), formatValue(newValue); oldText != newText {
+		*d = append(*d, Difference{Label: label, Old: cmp.Or(oldText, "none"), New: cmp.Or(newText, "none")})
 	}
 }
 
@@ -34,8 +35,8 @@ func (d *Differences) CompareWithoutValues(label string, oldValue, newValue any)
 func formatValue(value any) string {
 	dereferenced := reflect.Indirect(reflect.ValueOf(value))
 	switch {
-	case !dereferenced.IsValid() || value == "":
-		return "none"
+	case !dereferenced.IsValid():
+		return ""
 	case value == true:
 		return "yes"
 	case value == false:

@@ -161,3 +161,11 @@ func TestBothTabsStartWithTheLastThirtyDays(t *testing.T) {
 		assert.Equal(t, []string{"2026-12-24", "2027-01-22"}, []string{form.Get("from"), form.Get("to")}, path)
 	}
 }
+
+func TestAnAbsentValueIsLoggedAsNone(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.EditForm(t, "/console/settings", url.Values{"lockDate": {"2027-01-01"}})
+
+	assert.Equal(t, []string{"Changed the settings Lock date: none → 2027-01-01"}, listEvents(t, console.ConsoleSession, ""))
+}

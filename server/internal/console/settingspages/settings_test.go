@@ -179,3 +179,11 @@ func TestALockDateDoesNotCountTheCorrectionOfARejection(t *testing.T) {
 	require.Equal(t, http.StatusOK, page.Status)
 	assert.Empty(t, page.ListTexts(t, ".notice-warning"))
 }
+
+func TestAFieldWithTheLabelNoneIsSaved(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.EditForm(t, newFieldPath, url.Values{"key": {"location"}, "label": {"none"}})
+
+	assert.Len(t, pullSettings(t, console).UDFDefs, 1)
+}
