@@ -12,6 +12,7 @@ import (
 	"tenths/server/internal/firms"
 	"tenths/server/internal/overview"
 	"tenths/server/internal/review"
+	"tenths/server/internal/users"
 )
 
 var reviewPage = mustParsePage("review*.gohtml")
@@ -143,7 +144,7 @@ func readFilter(form console.Form, firmID string, defaultPeriod overview.Period)
 		To:     to,
 		Subset: subset,
 		SearchByDimension: map[review.Dimension]string{
-			review.DimensionTimekeeper: form.Get("timekeeper"),
+			review.DimensionTimekeeper: users.NormalizeEmail(form.Get("timekeeper")),
 			review.DimensionClient:     form.Get("client"),
 			review.DimensionMatter:     form.Get("matter"),
 		},

@@ -175,5 +175,7 @@ func TestAWholeEmailSelectsOnlyThatTimekeeper(t *testing.T) {
 	h.updateUser("email", "am@firm.example")
 	require.NoError(t, h.db.Exec("UPDATE users SET email = ? WHERE name LIKE 'Sam%'", "sam@firm.example").Error)
 
-	assert.Equal(t, []string{"Alder"}, h.readTexts("/console/review?timekeeper=am@firm.example", ".narrative"))
+	for _, email := range []string{"am@firm.example", "AM@Firm.example"} {
+		assert.Equal(t, []string{"Alder"}, h.readTexts("/console/review?timekeeper="+email, ".narrative"), email)
+	}
 }
