@@ -20,7 +20,7 @@ import (
 var signInPage = MustParsePublicPage(templateFiles, "templates/sign_in.gohtml")
 
 // The path admits no dot or backslash, so it cannot resolve to an address outside the console.
-var returnPathPattern = regexp.MustCompile(`^` + BasePath + `[a-z0-9/-]*(\?\S*)?$`)
+var returnPathPattern = regexp.MustCompile(`^` + BasePath + `[\w/-]*(\?\S*)?$`)
 
 // The refusals that the console's password form and the app's hosted one share.
 var (

@@ -29,9 +29,10 @@ func TestSignInSetsACookieThatScriptsAndOtherSitesCannotUse(t *testing.T) {
 func TestSignInReturnsOnlyToAConsolePage(t *testing.T) {
 	console := testserver.StartConsole(t)
 	expectedLocationByNext := map[string]string{
-		"/console/codes/matters?search=lease": "/console/codes/matters?search=lease",
-		"https://other.example/console":       "/console",
-		`/console/../\other.example`:          "/console",
+		"/console/codes/matters?search=lease":   "/console/codes/matters?search=lease",
+		"/console/settings/fields/costCentre_2": "/console/settings/fields/costCentre_2",
+		"https://other.example/console":         "/console",
+		`/console/../\other.example`:            "/console",
 	}
 	for next, expectedLocation := range expectedLocationByNext {
 		form := buildSignInForm(console.Administrator, testserver.Password)
