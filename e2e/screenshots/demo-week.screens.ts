@@ -140,6 +140,7 @@ test('calendar and settings', async ({ phone, page }) => {
     await phone.tapButton(buttonName)
     await captureScreen(page, stateName)
     await page.keyboard.press('Escape')
+    await page.getByTestId('sheet').waitFor({ state: 'detached' })
   }
 
   await phone.tapButton(/^Abbreviations/)
