@@ -1,6 +1,7 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router'
+import { useFocusEffect, useLocalSearchParams } from 'expo-router'
 import { useCallback, type ReactElement } from 'react'
 import { Screen } from '@/components/layout/screen'
+import { useGoBack } from '@/lib/use-go-back'
 import { useAuth } from './session-context'
 
 /**
@@ -10,15 +11,15 @@ import { useAuth } from './session-context'
 export function CallbackScreen(): ReactElement {
   const { signInFlow } = useAuth()
   const { code, state } = useLocalSearchParams()
+  const goBack = useGoBack()
 
   useFocusEffect(
     useCallback(() => {
       if (typeof code === 'string' && typeof state === 'string') {
         void signInFlow.completeSignIn({ code, state })
       }
-      if (router.canGoBack()) router.back()
-      else router.replace('/')
-    }, [code, state, signInFlow]),
+      goBack()
+    }, [code, goBack, state, signInFlow]),
   )
 
   return <Screen isScrollable={false} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { RowAction } from '@/components/ui/action'
 import { ActionSheet } from '@/components/ui/action-sheet'
 import { useIsReadOnly } from '@/features/account/account-hooks'
+import { getNewEntryHref } from '@/features/editor/entry-routes'
 import { buildRangeParams } from '@/features/entries/filter/filter-params'
 import { useDateLabels } from '@/features/entries/use-date-labels'
 import { useUpdatePreferences } from '@/features/settings/use-update-preferences'
@@ -28,7 +29,7 @@ export function DaySheet({ day, onClose }: DaySheetProps): ReactElement {
   const addTimeAction: RowAction = {
     label: t('addTime'),
     icon: 'add',
-    onPress: () => router.navigate(`/time/new?date=${date}`),
+    onPress: () => router.navigate(getNewEntryHref('time', date)),
   }
   const showEntriesAction: RowAction = {
     label: t('showEntries'),

@@ -7,6 +7,7 @@ import { Section } from '@/components/data/section'
 import { Banner } from '@/components/ui/banner'
 import { LinkButton } from '@/components/ui/link-button'
 import { useIsReadOnly } from '@/features/account/account-hooks'
+import { getNewEntryHref } from '@/features/editor/entry-routes'
 import { formatHours } from '@/features/rules/hours'
 import { useFormatters } from '@/lib/use-formatters'
 import type { WorkDate } from '@/lib/work-date'
@@ -48,7 +49,7 @@ export function MissingTime({ days, onPressDate }: MissingTimeProps): ReactEleme
                 <LinkButton
                   label={t('addTime')}
                   accessibilityLabel={t('missing.addTimeTo', { date: formatLongDate(date) })}
-                  onPress={() => router.navigate(`/time/new?date=${date}`)}
+                  onPress={() => router.navigate(getNewEntryHref('time', date))}
                 />
               )
             }

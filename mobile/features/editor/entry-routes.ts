@@ -1,5 +1,6 @@
 import type { EntryInput } from '@tenths/api-client'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import type { WorkDate } from '@/lib/work-date'
 
 type EntryReference = Pick<EntryInput, 'kind' | 'id'>
 
@@ -12,15 +13,18 @@ export function getEntryHref(entry: LocalEntry): string {
   return entry.conflict ? `/conflict/${entry.id}` : getEditorHref(entry)
 }
 
-/** Returns the editor that Save and new opens. Expenses in a row are usually those of one trip. */
+export function getNewEntryHref(kind: EntryInput['kind'], date: WorkDate): string {
+  return `/${kind}/new?date=${date}`
+}
+
+/** Returns the editor that Save and new opens. Consecutive expenses usually share a matter. */
 export function getNextEntryHref({
   kind,
   id,
   date,
 }: EntryReference & Pick<EntryInput, 'date'>): string {
-  return kind === 'expense'
-    ? `/expense/new?date=${date}&sameMatterAs=${id}`
-    : `/time/new?date=${date}`
+  const href = getNewEntryHref(kind, date)
+  return kind === 'expense' ? `${href}&sameMatterAs=${id}` : href
 }
 
 export function getDuplicateHref({ kind, id }: EntryReference): string {

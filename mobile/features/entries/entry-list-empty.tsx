@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/data/empty-state'
 import { useIsReadOnly } from '@/features/account/account-hooks'
+import { getNewEntryHref } from '@/features/editor/entry-routes'
 import { useToday } from '@/lib/use-today'
 import { isInRange } from '@/lib/work-date'
 import { ArchivePlaceholder } from './archive/archive-status'
@@ -48,7 +49,7 @@ export function EntryListEmpty({ filter, archiveRequest }: EntryListEmptyProps):
   const date = isInRange(today, filter.range) ? today : filter.range.from
   const action = {
     label: t('empty.addTime'),
-    onPress: () => router.navigate(`/time/new?date=${date}`),
+    onPress: () => router.navigate(getNewEntryHref('time', date)),
   }
   return (
     <EmptyState

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useReportSaveFailure } from '@/components/ui/use-report-save-failure'
 import { useAccount } from '@/features/account/account-context'
 import type { ActivityEventType } from '@/features/activity/activity-event'
+import { getEditorHref } from '@/features/editor/entry-routes'
 import { useServices } from '@/services/services-context'
 import type { TimerActions } from './timer-actions'
 
@@ -16,7 +17,7 @@ interface TimerActionOptions {
 }
 
 function openEditor(entryId: string): void {
-  router.push(`/time/${entryId}`)
+  router.push(getEditorHref({ kind: 'time', id: entryId }))
 }
 
 /** The account's timer actions, with haptics, activity events, failure toasts and navigation. */

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { useIsReadOnly } from '@/features/account/account-hooks'
+import { getNewEntryHref } from '@/features/editor/entry-routes'
 import { useIsCompact } from '@/lib/use-is-compact'
 import type { WorkDate } from '@/lib/work-date'
 
@@ -31,14 +32,14 @@ export function CaptureButtons({ date }: { date: WorkDate }): ReactElement {
         variant="secondary"
         icon="add"
         label={t('newTime')}
-        onPress={() => router.navigate(`/time/new?date=${date}`)}
+        onPress={() => router.navigate(getNewEntryHref('time', date))}
       />
       <Button
         {...sharedProps}
         variant="secondary"
         icon="receipt-outline"
         label={t('newExpense')}
-        onPress={() => router.navigate(`/expense/new?date=${date}`)}
+        onPress={() => router.navigate(getNewEntryHref('expense', date))}
       />
       <Button
         {...sharedProps}

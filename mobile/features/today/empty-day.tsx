@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/data/empty-state'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import type { DaySummary } from '@/features/calendar/timesheet'
+import { getNewEntryHref } from '@/features/editor/entry-routes'
 import { useFormatters } from '@/lib/use-formatters'
 
 export function EmptyDay({ day }: { day: DaySummary }): ReactElement {
@@ -15,7 +16,7 @@ export function EmptyDay({ day }: { day: DaySummary }): ReactElement {
 
   const action = {
     label: t('empty.addTime'),
-    onPress: () => router.navigate(`/time/new?date=${day.date}`),
+    onPress: () => router.navigate(getNewEntryHref('time', day.date)),
   }
   return (
     <EmptyState

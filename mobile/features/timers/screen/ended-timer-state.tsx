@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/data/empty-state'
 import { useEntries } from '@/features/account/account-hooks'
+import { getEditorHref } from '@/features/editor/entry-routes'
 
 export function EndedTimerState({ timerId }: { timerId: string }): ReactElement {
   const { t } = useTranslation('timers')
@@ -17,7 +18,10 @@ export function EndedTimerState({ timerId }: { timerId: string }): ReactElement 
       message={t(entryId ? 'stopped.messageWithEntry' : 'stopped.message')}
       action={
         entryId
-          ? { label: t('stopped.openEntry'), onPress: () => router.replace(`/time/${entryId}`) }
+          ? {
+              label: t('stopped.openEntry'),
+              onPress: () => router.replace(getEditorHref({ kind: 'time', id: entryId })),
+            }
           : { label: t('stopped.goToToday'), onPress: () => router.dismissTo('/') }
       }
     />

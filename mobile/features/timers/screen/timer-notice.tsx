@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
+import { getEditorHref } from '@/features/editor/entry-routes'
 import { formatHours } from '@/features/rules/hours'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { useFormatters } from '@/lib/use-formatters'
@@ -35,7 +36,7 @@ export function TimerNotice({ timer, isReadOnly }: TimerNoticeProps): ReactEleme
         message={t('notice.continuing', values)}
         action={{
           label: t('notice.openDraft'),
-          onPress: () => router.navigate(`/time/${draft.id}`),
+          onPress: () => router.navigate(getEditorHref(draft)),
         }}
       />
     )

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import { useEffect, useState } from 'react'
+import { getEditorHref } from '@/features/editor/entry-routes'
 
 export const DOUBLE_TAP_INTERVAL_MS = 300
 
@@ -12,7 +13,8 @@ export function useOpenDraft(): (entryId: string) => void {
 
   useEffect(() => {
     if (!entryId) return
-    const timeoutId = setTimeout(() => router.replace(`/time/${entryId}`), DOUBLE_TAP_INTERVAL_MS)
+    const href = getEditorHref({ kind: 'time', id: entryId })
+    const timeoutId = setTimeout(() => router.replace(href), DOUBLE_TAP_INTERVAL_MS)
     return () => clearTimeout(timeoutId)
   }, [entryId])
 
