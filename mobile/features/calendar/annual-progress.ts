@@ -1,9 +1,8 @@
 import type { EntryInput } from '@tenths/api-client'
 import { sumMinutes } from '@/features/rules/day-totals'
+import { MINUTES_IN_TENTH } from '@/features/rules/hours'
 import { getYearRange, isInRange, listWorkDates, type WorkDate } from '@/lib/work-date'
 import { getDailyGoalMinutes, type WorkSchedule } from './daily-goal'
-
-const MINUTES_IN_TENTH = 6
 
 /** Sums billable time from 1 January to `today`, inclusive. */
 export function sumBillableMinutesToDate(entries: readonly EntryInput[], today: WorkDate): number {

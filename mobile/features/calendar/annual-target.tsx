@@ -11,7 +11,7 @@ import { useStoredEntries } from '@/features/entries/use-stored-entries'
 import { useValueLabels } from '@/features/entries/use-value-labels'
 import { formatHours } from '@/features/rules/hours'
 import { GoalSheet } from '@/features/settings/goal-sheet'
-import { formatAnnualTarget } from '@/features/settings/goal-text'
+import { convertTargetToHours } from '@/features/settings/goal-text'
 import { getYearRange, parseWorkDate } from '@/lib/work-date'
 import { calculateRequiredDailyMinutes, sumBillableMinutesToDate } from './annual-progress'
 import type { Timesheet } from './timesheet'
@@ -45,7 +45,7 @@ export function AnnualTarget({ timesheet }: { timesheet: Timesheet }): ReactElem
             {hasTarget && (
               <Text variant="small" color="muted">
                 {' '}
-                {t('year.ofTarget', { hours: Number(formatAnnualTarget(annualTargetMinutes)) })}
+                {t('year.ofTarget', { hours: convertTargetToHours(annualTargetMinutes) })}
               </Text>
             )}
           </Text>

@@ -3,8 +3,8 @@ import { RefreshControl, View } from 'react-native'
 import { FormScrollView } from '@/components/layout/form-scroll-view'
 import { SheetPresence } from '@/components/ui/sheet-presence'
 import { StatusBanners } from '@/features/account/status-banners'
+import { useManualSync } from '@/features/account/use-manual-sync'
 import { ArchivePlaceholder } from '@/features/entries/archive/archive-status'
-import { usePullToRefresh } from '@/features/entries/use-pull-to-refresh'
 import { useToday } from '@/lib/use-today'
 import { getMonthRange, type WorkDate } from '@/lib/work-date'
 import { AnnualTarget } from './annual-target'
@@ -18,7 +18,7 @@ import { useMonthTimesheet } from './use-month-timesheet'
 
 export function MonthCalendar(): ReactElement {
   const today = useToday()
-  const { isRefreshing, refreshEntries } = usePullToRefresh()
+  const { isSyncing, requestSync } = useManualSync()
   // Null follows the current month. Any other month stays selected when a new one begins.
   const [monthStartDate, setMonthStartDate] = useState<WorkDate | null>(null)
   const [openDate, setOpenDate] = useState<WorkDate | null>(null)
@@ -30,7 +30,7 @@ export function MonthCalendar(): ReactElement {
   return (
     <>
       <FormScrollView
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshEntries} />}
+        refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={requestSync} />}
       >
         <StatusBanners />
         <MonthHero month={month} today={today} summary={archiveRequest ? null : summary} />

@@ -2,8 +2,8 @@ import type { EntryInput } from '@tenths/api-client'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TotalsStrip, type Total } from '@/components/data/totals-strip'
+import { useValueLabels } from '@/features/entries/use-value-labels'
 import { calculateAmount } from '@/features/rules/amounts'
-import { formatHours } from '@/features/rules/hours'
 import { formatDecimalInput } from '@/features/rules/parse-decimal'
 import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
@@ -16,10 +16,11 @@ import { useFormContext } from './use-form-context'
 
 /** The footer's live figure: the day's hours for a time entry, the amount for an expense. */
 export function EditorTotal(): ReactElement {
-  const { t } = useTranslation(['editor', 'common'])
+  const { t } = useTranslation('editor')
   const { entry: storedEntry, isReadOnly } = useEditor()
   const context = useFormContext()
-  const { formatWeekday, formatDayMonth, formatCurrency } = useFormatters()
+  const { formatWeekday, formatDayMonth } = useFormatters()
+  const { formatAmount, formatDuration } = useValueLabels()
   const { locale } = useServices()
   const currentWeek = getWeekRange(useToday(), locale.weekStartsOn)
 
@@ -29,20 +30,17 @@ export function EditorTotal(): ReactElement {
         label: isInRange(entry.date, currentWeek)
           ? t('totals.day', { weekday: formatWeekday(entry.date, 'long') })
           : t('totals.date', { date: formatDayMonth(entry.date) }),
-        value: t('common:hours', {
-          hours: formatHours(calculateDayMinutes(entry, context.entries)),
-        }),
+        value: formatDuration(calculateDayMinutes(entry, context.entries)),
       }
     }
-    const { currency } = context.firm
     const amount = calculateAmount(entry.quantity, entry.unitRate)
-    const value = amount === null ? '–' : formatCurrency(amount, currency)
+    const value = amount === null ? '–' : formatAmount(amount)
     if (entry.quantity === null || entry.unitRate === null || Number(entry.quantity) === 1) {
       return { label: t('totals.amount'), value }
     }
 
     const quantity = formatDecimalInput(entry.quantity, context.decimalSeparator)
-    const unitRate = formatCurrency(entry.unitRate, currency)
+    const unitRate = formatAmount(entry.unitRate)
     return { label: t('totals.amountOf', { quantity, unitRate }), value }
   }
 

@@ -1,6 +1,7 @@
 import { sumMinutes } from '@/features/rules/day-totals'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { compareText } from '@/lib/compare-text'
+import { groupByDate } from '@/lib/group-by-date'
 import type { WorkDate } from '@/lib/work-date'
 
 export type DayGroupItem =
@@ -19,13 +20,7 @@ export function sortNewestFirst(entries: readonly LocalEntry[]): LocalEntry[] {
 
 /** Flattens `entries` for a virtualised list: each date's header, followed by its entries. */
 export function groupByDay(entries: readonly LocalEntry[]): DayGroupItem[] {
-  const entriesByDate = new Map<WorkDate, LocalEntry[]>()
-  for (const entry of sortNewestFirst(entries)) {
-    const dayEntries = entriesByDate.get(entry.date) ?? []
-    dayEntries.push(entry)
-    entriesByDate.set(entry.date, dayEntries)
-  }
-
+  const entriesByDate = groupByDate(sortNewestFirst(entries))
   return [...entriesByDate].flatMap(([date, dayEntries]): DayGroupItem[] => [
     { type: 'header', key: date, date, totalMinutes: sumMinutes(dayEntries) },
     ...dayEntries.map((entry, indexInDay) => ({

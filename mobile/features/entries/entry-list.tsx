@@ -6,6 +6,7 @@ import { getListPosition, ListItem } from '@/components/data/list-item'
 import { RecyclingList } from '@/components/data/recycling-list'
 import { SectionLabel } from '@/components/data/section-label'
 import { useIsReadOnly } from '@/features/account/account-hooks'
+import { useManualSync } from '@/features/account/use-manual-sync'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { groupByDay, type DayGroupItem } from './day-groups'
@@ -18,7 +19,6 @@ import { EntryRow } from './row/entry-row'
 import { SelectableEntryRow } from './row/selectable-entry-row'
 import { useDateLabels } from './use-date-labels'
 import type { EntrySelection } from './use-entry-selection'
-import { usePullToRefresh } from './use-pull-to-refresh'
 import { useValueLabels } from './use-value-labels'
 
 export function EntryList({ selection }: { selection: EntrySelection }): ReactElement {
@@ -26,7 +26,7 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
   const result = useFilteredEntries(filter)
   const items = useMemo(() => groupByDay(result.entries), [result.entries])
   const isReadOnly = useIsReadOnly()
-  const { isRefreshing, refreshEntries } = usePullToRefresh()
+  const { isSyncing, requestSync } = useManualSync()
   const { formatDay } = useDateLabels()
   const { formatDuration } = useValueLabels()
   const listRef = useRef<FlashListRef<DayGroupItem>>(null)
@@ -84,8 +84,8 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
         contentContainerStyle={{ paddingBottom: 16 }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        refreshing={isRefreshing}
-        onRefresh={refreshEntries}
+        refreshing={isSyncing}
+        onRefresh={requestSync}
       />
     </EntryActionsProvider>
   )

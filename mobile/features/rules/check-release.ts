@@ -2,7 +2,7 @@ import type { EntryInput, FirmSettings, Violation, WarningType } from '@tenths/a
 import type { CodeLookup } from '@/features/codes/code-lookup'
 import { hasRefusedReceipt, type ReceiptStatuses } from '@/features/receipts/receipt-status'
 import type { LocalEntry } from '@/features/sync/local-entry'
-import type { WorkDate } from '@/lib/work-date'
+import { groupByDate } from '@/lib/group-by-date'
 import { getEntryMinutes, sumDayMinutes } from './day-totals'
 import { isEntryLocked } from './entry-state'
 import { roundEntryMinutes } from './round-entry'
@@ -53,7 +53,7 @@ export function checkReleases(
   context: RuleContext,
 ): ReleaseCheck[] {
   const { firm, codes } = context
-  const entriesByDate = indexByDate(context.entries)
+  const entriesByDate = groupByDate(context.entries)
   const checks: ReleaseCheck[] = []
   const validEntries: LocalEntry[] = []
 
@@ -75,14 +75,4 @@ export function checkReleases(
     })
   }
   return checks
-}
-
-function indexByDate(entries: readonly LocalEntry[]): Map<WorkDate, LocalEntry[]> {
-  const entriesByDate = new Map<WorkDate, LocalEntry[]>()
-  for (const entry of entries) {
-    const dayEntries = entriesByDate.get(entry.date)
-    if (dayEntries) dayEntries.push(entry)
-    else entriesByDate.set(entry.date, [entry])
-  }
-  return entriesByDate
 }

@@ -2,6 +2,8 @@ import type { Client, FirmSettings } from '@tenths/api-client'
 import { minutesInHour, secondsInMinute } from 'date-fns/constants'
 import Decimal from 'decimal.js'
 
+export const MINUTES_IN_TENTH = 6
+
 type RoundingSettings = Pick<FirmSettings, 'roundingMinutes' | 'minEntryHours'>
 
 /** Formats `minutes` as decimal hours with one place, or two where needed. */

@@ -22,6 +22,10 @@ export function parseAnnualTarget(text: string): number | null {
   return hours >= 1 && hours <= MAX_ANNUAL_TARGET_HOURS ? hours * minutesInHour : null
 }
 
+export function convertTargetToHours(minutes: number): number {
+  return Math.round(minutes / minutesInHour)
+}
+
 export function formatAnnualTarget(minutes: number): string {
-  return String(Math.round(minutes / minutesInHour))
+  return String(convertTargetToHours(minutes))
 }

@@ -1,13 +1,13 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListGroup } from '@/components/data/list-group'
 import { Section } from '@/components/data/section'
 import { SettingsRow } from '@/components/data/settings-row'
 import { Chip } from '@/components/ui/chip'
-import { useAccount } from '@/features/account/account-context'
 import { useSyncStatus } from '@/features/account/account-hooks'
 import { getSyncProblem } from '@/features/account/sync-problem'
+import { useManualSync } from '@/features/account/use-manual-sync'
 import { useUnsentReceipts } from '@/features/receipts/use-unsent-receipts'
 import type { SyncStatus } from '@/features/sync/sync-status'
 import { useFormatters } from '@/lib/use-formatters'
@@ -27,26 +27,17 @@ const APPEARANCES = {
 export function SyncSection(): ReactElement {
   const { t } = useTranslation('settings')
   const { formatTimeAgo } = useFormatters()
-  const { activityQueue, syncEngine } = useAccount()
+  const { isSyncing, requestSync } = useManualSync()
   const status = useSyncStatus()
   const receiptCount = useUnsentReceipts().length
   const now = useCurrentMinute()
-  // Background runs are frequent and brief, so only a requested run shows as syncing.
-  const [isSyncRequested, setIsSyncRequested] = useState(false)
-  const summary = isSyncRequested ? 'syncing' : summarizeStatus(status, receiptCount)
+  const summary = isSyncing ? 'syncing' : summarizeStatus(status, receiptCount)
   const count = summary === 'receiptsWaiting' ? receiptCount : status.unsyncedEntryCount
 
   function describeLastSync(lastSyncedAt: Date): string {
     return differenceInMinutes(now, lastSyncedAt) < 1
       ? t('sync.lastSyncedJustNow')
       : t('sync.lastSynced', { timeAgo: formatTimeAgo(lastSyncedAt, now) })
-  }
-
-  async function syncNow(): Promise<void> {
-    activityQueue.recordEvent('sync_requested')
-    setIsSyncRequested(true)
-    await syncEngine.requestSync()
-    setIsSyncRequested(false)
   }
 
   return (
@@ -63,7 +54,7 @@ export function SyncSection(): ReactElement {
               label={t('sync.syncNow')}
               variant="tint"
               isDisabled={summary === 'syncing' || summary === 'unauthorized'}
-              onPress={syncNow}
+              onPress={requestSync}
             />
           }
         />

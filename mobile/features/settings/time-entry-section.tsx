@@ -1,4 +1,3 @@
-import { minutesInHour } from 'date-fns/constants'
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,10 +9,11 @@ import { useFirmSettings, useIsReadOnly, usePreferences } from '@/features/accou
 import { createWorkSchedule } from '@/features/calendar/daily-goal'
 import { TaskSheet } from '@/features/codes/task-sheet'
 import { useCodes } from '@/features/codes/use-codes'
-import { formatHours } from '@/features/rules/hours'
+import { useValueLabels } from '@/features/entries/use-value-labels'
 import { parseTimeOfDay } from '@/lib/time-of-day'
 import { useFormatters } from '@/lib/use-formatters'
 import { GoalSheet } from './goal-sheet'
+import { convertTargetToHours } from './goal-text'
 import { ReminderPermissionBanner } from './reminder-permission-banner'
 import { ReminderSheet } from './reminder-sheet'
 import { useUpdatePreferences } from './use-update-preferences'
@@ -23,6 +23,7 @@ type SheetName = 'defaultTask' | 'dailyGoal' | 'annualTarget' | 'reminder'
 export function TimeEntrySection(): ReactElement {
   const { t } = useTranslation(['settings', 'common'])
   const { formatTime } = useFormatters()
+  const { formatDuration } = useValueLabels()
   const preferences = usePreferences()
   const { defaultTaskId, annualTargetMinutes, abbreviations, eveningReminderTime } = preferences
   const { dailyGoalMinutes } = createWorkSchedule(useFirmSettings(), preferences)
@@ -51,7 +52,7 @@ export function TimeEntrySection(): ReactElement {
         <SettingsRow
           icon="flag-outline"
           label={t('dailyGoal.title')}
-          value={t('common:hours', { hours: formatHours(dailyGoalMinutes) })}
+          value={formatDuration(dailyGoalMinutes)}
           onPress={createOpenHandler('dailyGoal')}
         />
         <SettingsRow
@@ -59,7 +60,7 @@ export function TimeEntrySection(): ReactElement {
           label={t('annualTarget.title')}
           value={
             annualTargetMinutes
-              ? t('annualTarget.value', { hours: annualTargetMinutes / minutesInHour })
+              ? t('annualTarget.value', { hours: convertTargetToHours(annualTargetMinutes) })
               : t('common:none')
           }
           onPress={createOpenHandler('annualTarget')}

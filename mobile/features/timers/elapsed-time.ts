@@ -3,6 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds'
 import { hoursToSeconds } from 'date-fns/hoursToSeconds'
 import { secondsToHours } from 'date-fns/secondsToHours'
 import { secondsToMinutes } from 'date-fns/secondsToMinutes'
+import { MINUTES_IN_TENTH } from '@/features/rules/hours'
 import { MAX_DURATION_SECONDS } from '@/features/rules/limits'
 
 /** From this value the hours take two digits, and a clock needs a smaller type size to fit. */
@@ -30,6 +31,6 @@ export function formatElapsedTime(seconds: number): string {
 
 /** Counts the tenths begun in the last hour of `minutes`: 18 gives 3, 60 gives 10 and 66 gives 1. */
 export function countTenthsInHour(minutes: number): number {
-  const tenthCount = Math.ceil(minutes / 6)
+  const tenthCount = Math.ceil(minutes / MINUTES_IN_TENTH)
   return tenthCount === 0 ? 0 : ((tenthCount - 1) % 10) + 1
 }

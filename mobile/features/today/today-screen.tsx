@@ -8,12 +8,12 @@ import { RecyclingList } from '@/components/data/recycling-list'
 import { Screen } from '@/components/layout/screen'
 import { useTimers } from '@/features/account/account-hooks'
 import { StatusBanners } from '@/features/account/status-banners'
+import { useManualSync } from '@/features/account/use-manual-sync'
 import { summarizeDay } from '@/features/calendar/timesheet'
 import { useTimesheet } from '@/features/calendar/use-timesheet'
 import { sortNewestFirst } from '@/features/entries/day-groups'
 import { EntryActionsProvider } from '@/features/entries/row/entry-actions-provider'
 import { EntryRow } from '@/features/entries/row/entry-row'
-import { usePullToRefresh } from '@/features/entries/use-pull-to-refresh'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { PinnedMatters } from '@/features/timers/pinned-matters'
 import { TimerList } from '@/features/timers/timer-list'
@@ -32,7 +32,7 @@ export function TodayScreen(): ReactElement {
   const { t } = useTranslation('today')
   const { formatDateWithYear, formatLongDate, formatWeekday } = useFormatters()
   const { date, selectDate } = useSelectedDate()
-  const { isRefreshing, refreshEntries } = usePullToRefresh()
+  const { isSyncing, requestSync } = useManualSync()
   const entries = useWeekEntries(date)
   const timers = useTimers()
   const timesheet = useTimesheet(entries)
@@ -91,8 +91,8 @@ export function TodayScreen(): ReactElement {
               {isTodayEmpty && <PinnedMatters layout="list" />}
             </View>
           }
-          refreshing={isRefreshing}
-          onRefresh={refreshEntries}
+          refreshing={isSyncing}
+          onRefresh={requestSync}
         />
       </EntryActionsProvider>
     </Screen>
