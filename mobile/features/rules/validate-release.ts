@@ -2,9 +2,9 @@ import type { ClientGuidelines, EntryInput, FirmSettings, Violation } from '@ten
 import { checkCode, checkMatter } from './code-rules'
 import { getEntryText } from './entry-text'
 import { checkExpenseEntry } from './expense-rules'
-import { countCodePoints } from './limits'
 import { containsPhrase } from './phrases'
 import type { ReleaseContext } from './release-context'
+import { countCodePoints } from './storable-text'
 import { checkTimeEntry } from './time-rules'
 import { checkUdf, listUdfDefs } from './udf-rules'
 

@@ -1,6 +1,6 @@
 import type { Abbreviation } from '@tenths/api-client'
 import { z } from 'zod'
-import { sanitizeText } from '@/features/rules/limits'
+import { sanitizeText } from '@/features/rules/storable-text'
 import { compareText } from '@/lib/compare-text'
 
 // The limits of `Preferences.abbreviations` in the API contract.

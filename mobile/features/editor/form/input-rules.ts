@@ -2,7 +2,6 @@ import type { EntryInput, Violation, ViolationReason } from '@tenths/api-client'
 import Decimal from 'decimal.js'
 import { z } from 'zod'
 import {
-  countCodePoints,
   MAX_DECIMAL_PLACES,
   MAX_DURATION_MINUTES,
   MAX_TEXT_LENGTH,
@@ -10,6 +9,7 @@ import {
   QUANTITY_LIMIT,
   UNIT_RATE_LIMIT,
 } from '@/features/rules/limits'
+import { countCodePoints } from '@/features/rules/storable-text'
 import { isWorkDate } from '@/lib/work-date'
 import { isDurationEmpty } from './duration-input'
 import type { FormValues } from './form-values'
