@@ -4,15 +4,14 @@ import { getListPosition, ListItem } from './list-item'
 
 interface ListGroupProps {
   children: ReactNode
-  className?: string
 }
 
 /** A bordered card with a divider between its direct children. Long lists use `ListItem`. */
-export function ListGroup({ children, className }: ListGroupProps): ReactElement {
+export function ListGroup({ children }: ListGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement)
 
   return (
-    <View className={className}>
+    <View>
       {rows.map((row, index) => (
         <ListItem key={row.key} position={getListPosition(index, rows.length)}>
           {row}

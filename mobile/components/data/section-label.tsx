@@ -1,16 +1,15 @@
 import { clsx } from 'clsx'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Text } from '../ui/text'
 
 interface SectionLabelProps {
   label: string
-  /** A total as a string, or a control. */
-  trailing?: ReactNode
+  total?: string
   className?: string
 }
 
-export function SectionLabel({ label, trailing, className }: SectionLabelProps): ReactElement {
+export function SectionLabel({ label, total, className }: SectionLabelProps): ReactElement {
   return (
     <View className={clsx('flex-row items-center justify-between gap-3', className)}>
       <Text
@@ -23,13 +22,11 @@ export function SectionLabel({ label, trailing, className }: SectionLabelProps):
       >
         {label}
       </Text>
-      {typeof trailing === 'string' ? (
+      {total ? (
         <Text variant="small" weight="semibold" color="muted">
-          {trailing}
+          {total}
         </Text>
-      ) : (
-        trailing
-      )}
+      ) : null}
     </View>
   )
 }

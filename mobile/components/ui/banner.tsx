@@ -26,7 +26,6 @@ export interface BannerProps {
   title?: string
   message: string
   action?: Action
-  className?: string
 }
 
 export function Banner({
@@ -35,7 +34,6 @@ export function Banner({
   title,
   message,
   action,
-  className,
 }: BannerProps): ReactElement {
   const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
   const { color } = TONES[tone]
@@ -46,7 +44,6 @@ export function Banner({
       className={clsx(
         'flex-row items-center gap-2 rounded-control px-3 py-2.5',
         TONES[tone].className,
-        className,
       )}
     >
       <Icon name={icon} size={18} color={color} />

@@ -30,7 +30,6 @@ interface ButtonProps extends Action {
   icon?: IconName
   isDisabled?: boolean
   isLoading?: boolean
-  accessibilityLabel?: string
   className?: string
 }
 
@@ -42,7 +41,6 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
-  accessibilityLabel = label,
   className,
 }: ButtonProps): ReactElement {
   const colors = useColors()
@@ -51,7 +49,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

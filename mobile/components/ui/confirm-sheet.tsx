@@ -14,7 +14,7 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   isLoading?: boolean
   isConfirmDisabled?: boolean
   cancelLabel?: string
-  /** A third choice, such as Discard beside Save. */
+  /** A third, destructive choice, such as Discard beside Save. */
   alternative?: Action
 }
 
@@ -32,13 +32,7 @@ export function ConfirmSheet({
 
   const footer = (
     <>
-      {alternative && (
-        <Button
-          {...alternative}
-          variant={isDestructive ? 'secondary' : 'destructive'}
-          isDisabled={isLoading}
-        />
-      )}
+      {alternative && <Button {...alternative} variant="destructive" isDisabled={isLoading} />}
       <ButtonRow>
         <CancelButton label={cancelLabel ?? t('cancel')} />
         <Button

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Action } from './action'
@@ -15,7 +14,6 @@ export interface FieldProps {
   /** Shown under the control while there is no error. */
   hint?: string
   isReadOnly?: boolean
-  className?: string
 }
 
 export function Field({
@@ -24,13 +22,12 @@ export function Field({
   error,
   errorAction,
   hint,
-  className,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   useAnnouncement(error)
 
   return (
-    <View className={clsx('gap-1.5', className)}>
+    <View className="gap-1.5">
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="small" weight="semibold" color="muted" className="shrink">
           {label}

@@ -14,9 +14,7 @@ interface LinkButtonProps extends Action {
   placement?: keyof typeof TARGET_CLASS_NAMES
   color?: TextColor
   size?: 'body' | 'small'
-  isDisabled?: boolean
   accessibilityLabel?: string
-  className?: string
 }
 
 /** Negative margins give the button a 44-point target while it occupies one line of text. */
@@ -26,21 +24,16 @@ export function LinkButton({
   placement = 'inline',
   color = 'link',
   size = 'body',
-  isDisabled = false,
   accessibilityLabel = label,
-  className,
 }: LinkButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
         '-mx-3 min-w-11 items-center px-3 active:opacity-60',
         TARGET_CLASS_NAMES[placement],
-        isDisabled && 'opacity-40',
-        className,
       )}
     >
       <Text variant={size} weight="semibold" color={color}>

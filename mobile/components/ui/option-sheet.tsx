@@ -52,7 +52,6 @@ export function OptionSheet({
     return (
       <ListRow
         title={<Text weight={isSelected ? 'semibold' : 'regular'}>{option.label}</Text>}
-        subtitle={option.detail}
         value={isSelected && <Icon name="checkmark" color="link" />}
         isSelected={isSelected}
         onPress={() => selectOption(option)}

@@ -13,7 +13,6 @@ interface PickerFieldProps extends FieldProps {
   detail?: string | null
   /** Shown below the value, such as a task code's name. It is part of the accessible name. */
   description?: string | null
-  placeholder?: string
   icon?: IconName
   onPress(): void
 }
@@ -22,14 +21,13 @@ export function PickerField({
   value,
   detail,
   description,
-  placeholder,
   icon = 'chevron-down',
   onPress,
   ...fieldProps
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation()
   const { label, error, isReadOnly } = fieldProps
-  const emptyText = isReadOnly ? t('none') : (placeholder ?? t('choose'))
+  const emptyText = isReadOnly ? t('none') : t('choose')
   const valueText = [value, description].filter(Boolean).join(' ')
   const emptyLabel = isReadOnly ? `${label}, ${emptyText}` : label
 

@@ -13,7 +13,6 @@ interface SwitchRowProps {
   value: boolean
   onValueChange(value: boolean): void
   isDisabled?: boolean
-  className?: string
 }
 
 /** The whole row is one switch, so its label is part of the touch target. */
@@ -23,7 +22,6 @@ export function SwitchRow({
   value,
   onValueChange,
   isDisabled = false,
-  className,
 }: SwitchRowProps): ReactElement {
   const thumbOffset = value ? THUMB_TRAVEL_POINTS : 0
   const thumbStyle = useAnimatedStyle(() => ({
@@ -38,7 +36,7 @@ export function SwitchRow({
       accessibilityHint={hint}
       disabled={isDisabled}
       onPress={() => onValueChange(!value)}
-      className={clsx('min-h-11 flex-row items-center gap-3 active:opacity-70', className)}
+      className="min-h-11 flex-row items-center gap-3 active:opacity-70"
     >
       <View className="flex-1">
         <Text weight="semibold">{label}</Text>

@@ -11,24 +11,15 @@ export function TextField({
   error,
   errorAction,
   hint,
-  className,
   placeholder,
-  accessibilityLabel = label,
   ...controlProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation()
 
   return (
-    <Field
-      label={label}
-      accessory={accessory}
-      error={error}
-      errorAction={errorAction}
-      hint={hint}
-      className={className}
-    >
+    <Field label={label} accessory={accessory} error={error} errorAction={errorAction} hint={hint}>
       <TextControl
-        aria-label={accessibilityLabel}
+        aria-label={label}
         accessibilityHint={error ?? hint}
         hasError={Boolean(error)}
         placeholder={controlProps.isReadOnly ? t('none') : placeholder}

@@ -51,7 +51,7 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
       return (
         <SectionLabel
           label={formatDay(item.date)}
-          trailing={formatDuration(item.totalMinutes)}
+          total={formatDuration(item.totalMinutes)}
           className="px-4 pb-1.5 pt-3"
         />
       )
