@@ -14,7 +14,7 @@ interface ValueStoreOptions<Value> {
   storage: KeyValueStorage
   key: string
   schema: z.ZodType<Value>
-  /** Replaces a missing or unreadable value, so the store suits only data that can be rebuilt. */
+  /** Replaces a missing or unreadable value. The next update overwrites an unreadable one. */
   initialValue: Value
 }
 

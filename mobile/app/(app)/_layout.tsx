@@ -6,7 +6,7 @@ import { SignedInGuard } from '@/features/auth/session-guards'
 import { UnsavedFormRecovery } from '@/features/editor/unsaved-form-recovery'
 import { NotificationScheduler } from '@/features/notifications/notification-scheduler'
 
-// A deep-linked screen gets the tabs beneath it, so that Back has somewhere to go.
+// A deep-linked screen gets the tabs beneath it, so that Back returns to them.
 export const unstable_settings = { anchor: '(tabs)' }
 
 export default function AppLayout(): ReactElement {

@@ -7,7 +7,10 @@ import { SwipeableRow } from './swipeable-row'
 
 function Row({ itemId = 'entry-1', onPress = jest.fn() }) {
   return (
-    <SwipeableRow itemId={itemId} actions={[{ label: 'Delete', icon: 'trash-outline', onPress }]}>
+    <SwipeableRow
+      itemId={itemId}
+      trailingActions={[{ label: 'Delete', icon: 'trash-outline', onPress }]}
+    >
       <Text>Patent Appeal</Text>
     </SwipeableRow>
   )

@@ -15,7 +15,7 @@ interface SwipeableRowProps {
   /** A change closes the row, because a list reuses it for another item. */
   itemId: string
   /** Revealed by a swipe to the left. */
-  actions: readonly RowAction[]
+  trailingActions: readonly RowAction[]
   /** Revealed by a swipe to the right. */
   leadingActions?: readonly RowAction[]
   onLongPress?(): void
@@ -25,7 +25,7 @@ interface SwipeableRowProps {
 /** Does not use ReanimatedSwipeable, whose right panel covers the buttons of its left panel. */
 export function SwipeableRow({
   itemId,
-  actions,
+  trailingActions,
   leadingActions = [],
   onLongPress,
   children,
@@ -33,7 +33,7 @@ export function SwipeableRow({
   const { t } = useTranslation()
   const { revealedSide, rowStyle, panGesture, closeRow } = useSwipe(
     itemId,
-    -actions.length * ACTION_WIDTH_POINTS,
+    -trailingActions.length * ACTION_WIDTH_POINTS,
     leadingActions.length * ACTION_WIDTH_POINTS,
   )
 
@@ -58,7 +58,9 @@ export function SwipeableRow({
         <View className="absolute inset-0 flex-row">{leadingActions.map(renderAction)}</View>
       )}
       {revealedSide === 'trailing' && (
-        <View className="absolute inset-0 flex-row justify-end">{actions.map(renderAction)}</View>
+        <View className="absolute inset-0 flex-row justify-end">
+          {trailingActions.map(renderAction)}
+        </View>
       )}
       <GestureDetector gesture={Gesture.Race(panGesture, longPressGesture)} touchAction="pan-y">
         <Animated.View style={rowStyle}>

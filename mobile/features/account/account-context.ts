@@ -3,7 +3,7 @@ import type { Account } from './account'
 
 export const AccountContext = createContext<Account | null>(null)
 
-/** Whether the first sync since launch or sign-in has ended, successfully or not. */
+/** Whether the first sync since `AccountProvider` mounted has ended, successfully or not. */
 export const LaunchSyncContext = createContext(false)
 
 export function useAccount(): Account {

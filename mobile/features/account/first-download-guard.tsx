@@ -4,7 +4,7 @@ import { useAccount } from './account-context'
 import { FirstDownloadScreen } from './first-download-screen'
 
 /**
- * The only place where the app waits for the network. Settings are always loaded inside it.
+ * Renders `children` only after the first download, so they can always read the settings.
  * A different user starts with no data, so it also unmounts the previous user's screens.
  */
 export function FirstDownloadGuard({ children }: { children: ReactNode }): ReactNode {

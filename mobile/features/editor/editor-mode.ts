@@ -5,6 +5,7 @@ import type { LocalEntry } from '@/features/sync/local-entry'
  * - `locked`: the entry is released or queued.
  * - `missing`: the entry is deleted.
  * - `detached`: it is either of those, but the form holds changes, which can become a new draft.
+ * - `unlicensed`: the firm's licence has lapsed.
  */
 export type EditorMode = 'editable' | 'locked' | 'unlicensed' | 'missing' | 'detached'
 

@@ -5,7 +5,7 @@ import { addDaysToWorkDate, listWorkDates, toWorkDate, type WorkDate } from '@/l
 
 export const LONG_TIMER_HOURS = 4
 
-/** Reminders are scheduled ahead, because they matter most on days when the app is never opened. */
+/** Reminders are scheduled ahead, so that they also fire on days when the app is not opened. */
 const REMINDER_DAY_COUNT = 14
 
 /** Holds no client, matter or narrative text, because notifications appear on the lock screen. */

@@ -14,14 +14,14 @@ const BADGES = {
 
 interface ReceiptThumbnailProps {
   id: string
-  number: number
+  receiptNumber: number
   status: ReceiptStatus | undefined
   onPress: () => void
 }
 
 export function ReceiptThumbnail({
   id,
-  number,
+  receiptNumber,
   status,
   onPress,
 }: ReceiptThumbnailProps): ReactElement {
@@ -32,7 +32,7 @@ export function ReceiptThumbnail({
   return (
     <Pressable
       role="button"
-      aria-label={t(`thumbnail.${badge ?? 'stored'}`, { number })}
+      aria-label={t(`thumbnail.${badge ?? 'stored'}`, { number: receiptNumber })}
       onPress={onPress}
       className={clsx(
         'h-[84px] w-16 items-center justify-center overflow-hidden rounded-control bg-surface active:opacity-70',

@@ -61,7 +61,7 @@ export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
               <ReceiptThumbnail
                 key={id}
                 id={id}
-                number={index + 1}
+                receiptNumber={index + 1}
                 status={statuses[index]}
                 onPress={() => setShownId(id)}
               />

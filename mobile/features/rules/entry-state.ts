@@ -13,7 +13,7 @@ export function isEntryLocked(entry: LocalEntry): boolean {
   return entry.status === 'released' || entry.isQueued
 }
 
-/** Whether `entry` can be deleted, continued or split. */
+/** Whether `entry` can be deleted, continued or released from a list. */
 export function isEditableDraft(entry: LocalEntry): boolean {
   return entry.status === 'draft' && entry.isEditable
 }

@@ -8,7 +8,7 @@ import { useSecurityChecks } from './use-security-checks'
 interface SecurityGuardProps {
   policy: SecurityPolicy
   firmName: string
-  /** True once the first sync since launch or sign-in has succeeded or failed. */
+  /** True once the launch's first sync has succeeded or failed. */
   isLaunchSyncFinished: boolean
   onSignOut(): void
   children: ReactNode

@@ -26,7 +26,7 @@ export function AbbreviationsScreen(): ReactElement {
   const isReadOnly = useIsReadOnly()
   const goBack = useGoBack()
   const [query, setQuery] = useState('')
-  const [edited, setEdited] = useState<Abbreviation | null>(null)
+  const [editedAbbreviation, setEditedAbbreviation] = useState<Abbreviation | null>(null)
   const matches = searchAbbreviations(abbreviations, query)
   const isFull = abbreviations.length >= MAX_ABBREVIATION_COUNT
 
@@ -37,7 +37,7 @@ export function AbbreviationsScreen(): ReactElement {
       label={t('add')}
       icon="add"
       isDisabled={isReadOnly}
-      onPress={() => setEdited(EMPTY_ABBREVIATION)}
+      onPress={() => setEditedAbbreviation(EMPTY_ABBREVIATION)}
     />
   )
 
@@ -72,13 +72,18 @@ export function AbbreviationsScreen(): ReactElement {
               title={item.shortcut}
               subtitle={item.expansion}
               value={!isReadOnly && <Icon name="chevron-forward" size={16} color="muted" />}
-              onPress={isReadOnly ? undefined : () => setEdited(item)}
+              onPress={isReadOnly ? undefined : () => setEditedAbbreviation(item)}
             />
           </ListItem>
         )}
       />
       <SheetPresence>
-        {edited && <AbbreviationSheet original={edited} onClose={() => setEdited(null)} />}
+        {editedAbbreviation && (
+          <AbbreviationSheet
+            original={editedAbbreviation}
+            onClose={() => setEditedAbbreviation(null)}
+          />
+        )}
       </SheetPresence>
     </Screen>
   )

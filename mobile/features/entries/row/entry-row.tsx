@@ -36,7 +36,7 @@ export function EntryRow({ entry, onSelect }: EntryRowProps): ReactElement {
     <SwipeableRow
       itemId={entry.id}
       leadingActions={leading.map((name) => createAction(name, entry))}
-      actions={trailing.map((name) => createAction(name, entry))}
+      trailingActions={trailing.map((name) => createAction(name, entry))}
       onLongPress={onSelect}
     >
       <EntryRowContent
