@@ -33,3 +33,10 @@ test.each([
 ])('%s %s is shown as %s', (amount, currency, expectedText) => {
   expect(formatters.formatCurrency(amount, currency)).toBe(expectedText)
 })
+
+test.each(['en-GB', 'de-DE', 'ar-EG', 'bn-BD', 'he-IL'])(
+  'the symbol of EUR in %s is €',
+  (languageTag) => {
+    expect(createFormatters(languageTag).getCurrencySymbol('EUR')).toBe('€')
+  },
+)

@@ -3,6 +3,9 @@ import { min } from 'date-fns/min'
 import { memoizeByArgument } from './memoize'
 import { parseWorkDate, type WorkDate } from './work-date'
 
+/** Digits and decimal separators of any script, spaces, and text direction marks. */
+const NUMBER_CHARACTERS = /[\p{Nd}.,\u066b\s\p{Cf}]/gu
+
 type WeekdayWidth = 'long' | 'short' | 'narrow'
 
 export interface Formatters {
@@ -22,6 +25,7 @@ export interface Formatters {
   formatTimeAgo(instant: Date, now: Date): string
   /** Shows `amount`, a decimal string, with two places, or up to four for a unit rate. */
   formatCurrency(amount: string, currency: string): string
+  getCurrencySymbol(currency: string): string
 }
 
 export function createFormatters(languageTag: string): Formatters {
@@ -42,6 +46,16 @@ export function createFormatters(languageTag: string): Formatters {
 
   function formatDate(workDate: WorkDate, options: Intl.DateTimeFormatOptions): string {
     return formatInstant(parseWorkDate(workDate), options)
+  }
+
+  function formatCurrency(amount: string, currency: string): string {
+    return getNumberFormat({
+      style: 'currency',
+      currency,
+      currencyDisplay: 'narrowSymbol',
+      minimumFractionDigits: 2,
+      maximumFractionDigits: 4,
+    }).format(Number(amount))
   }
 
   return {
@@ -65,13 +79,7 @@ export function createFormatters(languageTag: string): Formatters {
     // Hermes has no Intl.RelativeTimeFormat.
     formatTimeAgo: (instant, now) =>
       formatDistanceStrict(min([instant, now]), now, { addSuffix: true, roundingMethod: 'trunc' }),
-    formatCurrency: (amount, currency) =>
-      getNumberFormat({
-        style: 'currency',
-        currency,
-        currencyDisplay: 'narrowSymbol',
-        minimumFractionDigits: 2,
-        maximumFractionDigits: 4,
-      }).format(Number(amount)),
+    formatCurrency,
+    getCurrencySymbol: (currency) => formatCurrency('0', currency).replace(NUMBER_CHARACTERS, ''),
   }
 }

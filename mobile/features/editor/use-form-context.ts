@@ -9,9 +9,9 @@ export function useFormContext(): FormContext {
   const ruleContext = useRuleContext()
   const { decimalSeparator } = useServices().locale
   const { abbreviations, defaultTaskId } = usePreferences()
-  const { formatCurrency } = useFormatters()
+  const { getCurrencySymbol } = useFormatters()
   return useMemo(() => {
-    const currencySymbol = formatCurrency('0', ruleContext.firm.currency).replace(/[\d.,\s]/g, '')
+    const currencySymbol = getCurrencySymbol(ruleContext.firm.currency)
     return { ...ruleContext, abbreviations, currencySymbol, decimalSeparator, defaultTaskId }
-  }, [ruleContext, abbreviations, decimalSeparator, defaultTaskId, formatCurrency])
+  }, [ruleContext, abbreviations, decimalSeparator, defaultTaskId, getCurrencySymbol])
 }
