@@ -1,4 +1,4 @@
-import { searchAbbreviations } from './abbreviation-form'
+import { putAbbreviation, searchAbbreviations } from './abbreviation-form'
 
 test('abbreviations are sorted by shortcut, ignoring letter case', () => {
   const abbreviations = ['tcw', 'MSJ', 'dep'].map((shortcut) => ({ shortcut, expansion: 'Text' }))
@@ -6,4 +6,13 @@ test('abbreviations are sorted by shortcut, ignoring letter case', () => {
   const matches = searchAbbreviations(abbreviations, '')
 
   expect(matches.map(({ shortcut }) => shortcut)).toEqual(['dep', 'MSJ', 'tcw'])
+})
+
+test('an abbreviation replaces one whose shortcut differs only in letter case', () => {
+  const abbreviations = putAbbreviation([{ shortcut: 'TCW', expansion: 'Old' }], {
+    shortcut: 'tcw',
+    expansion: 'New',
+  })
+
+  expect(abbreviations).toEqual([{ shortcut: 'tcw', expansion: 'New' }])
 })

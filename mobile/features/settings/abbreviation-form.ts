@@ -33,7 +33,7 @@ export function createAbbreviationSchema(
   })
 }
 
-/** Adds `abbreviation`, or replaces the one with the same shortcut. */
+/** Adds `abbreviation`, or replaces the one with the same shortcut in any letter case. */
 export function putAbbreviation(
   abbreviations: readonly Abbreviation[],
   abbreviation: Abbreviation,
@@ -47,7 +47,9 @@ export function removeAbbreviation(
   abbreviations: readonly Abbreviation[],
   shortcut: string,
 ): Abbreviation[] {
-  return abbreviations.filter((abbreviation) => abbreviation.shortcut !== shortcut)
+  return abbreviations.filter(
+    (abbreviation) => abbreviation.shortcut.toLowerCase() !== shortcut.toLowerCase(),
+  )
 }
 
 /** Returns the abbreviations whose shortcut or expansion contains `query`, sorted by shortcut. */
