@@ -20,8 +20,7 @@ test('acceptance 1: an unknown firm is not found', async ({ phone, expectedError
   expectedErrors.push(/^404 .*\/firms\/nowhere/)
   await phone.launchApp()
 
-  await phone.getField('Firm identifier').fill('nowhere')
-  await phone.tapButton('Find firm')
+  await phone.findFirm('nowhere')
 
   await expect(phone.getText('Firm not found')).toBeVisible()
   await expect(phone.getField('Firm identifier')).toBeVisible()

@@ -1,3 +1,4 @@
+import { buildSignInPath } from '@/test/server/support/sign-in'
 import { captureHostedPage } from './capture'
 import { test } from './console-fixtures'
 
@@ -6,16 +7,6 @@ const PATHS_BY_STATE_NAME = {
   'sign-in-unlicensed': buildSignInPath('oldfield'),
   'sso-expired': '/auth/sso/callback/northgate',
   'console-not-found': '/console/unknown',
-}
-
-function buildSignInPath(firmId: string): string {
-  return `/auth/sign-in?${new URLSearchParams({
-    firm_id: firmId,
-    redirect_uri: 'com.tenths.mobile://auth/callback',
-    state: 'screenshots',
-    code_challenge: 'a'.repeat(43),
-    code_challenge_method: 'S256',
-  })}`
 }
 
 test('hosted error pages', async ({ page, expectedErrors }) => {

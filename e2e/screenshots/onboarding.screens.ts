@@ -16,8 +16,7 @@ test('firm connect and sign-in', async ({ phone, page, expectedErrors }) => {
     { stateName: 'connect-unlicensed', firmId: 'oldfield', expectedText: 'no active licence' },
     { stateName: 'connect-found', firmId: 'northgate', expectedText: 'Licence active' },
   ]) {
-    await phone.getField('Firm identifier').fill(firmId)
-    await phone.tapButton('Find firm')
+    await phone.findFirm(firmId)
     await expect(phone.getText(expectedText)).toBeVisible()
     await captureScreen(page, stateName)
   }
@@ -44,8 +43,7 @@ test('connect and sign-in failures', async ({ phone, page, user, expectedErrors 
   expectedErrors.push(/ERR_FAILED/)
   await page.route('**/firms/*', (route) => route.abort(), { times: 1 })
   await phone.launchApp()
-  await phone.getField('Firm identifier').fill(user.firmId)
-  await phone.tapButton('Find firm')
+  await phone.findFirm(user.firmId)
   await phone.getButton('Retry').waitFor()
   await captureScreen(page, 'connect-offline')
 

@@ -56,11 +56,15 @@ export class Phone {
     await this.page.goto('about:blank')
   }
 
+  async findFirm(firmId: string): Promise<void> {
+    await this.getField('Firm identifier').fill(firmId)
+    await this.tapButton('Find firm')
+  }
+
   /** Launches the app, connects to the firm and completes the hosted sign-in page. */
   async submitLogin(login: Login): Promise<void> {
     await this.launchApp()
-    await this.getField('Firm identifier').fill(login.firmId)
-    await this.tapButton('Find firm')
+    await this.findFirm(login.firmId)
     await this.tapButton('Continue to sign in')
     await this.submitHostedPage(login)
   }

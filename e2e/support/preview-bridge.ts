@@ -1,6 +1,5 @@
 import type { BrowserContext, Route } from '@playwright/test'
-
-const APP_REDIRECT_URI = 'com.tenths.mobile://auth/callback'
+import { APP_REDIRECT_URI } from '@/test/server/support/sign-in'
 
 /**
  * Lets the browser preview use a production server, which sends no CORS headers and redirects only

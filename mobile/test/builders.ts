@@ -19,6 +19,8 @@ import type {
 import { MOCK_FIRM, MOCK_USER } from '@/dev/api/mock-state'
 import type { EntryEdit } from '@/features/sync/entry-store'
 import type {
+  ConflictKind,
+  EntryConflict,
   LocalEntryState,
   LocalExpenseEntry,
   LocalTimeEntry,
@@ -187,6 +189,10 @@ export function buildLocalExpenseEntry(
   overrides: Partial<LocalExpenseEntry> = {},
 ): LocalExpenseEntry {
   return { ...buildExpenseInput(), ...buildLocalState(overrides), ...overrides }
+}
+
+export function buildConflict(kind: ConflictKind): EntryConflict {
+  return { kind, phoneVersion: null, serverVersion: null, wasReleased: false }
 }
 
 export function buildTimer(overrides: Partial<LocalTimer> = {}): LocalTimer {

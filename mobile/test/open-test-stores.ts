@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import type { Entry } from '@tenths/api-client'
 import {
   openSyncStores,
   type SyncStores,
@@ -16,4 +17,11 @@ export function openTestStores(overrides: Partial<SyncStoresOptions> = {}): Prom
     },
     ...overrides,
   })
+}
+
+/** Stores `serverRows` as a pull does. */
+export function storeServerRows({ internals }: SyncStores, serverRows: Entry[]): Promise<void> {
+  return internals.entryRecords.updateRecords(
+    serverRows.map((serverRow) => [serverRow.id, () => ({ id: serverRow.id, serverRow })]),
+  )
 }

@@ -26,7 +26,7 @@ interface TestTimerOptions {
   codes?: Partial<CodePage>
 }
 
-/** The timer actions over real stores in memory, with a clock that the test moves. */
+/** Creates the timer actions over real stores in memory, with a clock that the test advances. */
 export async function openTestTimers(options: TestTimerOptions = {}) {
   const storage = createMemoryStorage()
   let now = new Date(options.now ?? '2027-01-22T10:00:00')

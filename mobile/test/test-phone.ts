@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { createApiClient } from '@tenths/api-client'
 import { createCodeStore } from '@/features/codes/code-store'
+import { convertToEdit } from '@/features/sync/entry-store'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import type { SyncStep } from '@/features/sync/run-sync'
 import { createSyncEngine, type SyncEngine } from '@/features/sync/sync-engine'
@@ -119,7 +120,7 @@ export async function createTestPhone(options: TestPhoneOptions): Promise<TestPh
     },
     editNarrative(id: string, narrative: string) {
       const entry = { ...phone.getEntry(id), narrative }
-      return phone.entryStore.saveEntry({ ...entry, entry })
+      return phone.entryStore.saveEntry(convertToEdit(entry))
     },
   })
   return phone

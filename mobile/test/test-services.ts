@@ -5,24 +5,28 @@ import { createFakeNotifications, type FakeNotifications } from '@/dev/fake-noti
 import { TextDateTimePicker } from '@/dev/text-date-time-picker'
 import { createObservable } from '@/lib/observable'
 import type {
-  AppStateMonitor,
   AuthBrowser,
   CrashReporter,
   Haptics,
-  NetworkMonitor,
   PhotoPicker,
   Services,
   TokenStore,
 } from '@/services/services'
+import {
+  createFakeAppState,
+  createFakeNetwork,
+  type FakeAppState,
+  type FakeNetwork,
+} from './fake-monitors'
 import { createMemoryStorage } from './memory-storage'
 
 export interface TestServices extends Services {
-  appState: AppStateMonitor & { setActive(isActive: boolean): void }
+  appState: FakeAppState
   authBrowser: jest.Mocked<AuthBrowser>
   crashReporter: jest.Mocked<CrashReporter>
   devicePolicy: FakeDevicePolicy
   haptics: jest.Mocked<Haptics>
-  network: NetworkMonitor & { setConnected(isConnected: boolean): void }
+  network: FakeNetwork
   notifications: FakeNotifications
   photoPicker: jest.Mocked<PhotoPicker>
   setNow(now: Date): void
@@ -40,16 +44,10 @@ function createMemoryTokenStore(): TokenStore {
 /** Builds in-memory services whose clock is fixed at 14:30 local time on Friday 22 January 2027. */
 export function createTestServices(overrides: Partial<Services> = {}): TestServices {
   const now = createObservable(new Date(2027, 0, 22, 14, 30))
-  const isActive = createObservable(true)
-  const isConnected = createObservable(true)
 
   const services: TestServices = {
     apiUrl: 'https://api.tenths.test',
-    appState: {
-      isActive: isActive.getSnapshot,
-      setActive: isActive.setSnapshot,
-      subscribe: (listener) => isActive.subscribe(() => listener(isActive.getSnapshot())),
-    },
+    appState: createFakeAppState({ isActive: true }),
     appVersion: '0.1.0',
     authBrowser: {
       redirectUri: 'com.tenths.mobile://auth/callback',
@@ -70,10 +68,7 @@ export function createTestServices(overrides: Partial<Services> = {}): TestServi
     }),
     haptics: { playImpact: jest.fn(), playSelection: jest.fn(), playSuccess: jest.fn() },
     locale: { languageTag: 'en-GB', decimalSeparator: '.', weekStartsOn: 1 },
-    network: {
-      setConnected: isConnected.setSnapshot,
-      subscribe: (listener) => isConnected.subscribe(() => listener(isConnected.getSnapshot())),
-    },
+    network: createFakeNetwork({ isConnected: true }),
     notifications: createFakeNotifications(),
     photoPicker: {
       requestCameraPermission: jest.fn().mockResolvedValue(true),

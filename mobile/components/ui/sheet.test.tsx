@@ -59,7 +59,7 @@ test('Android Back closes the sheet', async () => {
   expect(onClose).toHaveBeenCalledTimes(1)
 })
 
-test('a sheet that its owner keeps open can be dismissed again', async () => {
+test('a sheet that its parent keeps open can be dismissed again', async () => {
   const onClose = jest.fn()
   renderSheet(onClose)
   await dragSheet(120)
@@ -87,7 +87,7 @@ test('a short drag leaves the sheet open', async () => {
   expect(onClose).not.toHaveBeenCalled()
 })
 
-test('a drag during the exit motion does not keep the sheet open', async () => {
+test('a drag during the exit animation does not keep the sheet open', async () => {
   const onClose = jest.fn()
   renderSheet(onClose)
   const dragGesture = getByGestureTestId('sheet-drag') as PanGesture
@@ -132,7 +132,7 @@ describe('a sheet inside another', () => {
   })
 })
 
-describe('a sheet that its owner closes', () => {
+describe('a sheet that its parent closes', () => {
   const INCLUDING_HIDDEN = { includeHiddenElements: true }
 
   function closeSheet(onClose = jest.fn()) {

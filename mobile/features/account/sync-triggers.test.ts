@@ -1,9 +1,10 @@
 import { createObservable } from '@/lib/observable'
+import { createFakeAppState, createFakeNetwork } from '@/test/fake-monitors'
 import { startSyncTriggers } from './sync-triggers'
 
 function startTriggers({ isActiveAtLaunch = true } = {}) {
-  const isActive = createObservable(isActiveAtLaunch)
-  const isConnected = createObservable(false)
+  const appState = createFakeAppState({ isActive: isActiveAtLaunch })
+  const network = createFakeNetwork({ isConnected: false })
   const editCount = createObservable(0)
   const openSockets = new Set<object>()
   const requestSync = jest.fn()
@@ -12,13 +13,8 @@ function startTriggers({ isActiveAtLaunch = true } = {}) {
     { token: 'token-1', subscribeToEdits: editCount.subscribe },
     {
       apiUrl: 'https://api.tenths.test',
-      appState: {
-        isActive: isActive.getSnapshot,
-        subscribe: (listener) => isActive.subscribe(() => listener(isActive.getSnapshot())),
-      },
-      network: {
-        subscribe: (listener) => isConnected.subscribe(() => listener(isConnected.getSnapshot())),
-      },
+      appState,
+      network,
       createWebSocket() {
         const socket = {
           onopen: null,
@@ -32,7 +28,7 @@ function startTriggers({ isActiveAtLaunch = true } = {}) {
     },
     requestSync,
   )
-  return { isActive, isConnected, editCount, openSockets, requestSync, stopTriggers }
+  return { appState, network, editCount, openSockets, requestSync, stopTriggers }
 }
 
 beforeEach(() => jest.useFakeTimers())
@@ -49,56 +45,55 @@ test('consecutive edits request one sync', () => {
 })
 
 test('reconnecting requests a sync', () => {
-  const { isConnected, requestSync } = startTriggers()
+  const { network, requestSync } = startTriggers()
 
-  isConnected.setSnapshot(true)
+  network.setConnected(true)
 
   expect(requestSync).toHaveBeenCalledTimes(1)
 })
 
 test('reconnecting leaves one socket open', () => {
-  const { isConnected, openSockets } = startTriggers()
+  const { network, openSockets } = startTriggers()
 
-  isConnected.setSnapshot(true)
+  network.setConnected(true)
 
   expect(openSockets.size).toBe(1)
 })
 
 test('entering the foreground requests a sync', () => {
-  const { isActive, requestSync } = startTriggers({ isActiveAtLaunch: false })
+  const { appState, requestSync } = startTriggers({ isActiveAtLaunch: false })
 
-  isActive.setSnapshot(true)
+  appState.setActive(true)
 
   expect(requestSync).toHaveBeenCalledTimes(1)
 })
 
 test('leaving the foreground requests a sync', () => {
-  const { isActive, requestSync } = startTriggers()
+  const { appState, requestSync } = startTriggers()
 
-  isActive.setSnapshot(false)
+  appState.setActive(false)
 
   expect(requestSync).toHaveBeenCalledTimes(1)
 })
 
 test('the socket is open only in the foreground', () => {
-  const { isActive, openSockets } = startTriggers({ isActiveAtLaunch: false })
+  const { appState, openSockets } = startTriggers({ isActiveAtLaunch: false })
   expect(openSockets.size).toBe(0)
 
-  isActive.setSnapshot(true)
+  appState.setActive(true)
   expect(openSockets.size).toBe(1)
 
-  isActive.setSnapshot(false)
+  appState.setActive(false)
   expect(openSockets.size).toBe(0)
 })
 
 test('stopping removes every trigger and closes the socket', () => {
-  const { isActive, isConnected, editCount, openSockets, requestSync, stopTriggers } =
-    startTriggers()
+  const { appState, network, editCount, openSockets, requestSync, stopTriggers } = startTriggers()
   editCount.setSnapshot(1)
 
   stopTriggers()
-  isConnected.setSnapshot(true)
-  isActive.setSnapshot(false)
+  network.setConnected(true)
+  appState.setActive(false)
   jest.runAllTimers()
 
   expect(requestSync).not.toHaveBeenCalled()

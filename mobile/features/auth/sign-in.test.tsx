@@ -33,7 +33,7 @@ async function deliverLink(app: TestApp, path: string) {
   await app.waitForIdle()
 }
 
-test('signing in opens Today, with nothing to go back to', async () => {
+test('signing in opens Today, with an empty back stack', async () => {
   const { app } = await renderSignIn()
 
   await pressButton(app, 'Sign in')

@@ -15,7 +15,7 @@ describe('getDailyGoalMinutes', () => {
     expect(getDailyGoalMinutes(FRIDAY, schedule)).toBe(360)
   })
 
-  it('returns 0 on a weekday on which the firm does not work', () => {
+  it('returns 0 on a day that is not in workingDays', () => {
     expect(getDailyGoalMinutes(SUNDAY, createWorkSchedule(FIRM, PREFERENCES))).toBe(0)
   })
 

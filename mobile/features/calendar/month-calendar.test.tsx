@@ -31,7 +31,7 @@ describe('the month', () => {
     expect(screen.getByLabelText('Goal to date, 37.5 h')).toBeOnTheScreen()
   })
 
-  it('describes a short day in words', async () => {
+  it('states the shortfall of a day in its accessible name', async () => {
     await renderCalendar()
 
     expect(getButton(/20 January, 4\.1 h recorded, 3\.4 h short$/)).toBeOnTheScreen()
@@ -96,7 +96,7 @@ describe('the month', () => {
     expect(screen.getByLabelText('November, 1.0 h')).toBeOnTheScreen()
   })
 
-  it('shows no figures for an old month that it cannot fetch', async () => {
+  it('shows no total for an old month that it cannot fetch', async () => {
     const app = await renderCalendar({ entries: [ARCHIVED_ENTRY], isOnline: false })
 
     await openEarlierMonth(app, 14)
@@ -160,7 +160,7 @@ describe('days off', () => {
     expect(screen.getByLabelText('Goal to date, 30.0 h')).toBeOnTheScreen()
   })
 
-  it('are not offered on a weekday on which the firm does not work', async () => {
+  it('are not offered on a day that is not in workingDays', async () => {
     const app = await renderCalendar()
 
     await app.user.press(getButton(/23 January, Nothing recorded$/))

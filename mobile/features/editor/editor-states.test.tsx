@@ -127,7 +127,7 @@ it('asks to check the hours of a timer that ran for over four hours', async () =
   expect(screen.getByText(/^Was the timer left running/)).toBeOnTheScreen()
 })
 
-it('does not mention a timer on a long entry made by hand', async () => {
+it('does not mention a timer on a long entry without a timerId', async () => {
   await openEntry(buildServerTimeEntry({ timerId: null, durationMinutes: 246 }))
 
   expect(screen.queryByText(/^Was the timer left running/)).not.toBeOnTheScreen()
@@ -140,7 +140,7 @@ it('says that an unknown entry is not found', async () => {
 })
 
 describe('when the entry changes elsewhere', () => {
-  it('takes the fields that the user has not touched', async () => {
+  it('merges the fields that the user has not edited', async () => {
     const app = await openEntry(draft)
     await commitFieldText('Narrative', 'Mine')
 
@@ -205,7 +205,7 @@ describe('when the entry changes elsewhere', () => {
     expect(screen.getByRole('radio', { name: /3\.0.h/ })).toBeOnTheScreen()
   })
 
-  it('says that an untouched entry is gone once it is deleted', async () => {
+  it('shows Entry not found once an unedited entry is deleted', async () => {
     const app = await openEntry(draft)
 
     await changeEntryOnServer(app, { isDeleted: true })

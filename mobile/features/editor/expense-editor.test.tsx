@@ -9,7 +9,7 @@ import {
 import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { renderApp } from '@/test/render-app'
 
-it('shows the amount while the figures are typed', async () => {
+it('shows the amount while the quantity and rate are typed', async () => {
   await renderApp({ url: '/expense/new' })
 
   await commitFieldText('Quantity', '7')
@@ -18,7 +18,7 @@ it('shows the amount while the figures are typed', async () => {
   expect(screen.getByLabelText('Amount, 7 × $0.655, $4.59')).toBeOnTheScreen()
 })
 
-it('releases an expense whose code takes one figure', async () => {
+it('releases an expense whose code requires no quantity', async () => {
   const expenseCodes = [
     buildExpenseCode({ code: 'E112', label: 'Court fees', requiresQuantity: false }),
   ]
@@ -34,7 +34,7 @@ it('releases an expense whose code takes one figure', async () => {
   ])
 })
 
-it('hides the quantity of a code that takes one figure', async () => {
+it('hides the quantity of a code that requires no quantity', async () => {
   const expenseCodes = [buildExpenseCode({ requiresQuantity: false })]
 
   await openEntry(buildServerExpenseEntry({ quantity: '1' }), { codes: { expenseCodes } })
@@ -82,10 +82,10 @@ it('keeps the date, client and matter after each Save and new', async () => {
   await commitFieldText('Description', 'Hotel')
   await pressButtons(app, 'More actions', 'Save and new', 'Save draft')
 
-  const trip = { date: '2027-01-20', clientId: 'client-1', matterId: 'matter-1' }
+  const sharedFields = { date: '2027-01-20', clientId: 'client-1', matterId: 'matter-1' }
   expect(app.server.getEntries()).toMatchObject([
-    { ...trip, description: 'Taxi' },
-    { ...trip, description: 'Hotel' },
-    { ...trip, description: '' },
+    { ...sharedFields, description: 'Taxi' },
+    { ...sharedFields, description: 'Hotel' },
+    { ...sharedFields, description: '' },
   ])
 })

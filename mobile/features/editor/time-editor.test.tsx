@@ -24,7 +24,7 @@ function listErrors() {
 }
 
 describe('hours', () => {
-  it('shows typed hours rounded up, and says from what', async () => {
+  it('shows typed hours rounded up, with the unrounded value as a hint', async () => {
     await renderApp({ url: '/time/new' })
 
     await commitFieldText('Hours', '0.23')
@@ -61,7 +61,7 @@ describe('hours', () => {
     expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1.3')
   })
 
-  it('opens the end’s picker at the start', async () => {
+  it('opens the End picker at the start time', async () => {
     const app = await renderApp({ url: '/time/new' })
     await pressButtons(app, 'Start / end', 'Start')
     await commitFieldText('New value', '17:30')
@@ -94,7 +94,7 @@ describe('Save draft', () => {
     expect(screen).toHavePathname('/')
   })
 
-  it('refuses unreadable hours', async () => {
+  it('refuses hours that cannot be parsed', async () => {
     const app = await renderApp({ url: '/time/new' })
 
     await commitFieldText('Hours', '1:75')
@@ -165,6 +165,13 @@ describe('Release', () => {
     await pressButtons(app, 'Release')
 
     expect(app.server.getEntries()).toMatchObject([{ status: 'released' }])
+  })
+
+  it('plays the success haptic', async () => {
+    const app = await openEntry(buildServerTimeEntry())
+
+    await pressButtons(app, 'Release')
+
     expect(app.services.haptics.playSuccess).toHaveBeenCalledTimes(1)
   })
 

@@ -3,22 +3,11 @@ import { router } from 'expo-router'
 import { pressButtons } from '@/test/app-actions'
 import { buildServerTimeEntry } from '@/test/builders'
 import { commitFieldText, openEntry } from '@/test/editor-driver'
-import { createMemoryStorage } from '@/test/memory-storage'
 import { renderApp } from '@/test/render-app'
-
-/** Returns storage that refuses to write a key for as long as it matches `failure.keyPattern`. */
-function createFailingStorage() {
-  const backingStorage = createMemoryStorage()
-  const failure: { keyPattern?: RegExp } = {}
-  async function setItem(key: string, value: string) {
-    if (failure.keyPattern?.test(key)) throw new Error('Storage is full')
-    await backingStorage.setItem(key, value)
-  }
-  return { storage: { ...backingStorage, setItem }, failure }
-}
+import { failWrites } from '@/test/storage-faults'
 
 describe('leaving', () => {
-  it('asks nothing if nothing changed', async () => {
+  it('shows no confirmation if nothing changed', async () => {
     const app = await openEntry(buildServerTimeEntry())
 
     await pressButtons(app, 'Back')
@@ -26,7 +15,7 @@ describe('leaving', () => {
     expect(screen).toHavePathname('/')
   })
 
-  it('asks on the system’s back navigation too', async () => {
+  it('shows the confirmation on system back navigation', async () => {
     await renderApp({ url: '/time/new' })
     await commitFieldText('Narrative', 'Draft brief')
 
@@ -38,11 +27,11 @@ describe('leaving', () => {
   it.each([
     ['Discard changes', '/'],
     ['Keep editing', '/time/new'],
-  ])('saves nothing on %s', async (answer, expectedPathname) => {
+  ])('saves nothing on %s', async (buttonName, expectedPathname) => {
     const app = await renderApp({ url: '/time/new' })
     await commitFieldText('Narrative', 'Draft brief')
 
-    await pressButtons(app, 'Back', answer)
+    await pressButtons(app, 'Back', buttonName)
 
     expect(screen).toHavePathname(expectedPathname)
     expect(app.server.getEntries()).toEqual([])
@@ -91,10 +80,10 @@ describe('after the app is killed', () => {
     expect(app.server.getEntries()).toMatchObject([{ id: draft.id, narrative: 'Draft brief' }])
   })
 
-  it.each(['Save', 'Discard changes'])('reopens nothing after %s', async (answer) => {
+  it.each(['Save', 'Discard changes'])('reopens nothing after %s', async (buttonName) => {
     const app = await renderApp({ url: '/time/new' })
     await commitFieldText('Narrative', 'Draft brief')
-    await pressButtons(app, 'Back', answer)
+    await pressButtons(app, 'Back', buttonName)
 
     await app.relaunch()
 
@@ -102,10 +91,9 @@ describe('after the app is killed', () => {
   })
 
   it('does not offer input again that was released just before the kill', async () => {
-    const { storage, failure } = createFailingStorage()
-    const app = await openEntry(buildServerTimeEntry(), { services: { storage } })
+    const app = await openEntry(buildServerTimeEntry())
     await commitFieldText('Hours', '0.23')
-    failure.keyPattern = /unsaved-forms/
+    failWrites(app.services.storage, /unsaved-forms/)
     await pressButtons(app, 'Release')
 
     await app.relaunch()
@@ -117,15 +105,14 @@ describe('after the app is killed', () => {
 })
 
 it('keeps the input when storage fails, so that saving can be retried', async () => {
-  const { storage, failure } = createFailingStorage()
-  const app = await renderApp({ url: '/time/new', services: { storage } })
+  const app = await renderApp({ url: '/time/new' })
   await commitFieldText('Narrative', 'Draft brief')
 
-  failure.keyPattern = /./
+  const restoreWrites = failWrites(app.services.storage, /./)
   await pressButtons(app, 'Save draft')
   expect(screen.getByText(/couldn’t be saved on this phone/)).toBeOnTheScreen()
 
-  failure.keyPattern = undefined
+  restoreWrites()
   await pressButtons(app, 'Save draft')
   expect(app.server.getEntries()).toMatchObject([{ narrative: 'Draft brief' }])
 })

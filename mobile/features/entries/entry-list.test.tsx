@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { pressButton } from '@/test/app-actions'
 import { buildServerExpenseEntry, buildServerTimeEntry } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
@@ -193,8 +194,7 @@ describe('search', () => {
     const app = await renderApp({ url: '/entries?range=thisWeek', entries: ENTRIES })
     await app.user.type(screen.getByLabelText('Search entries'), 'sched')
 
-    await app.user.press(getButton('Search all dates'))
-    await app.waitForIdle()
+    await pressButton(app, 'Search all dates')
 
     expectRows(['Review lease schedule'])
   })

@@ -1,12 +1,13 @@
 import type { Violation } from '@tenths/api-client'
-import type { ConflictKind, LocalTimeEntry } from '@/features/sync/local-entry'
-import { buildFirmSettings, buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
+import type { LocalTimeEntry } from '@/features/sync/local-entry'
+import {
+  buildConflict,
+  buildFirmSettings,
+  buildLocalExpenseEntry,
+  buildLocalTimeEntry,
+} from '@/test/builders'
 import { buildRequirementContext } from '@/test/requirement-context'
 import { findEntryProblem, listUnresolvedViolations, type EntryProblem } from './entry-problems'
-
-function buildConflict(kind: ConflictKind) {
-  return { kind, phoneVersion: null, serverVersion: null, wasReleased: false }
-}
 
 describe('findEntryProblem', () => {
   it.each<[string, EntryProblem | null, Partial<LocalTimeEntry>]>([
@@ -41,11 +42,11 @@ describe('findEntryProblem', () => {
 })
 
 describe('listUnresolvedViolations', () => {
-  const lockedDate: Violation = { field: 'date', reason: 'date_locked', detail: '2027-02-01' }
+  const lockViolation: Violation = { field: 'date', reason: 'date_locked', detail: '2027-02-01' }
 
   it.each<[string, Violation]>([
     ['matter', { field: 'matterId', reason: 'closed' }],
-    ['period', lockedDate],
+    ['period', lockViolation],
   ])('omits the violation of a %s that has reopened', (_subject, violation) => {
     const entry = buildLocalTimeEntry({ violations: [violation] })
 
@@ -53,13 +54,13 @@ describe('listUnresolvedViolations', () => {
   })
 
   it('keeps the violation of a period that is still locked', () => {
-    const entry = buildLocalTimeEntry({ date: '2027-01-22', violations: [lockedDate] })
+    const entry = buildLocalTimeEntry({ date: '2027-01-22', violations: [lockViolation] })
     const context = {
       ...buildRequirementContext(),
       firm: buildFirmSettings({ lockDate: '2027-02-01' }),
     }
 
-    expect(listUnresolvedViolations(entry, context)).toEqual([lockedDate])
+    expect(listUnresolvedViolations(entry, context)).toEqual([lockViolation])
   })
 
   it('keeps a violation that only the server can check', () => {

@@ -9,6 +9,9 @@ function renderRows(rowCount: number) {
   return renderWithServices(<PagedListGroup>{rows}</PagedListGroup>)
 }
 
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
 describe('PagedListGroup', () => {
   it('mounts only the first page', () => {
     renderRows(30)

@@ -68,7 +68,7 @@ it('uploads nothing before the expense is saved', async () => {
   expect(listUploadedBytes(app)).toEqual([])
 })
 
-it('holds a release until its photo has been scaled', async () => {
+it('defers a release until its photo has been scaled', async () => {
   const app = await openExpense()
   let finishEncoding = (_image: string): void => undefined
   app.services.photoPicker.encodeJpeg.mockReturnValue(
@@ -196,7 +196,7 @@ it('uploads the next receipt when one upload keeps failing', async () => {
 })
 
 describe('while the object store is down', () => {
-  it('names the delayed receipt and does not claim to be offline', async () => {
+  it('shows the delayed-receipt banner instead of the offline banner', async () => {
     const app = await openExpense()
     failUploads(503, 'unavailable')
 

@@ -26,7 +26,7 @@ it('shows a photographed receipt in full', async () => {
   })
 })
 
-it('leads to Settings if the camera is not allowed', async () => {
+it('leads to Settings if the camera permission is denied', async () => {
   const app = await openExpense()
   app.services.photoPicker.requestCameraPermission.mockResolvedValue(false)
 
@@ -105,7 +105,7 @@ it('downloads a receipt on Retry once another phone has uploaded it', async () =
   })
 })
 
-it('says that a synced receipt needs a connection', async () => {
+it('shows a load error for a synced receipt while offline', async () => {
   const app = await openExpense({ receiptIds: ['receipt-1'] }, { isOnline: false })
 
   await pressButtons(app, 'Receipt 1')
@@ -161,7 +161,7 @@ describe('when the app is destroyed while the camera is open', () => {
     expect(countThumbnails()).toBe(1)
   })
 
-  it('says so if the photo cannot be recovered', async () => {
+  it('shows an error if the photo cannot be recovered', async () => {
     await relaunchWithCameraOpen([])
 
     expect(screen.getByText('We couldn’t get that photo. Try again.')).toBeOnTheScreen()

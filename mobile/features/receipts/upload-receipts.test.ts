@@ -1,19 +1,12 @@
 import { ApiRefusalError, createApiClient } from '@tenths/api-client'
-import { buildExpenseInput } from '@/test/builders'
-import { createMemoryStorage } from '@/test/memory-storage'
-import { openTestStores } from '@/test/open-test-stores'
-import { openReceiptStore } from './receipt-store'
+import { openReceiptStores } from '@/test/open-receipt-stores'
 import { uploadReceipts } from './upload-receipts'
 
 /** Stores an expense with `receipt-1`, whose upload gets `response`. */
 async function createUploadContext(response: Response) {
-  const { entryStore } = await openTestStores()
-  const receiptStore = await openReceiptStore(createMemoryStorage())
-  const entry = buildExpenseInput({ receiptIds: ['receipt-1'] })
-  await receiptStore.addReceipt('receipt-1', async () => '/9j/')
-  await entryStore.saveEntry({ entry, labels: {}, baseVersion: 0 })
+  const stores = await openReceiptStores(['receipt-1'])
   const api = createApiClient({ baseUrl: 'https://api.tenths.test', fetch: async () => response })
-  return { api, entryStore, receiptStore, onSettled: jest.fn() }
+  return { ...stores, api, onSettled: jest.fn() }
 }
 
 it.each([

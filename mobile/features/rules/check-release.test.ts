@@ -1,8 +1,9 @@
+import type { LocalTimeEntry } from '@/features/sync/local-entry'
 import { buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
 import { buildFormContext } from '@/test/form-context'
 import { checkReleases } from './check-release'
 
-function buildEntryWithHours(hours: number, overrides = {}) {
+function buildEntryWithHours(hours: number, overrides: Partial<LocalTimeEntry> = {}) {
   return buildLocalTimeEntry({
     durationMinutes: hours * 60,
     unroundedSeconds: hours * 3600,
@@ -10,10 +11,14 @@ function buildEntryWithHours(hours: number, overrides = {}) {
   })
 }
 
-const DAY_LIMIT = { field: 'durationMinutes', reason: 'day_limit_exceeded', detail: '24' }
+const DAY_LIMIT_VIOLATION = { field: 'durationMinutes', reason: 'day_limit_exceeded', detail: '24' }
 
 it('rounds a 14-minute timer again from its unrounded time when the unit becomes 15', () => {
-  const draft = buildLocalTimeEntry({ durationMinutes: 18, unroundedSeconds: 840, timerId: 't' })
+  const draft = buildLocalTimeEntry({
+    durationMinutes: 18,
+    unroundedSeconds: 840,
+    timerId: 'timer-1',
+  })
 
   const [check] = checkReleases([draft], buildFormContext({ firm: { roundingMinutes: 15 } }))
 
@@ -25,7 +30,11 @@ it('rounds a 14-minute timer again from its unrounded time when the unit becomes
 })
 
 it('keeps a timer that was raised to the minimum', () => {
-  const draft = buildLocalTimeEntry({ durationMinutes: 12, unroundedSeconds: 40, timerId: 't' })
+  const draft = buildLocalTimeEntry({
+    durationMinutes: 12,
+    unroundedSeconds: 40,
+    timerId: 'timer-1',
+  })
 
   const [check] = checkReleases([draft], buildFormContext({ firm: { minEntryHours: '0.2' } }))
 
@@ -56,7 +65,7 @@ it('does not block an entry because another draft exceeds the day’s limit', ()
 
   const checks = checkReleases(entries, buildFormContext({ entries }))
 
-  expect(checks.map((check) => check.violations)).toEqual([[DAY_LIMIT], []])
+  expect(checks.map((check) => check.violations)).toEqual([[DAY_LIMIT_VIOLATION], []])
 })
 
 it('counts released and queued hours towards the day’s limit', () => {
@@ -67,7 +76,9 @@ it('counts released and queued hours towards the day’s limit', () => {
     draft,
   ]
 
-  expect(checkReleases([draft], buildFormContext({ entries }))[0]?.violations).toEqual([DAY_LIMIT])
+  expect(checkReleases([draft], buildFormContext({ entries }))[0]?.violations).toEqual([
+    DAY_LIMIT_VIOLATION,
+  ])
 })
 
 it('counts the earlier entries of a batch towards the day’s limit', () => {
@@ -75,7 +86,7 @@ it('counts the earlier entries of a batch towards the day’s limit', () => {
 
   const checks = checkReleases(entries, buildFormContext({ entries }))
 
-  expect(checks.map((check) => check.violations)).toEqual([[], [DAY_LIMIT]])
+  expect(checks.map((check) => check.violations)).toEqual([[], [DAY_LIMIT_VIOLATION]])
 })
 
 it('exempts a corrected rejection from the lock date', () => {

@@ -3,7 +3,9 @@ import fc from 'fast-check'
 import { formatDecimalInput, hasForeignCurrency, parseDecimal } from './parse-decimal'
 
 const separators = fc.constantFrom('.', ',')
-const rates = fc.bigInt(0n, 999_999_999_999n).map((n) => new Decimal(`${n}e-4`).toFixed())
+const rates = fc
+  .bigInt(0n, 999_999_999_999n)
+  .map((significand) => new Decimal(`${significand}e-4`).toFixed())
 
 describe.each(['.', ','])('with %p as the decimal separator', (decimalSeparator) => {
   it.each([
@@ -50,7 +52,7 @@ it('reads back any stored rate from its field text', () => {
   )
 })
 
-it('reads a two-place figure from any locale, whatever the phone’s own', () => {
+it('reads a number with two decimal places from any locale, with either separator', () => {
   const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN')
   fc.assert(
     fc.property(fc.nat(), locales, separators, (cents, locale, separator) => {

@@ -15,11 +15,11 @@ it('ends on the next day when the end is before the start', () => {
   expect(calculateLondonHours('2027-01-22', '23:30', '00:45')).toBe('1.3')
 })
 
-it('omits the hour that is skipped when the clocks go forward', () => {
+it('omits the hour that is skipped when daylight saving time starts', () => {
   expect(calculateLondonHours('2027-03-28', '00:30', '03:30')).toBe('2.0')
 })
 
-it('counts the hour that repeats when the clocks go back', () => {
+it('counts the hour that repeats when daylight saving time ends', () => {
   expect(calculateLondonHours('2027-10-31', '00:30', '03:30')).toBe('4.0')
 })
 

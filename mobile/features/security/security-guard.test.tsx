@@ -38,6 +38,9 @@ function pressButton(name: string) {
   return userEvent.press(screen.getByRole('button', { name }))
 }
 
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
 test('a firm without a policy admits a phone without a PIN', async () => {
   await renderGuard({ isPinSet: false }, { policy: NO_POLICY })
 

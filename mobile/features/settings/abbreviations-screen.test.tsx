@@ -4,7 +4,7 @@ import { getUserData } from '@/dev/api/mock-state'
 import { fillField, pressButton } from '@/test/app-actions'
 import { renderApp, type TestApp } from '@/test/render-app'
 
-const TELEPHONE = { shortcut: 'tcw', expansion: 'Telephone conference with' }
+const ABBREVIATION = { shortcut: 'tcw', expansion: 'Telephone conference with' }
 
 function renderAbbreviations(abbreviations: Abbreviation[]) {
   return renderApp({ url: '/abbreviations', preferences: { abbreviations } })
@@ -33,11 +33,11 @@ test('a new abbreviation is trimmed and synced', async () => {
 
   await submitAbbreviation(app, { shortcut: ' tcw ', expansion: 'Telephone conference with ' })
 
-  expect(getServerAbbreviations(app)).toEqual([TELEPHONE])
+  expect(getServerAbbreviations(app)).toEqual([ABBREVIATION])
 })
 
 test('changing a shortcut replaces the abbreviation', async () => {
-  const app = await renderAbbreviations([TELEPHONE])
+  const app = await renderAbbreviations([ABBREVIATION])
   await pressButton(app, /^tcw/)
 
   await submitAbbreviation(app, { shortcut: 'tc', expansion: 'Telephone call' })
@@ -53,13 +53,13 @@ test.each([
 ])(
   '"$shortcut" for "$expansion" is refused with "$expectedError"',
   async ({ expectedError, ...abbreviation }) => {
-    const app = await renderAbbreviations([TELEPHONE])
+    const app = await renderAbbreviations([ABBREVIATION])
     await pressButton(app, 'Add abbreviation')
 
     await submitAbbreviation(app, abbreviation)
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen()
-    expect(getServerAbbreviations(app)).toEqual([TELEPHONE])
+    expect(getServerAbbreviations(app)).toEqual([ABBREVIATION])
   },
 )
 
@@ -75,18 +75,18 @@ test('closing the editor with changes asks before discarding them', async () => 
 })
 
 test('a deletion can be undone', async () => {
-  const app = await renderAbbreviations([TELEPHONE])
+  const app = await renderAbbreviations([ABBREVIATION])
   await pressButton(app, /^tcw/)
   await pressButton(app, 'Delete')
   expect(screen.getByText('No abbreviations yet')).toBeOnTheScreen()
 
   await pressButton(app, 'Undo')
 
-  expect(getServerAbbreviations(app)).toEqual([TELEPHONE])
+  expect(getServerAbbreviations(app)).toEqual([ABBREVIATION])
 })
 
 test('a long list can be searched by expansion', async () => {
-  const app = await renderAbbreviations([...buildAbbreviations(10), TELEPHONE])
+  const app = await renderAbbreviations([...buildAbbreviations(10), ABBREVIATION])
 
   await fillField(app, 'Search abbreviations', 'CONFERENCE')
 
@@ -105,7 +105,7 @@ test('a lapsed licence makes the list read-only', async () => {
   await renderApp({
     url: '/abbreviations',
     firm: { licenceActive: false },
-    preferences: { abbreviations: [TELEPHONE] },
+    preferences: { abbreviations: [ABBREVIATION] },
   })
 
   expect(screen.getByRole('button', { name: 'Add abbreviation' })).toBeDisabled()

@@ -27,13 +27,20 @@ test('a failed write rejects and leaves the entry as it was', async () => {
   expect(entryStore.getEntry('entry-1')).toMatchObject({ narrative: 'Saved' })
 })
 
-test('a save writes one key and keeps the identity of other entries', async () => {
-  const { entryStore, storage, draft } = await openStoreWithDraft()
+test('a save writes one key', async () => {
+  const { entryStore, storage } = await openStoreWithDraft()
   const setItem = jest.spyOn(storage, 'setItem')
 
   await entryStore.saveEntry(buildEdit({ id: 'entry-2' }))
 
   expect(setItem.mock.calls.map(([key]) => key)).toEqual(['entry/entry-2'])
+})
+
+test('a save keeps the identity of other entries', async () => {
+  const { entryStore, draft } = await openStoreWithDraft()
+
+  await entryStore.saveEntry(buildEdit({ id: 'entry-2' }))
+
   expect(entryStore.getSnapshot()[0]).toBe(draft)
 })
 
@@ -76,7 +83,7 @@ test('releasing twice at once queues one release', async () => {
 
   await Promise.all([entryStore.releaseEntries([edit]), entryStore.releaseEntries([edit])])
 
-  expect(entryStore.getSnapshot()).toHaveLength(1)
+  expect(entryStore.getSnapshot()).toMatchObject([{ isQueued: true }])
 })
 
 test('releasing a batch notifies subscribers once', async () => {
@@ -118,15 +125,26 @@ test('a timer counts as stopped while a deleted entry refers to it', async () =>
   expect(timerStore.getSnapshot()).toEqual([])
 })
 
-test('an unreadable record is kept and reported without its text', async () => {
-  const { storage } = await openStoreWithDraft()
-  await storage.setItem('entry/entry-2', '{"narrative":"Privileged')
-  const reportError = jest.fn()
+describe('an unreadable record', () => {
+  async function openStoreWithUnreadableRecord() {
+    const storage = createMemoryStorage()
+    await storage.setItem('entry/entry-1', '{"narrative":"Privileged')
+    const reportError = jest.fn()
+    await openTestStores({ storage, reportError })
+    return { storage, reportError }
+  }
 
-  await openTestStores({ storage, reportError })
+  test('stays in storage', async () => {
+    const { storage } = await openStoreWithUnreadableRecord()
 
-  expect(await storage.getItem('entry/entry-2')).toBe('{"narrative":"Privileged')
-  expect(reportError).toHaveBeenCalledWith(
-    new Error('Stored entry or timer records failed to parse: 1'),
-  )
+    expect(await storage.getItem('entry/entry-1')).toBe('{"narrative":"Privileged')
+  })
+
+  test('is reported without its text', async () => {
+    const { reportError } = await openStoreWithUnreadableRecord()
+
+    expect(reportError).toHaveBeenCalledWith(
+      new Error('Stored entry or timer records failed to parse: 1'),
+    )
+  })
 })

@@ -31,7 +31,7 @@ test('sends the token as a subprotocol, not in the URL', () => {
   ])
 })
 
-test.each(['onopen', 'onmessage'] as const)('asks for a sync %s', (handlerName) => {
+test.each(['onopen', 'onmessage'] as const)('calls onChange from %s', (handlerName) => {
   const { socket, onChange } = connectFakeSocket()
 
   socket[handlerName]?.()
@@ -49,7 +49,7 @@ test('reconnects after a delay when the connection drops', () => {
   expect(createSocket).toHaveBeenCalledTimes(2)
 })
 
-test('asks for a sync instead of reconnecting when the token is refused', () => {
+test('calls onChange instead of reconnecting when the token is refused', () => {
   const { socket, onChange } = connectFakeSocket()
 
   socket.emitClose(4401)

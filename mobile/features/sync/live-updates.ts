@@ -1,5 +1,5 @@
 import type { Services, WebSocketConnection } from '@/services/services'
-import { createBackoff, type Scheduler } from './backoff'
+import { createBackoff } from './backoff'
 
 const TOKEN_REFUSED_CLOSE_CODE = 4401
 
@@ -9,7 +9,6 @@ export interface LiveUpdatesOptions {
   /** Called when the server may have changes. A message carries no data; the caller syncs. */
   onChange: () => void
   createSocket: Services['createWebSocket']
-  schedule?: Scheduler
 }
 
 /** Keeps a WebSocket open, reconnecting with backoff. Returns a function that disconnects. */
@@ -18,10 +17,9 @@ export function connectLiveUpdates({
   token,
   onChange,
   createSocket,
-  schedule,
 }: LiveUpdatesOptions): () => void {
   const url = `${baseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/events`
-  const backoff = createBackoff(schedule)
+  const backoff = createBackoff()
   let socket: WebSocketConnection
 
   function openSocket(): void {

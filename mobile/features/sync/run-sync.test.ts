@@ -29,30 +29,34 @@ describe('pushing entries', () => {
   test.each([
     [400, 'invalid_request'],
     [413, 'too_large'],
-  ])('after a %i, only the entry refused alone stays, and is editable', async (status, reason) => {
-    const { phone, mockApi } = await createMockPhone()
-    inspectPushes(mockApi, ({ mutations }) => {
-      const isRefused = mutations.some(({ entry }) => entry.id === 'refused')
-      return isRefused ? HttpResponse.json({ reason, message: '' }, { status }) : undefined
-    })
-    await phone.entryStore.releaseEntries([buildEdit({ id: 'refused' })])
-    await phone.entryStore.saveEntry(buildEdit({ id: 'accepted' }))
+  ])(
+    'after a %i, only the entry that caused it stays unsynced, and is editable',
+    async (status, reason) => {
+      const { phone, mockApi } = await createMockPhone()
+      inspectPushes(mockApi, ({ mutations }) => {
+        const isRefused = mutations.some(({ entry }) => entry.id === 'refused')
+        return isRefused ? HttpResponse.json({ reason, message: '' }, { status }) : undefined
+      })
+      await phone.entryStore.releaseEntries([buildEdit({ id: 'refused' })])
+      await phone.entryStore.saveEntry(buildEdit({ id: 'accepted' }))
 
-    await phone.sync()
+      await phone.sync()
 
-    expect(phone.entryStore.getSnapshot()).toMatchObject([
-      { id: 'refused', isEditable: true, violations: [{ field: 'entry', reason: 'invalid' }] },
-      { id: 'accepted', syncState: 'synced' },
-    ])
-  })
+      expect(phone.entryStore.getSnapshot()).toMatchObject([
+        { id: 'refused', isEditable: true, violations: [{ field: 'entry', reason: 'invalid' }] },
+        { id: 'accepted', syncState: 'synced' },
+      ])
+    },
+  )
 })
 
 describe('pulling entries', () => {
   test('keeps released entries for 13 months, and drafts of any age', async () => {
     const { phone, mockApi } = await createMockPhone()
+    phone.now = new Date(2027, 0, 22, 10)
     mockApi.putEntries([
       buildServerTimeEntry({ id: 'expired', status: 'released', date: '2025-12-21' }),
-      buildServerTimeEntry({ id: 'retained', status: 'released', date: '2025-12-23' }),
+      buildServerTimeEntry({ id: 'retained', status: 'released', date: '2025-12-22' }),
       buildServerTimeEntry({ id: 'draft', status: 'draft', date: '2020-01-01' }),
     ])
 

@@ -1,5 +1,6 @@
 import { buildEdit, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { createMockPhone } from '@/test/mock-phone'
+import { failWrites } from '@/test/storage-faults'
 import { loseRequest, type Interceptor, type TestPhone } from '@/test/test-phone'
 
 async function createPhoneWithDraft() {
@@ -9,22 +10,18 @@ async function createPhoneWithDraft() {
   return context
 }
 
-const timeOut: Interceptor = async (request, sendRequest) => {
+const exceedTimeout: Interceptor = async (request, sendRequest) => {
   jest.advanceTimersByTime(15_000)
   return sendRequest(request)
 }
 
 afterEach(() => jest.useRealTimers())
 
-/** Runs one sync that fails when it writes the storage key `failingKey`. */
-async function syncWithWriteFailure(phone: TestPhone, failingKey: string): Promise<void> {
-  const { setItem } = phone.storage
-  const setItemSpy = jest.spyOn(phone.storage, 'setItem').mockImplementation(async (key, value) => {
-    if (key === failingKey) throw new Error('Disk full')
-    await setItem(key, value)
-  })
+/** Runs one sync that fails when it writes a storage key that matches `keyPattern`. */
+async function syncWithWriteFailure(phone: TestPhone, keyPattern: RegExp): Promise<void> {
+  const restoreWrites = failWrites(phone.storage, keyPattern)
   expect(await phone.sync()).toMatchObject({ hasFailed: true })
-  setItemSpy.mockRestore()
+  restoreWrites()
 }
 
 test('the first successful run completes the first download', async () => {
@@ -41,7 +38,7 @@ test.each<[string, Interceptor]>([
   ["a captive portal's 200", async () => new Response('<h1>Hotel Wi-Fi</h1>')],
   ['a 503', async () => new Response('', { status: 503 })],
   ['a 429', async () => Response.json({ reason: 'rate_limited', message: '' }, { status: 429 })],
-  ['a timeout', timeOut],
+  ['a timeout', exceedTimeout],
 ])('%s counts as offline, and nothing leaves the queue', async (_name, interceptor) => {
   const { phone } = await createPhoneWithDraft()
   jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] })
@@ -81,7 +78,7 @@ test('the retry delay is capped at 2.5 minutes with minimum jitter', async () =>
   expect(phone.retryDelaysMs.slice(-3)).toEqual([128_000, 150_000, 150_000])
 })
 
-test('after a 401 the status asks for sign-in, also once the network is gone', async () => {
+test('after a 401 needsSignIn stays true while offline', async () => {
   const { phone, mockApi } = await createPhoneWithDraft()
   mockApi.revokeTokens()
   await phone.sync()
@@ -113,7 +110,7 @@ test('a storage failure that repeats is reported once', async () => {
 test('a pulled entry that could not be stored is pulled again', async () => {
   const { phone, mockApi } = await createMockPhone()
   mockApi.putEntries([buildServerTimeEntry({ id: 'entry-1' })])
-  await syncWithWriteFailure(phone, 'entry/entry-1')
+  await syncWithWriteFailure(phone, /^entry\//)
 
   await phone.sync()
 
@@ -125,7 +122,7 @@ test('a pulled timer that could not be stored is pulled again', async () => {
   const { phone: otherPhone } = await createMockPhone(mockApi)
   await otherPhone.timerStore.saveTimer(buildTimer({ id: 'timer-1' }))
   await otherPhone.sync()
-  await syncWithWriteFailure(phone, 'timer/timer-1')
+  await syncWithWriteFailure(phone, /^timer\//)
 
   await phone.sync()
 

@@ -1,4 +1,4 @@
-import type { UdfDef } from '@tenths/api-client'
+import type { TimerState, UdfDef } from '@tenths/api-client'
 import type { Duration } from 'date-fns'
 import {
   buildActivityCode,
@@ -226,7 +226,7 @@ describe('Stop before the code lists have loaded', () => {
     const app = await openTestTimers()
     const timerId = await app.actions.startTimer(TEST_MATTER)
     const { actions, codeStore, timerStore } = await app.launchApp()
-    let stateDuringLoad
+    let stateDuringLoad: TimerState | undefined
     jest.spyOn(codeStore, 'loadCodes').mockImplementation(async () => {
       stateDuringLoad = timerStore.getTimer(timerId)?.state
     })

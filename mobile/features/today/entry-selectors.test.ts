@@ -1,17 +1,15 @@
 import type { Entry } from '@tenths/api-client'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { buildEdit, buildServerExpenseEntry, buildServerTimeEntry } from '@/test/builders'
-import { openTestStores } from '@/test/open-test-stores'
+import { openTestStores, storeServerRows } from '@/test/open-test-stores'
 import { selectEntriesOnOpenDates, selectWeekEntries } from './entry-selectors'
 
 const WEEK = { from: '2027-01-18', to: '2027-01-24' }
 
 async function openEntryStore(serverRows: Entry[]) {
-  const { entryStore, internals } = await openTestStores()
-  await internals.entryRecords.updateRecords(
-    serverRows.map((serverRow) => [serverRow.id, () => ({ id: serverRow.id, serverRow })]),
-  )
-  return entryStore
+  const stores = await openTestStores()
+  await storeServerRows(stores, serverRows)
+  return stores.entryStore
 }
 
 function buildEntriesOnDates(...dates: string[]) {

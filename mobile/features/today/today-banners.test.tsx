@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { getUserData } from '@/dev/api/mock-state'
+import { buildAdditionalTimeSeed } from '@/test/additional-time-seed'
 import { pressButton } from '@/test/app-actions'
-import { buildEdit, buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
+import { buildEdit, buildMatter, buildServerTimeEntry } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
 
@@ -13,7 +13,7 @@ function buildRejectedEntry() {
   })
 }
 
-describe('the line for what needs action', () => {
+describe('the needs-action banner', () => {
   it('is absent when every draft is complete', async () => {
     await renderApp({ entries: [buildServerTimeEntry()] })
 
@@ -35,7 +35,7 @@ describe('the line for what needs action', () => {
     expect(screen).toHavePathname(`/time/${entry.id}`)
   })
 
-  it('counts different problems in one line', async () => {
+  it('counts different problems in one banner', async () => {
     await renderApp({ entries: [buildRejectedEntry(), buildServerTimeEntry({ matterId: null })] })
 
     expect(screen.getByText('2 entries need your attention')).toBeOnTheScreen()
@@ -79,32 +79,14 @@ describe('the line for what needs action', () => {
   })
 
   it('reports additional time on a timer that was stopped on another phone', async () => {
-    const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 600 })
-    await renderApp({
-      timers: [timer],
-      async prepareAccount(account, server) {
-        const userData = getUserData(server.state)
-        userData.changeCounter += 1
-        userData.timers.set(timer.id, {
-          ...timer,
-          state: 'stopped',
-          userId: userData.userId,
-          version: userData.changeCounter,
-        })
-        await account.timerStore.saveTimer({
-          ...timer,
-          accumulatedSeconds: 11_400,
-          updatedAt: '2027-01-22T13:00:00.000Z',
-        })
-      },
-    })
+    await renderApp(buildAdditionalTimeSeed())
 
     expect(screen.getByText('1 timer has extra time')).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: /, Extra time, Keep or discard/ })).toBeOnTheScreen()
   })
 })
 
-describe('the line for earlier drafts', () => {
+describe('the earlier-drafts banner', () => {
   const entries = [
     buildServerTimeEntry({ date: '2026-12-10', durationMinutes: 144 }),
     buildServerTimeEntry({ date: '2026-12-10', status: 'released' }),
@@ -144,7 +126,7 @@ describe('the line for earlier drafts', () => {
   })
 })
 
-describe('the flag for a date over the daily limit', () => {
+describe('the day-limit banner', () => {
   const entries = [buildServerTimeEntry({ date: '2027-01-21', durationMinutes: 1800 })]
 
   it('names the date, its total and the limit', async () => {

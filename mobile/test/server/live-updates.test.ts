@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 afterEach(() => disconnect())
 
-/** Creates a phone that uses only the process at `baseUrl`, and syncs only when its socket asks. */
+/** Creates a phone that uses only the process at `baseUrl`, and syncs only on a socket event. */
 async function createListeningPhone(baseUrl = getServer().baseUrl) {
   const codeStore = createCodeStore({ storage: createMemoryStorage() })
   const phone = await account.createPhone({ baseUrl, extraSteps: [codeStore.pullCodes] })
@@ -124,7 +124,7 @@ describe('a phone connected to a second server process', () => {
     expect(status.isLicenceLapsed).toBe(false)
   })
 
-  test('asks for sign-in when its token is revoked', async () => {
+  test('sets needsSignIn when its token is revoked', async () => {
     const { waitForSync } = await createListeningPhone(replicaUrl)
 
     const status = await waitForSync(account.api.revokeToken)

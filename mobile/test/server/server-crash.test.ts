@@ -12,7 +12,7 @@ const getServer = setUpGoServer()
 interface PushLog {
   account: TestAccount
   acknowledgedIds: string[]
-  /** The batch that was in flight when the server died. */
+  /** The batch that was in flight when the server was killed. */
   unacknowledgedBatch: EntryMutation[]
 }
 
@@ -44,7 +44,7 @@ async function pushUntilFailure(
   }
 }
 
-async function countStored(account: TestAccount, ids: string[]): Promise<number> {
+async function countStoredEntries(account: TestAccount, ids: string[]): Promise<number> {
   const rows = await account.listEntryRows()
   return rows.filter((row) => ids.includes(row.id)).length
 }
@@ -76,15 +76,15 @@ describe('after SIGKILL under concurrent pushes', () => {
 
   test('every acknowledged mutation is stored', async () => {
     for (const { account, acknowledgedIds } of logs) {
-      expect(await countStored(account, acknowledgedIds)).toBe(acknowledgedIds.length)
+      expect(await countStoredEntries(account, acknowledgedIds)).toBe(acknowledgedIds.length)
     }
   })
 
-  test('an unacknowledged batch is stored whole or not at all', async () => {
+  test('an unacknowledged batch is stored atomically', async () => {
     for (const { account, unacknowledgedBatch } of logs) {
       const ids = unacknowledgedBatch.map(({ entry }) => entry.id)
 
-      expect([0, BATCH_SIZE]).toContain(await countStored(account, ids))
+      expect([0, BATCH_SIZE]).toContain(await countStoredEntries(account, ids))
     }
   })
 })

@@ -8,7 +8,7 @@ import { buildExpenseValues, buildFormContext, buildTimeValues } from '@/test/fo
 import { buildEntry } from './build-entry'
 import { convertToFormValues } from './form-values'
 
-it('keeps a timer’s unrounded seconds when the hours are untouched', () => {
+it('keeps a timer’s unrounded seconds when the hours are not edited', () => {
   const entry = buildTimeInput({ durationMinutes: 18, unroundedSeconds: 842, timerId: 'timer' })
 
   expect(buildEntry(convertToFormValues(entry, '.'), buildFormContext())).toEqual(entry)
@@ -22,7 +22,7 @@ it('keeps an expense’s receipts', () => {
   })
 })
 
-it('round-trips an expense with a three-place rate if the decimal separator is a comma', () => {
+it('round-trips an expense with a rate of three decimal places if the decimal separator is a comma', () => {
   const entry = buildExpenseInput({ unitRate: '1.255' })
   const context = buildFormContext({ decimalSeparator: ',' })
 

@@ -67,7 +67,7 @@ describe('saving a draft', () => {
 })
 
 describe('the day’s limit', () => {
-  const forgottenTimer = buildLocalTimeEntry({ durationMinutes: 1800 })
+  const thirtyHourDraft = buildLocalTimeEntry({ durationMinutes: 1800 })
 
   it.each(['save', 'release'] as const)('blocks a %s that takes the drafts over it', (action) => {
     const context = buildFormContext({ entries: [buildLocalTimeEntry({ durationMinutes: 1410 })] })
@@ -78,20 +78,20 @@ describe('the day’s limit', () => {
   })
 
   it('does not count the hours of another date', () => {
-    const context = buildFormContext({ entries: [{ ...forgottenTimer, date: '2027-01-21' }] })
+    const context = buildFormContext({ entries: [{ ...thirtyHourDraft, date: '2027-01-21' }] })
 
     expect(findBlockingViolations(buildTimeValues(), 'save', context)).toEqual([])
   })
 
   it('allows a save that shortens a day which is still over it', () => {
-    const values = buildTimeValues({ id: forgottenTimer.id, hours: '28' })
-    const context = buildFormContext({ entries: [forgottenTimer] })
+    const values = buildTimeValues({ id: thirtyHourDraft.id, hours: '28' })
+    const context = buildFormContext({ entries: [thirtyHourDraft] })
 
     expect(findBlockingViolations(values, 'save', context)).toEqual([])
   })
 
   it('blocks a save that adds to a day which is already over it', () => {
-    const context = buildFormContext({ entries: [forgottenTimer] })
+    const context = buildFormContext({ entries: [thirtyHourDraft] })
 
     expect(listReasons(findBlockingViolations(buildTimeValues(), 'save', context))).toEqual([
       'durationMinutes: day_limit_exceeded',
@@ -99,7 +99,7 @@ describe('the day’s limit', () => {
   })
 
   it('allows a release on a day that another draft has taken over it', () => {
-    const context = buildFormContext({ entries: [forgottenTimer] })
+    const context = buildFormContext({ entries: [thirtyHourDraft] })
 
     expect(findBlockingViolations(buildTimeValues(), 'release', context)).toEqual([])
   })

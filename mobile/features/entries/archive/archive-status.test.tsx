@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { http, HttpResponse } from 'msw'
 import { RefreshControl } from 'react-native'
+import { pressButton } from '@/test/app-actions'
 import { buildServerTimeEntry } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { httpServer, renderApp } from '@/test/render-app'
@@ -70,8 +71,7 @@ describe('a range older than 13 months', () => {
       prepareServices: () => overrideRangeResponse(createResponse),
     })
 
-    await app.user.press(getButton('Retry'))
-    await app.waitForIdle()
+    await pressButton(app, 'Retry')
 
     expect(getButton(ARCHIVED_ROW_NAME)).toBeOnTheScreen()
   })

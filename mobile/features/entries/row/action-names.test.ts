@@ -1,4 +1,4 @@
-import { buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
+import { buildConflict, buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
 import { listActionNames, splitSwipeActions } from './action-names'
 
 describe('listActionNames', () => {
@@ -35,20 +35,13 @@ describe('listActionNames', () => {
   })
 
   it('offers no action on a conflict', () => {
-    const entry = buildLocalTimeEntry({
-      conflict: {
-        kind: 'edited_elsewhere',
-        phoneVersion: null,
-        serverVersion: null,
-        wasReleased: false,
-      },
-    })
+    const entry = buildLocalTimeEntry({ conflict: buildConflict('edited_elsewhere') })
     expect(listActionNames(entry)).toEqual([])
   })
 })
 
 describe('splitSwipeActions', () => {
-  it('puts Release on its own side and lets Continue replace Start timer', () => {
+  it('makes Release the leading action, and omits Start timer if Continue applies', () => {
     expect(splitSwipeActions(['release', 'continue', 'startTimer', 'duplicate', 'delete'])).toEqual(
       {
         leading: ['release'],

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import type { Entry } from '@tenths/api-client'
 import { Dimensions } from 'react-native'
-import { getUserData } from '@/dev/api/mock-state'
-import { buildServerTimeEntry, buildTimer } from '@/test/builders'
+import { buildAdditionalTimeSeed } from '@/test/additional-time-seed'
+import { pressButton } from '@/test/app-actions'
+import { buildServerTimeEntry } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
 
@@ -12,8 +13,7 @@ const MENU_BUTTON_NAME = 'Actions for Harbour Lease Dispute'
 async function runMenuAction(entry: Entry, actionLabel: string) {
   const app = await renderApp({ url: '/entries', entries: [entry] })
   await app.user.press(getButton(MENU_BUTTON_NAME))
-  await app.user.press(getButton(actionLabel))
-  await app.waitForIdle()
+  await pressButton(app, actionLabel)
   return app
 }
 
@@ -51,27 +51,7 @@ describe('an entry row', () => {
   )
 
   it('states the additional time of a timer that another phone stopped', async () => {
-    const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 600 })
-    await renderApp({
-      url: '/entries',
-      timers: [timer],
-      async prepareAccount({ timerStore }, server) {
-        const userData = getUserData(server.state)
-        const { userId } = userData
-        userData.changeCounter += 1
-        userData.timers.set(timer.id, {
-          ...timer,
-          state: 'stopped',
-          userId,
-          version: userData.changeCounter,
-        })
-        await timerStore.saveTimer({
-          ...timer,
-          accumulatedSeconds: 11_400,
-          updatedAt: '2027-01-22T13:00:00.000Z',
-        })
-      },
-    })
+    await renderApp({ url: '/entries', ...buildAdditionalTimeSeed() })
 
     expect(screen.getByText('Keep or discard the timer’s extra 3.0 h.')).toBeOnTheScreen()
   })
@@ -95,8 +75,7 @@ describe('an entry row', () => {
   it('undoes a release that was queued offline', async () => {
     const app = await runMenuAction(buildServerTimeEntry(), 'Release')
     await app.goOffline()
-    await app.user.press(getButton('Release'))
-    await app.waitForIdle()
+    await pressButton(app, 'Release')
 
     await app.user.press(getButton(MENU_BUTTON_NAME))
     await app.user.press(getButton('Undo release'))
@@ -127,8 +106,7 @@ describe('an entry row', () => {
   it('restores a deleted draft on Undo', async () => {
     const app = await runMenuAction(buildServerTimeEntry(), 'Delete')
 
-    await app.user.press(getButton('Undo'))
-    await app.waitForIdle()
+    await pressButton(app, 'Undo')
 
     expect(getButton(ROW_NAME)).toBeOnTheScreen()
     expect(app.server.getEntries()).toMatchObject([{ isDeleted: false }])

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns/subMinutes'
 import { Dimensions } from 'react-native'
@@ -62,8 +63,7 @@ describe('a new timer', () => {
     const app = await renderApp({ url: '/timer/new' })
 
     await app.user.press(getButton('Matter'))
-    await app.user.press(getButton('Start timer: Harbour Lease Dispute'))
-    await app.waitForIdle()
+    await pressButton(app, 'Start timer: Harbour Lease Dispute')
 
     expect(app.server.getTimers()).toMatchObject([{ matterId: 'matter-1', state: 'running' }])
   })
@@ -71,8 +71,7 @@ describe('a new timer', () => {
   it('is not stored if it is left unchanged', async () => {
     const app = await renderApp({ url: '/timer/new' })
 
-    await app.user.press(getButton('Back'))
-    await app.waitForIdle()
+    await pressButton(app, 'Back')
 
     expect(app.server.getTimers()).toEqual([])
   })
@@ -188,7 +187,7 @@ describe('a running timer', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('1:30:00')
   })
 
-  it('says what to type for an unreadable elapsed time', async () => {
+  it('says what to type for an elapsed time that cannot be parsed', async () => {
     const app = await renderTimer()
 
     await app.user.press(getButton('Edit elapsed time'))
@@ -227,8 +226,7 @@ describe('a running timer', () => {
 
     await app.user.press(getButton('Discard timer'))
 
-    await app.user.press(getButton('Discard'))
-    await app.waitForIdle()
+    await pressButton(app, 'Discard')
 
     expect(app.server.getTimers()).toMatchObject([{ state: 'stopped' }])
     expect(app.server.getEntries()).toEqual([])
@@ -311,7 +309,7 @@ describe('a timer that continues a draft', () => {
 
 describe('an ended timer', () => {
   it('confirms that its time is saved when it has an entry', async () => {
-    const { id: timerId } = buildTimer()
+    const timerId = randomUUID()
 
     await renderApp({ url: `/timer/${timerId}`, entries: [buildServerTimeEntry({ timerId })] })
 
@@ -319,7 +317,7 @@ describe('an ended timer', () => {
   })
 
   it('leads to its entry', async () => {
-    const { id: timerId } = buildTimer()
+    const timerId = randomUUID()
     const entry = buildServerTimeEntry({ timerId })
     const app = await renderApp({ url: `/timer/${timerId}`, entries: [entry] })
 

@@ -23,9 +23,9 @@ export interface GoServer {
   dispose: () => Promise<void>
 }
 
-/** Builds and starts `server/dev` with a database of its own, on `port` or else a free one. */
-export async function startGoServer({ port }: { port?: number } = {}): Promise<GoServer> {
-  const listenPort = port ?? (await findFreePort())
+/** Builds and starts `server/dev` with a database of its own, on a free port. */
+export async function startGoServer(): Promise<GoServer> {
+  const listenPort = await findFreePort()
   const databaseUrl = await createDatabase()
   const database = new Pool({ connectionString: databaseUrl, max: 4 })
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tenths-'))
