@@ -7,7 +7,6 @@ import (
 
 	"github.com/shopspring/decimal"
 
-	"tenths/server/api"
 	"tenths/server/internal/console"
 	"tenths/server/internal/rules"
 )
@@ -16,17 +15,8 @@ var templateFunctions = template.FuncMap{
 	"formatReceiptName": formatReceiptName,
 	"formatHours":       func(minutes int) string { return groupDigits(rules.FormatHours(minutes)) },
 	"formatAmount":      func(amount decimal.Decimal) string { return groupDigits(amount.StringFixed(2)) },
-	"formatWarning":     func(warning api.WarningType) string { return labelsByWarning[warning] },
+	"formatWarning":     console.FormatWarning,
 	"formatKey":         formatKey,
-}
-
-var labelsByWarning = map[api.WarningType]string{
-	api.WarningTypeBlockBilling:    "Several tasks in one entry",
-	api.WarningTypeTravelCombined:  "Travel with other work",
-	api.WarningTypeMissingSubject:  "No subject",
-	api.WarningTypeVagueWording:    "Vague wording",
-	api.WarningTypeClericalWork:    "Clerical work",
-	api.WarningTypeLikelyDuplicate: "Likely duplicate",
 }
 
 var integerPartPattern = regexp.MustCompile(`^-?[1-9][0-9]*`)

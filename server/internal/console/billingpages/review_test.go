@@ -119,7 +119,7 @@ func TestReviewShowsTheWarningsThatAnEntryWasReleasedWith(t *testing.T) {
 	h.ReleaseTime(t, h.db)
 	require.NoError(t, h.db.Exec(`UPDATE entries SET release_warnings = '["block_billing", "vague_wording"]'`).Error)
 
-	assert.Equal(t, []string{"Several tasks in one entry", "Vague wording"}, h.readTexts("/console/review?show=warnings", ".badge"))
+	assert.Equal(t, []string{"Block billing", "Vague wording"}, h.readTexts("/console/review?show=warnings", ".badge"))
 }
 
 func TestAnInvalidPeriodIsExplainedBesideItsField(t *testing.T) {

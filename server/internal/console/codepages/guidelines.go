@@ -5,22 +5,12 @@ import (
 
 	"github.com/gin-gonic/gin"
 
-	"tenths/server/api"
 	"tenths/server/internal/codes"
 	"tenths/server/internal/console"
 	"tenths/server/internal/firms"
 )
 
 var guidelinesPage = console.MustParsePage(templateFiles, nil, "templates/guidelines.gohtml")
-
-var warningOptions = []console.Option{
-	{Value: string(api.WarningTypeBlockBilling), Label: "Block billing", Hint: "Several tasks in one entry of over half an hour."},
-	{Value: string(api.WarningTypeTravelCombined), Label: "Travel with other work", Hint: "Travel shares an entry with another task."},
-	{Value: string(api.WarningTypeMissingSubject), Label: "No subject", Hint: "A call, email or meeting doesn’t say what it was about."},
-	{Value: string(api.WarningTypeVagueWording), Label: "Vague wording", Hint: "The narrative doesn’t say what was done."},
-	{Value: string(api.WarningTypeClericalWork), Label: "Clerical work", Hint: "Work that clients treat as the firm’s overhead."},
-	{Value: string(api.WarningTypeLikelyDuplicate), Label: "Likely duplicate", Hint: "The entry repeats another one."},
-}
 
 type guidelinesView struct {
 	Client         codes.Item
@@ -74,6 +64,6 @@ func (h Handler) renderGuidelines(c *gin.Context, client codes.Item, form consol
 			otherCodes = append(otherCodes, code)
 		}
 	}
-	guidelinesPage.Render(c, form.GetStatus(), guidelinesView{client, firm, form, slices.Concat(restrictedCodes, otherCodes), warningOptions})
+	guidelinesPage.Render(c, form.GetStatus(), guidelinesView{client, firm, form, slices.Concat(restrictedCodes, otherCodes), console.WarningOptions})
 	return nil
 }

@@ -17,7 +17,7 @@ const rateCapPrefix = "unitRateCaps."
 func newGuidelinesForm(guidelines *api.ClientGuidelines) console.Form {
 	form := console.NewForm(url.Values{})
 	if guidelines == nil {
-		for _, option := range warningOptions {
+		for _, option := range console.WarningOptions {
 			form.Add("enabledWarnings", option.Value)
 		}
 		return form
