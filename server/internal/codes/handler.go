@@ -7,8 +7,6 @@ import (
 	"tenths/server/internal/auth"
 )
 
-const defaultPageSize = 2000
-
 // Handler implements the listCodes operation.
 type Handler struct {
 	service *Service
@@ -21,11 +19,7 @@ func NewHandler(service *Service) *Handler {
 
 // ListCodes implements api.StrictServerInterface.
 func (h *Handler) ListCodes(ctx context.Context, request api.ListCodesRequestObject) (api.ListCodesResponseObject, error) {
-	limit := defaultPageSize
-	if request.Params.Limit != nil {
-		limit = *request.Params.Limit
-	}
-	page, err := h.service.ListCodes(ctx, auth.GetPrincipal(ctx).Firm, request.Params.UpdatedSince, limit)
+	page, err := h.service.ListCodes(ctx, auth.GetPrincipal(ctx).Firm, request.Params.UpdatedSince, *request.Params.Limit)
 	if err != nil {
 		return nil, err
 	}

@@ -57,7 +57,7 @@ func FuzzPushEntries(f *testing.F) {
 				require.NotEmpty(t, result.Violations)
 			}
 		}
-		page, err := service.ListEntries(t.Context(), tenant.Principal, api.ListEntriesParams{})
+		page, err := service.ListEntries(t.Context(), tenant.Principal, api.ListEntriesParams{Limit: new(200)})
 		require.NoError(t, err)
 		require.ElementsMatch(t, expected, page.Entries)
 	})

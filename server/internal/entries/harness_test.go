@@ -1,6 +1,7 @@
 package entries_test
 
 import (
+	"cmp"
 	"testing"
 
 	"github.com/google/uuid"
@@ -104,6 +105,7 @@ func (h *harness) createRejectedEntry(entry api.TimeEntryInput) int64 {
 
 func (h *harness) listEntries(params api.ListEntriesParams) api.EntryPage {
 	h.t.Helper()
+	params.Limit = cmp.Or(params.Limit, new(200))
 	page, err := h.service.ListEntries(h.t.Context(), h.Principal, params)
 	require.NoError(h.t, err)
 	return page

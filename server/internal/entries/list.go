@@ -10,18 +10,14 @@ import (
 	"tenths/server/internal/rules"
 )
 
-const defaultPageSize = 200
-
-// ListEntries returns one page of the user's entries in version order.
+// ListEntries returns one page of the user's entries in version order. params.Limit must not be nil:
+// the router applies the OpenAPI file's default.
 func (s *Service) ListEntries(ctx context.Context, principal auth.Principal, params api.ListEntriesParams) (api.EntryPage, error) {
 	position, err := cursor.Decode[cursor.Position](principal.Firm.SyncEpoch, params.UpdatedSince)
 	if err != nil {
 		return api.EntryPage{}, err
 	}
-	limit := defaultPageSize
-	if params.Limit != nil {
-		limit = *params.Limit
-	}
+	limit := *params.Limit
 
 	db := s.db.WithContext(ctx)
 	entries, err := listEntries(db, principal.User.ID, params, position, limit+1)
