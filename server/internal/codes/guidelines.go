@@ -38,6 +38,7 @@ func (e *Editor) SetGuidelines(ctx context.Context, author changes.Author, clien
 			if err := validateGuidelines(tx, firm.ID, guidelines); err != nil {
 				return nil, err
 			}
+			normalizeGuidelines(guidelines)
 			change.Action = ActionGuidelinesChanged
 			change.Details["differences"] = compareGuidelines(*cmp.Or(client.Guidelines, &api.ClientGuidelines{}), *guidelines)
 		}
@@ -69,10 +70,7 @@ func validateGuidelines(tx *gorm.DB, firmID string, guidelines *api.ClientGuidel
 	for _, warning := range guidelines.EnabledWarnings {
 		fieldErrors.Check(warning.Valid(), "enabledWarnings", "Choose from the listed warnings.")
 	}
-	if err := fieldErrors.ToError(); err != nil {
-		return err
-	}
-	return normalizeGuidelines(guidelines)
+	return fieldErrors.ToError()
 }
 
 func compareGuidelines(stored, updated api.ClientGuidelines) audit.Differences {
@@ -89,19 +87,12 @@ func compareGuidelines(stored, updated api.ClientGuidelines) audit.Differences {
 	return differences
 }
 
-// normalizeGuidelines validates guidelines and replaces nil collections, which the API does not allow.
-func normalizeGuidelines(guidelines *api.ClientGuidelines) error {
-	if guidelines == nil {
-		return nil
-	}
-	if violations := rules.ValidateGuidelines(*guidelines); len(violations) > 0 {
-		return apperror.New(api.ErrorReasonInvalidRequest, "guidelines.%s: %s", violations[0].Field, violations[0].Reason)
-	}
+// normalizeGuidelines replaces nil collections, which the API does not allow.
+func normalizeGuidelines(guidelines *api.ClientGuidelines) {
 	guidelines.ForbiddenPhrases = append([]string{}, guidelines.ForbiddenPhrases...)
 	guidelines.ProhibitedExpenseCodeIDs = append([]string{}, guidelines.ProhibitedExpenseCodeIDs...)
 	guidelines.EnabledWarnings = append([]api.WarningType{}, guidelines.EnabledWarnings...)
 	if guidelines.UnitRateCaps == nil {
 		guidelines.UnitRateCaps = map[string]string{}
 	}
-	return nil
 }

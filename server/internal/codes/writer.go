@@ -6,6 +6,8 @@ import (
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"tenths/server/internal/rules"
 )
 
 // upsertBatchSize keeps a statement below PostgreSQL's limit of 65,535 parameters.
@@ -36,9 +38,14 @@ func NewWriter(tx *gorm.DB, firmID string) (*Writer, error) {
 func (w *Writer) UpsertClients(clients []Client, preservedColumns ...string) (int64, error) {
 	for index := range clients {
 		clients[index].Record = w.record
-		if err := normalizeGuidelines(clients[index].Guidelines); err != nil {
-			return 0, err
+		guidelines := clients[index].Guidelines
+		if guidelines == nil {
+			continue
 		}
+		if violations := rules.ValidateGuidelines(*guidelines); len(violations) > 0 {
+			return 0, fmt.Errorf("guidelines.%s: %s", violations[0].Field, violations[0].Reason)
+		}
+		normalizeGuidelines(guidelines)
 	}
 	return upsertRows(w.tx, clients, []string{"number"}, []string{"name", "is_open", "guidelines"}, preservedColumns)
 }
