@@ -1,7 +1,6 @@
 package router
 
 import (
-	"cmp"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -10,22 +9,11 @@ import (
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
-	"tenths/server/internal/receipts"
 )
 
-const (
-	defaultMaxBodyBytes = 4 << 20
-	maxSignInBodyBytes  = 16 << 10
-	// maxConcurrentPushCount is below the size of the connection pool, so that reads and live updates
-	// still get a connection while a whole firm releases its month.
-	maxConcurrentPushCount = 12
-)
-
-// maxBodyBytesByOperation overrides defaultMaxBodyBytes.
-var maxBodyBytesByOperation = map[string]int64{
-	"createToken":   maxSignInBodyBytes,
-	"uploadReceipt": receipts.MaxSizeBytes,
-}
+// maxConcurrentPushCount is below the size of the connection pool, so that reads and live updates
+// still get a connection while a whole firm releases its month.
+const maxConcurrentPushCount = 12
 
 var ginPathReplacer = strings.NewReplacer("{", ":", "}", "")
 
@@ -69,13 +57,6 @@ func registerOperations(engine *gin.Engine, server api.StrictServerInterface, au
 		ErrorHandler: func(c *gin.Context, err error, _ int) { respondRequestError(c, err) },
 	})
 	return nil
-}
-
-func limitOperationBodies(operations operationIndex) gin.HandlerFunc {
-	return func(c *gin.Context) {
-		operationID := operations.getRoute(c).Operation.OperationID
-		limitBody(cmp.Or(maxBodyBytesByOperation[operationID], defaultMaxBodyBytes))(c)
-	}
 }
 
 func limitConcurrentPushes(operations operationIndex) gin.HandlerFunc {

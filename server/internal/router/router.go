@@ -35,7 +35,7 @@ type Dependencies struct {
 	PublicURL url.URL
 	// ObjectStore holds receipts. If it is nil, the app does not offer them.
 	ObjectStore receipts.ObjectStore
-	// Queue takes mail to a worker. If it is nil, pages say that no mail is sent.
+	// Queue holds mail tasks for a worker. If it is nil, pages say that no mail is sent.
 	Queue jobs.Queue
 	// ProviderTransport reaches the firms' identity providers. Nil selects http.DefaultTransport.
 	ProviderTransport http.RoundTripper

@@ -7,7 +7,6 @@ import (
 
 	"github.com/gin-gonic/gin"
 
-	"tenths/server/api"
 	"tenths/server/internal/apperror"
 	"tenths/server/internal/web"
 )
@@ -41,19 +40,4 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 		}
 		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
 	}
-}
-
-// limitBody refuses a declared length above maxBytes before reading, and bounds a chunked body.
-func limitBody(maxBytes int64) gin.HandlerFunc {
-	return func(c *gin.Context) {
-		if c.Request.ContentLength > maxBytes {
-			apperror.Respond(c, newBodyTooLargeError(maxBytes))
-			return
-		}
-		c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)
-	}
-}
-
-func newBodyTooLargeError(maxBytes int64) error {
-	return apperror.New(api.ErrorReasonTooLarge, "request body exceeds %d bytes", maxBytes)
 }
