@@ -1,47 +1,38 @@
 package main
 
 import (
-	"crypto/ed25519"
 	"crypto/rand"
 	"crypto/tls"
 	"crypto/x509"
 	"encoding/json"
 	"encoding/pem"
 	"io"
-	"net"
 	"net/http"
 	"os"
 	"path/filepath"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"tenths/server/internal/testdb"
+	"tenths/server/internal/testtls"
 )
 
 // configureCertificate sets the TLS variables to a self-signed certificate and returns its pool.
 func configureCertificate(t *testing.T) *x509.CertPool {
 	t.Helper()
-	publicKey, privateKey, err := ed25519.GenerateKey(nil)
-	require.NoError(t, err)
-	template := &x509.Certificate{IPAddresses: []net.IP{net.IPv4(127, 0, 0, 1)}, NotAfter: time.Now().Add(time.Hour)}
-	certificateDER, err := x509.CreateCertificate(rand.Reader, template, template, publicKey, privateKey)
-	require.NoError(t, err)
-	keyDER, err := x509.MarshalPKCS8PrivateKey(privateKey)
+	certificate := testtls.NewServerConfig().Certificates[0]
+	keyDER, err := x509.MarshalPKCS8PrivateKey(certificate.PrivateKey)
 	require.NoError(t, err)
 
-	bundle := pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: certificateDER})
+	bundle := pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: certificate.Certificate[0]})
 	bundle = append(bundle, pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: keyDER})...)
 	path := filepath.Join(t.TempDir(), "bundle.pem")
 	require.NoError(t, os.WriteFile(path, bundle, 0o600))
 	t.Setenv("TLS_CERT_FILE", path)
 	t.Setenv("TLS_KEY_FILE", path)
-
-	pool := x509.NewCertPool()
-	pool.AppendCertsFromPEM(bundle)
-	return pool
+	return testtls.NewRootCAs()
 }
 
 // startServeCommand runs `tenths serve` until the test ends, and returns the address that it logs.

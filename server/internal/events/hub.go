@@ -11,8 +11,9 @@ import (
 )
 
 const (
-	// defaultPingInterval is below the 60-second idle timeout of common proxies.
-	defaultPingInterval = 45 * time.Second
+	// pingInterval is how often a socket is pinged and authenticated again. It is below the
+	// 60-second idle timeout of common proxies.
+	pingInterval = 45 * time.Second
 	// maxSocketsPerUser bounds a user's memory use. Past it the oldest socket is closed, because it
 	// is the most likely to be from a phone that has lost its network.
 	maxSocketsPerUser = 16
@@ -31,8 +32,6 @@ type HubConfig struct {
 	// Authenticate returns the token's user, or an error with the reason `unauthorized`.
 	Authenticate func(ctx context.Context, token string) (Subscriber, error)
 	Logger       *slog.Logger
-	// PingInterval is how often a socket is pinged and authenticated again. Zero selects the default.
-	PingInterval time.Duration
 }
 
 // Hub delivers events to the sockets of one server process.
@@ -47,9 +46,6 @@ type Hub struct {
 
 // NewHub returns a Hub, which receives no events until Run is called.
 func NewHub(config HubConfig) *Hub {
-	if config.PingInterval == 0 {
-		config.PingInterval = defaultPingInterval
-	}
 	return &Hub{config: config, socketsByUser: map[uuid.UUID][]*socket{}}
 }
 

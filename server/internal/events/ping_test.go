@@ -14,15 +14,24 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tenths/server/api"
+	"tenths/server/internal/apperror"
 	"tenths/server/internal/events"
 	"tenths/server/internal/testnet"
 )
 
-// openInMemorySocket connects to a hub that has the default ping interval and accepts every token.
-func openInMemorySocket(t *testing.T) *websocket.Conn {
+var errTokenExpired = apperror.New(api.ErrorReasonUnauthorized, "token has expired")
+
+// openInMemorySocket connects to a hub whose successive authentications return authenticationResults, and then nil.
+func openInMemorySocket(t *testing.T, authenticationResults ...error) *websocket.Conn {
 	t.Helper()
 	hub := events.NewHub(events.HubConfig{
-		Authenticate: func(context.Context, string) (events.Subscriber, error) { return events.Subscriber{}, nil },
+		Authenticate: func(context.Context, string) (subscriber events.Subscriber, err error) {
+			if len(authenticationResults) > 0 {
+				err, authenticationResults = authenticationResults[0], authenticationResults[1:]
+			}
+			return subscriber, err
+		},
 	})
 	engine := gin.New()
 	engine.GET("/events", hub.ServeEvents)
@@ -68,5 +77,24 @@ func TestASocketIsClosed30SecondsAfterAnUnansweredPing(t *testing.T) {
 
 		assert.Equal(t, websocket.CloseGoingAway, readCloseCode(t, socket))
 		assert.Equal(t, 30*time.Second, time.Since(pingedAt))
+	})
+}
+
+func TestAnExpiredTokenClosesItsSocketAtTheNextPing(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		socket, openedAt := openInMemorySocket(t, nil, errTokenExpired), time.Now()
+
+		assert.Equal(t, 4401, readCloseCode(t, socket))
+		assert.Equal(t, 45*time.Second, time.Since(openedAt))
+	})
+}
+
+func TestAFailedTokenCheckKeepsTheSocketOpenUntilTheNext(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		socket, openedAt := openInMemorySocket(t, nil, errors.New("database is down"), errTokenExpired), time.Now()
+
+		readCloseCode(t, socket)
+
+		assert.Equal(t, 90*time.Second, time.Since(openedAt))
 	})
 }

@@ -54,7 +54,7 @@ func (s *socket) serveConnection(ctx context.Context) {
 func (s *socket) readUntilClosed() {
 	defer s.cancel()
 	extendDeadline := func(string) error {
-		return s.connection.SetReadDeadline(time.Now().Add(s.config.PingInterval + pongTimeout))
+		return s.connection.SetReadDeadline(time.Now().Add(pingInterval + pongTimeout))
 	}
 	s.connection.SetReadLimit(maxMessageBytes)
 	s.connection.SetPongHandler(extendDeadline)
@@ -64,7 +64,7 @@ func (s *socket) readUntilClosed() {
 }
 
 func (s *socket) writeUntilClosed(ctx context.Context) error {
-	ticker := time.NewTicker(s.config.PingInterval)
+	ticker := time.NewTicker(pingInterval)
 	defer ticker.Stop()
 	var err error
 	for err == nil {

@@ -12,15 +12,15 @@ import (
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
-	"tenths/server/internal/clock"
 	"tenths/server/internal/clock/clocktest"
+	"tenths/server/internal/fixtures"
 	"tenths/server/internal/ratelimit"
 	"tenths/server/internal/testdb"
 )
 
 func newLimiter(t *testing.T) (*ratelimit.Limiter, *clocktest.Clock) {
 	t.Helper()
-	testClock := clocktest.New(time.Date(2027, 1, 22, 9, 0, 0, 0, time.UTC))
+	testClock := clocktest.New(fixtures.Now)
 	return ratelimit.NewLimiter(testdb.Open(t), testClock), testClock
 }
 
@@ -53,7 +53,7 @@ func TestLaterAttemptDoesNotExtendTheWindow(t *testing.T) {
 func TestDatabaseDoesNotHoldTheKey(t *testing.T) {
 	db := testdb.Open(t)
 
-	require.NoError(t, ratelimit.NewLimiter(db, clock.System{}).ConsumeAttempt(t.Context(), buildLimit("ada@firm.example", 1)))
+	require.NoError(t, ratelimit.NewLimiter(db, clocktest.New(fixtures.Now)).ConsumeAttempt(t.Context(), buildLimit("ada@firm.example", 1)))
 
 	assert.NotContains(t, strings.Join(testdb.DumpRows(t, db), "\n"), "ada@firm.example")
 }
@@ -92,7 +92,7 @@ func TestConcurrentAttemptsOnTwoReplicasShareOneLimit(t *testing.T) {
 	var group sync.WaitGroup
 
 	for range 2 {
-		limiter := ratelimit.NewLimiter(testdb.Connect(t, databaseURL), clock.System{})
+		limiter := ratelimit.NewLimiter(testdb.Connect(t, databaseURL), clocktest.New(fixtures.Now))
 		for range 6 {
 			group.Go(func() {
 				if limiter.ConsumeAttempt(t.Context(), buildLimit("key", 5)) == nil {
