@@ -85,7 +85,7 @@ var allowedTaskCodesByMatter = map[string][]string{
 	delayClaim:   {"L110", "L120", "L130", "L160", "L210"},
 }
 
-// matterTopics are dealt to the clients in turn. The count is prime, so that the sets differ.
+// matterTopics are assigned to the clients round-robin. The count is prime, so that the sets differ.
 var matterTopics = []string{
 	"General Advice", "Trademark Opposition", "Wrongful Dismissal Claim", "Supplier Contract Review",
 	"Data Breach Response", "Credit Facility Refinancing", "Shareholder Dispute", "Product Liability Defence",

@@ -137,7 +137,8 @@ func TestAMutationRepeatedWithinAPushIsAppliedOnce(t *testing.T) {
 
 	results := h.pushMutations(mutation, mutation)
 
-	assert.Equal(t, results[0], results[1])
+	assert.Equal(t, []string{"synced", "synced"}, []string{describeResult(results[0]), describeResult(results[1])})
+	assert.Len(t, h.listAuditEvents(entries.ActionReleased)[0].Details["entryIds"], 1)
 }
 
 func TestAFailedPushStoresNeitherEntriesNorResults(t *testing.T) {

@@ -98,7 +98,7 @@ func TestALaterRequestDoesNotInvalidateALink(t *testing.T) {
 	assert.Equal(t, http.StatusOK, h.setPassword(t, linkPath))
 }
 
-func TestAnUnknownAddressGetsTheSamePage(t *testing.T) {
+func TestAnUnknownEmailGetsTheSamePage(t *testing.T) {
 	h := newHarness(t)
 
 	known, unknown := h.requestReset(t, h.User.Email), h.requestReset(t, unknownEmail)
@@ -107,7 +107,7 @@ func TestAnUnknownAddressGetsTheSamePage(t *testing.T) {
 	assert.Equal(t, strings.ReplaceAll(known.Body, h.User.Email, unknownEmail), unknown.Body)
 }
 
-func TestAnUnknownAddressIsQueuedLikeAKnownOne(t *testing.T) {
+func TestAnUnknownEmailIsQueuedLikeAKnownOne(t *testing.T) {
 	h := newHarness(t)
 
 	h.requestReset(t, h.User.Email)
@@ -127,7 +127,7 @@ func TestOnlyAnActiveUserOfTheFirmIsMailed(t *testing.T) {
 	assert.Equal(t, h.User.Email, h.DeliverOneMail(t).Recipient)
 }
 
-func TestAFourthRequestInAnHourIsRefusedForAnyAddress(t *testing.T) {
+func TestAFourthRequestInAnHourIsRefusedForAnyEmail(t *testing.T) {
 	h := newHarness(t)
 	for _, email := range []string{h.User.Email, unknownEmail} {
 		for range 3 {

@@ -31,7 +31,7 @@ func (h *Handler) UploadReceipt(ctx context.Context, request api.UploadReceiptRe
 		return nil, apperror.New(api.ErrorReasonInvalidRequest, "Content-Length is required")
 	}
 	err := h.service.StoreReceipt(ctx, buildOwnKey(ctx, request.ID), request.Body, sizeBytes)
-	// A response before the end of the body resets the connection, which a phone takes for a network failure.
+	// A response before the end of the body resets the connection, which a phone reports as a network failure.
 	_, _ = io.Copy(io.Discard, request.Body)
 	if err != nil {
 		return nil, err

@@ -16,7 +16,7 @@ import (
 
 const attemptLifetime = 15 * time.Minute
 
-// Attempt is one sign-in between the hand-off and the callback. The browser holds it encrypted,
+// Attempt is one sign-in between the redirect and the callback. The browser holds it encrypted,
 // which ties the callback to that browser and lets any replica serve it.
 type Attempt struct {
 	FirmID string

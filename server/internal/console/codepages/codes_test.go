@@ -66,7 +66,7 @@ func TestTheNextPageKeepsTheSearch(t *testing.T) {
 	assert.Equal(t, []string{"Birch 50"}, console.GetPage(t, nextPath).ListTexts(t, ".row-link"))
 }
 
-func TestASearchWithoutHitsShowsTheNoMatchState(t *testing.T) {
+func TestASearchWithoutMatchesShowsTheNoMatchState(t *testing.T) {
 	response := testserver.StartConsole(t).GetPage(t, "/console/codes/tasks?search=zebra")
 
 	assert.Equal(t, []string{"Nothing matches “zebra”"}, response.ListTexts(t, "h2"))

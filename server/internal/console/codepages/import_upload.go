@@ -15,7 +15,7 @@ import (
 	"tenths/server/internal/imports"
 )
 
-// maxUploadBytes leaves room for the multipart headers around the largest file.
+// maxUploadBytes adds 64 KiB for the multipart headers to the file size limit.
 const maxUploadBytes = imports.MaxFileBytes + 64<<10
 
 var uploadPage = console.MustParsePage(templateFiles, nil, "templates/import_upload.gohtml")

@@ -21,7 +21,7 @@ type fieldOptions struct {
 	TypeOptions, AppliesToOptions []console.Option
 }
 
-var options = fieldOptions{
+var allFieldOptions = fieldOptions{
 	TypeOptions: []console.Option{
 		{Value: string(api.UDFDefTypeText), Label: "Text"},
 		{Value: string(api.UDFDefTypeNumber), Label: "Number"},
@@ -51,7 +51,7 @@ type fieldView struct {
 
 func showFields(c *gin.Context) {
 	firm := console.GetFirm(c)
-	fieldsPage.Render(c, http.StatusOK, fieldsView{options, buildTabs(fieldsPath), firm.UDFDefs, !firm.LicenceActive})
+	fieldsPage.Render(c, http.StatusOK, fieldsView{allFieldOptions, buildTabs(fieldsPath), firm.UDFDefs, !firm.LicenceActive})
 }
 
 func showNewField(c *gin.Context) {
@@ -100,7 +100,7 @@ func respondToSave(c *gin.Context, form console.Form, err error) error {
 }
 
 func renderField(c *gin.Context, form console.Form) {
-	fieldPage.Render(c, form.GetStatus(), fieldView{options, c.Param("key"), form, !console.GetFirm(c).LicenceActive})
+	fieldPage.Render(c, form.GetStatus(), fieldView{allFieldOptions, c.Param("key"), form, !console.GetFirm(c).LicenceActive})
 }
 
 func newFieldForm(definition api.UDFDef) console.Form {
