@@ -9,10 +9,9 @@ import type { GoServer } from '@/test/server/support/go-server'
 import { test } from '../support/fixtures'
 import { OFFLINE_ERROR, type Phone } from '../support/phone'
 import { captureScreen } from './capture'
+import { LONG_MATTER_NAME, LONG_NARRATIVE, setLongMatterName } from './long-content'
 import { createOtherDevice } from './other-device'
 
-const LONG_MATTER_NAME =
-  'Consolidated Harbour Authority Berth Access, Dredging and Demurrage Arbitrations'
 const TIMER_ROW_NAME = /^Harbour Lease Dispute, 15\.2 h/
 const SWIPE_DISTANCE = 120
 
@@ -30,7 +29,7 @@ function buildDrafts({
     buildTimeInput({
       ...values,
       matterId: secondMatterId,
-      narrative: 'Review the landlord’s second document production. '.repeat(40),
+      narrative: LONG_NARRATIVE,
     }),
     buildTimeInput({
       ...values,
@@ -44,10 +43,7 @@ function buildDrafts({
 /** Signs in a timekeeper of a new firm, whose drafts are already on the server. */
 async function openEntries(phone: Phone, server: GoServer): Promise<TestFirm> {
   const firm = await createTestFirm(server.database)
-  await server.database.query('UPDATE matters SET name = $2 WHERE id = $1', [
-    firm.secondMatterId,
-    LONG_MATTER_NAME,
-  ])
+  await setLongMatterName(server.database, firm.secondMatterId)
   const user = await createTestUser(server.database, firm.id)
   const otherDevice = await createOtherDevice(server, user)
   for (const entry of buildDrafts(firm)) await otherDevice.pushEntry(entry)

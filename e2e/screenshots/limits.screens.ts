@@ -2,19 +2,14 @@ import { createTestFirm, createTestUser } from '@/test/server/support/accounts'
 import { setLicenceActive } from '@/test/server/support/firm-actions'
 import { test } from '../support/fixtures'
 import { captureScreen } from './capture'
+import { LONG_MATTER_NAME, LONG_NARRATIVE, setLongMatterName } from './long-content'
 
-const LONG_MATTER_NAME =
-  'Consolidated Harbour Authority Berth Access, Dredging and Demurrage Arbitrations'
-const LONG_NARRATIVE = 'Review the landlord’s second document production. '.repeat(40)
 const TIMER_COUNT = 12
 const ABBREVIATION_COUNT = 9
 
 test('long content', async ({ phone, page, server }) => {
   const firm = await createTestFirm(server.database)
-  await server.database.query('UPDATE matters SET name = $2 WHERE id = $1', [
-    firm.matterId,
-    LONG_MATTER_NAME,
-  ])
+  await setLongMatterName(server.database, firm.matterId)
   await phone.signIn(await createTestUser(server.database, firm.id))
 
   await phone.fillTimeEntry({

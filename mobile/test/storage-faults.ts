@@ -9,3 +9,12 @@ export function failWrites(storage: KeyValueStorage, keyPattern: RegExp): () => 
     storage.setItem = setItem
   }
 }
+
+/** Leaves each read of a key that matches `keyPattern` pending. */
+export function blockReads(storage: KeyValueStorage, keyPattern: RegExp): void {
+  const { getItem, multiGet } = storage
+  const pendingRead = new Promise<never>(() => undefined)
+  storage.getItem = (key) => (keyPattern.test(key) ? pendingRead : getItem(key))
+  storage.multiGet = (keys) =>
+    keys.some((key) => keyPattern.test(key)) ? pendingRead : multiGet(keys)
+}

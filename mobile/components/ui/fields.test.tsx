@@ -53,6 +53,12 @@ test('a read-only picker cannot be opened', () => {
   expect(screen.getByRole('button', { name: 'Client, Alder' })).toBeDisabled()
 })
 
+test('an empty read-only picker has None in its accessible name', () => {
+  renderWithServices(<PickerField label="Task" isReadOnly onPress={jest.fn()} />)
+
+  expect(screen.getByLabelText('Task, None')).toBeOnTheScreen()
+})
+
 test('a date field reports the picked work date', () => {
   const onChange = jest.fn()
   renderWithServices(<DateField label="Date" value="2027-01-22" onChange={onChange} />)

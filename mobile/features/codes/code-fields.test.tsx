@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { pressButton } from '@/test/app-actions'
 import {
   buildClient,
   buildExpenseCode,
@@ -10,7 +11,7 @@ import {
 } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp, type RenderAppOptions, type TestApp } from '@/test/render-app'
-import type { TestServices } from '@/test/test-services'
+import { blockReads } from '@/test/storage-faults'
 
 const codes = {
   clients: [
@@ -32,12 +33,6 @@ function listMatterNames() {
 
 function renderNewTimer(options: RenderAppOptions = {}) {
   return renderApp({ url: '/timer/new', codes, ...options })
-}
-
-function blockMatterChunkReads({ storage }: TestServices) {
-  const { getItem } = storage
-  storage.getItem = (key) =>
-    key.includes('codes/matters/') ? new Promise(() => undefined) : getItem(key)
 }
 
 async function selectAlder(app: TestApp) {
@@ -87,7 +82,9 @@ describe('matter search', () => {
   })
 
   it('says that codes are loading instead of reporting no match', async () => {
-    const app = await renderNewTimer({ prepareServices: blockMatterChunkReads })
+    const app = await renderNewTimer({
+      prepareServices: ({ storage }) => blockReads(storage, /codes\/matters\//),
+    })
 
     await searchMatters(app, 'patent')
 
@@ -151,8 +148,7 @@ describe('matter search', () => {
     expect(screen.getByText(/codes aren’t on this phone yet/)).toBeOnTheScreen()
 
     app.server.state.isOffline = false
-    await app.user.press(getButton('Retry'))
-    await app.waitForIdle()
+    await pressButton(app, 'Retry')
 
     expect(listMatterNames()).toEqual(['Patent Appeal'])
   })

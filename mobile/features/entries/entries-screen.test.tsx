@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { BackHandler, Modal, Platform } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
-import { pressButtons } from '@/test/app-actions'
+import { pressButton, pressButtons } from '@/test/app-actions'
 import {
   buildClient,
   buildGuidelines,
@@ -165,8 +165,7 @@ describe('the release summary', () => {
     await app.user.press(screen.getByRole('checkbox', { name: /\$37\.50, Draft/ }))
     await app.user.press(getButton('Release selected'))
 
-    await app.user.press(getButton('Release'))
-    await app.waitForIdle()
+    await pressButton(app, 'Release')
 
     expect(listServerStatuses(app)).toEqual(['released', 'draft'])
   })
@@ -196,8 +195,7 @@ describe('the release summary', () => {
     it('releases the valid entries only', async () => {
       const app = await openReleaseSummary(options)
 
-      await app.user.press(getButton('Release'))
-      await app.waitForIdle()
+      await pressButton(app, 'Release')
 
       expect(listServerStatuses(app)).toEqual(['released', 'draft'])
     })
@@ -296,8 +294,7 @@ describe('the release summary', () => {
   it('leaves the entries queued while offline', async () => {
     const app = await openReleaseSummary({ entries: [buildServerTimeEntry()], isOnline: false })
 
-    await app.user.press(getButton('Release'))
-    await app.waitForIdle()
+    await pressButton(app, 'Release')
 
     expect(getButton(/1\.0 h, Queued/)).toBeOnTheScreen()
     expect(getButton('Queued 1')).toBeOnTheScreen()
@@ -307,8 +304,7 @@ describe('the release summary', () => {
     const app = await openReleaseSummary({ entries: [buildServerTimeEntry()] })
     jest.spyOn(app.services.storage, 'setItem').mockRejectedValue(new Error('storage is full'))
 
-    await app.user.press(getButton('Release'))
-    await app.waitForIdle()
+    await pressButton(app, 'Release')
 
     expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen()
     expect(getButton('Release')).toBeEnabled()

@@ -1,5 +1,5 @@
 import { ApiUnreachableError, isRefusal, type EntryInput } from '@tenths/api-client'
-import { createBackoff, type Scheduler } from '@/features/sync/backoff'
+import { createBackoff } from '@/features/sync/backoff'
 import { createCoalescingRunner } from '@/lib/coalescing-runner'
 import { isPending } from './receipt-status'
 import { uploadReceipts, type UploadContext } from './upload-receipts'
@@ -14,8 +14,6 @@ export interface ReceiptUploader {
 
 interface ReceiptUploaderOptions extends UploadContext {
   reportError: (error: unknown) => void
-  /** Schedules retries. Defaults to `setTimeout`. */
-  schedule?: Scheduler
 }
 
 /** It runs beside the sync engine, so a slow upload or a failed object store delays no sync. */
@@ -23,7 +21,7 @@ export function createReceiptUploader(options: ReceiptUploaderOptions): ReceiptU
   const { receiptStore, reportError } = options
   const disposal = new AbortController()
   const context = { ...options, api: options.api.bindSignal(disposal.signal) }
-  const backoff = createBackoff(options.schedule)
+  const backoff = createBackoff()
   const runner = createCoalescingRunner(performRun, disposal.signal)
 
   function performRun(): Promise<void> {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns/subMinutes'
 import * as textModule from '@/components/ui/text'
+import { pressButton } from '@/test/app-actions'
 import { buildClient, buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
@@ -49,12 +50,19 @@ describe('timers on Today', () => {
     ])
   })
 
-  it('starts a pinned matter from the empty state in one tap, with haptic feedback', async () => {
+  it('starts a pinned matter from the empty state in one tap', async () => {
     const app = await renderApp(pinnedPatentMatter)
 
     await app.user.press(getButton('Start timer: Patent Appeal'))
 
     expect(getButton('Running timer: Patent Appeal')).toBeOnTheScreen()
+  })
+
+  it('plays the impact haptic when a timer starts', async () => {
+    const app = await renderApp(pinnedPatentMatter)
+
+    await app.user.press(getButton('Start timer: Patent Appeal'))
+
     expect(app.services.haptics.playImpact).toHaveBeenCalledTimes(1)
   })
 
@@ -106,8 +114,7 @@ describe('timers on Today', () => {
   it('records an activity event for a pause', async () => {
     const app = await renderApp({ timers: [runningTimer] })
 
-    await app.user.press(getButton('Pause timer'))
-    await app.waitForIdle()
+    await pressButton(app, 'Pause timer')
 
     expect(app.server.getActivityEvents().map((event) => event.type)).toContain('timer_paused')
   })

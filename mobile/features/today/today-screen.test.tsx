@@ -1,20 +1,12 @@
 import { act, screen } from '@testing-library/react-native'
 import { Dimensions, RefreshControl, ScrollView } from 'react-native'
-import { pressButtons } from '@/test/app-actions'
+import { pressButton, pressButtons } from '@/test/app-actions'
 import { buildServerExpenseEntry, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
-import type { TestServices } from '@/test/test-services'
+import { blockReads } from '@/test/storage-faults'
 
 const WEDNESDAY = /^Wednesday,? 20 January/
-
-function blockCodeReads({ storage }: TestServices) {
-  const { getItem, multiGet } = storage
-  const isCodeKey = (key: string) => key.includes('codes/')
-  const pendingRead = new Promise<never>(() => {})
-  storage.getItem = (key) => (isCodeKey(key) ? pendingRead : getItem(key))
-  storage.multiGet = (keys) => (keys.some(isCodeKey) ? pendingRead : multiGet(keys))
-}
 
 describe('the day', () => {
   it('totals only the time of today against the goal', async () => {
@@ -79,8 +71,7 @@ describe('the day', () => {
     })
 
     await app.user.press(getButton('Release 2 drafts'))
-    await app.user.press(getButton('Release'))
-    await app.waitForIdle()
+    await pressButton(app, 'Release')
 
     expect(app.server.getEntries().map((entry) => entry.status)).toEqual([
       'released',
@@ -121,7 +112,7 @@ describe('before any code chunk is read', () => {
     await renderApp({
       entries: [buildServerTimeEntry()],
       timers: [buildTimer()],
-      prepareServices: blockCodeReads,
+      prepareServices: ({ storage }) => blockReads(storage, /codes\//),
     })
 
     expect(getButton(/^Harbour Lease Dispute, 1\.0 h, Draft, Alder Logistics/)).toBeOnTheScreen()
@@ -131,7 +122,7 @@ describe('before any code chunk is read', () => {
   it('does not offer a release that it cannot validate', async () => {
     const app = await renderApp({
       entries: [buildServerTimeEntry()],
-      prepareServices: blockCodeReads,
+      prepareServices: ({ storage }) => blockReads(storage, /codes\//),
     })
 
     await app.user.press(getButton('Review 1 draft'))
@@ -186,7 +177,7 @@ describe('the week strip', () => {
     expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
   })
 
-  it('offers a way back from a linked date in another week', async () => {
+  it('returns to today from a linked date in another week', async () => {
     const app = await renderApp({ url: '/?date=2027-01-05' })
 
     await app.user.press(getButton('Back to today'))
@@ -201,7 +192,7 @@ describe('the week strip', () => {
   })
 })
 
-describe('the three buttons', () => {
+describe('the capture buttons', () => {
   it('put the icon beside the label at 390 points', async () => {
     await renderApp()
 
