@@ -60,7 +60,13 @@ export function VersionCard(props: VersionCardProps): ReactElement {
     </>
   )
 
-  if (!onSelect) return <View className={className}>{content}</View>
+  // A hardware keyboard can scroll the screen only if its content has a tab stop.
+  if (!onSelect)
+    return (
+      <View tabIndex={0} className={className}>
+        {content}
+      </View>
+    )
   return (
     <Pressable
       role="radio"
