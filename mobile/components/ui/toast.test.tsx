@@ -98,7 +98,7 @@ describe('a toast from before a sheet or screen opened', () => {
   it.each([
     ['sheet', sheet],
     ['screen', <Screen key="screen" />],
-  ])('is hidden by the %s if it only confirms', (_name, element) => {
+  ])('is hidden by the %s if it has no action and reports no error', (_name, element) => {
     openAfterToast({ message: 'Draft saved' }, element)
 
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen()

@@ -222,7 +222,7 @@ describe('the release summary', () => {
       return app
     }
 
-    it('returns with the saved correction', async () => {
+    it('reopens with the saved correction', async () => {
       const app = await openFromSummary('')
 
       await commitFieldText('Narrative', 'Review the lease')
@@ -237,7 +237,7 @@ describe('the release summary', () => {
       expect(screen.UNSAFE_queryByType(Modal)).toBeNull()
     })
 
-    it('does not return once the editor has released its last draft', async () => {
+    it('does not reopen once the editor has released its last draft', async () => {
       const app = await openFromSummary('Review the lease')
 
       await pressButtons(app, 'Release')
@@ -246,7 +246,7 @@ describe('the release summary', () => {
       expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen()
     })
 
-    it('does not return once the editor has led to another tab', async () => {
+    it('does not reopen once the editor has navigated to another tab', async () => {
       const app = await openFromSummary('Review the lease')
       await pressButtons(app, 'More actions', /^Start timer/)
 

@@ -148,7 +148,7 @@ describe('timers on Today', () => {
     expect(screen.getAllByRole('button', { name: /^Paused timer/ })).toHaveLength(12)
   })
 
-  it('does not call collapsed timers that never ran paused', async () => {
+  it('collapses timers that have not started without labelling them paused', async () => {
     const timers = Array.from({ length: 4 }, () =>
       buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 0 }),
     )

@@ -89,7 +89,7 @@ describe('the release link', () => {
     expect(getButton('Release 1 draft')).toBeOnTheScreen()
   })
 
-  it('does not promise to release an incomplete draft', async () => {
+  it('does not count an incomplete draft as releasable', async () => {
     await renderApp({ entries: [buildServerTimeEntry(), buildServerTimeEntry({ narrative: '' })] })
 
     expect(getButton('Release 1 of 2 drafts')).toBeOnTheScreen()
