@@ -9,7 +9,8 @@ export interface Toast {
 
 export interface ToastControls {
   showToast(toast: Toast): void
-  hideToast(): void
+  /** Does nothing if another toast has replaced `toast`. */
+  hideToast(toast: Toast): void
   /** Hides the current toast unless it has an action or reports an error. */
   hideConfirmation(): void
   /** Makes `outletId` the active outlet until the returned function is called. */

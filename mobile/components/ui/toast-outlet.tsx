@@ -57,7 +57,7 @@ export function ToastOutlet({
           label={action.label}
           color="primary-foreground"
           onPress={() => {
-            hideToast()
+            hideToast(toast)
             action.onPress()
           }}
         />

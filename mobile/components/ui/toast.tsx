@@ -31,7 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const controls = useMemo<ToastControls>(
     () => ({
       showToast: setToast,
-      hideToast: () => setToast(null),
+      hideToast: (target) => setToast((current) => (current === target ? null : current)),
       hideConfirmation: () =>
         setToast((current) => (current && isConfirmation(current) ? null : current)),
       registerOutlet: (outletId) => {

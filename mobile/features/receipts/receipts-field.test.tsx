@@ -85,6 +85,15 @@ it('restores a removed receipt on Undo', async () => {
   expect(countThumbnails()).toBe(1)
 })
 
+it('stops offering Undo for a removed receipt once its editor has closed', async () => {
+  const app = await openExpense({ receiptIds: ['receipt-1'] })
+  await pressButtons(app, 'Receipt 1', 'Remove receipt')
+
+  await pressButtons(app, 'More actions', 'Duplicate')
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
+})
+
 it('cannot change the receipts of a released expense', async () => {
   const app = await openExpense({ status: 'released', receiptIds: ['receipt-1'] })
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Field } from '@/components/ui/field'
 import { SheetPresence } from '@/components/ui/sheet-presence'
-import { useToast } from '@/components/ui/toast'
+import { useScopedToast } from '@/components/ui/use-scoped-toast'
 import { useAccount } from '@/features/account/account-context'
 import { useSettings } from '@/features/account/account-hooks'
 import { useObservable } from '@/lib/use-observable'
@@ -28,7 +28,7 @@ export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
   const { t } = useTranslation(['receipts', 'common'])
   const statusById = useObservable(useAccount().receiptStore)
   const canAttach = useSettings().receiptsEnabled && !isReadOnly
-  const showToast = useToast()
+  const showToast = useScopedToast()
   const [shownId, setShownId] = useState<string>()
   if (receiptIds.length === 0 && !canAttach) return null
 
