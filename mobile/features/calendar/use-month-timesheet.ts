@@ -4,9 +4,8 @@ import {
   useEntriesInRange,
   type ArchiveRequest,
 } from '@/features/entries/archive/use-entries-in-range'
-import type { EntryQueries } from '@/features/sync/entry-queries'
-import type { LocalEntry } from '@/features/sync/local-entry'
-import type { DateRange, WorkDate } from '@/lib/work-date'
+import type { DateRange } from '@/lib/work-date'
+import { selectEarlierTimeEntry } from './earlier-time-entry'
 import type { Timesheet } from './timesheet'
 import { useTimesheet } from './use-timesheet'
 
@@ -25,10 +24,4 @@ export function useMonthTimesheet({ from, to }: DateRange): MonthTimesheet {
     useMemo(() => [...earlierEntries, ...entries], [earlierEntries, entries]),
   )
   return { timesheet, archiveRequest }
-}
-
-/** One earlier time entry is enough to move the timesheet's `startDate` before `date`. */
-function selectEarlierTimeEntry(queries: EntryQueries, date: WorkDate): LocalEntry[] {
-  const earlierEntry = queries.findEntry((entry) => entry.kind === 'time' && entry.date < date)
-  return earlierEntry ? [earlierEntry] : []
 }

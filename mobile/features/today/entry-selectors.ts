@@ -1,3 +1,4 @@
+import { selectEarlierTimeEntry } from '@/features/calendar/earlier-time-entry'
 import type { EntryQueries } from '@/features/sync/entry-queries'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { listWorkDates, type DateRange, type WorkDate } from '@/lib/work-date'
@@ -13,10 +14,8 @@ export function selectWeekEntries(
 ): LocalEntry[] {
   const dates = new Set([...listWorkDates(week), today])
   const entries = queries.listEntriesOnDates([...dates])
-  const earlierEntry = queries.findEntry(
-    ({ kind, date }) => kind === 'time' && date < week.from && date !== today,
-  )
-  return earlierEntry ? [earlierEntry, ...entries] : entries
+  // The earlier entry can be one of today's.
+  return [...new Set([...selectEarlierTimeEntry(queries, week.from), ...entries])]
 }
 
 /** Returns every entry on the dates that have an open entry. */
