@@ -12,6 +12,7 @@ import (
 // templateFunctions are available to every page. Each with… function is a pipeline step on a Field.
 var templateFunctions = template.FuncMap{
 	"capitalize":     Capitalize,
+	"splitAfter":     strings.SplitAfter,
 	"formatCount":    FormatCount,
 	"formatQuantity": FormatQuantity,
 	"formatRate":     FormatRate,

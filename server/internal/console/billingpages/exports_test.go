@@ -21,7 +21,7 @@ func TestACreatedBatchIsListedWithItsAuthorAndTotals(t *testing.T) {
 
 	h.PostForm(t, "/console/exports", nil)
 
-	assert.Equal(t, []string{"Batch 1 22 Jan 2027, 10:00 · Ada Admin 2 1.0 USD 37.50 CSV XLSX"}, h.readTexts("/console/exports", "tbody tr"))
+	assert.Equal(t, []string{"Batch 1 22 Jan 2027, 10:00 Ada Admin 2 1.0 USD 37.50 CSV XLSX"}, h.readTexts("/console/exports", "tbody tr"))
 }
 
 func TestAPendingReversalShowsItsAmount(t *testing.T) {

@@ -63,6 +63,12 @@ func TestMissingTimeCountsPastWorkingDaysBelowTheGoal(t *testing.T) {
 	assert.Equal(t, []string{"Test User " + h.User.Email + " 8.5 h 2 short days, latest 21 Jan None"}, h.listOutstandingSince("2027-01-19"))
 }
 
+func TestASingleShortDayIsNotLabelledLatest(t *testing.T) {
+	h := newHarness(t)
+
+	assert.Equal(t, []string{"Test User " + h.User.Email + " 7.5 h 1 short day, on 21 Jan None"}, h.listOutstandingSince("2027-01-21"))
+}
+
 func TestADayOnWhichTheFirmDoesNotWorkIsNotMissing(t *testing.T) {
 	h := newHarness(t, func(firm *firms.Firm) { firm.WorkingDays = []int{1, 2, 3} })
 

@@ -129,6 +129,12 @@ func TestADeactivatedPersonGetsNoLinkOrInvitation(t *testing.T) {
 	}
 }
 
+func TestTheListShowsAZeroPhoneCountAsText(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	assert.Contains(t, console.GetPage(t, "/console/people").ListTexts(t, "tbody td"), "No phone")
+}
+
 func TestThePhoneCountOmitsRevokedSessions(t *testing.T) {
 	console := testserver.StartConsole(t)
 	console.Server.IssueToken(t, console.User)

@@ -173,7 +173,7 @@ a {
 .text-link {
   display: inline-flex;
   align-items: center;
-  min-height: 44px;
+  min-height: 2.75rem;
   font-weight: 600;
   text-decoration: none;
 }

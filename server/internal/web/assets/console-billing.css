@@ -69,9 +69,10 @@
 }
 
 .review-filters a {
-  padding-inline: 4px;
+  min-width: var(--control-height);
   font-size: var(--text-small);
   line-height: var(--control-height);
+  text-align: center;
 }
 
 .selection {
@@ -126,6 +127,13 @@
   flex-wrap: wrap;
   gap: 4px;
   margin-top: 6px;
+}
+
+/* A wrapping row would reserve the width of both buttons in its table column. */
+@media (width < 28rem) {
+  .row-actions {
+    display: grid;
+  }
 }
 
 @media (width >= 40rem) {

@@ -62,6 +62,11 @@
   border: 0;
 }
 
+.weekday-choices .choice-list {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(5.25rem, 1fr));
+}
+
 .inline-choices .choice-list .choice {
   border: 1px solid var(--border);
   border-radius: var(--radius);

@@ -58,19 +58,29 @@
 .chart-legend a {
   position: relative;
   display: inline-block;
+  min-width: 2.75rem;
   margin-block: -1em;
   padding-block: 1em;
 }
 
-.notice {
+.notice,
+.workspace .alert {
   display: flex;
   gap: 10px;
   padding: 12px 16px;
   border: 1px solid color-mix(in srgb, currentColor 22%, transparent);
   border-radius: var(--radius-card);
+  font-size: var(--text-body);
+  overflow-wrap: anywhere;
+}
+
+.workspace .alert svg {
+  width: 1.125rem;
+}
+
+.notice {
   background: var(--tint);
   color: var(--link);
-  overflow-wrap: anywhere;
 }
 
 .notice ul {
@@ -163,7 +173,7 @@
 .tabs {
   display: flex;
   flex-wrap: wrap;
-  gap: 0 clamp(16px, 4vw, 1.5rem);
+  gap: 0 clamp(12px, 3.25vw, 1.5rem);
   box-shadow: inset 0 -1px var(--border);
 }
 
@@ -186,6 +196,7 @@
 }
 
 .tabs a {
+  min-width: 2.75rem;
   min-height: 2.75rem;
 }
 
@@ -203,7 +214,7 @@
 
 .segments a {
   flex: auto;
-  padding: 0 14px;
+  padding: 0 1em;
   border-radius: var(--radius);
 }
 
@@ -217,7 +228,7 @@
 @media (20rem <= width < 26.5rem) {
   .tabs {
     flex-wrap: nowrap;
-    column-gap: 3vw;
+    column-gap: 8px;
   }
 
   .tabs a {

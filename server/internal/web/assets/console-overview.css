@@ -102,7 +102,7 @@
 }
 
 .non-billable {
-  color: color-mix(in srgb, var(--primary) 38%, var(--card));
+  color: color-mix(in srgb, var(--primary) 55%, var(--card));
 }
 
 /* A strip below the axis: inside the plot it would read as a bar. */

@@ -211,6 +211,7 @@
 
   /* The popover stays open if the window widens, as when a tablet is turned. */
   .menu:popover-open {
+    top: calc(4rem + 12px);
     width: 14.5rem;
   }
 
