@@ -30,7 +30,7 @@ function buildDraft(firm: TestFirm, narrative: string): TimeEntryInput {
   return buildTimeInput({ ...buildCodes(firm), narrative })
 }
 
-function setMinutes(entry: TimeEntryInput, durationMinutes: number): TimeEntryInput {
+function copyWithMinutes(entry: TimeEntryInput, durationMinutes: number): TimeEntryInput {
   return { ...entry, durationMinutes, unroundedSeconds: durationMinutes * 60 }
 }
 
@@ -79,7 +79,7 @@ test('conflicts between edits', async ({ phone, page, firm, otherDevice }) => {
   await phone.goOffline()
   await editEntry(phone, /Revise/, { Narrative: 'Revise the lease after the board’s comments' })
   await editEntry(phone, /Courier/, { Quantity: '4' })
-  await otherDevice.pushEntry(setMinutes(draft, 84))
+  await otherDevice.pushEntry(copyWithMinutes(draft, 84))
   await otherDevice.pushEntry({ ...expense, unitRate: '0.655' })
   await phone.goOnline()
 
@@ -118,8 +118,8 @@ test('conflicts between splits', async ({ phone, firm, otherDevice }) => {
   const draft = buildDraft(firm, 'Revise the lease; call with client on exhibits')
   await otherDevice.pushEntry(draft)
   await splitEntryOffline(phone, /Revise/)
-  await otherDevice.pushEntry(setMinutes({ ...draft, narrative: 'Revise the lease' }, 36))
-  const part = setMinutes(buildDraft(firm, 'Call on the exhibit list'), 24)
+  await otherDevice.pushEntry(copyWithMinutes({ ...draft, narrative: 'Revise the lease' }, 36))
+  const part = copyWithMinutes(buildDraft(firm, 'Call on the exhibit list'), 24)
   await otherDevice.pushEntry(part, 'save', draft.id)
   await phone.goOnline()
 
@@ -191,8 +191,8 @@ test('conflicts of a split after a restore', async ({
   expectedErrors,
 }) => {
   expectedErrors.push(STALE_CODE_CURSOR_ERROR)
-  const original = setMinutes(buildDraft(firm, 'Revise the lease'), 36)
-  const part = setMinutes(buildDraft(firm, 'Call on the exhibit list'), 24)
+  const original = copyWithMinutes(buildDraft(firm, 'Revise the lease'), 36)
+  const part = copyWithMinutes(buildDraft(firm, 'Call on the exhibit list'), 24)
   await otherDevice.pushEntry(original)
   await otherDevice.pushEntry(part, 'release', original.id)
   await phone.getButton(/Call on/).waitFor()

@@ -26,18 +26,26 @@ describe('applyEntryResult', () => {
     const record = { id, localChange: change, sentMutation: change, ownVersions }
     const entry = buildServerTimeEntry({ id, version: 3 })
 
-    const answered = applyEntryResult(record, { ...result, entry, appliedVersion: 3 }, createId)
+    const updatedRecord = applyEntryResult(
+      record,
+      { ...result, entry, appliedVersion: 3 },
+      createId,
+    )
 
-    expect(answered?.ownVersions).toEqual({ first: 2, last: 3 })
+    expect(updatedRecord?.ownVersions).toEqual({ first: 2, last: 3 })
   })
 
   test('keeps a release that was queued after the unstorable save', () => {
     const localChange: EntryChange = { ...SAVE, mutationId: 'mutation-2', action: 'release' }
     const refusal: EntryMutationResult = { ...result, isApplied: false, reason: 'unstorable' }
 
-    const answered = applyEntryResult({ id, localChange, sentMutation: SAVE }, refusal, createId)
+    const updatedRecord = applyEntryResult(
+      { id, localChange, sentMutation: SAVE },
+      refusal,
+      createId,
+    )
 
-    expect(answered).toEqual({ id, localChange })
+    expect(updatedRecord).toEqual({ id, localChange })
   })
 })
 

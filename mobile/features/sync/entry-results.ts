@@ -19,26 +19,28 @@ export function applyEntryResult(
 
   const { sentMutation, localChange } = record
   const serverRow = selectNewerRow(record.serverRow, result.entry)
-  const answered = { ...record, serverRow, sentMutation: undefined }
+  const updatedRecord = { ...record, serverRow, sentMutation: undefined }
   const isEditedSinceSent = localChange.mutationId !== sentMutation.mutationId
 
   if (result.isApplied) {
     const ownVersions = extendOwnVersions(record.ownVersions, sentMutation, result)
-    if (!isEditedSinceSent) return discardLocalChange({ ...answered, ownVersions })
+    if (!isEditedSinceSent) return discardLocalChange({ ...updatedRecord, ownVersions })
     const baseVersion = advanceBaseVersion(localChange.baseVersion, ownVersions)
     const splitDraftIds = localChange.splitDraftIds?.filter(
       (draftId) => !sentMutation.splitDraftIds?.includes(draftId),
     )
     const isDurationUnchanged = hasSameDuration(localChange.entry, sentMutation.entry)
     const laterChange = { ...localChange, baseVersion, splitDraftIds, isDurationUnchanged }
-    return { ...answered, ownVersions, localChange: laterChange }
+    return { ...updatedRecord, ownVersions, localChange: laterChange }
   }
   if (result.reason === 'unstorable') {
-    return isEditedSinceSent ? answered : markUnstorable(answered, localChange, result.violations)
+    return isEditedSinceSent
+      ? updatedRecord
+      : markUnstorable(updatedRecord, localChange, result.violations)
   }
   const conflictReason =
     result.reason === 'already_stopped' ? 'timer_already_recorded' : 'changed_elsewhere'
-  return resolveRedundantConflict({ ...answered, conflictReason }, createId)
+  return resolveRedundantConflict({ ...updatedRecord, conflictReason }, createId)
 }
 
 /** Resolves a conflict that leaves the user nothing to choose; returns any other unchanged. */

@@ -6,6 +6,7 @@ import { buildServerTimeEntry } from '@/test/builders'
 import { createMockPhone } from '@/test/mock-phone'
 import { splitDraft } from '@/test/split-draft'
 import { loseResponse } from '@/test/test-phone'
+import { failWrites } from '@/test/storage-faults'
 
 const ORIGINAL = buildServerTimeEntry()
 const SHORTENED = { ...ORIGINAL, durationMinutes: 36, unroundedSeconds: 2160 }
@@ -98,15 +99,10 @@ describe('the missing part of a split', () => {
   test('is not sent if the user kept it during an interrupted recovery', async () => {
     const { phone, mockApi } = await createSyncedPhone([SHORTENED, PART])
     restoreBackup(mockApi, [ORIGINAL])
-    const { setItem } = phone.storage
-    const setItemSpy = jest
-      .spyOn(phone.storage, 'setItem')
-      .mockImplementation((key, value) =>
-        key.endsWith(ORIGINAL.id) ? Promise.reject(new Error('Disk full')) : setItem(key, value),
-      )
+    const restoreWrites = failWrites(phone.storage, new RegExp(ORIGINAL.id))
     await phone.sync()
     await phone.entryStore.resolveConflict(phone.getEntry(PART.id), { keep: 'phone' })
-    setItemSpy.mockRestore()
+    restoreWrites()
 
     await phone.sync()
 

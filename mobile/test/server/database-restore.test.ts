@@ -2,16 +2,12 @@ import path from 'node:path'
 import { convertToEdit } from '@/features/sync/entry-store'
 import { splitDraft } from '../split-draft'
 import { loseResponse, type TestPhone } from '../test-phone'
-import { buildGoBinary, runCommand } from './support/go-process'
-import { SERVER_SETUP_TIMEOUT_MS } from './support/go-server'
+import { setUpOperatorCommand } from './operator-command'
+import { runCommand } from './support/go-process'
 import { createTestAccount, setUpGoServer } from './test-account'
 
 const getServer = setUpGoServer()
-let tenthsPath: string
-
-beforeAll(async () => {
-  tenthsPath = await buildGoBinary('./cmd/tenths', getServer().temporaryDirectory)
-}, SERVER_SETUP_TIMEOUT_MS)
+const runOperatorCommand = setUpOperatorCommand(getServer)
 
 /** Dumps the database. Returns a function that restores it as an operator would. */
 async function createBackup(): Promise<() => Promise<void>> {
@@ -24,8 +20,7 @@ async function createBackup(): Promise<() => Promise<void>> {
     await server.stop()
     const restoreOptions = ['--clean', '--single-transaction', '--dbname', databaseUrl]
     await runCommand('pg_restore', [...restoreOptions, dumpPath])
-    const env = { ...process.env, DATABASE_URL: databaseUrl }
-    await runCommand(tenthsPath, ['reset-sync'], { env })
+    await runOperatorCommand(['reset-sync'])
     await server.start()
   }
 }

@@ -4,7 +4,7 @@ import { createCodeStore } from '@/features/codes/code-store'
 import { connectLiveUpdates } from '@/features/sync/live-updates'
 import type { SyncStatus } from '@/features/sync/sync-status'
 import { createMemoryStorage } from '../memory-storage'
-import { buildGoBinary, runCommand } from './support/go-process'
+import { setUpOperatorCommand } from './operator-command'
 import { SERVER_SETUP_TIMEOUT_MS } from './support/go-server'
 import { postToIntegrationApi } from './support/integration-api'
 import { createTestAccount, setUpGoServer, type TestAccount } from './test-account'
@@ -45,17 +45,15 @@ async function createListeningPhone(baseUrl = getServer().baseUrl) {
 }
 
 describe('a phone connected to a second server process', () => {
+  const runOperatorCommand = setUpOperatorCommand(getServer)
   let replicaUrl: string
-  let tenthsPath: string
 
   beforeAll(async () => {
     replicaUrl = await getServer().startReplica()
-    tenthsPath = await buildGoBinary('./cmd/tenths', getServer().temporaryDirectory)
   }, SERVER_SETUP_TIMEOUT_MS)
 
   function setLicence(state: 'active' | 'lapsed') {
-    const env = { ...process.env, DATABASE_URL: getServer().databaseUrl }
-    return runCommand(tenthsPath, ['set-licence', '--firm', account.firm.id, state], { env })
+    return runOperatorCommand(['set-licence', '--firm', account.firm.id, state])
   }
 
   test("receives the other phone's timer", async () => {

@@ -19,7 +19,7 @@ it('divides a new entry across matters', async () => {
   ])
 })
 
-it('leaves the draft whole when an edited split is discarded', async () => {
+it('leaves the draft unchanged when an edited split is discarded', async () => {
   const draft = buildServerTimeEntry()
   const app = await openEntry(draft)
 

@@ -8,7 +8,7 @@ const SERVER_PART = buildLocalTimeEntry({ durationMinutes: 24, splitFromId: ID, 
 const SPLIT_DRAFT = buildLocalTimeEntry({ durationMinutes: 24, splitFromId: ID, baseVersion: 6 })
 
 /** Builds a conflict whose phone version is an edit of version 5. */
-function buildConflict(
+function buildDurationConflict(
   kind: ConflictKind,
   phoneMinutes: number,
   serverChange: Partial<TimeEntry>,
@@ -26,19 +26,21 @@ describe('an entry that another phone shortened to 36 minutes', () => {
     [66, 24],
     [42, 6],
   ])('with %d minutes here duplicates %d of a 24-minute part', (phoneMinutes, expected) => {
-    const conflict = buildConflict('edited_elsewhere', phoneMinutes, { durationMinutes: 36 })
+    const conflict = buildDurationConflict('edited_elsewhere', phoneMinutes, {
+      durationMinutes: 36,
+    })
 
     expect(findDuplicateTime(conflict, [], [SERVER_PART])?.minutes).toBe(expected)
   })
 
   test('duplicates nothing with 36 minutes here', () => {
-    const conflict = buildConflict('edited_elsewhere', 36, { durationMinutes: 36 })
+    const conflict = buildDurationConflict('edited_elsewhere', 36, { durationMinutes: 36 })
 
     expect(findDuplicateTime(conflict, [], [SERVER_PART])).toBeNull()
   })
 
   test('omits a part that is older than the edit', () => {
-    const conflict = buildConflict('edited_elsewhere', 66, { durationMinutes: 36 })
+    const conflict = buildDurationConflict('edited_elsewhere', 66, { durationMinutes: 36 })
     const olderPart = buildLocalTimeEntry({ splitFromId: ID, baseVersion: 4 })
 
     const duplicateTime = findDuplicateTime(conflict, [], [olderPart, SERVER_PART])
@@ -47,7 +49,7 @@ describe('an entry that another phone shortened to 36 minutes', () => {
   })
 
   test('can duplicate the whole difference while no part has arrived', () => {
-    const conflict = buildConflict('edited_elsewhere', 66, { durationMinutes: 36 })
+    const conflict = buildDurationConflict('edited_elsewhere', 66, { durationMinutes: 36 })
 
     expect(findDuplicateTime(conflict, [], [])).toMatchObject({
       minutes: 30,
@@ -56,7 +58,7 @@ describe('an entry that another phone shortened to 36 minutes', () => {
   })
 
   test('duplicates its own time too once it is released', () => {
-    const conflict = buildConflict('released_elsewhere', 66, {
+    const conflict = buildDurationConflict('released_elsewhere', 66, {
       durationMinutes: 36,
       status: 'released',
     })
@@ -67,13 +69,13 @@ describe('an entry that another phone shortened to 36 minutes', () => {
 
 describe('a split that a restore undid', () => {
   test("duplicates nothing if it replaces the backup's draft", () => {
-    const conflict = buildConflict('differs_after_restore', 36, { durationMinutes: 30 })
+    const conflict = buildDurationConflict('differs_after_restore', 36, { durationMinutes: 30 })
 
     expect(findDuplicateTime(conflict, [SPLIT_DRAFT], [SPLIT_DRAFT])).toBeNull()
   })
 
   test("duplicates all of the backup's released entry", () => {
-    const conflict = buildConflict('differs_after_restore', 36, { status: 'released' })
+    const conflict = buildDurationConflict('differs_after_restore', 36, { status: 'released' })
 
     const duplicateTime = findDuplicateTime(conflict, [SPLIT_DRAFT], [SPLIT_DRAFT])
 
@@ -81,7 +83,7 @@ describe('a split that a restore undid', () => {
   })
 
   test('duplicates the part of a split that another phone has repeated', () => {
-    const conflict = buildConflict('differs_after_restore', 36, { durationMinutes: 36 })
+    const conflict = buildDurationConflict('differs_after_restore', 36, { durationMinutes: 36 })
 
     const duplicateTime = findDuplicateTime(conflict, [SPLIT_DRAFT], [SPLIT_DRAFT, SERVER_PART])
 

@@ -57,7 +57,7 @@ export function createInterceptor(
         return sendRequest(request)
       }
     case 'timeout':
-      // The phone gives up at once instead of after 15 s, and the request stays on its way.
+      // The client times out immediately instead of after 15 s, and the request remains in flight.
       return (request, sendRequest) => {
         lateRequests.push(request)
         return loseRequest(request, sendRequest)

@@ -26,13 +26,13 @@ export function checkReleasedEntries({ releasedRows }: Simulation, rows: EntryRo
   )
 }
 
-/** A phone that conflicts with itself invites the user to record the same time again. */
+/** A conflict between two writes of one phone could make the user record the same time twice. */
 export function checkNoSpuriousConflicts({ devices, expectedState }: Simulation): void {
-  const falseConflicts = devices
+  const spuriousConflicts = devices
     .flatMap(({ phone }) => phone.entryStore.getSnapshot())
     .filter(({ conflict }) => conflict && !isTimerConflict(conflict))
     .filter(({ id }) => (expectedState.phonesByOriginId.get(getOriginId(id))?.size ?? 0) < 2)
-  expectEmptyList('conflicts on entries that only one phone wrote', falseConflicts)
+  expectEmptyList('conflicts on entries that only one phone wrote', spuriousConflicts)
 }
 
 export function checkNoDataLoss({ devices, expectedState }: Simulation, rows: EntryRow[]): void {

@@ -50,7 +50,7 @@ export async function runSchedule(server: GoServer, schedule: Schedule): Promise
   checkPhonesEqualServer(simulation, await account.listEntryRows(), await account.listTimerRows())
 }
 
-/** Gives the phones something to disagree about from the first step. */
+/** Creates shared records, so that the first step can already cause a conflict. */
 async function shareDraftAndTimer(simulation: Simulation): Promise<void> {
   const device = getDevice(simulation, 0)
   await performAction(simulation, device, {
