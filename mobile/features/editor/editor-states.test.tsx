@@ -19,6 +19,16 @@ async function changeEntryOnServer(app: TestApp, changes: Partial<TimeEntry>) {
   await app.returnToForeground()
 }
 
+it('hides an earlier confirmation when a stored entry opens', async () => {
+  const app = await renderApp({ entries: [draft] })
+  await pressButtons(app, /^Harbour Lease Dispute/, 'Save draft')
+  expect(screen.getByText(/^Draft saved/)).toBeOnTheScreen()
+
+  await pressButtons(app, /^Harbour Lease Dispute/)
+
+  expect(screen.queryByText(/^Draft saved/)).not.toBeOnTheScreen()
+})
+
 it('shows a released entry read-only, with the hours that were billed', async () => {
   const entry = buildServerTimeEntry({
     status: 'released',

@@ -88,7 +88,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
           }
           scrollViewRef={scrollViewRef}
           // Save and new confirms the save in the next editor.
-          keepsConfirmation
+          keepsConfirmation={snapshot.base.version === null}
         >
           {/* Without a notice, this height keeps the target of Start / end inside the scroll view. */}
           <View className="min-h-1">
