@@ -71,10 +71,11 @@ test('search ignores case and word order', async () => {
   expect(screen.getByRole('button', { name: /Task$/ })).toHaveTextContent('L700 Task')
 })
 
-test('a search without matches shows the empty state', async () => {
+test('a search without matches says what to try', async () => {
   await renderOptionSheet({ optionCount: 9 })
 
   await fireEventAsync.changeText(screen.getByRole('searchbox'), 'appeal')
 
   expect(screen.getByText('No matches')).toBeOnTheScreen()
+  expect(screen.getByText('Check the spelling, or try fewer words.')).toBeOnTheScreen()
 })

@@ -26,7 +26,7 @@ interface OptionSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'titl
 interface OptionListProps {
   options: readonly Option[]
   renderOption(option: Option): ReactElement
-  emptyState: ReactElement
+  emptyMessage: string
 }
 
 export function OptionSheet({
@@ -64,14 +64,14 @@ export function OptionSheet({
       <OptionList
         options={onClear ? [{ value: NO_VALUE, label: t('none') }, ...options] : options}
         renderOption={renderOption}
-        emptyState={<EmptyState icon="search" message={emptyMessage ?? t('noMatches')} />}
+        emptyMessage={emptyMessage ?? t('noMatches')}
       />
     </Sheet>
   )
 }
 
-function ShortOptionList({ options, renderOption, emptyState }: OptionListProps): ReactElement {
-  if (options.length === 0) return emptyState
+function ShortOptionList({ options, renderOption, emptyMessage }: OptionListProps): ReactElement {
+  if (options.length === 0) return <EmptyState icon="search" message={emptyMessage} />
   return (
     <ListGroup>
       {options.map((option) => (
@@ -84,7 +84,7 @@ function ShortOptionList({ options, renderOption, emptyState }: OptionListProps)
 function SearchableOptionList({
   options,
   renderOption,
-  emptyState,
+  emptyMessage,
 }: OptionListProps): ReactElement {
   const { t } = useTranslation()
   const [query, setQuery] = useState('')
@@ -101,7 +101,9 @@ function SearchableOptionList({
             {renderOption(item)}
           </ListItem>
         )}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={
+          <EmptyState icon="search" title={emptyMessage} message={t('noMatchesHint')} />
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingVertical: 12 }}
       />

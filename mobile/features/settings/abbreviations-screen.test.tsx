@@ -94,6 +94,14 @@ test('a long list can be searched by expansion', async () => {
   expect(screen.queryByText('a1')).toBeNull()
 })
 
+test('a search without matches says what to try', async () => {
+  const app = await renderAbbreviations(buildAbbreviations(10))
+
+  await fillField(app, 'Search abbreviations', 'hearing')
+
+  expect(screen.getByText('Check the spelling, or try fewer words.')).toBeOnTheScreen()
+})
+
 test('nothing can be added at the limit of 500', async () => {
   await renderAbbreviations(buildAbbreviations(500))
 

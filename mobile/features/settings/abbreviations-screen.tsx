@@ -61,7 +61,7 @@ export function AbbreviationsScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           query ? (
-            <EmptyState icon="search" message={t('noMatch')} />
+            <EmptyState icon="search" title={t('noMatch')} message={t('noMatchHint')} />
           ) : (
             <EmptyState icon="text-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
           )
