@@ -187,6 +187,20 @@ test("a timer's additional time is saved as a rounded draft", async () => {
   expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 18, unroundedSeconds: 840 }])
 })
 
+test('additional time has the same name in the title as in its badge', async () => {
+  const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 7200 })
+  await renderApp({
+    url: `/conflict/${deriveOfferId(timer)}`,
+    timers: [timer],
+    async prepareAccount({ syncEngine }, server) {
+      server.putEntries([buildServerTimeEntry({ id: timer.id, timerId: timer.id })])
+      await syncEngine.requestSync()
+    },
+  })
+
+  expect(screen.getByRole('heading', { name: 'Extra time' })).toBeOnTheScreen()
+})
+
 test('additional time lists only the entries that already have time from its timer', async () => {
   const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 7200 })
   await renderApp({
