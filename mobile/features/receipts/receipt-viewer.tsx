@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Sheet } from '@/components/ui/sheet'
 import { useColors } from '@/lib/theme'
+import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import { isRefused, type ReceiptStatus } from './receipt-status'
 import { useReceiptImage } from './use-receipt-image'
 import { ZoomableImage } from './zoomable-image'
@@ -24,6 +25,7 @@ interface ReceiptViewerProps {
 export function ReceiptViewer(props: ReceiptViewerProps): ReactElement {
   const { receiptIds, shownId, status, onShow, onRemove, onClose } = props
   const { t } = useTranslation('receipts')
+  const isCompact = useIsCompact(TWO_COLUMN_MIN_WIDTH)
   const index = receiptIds.indexOf(shownId)
   const title = t('viewer.title', { number: index + 1, count: receiptIds.length })
 
@@ -49,7 +51,7 @@ export function ReceiptViewer(props: ReceiptViewerProps): ReactElement {
           {onRemove && (
             <Button
               label={t('viewer.remove')}
-              icon="trash-outline"
+              icon={isCompact ? undefined : 'trash-outline'}
               variant="destructive"
               onPress={onRemove}
               className="flex-1"

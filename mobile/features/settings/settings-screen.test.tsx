@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 import { getUserData } from '@/dev/api/mock-state'
 import { fillField, pressButton } from '@/test/app-actions'
 import { renderApp, type RenderAppOptions } from '@/test/render-app'
@@ -20,6 +21,20 @@ test('Settings shows the user, the firm, its rules and the app version', async (
     expect(screen.getByText(text)).toBeOnTheScreen()
   }
 })
+
+test.each([
+  { fontScale: 1, avatarCount: 1 },
+  { fontScale: 2, avatarCount: 0 },
+])(
+  'the profile has $avatarCount avatars at font scale $fontScale',
+  async ({ fontScale, avatarCount }) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } })
+
+    await renderSettings()
+
+    expect(screen.queryAllByText('DO', { includeHiddenElements: true })).toHaveLength(avatarCount)
+  },
+)
 
 test('Activity data says what is never collected', async () => {
   const app = await renderSettings()

@@ -11,6 +11,7 @@ import { expandAbbreviation } from '@/features/rules/abbreviations'
 import { getEntryMinutes } from '@/features/rules/day-totals'
 import { formatHours } from '@/features/rules/hours'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
+import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import { CodeFieldRow } from '../fields/code-field-row'
 import { HoursInput } from '../fields/hours-input'
 import { changeClientOrMatter } from '../form/code-changes'
@@ -38,6 +39,7 @@ export function SplitPartCard({
   const context = useFormContext()
   const { abbreviations, codes } = context
   const getViolationMessage = useViolationMessage()
+  const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
   const { values, entry, violations } = part
   const minutes = getEntryMinutes(entry)
 
@@ -63,7 +65,7 @@ export function SplitPartCard({
             />
           )}
         </View>
-        <View className="w-44">
+        <View className={isStacked ? 'w-full' : 'w-44'}>
           {isLast ? (
             <TextField
               isEmphasized

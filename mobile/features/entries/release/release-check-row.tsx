@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
@@ -8,6 +9,7 @@ import type { ReleaseCheck } from '@/features/rules/check-release'
 import { isFromLongTimer } from '@/features/rules/entry-state'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import { useFormatters } from '@/lib/use-formatters'
+import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import { useEntryDisplay } from '../row/use-entry-display'
 import { useValueLabels } from '../use-value-labels'
 import { needsReview } from './release-summary'
@@ -32,6 +34,7 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
   const { formatDuration } = useValueLabels()
   const { formatDayMonth } = useFormatters()
   const getViolationMessage = useViolationMessage()
+  const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
 
   function listNotes(): CheckNoteProps[] {
     const notes: CheckNoteProps[] = violations.map((violation) => ({
@@ -63,23 +66,25 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
       className="gap-1 px-3.5 py-2.5 active:bg-surface"
     >
       <View className="min-h-6 flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text weight="semibold" numberOfLines={2}>
-            {title}
-          </Text>
-          {text !== '' && (
-            <Text variant="small" color="muted" numberOfLines={2}>
-              {text}
+        <View className={clsx('flex-1 gap-x-3', !isStacked && 'flex-row items-center')}>
+          <View className={clsx(!isStacked && 'flex-1')}>
+            <Text weight="semibold" numberOfLines={isStacked ? 4 : 2}>
+              {title}
             </Text>
-          )}
-        </View>
-        <View className="items-end">
-          <Text weight="semibold">{value}</Text>
-          {showsDate && (
-            <Text variant="small" color="muted">
-              {date}
-            </Text>
-          )}
+            {text !== '' && (
+              <Text variant="small" color="muted" numberOfLines={2}>
+                {text}
+              </Text>
+            )}
+          </View>
+          <View className={isStacked ? 'flex-row flex-wrap items-baseline gap-x-3' : 'items-end'}>
+            <Text weight="semibold">{value}</Text>
+            {showsDate && (
+              <Text variant="small" color="muted">
+                {date}
+              </Text>
+            )}
+          </View>
         </View>
         {(violations.length > 0 || needsReview(check)) && (
           <Icon name="chevron-forward" size={16} color="muted" />
