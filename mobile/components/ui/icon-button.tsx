@@ -8,6 +8,12 @@ import { Icon, type IconName } from './icon'
 const VARIANTS = {
   plain: { className: 'h-11 w-11', color: 'muted', iconSize: 22 },
   tint: { className: 'h-[38px] w-[38px] bg-tint', color: 'link', iconSize: 17 },
+  // For tint and surface backgrounds, on which the tint variant's circle is not visible.
+  card: {
+    className: 'h-[38px] w-[38px] border border-border bg-card',
+    color: 'link',
+    iconSize: 17,
+  },
   hero: { className: 'h-12 w-12 bg-hero-foreground/15', color: 'hero-foreground', iconSize: 20 },
   'hero-solid': { className: 'h-12 w-12 bg-hero-foreground', color: 'hero', iconSize: 20 },
 } as const

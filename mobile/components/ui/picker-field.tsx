@@ -49,7 +49,12 @@ export function PickerField({
           'active:bg-surface',
         )}
       >
-        <View className="flex-1 flex-row items-center gap-1 px-2.5 py-0.5">
+        <View
+          className={clsx(
+            'flex-1 flex-row items-center gap-1 px-2.5',
+            description ? 'py-0.5' : 'py-1.5',
+          )}
+        >
           <View className="flex-1">
             <View className="flex-row flex-wrap items-baseline gap-x-1.5">
               <Text color={value ? 'foreground' : 'muted'} className="shrink">

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
-import { ButtonRow } from '@/components/ui/button-row'
+import { FieldRow } from '@/components/ui/field-row'
 import { Text } from '@/components/ui/text'
 import { useAnnouncement } from '@/components/ui/use-announcement'
+import { useIsCompact } from '@/lib/use-is-compact'
 import { useServices } from '@/services/services-context'
 import { MAX_RECEIPT_COUNT } from './receipt-ids'
 import { useAttachPhotos, type PickerState, type UpdateReceiptIds } from './use-attach-photos'
@@ -22,6 +23,7 @@ export function AttachControls({
 }: AttachControlsProps): ReactElement {
   const { t } = useTranslation('receipts')
   const { photoPicker, crashReporter } = useServices()
+  const buttonLayout = useIsCompact() ? 'dense' : 'inline'
   const remainingCount = MAX_RECEIPT_COUNT - receiptCount
   const { failure, takePhoto, choosePhotos } = useAttachPhotos(
     remainingCount,
@@ -45,20 +47,22 @@ export function AttachControls({
         />
       ) : null}
       {remainingCount > 0 ? (
-        <ButtonRow>
+        <FieldRow>
           <Button
             label={t('takePhoto')}
             icon="camera-outline"
             variant="secondary"
+            layout={buttonLayout}
             onPress={takePhoto}
           />
           <Button
             label={t('choosePhoto')}
             icon="images-outline"
             variant="secondary"
+            layout={buttonLayout}
             onPress={choosePhotos}
           />
-        </ButtonRow>
+        </FieldRow>
       ) : (
         <Text variant="small" color="muted">
           {t('limitReached', { limit: MAX_RECEIPT_COUNT })}

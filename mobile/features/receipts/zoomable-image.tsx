@@ -31,7 +31,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
       <IconButton
         icon={isZoomed ? 'contract-outline' : 'expand-outline'}
         label={t(isZoomed ? 'viewer.zoomOut' : 'viewer.zoomIn')}
-        variant="tint"
+        variant="card"
         onPress={toggleZoom}
         className="absolute bottom-2 right-2"
       />

@@ -20,7 +20,7 @@ export function NeedsActionRow({ entry, onPress }: NeedsActionRowProps): ReactEl
     <ListRow
       title={title}
       subtitle={reason ? `${dateAndValue}\n${reason}` : dateAndValue}
-      value={<Icon name="chevron-forward" size={18} color="muted" />}
+      value={<Icon name="chevron-forward" size={16} color="muted" />}
       onPress={onPress}
     />
   )

@@ -44,12 +44,14 @@ export function MatterRow({
             icon={isPinned ? 'star' : 'star-outline'}
             color={isPinned ? 'link' : 'muted'}
             label={t(isPinned ? 'matter.unpin' : 'matter.pin', { name })}
+            accessibilityHint={detail}
             onPress={() => onTogglePin(matter)}
           />
           <IconButton
             icon="play"
-            variant="tint"
+            variant={isSelected ? 'card' : 'tint'}
             label={t('timers:startNamed', { name })}
+            accessibilityHint={detail}
             onPress={() => onStartTimer(matter)}
           />
         </>
