@@ -61,6 +61,18 @@ test('a form error has the border and font size of a notice', async ({
   await expect(page.getByRole('alert')).toHaveCSS('font-size', '15px')
 })
 
+test('a console page at 200% text fits the width of a phone', async ({ page }) => {
+  const viewport = { width: 390, height: 844 }
+  await page.setViewportSize(viewport)
+
+  for (const pagePath of ['/console', '/console/codes/matters', '/console/settings']) {
+    await page.goto(pagePath)
+    await enlargePageText(page)
+
+    await expect(page.locator('html'), pagePath).toHaveJSProperty('scrollWidth', viewport.width)
+  }
+})
+
 test.describe('on a small phone', () => {
   test.use({ viewport: SMALL_PHONE_VIEWPORT })
 

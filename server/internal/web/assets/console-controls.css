@@ -214,7 +214,7 @@
 
 .segments a {
   flex: auto;
-  padding: 0 1em;
+  padding: 0 min(1em, 4vw);
   border-radius: var(--radius);
 }
 
@@ -235,6 +235,13 @@
     flex: 1 1 min-content;
     line-height: 1.15;
     text-align: center;
+    white-space: normal;
+  }
+}
+
+/* A phone is narrower than 20rem when its text is enlarged. */
+@media (width < 20rem) {
+  .workspace .button {
     white-space: normal;
   }
 }

@@ -42,12 +42,12 @@ html:has(.form-footer) {
 
 .field-row {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(14rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(14rem, 100%), 1fr));
   gap: 16px;
 }
 
 .field-row-dense {
-  grid-template-columns: repeat(auto-fill, minmax(12rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(12rem, 100%), 1fr));
 }
 
 form:not(:has([value='code']:checked)) .code-type-only {

@@ -66,6 +66,7 @@
 
 .search-field .input {
   padding-left: var(--control-height);
+  text-overflow: ellipsis;
 }
 
 .search-field .input::placeholder {

@@ -144,4 +144,9 @@
     flex-basis: 100%;
     justify-content: space-between;
   }
+
+  .month-picker strong {
+    flex: 1;
+    min-width: auto;
+  }
 }
