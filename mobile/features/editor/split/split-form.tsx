@@ -10,6 +10,7 @@ import { useToast } from '@/components/ui/toast'
 import { useExclusiveAction } from '@/components/ui/use-exclusive-action'
 import { useAccount } from '@/features/account/account-context'
 import { buildCodeLabels } from '@/features/codes/code-labels'
+import { useValueLabels } from '@/features/entries/use-value-labels'
 import { getEntryMinutes, sumMinutes } from '@/features/rules/day-totals'
 import { formatHours } from '@/features/rules/hours'
 import type { LocalTimeEntry } from '@/features/sync/local-entry'
@@ -38,6 +39,7 @@ interface SplitFormProps {
 export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement {
   const { t } = useTranslation(['editor', 'common'])
   const { formatShortDate } = useFormatters()
+  const { formatDuration } = useValueLabels()
   const router = useRouter()
   const goBack = useGoBack()
   const account = useAccount()
@@ -53,13 +55,15 @@ export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement
   const plan = planSplit(parts, context)
   const entries = plan.map((part) => part.entry)
   const hours = formatHours(getEntryMinutes(original))
-  const totalHours = formatHours(sumMinutes(entries))
-  const total = { label: getTotalLabel(), value: t('common:hours', { hours: totalHours }) }
+  const totalMinutes = sumMinutes(entries)
+  const total = { label: getTotalLabel(), value: formatDuration(totalMinutes) }
 
   function getTotalLabel(): string {
     // The last entry's own error can be scrolled out of view.
     if (sumMinutes(entries.slice(-1)) === 0) return t('split.overAllocated', { hours })
-    return totalHours === hours ? t('split.total') : t('split.changedTotal', { hours })
+    return formatHours(totalMinutes) === hours
+      ? t('split.total')
+      : t('split.changedTotal', { hours })
   }
 
   async function confirmSplit(): Promise<() => void> {
@@ -101,7 +105,7 @@ export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement
         <SplitPartCard
           key={part.entry.id}
           part={part}
-          number={index + 1}
+          partNumber={index + 1}
           isLast={index === parts.length - 1}
           onChange={(values) =>
             setParts(parts.map((other) => (other.id === values.id ? values : other)))

@@ -15,13 +15,13 @@ import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import { CodeFieldRow } from '../fields/code-field-row'
 import { HoursInput } from '../fields/hours-input'
 import { changeClientOrMatter } from '../form/code-changes'
-import type { TimeFormValues } from '../form/form-values'
+import { MAX_INPUT_LENGTH, type TimeFormValues } from '../form/form-values'
 import { useFormContext } from '../use-form-context'
 import type { PlannedPart } from './split-plan'
 
 interface SplitPartCardProps {
   part: PlannedPart
-  number: number
+  partNumber: number
   /** The last part's hours are what the others leave, and cannot be edited. */
   isLast: boolean
   onChange: (values: TimeFormValues) => void
@@ -30,7 +30,7 @@ interface SplitPartCardProps {
 
 export function SplitPartCard({
   part,
-  number,
+  partNumber,
   isLast,
   onChange,
   onRemove,
@@ -53,12 +53,12 @@ export function SplitPartCard({
       <View className="flex-row flex-wrap justify-between gap-3">
         <View className="items-start gap-3">
           <Text role="heading" variant="heading">
-            {t('split.part', { number })}
+            {t('split.part', { number: partNumber })}
           </Text>
           {onRemove && (
             <LinkButton
               label={t('split.remove')}
-              accessibilityLabel={t('split.removePart', { number })}
+              accessibilityLabel={t('split.removePart', { number: partNumber })}
               color="destructive"
               size="small"
               onPress={onRemove}
@@ -87,6 +87,7 @@ export function SplitPartCard({
         multiline
         label={t('fields.narrative')}
         value={values.narrative}
+        maxLength={MAX_INPUT_LENGTH}
         error={getError('narrative')}
         onChangeText={(text) =>
           onChange({
