@@ -37,7 +37,7 @@ interface SplitFormProps {
 }
 
 export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement {
-  const { t } = useTranslation(['editor', 'common'])
+  const { t } = useTranslation('editor')
   const { formatShortDate } = useFormatters()
   const { formatDuration } = useValueLabels()
   const router = useRouter()
