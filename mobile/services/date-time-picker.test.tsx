@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz'
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
@@ -11,7 +12,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }))
 
 const SELECTED_DATE = new Date(2027, 0, 20)
-const CHANGE_EVENT = { nativeEvent: { timestamp: SELECTED_DATE.getTime(), utcOffset: 0 } }
+// Differs from the zone of `Date`, as it does on Hermes after travel.
+const SYSTEM_TIME_ZONE = 'Pacific/Pago_Pago'
 
 function buildProps() {
   return {
@@ -23,15 +25,38 @@ function buildProps() {
   }
 }
 
+/** Returns what a native picker passes to `onValueChange` when `SELECTED_DATE` is tapped. */
+function buildChangeArguments(timeZoneName = SYSTEM_TIME_ZONE) {
+  const timestamp = new TZDate(2027, 0, 20, timeZoneName).getTime()
+  return [{ nativeEvent: { timestamp, utcOffset: 0 } }, new Date(timestamp)] as const
+}
+
+function getShownDayOfMonth(value: Date, timeZoneName = SYSTEM_TIME_ZONE): number {
+  return new TZDate(value, timeZoneName).getDate()
+}
+
+function getDialogOptions() {
+  const options = jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0]
+  if (!options) throw new Error('DateTimePickerAndroid.open was not called')
+  return options
+}
+
 beforeEach(() => jest.clearAllMocks())
+
+test('the Android dialog opens on the given date after a time zone change', () => {
+  renderWithServices(<AndroidDateTimePicker {...buildProps()} />)
+
+  const { value, timeZoneName } = getDialogOptions()
+
+  expect(getShownDayOfMonth(value, timeZoneName)).toBe(22)
+})
 
 test('the Android dialog confirms the selected date', () => {
   const props = buildProps()
   renderWithServices(<AndroidDateTimePicker {...props} />)
+  const { onValueChange, timeZoneName } = getDialogOptions()
 
-  jest
-    .mocked(DateTimePickerAndroid.open)
-    .mock.lastCall?.[0].onValueChange?.(CHANGE_EVENT, SELECTED_DATE)
+  onValueChange?.(...buildChangeArguments(timeZoneName))
 
   expect(props.onConfirm).toHaveBeenCalledWith(SELECTED_DATE)
 })
@@ -40,7 +65,7 @@ test('an Android dialog that fails to open is cancelled', () => {
   const props = buildProps()
   renderWithServices(<AndroidDateTimePicker {...props} />)
 
-  jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onError?.(new Error('no activity'))
+  getDialogOptions().onError?.(new Error('no activity'))
 
   expect(props.onCancel).toHaveBeenCalledTimes(1)
 })
@@ -53,15 +78,19 @@ test('a re-render does not reopen the Android dialog', () => {
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1)
 })
 
+test('the iOS sheet opens on the given date after a time zone change', () => {
+  renderWithServices(<IosDateTimePicker {...buildProps()} />)
+
+  const { value, timeZoneName } = screen.UNSAFE_getByType(NativeDateTimePicker).props
+
+  expect(getShownDayOfMonth(value, timeZoneName)).toBe(22)
+})
+
 test('the iOS sheet confirms the selected date once, on Done', () => {
   const props = buildProps()
   renderWithServices(<IosDateTimePicker {...props} />)
-  fireEvent(
-    screen.UNSAFE_getByType(NativeDateTimePicker),
-    'valueChange',
-    CHANGE_EVENT,
-    SELECTED_DATE,
-  )
+  const picker = screen.UNSAFE_getByType(NativeDateTimePicker)
+  fireEvent(picker, 'valueChange', ...buildChangeArguments(picker.props.timeZoneName))
 
   fireEvent.press(screen.getByRole('button', { name: 'Done' }))
 

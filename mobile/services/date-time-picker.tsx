@@ -6,13 +6,23 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { SheetPresence } from '@/components/ui/sheet-presence'
 import { useColors } from '@/lib/theme'
 import { MAX_WORK_DATE, MIN_WORK_DATE, parseWorkDate } from '@/lib/work-date'
+import { createPickerTimeZone, type PickerTimeZone } from './picker-time-zone'
 import type { DateTimePickerProps } from './services'
 
 type OpenPickerProps = Omit<DateTimePickerProps, 'isOpen'>
 
-const DATE_BOUNDS = {
-  minimumDate: parseWorkDate(MIN_WORK_DATE),
-  maximumDate: parseWorkDate(MAX_WORK_DATE),
+interface CalendarProps {
+  timeZoneName: string
+  minimumDate: Date
+  maximumDate: Date
+}
+
+function buildCalendarProps(timeZone: PickerTimeZone): CalendarProps {
+  return {
+    timeZoneName: timeZone.name,
+    minimumDate: timeZone.toPickerValue(parseWorkDate(MIN_WORK_DATE)),
+    maximumDate: timeZone.toPickerValue(parseWorkDate(MAX_WORK_DATE)),
+  }
 }
 
 /** Android's picker is a system dialog with its own buttons. */
@@ -23,11 +33,12 @@ export function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }: Open
   const [initialValue] = useState(value)
 
   useEffect(() => {
+    const timeZone = createPickerTimeZone(initialValue)
     DateTimePickerAndroid.open({
-      ...DATE_BOUNDS,
+      ...buildCalendarProps(timeZone),
       mode,
-      value: initialValue,
-      onValueChange: (_event, selectedValue) => confirmValue(selectedValue),
+      value: timeZone.toPickerValue(initialValue),
+      onValueChange: (_event, pickerValue) => confirmValue(timeZone.toLocalDate(pickerValue)),
       onDismiss: () => cancelPicker(),
       // Otherwise the owner keeps this mounted, and its field never opens the dialog again.
       onError: () => cancelPicker(),
@@ -48,25 +59,26 @@ export function IosDateTimePicker({
 }: OpenPickerProps): ReactElement {
   const { t } = useTranslation()
   const colors = useColors()
-  const [selectedValue, setSelectedValue] = useState(value)
+  const [timeZone] = useState(() => createPickerTimeZone(value))
+  const [pickerValue, setPickerValue] = useState(() => timeZone.toPickerValue(value))
 
   return (
     <ConfirmSheet
       isOpen
       title={title}
       confirmLabel={t('done')}
-      onConfirm={() => onConfirm(selectedValue)}
+      onConfirm={() => onConfirm(timeZone.toLocalDate(pickerValue))}
       onClose={onCancel}
     >
       {/* The inline calendar is 320 points wide, so it needs the page padding too. */}
       <View className="-mx-4 items-center">
         <NativeDateTimePicker
-          {...DATE_BOUNDS}
+          {...buildCalendarProps(timeZone)}
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
-          value={selectedValue}
+          value={pickerValue}
           accentColor={colors.primary}
-          onValueChange={(_event, nextValue) => setSelectedValue(nextValue)}
+          onValueChange={(_event, nextValue) => setPickerValue(nextValue)}
         />
       </View>
     </ConfirmSheet>
