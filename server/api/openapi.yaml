@@ -1012,6 +1012,16 @@ components:
             userId: { type: string }
             version: { type: integer, format: int64 }
             labels: { $ref: '#/components/schemas/CodeLabels' }
+            beforeStop: { $ref: '#/components/schemas/TimerSnapshot' }
+    TimerSnapshot:
+      type: object
+      description: The stored state that a stop replaced. A phone can have missed it between two pulls.
+      required: [startedAt, accumulatedSeconds, date, updatedAt]
+      properties:
+        startedAt: { type: string, format: date-time, nullable: true }
+        accumulatedSeconds: { type: integer }
+        date: { type: string }
+        updatedAt: { type: string, format: date-time }
     TimerMutation:
       type: object
       required: [mutationId, baseVersion, timer]

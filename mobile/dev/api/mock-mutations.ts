@@ -9,6 +9,7 @@ import type {
   TimerInput,
   TimerMutation,
   TimerMutationResult,
+  TimerSnapshot,
   Violation,
 } from '@tenths/api-client'
 import { calculateAmount } from '@/features/rules/amounts'
@@ -99,8 +100,15 @@ function writeTimer(state: MockState, data: UserData, mutation: TimerMutation): 
 
   data.changeCounter += 1
   const labels = findLabels(state.codes, timer)
-  data.timers.set(timer.id, { ...timer, userId: data.userId, version: data.changeCounter, labels })
-  return { appliedVersion: data.changeCounter }
+  const beforeStop = stored && timer.state === 'stopped' ? createSnapshot(stored) : undefined
+  const version = data.changeCounter
+  data.timers.set(timer.id, { ...timer, userId: data.userId, version, labels, beforeStop })
+  return { appliedVersion: version }
+}
+
+function createSnapshot(timer: TimerInput): TimerSnapshot {
+  const { startedAt, accumulatedSeconds, date, updatedAt } = timer
+  return { startedAt, accumulatedSeconds, date, updatedAt }
 }
 
 function addDerivedFields(entry: EntryInput & EntryState): Entry {

@@ -69,7 +69,11 @@ function hasAcceptedOverlap({ entryRecords }: SyncContext, timer: TimerInput): b
     .some(({ id, serverRow }) => serverRow?.isDeleted === false && isLaterOfferId(id, timer))
 }
 
-function getAcceptedSeconds({ entryRecords }: SyncContext, timer: TimerInput): number {
+/** Returns the time in the synced draft that the user accepted for the last action on `timer`. */
+export function getAcceptedSeconds(
+  { entryRecords }: Pick<SyncContext, 'entryRecords'>,
+  timer: TimerInput,
+): number {
   const entry = entryRecords.getRecord(deriveOfferId(timer))?.serverRow
   return entry?.kind === 'time' && !entry.isDeleted ? (entry.unroundedSeconds ?? 0) : 0
 }

@@ -1,8 +1,10 @@
-import type { TimerInput } from '@tenths/api-client'
+import type { Timer, TimerInput } from '@tenths/api-client'
 import { isAfter } from 'date-fns/isAfter'
 import { isEqual } from 'date-fns/isEqual'
 import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
+import { getAcceptedSeconds } from './accepted-time'
 import { deriveOfferId } from './derived-ids'
+import type { SyncContext } from './sync-context'
 import {
   deriveActiveTimer,
   type AdditionalTime,
@@ -13,8 +15,8 @@ import {
 /** A smaller difference is treated as clock skew between two phones. */
 export const MIN_ADDITIONAL_SECONDS = 60
 
-/** When a timer was stopped, and at what elapsed time. */
-export type TimerStop = Pick<TimerInput, 'accumulatedSeconds' | 'updatedAt'>
+/** When a timer was stopped, at what elapsed time, and which state that replaced on the server. */
+export type TimerStop = Pick<Timer, 'accumulatedSeconds' | 'updatedAt' | 'beforeStop'>
 
 /** Two states that two phones derived from `base`, of which `winner` replaces `loser`. */
 export interface TimerConflict {
@@ -23,32 +25,48 @@ export interface TimerConflict {
   loser: LocalTimer
 }
 
-/** Lists the time on this phone's timer that `stop` does not include. */
+/** Lists the time on the server's timer and on this phone's that `stop` does not include. */
 export function listTimesBeyondStop(
   record: TimerRecord,
   stop: TimerStop,
-  now: Date,
+  context: Pick<SyncContext, 'entryRecords' | 'clock'>,
 ): AdditionalTime[] {
-  const { localChange, baseTimer, hiddenAt } = record
+  const { serverRow, localChange, baseTimer, hiddenAt } = record
   const timer = deriveActiveTimer(record)
-  if (!timer || !(localChange || isStopOfOlderState(stop, timer))) return []
+  if (!timer) return []
   // The user cannot pause a hidden timer, and starting another does not pause it either.
-  const endedAt = hiddenAt ? new Date(hiddenAt) : now
+  const endedAt = hiddenAt ? new Date(hiddenAt) : context.clock()
 
-  function listTimeSince(baseline: TimerStop, state: LocalTimer): AdditionalTime[] {
-    const seconds = calculateElapsedSeconds(state, endedAt) - baseline.accumulatedSeconds
+  function listTimeBeyond(baselineSeconds: number, state: LocalTimer): AdditionalTime[] {
+    const seconds = calculateElapsedSeconds(state, endedAt) - baselineSeconds
     const time = createAdditionalTime(state, seconds)
     return time ? [time] : []
   }
 
-  if (!localChange || !baseTimer) return listTimeSince(stop, timer)
-  if (baseTimer.state !== 'paused') {
-    // Every phone that has the base timed the same period, so their offers take the base's id.
-    return listTimeSince(stop, { ...timer, updatedAt: baseTimer.updatedAt })
+  function listMissedTime(state: LocalTimer): AdditionalTime[] {
+    return isStopOfOlderState(stop, state) ? listTimeBeyond(stop.accumulatedSeconds, state) : []
   }
-  // The base's time is a separate offer, because every phone that has the base makes that one too.
-  // Two phones that each resumed a paused timer recorded separate periods, so both count in full.
-  return [...listTimeSince(stop, { ...timer, ...baseTimer }), ...listTimeSince(baseTimer, timer)]
+
+  // Every phone that pulled time beyond the stop makes one offer, from the server's last state.
+  const pulledTimer = { ...timer, ...(serverRow ?? baseTimer) }
+  const serverTimer = { ...pulledTimer, ...stop.beforeStop }
+  const serverTimes = listMissedTime(pulledTimer).length > 0 ? listMissedTime(serverTimer) : []
+  if (!localChange) return serverTimes
+  if (!baseTimer) return listTimeBeyond(stop.accumulatedSeconds, timer)
+  if (baseTimer.state === 'paused') {
+    // Two phones that each resumed a paused timer recorded separate periods, so both count in full.
+    return [...serverTimes, ...listTimeBeyond(baseTimer.accumulatedSeconds, timer)]
+  }
+
+  // Every phone that has a running base timed the same period, so their offers take one id.
+  const hasLaterOffer =
+    listMissedTime(serverTimer).length > 0 && isAfter(serverTimer.updatedAt, baseTimer.updatedAt)
+  const sharedTimer = hasLaterOffer ? serverTimer : baseTimer
+  // Once an entry has that id, the remaining time takes the base's.
+  const isIdUsed = context.entryRecords.getRecord(deriveOfferId(sharedTimer)) !== undefined
+  const { updatedAt } = isIdUsed ? baseTimer : sharedTimer
+  const recordedSeconds = stop.accumulatedSeconds + getAcceptedSeconds(context, sharedTimer)
+  return listTimeBeyond(recordedSeconds, { ...timer, updatedAt })
 }
 
 /** True if the last action on `timer` came after `stop`, or `stop` adds nothing to its time. */

@@ -1,6 +1,7 @@
 import type { Entry } from '@tenths/api-client'
 import { findRecordForTimer } from './entry-index'
 import { listTimerIds } from './entry-timers'
+import { getEntrySeconds } from './finish-stops'
 import type { SyncContext } from './sync-context'
 import { deriveActiveTimer, type TimerRecord } from './timer-record'
 
@@ -14,7 +15,9 @@ export function markHiddenTimers(context: SyncContext, serverEntries: Entry[]): 
   function markRecord(record: TimerRecord | undefined): TimerRecord | undefined {
     const isVisible =
       record && deriveActiveTimer(record) && !findRecordForTimer(entryRecords, record.id)
-    return isVisible ? { ...record, hiddenAt: clock().toISOString() } : record
+    if (!isVisible) return record
+    const entrySeconds = getEntrySeconds(serverEntries.find(({ id }) => id === record.id))
+    return { ...record, hiddenAt: clock().toISOString(), entrySeconds }
   }
 
   const timerIds = serverEntries

@@ -38,7 +38,7 @@ export function resolveTimerConflict(
   const time = base && findOverriddenTime({ base, winner, loser }, clock())
   if (!isLocalWinner) return appendAdditionalTime(cleared, time)
 
-  // A phone that has `serverRow` recognises such a stop, and offers the time itself.
+  // The other phones receive `serverRow` as the stop's `beforeStop`, and offer its time.
   const isOfferedElsewhere = isStop && isStopOfOlderState(localTimer, serverRow)
   return {
     ...cleared,

@@ -25,6 +25,8 @@ export interface TimerRecord extends SyncRecord<Timer, TimerChange> {
   baseTimer?: TimerInput
   /** When another phone's entry removed the timer from this phone's screens. */
   hiddenAt?: string
+  /** The time in that entry at `hiddenAt`, if the entry has the timer's id. */
+  entrySeconds?: number
   /** The time that the server's timer loses if `localChange` applies. */
   overriddenTime?: AdditionalTime
   /** Stored with the server's answer in one write, then moved to entry records. */
@@ -69,6 +71,7 @@ export const timerRecordSchema: z.ZodType<TimerRecord> = z.object({
   isUnstorable: z.boolean().optional(),
   baseTimer: timerInputSchema.optional(),
   hiddenAt: z.string().optional(),
+  entrySeconds: z.number().optional(),
   overriddenTime: additionalTimeSchema.optional(),
   additionalTimes: z.array(additionalTimeSchema).optional(),
 })
@@ -97,6 +100,7 @@ export function applyTimerEdit(
     baseTimer,
     isUnstorable: undefined,
     hiddenAt: undefined,
+    entrySeconds: undefined,
   }
 }
 

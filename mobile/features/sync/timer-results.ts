@@ -26,6 +26,7 @@ export function applyTimerResult(
 
   if (result.timer?.state === 'stopped') {
     // On a retry, the other phone can have stopped the timer after seeing this very mutation.
+    // `serverRow` supplies the timing if an older server omits `beforeStop`.
     const serverRow = result.isApplied ? { ...result.timer, ...sentMutation.timer } : undefined
     return closeRecord({ ...current, serverRow }, result.timer, context)
   }
@@ -79,12 +80,12 @@ export function applyPulledTimer(
 function closeRecord(
   record: TimerRecord,
   stop: Timer,
-  { entryRecords, clock }: ResultContext,
+  context: ResultContext,
 ): TimerRecord | undefined {
-  const entryRecord = findRecordForTimer(entryRecords, record.id)
+  const entryRecord = findRecordForTimer(context.entryRecords, record.id)
   // After an interrupted Stop, `record` is still active but its time is already in the entry.
   const isRecorded = entryRecord && isOwnStop(record, entryRecord)
-  const times = isRecorded ? [] : listTimesBeyondStop(record, stop, clock())
+  const times = isRecorded ? [] : listTimesBeyondStop(record, stop, context)
   const { additionalTimes } = times.reduce(appendAdditionalTime, record)
   return additionalTimes && { id: record.id, additionalTimes }
 }

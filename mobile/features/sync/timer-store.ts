@@ -4,7 +4,7 @@ import { memoizeByIdentity } from '@/lib/memoize'
 import { deriveObservable, type Observable } from '@/lib/observable'
 import type { EntryRecord } from './entry-record'
 import { findRecordForTimer } from './entry-index'
-import { finishStops } from './finish-stops'
+import { finishStopsBeforePull } from './finish-stops'
 import type { RecordStore } from './record-store'
 import {
   applyTimerEdit,
@@ -53,6 +53,7 @@ export function createTimerStore(options: TimerStoreOptions): TimerStore {
       await records.updateRecord(timer.id, (record) => applyTimerEdit(record, timer, createId()))
       onEdit()
     },
-    finishStops: () => finishStops({ timerRecords: records, entryRecords, clock, createId }),
+    finishStops: () =>
+      finishStopsBeforePull({ timerRecords: records, entryRecords, clock, createId }),
   }
 }

@@ -67,10 +67,10 @@ describe.each([
     return (await api.pushEntries({ syncEpoch, mutations })).results[0]
   }
 
-  async function pushTimer(overrides: Partial<TimerInput>) {
+  async function pushTimer(overrides: Partial<TimerInput>, baseVersion = 0) {
     const { syncEpoch } = await backend.api.getSettings()
     const { labels, ...timer } = buildTimer({ clientId: null, matterId: null, ...overrides })
-    const mutations = [{ mutationId: randomUUID(), baseVersion: 0, timer }]
+    const mutations = [{ mutationId: randomUUID(), baseVersion, timer }]
     return backend.api.syncTimers({ syncEpoch, mutations })
   }
 
@@ -198,6 +198,16 @@ describe.each([
 
     expect(results).toMatchObject([{ isApplied: false, reason: 'already_stopped' }])
     expect(timers).toMatchObject([{ id, state: 'stopped' }])
+  })
+
+  test('returns a stopped timer with the state that the stop replaced', async () => {
+    const timer = { id: randomUUID(), startedAt: null }
+    const { results } = await pushTimer({ ...timer, state: 'paused', accumulatedSeconds: 600 })
+    const stop = { ...timer, state: 'stopped', accumulatedSeconds: 60 } as const
+
+    const { timers } = await pushTimer(stop, results[0]?.appliedVersion)
+
+    expect(timers).toMatchObject([{ ...stop, beforeStop: { accumulatedSeconds: 600 } }])
   })
 
   test('updates only the preference fields in the mask', async () => {

@@ -25,6 +25,9 @@ func (p *push) applyMutation(mutation parsedMutation) mutations.Decision {
 		return mutations.NewConflict(reason)
 	}
 	violations := mutation.timer.clearUnknownCodes(p.lookup)
+	if stored := p.timersByID[mutation.timer.ID]; stored != nil && mutation.timer.State == api.TimerStateStopped {
+		mutation.timer.BeforeStop = stored.toSnapshot()
+	}
 	p.writeTimer(mutation.timer)
 	return mutations.NewApplied(violations...)
 }

@@ -121,6 +121,17 @@ func TestAStopAppliesOverALaterResume(t *testing.T) {
 	assert.Equal(t, "stopped 20m0s", h.describeTimer(timer.ID))
 }
 
+func TestAStoppedTimerIsPulledWithTheStateThatTheStopReplaced(t *testing.T) {
+	h := newHarness(t)
+	resumed := changeState(h.BuildTimer(), "running", 30, 20)
+	h.pushTimer(0, resumed)
+
+	h.pushTimer(1, changeState(resumed, "stopped", 10, 10))
+
+	expected := &api.TimerSnapshot{StartedAt: resumed.StartedAt, AccumulatedSeconds: 1200, Date: resumed.Date, UpdatedAt: resumed.UpdatedAt}
+	assert.Equal(t, expected, h.syncTimers(nil).Timers[0].BeforeStop)
+}
+
 func TestATimerWithAnEntryOrTombstoneCannotRun(t *testing.T) {
 	h := newHarness(t)
 	for _, action := range []api.EntryAction{"save", "delete"} {

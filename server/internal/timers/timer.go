@@ -35,6 +35,8 @@ type Timer struct {
 	ContinuedEntryID   *uuid.UUID
 	// UpdatedAt is the time of the user's last action, by the phone's clock.
 	UpdatedAt time.Time `gorm:"autoUpdateTime:false"`
+	// BeforeStop is the stored state that the stop replaced, or nil if there was none.
+	BeforeStop *api.TimerSnapshot `gorm:"serializer:json"`
 }
 
 // parseTimer converts input and checks it against the storage limits.
@@ -94,7 +96,7 @@ func (t *Timer) clearUnknownCodes(lookup rules.CodeLookup) rules.Violations {
 }
 
 func (t *Timer) toAPI(lookup rules.CodeLookup) api.Timer {
-	timer := api.Timer{
+	return api.Timer{
 		ID:                 t.ID,
 		UserID:             t.UserID.String(),
 		Version:            t.Version,
@@ -104,14 +106,28 @@ func (t *Timer) toAPI(lookup rules.CodeLookup) api.Timer {
 		ActivityCodeID:     t.ActivityCodeID,
 		Labels:             codes.BuildLabels(lookup.FindCodes(t.getCodeIDs())),
 		State:              t.State,
+		StartedAt:          t.getStartInUTC(),
 		AccumulatedSeconds: t.AccumulatedSeconds,
 		Date:               t.WorkDate.Format(time.DateOnly),
 		Note:               t.Note,
 		ContinuedEntryID:   t.ContinuedEntryID,
 		UpdatedAt:          t.UpdatedAt.UTC(),
+		BeforeStop:         t.BeforeStop,
 	}
-	if t.StartedAt != nil {
-		timer.StartedAt = new(t.StartedAt.UTC())
+}
+
+func (t *Timer) toSnapshot() *api.TimerSnapshot {
+	return &api.TimerSnapshot{
+		StartedAt:          t.getStartInUTC(),
+		AccumulatedSeconds: t.AccumulatedSeconds,
+		Date:               t.WorkDate.Format(time.DateOnly),
+		UpdatedAt:          t.UpdatedAt.UTC(),
 	}
-	return timer
+}
+
+func (t *Timer) getStartInUTC() *time.Time {
+	if t.StartedAt == nil {
+		return nil
+	}
+	return new(t.StartedAt.UTC())
 }

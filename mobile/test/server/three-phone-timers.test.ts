@@ -1,0 +1,183 @@
+import { loseRequest, type TestPhone } from '../test-phone'
+import { setUpGoServer, type TestAccount } from './test-account'
+import {
+  acceptOffers,
+  createPausedTimer,
+  createPhones,
+  listOffers,
+  recordHourOnB,
+} from './two-phones'
+
+const getServer = setUpGoServer()
+
+async function syncInOrder(...phones: TestPhone[]) {
+  for (const phone of phones) await phone.sync()
+}
+
+/** Accepts on every phone before any of them syncs, so that none knows of another's choice. */
+async function acceptAllOffers(...phones: TestPhone[]) {
+  for (const phone of phones) await acceptOffers(phone)
+  await syncInOrder(...phones)
+}
+
+async function sumRecordedMinutes(account: TestAccount) {
+  const rows = await account.listEntryRows()
+  return rows.reduce((sum, { unroundedSeconds }) => sum + (unroundedSeconds ?? 0), 0) / 60
+}
+
+describe('offline A stops at 20 minutes, B has added 60 and then 10, and C has pulled the 60', () => {
+  async function stopAfterTwoAdditions() {
+    const context = await createPausedTimer(getServer())
+    const { account, phoneA, phoneB, setTime, id } = context
+    setTime('11:00')
+    await phoneB.timerActions.adjustTimer(id, 3600)
+    await phoneB.sync()
+    const phoneC = await account.createPhone()
+    setTime('12:00')
+    await phoneB.timerActions.adjustTimer(id, 600)
+    await phoneB.sync()
+    setTime('13:00')
+    phoneC.now = phoneA.now
+    await phoneA.timerActions.stopTimer(id)
+    return { ...context, phoneC }
+  }
+
+  test('records 90 minutes if B and C both accept their offers', async () => {
+    const { account, phoneA, phoneB, phoneC } = await stopAfterTwoAdditions()
+    await syncInOrder(phoneA, phoneB, phoneC)
+
+    await acceptAllOffers(phoneC, phoneB)
+
+    expect(await sumRecordedMinutes(account)).toBe(90)
+  })
+
+  test('also records 5 minutes that C added offline', async () => {
+    const { account, phoneA, phoneB, phoneC, id } = await stopAfterTwoAdditions()
+    await phoneC.timerActions.adjustTimer(id, 300)
+    await syncInOrder(phoneA, phoneB, phoneC)
+
+    await acceptAllOffers(phoneC, phoneB)
+
+    expect(await sumRecordedMinutes(account)).toBe(95)
+  })
+
+  test("also records 30 minutes that C adds to A's draft before it pulls the stop", async () => {
+    const { account, phoneA, phoneB, phoneC, id } = await stopAfterTwoAdditions()
+    phoneC.interceptOnce('/timers/sync', loseRequest)
+    await syncInOrder(phoneA, phoneB, phoneC)
+    const laterId = await phoneC.timerActions.startTimer({ continuedEntryId: id })
+    await phoneC.timerActions.adjustTimer(laterId, 1800)
+    await phoneC.timerActions.stopTimer(laterId)
+    await phoneC.sync()
+
+    await acceptAllOffers(phoneC, phoneB)
+
+    expect(await sumRecordedMinutes(account)).toBe(120)
+  })
+
+  test("offers 70 minutes if C adds to A's draft and A's stop never arrives", async () => {
+    const { phoneA, phoneC, id } = await stopAfterTwoAdditions()
+    for (const phone of [phoneA, phoneC]) phone.interceptOnce('/timers/sync', loseRequest)
+    await syncInOrder(phoneA, phoneC)
+    const laterId = await phoneC.timerActions.startTimer({ continuedEntryId: id })
+    await phoneC.timerActions.adjustTimer(laterId, 1800)
+    await phoneC.timerActions.stopTimer(laterId)
+
+    await phoneC.sync()
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 4200 }])
+  })
+})
+
+test("C offers nothing if A's stop includes all the time that C has pulled", async () => {
+  const { account, phoneA, phoneB, id } = await recordHourOnB(getServer())
+  const phoneC = await account.createPhone()
+  await phoneA.timerActions.stopTimer(id)
+
+  await syncInOrder(phoneB, phoneA, phoneC)
+
+  expect(listOffers(phoneC)).toEqual([])
+})
+
+describe('offline A stops at 20 minutes, B resumes at 11:00, and C pulls the running timer', () => {
+  async function resumeAfterStop() {
+    const context = await createPausedTimer(getServer())
+    const { account, phoneA, phoneB, setTime, id } = context
+    setTime('10:30')
+    await phoneA.timerActions.stopTimer(id)
+    setTime('11:00')
+    await phoneB.timerActions.resumeTimer(id)
+    await phoneB.sync()
+    const phoneC = await account.createPhone()
+    setTime('12:00')
+    phoneC.now = new Date('2027-01-22T14:00:00Z')
+    return { ...context, phoneC }
+  }
+
+  test("C's offer ends at B's pause at 12:00", async () => {
+    const { phoneA, phoneB, phoneC, id } = await resumeAfterStop()
+    await phoneB.timerActions.pauseTimer(id)
+
+    await syncInOrder(phoneB, phoneA, phoneC)
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 3600 }])
+  })
+
+  test("without a pause, C's offer ends at its own sync at 14:00, not at A's", async () => {
+    const { phoneA, phoneB, phoneC, id } = await resumeAfterStop()
+    await phoneB.timerActions.updateTimer(id, { note: 'Later' })
+
+    await syncInOrder(phoneB, phoneA, phoneC)
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 10_800 }])
+  })
+})
+
+describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C pauses at 11:00", () => {
+  async function pauseAfterStop() {
+    const { account, phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
+    const id = await phoneA.timerActions.startTimer()
+    await syncBoth()
+    const phoneC = await account.createPhone()
+    setTime('10:10')
+    await phoneA.timerActions.stopTimer(id)
+    setTime('10:30')
+    await phoneB.timerActions.pauseTimer(id)
+    phoneC.now = new Date('2027-01-22T11:00:00Z')
+    await phoneC.timerActions.pauseTimer(id)
+    await syncInOrder(phoneB, phoneA, phoneB)
+    return { phoneB, phoneC }
+  }
+
+  test("shows C's open offer as another version of B's accepted one", async () => {
+    const { phoneB, phoneC } = await pauseAfterStop()
+    await phoneC.sync()
+    await acceptAllOffers(phoneB)
+
+    await phoneC.sync()
+
+    expect(listOffers(phoneC)).toMatchObject([
+      { unroundedSeconds: 3000, conflict: { serverVersion: { unroundedSeconds: 1200 } } },
+    ])
+  })
+
+  test("offers on C only the time after B's accepted offer", async () => {
+    const { phoneB, phoneC } = await pauseAfterStop()
+    await acceptAllOffers(phoneB)
+
+    await phoneC.sync()
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 1800 }])
+  })
+
+  test("offers all of C's time if B's accepted offer is deleted", async () => {
+    const { phoneB, phoneC } = await pauseAfterStop()
+    const offerId = listOffers(phoneB)[0]!.id
+    await acceptAllOffers(phoneB)
+    await phoneB.entryStore.deleteEntry(phoneB.getEntry(offerId))
+
+    await syncInOrder(phoneB, phoneC)
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 3000 }])
+  })
+})

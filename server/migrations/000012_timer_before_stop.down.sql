@@ -1,0 +1,1 @@
+ALTER TABLE timers DROP before_stop;
