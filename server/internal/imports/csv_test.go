@@ -277,6 +277,13 @@ func TestAnAmbiguousRateIsRefused(t *testing.T) {
 	assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “1,250” could mean 1250 or 1.25.")
 }
 
+func TestANegativeRateIsRefused(t *testing.T) {
+	file, err := imports.ParseFile([]byte("Code;Rate\nE1;-3\n"), codes.TypeExpenseCodes, nil)
+
+	require.NoError(t, err)
+	assert.EqualError(t, file.Errors, "Row 2: The unit rate “-3” isn’t valid. Use a positive figure such as 0.655.")
+}
+
 func FuzzParseFileReportsOnlyUserErrors(f *testing.F) {
 	f.Add([]byte("Code;Rate;Status\nE1;1,250;Open\n\"E2\";0.5;x\n"))
 	f.Fuzz(func(t *testing.T, content []byte) {

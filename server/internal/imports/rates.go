@@ -59,7 +59,7 @@ func normalizeRates(inputs []codes.Input, isSheet bool) codes.InputErrors {
 		text := *input.UnitRate
 		pointNumber, isPoint := pointNotation.parseNumber(text)
 		commaNumber, isComma := commaNotation.parseNumber(text)
-		message := "isn’t a number. Use a figure such as 0.655."
+		message := "isn’t valid. Use a positive figure such as 0.655."
 		if isPoint && isComma && pointNumber != commaNumber {
 			hasPoint := strings.Contains(text, ".")
 			isPoint = !usesComma && (usesPoint || hasPoint)
