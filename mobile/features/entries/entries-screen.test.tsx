@@ -9,6 +9,7 @@ import {
   buildMatter,
   buildServerExpenseEntry,
   buildServerTimeEntry,
+  buildTimer,
 } from '@/test/builders'
 import { commitFieldText } from '@/test/editor-driver'
 import { getButton } from '@/test/queries'
@@ -170,6 +171,17 @@ describe('the release summary', () => {
     expect(listServerStatuses(app)).toEqual(['released', 'draft'])
   })
 
+  it('omits an unselected part of an earlier split', async () => {
+    const original = buildServerTimeEntry()
+    const part = buildServerTimeEntry({ splitFromId: original.id, narrative: 'Draft the reply' })
+    const app = await selectAllDrafts({ entries: [original, part] })
+    await app.user.press(screen.getByRole('checkbox', { name: /Draft the reply/ }))
+
+    await app.user.press(getButton('Release selected'))
+
+    expect(screen.getByRole('heading', { name: 'Release 1 entry?' })).toBeOnTheScreen()
+  })
+
   it('dates its rows when they span several days', async () => {
     await openReleaseSummary({
       entries: [buildServerTimeEntry(), buildServerExpenseEntry({ date: '2027-01-20' })],
@@ -231,6 +243,15 @@ describe('the release summary', () => {
       expect(screen.getByRole('heading', { name: 'Release 1 entry?' })).toBeOnTheScreen()
     })
 
+    it('reopens with every part of a split', async () => {
+      const app = await openFromSummary('Review the lease; draft the reply')
+
+      await pressButtons(app, 'More actions', 'Split', 'Split into 2 drafts')
+
+      expect(screen.getByRole('heading', { name: 'Release 2 entries?' })).toBeOnTheScreen()
+      expect(screen.getByLabelText('Total hours, 1.0')).toBeOnTheScreen()
+    })
+
     it('does not cover the editor', async () => {
       await openFromSummary('')
 
@@ -280,6 +301,16 @@ describe('the release summary', () => {
     })
 
     expect(screen.getByText(/^Was the timer left running/)).toBeOnTheScreen()
+  })
+
+  it('warns about a draft that a timer continues', async () => {
+    const draft = buildServerTimeEntry()
+    await openReleaseSummary({
+      entries: [draft],
+      timers: [buildTimer({ continuedEntryId: draft.id })],
+    })
+
+    expect(screen.getByText(/^A timer has more time for this draft/)).toBeOnTheScreen()
   })
 
   it('discloses hours that a new rounding unit changes', async () => {

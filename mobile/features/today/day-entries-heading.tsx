@@ -14,6 +14,7 @@ import { useReleasableCount } from './use-releasable-count'
 export function DayEntriesHeading({ entries }: { entries: readonly LocalEntry[] }): ReactElement {
   const { t } = useTranslation('today')
   const isReadOnly = useIsReadOnly()
+  // The summary lists the day's current drafts, and these even if a correction changes their date.
   const [releaseIds, setReleaseIds] = useState<string[] | null>(null)
   const draftIds = entries.filter(isEditableDraft).map((entry) => entry.id)
   const releasableCount = useReleasableCount(entries)
@@ -35,7 +36,12 @@ export function DayEntriesHeading({ entries }: { entries: readonly LocalEntry[] 
         <LinkButton label={getLinkLabel()} onPress={() => setReleaseIds(draftIds)} />
       )}
       <SheetPresence>
-        {releaseIds && <ReleaseSheet entryIds={releaseIds} onClose={() => setReleaseIds(null)} />}
+        {releaseIds && (
+          <ReleaseSheet
+            entryIds={[...releaseIds, ...draftIds]}
+            onClose={() => setReleaseIds(null)}
+          />
+        )}
       </SheetPresence>
     </View>
   )

@@ -95,6 +95,15 @@ describe('the release link', () => {
     expect(getButton('Release 1 of 2 drafts')).toBeOnTheScreen()
   })
 
+  it('adds a duplicate to the summary that its original was opened from', async () => {
+    const app = await renderApp({ entries: [buildServerTimeEntry()] })
+    await pressButtons(app, 'Release 1 draft', /^Harbour Lease Dispute ·/)
+
+    await pressButtons(app, 'More actions', 'Duplicate', 'Save draft')
+
+    expect(screen.getByRole('heading', { name: 'Release 2 entries?' })).toBeOnTheScreen()
+  })
+
   it('offers a review of drafts before the lock date', async () => {
     const app = await renderApp({
       firm: { lockDate: '2027-01-23' },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { useTimers } from '@/features/account/account-hooks'
 import { joinLabels } from '@/features/codes/code-labels'
 import type { ReleaseCheck } from '@/features/rules/check-release'
 import { isFromLongTimer } from '@/features/rules/entry-state'
@@ -12,7 +13,6 @@ import { useFormatters } from '@/lib/use-formatters'
 import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import { useEntryDisplay } from '../row/use-entry-display'
 import { useValueLabels } from '../use-value-labels'
-import { needsReview } from './release-summary'
 
 const NOTE_ICONS = { destructive: 'alert-circle-outline', warning: 'warning-outline' } as const
 
@@ -35,6 +35,7 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
   const { formatDayMonth } = useFormatters()
   const getViolationMessage = useViolationMessage()
   const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
+  const isContinued = useTimers().some((timer) => timer.continuedEntryId === entry.id)
 
   function listNotes(): CheckNoteProps[] {
     const notes: CheckNoteProps[] = violations.map((violation) => ({
@@ -44,6 +45,7 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
     if (isFromLongTimer(entry)) {
       notes.push({ tone: 'warning', message: t('editor:notices.longTimer') })
     }
+    if (isContinued) notes.push({ tone: 'warning', message: t('release.continued') })
     if (previousMinutes !== null) {
       const previous = formatDuration(previousMinutes)
       notes.push({ tone: 'warning', message: t('release.rounded', { previous, current: value }) })
@@ -86,9 +88,7 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
             )}
           </View>
         </View>
-        {(violations.length > 0 || needsReview(check)) && (
-          <Icon name="chevron-forward" size={16} color="muted" />
-        )}
+        {notes.length > 0 && <Icon name="chevron-forward" size={16} color="muted" />}
       </View>
       {notes.map((note, index) => (
         <CheckNote key={index} {...note} />

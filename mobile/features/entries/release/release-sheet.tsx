@@ -3,14 +3,14 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { removeClosedSheets } from '@/components/ui/sheet-presence'
-import { useIsReadOnly, useOpenEntries } from '@/features/account/account-hooks'
+import { useIsReadOnly } from '@/features/account/account-hooks'
 import { CodeLoadingNotice } from '@/features/codes/picker/code-loading-notice'
 import { getEntryHref } from '@/features/editor/entry-routes'
-import { isEditableDraft } from '@/features/rules/entry-state'
 import { useRelease } from '@/features/rules/use-release'
 import { sortNewestFirst } from '../day-groups'
 import { ReleaseDetails } from './release-details'
 import { summarizeRelease, type ReleaseSummary } from './release-summary'
+import { useReleaseDrafts } from './use-release-drafts'
 import { useTabVisibility } from './use-tab-visibility'
 
 interface ReleaseSheetProps {
@@ -26,7 +26,7 @@ interface ReleaseSheetProps {
 export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProps): ReactElement {
   const { t } = useTranslation('entries')
   const { isReady, checkEntries, releaseEntries } = useRelease()
-  const entries = useOpenEntries()
+  const drafts = useReleaseDrafts(entryIds)
   const isReadOnly = useIsReadOnly()
   const tabVisibility = useTabVisibility()
   // Each entry stops being a draft as it is queued, so the confirmed summary is kept on screen.
@@ -34,10 +34,8 @@ export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProp
 
   const summary = useMemo(() => {
     if (confirmedSummary) return confirmedSummary
-    const ids = new Set(entryIds)
-    const drafts = entries.filter((entry) => ids.has(entry.id) && isEditableDraft(entry))
     return summarizeRelease(isReady ? checkEntries(sortNewestFirst(drafts)) : [])
-  }, [confirmedSummary, entryIds, entries, isReady, checkEntries])
+  }, [confirmedSummary, drafts, isReady, checkEntries])
 
   const validCount = summary.validChecks.length
   const totalCount = validCount + summary.invalidChecks.length

@@ -25,6 +25,6 @@ export function summarizeRelease(checks: readonly ReleaseCheck[]): ReleaseSummar
   }
 }
 
-export function needsReview(check: ReleaseCheck): boolean {
+function needsReview(check: ReleaseCheck): boolean {
   return check.warnings.length > 0 || check.previousMinutes !== null || isFromLongTimer(check.entry)
 }
