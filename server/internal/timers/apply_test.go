@@ -13,7 +13,7 @@ import (
 
 func TestALaterStartPausesTheRunningTimerAtThatInstant(t *testing.T) {
 	h := newHarness(t)
-	earlier, later := h.startTimer(0), h.startTimer(20)
+	earlier, later := h.buildRunningTimer(0), h.buildRunningTimer(20)
 	h.pushTimer(0, earlier)
 
 	h.pushTimer(0, later)
@@ -24,7 +24,7 @@ func TestALaterStartPausesTheRunningTimerAtThatInstant(t *testing.T) {
 
 func TestAnEarlierStartThatSyncsLateIsPaused(t *testing.T) {
 	h := newHarness(t)
-	earlier, later := h.startTimer(0), h.startTimer(20)
+	earlier, later := h.buildRunningTimer(0), h.buildRunningTimer(20)
 	h.pushTimer(0, later)
 
 	h.pushTimer(0, earlier)
@@ -38,16 +38,16 @@ func TestAnAutomaticPauseAddsToTheAccumulatedTime(t *testing.T) {
 	resumed := changeState(h.BuildTimer(), "running", 0, 45)
 	h.pushTimer(0, resumed)
 
-	h.pushTimer(0, h.startTimer(20))
+	h.pushTimer(0, h.buildRunningTimer(20))
 
 	assert.Equal(t, "paused 1h5m0s", h.describeTimer(resumed.ID))
 }
 
 func TestAnAutomaticPauseKeepsTheInstantOfTheLastAction(t *testing.T) {
 	h := newHarness(t)
-	h.pushTimer(0, h.startTimer(20))
+	h.pushTimer(0, h.buildRunningTimer(20))
 
-	result := h.syncTimers(nil, fixtures.BuildTimerMutation(0, h.startTimer(0))).Results[0]
+	result := h.syncTimers(nil, fixtures.BuildTimerMutation(0, h.buildRunningTimer(0))).Results[0]
 
 	assert.Equal(t, api.TimerStatePaused, result.Timer.State)
 	assert.Equal(t, fixtures.Now, result.Timer.UpdatedAt)
@@ -55,7 +55,7 @@ func TestAnAutomaticPauseKeepsTheInstantOfTheLastAction(t *testing.T) {
 
 func TestASwitchAfterTheClockWasSetBackAppliesInAnyOrder(t *testing.T) {
 	h := newHarness(t)
-	first, second := h.startTimer(0), h.startTimer(-60)
+	first, second := h.buildRunningTimer(0), h.buildRunningTimer(-60)
 	h.pushTimer(0, first)
 
 	h.syncTimers(nil, fixtures.BuildTimerMutation(0, second), fixtures.BuildTimerMutation(1, changeState(first, "paused", -60, 0)))
@@ -65,12 +65,12 @@ func TestASwitchAfterTheClockWasSetBackAppliesInAnyOrder(t *testing.T) {
 
 func TestAnAutomaticPauseStaysWithinTheStorageLimit(t *testing.T) {
 	h := newHarness(t)
-	forgotten := h.startTimer(-1_000_000)
-	h.pushTimer(0, forgotten)
+	longRunning := h.buildRunningTimer(-1_000_000)
+	h.pushTimer(0, longRunning)
 
-	h.pushTimer(0, h.startTimer(0))
+	h.pushTimer(0, h.buildRunningTimer(0))
 
-	assert.Equal(t, "paused 10000h0m0s", h.describeTimer(forgotten.ID))
+	assert.Equal(t, "paused 10000h0m0s", h.describeTimer(longRunning.ID))
 }
 
 func TestConcurrentStartsLeaveTheLatestRunning(t *testing.T) {
@@ -79,7 +79,7 @@ func TestConcurrentStartsLeaveTheLatestRunning(t *testing.T) {
 	var group errgroup.Group
 
 	for minute := range 8 {
-		latest = h.startTimer(minute)
+		latest = h.buildRunningTimer(minute)
 		mutation := fixtures.BuildTimerMutation(0, latest)
 		group.Go(func() error {
 			_, err := h.sendSync(nil, mutation)
@@ -93,7 +93,7 @@ func TestConcurrentStartsLeaveTheLatestRunning(t *testing.T) {
 
 func TestAnActionOnAStaleVersionIsNotApplied(t *testing.T) {
 	h := newHarness(t)
-	timer := h.startTimer(0)
+	timer := h.buildRunningTimer(0)
 	h.pushTimer(0, changeState(timer, "paused", 10, 10))
 
 	for _, state := range []api.TimerState{"running", "paused", "stopped"} {
@@ -104,7 +104,7 @@ func TestAnActionOnAStaleVersionIsNotApplied(t *testing.T) {
 
 func TestAStoppedTimerStaysStopped(t *testing.T) {
 	h := newHarness(t)
-	timer := h.startTimer(0)
+	timer := h.buildRunningTimer(0)
 	h.pushTimer(0, changeState(timer, "stopped", 20, 20))
 
 	assert.Equal(t, "already_stopped", h.pushTimer(0, changeState(timer, "paused", 200, 200)))
@@ -113,7 +113,7 @@ func TestAStoppedTimerStaysStopped(t *testing.T) {
 
 func TestAStopAppliesOverALaterResume(t *testing.T) {
 	h := newHarness(t)
-	timer := h.startTimer(0)
+	timer := h.buildRunningTimer(0)
 	h.pushTimer(0, changeState(timer, "running", 30, 20))
 
 	h.pushTimer(1, changeState(timer, "stopped", 20, 20))
@@ -135,7 +135,7 @@ func TestAStoppedTimerIsPulledWithTheStateThatTheStopReplaced(t *testing.T) {
 func TestATimerWithAnEntryOrTombstoneCannotRun(t *testing.T) {
 	h := newHarness(t)
 	for _, action := range []api.EntryAction{"save", "delete"} {
-		timer := h.startTimer(0)
+		timer := h.buildRunningTimer(0)
 		h.pushEntryOfTimer(action, timer.ID)
 
 		assert.Equal(t, "already_stopped", h.pushTimer(0, timer))
@@ -144,7 +144,7 @@ func TestATimerWithAnEntryOrTombstoneCannotRun(t *testing.T) {
 
 func TestAStopAppliesAfterItsEntry(t *testing.T) {
 	h := newHarness(t)
-	timer := h.startTimer(0)
+	timer := h.buildRunningTimer(0)
 	h.pushEntryOfTimer("save", timer.ID)
 
 	assert.Equal(t, "synced", h.pushTimer(0, changeState(timer, "stopped", 20, 20)))
@@ -152,7 +152,7 @@ func TestAStopAppliesAfterItsEntry(t *testing.T) {
 
 func TestATimerWithAnEntryPausesNoOther(t *testing.T) {
 	h := newHarness(t)
-	earlier, withEntry := h.startTimer(0), h.startTimer(20)
+	earlier, withEntry := h.buildRunningTimer(0), h.buildRunningTimer(20)
 	h.pushTimer(0, withEntry)
 	h.pushEntryOfTimer("save", withEntry.ID)
 
@@ -163,7 +163,7 @@ func TestATimerWithAnEntryPausesNoOther(t *testing.T) {
 
 func TestAColleaguesEntryDoesNotStopATimer(t *testing.T) {
 	h := newHarness(t)
-	timer := h.startTimer(0)
+	timer := h.buildRunningTimer(0)
 	h.addColleague().pushEntryOfTimer("save", timer.ID)
 
 	assert.Equal(t, "synced", h.pushTimer(0, timer))

@@ -79,7 +79,7 @@ func (h *harness) describeTimer(id uuid.UUID) string {
 	return fmt.Sprint(timer.State, " ", time.Duration(timer.AccumulatedSeconds)*time.Second)
 }
 
-func (h *harness) startTimer(minute int) api.TimerInput {
+func (h *harness) buildRunningTimer(minute int) api.TimerInput {
 	return changeState(h.BuildTimer(), api.TimerStateRunning, minute, 0)
 }
 

@@ -38,9 +38,9 @@ func TestASyncReturnsTheStoredTimerWithItsLabels(t *testing.T) {
 
 func TestAnAutomaticPauseReachesTheChangeFeed(t *testing.T) {
 	h := newHarness(t)
-	cursor := h.syncTimers(nil, fixtures.BuildTimerMutation(0, h.startTimer(0))).Cursor
+	cursor := h.syncTimers(nil, fixtures.BuildTimerMutation(0, h.buildRunningTimer(0))).Cursor
 
-	h.pushTimer(0, h.startTimer(20))
+	h.pushTimer(0, h.buildRunningTimer(20))
 
 	assert.Len(t, h.syncTimers(&cursor).Timers, 2)
 }
@@ -60,7 +60,7 @@ func TestTheChangeFeedIsPaged(t *testing.T) {
 
 func TestARetryReturnsItsStoredResultWithTheCurrentTimer(t *testing.T) {
 	h := newHarness(t)
-	start := fixtures.BuildTimerMutation(0, h.startTimer(0))
+	start := fixtures.BuildTimerMutation(0, h.buildRunningTimer(0))
 	h.syncTimers(nil, start)
 	h.pushTimer(1, changeState(start.Timer, "paused", -5, 0))
 
@@ -73,7 +73,7 @@ func TestARetryReturnsItsStoredResultWithTheCurrentTimer(t *testing.T) {
 func TestOnlyASyncThatChangesATimerPublishesAnEvent(t *testing.T) {
 	h := newHarness(t)
 
-	h.pushTimer(0, h.startTimer(0))
+	h.pushTimer(0, h.buildRunningTimer(0))
 	h.syncTimers(nil)
 
 	assert.Equal(t, []events.Event{{FirmID: h.Firm.ID, UserID: h.User.ID, Topic: "timers"}}, h.publisher.ListEvents())
@@ -81,10 +81,10 @@ func TestOnlyASyncThatChangesATimerPublishesAnEvent(t *testing.T) {
 
 func TestAColleaguesStartPausesNothing(t *testing.T) {
 	h := newHarness(t)
-	timer := h.startTimer(0)
+	timer := h.buildRunningTimer(0)
 	h.pushTimer(0, timer)
 
-	h.addColleague().pushTimer(0, h.startTimer(20))
+	h.addColleague().pushTimer(0, h.buildRunningTimer(20))
 
 	assert.Equal(t, "running 0s", h.describeTimer(timer.ID))
 }
@@ -119,7 +119,7 @@ func TestAnUnstorableTimerDoesNotFailItsBatch(t *testing.T) {
 
 func TestAPausedTimerIsStoredWithoutItsStart(t *testing.T) {
 	h := newHarness(t)
-	timer := h.startTimer(0)
+	timer := h.buildRunningTimer(0)
 	timer.State = api.TimerStatePaused
 
 	assert.Nil(t, h.syncTimers(nil, fixtures.BuildTimerMutation(0, timer)).Timers[0].StartedAt)
