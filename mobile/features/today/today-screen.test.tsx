@@ -104,6 +104,18 @@ describe('the release link', () => {
     expect(screen.getByRole('heading', { name: 'Release 2 entries?' })).toBeOnTheScreen()
   })
 
+  it('closes the summary of an earlier day when Start timer returns to today', async () => {
+    const app = await renderApp({
+      entries: [buildServerTimeEntry(), buildServerTimeEntry({ date: '2027-01-20' })],
+    })
+    await pressButtons(app, WEDNESDAY, 'Release 1 draft', /^Harbour Lease Dispute ·/)
+
+    await pressButtons(app, 'More actions', /^Start timer/)
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
+    expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen()
+  })
+
   it('offers a review of drafts before the lock date', async () => {
     const app = await renderApp({
       firm: { lockDate: '2027-01-23' },

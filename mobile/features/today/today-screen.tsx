@@ -61,7 +61,12 @@ export function TodayScreen(): ReactElement {
       {!isTodayEmpty && <PinnedMatters layout="chips" />}
       <CaptureButtons date={date} />
       <WeekStrip selectedDate={date} timesheet={timesheet} onSelectDate={selectDate} />
-      {dayEntries.length > 0 ? <DayEntriesHeading entries={dayEntries} /> : <EmptyDay day={day} />}
+      {/* The key closes the release summary when the date changes. */}
+      {dayEntries.length > 0 ? (
+        <DayEntriesHeading key={date} entries={dayEntries} />
+      ) : (
+        <EmptyDay day={day} />
+      )}
     </View>
   )
 
