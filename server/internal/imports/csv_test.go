@@ -254,6 +254,8 @@ func TestRatesAreReadInEitherNotation(t *testing.T) {
 		{"12,50 €", "", "12.5"},
 		{"$1,250.00", "", "1250"},
 		{"1.250,00", "", "1250"},
+		{"1 250,50 EUR", "", "1250.5"},
+		{"CHF 1’250.50", "", "1250.5"},
 		{".5", "", "0.5"},
 		{"1.25E+03", "", "1250"},
 		{"1.125", "", "1.125"},
@@ -275,6 +277,15 @@ func TestAnAmbiguousRateIsRefused(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “1,250” could mean 1250 or 1.25.")
+}
+
+func TestARateWhoseSymbolOrSpaceChangesItsValueIsRefused(t *testing.T) {
+	for _, rate := range []string{"65.5¢", "12€50", "12 50"} {
+		file, err := imports.ParseFile([]byte("Code;Rate\nE1;"+rate+"\n"), codes.TypeExpenseCodes, nil)
+
+		require.NoError(t, err)
+		assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “"+rate+"” isn’t valid.")
+	}
 }
 
 func TestANegativeRateIsRefused(t *testing.T) {

@@ -21,15 +21,24 @@ type notation struct {
 }
 
 var (
-	pointNotation = notation{regexp.MustCompile(`^([1-9]\d{0,2}(,\d{3}){1,6}|\d{0,20})(\.\d{1,20})?([Ee][+-]?\d\d?)?$`), strings.NewReplacer(",", "")}
-	commaNotation = notation{regexp.MustCompile(`^([1-9]\d{0,2}(\.\d{3}){1,6}|\d{0,20})(,\d{1,20})?([Ee][+-]?\d\d?)?$`), strings.NewReplacer(".", "", ",", ".")}
+	pointNotation = notation{
+		regexp.MustCompile(`^([1-9]\d{0,2}([, '’]\d{3}){1,6}|\d{0,20})(\.\d{1,20})?([Ee][+-]?\d\d?)?$`),
+		strings.NewReplacer(",", "", " ", "", "'", "", "’", ""),
+	}
+	commaNotation = notation{
+		regexp.MustCompile(`^([1-9]\d{0,2}([. '’]\d{3}){1,6}|\d{0,20})(,\d{1,20})?([Ee][+-]?\d\d?)?$`),
+		strings.NewReplacer(".", "", " ", "", "'", "", "’", "", ",", "."),
+	}
 
-	// A currency's symbol or code, or a space or apostrophe between thousands.
-	decorationPattern = regexp.MustCompile(`^[A-Z]{3}|[A-Z]{3}$|[\p{Sc} '’]`)
+	// currencyPattern matches a symbol or code only at either end, because in 12€50 it is the decimal separator.
+	currencyPattern = regexp.MustCompile(`^([A-Z]{3})?[\p{Sc} ]*|[\p{Sc} ]*([A-Z]{3})?$`)
 )
 
 func (n notation) parseNumber(text string) (number string, isValid bool) {
-	text = decorationPattern.ReplaceAllString(text, "")
+	if isInCents(text) {
+		return "", false
+	}
+	text = currencyPattern.ReplaceAllString(text, "")
 	if !n.pattern.MatchString(text) {
 		return "", false
 	}
@@ -37,10 +46,14 @@ func (n notation) parseNumber(text string) (number string, isValid bool) {
 	return value.String(), err == nil
 }
 
+func isInCents(text string) bool {
+	return strings.ContainsAny(text, "¢￠")
+}
+
 // selectRateText prefers a spreadsheet's stored number, because its format can show 0.655 as 0.66.
 func selectRateText(formatted, unformatted string) string {
 	number, err := strconv.ParseFloat(unformatted, 64)
-	if err != nil || unformatted == formatted {
+	if err != nil || unformatted == formatted || isInCents(formatted) {
 		return formatted
 	}
 	return strconv.FormatFloat(number, 'g', spreadsheetPrecision, 64)

@@ -49,6 +49,15 @@ func TestANumberFormatDoesNotRoundARate(t *testing.T) {
 	assert.Equal(t, "0.655", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate)
 }
 
+func TestARateThatANumberFormatShowsInCentsIsRefused(t *testing.T) {
+	content := buildWorkbook(t, `0.0"¢"`, []any{"Code", "Rate"}, []any{"E109", 65.5})
+
+	file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
+
+	require.NoError(t, err)
+	assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “65.5¢” isn’t valid.")
+}
+
 func TestASheetThatMixesNumbersAndDecimalCommasNamesTheAmbiguousRow(t *testing.T) {
 	content := buildWorkbook(t, "General", []any{"Code", "Rate"}, []any{"E1", "0,15"}, []any{}, []any{"E2", "1.250"})
 
