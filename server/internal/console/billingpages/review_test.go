@@ -70,7 +70,7 @@ func TestReviewTotalsCoverEveryPage(t *testing.T) {
 
 func TestAUnitRateIsShownWithTwoDecimalPlaces(t *testing.T) {
 	h := newHarness(t)
-	h.ReleaseEntry(t, h.db, h.BuildExpense())
+	h.ReleaseEntry(t, h.db, h.BuildExpense(func(expense *api.ExpenseEntryInput) { expense.UnitRate = new("12.5") }))
 
 	assert.Equal(t, []string{"3 × 12.50"}, h.readTexts("/console/review", "td.numeric small"))
 }

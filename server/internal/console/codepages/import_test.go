@@ -1,6 +1,7 @@
 package codepages_test
 
 import (
+	"bytes"
 	"net/http"
 	"strings"
 	"testing"
@@ -93,11 +94,14 @@ func TestAnExpiredPreviewAsksForTheFileAgain(t *testing.T) {
 func TestAnOversizedUploadIsRefusedBeforeItIsSent(t *testing.T) {
 	request := testserver.BuildUpload(t, importPath, "clients.csv", strings.Repeat("a", imports.MaxFileBytes+1<<20))
 	request.Headers["Expect"] = "100-continue"
+	body := request.Body.(*bytes.Buffer)
+	expectedUnsentBytes := body.Len()
 
 	response := testserver.StartConsole(t).SendRequest(t, request)
 
 	assert.Equal(t, http.StatusRequestEntityTooLarge, response.Status)
 	assert.Equal(t, []string{"The file is larger than 25 MB. Split it into smaller files."}, response.ListTexts(t, "#file-note"))
+	assert.Equal(t, expectedUnsentBytes, body.Len())
 }
 
 func TestThePreviewShowsEveryParsedValue(t *testing.T) {
