@@ -3,7 +3,6 @@ package auth
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -13,10 +12,9 @@ import (
 
 // Principal is the authenticated caller, as stored when the request began.
 type Principal struct {
-	Firm      firms.Firm
-	User      users.User
-	TokenID   uuid.UUID
-	ExpiresAt time.Time
+	Firm    firms.Firm
+	User    users.User
+	TokenID uuid.UUID
 }
 
 type principalKey struct{}

@@ -31,9 +31,8 @@ var lifetimeByAudience = map[Audience]time.Duration{
 
 var errInvalidToken = apperror.New(api.ErrorReasonUnauthorized, "session token is missing, invalid, expired or revoked")
 
-// IssuedToken is a signed JWT and the row that it names.
+// IssuedToken is a signed JWT and its expiry.
 type IssuedToken struct {
-	ID        uuid.UUID
 	Value     string
 	ExpiresAt time.Time
 }
@@ -74,7 +73,7 @@ func (s *TokenService) IssueToken(ctx context.Context, audience Audience, user u
 	if err := insertToken(ctx, s.db, &token); err != nil {
 		return IssuedToken{}, err
 	}
-	return IssuedToken{ID: token.ID, Value: value, ExpiresAt: token.ExpiresAt}, nil
+	return IssuedToken{Value: value, ExpiresAt: token.ExpiresAt}, nil
 }
 
 // Authenticate returns the caller that value identifies. It does not check the firm's licence.

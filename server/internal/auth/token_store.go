@@ -46,7 +46,7 @@ func loadPrincipal(ctx context.Context, db *gorm.DB, tokenID uuid.UUID) (Princip
 	if err != nil {
 		return Principal{}, fmt.Errorf("load principal: %w", err)
 	}
-	return Principal{Firm: token.Firm, User: token.User, TokenID: token.ID, ExpiresAt: token.ExpiresAt}, nil
+	return Principal{Firm: token.Firm, User: token.User, TokenID: token.ID}, nil
 }
 
 func selectUnrevokedTokens(ctx context.Context, db *gorm.DB, user users.User) *gorm.DB {

@@ -33,7 +33,7 @@ type Tab struct {
 	IsCurrent  bool
 }
 
-// ReadList returns the list state in the request's query.
+// ReadList returns the list state in the request's query or, for a POST, in its form.
 func ReadList(c *gin.Context) List {
 	filters := ReadForm(c)
 	list := List{Query: listing.Query{Search: filters.Get(searchParameter)}, Filters: filters, Path: c.Request.URL.Path}

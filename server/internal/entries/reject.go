@@ -97,10 +97,9 @@ func rejectReleasedEntries(tx *gorm.DB, rejection Rejection, now time.Time) ([]E
 		requestedUserIDs = append(requestedUserIDs, key.UserID)
 		releasesByUser[key.UserID] = append(releasesByUser[key.UserID], []any{key.ID, key.ReleaseNumber})
 	}
-	// Counters are taken in id order, so that two rejections cannot deadlock.
+	// A key can name a user of another firm.
 	var userIDs []uuid.UUID
-	err := tx.Model(&users.User{}).Where("firm_id = ? AND id IN ?", rejection.FirmID, requestedUserIDs).
-		Order("id").Pluck("id", &userIDs).Error
+	err := tx.Model(&users.User{}).Where("firm_id = ? AND id IN ?", rejection.FirmID, requestedUserIDs).Pluck("id", &userIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("load users of firm %s: %w", rejection.FirmID, err)
 	}
