@@ -134,6 +134,7 @@ export async function chooseVersion(
   const history = phoneVersion && getHistory(simulation.expectedState, phoneVersion)
   if (history) history.isSavedAgain = true
   if (serverVersion && serverVersion.status !== 'released') {
+    if (entry.conflict.kind === 'additional_time') history?.lengthenedOfferIds.add(entry.id)
     const isMerged = savedVersion && getHistory(simulation.expectedState, savedVersion) !== history
     return supersedeVersion(simulation, device, serverVersion, () =>
       supersedeVersion(simulation, device, isMerged ? savedVersion : null, resolveConflict),

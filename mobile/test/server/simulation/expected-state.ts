@@ -17,8 +17,10 @@ export interface VersionHistory {
   isSavedAgain: boolean
   /** The conflicts, as `phoneIndex/entryId`, in which the user saved this as a new draft. */
   copyKeys: Set<string>
-  /** The entries that those conflicts were on. */
+  /** The entries that those conflicts were on, except for timer conflicts. */
   copiedEntryIds: Set<string>
+  /** The accepted offers that the user replaced with this longer version. */
+  lengthenedOfferIds: Set<string>
 }
 
 /** The bounds on the seconds that one timer puts in itself, its entries and its offers. */
@@ -81,6 +83,7 @@ export function getHistory(expectedState: ExpectedState, entry: EntryInput): Ver
     isSavedAgain: false,
     copyKeys: new Set(),
     copiedEntryIds: new Set(),
+    lengthenedOfferIds: new Set(),
   }
   expectedState.versions.set(getFingerprint(entry), history)
   return history

@@ -84,16 +84,23 @@ export function checkNoDataLoss({ devices, expectedState }: Simulation, rows: En
 }
 
 /** A version exists once, plus once for each conflict in which the user asked for a new draft. */
-export function checkNoDuplicates({ expectedState }: Simulation, rows: EntryRow[]): void {
+export function checkNoDuplicates(
+  { expectedState }: Pick<Simulation, 'expectedState'>,
+  rows: EntryRow[],
+): void {
   const duplicates = rows.filter((row) => {
     const history = expectedState.versions.get(getFingerprint(row))
     const matches = rows.filter((other) => getFingerprint(other) === getFingerprint(row))
     if (!history) return matches.length > 1
 
-    const { copyKeys, copiedEntryIds } = history
+    const { copyKeys, copiedEntryIds, lengthenedOfferIds } = history
     const originalCount = copiedEntryIds.size === 0 ? 1 : 0
     const otherRows = matches.filter(({ id }) => !copiedEntryIds.has(id))
-    return otherRows.length > originalCount + copyKeys.size
+    // A lengthened offer can equal its timer's entry. `checkTimerSeconds` checks their seconds.
+    const hasTimerEntry = otherRows.some(({ timerId }) => timerId !== null)
+    const offerCount =
+      hasTimerEntry && otherRows.some(({ id }) => lengthenedOfferIds.has(id)) ? 1 : 0
+    return otherRows.length > originalCount + copyKeys.size + offerCount
   })
   expectEmptyList('duplicate entries', duplicates)
   expectEmptyList(

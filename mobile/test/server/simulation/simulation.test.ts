@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { z } from 'zod'
 import { setUpGoServer } from '../test-account'
 import { runSchedule } from './run-schedule'
-import { schedule } from './schedule'
+import { schedule, type Step } from './schedule'
 
 const { RANDOM_SEED, RUN_COUNT } = z
   .object({
@@ -25,3 +25,19 @@ test(
     ),
   TIMEOUT_MS,
 )
+
+function buildTimerStep(type: 'stopTimer' | 'pauseTimer') {
+  return { type: 'act', action: { type, index: 0 }, storageFault: null } satisfies Step
+}
+
+test("a lengthened offer that equals the timer's entry is not a duplicate", () =>
+  // The entry has 8 minutes. Phone 1 accepts an offer of 4, which phone 2 replaces with its 8.
+  runSchedule(getServer(), {
+    episodes: [
+      { phoneIndex: 0, steps: [{ type: 'syncAllAtOnce' }] },
+      { phoneIndex: 0, steps: [buildTimerStep('stopTimer')] },
+      { phoneIndex: 1, steps: [buildTimerStep('pauseTimer')] },
+      { phoneIndex: 2, steps: [buildTimerStep('pauseTimer')] },
+    ],
+    finalChoice: 'keepPhone',
+  }))
