@@ -34,11 +34,7 @@ test('crash and unreadable storage', async ({ phone, page, user, expectedErrors 
 
 test('a different user signs in', async ({ phone, page, server, user, expectedErrors }) => {
   expectedErrors.push(/^401 /, /WebSocket/)
-  const otherUser = await createTestUser(server.database, user.firmId)
-  await server.database.query('UPDATE users SET name = $2 WHERE id = $1', [
-    otherUser.id,
-    LONG_USER_NAME,
-  ])
+  const otherUser = await createTestUser(server.database, user.firmId, LONG_USER_NAME)
   await phone.signIn(user)
   await page.evaluate(() => localStorage.setItem('dev.session-token', 'expired'))
   await phone.launchApp()
@@ -60,8 +56,7 @@ test('preference sheets and read-only settings', async ({
 }) => {
   expectedErrors.push(/^403 /, /WebSocket/)
   const firm = await createTestFirm(server.database)
-  const user = await createTestUser(server.database, firm.id)
-  await server.database.query('UPDATE users SET name = $2 WHERE id = $1', [user.id, LONG_USER_NAME])
+  const user = await createTestUser(server.database, firm.id, LONG_USER_NAME)
   await phone.signIn(user)
   await phone.openTab('Settings')
 

@@ -24,10 +24,16 @@ export interface TestFirm {
 /** The logins that `server/dev` seeds. */
 export const DEV_LOGINS = logins
 
+// Screenshots show firm identifiers and emails, so they are numbered rather than random. The
+// numbers are unique because no two test workers share a database.
+let firmCount = 0
+let userCount = 0
+
 /** Creates a firm with a 6-minute unit, one client, two matters and one expense code. */
 export async function createTestFirm(database: Pool): Promise<TestFirm> {
+  firmCount += 1
   const firm: TestFirm = {
-    id: `firm-${randomUUID()}`,
+    id: `test-firm-${firmCount}`,
     clientId: randomUUID(),
     matterId: randomUUID(),
     secondMatterId: randomUUID(),
@@ -56,15 +62,20 @@ export async function createTestFirm(database: Pool): Promise<TestFirm> {
 }
 
 /** Creates a timekeeper with no entries, who shares the demo timekeeper's password hash. */
-export async function createTestUser(database: Pool, firmId: string): Promise<TestUser> {
+export async function createTestUser(
+  database: Pool,
+  firmId: string,
+  name = 'Alex Morgan',
+): Promise<TestUser> {
+  userCount += 1
   const id = randomUUID()
   const { email: demoEmail, password } = DEV_LOGINS.timekeeper
-  const user = { id, firmId, name: 'Alex Morgan', email: `${id}@tenths.example`, password }
+  const email = `${name.toLowerCase().replaceAll(' ', '.')}${userCount}@tenths.example`
   await database.query(
     `INSERT INTO users (id, firm_id, email, name, role, active, password_hash, created_at, updated_at)
      SELECT $1, $2, $3, $4, 'timekeeper', true, password_hash, now(), now()
      FROM users WHERE email = $5`,
-    [id, firmId, user.email, user.name, demoEmail],
+    [id, firmId, email, name, demoEmail],
   )
-  return user
+  return { id, firmId, name, email, password }
 }
