@@ -92,6 +92,7 @@ test('stopping removes every trigger and closes the socket', () => {
   editCount.setSnapshot(1)
 
   stopTriggers()
+  editCount.setSnapshot(2)
   network.setConnected(true)
   appState.setActive(false)
   jest.runAllTimers()

@@ -20,17 +20,22 @@ test('a timer started later on an offline phone pauses the earlier one at that i
   }
 })
 
-test('of two actions on one timer, the later wins whichever syncs first', async () => {
-  const { phoneA, phoneB, setTime, syncBoth, id } = await createPausedTimer(getServer())
-  setTime('10:30')
-  await phoneB.timerActions.updateTimer(id, { note: 'Earlier' })
-  setTime('10:40')
-  await phoneA.timerActions.updateTimer(id, { note: 'Later' })
+test.each(['phoneA', 'phoneB'] as const)(
+  'of two actions on one timer, the later wins if %s syncs first',
+  async (firstPhone) => {
+    const context = await createPausedTimer(getServer())
+    const { phoneA, phoneB, setTime, syncBoth, id } = context
+    setTime('10:30')
+    await phoneB.timerActions.updateTimer(id, { note: 'Earlier' })
+    setTime('10:40')
+    await phoneA.timerActions.updateTimer(id, { note: 'Later' })
 
-  await syncBoth()
+    await context[firstPhone].sync()
+    await syncBoth()
 
-  expect(phoneB.timerStore.getTimer(id)?.note).toBe('Later')
-})
+    expect(phoneB.timerStore.getTimer(id)?.note).toBe('Later')
+  },
+)
 
 test('an offline discard overrides a later resume that synced first', async () => {
   const { account, phoneA, phoneB, setTime, id } = await createPausedTimer(getServer())
