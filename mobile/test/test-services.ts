@@ -20,6 +20,9 @@ import {
 } from './fake-monitors'
 import { createMemoryStorage } from './memory-storage'
 
+/** 14:30 local time on Friday 22 January 2027. */
+export const TEST_NOW = new Date(2027, 0, 22, 14, 30)
+
 export interface TestServices extends Services {
   appState: FakeAppState
   authBrowser: jest.Mocked<AuthBrowser>
@@ -41,9 +44,9 @@ function createMemoryTokenStore(): TokenStore {
   }
 }
 
-/** Builds in-memory services whose clock is fixed at 14:30 local time on Friday 22 January 2027. */
+/** Builds in-memory services whose clock is fixed at `TEST_NOW`. */
 export function createTestServices(overrides: Partial<Services> = {}): TestServices {
-  const now = createObservable(new Date(2027, 0, 22, 14, 30))
+  const now = createObservable(TEST_NOW)
 
   const services: TestServices = {
     apiUrl: 'https://api.tenths.test',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { Dimensions } from 'react-native'
 import { getUserData } from '@/dev/api/mock-state'
 import { fillField, pressButton } from '@/test/app-actions'
+import { setFontScale } from '@/test/font-scale'
 import { renderApp, type RenderAppOptions } from '@/test/render-app'
 
 function renderSettings(options: RenderAppOptions = {}) {
@@ -28,7 +28,7 @@ test.each([
 ])(
   'the profile has $avatarCount avatars at font scale $fontScale',
   async ({ fontScale, avatarCount }) => {
-    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } })
+    setFontScale(fontScale)
 
     await renderSettings()
 

@@ -5,10 +5,10 @@ import { pressButton } from '@/test/app-actions'
 import { buildClient, buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
+import { TEST_NOW } from '@/test/test-services'
 
-const NOW = new Date(2027, 0, 22, 14, 30)
 const runningTimer = buildTimer({
-  startedAt: subMinutes(NOW, 14).toISOString(),
+  startedAt: subMinutes(TEST_NOW, 14).toISOString(),
   note: 'Review lease',
 })
 const patentMatter = buildMatter({ id: 'matter-2', number: '0021', name: 'Patent Appeal' })

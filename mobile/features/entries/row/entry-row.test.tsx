@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import type { Entry } from '@tenths/api-client'
-import { Dimensions } from 'react-native'
 import { buildAdditionalTimeSeed } from '@/test/additional-time-seed'
 import { pressButton } from '@/test/app-actions'
 import { buildServerTimeEntry } from '@/test/builders'
+import { setFontScale } from '@/test/font-scale'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
 
@@ -39,7 +39,7 @@ describe('an entry row', () => {
   ])(
     'shows $dashCount dashes for missing hours at font scale $fontScale',
     async ({ fontScale, dashCount }) => {
-      Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } })
+      setFontScale(fontScale)
 
       await renderApp({
         url: '/entries',

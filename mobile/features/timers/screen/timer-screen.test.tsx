@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns/subMinutes'
-import { Dimensions } from 'react-native'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { pressButton } from '@/test/app-actions'
 import {
@@ -11,19 +10,19 @@ import {
   buildServerTimeEntry,
   buildTimer,
 } from '@/test/builders'
+import { setFontScale } from '@/test/font-scale'
 import { getButton } from '@/test/queries'
 import { renderApp, type RenderAppOptions } from '@/test/render-app'
-
-const NOW = new Date(2027, 0, 22, 14, 30)
+import { TEST_NOW } from '@/test/test-services'
 
 /** Opens a timer that has been running for 14 minutes. */
 function renderTimer(overrides: Partial<LocalTimer> = {}, options: RenderAppOptions = {}) {
-  const timer = buildTimer({ startedAt: subMinutes(NOW, 14).toISOString(), ...overrides })
+  const timer = buildTimer({ startedAt: subMinutes(TEST_NOW, 14).toISOString(), ...overrides })
   return renderApp({ url: `/timer/${timer.id}`, timers: [timer], ...options })
 }
 
 it('keeps the dial at full size with large text', async () => {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } })
+  setFontScale(2)
 
   await renderTimer()
 
