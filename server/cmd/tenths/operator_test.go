@@ -163,6 +163,14 @@ func TestImportCodesFailsWithTheRowAndTheCause(t *testing.T) {
 	assert.EqualError(t, err, "nothing was imported\nRow 3: Duplicate code: L1 is also on row 2.")
 }
 
+func TestImportCodesRefusesARateInAForeignCurrency(t *testing.T) {
+	configureFirm(t)
+
+	_, err := runCommand(t, "import-codes --firm northgate --code-type expense-codes", writeFile(t, "Code,Description,Rate\nE1,Courier,€12\n"))
+
+	assert.ErrorContains(t, err, "Convert it to USD")
+}
+
 func TestImportCodesRefusesAnUnknownCodeType(t *testing.T) {
 	configureFirm(t)
 

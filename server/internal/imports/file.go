@@ -56,6 +56,8 @@ type File struct {
 	Errors codes.InputErrors
 
 	headerRowNumber int
+	// formattedRates holds the unit rate of each of Inputs as the file shows it.
+	formattedRates []string
 }
 
 // ListIgnoredHeaders returns the headers of the columns that supply no field.

@@ -12,28 +12,30 @@ import (
 // totalRowPattern matches the joined cells of a row such as "Total", "12" or "Grand total: 12 matters".
 var totalRowPattern = regexp.MustCompile(`(?i)^ *(grand |report |sub-?)?totals?\b(\PL|\b(clients?|matters?|codes?|records?|rows?)\b)*$`)
 
-func (t table) parseRows() ([]codes.Input, codes.InputErrors, error) {
-	var inputs []codes.Input
+// parseRows stores the data rows of t, and their errors, in f.
+func (f *File) parseRows(t table) error {
 	var widths []rowWidth
 	parser := rowParser{header: t.header.cells, mapping: t.mapping}
 	for row, err := range t.rows {
 		if err != nil {
-			return nil, nil, err
+			return err
 		}
 		// A paged report repeats its header.
 		if row.number <= t.header.number || slices.Equal(row.cells, t.header.cells) || parser.isTotalRow(row) {
 			continue
 		}
-		if len(inputs) == MaxRowCount {
-			return nil, nil, errTooManyRows
+		if len(f.Inputs) == MaxRowCount {
+			return errTooManyRows
 		}
-		inputs = append(inputs, parser.parseRow(row))
+		f.Inputs = append(f.Inputs, parser.parseRow(row))
+		f.formattedRates = append(f.formattedRates, parser.getCell(row.cells, codes.FieldUnitRate))
 		widths = append(widths, rowWidth{row.number, len(row.cells), row.fieldCount})
 	}
-	if len(inputs) == 0 {
-		return nil, nil, errEmptyFile
+	if len(f.Inputs) == 0 {
+		return errEmptyFile
 	}
-	return inputs, slices.Concat(checkRowWidths(t.header, widths), parser.errors, normalizeRates(inputs, t.sheetName != "")), nil
+	f.Errors = slices.Concat(checkRowWidths(t.header, widths), parser.errors, normalizeRates(f.Inputs, t.sheetName != ""))
+	return nil
 }
 
 // isTotalRow reports whether row has a label such as "Total" for its key, and only figures where a code has its name.

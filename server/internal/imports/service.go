@@ -17,6 +17,8 @@ type Request struct {
 	Type     codes.Type
 	FileName string
 	Content  []byte
+	// Currency is the ISO 4217 code of the firm's currency.
+	Currency string
 	// Mapping is nil to select columns by their headers.
 	Mapping  Mapping
 	IsDryRun bool
@@ -50,6 +52,9 @@ func (s *Service) ImportFile(ctx context.Context, request Request) (Report, erro
 
 	file, err := ParseFile(request.Content, request.Type, request.Mapping)
 	if err != nil {
+		return Report{}, err
+	}
+	if err := file.checkRateCurrencies(request.Currency); err != nil {
 		return Report{}, err
 	}
 	applyBatch := s.editor.UpsertCodes

@@ -37,7 +37,7 @@ func (h harness) importFile(t *testing.T, codeType codes.Type, content string) i
 	service := imports.NewService(codes.NewEditor(h.db, changes.NewCommitter(h.db, clocktest.New(fixtures.Now), h.publisher)))
 	report, err := service.ImportFile(t.Context(), imports.Request{
 		Author: changes.Author{FirmID: h.Firm.ID, Actor: audit.Actor{Label: "Test"}},
-		Type:   codeType, FileName: "codes.csv", Content: []byte(content),
+		Type:   codeType, FileName: "codes.csv", Content: []byte(content), Currency: h.Firm.Currency,
 	})
 	require.NoError(t, err)
 	return report

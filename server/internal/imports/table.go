@@ -92,7 +92,7 @@ func parseSources(sources []source, codeType codes.Type, mapping Mapping) (File,
 	if len(file.Errors) > 0 {
 		return file, nil
 	}
-	file.Inputs, file.Errors, err = table.parseRows()
+	err = file.parseRows(table)
 	return file, err
 }
 

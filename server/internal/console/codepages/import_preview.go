@@ -72,7 +72,10 @@ func (h Handler) submitImport(c *gin.Context, section section, upload imports.Up
 }
 
 func buildRequest(c *gin.Context, upload imports.Upload) imports.Request {
-	request := imports.Request{Author: console.GetAuthor(c), Type: upload.CodeType, FileName: upload.FileName, Content: upload.Content}
+	request := imports.Request{
+		Author: console.GetAuthor(c), Type: upload.CodeType, FileName: upload.FileName,
+		Content: upload.Content, Currency: console.GetFirm(c).Currency,
+	}
 	if form := console.ReadForm(c); form.Has(string(codes.FieldNumber)) {
 		request.Mapping = imports.Mapping{}
 		for _, column := range imports.ListColumns(upload.CodeType) {

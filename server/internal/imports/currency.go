@@ -1,0 +1,53 @@
+package imports
+
+import (
+	"cmp"
+	"fmt"
+	"regexp"
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/currency"
+	"golang.org/x/text/unicode/norm"
+
+	"tenths/server/internal/codes"
+)
+
+// currencyLabelPattern matches a code such as USD, or a symbol such as $ or US$.
+var currencyLabelPattern = regexp.MustCompile(`^[A-Z]{3}|[A-Z]{3}$|[A-Z]{0,2}\p{Sc}`)
+
+// missingSymbolByCode holds the symbols for which currency.NarrowSymbol returns the code.
+var missingSymbolByCode = map[string]string{"AFN": "؋", "AMD": "֏", "AZN": "₼", "GHS": "₵", "IRR": "﷼"}
+
+// checkRateCurrencies adds an error to f for each parsed rate that names a currency other than currencyCode.
+func (f *File) checkRateCurrencies(currencyCode string) error {
+	unit, err := currency.ParseISO(currencyCode)
+	if err != nil {
+		return fmt.Errorf("parse currencyCode %q: %w", currencyCode, err)
+	}
+	currencySymbol := cmp.Or(missingSymbolByCode[currencyCode], fmt.Sprint(currency.NarrowSymbol(unit)))
+	for index, input := range f.Inputs {
+		text := f.formattedRates[index]
+		if input.UnitRate == nil || *input.UnitRate == "" || !hasForeignCurrency(text, currencyCode, currencySymbol) {
+			continue
+		}
+		*input.UnitRate = ""
+		message := fmt.Sprintf("The unit rate “%.40s” is in another currency. Convert it to %s, your firm’s currency.", text, currencyCode)
+		f.Errors.AddUnparsed(input.RowNumber, codes.FieldUnitRate, text, message)
+	}
+	return nil
+}
+
+// hasForeignCurrency applies the rule of the app's function of the same name.
+func hasForeignCurrency(text, currencyCode, currencySymbol string) bool {
+	// NFKC converts a full-width symbol, such as ￥, to its usual form.
+	for _, label := range currencyLabelPattern.FindAllString(norm.NFKC.String(text), -1) {
+		sign := strings.TrimLeftFunc(label, unicode.IsLetter)
+		letters := strings.TrimSuffix(label, sign)
+		hasOwnLetters := strings.HasPrefix(currencyCode, letters) || strings.HasPrefix(currencySymbol, letters)
+		if !hasOwnLetters || !strings.Contains(currencySymbol, sign) {
+			return true
+		}
+	}
+	return false
+}
