@@ -1,6 +1,7 @@
 import { hoursToMinutes } from 'date-fns/hoursToMinutes'
 import { LONG_TIMER_HOURS } from '@/features/notifications/notification-plan'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import type { LocalTimer } from '@/features/sync/timer-store'
 import { getEntryMinutes } from './day-totals'
 import type { ReleaseContext } from './release-context'
 import { validateRelease } from './validate-release'
@@ -28,6 +29,10 @@ export function isDraftIncomplete(entry: LocalEntry, context: RequirementContext
 export function isFromLongTimer(entry: LocalEntry): boolean {
   const hasTimer = entry.kind === 'time' && entry.timerId !== null
   return hasTimer && getEntryMinutes(entry) > hoursToMinutes(LONG_TIMER_HOURS)
+}
+
+export function isContinuedByTimer(entry: LocalEntry, timers: readonly LocalTimer[]): boolean {
+  return timers.some((timer) => timer.continuedEntryId === entry.id)
 }
 
 /** A queued entry is no longer an editable draft, and is not released until the server confirms it. */

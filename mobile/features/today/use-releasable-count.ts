@@ -1,4 +1,5 @@
 import { useAccount } from '@/features/account/account-context'
+import { useTimers } from '@/features/account/account-hooks'
 import { summarizeRelease } from '@/features/entries/release/release-summary'
 import { useRequirementContext } from '@/features/entries/use-requirement-context'
 import { checkReleases } from '@/features/rules/check-release'
@@ -12,7 +13,8 @@ import { useObservable } from '@/lib/use-observable'
  */
 export function useReleasableCount(dayEntries: readonly LocalEntry[]): number {
   const receiptStatuses = useObservable(useAccount().receiptStore)
+  const timers = useTimers()
   const context = { ...useRequirementContext(), receiptStatuses, entries: dayEntries }
   const checks = checkReleases(dayEntries.filter(isEditableDraft), context)
-  return summarizeRelease(checks).validChecks.length
+  return summarizeRelease(checks, timers).validChecks.length
 }

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text'
 import { useTimers } from '@/features/account/account-hooks'
 import { joinLabels } from '@/features/codes/code-labels'
 import type { ReleaseCheck } from '@/features/rules/check-release'
-import { isFromLongTimer } from '@/features/rules/entry-state'
+import { isContinuedByTimer, isFromLongTimer } from '@/features/rules/entry-state'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import { useFormatters } from '@/lib/use-formatters'
 import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
@@ -35,7 +35,7 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
   const { formatDayMonth } = useFormatters()
   const getViolationMessage = useViolationMessage()
   const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
-  const isContinued = useTimers().some((timer) => timer.continuedEntryId === entry.id)
+  const isContinued = isContinuedByTimer(entry, useTimers())
 
   function listNotes(): CheckNoteProps[] {
     const notes: CheckNoteProps[] = violations.map((violation) => ({

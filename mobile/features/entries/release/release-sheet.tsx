@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { removeClosedSheets } from '@/components/ui/sheet-presence'
-import { useIsReadOnly } from '@/features/account/account-hooks'
+import { useIsReadOnly, useTimers } from '@/features/account/account-hooks'
 import { CodeLoadingNotice } from '@/features/codes/picker/code-loading-notice'
 import { getEntryHref } from '@/features/editor/entry-routes'
 import { useRelease } from '@/features/rules/use-release'
@@ -27,6 +27,7 @@ export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProp
   const { t } = useTranslation('entries')
   const { isReady, checkEntries, releaseEntries } = useRelease()
   const drafts = useReleaseDrafts(entryIds)
+  const timers = useTimers()
   const isReadOnly = useIsReadOnly()
   const tabVisibility = useTabVisibility()
   // Each entry stops being a draft as it is queued, so the confirmed summary is kept on screen.
@@ -34,8 +35,8 @@ export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProp
 
   const summary = useMemo(() => {
     if (confirmedSummary) return confirmedSummary
-    return summarizeRelease(isReady ? checkEntries(sortNewestFirst(drafts)) : [])
-  }, [confirmedSummary, drafts, isReady, checkEntries])
+    return summarizeRelease(isReady ? checkEntries(sortNewestFirst(drafts)) : [], timers)
+  }, [confirmedSummary, drafts, timers, isReady, checkEntries])
 
   const validCount = summary.validChecks.length
   const totalCount = validCount + summary.invalidChecks.length

@@ -1,5 +1,6 @@
 import type { ReleaseCheck } from '@/features/rules/check-release'
-import { isFromLongTimer } from '@/features/rules/entry-state'
+import { isContinuedByTimer, isFromLongTimer } from '@/features/rules/entry-state'
+import type { LocalTimer } from '@/features/sync/timer-store'
 import { calculateTotals } from '../entry-totals'
 
 export interface ReleaseSummary {
@@ -11,13 +12,16 @@ export interface ReleaseSummary {
   expenseAmount: string
 }
 
-export function summarizeRelease(checks: readonly ReleaseCheck[]): ReleaseSummary {
+export function summarizeRelease(
+  checks: readonly ReleaseCheck[],
+  timers: readonly LocalTimer[],
+): ReleaseSummary {
   const validChecks = checks.filter((check) => check.violations.length === 0)
   const totals = calculateTotals(validChecks.map((check) => check.entry))
   return {
     validChecks: [
-      ...validChecks.filter(needsReview),
-      ...validChecks.filter((check) => !needsReview(check)),
+      ...validChecks.filter((check) => needsReview(check, timers)),
+      ...validChecks.filter((check) => !needsReview(check, timers)),
     ],
     invalidChecks: checks.filter((check) => check.violations.length > 0),
     totalMinutes: totals.billableMinutes + totals.nonBillableMinutes,
@@ -25,6 +29,11 @@ export function summarizeRelease(checks: readonly ReleaseCheck[]): ReleaseSummar
   }
 }
 
-function needsReview(check: ReleaseCheck): boolean {
-  return check.warnings.length > 0 || check.previousMinutes !== null || isFromLongTimer(check.entry)
+function needsReview(check: ReleaseCheck, timers: readonly LocalTimer[]): boolean {
+  return (
+    check.warnings.length > 0 ||
+    check.previousMinutes !== null ||
+    isFromLongTimer(check.entry) ||
+    isContinuedByTimer(check.entry, timers)
+  )
 }
