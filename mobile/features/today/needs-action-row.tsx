@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react'
-import { ListRow } from '@/components/data/list-row'
+import { View } from 'react-native'
+import { RowFrame } from '@/components/data/row-frame'
 import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
 import { joinLabels } from '@/features/codes/code-labels'
 import { useEntryDisplay } from '@/features/entries/row/use-entry-display'
 import type { LocalEntry } from '@/features/sync/local-entry'
@@ -13,15 +15,23 @@ interface NeedsActionRowProps {
 
 export function NeedsActionRow({ entry, onPress }: NeedsActionRowProps): ReactElement {
   const { formatShortDate } = useFormatters()
-  const { title, value, reason } = useEntryDisplay(entry)
+  const { title, value, text, reason } = useEntryDisplay(entry)
   const dateAndValue = joinLabels([formatShortDate(entry.date), value])
 
   return (
-    <ListRow
-      title={title}
-      subtitle={reason ? `${dateAndValue}\n${reason}` : dateAndValue}
-      value={<Icon name="chevron-forward" size={16} color="muted" />}
-      onPress={onPress}
-    />
+    <RowFrame onPress={onPress}>
+      <View className="flex-1">
+        <Text weight="semibold">{title}</Text>
+        {text !== '' && (
+          <Text variant="small" numberOfLines={2}>
+            {text}
+          </Text>
+        )}
+        <Text variant="small" color="muted" numberOfLines={4}>
+          {reason ? `${dateAndValue}\n${reason}` : dateAndValue}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={16} color="muted" />
+    </RowFrame>
   )
 }

@@ -51,6 +51,20 @@ describe('the needs-action banner', () => {
     expect(screen).toHavePathname(`/time/${entry.id}`)
   })
 
+  it('shows the narrative of each listed entry', async () => {
+    const app = await renderApp({
+      entries: [
+        { ...buildRejectedEntry(), narrative: 'Draft the motion' },
+        { ...buildRejectedEntry(), narrative: 'Call the client' },
+      ],
+    })
+
+    await app.user.press(getButton('Fix'))
+
+    expect(getButton(/Draft the motion/)).toBeOnTheScreen()
+    expect(getButton(/Call the client/)).toBeOnTheScreen()
+  })
+
   it('reports a queued release that the server refused', async () => {
     await renderApp({
       async prepareAccount(account, server) {
