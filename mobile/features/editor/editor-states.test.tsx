@@ -75,6 +75,44 @@ it('shows why billing rejected an entry', async () => {
   expect(screen.getByText('Rejected by billing. Name the subject')).toBeOnTheScreen()
 })
 
+describe('a rejected entry that is saved as a draft', () => {
+  const expectedNotice = 'Rejected by billing. Name the subject'
+
+  async function saveRejectedEntry() {
+    const app = await openEntry({ ...draft, status: 'rejected', rejectReason: 'Name the subject' })
+    await commitFieldText('Narrative', 'Call with client on exhibits')
+    await pressButtons(app, 'Save draft')
+    expect(app.server.getEntries()).toMatchObject([{ status: 'draft', rejectReason: null }])
+    return app
+  }
+
+  it('shows the reason in the editor after a sync and a relaunch', async () => {
+    const app = await saveRejectedEntry()
+
+    await app.relaunch({ url: `/time/${draft.id}` })
+
+    expect(screen.getByText(expectedNotice)).toBeOnTheScreen()
+  })
+
+  it('shows the reason in the editor after another phone edits the draft', async () => {
+    const app = await saveRejectedEntry()
+
+    await changeEntryOnServer(app, { narrative: 'Other phone' })
+    await pressButtons(app, /^Harbour Lease Dispute.*Other phone/)
+
+    expect(screen.getByText(expectedNotice)).toBeOnTheScreen()
+  })
+
+  it('is listed as a draft, without the reason', async () => {
+    await saveRejectedEntry()
+
+    expect(
+      screen.getByRole('button', { name: /^Harbour Lease Dispute, 1\.0 h, Draft/ }),
+    ).toBeOnTheScreen()
+    expect(screen.queryByText(/Name the subject/)).not.toBeOnTheScreen()
+  })
+})
+
 it('does not offer Delete on a rejected entry', async () => {
   await openEntry({ ...draft, status: 'rejected' })
 

@@ -1,8 +1,14 @@
-import { buildExpenseInput } from '@/test/builders'
-import { advanceBaseVersion, hasSameContent } from './entry-record'
+import { buildExpenseInput, buildServerTimeEntry } from '@/test/builders'
+import { advanceBaseVersion, getDraftRejectReason, hasSameContent } from './entry-record'
 
 test("a base version does not advance past another phone's write", () => {
   expect(advanceBaseVersion(1, { first: 2, last: 3 })).toBe(1)
+})
+
+test('a release clears draftRejectReason', () => {
+  const record = { id: 'entry-1', draftRejectReason: 'Name the subject' }
+
+  expect(getDraftRejectReason(record, buildServerTimeEntry({ status: 'released' }))).toBeUndefined()
 })
 
 test('a unit rate that the server reformatted is the same content', () => {

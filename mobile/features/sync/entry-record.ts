@@ -36,6 +36,8 @@ export interface EntryRecord extends SyncRecord<Entry, EntryChange> {
   ownVersions?: { first: number; last: number }
   /** Until this draft syncs, the conflicting change of another entry that it was copied from. */
   copiedMutationId?: string
+  /** The `rejectReason` that the server cleared when the rejected entry became a draft. */
+  draftRejectReason?: string
 }
 
 const entryChangeSchema: z.ZodType<EntryChange> = z.object({
@@ -71,6 +73,7 @@ export const entryRecordSchema: z.ZodType<EntryRecord> = z.object({
   violations: z.array(violationSchema).optional(),
   ownVersions: z.object({ first: z.number(), last: z.number() }).optional(),
   copiedMutationId: z.string().optional(),
+  draftRejectReason: z.string().optional(),
 })
 
 /** Returns only the fields of `entry` that a mutation carries. */
@@ -88,6 +91,15 @@ export function advanceBaseVersion(
 ): number {
   if (!ownVersions || baseVersion < ownVersions.first) return baseVersion
   return Math.max(baseVersion, ownVersions.last)
+}
+
+/** Returns the `draftRejectReason` to store when `serverRow` replaces the row of `record`. */
+export function getDraftRejectReason(
+  record: EntryRecord | undefined,
+  serverRow: Entry | undefined,
+): string | undefined {
+  if (serverRow?.status !== 'draft') return undefined
+  return record?.serverRow?.rejectReason ?? record?.draftRejectReason
 }
 
 export function hasSameContent(left: EntryInput, right: EntryInput): boolean {

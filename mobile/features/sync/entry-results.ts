@@ -2,6 +2,7 @@ import type { Entry, EntryInput, EntryMutationResult, Violation } from '@tenths/
 import { MIN_ADDITIONAL_SECONDS } from './additional-time'
 import {
   advanceBaseVersion,
+  getDraftRejectReason,
   hasSameContent,
   type EntryChange,
   type EntryRecord,
@@ -19,7 +20,8 @@ export function applyEntryResult(
 
   const { sentMutation, localChange } = record
   const serverRow = selectNewerRow(record.serverRow, result.entry)
-  const updatedRecord = { ...record, serverRow, sentMutation: undefined }
+  const draftRejectReason = getDraftRejectReason(record, serverRow)
+  const updatedRecord = { ...record, serverRow, draftRejectReason, sentMutation: undefined }
   const isEditedSinceSent = localChange.mutationId !== sentMutation.mutationId
 
   if (result.isApplied) {
@@ -81,8 +83,8 @@ function isLongerOffer(offer: EntryInput, accepted: Entry): boolean {
 
 /** Returns `record` with only the server's state, or undefined if the server has none. */
 export function discardLocalChange(record: EntryRecord): EntryRecord | undefined {
-  const { id, serverRow, ownVersions } = record
-  return serverRow && { id, serverRow, ownVersions }
+  const { id, serverRow, ownVersions, draftRejectReason } = record
+  return serverRow && { id, serverRow, ownVersions, draftRejectReason }
 }
 
 function extendOwnVersions(

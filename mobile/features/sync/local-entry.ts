@@ -45,6 +45,7 @@ export interface LocalEntryState {
   isEditable: boolean
   /** Why the server refused the last save or release. */
   violations: Violation[]
+  /** Stays set while a rejected entry is corrected as a draft. */
   rejectReason: string | null
   wasRejected: boolean
   /** Set exactly when `syncState` is `conflict`. */
@@ -82,8 +83,10 @@ export function convertServerEntry(entry: Entry): LocalEntry {
 /** Returns the entry that screens show for `record`, or undefined if it is deleted. */
 export function deriveLocalEntry(record: EntryRecord): LocalEntry | undefined {
   const { serverRow, localChange } = record
+  const rejectReason = serverRow?.rejectReason ?? record.draftRejectReason ?? null
   if (!localChange) {
-    return serverRow && !serverRow.isDeleted ? convertServerEntry(serverRow) : undefined
+    if (!serverRow || serverRow.isDeleted) return undefined
+    return { ...convertServerEntry(serverRow), rejectReason }
   }
 
   const conflict = record.conflictReason ? describeConflict(record, localChange) : null
@@ -104,7 +107,7 @@ export function deriveLocalEntry(record: EntryRecord): LocalEntry | undefined {
     canWithdrawRelease: isQueued && record.sentMutation?.action !== 'release',
     isEditable: !isQueued && !conflict,
     violations: record.violations ?? [],
-    rejectReason: serverRow?.rejectReason ?? null,
+    rejectReason,
     wasRejected: serverRow?.wasRejected ?? false,
     conflict,
     baseVersion: localChange.baseVersion,

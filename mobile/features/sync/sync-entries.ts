@@ -1,7 +1,7 @@
 import type { Entry, EntryMutation } from '@tenths/api-client'
 import { includesAcceptedTime, isStopOfSharedTimer } from './accepted-time'
 import { finishCopies } from './conflict-copies'
-import type { EntryChange, EntryRecord } from './entry-record'
+import { getDraftRejectReason, type EntryChange, type EntryRecord } from './entry-record'
 import { applyEntryResult, resolveRedundantConflict } from './entry-results'
 import { markHiddenTimers } from './mark-hidden-timers'
 import { pushChanges } from './push-changes'
@@ -85,7 +85,9 @@ function reviewBlockedChanges(context: SyncContext): Promise<void> {
 
 function applyPulledEntry(record: EntryRecord | undefined, entry: Entry): EntryRecord {
   const serverRow = selectNewerRow(record?.serverRow, entry)
-  return record && serverRow === record.serverRow ? record : { ...record, id: entry.id, serverRow }
+  if (record && serverRow === record.serverRow) return record
+  const draftRejectReason = getDraftRejectReason(record, serverRow)
+  return { ...record, id: entry.id, serverRow, draftRejectReason }
 }
 
 function convertToMutation(change: EntryChange): EntryMutation {
