@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import type { Entry } from '@tenths/api-client'
 import type { MockApi } from '@/dev/api/mock-api'
 import { getUserData } from '@/dev/api/mock-state'
@@ -28,8 +29,23 @@ function restoreBackup(mockApi: MockApi, entries: Entry[]) {
   userData.entries.clear()
   userData.resultsByMutationId.clear()
   mockApi.putEntries(entries)
-  mockApi.state.syncEpoch = 'epoch-2'
+  mockApi.state.syncEpoch = randomUUID()
 }
+
+test('a second restore leaves the hours of an edit that is still in conflict', async () => {
+  const lengthened = { ...ORIGINAL, durationMinutes: 120, unroundedSeconds: 7200 }
+  const { phone, mockApi } = await createSyncedPhone([lengthened])
+  await phone.editNarrative(ORIGINAL.id, 'Edited here')
+  restoreBackup(mockApi, [ORIGINAL])
+  await phone.sync()
+  restoreBackup(mockApi, [{ ...ORIGINAL, narrative: 'In an older backup' }])
+
+  await phone.sync()
+
+  expect(phone.getEntry(ORIGINAL.id).conflict?.phoneVersion).toMatchObject({
+    durationMinutes: 120,
+  })
+})
 
 describe('the missing part of a split', () => {
   test('still needs its own choice after the original is kept, if it had been released', async () => {

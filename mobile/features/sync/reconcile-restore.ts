@@ -10,7 +10,7 @@ import { deriveLocalEntry } from './local-entry'
 import { mergeDuration } from './merge-duration'
 import type { RecordUpdate } from './record-store'
 import { listSplitParts, type SplitPart } from './split-drafts'
-import { createTimerChange, type TimerRecord } from './timer-record'
+import { convertToLocalTimer, createTimerChange, type TimerRecord } from './timer-record'
 
 type UnkeyedChange = Omit<EntryChange, 'mutationId'>
 
@@ -92,7 +92,7 @@ export function reconcileTimer(
   if (restoredRow?.state === 'stopped') return record
 
   const { id, serverRow, localChange, additionalTimes } = record
-  const timer = localChange ? { ...localChange.timer, labels: localChange.labels } : serverRow
+  const timer = localChange ? convertToLocalTimer(localChange) : serverRow
   return { id, additionalTimes, localChange: createTimerChange(timer, createId(), 0) }
 }
 
@@ -115,7 +115,8 @@ function getPhoneVersion({ serverRow, localChange }: EntryRecord): UnkeyedChange
   const isChangeVoid = serverRow?.status === 'released' && localChange?.action === 'delete'
   if (!localChange || isChangeVoid) return serverRow && convertToChange(serverRow)
   const liveRow = serverRow && !serverRow.isDeleted ? serverRow : null
-  return { ...localChange, entry: mergeDuration(localChange, liveRow) }
+  // The restored row replaces `serverRow`, and a second restore must not merge that row's duration.
+  return { ...localChange, entry: mergeDuration(localChange, liveRow), isDurationUnchanged: false }
 }
 
 function convertToChange(row: Entry): UnkeyedChange {

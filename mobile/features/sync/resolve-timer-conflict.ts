@@ -5,6 +5,7 @@ import { findOverriddenTime, isStopOfOlderState } from './additional-time'
 import type { SyncContext } from './sync-context'
 import {
   appendAdditionalTime,
+  convertToLocalTimer,
   createTimerChange,
   type TimerChange,
   type TimerRecord,
@@ -21,7 +22,7 @@ export function resolveTimerConflict(
   { clock, createId }: Pick<SyncContext, 'clock' | 'createId'>,
 ): TimerRecord {
   const base = record.baseTimer
-  const localTimer = { ...change.timer, labels: change.labels }
+  const localTimer = convertToLocalTimer(change)
   const isStop = localTimer.state === 'stopped'
   const isLocalWinner = isStop || isAfter(localTimer.updatedAt, serverRow.updatedAt)
   const [winner, loser] = isLocalWinner ? [localTimer, serverRow] : [serverRow, localTimer]

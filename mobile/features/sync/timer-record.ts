@@ -84,6 +84,10 @@ export function createTimerChange(
   return { mutationId, baseVersion, timer: timerInputSchema.parse(timer), labels: timer.labels }
 }
 
+export function convertToLocalTimer({ timer, labels }: TimerChange): LocalTimer {
+  return { ...timer, labels }
+}
+
 /** Returns `record` with `timer` as its local change. */
 export function applyTimerEdit(
   record: TimerRecord | undefined,
@@ -107,7 +111,7 @@ export function applyTimerEdit(
 /** Returns the timer as this phone knows it, or undefined if it is stopped. */
 export function deriveActiveTimer({ serverRow, localChange }: TimerRecord): LocalTimer | undefined {
   const timer = localChange
-    ? { ...localChange.timer, labels: localChange.labels }
+    ? convertToLocalTimer(localChange)
     : serverRow && localTimerSchema.parse(serverRow)
   return timer?.state === 'stopped' ? undefined : timer
 }
