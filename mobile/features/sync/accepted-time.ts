@@ -5,6 +5,7 @@ import { toAdjustedTimer } from '@/features/timers/timer-transitions'
 import { deriveOfferId, isLaterOfferId } from './derived-ids'
 import type { EntryRecord } from './entry-record'
 import { listTimerIds } from './entry-timers'
+import { listSplitParts } from './split-drafts'
 import type { SyncContext } from './sync-context'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
 import type { TimerRecord } from './timer-record'
@@ -69,11 +70,18 @@ function hasAcceptedOverlap({ entryRecords }: SyncContext, timer: TimerInput): b
     .some(({ id, serverRow }) => serverRow?.isDeleted === false && isLaterOfferId(id, timer))
 }
 
-/** Returns the time in the synced draft that the user accepted for the last action on `timer`. */
+/**
+ * Returns the time in the synced draft that the user accepted for the last action on `timer`, and in
+ * the parts that were split from it.
+ */
 export function getAcceptedSeconds(
   { entryRecords }: Pick<SyncContext, 'entryRecords'>,
   timer: TimerInput,
 ): number {
-  const entry = entryRecords.getRecord(deriveOfferId(timer))?.serverRow
-  return entry?.kind === 'time' && !entry.isDeleted ? (entry.unroundedSeconds ?? 0) : 0
+  const draft = entryRecords.getRecord(deriveOfferId(timer))?.serverRow
+  if (!draft) return 0
+  const serverRows = entryRecords.listRecords().flatMap(({ serverRow }) => serverRow ?? [])
+  return [draft, ...listSplitParts(serverRows, draft.id)]
+    .map((entry) => (entry.kind === 'time' && !entry.isDeleted ? (entry.unroundedSeconds ?? 0) : 0))
+    .reduce((total, seconds) => total + seconds, 0)
 }

@@ -62,11 +62,24 @@ export function listTimesBeyondStop(
   const hasLaterOffer =
     listMissedTime(serverTimer).length > 0 && isAfter(serverTimer.updatedAt, baseTimer.updatedAt)
   const sharedTimer = hasLaterOffer ? serverTimer : baseTimer
-  // Once an entry has that id, the remaining time takes the base's.
   const isIdUsed = context.entryRecords.getRecord(deriveOfferId(sharedTimer)) !== undefined
-  const { updatedAt } = isIdUsed ? baseTimer : sharedTimer
+  if (hasLaterOffer && !isIdUsed) {
+    // The other phone makes no offer once this one is accepted, so this one cannot be shorter.
+    const serverSeconds = countServerSeconds(serverTimer, timer, endedAt) - stop.accumulatedSeconds
+    const { updatedAt } = serverTimer
+    const times = listTimeBeyond(stop.accumulatedSeconds, { ...timer, updatedAt })
+    return times.map((time) => ({ ...time, seconds: Math.max(time.seconds, serverSeconds) }))
+  }
+  // Once an entry has the shared id, the remaining time takes the base's.
   const recordedSeconds = stop.accumulatedSeconds + getAcceptedSeconds(context, sharedTimer)
-  return listTimeBeyond(recordedSeconds, { ...timer, updatedAt })
+  return listTimeBeyond(recordedSeconds, { ...timer, updatedAt: baseTimer.updatedAt })
+}
+
+/** A pause of `localTimer` ends the running period of `serverTimer`, unless that began later. */
+function countServerSeconds(serverTimer: TimerInput, localTimer: TimerInput, now: Date): number {
+  const pausedAt = localTimer.state === 'paused' ? new Date(localTimer.updatedAt) : now
+  const isResumedLater = serverTimer.startedAt && isAfter(serverTimer.startedAt, pausedAt)
+  return calculateElapsedSeconds(serverTimer, isResumedLater ? now : pausedAt)
 }
 
 /** True if the last action on `timer` came after `stop`, or `stop` adds nothing to its time. */

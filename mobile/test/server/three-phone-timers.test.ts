@@ -1,3 +1,4 @@
+import { splitDraft } from '../split-draft'
 import { loseRequest, type TestPhone } from '../test-phone'
 import { setUpGoServer, type TestAccount } from './test-account'
 import {
@@ -146,7 +147,7 @@ describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C paus
     phoneC.now = new Date('2027-01-22T11:00:00Z')
     await phoneC.timerActions.pauseTimer(id)
     await syncInOrder(phoneB, phoneA, phoneB)
-    return { phoneB, phoneC }
+    return { account, phoneB, phoneC }
   }
 
   test("shows C's open offer as another version of B's accepted one", async () => {
@@ -170,6 +171,22 @@ describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C paus
     expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 1800 }])
   })
 
+  test("does not offer on C the time that was split from B's accepted offer", async () => {
+    const { account, phoneB, phoneC } = await pauseAfterStop()
+    const offer = listOffers(phoneB)[0]!
+    const { entry } = account.buildEdit({
+      id: offer.id,
+      durationMinutes: 20,
+      unroundedSeconds: 1200,
+    })
+    await phoneB.entryStore.resolveConflict(offer, { keep: 'phone', entry })
+    await splitDraft(phoneB, offer.id, 6)
+
+    await syncInOrder(phoneB, phoneC)
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 1800 }])
+  })
+
   test("offers all of C's time if B's accepted offer is deleted", async () => {
     const { phoneB, phoneC } = await pauseAfterStop()
     const offerId = listOffers(phoneB)[0]!.id
@@ -179,5 +196,62 @@ describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C paus
     await syncInOrder(phoneB, phoneC)
 
     expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 3000 }])
+  })
+})
+
+describe("offline A stops at 10:10, offline C pauses at 10:30, and C accepts before B's next sync", () => {
+  async function pauseOnC() {
+    const context = await createPhones(getServer())
+    const { account, phoneA, phoneB, setTime, syncBoth } = context
+    const id = await phoneA.timerActions.startTimer()
+    await syncBoth()
+    const phoneC = await account.createPhone()
+    setTime('10:10')
+    await phoneA.timerActions.stopTimer(id)
+    phoneC.now = new Date('2027-01-22T10:30:00Z')
+    await phoneC.timerActions.pauseTimer(id)
+
+    async function acceptOnCThenB(time: string) {
+      setTime(time)
+      phoneC.now = phoneA.now
+      await syncInOrder(phoneB, phoneA, phoneC)
+      await acceptAllOffers(phoneC)
+      await phoneB.sync()
+      await acceptAllOffers(phoneB)
+    }
+
+    return { ...context, id, acceptOnCThenB }
+  }
+
+  test('records 60 minutes if B paused at 11:00', async () => {
+    const { account, phoneB, setTime, id, acceptOnCThenB } = await pauseOnC()
+    setTime('11:00')
+    await phoneB.timerActions.pauseTimer(id)
+
+    await acceptOnCThenB('14:00')
+
+    expect(await sumRecordedMinutes(account)).toBe(60)
+  })
+
+  test('records 120 minutes at 14:00 if B paused at 11:00 and resumed at 13:00', async () => {
+    const { account, phoneB, setTime, id, acceptOnCThenB } = await pauseOnC()
+    setTime('11:00')
+    await phoneB.timerActions.pauseTimer(id)
+    setTime('13:00')
+    await phoneB.timerActions.resumeTimer(id)
+
+    await acceptOnCThenB('14:00')
+
+    expect(await sumRecordedMinutes(account)).toBe(120)
+  })
+
+  test('records 30 minutes if B only edited the note', async () => {
+    const { account, phoneB, setTime, id, acceptOnCThenB } = await pauseOnC()
+    setTime('11:00')
+    await phoneB.timerActions.updateTimer(id, { note: 'Later' })
+
+    await acceptOnCThenB('14:00')
+
+    expect(await sumRecordedMinutes(account)).toBe(30)
   })
 })
