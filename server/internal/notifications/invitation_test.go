@@ -67,6 +67,14 @@ func TestADelayedInvitationIsDroppedOnceThePersonHasAPassword(t *testing.T) {
 	assert.Empty(t, h.DeliverMail(t))
 }
 
+func TestADelayedInvitationIsDroppedOnceThePersonHasUsedSingleSignOn(t *testing.T) {
+	h := newHarness(t)
+	h.addPerson(t)
+	require.NoError(t, h.DB.Exec("UPDATE users SET sso_subject = 'subject-1' WHERE name = 'Priya Raman'").Error)
+
+	assert.Empty(t, h.DeliverMail(t))
+}
+
 func TestAnInvitationCanBeSentAgain(t *testing.T) {
 	h := newHarness(t)
 

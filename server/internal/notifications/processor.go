@@ -40,11 +40,11 @@ func (p Processor) BuildHandler() asynq.Handler {
 
 func (p Processor) sendInvitation(ctx context.Context, to recipient) error {
 	return p.sendMail(ctx, to, func(tx *gorm.DB, firm firms.Firm, user users.User) (*mail.Content, error) {
+		if user.HasCredential() {
+			return nil, nil
+		}
 		if firm.PasswordsDisabled {
 			return buildSSOInvitation(firm, user), nil
-		}
-		if user.PasswordHash != nil {
-			return nil, nil
 		}
 		link, err := p.Links.AddLink(tx, user, passwordlinks.InvitationLifetime)
 		return buildInvitation(firm, user, link.URL), err
