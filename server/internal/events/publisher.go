@@ -21,7 +21,7 @@ type Publisher struct {
 	pending *queue[Event]
 }
 
-// NewPublisher returns a Publisher, which sends nothing until Run is called.
+// NewPublisher returns a Publisher, which sends nothing until Run or SendPending is called.
 func NewPublisher(db *gorm.DB, logger *slog.Logger) *Publisher {
 	return &Publisher{db: db, logger: logger, pending: newQueue[Event]()}
 }

@@ -112,6 +112,13 @@ func TestXLSXStoresTextUnchangedInStringCells(t *testing.T) {
 	}
 }
 
+func TestXLSXReplacesACharacterThatXMLForbids(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db, fixtures.WithNarrative("Draft\vbrief"))
+
+	assert.Equal(t, "Draft\uFFFDbrief", readCell(h, h.CreateBatch(t, h.db), "Q2").value)
+}
+
 func TestXLSXStoresDatesAndHoursInNumberCells(t *testing.T) {
 	h := newHarness(t)
 	h.ReleaseTime(t, h.db, fixtures.WithTime("2027-01-21", 66))

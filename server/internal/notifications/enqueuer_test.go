@@ -14,7 +14,7 @@ import (
 	"tenths/server/internal/users"
 )
 
-func TestEachMailHasItsRetryLimit(t *testing.T) {
+func TestEachOnDemandMailHasItsRetryLimit(t *testing.T) {
 	queue := &testserver.Queue{}
 	enqueuer := notifications.NewEnqueuer(queue, slog.New(slog.DiscardHandler))
 

@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -171,4 +172,14 @@ func TestRemindersStayDueForTwoDays(t *testing.T) {
 	h.enqueueReminders(t, "2027-01-27T08:59:00Z")
 
 	assert.Len(t, h.Queue.TakeTasks(), 1)
+}
+
+func TestAReminderIsQueuedWithItsTaskOptions(t *testing.T) {
+	h := newReminderHarness(t)
+
+	h.enqueueReminders(t, mondayMorning)
+
+	actual := h.Queue.TakeTasks()[0]
+	taskID := asynq.TaskID("reminder:" + h.User.ID.String() + ":2027-01-18")
+	assert.Equal(t, asynq.NewTask("mail:reminder", actual.Payload(), asynq.MaxRetry(12), taskID, asynq.Retention(48*time.Hour)), actual)
 }

@@ -29,7 +29,7 @@ type recipient struct {
 	UserID uuid.UUID
 }
 
-// resetRequest holds the address as typed. Only the worker looks it up.
+// resetRequest holds the submitted address. Only the worker looks it up.
 type resetRequest struct {
 	FirmID string
 	Email  string

@@ -24,9 +24,8 @@ type harness struct {
 func newHarness(t *testing.T, overrides ...func(*firms.Firm)) harness {
 	t.Helper()
 	t.Parallel()
-	server := testserver.Start(t)
-	tenant := fixtures.CreateTenant(t, server.DB, overrides...)
-	return harness{Tenant: tenant, ConsoleSession: server.OpenConsole(t, tenant.Firm.ID), t: t, server: server, db: server.DB}
+	console := testserver.StartConsole(t, overrides...)
+	return harness{Tenant: console.Tenant, ConsoleSession: console.ConsoleSession, t: t, server: console.Server, db: console.Server.DB}
 }
 
 func (h harness) readTexts(path, selector string) []string {
