@@ -115,6 +115,11 @@ func (f Form) ReadWorkDate(name string) *time.Time {
 	return &date
 }
 
+// CheckDateOrder adds an error to the field "to" if to precedes from. A nil date is unbounded.
+func (f Form) CheckDateOrder(from, to *time.Time) {
+	f.Errors.Check(from == nil || to == nil || !to.Before(*from), "to", "Enter the From date or a later one.")
+}
+
 // GetLines returns the distinct non-empty lines of the field name.
 func (f Form) GetLines(name string) []string {
 	var lines []string

@@ -97,7 +97,7 @@ func TestAnInvalidDateIsExplainedBesideItsField(t *testing.T) {
 
 	for query, expected := range map[string]string{
 		"from=yesterday":                "Enter a date.",
-		"from=2027-01-06&to=2027-01-05": "Choose a date on or after From.",
+		"from=2027-01-06&to=2027-01-05": "Enter the From date or a later one.",
 	} {
 		assert.Equal(t, []string{expected}, console.GetPage(t, "/console/audit?"+query).ListTexts(t, ".field-error"), query)
 	}

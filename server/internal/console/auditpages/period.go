@@ -33,7 +33,7 @@ func (h Handler) withPeriod(next func(*gin.Context, period) error) gin.HandlerFu
 func readPeriod(form console.Form, now time.Time) period {
 	lastDay := readDate(form, "to", now)
 	firstDay := readDate(form, "from", lastDay.AddDate(0, 0, 1-defaultPeriodDays))
-	form.Errors.Check(!lastDay.Before(firstDay), "to", "Choose a date on or after From.")
+	form.CheckDateOrder(&firstDay, &lastDay)
 	if len(form.Errors) > 0 {
 		return period{Location: now.Location(), Form: form}
 	}

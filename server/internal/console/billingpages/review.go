@@ -137,7 +137,7 @@ func readFilter(form console.Form, firmID string, defaultPeriod overview.Period)
 		form.Set("to", defaultPeriod.To.Format(time.DateOnly))
 	}
 	from, to := form.ReadWorkDate("from"), form.ReadWorkDate("to")
-	form.Errors.Check(from == nil || to == nil || !to.Before(*from), "to", "Enter the From date or a later one.")
+	form.CheckDateOrder(from, to)
 	return review.Filter{
 		FirmID: firmID,
 		From:   from,
