@@ -21,7 +21,20 @@ func TestACreatedBatchIsListedWithItsAuthorAndTotals(t *testing.T) {
 
 	h.PostForm(t, "/console/exports", nil)
 
-	assert.Equal(t, []string{"Batch 1 22 Jan 2027, 10:00 Ada Admin 2 1.0 USD 37.50 CSV XLSX"}, h.readTexts("/console/exports", "tbody tr"))
+	assert.Equal(t, []string{"Batch 1", "22 Jan 2027, 10:00", "Ada Admin"}, h.readTexts("/console/exports", "td:first-child > :not(.narrow-only)"))
+	assert.Equal(t, []string{"2", "1.0", "USD 37.50", "CSV XLSX"}, h.readTexts("/console/exports", "td:not(:first-child)"))
+}
+
+func TestANarrowBatchRowShowsTheTotalsOfItsHiddenColumns(t *testing.T) {
+	h := newHarness(t)
+	key := h.ReleaseTime(t, h.db)
+	h.CreateBatch(t, h.db)
+	h.RejectEntries(t, h.db, key)
+	h.ReleaseEntry(t, h.db, h.BuildExpense())
+
+	h.CreateBatch(t, h.db)
+
+	assert.Equal(t, []string{"1 entry", "1 reversal", "USD 37.50 in expenses"}, h.readTexts("/console/exports", "tr:first-child .narrow-only"))
 }
 
 func TestAPendingReversalShowsItsAmount(t *testing.T) {
