@@ -41,7 +41,7 @@ func (h Handler) RegisterRoutes(routes console.Routes) {
 	routes.POST("/people/:id/password-link", h.withPerson(h.submitLinkRequest))
 	routes.POST("/people/:id/invitation", h.withPerson(h.submitInvitation))
 	routes.POST("/people/:id/unlink", h.handleAction(h.People.UnlinkPerson, "%s is signed out, and can link another work account."))
-	routes.POST("/people/:id/reactivate", h.handleAction(h.People.ReactivatePerson, "%s can sign in again."))
+	routes.POST("/people/:id/reactivate", h.handleAction(h.People.ReactivatePerson, "%s is reactivated."))
 	routes.LicenceExempt.POST("/people/:id/deactivate", h.handleAction(h.People.DeactivatePerson, "%s is deactivated and signed out."))
 	routes.LicenceExempt.POST("/people/:id/sign-out", h.handleAction(h.People.SignOutPerson, "%s is signed out everywhere."))
 }

@@ -90,6 +90,25 @@ func TestReactivationAdmitsOnlyNewSessions(t *testing.T) {
 	assert.Equal(t, http.StatusOK, requestSettingsStatus(t, console, console.Server.IssueToken(t, console.User)))
 }
 
+func TestReactivationIsConfirmed(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.PostForm(t, getPersonPath(console.User)+"/deactivate", nil)
+
+	page := console.FollowRedirect(t, console.PostForm(t, getPersonPath(console.User)+"/reactivate", nil))
+
+	assert.Equal(t, []string{"Test User is reactivated."}, page.ListTexts(t, "[role=status]"))
+}
+
+func TestADeactivatedPersonWithoutACredentialIsShownAsNeedingAnInvitation(t *testing.T) {
+	console := testserver.StartConsole(t)
+	invitee := fixtures.CreateUser(t, console.Server.DB, console.Firm.ID)
+
+	console.PostForm(t, getPersonPath(invitee)+"/deactivate", nil)
+
+	assert.Equal(t, []string{"Once they’re reactivated, you can send them a new invitation."},
+		console.GetPage(t, getPersonPath(invitee)).ListTexts(t, ".action-row p"))
+}
+
 func TestADeactivatedPersonIsListedSeparately(t *testing.T) {
 	console := testserver.StartConsole(t)
 
