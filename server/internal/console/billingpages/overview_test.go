@@ -166,3 +166,9 @@ func TestADeletedDraftIsNotAFirstEntry(t *testing.T) {
 
 	assert.Empty(t, h.listOutstandingSince("2027-01-04"))
 }
+
+func TestTheMonthArrowsInheritTheTextColor(t *testing.T) {
+	h := newHarness(t)
+
+	assert.Len(t, h.readTexts("/console", ".month-picker a svg[stroke=currentColor]:has(path)"), 2)
+}

@@ -48,12 +48,7 @@
 
 .month-picker .button {
   width: var(--control-height);
-  background: var(--card) url('chevron.svg') no-repeat center / 1rem;
-  rotate: 90deg;
-}
-
-.month-picker [rel='next'] {
-  rotate: -90deg;
+  padding-inline: 0;
 }
 
 /* The axis labels are drawn in this padding. */
