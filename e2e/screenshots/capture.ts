@@ -52,6 +52,17 @@ export async function captureConsolePage(page: Page, stateName: string): Promise
   })
 }
 
+/** A capture takes longer than the timeout of a toast, so this drops timeouts of several seconds. */
+export async function disableToastTimeout(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const setTimeout = window.setTimeout.bind(window)
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs = 0) =>
+        delayMs < 3000 ? setTimeout(callback, delayMs) : 0,
+    })
+  })
+}
+
 /** Saves each colour scheme at each viewport, 200% text and the accessibility tree, and runs axe. */
 async function captureVariants(
   page: Page,

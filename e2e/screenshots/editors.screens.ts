@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { test } from '../support/fixtures'
 import { OFFLINE_ERROR, type Phone } from '../support/phone'
-import { captureScreen } from './capture'
+import { captureScreen, disableToastTimeout } from './capture'
 
 async function createReceiptPhoto(page: Page): Promise<Buffer> {
   const receiptPage = await page.context().newPage()
@@ -49,6 +49,7 @@ test('editor recovery', async ({ phone, page, expectedErrors }) => {
     }
     return () => Object.assign(Storage.prototype, { setItem })
   })
+  await disableToastTimeout(page)
   await phone.tapButton('Save draft')
   await captureScreen(page, 'time-save-failed')
   await restoreStorage.evaluate((restore) => void restore())

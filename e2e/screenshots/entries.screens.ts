@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { Locator, Page } from '@playwright/test'
+import type { Locator } from '@playwright/test'
 import type { EntryInput } from '@tenths/api-client'
 import { addDaysToWorkDate, toWorkDate } from '@/lib/work-date'
 import { buildExpenseInput, buildTimeInput } from '@/test/builders'
@@ -8,7 +8,7 @@ import { closeMatter, setLicenceActive } from '@/test/server/support/firm-action
 import type { GoServer } from '@/test/server/support/go-server'
 import { test } from '../support/fixtures'
 import { OFFLINE_ERROR, type Phone } from '../support/phone'
-import { captureScreen } from './capture'
+import { captureScreen, disableToastTimeout } from './capture'
 import { LONG_MATTER_NAME, LONG_NARRATIVE, setLongMatterName } from './long-content'
 import { createOtherDevice } from './other-device'
 
@@ -62,17 +62,6 @@ async function swipeRow(row: Locator, distance: number): Promise<void> {
   await mouse.down()
   await mouse.move(x + distance, y, { steps: 4 })
   await mouse.up()
-}
-
-/** A capture takes longer than the timeout of a toast, so this drops timeouts of several seconds. */
-async function disableToastTimeout(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    const setTimeout = window.setTimeout.bind(window)
-    Object.assign(window, {
-      setTimeout: (callback: () => void, delayMs = 0) =>
-        delayMs < 3000 ? setTimeout(callback, delayMs) : 0,
-    })
-  })
 }
 
 test('entry actions', async ({ phone, page, server }) => {

@@ -5,10 +5,10 @@ import { Button } from '@/components/ui/button'
 import { FieldRow } from '@/components/ui/field-row'
 import { Text } from '@/components/ui/text'
 import { useAnnouncement } from '@/components/ui/use-announcement'
-import { useIsCompact } from '@/lib/use-is-compact'
 import { useServices } from '@/services/services-context'
 import { MAX_RECEIPT_COUNT } from './receipt-ids'
 import { useAttachPhotos, type PickerState, type UpdateReceiptIds } from './use-attach-photos'
+import { usePhotoButtonLayout } from './use-photo-button-layout'
 
 interface AttachControlsProps {
   receiptCount: number
@@ -23,7 +23,7 @@ export function AttachControls({
 }: AttachControlsProps): ReactElement {
   const { t } = useTranslation('receipts')
   const { photoPicker, crashReporter } = useServices()
-  const buttonLayout = useIsCompact() ? 'dense' : 'inline'
+  const buttonLayout = usePhotoButtonLayout()
   const remainingCount = MAX_RECEIPT_COUNT - receiptCount
   const { failure, takePhoto, choosePhotos } = useAttachPhotos(
     remainingCount,
