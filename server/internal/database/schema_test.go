@@ -10,10 +10,6 @@ import (
 	"tenths/server/internal/testdb"
 )
 
-func TestMigrateSucceedsOnACurrentSchema(t *testing.T) {
-	assert.NoError(t, database.Migrate(testdb.Create(t)))
-}
-
 func TestCheckSchemaNamesTheCommandForAPendingMigration(t *testing.T) {
 	db := testdb.Open(t)
 	require.NoError(t, db.Exec("UPDATE schema_migrations SET version = version - 1").Error)

@@ -1,0 +1,66 @@
+package database_test
+
+import (
+	"errors"
+	"strings"
+	"testing"
+
+	"github.com/golang-migrate/migrate/v4"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"tenths/server/api"
+	"tenths/server/internal/database"
+	"tenths/server/internal/fixtures"
+	"tenths/server/internal/testdb"
+	"tenths/server/internal/timers"
+	"tenths/server/migrations"
+)
+
+// createEntriesAndTimers stores an entry of each status, a tombstone, an export batch, and a timer in each state.
+func createEntriesAndTimers(t *testing.T, db *gorm.DB) {
+	t.Helper()
+	tenant := fixtures.CreateTenant(t, db)
+	tenant.PushEntry(t, db, api.EntryActionSave, tenant.BuildTimeEntry())
+	tenant.PushEntry(t, db, api.EntryActionDelete, tenant.BuildTimeEntry())
+	tenant.RejectEntries(t, db, tenant.ReleaseTime(t, db))
+	tenant.ReleaseEntry(t, db, tenant.BuildExpense())
+	tenant.CreateBatch(t, db)
+
+	request := api.TimerSync{SyncEpoch: tenant.Firm.SyncEpoch}
+	for _, state := range []api.TimerState{"running", "paused", "stopped"} {
+		timer := tenant.BuildTimer(func(timer *api.TimerInput) { timer.State = state })
+		request.Mutations = append(request.Mutations, fixtures.BuildTimerMutation(0, timer))
+	}
+	response, err := timers.NewService(db, &fixtures.Publisher{}).SyncTimers(t.Context(), tenant.Principal, request)
+	require.NoError(t, err)
+	require.Len(t, response.Timers, 3)
+}
+
+func revertToVersion(t *testing.T, databaseURL string, version uint) {
+	t.Helper()
+	source, err := iofs.New(migrations.Files, ".")
+	require.NoError(t, err)
+	migrator, err := migrate.NewWithSourceInstance("iofs", source, strings.Replace(databaseURL, "postgres://", "pgx5://", 1))
+	require.NoError(t, err)
+	require.NoError(t, migrator.Migrate(version))
+	require.NoError(t, errors.Join(migrator.Close()))
+}
+
+func TestMigrateSucceedsOnACurrentSchema(t *testing.T) {
+	assert.NoError(t, database.Migrate(testdb.Create(t)))
+}
+
+func TestMigratingFromVersion10KeepsEveryRow(t *testing.T) {
+	databaseURL := testdb.Create(t)
+	db := testdb.Connect(t, databaseURL)
+	createEntriesAndTimers(t, db)
+	expectedRows := testdb.DumpRows(t, db)
+	revertToVersion(t, databaseURL, 10)
+
+	require.NoError(t, database.Migrate(databaseURL))
+
+	assert.Equal(t, expectedRows, testdb.DumpRows(t, db))
+}
