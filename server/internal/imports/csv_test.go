@@ -113,7 +113,17 @@ func TestAFileThatMixesUTF8AndWindows1252IsRefused(t *testing.T) {
 	}
 }
 
-func TestPortugueseInWindows1252IsNotTakenForMixedEncodings(t *testing.T) {
+func TestAUnicodeFileIsNotCheckedForMixedEncodings(t *testing.T) {
+	for _, name := range []string{"UTF-8", "UTF-16LE", "UTF-16BE"} {
+		t.Run(name, func(t *testing.T) {
+			content := encodeText(t, name, "Number,Name\n1,MARACANÃ–RJ\n")
+
+			assert.Equal(t, "MARACANÃ–RJ", parseInputs(t, codes.TypeClients, content)[0].Name)
+		})
+	}
+}
+
+func TestPortugueseInWindows1252IsNotReportedAsMixedEncodings(t *testing.T) {
 	content := encodeText(t, "Windows-1252", "Number,Name\n1,SÃO JOÃO “IRMÃ” «MAÇÃ»\n")
 
 	assert.Equal(t, "SÃO JOÃO “IRMÃ” «MAÇÃ»", parseInputs(t, codes.TypeClients, content)[0].Name)

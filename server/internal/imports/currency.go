@@ -13,8 +13,11 @@ import (
 	"tenths/server/internal/codes"
 )
 
-// currencyLabelPattern matches a code such as USD, or a symbol such as $ or US$.
-var currencyLabelPattern = regexp.MustCompile(`^[A-Z]{3}|[A-Z]{3}$|[A-Z]{0,2}\p{Sc}`)
+// symbolExpression matches a currency symbol such as $ or US$.
+const symbolExpression = `[A-Z]{0,2}\p{Sc}`
+
+// currencyLabelPattern matches a code such as USD, or a symbol.
+var currencyLabelPattern = regexp.MustCompile(`^[A-Z]{3}|[A-Z]{3}$|` + symbolExpression)
 
 // missingSymbolByCode holds the symbols for which currency.NarrowSymbol returns the code.
 var missingSymbolByCode = map[string]string{"AFN": "؋", "AMD": "֏", "AZN": "₼", "GHS": "₵", "IRR": "﷼"}

@@ -11,7 +11,7 @@ import (
 
 func TestARateInAForeignCurrencyIsRefused(t *testing.T) {
 	h := newHarness(t)
-	for _, rate := range []string{"€12", "12,50 €", "£12", "EUR 12", "12CAD"} {
+	for _, rate := range []string{"€12", "12,50 €", "£12", "EUR 12", "12CAD", "HK$12"} {
 		report := h.importFile(t, codes.TypeExpenseCodes, "Code;Rate\nE107;"+rate+"\n")
 
 		assert.EqualError(t, report.Errors, "Row 2: The unit rate “"+rate+"” is in another currency. Convert it to USD, your firm’s currency.")
@@ -23,6 +23,7 @@ func TestARateInTheFirmsCurrencyIsImported(t *testing.T) {
 	cases := []struct{ currency, rate string }{
 		{"USD", "$12"}, {"USD", "12 USD"}, {"USD", "USD $12"}, {"CAD", "$12"}, {"EUR", "12 €"},
 		{"GBP", "£12"}, {"CHF", "CHF 12"}, {"JPY", "￥12"}, {"AZN", "12 ₼"},
+		{"USD", "US$12"}, {"BRL", "R$ 12"}, {"CAD", "12 C$"},
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.rate+" in "+testCase.currency, func(t *testing.T) {
@@ -43,4 +44,16 @@ func TestARateThatANumberFormatShowsInAForeignCurrencyIsRefused(t *testing.T) {
 
 		assert.ErrorContains(t, h.importFile(t, codes.TypeExpenseCodes, content).Errors, "is in another currency")
 	}
+}
+
+func TestACurrencyAbbreviationInACellsTextIsRefused(t *testing.T) {
+	report := newHarness(t).importFile(t, codes.TypeExpenseCodes, "Code;Rate\nE107;12 kr\n")
+
+	assert.ErrorContains(t, report.Errors, "Row 2: The unit rate “12 kr” isn’t valid.")
+}
+
+func TestACurrencyAbbreviationInANumberFormatIsIgnored(t *testing.T) {
+	content := buildWorkbook(t, `0.00" kr"`, []any{"Code", "Rate"}, []any{"E107", 12})
+
+	assert.Equal(t, codes.Result{UpdatedCount: 1}, newHarness(t).importFile(t, codes.TypeExpenseCodes, content).Result)
 }

@@ -31,7 +31,7 @@ var (
 	}
 
 	// currencyPattern matches a symbol or code only at either end, because in 12€50 it is the decimal separator.
-	currencyPattern = regexp.MustCompile(`^([A-Z]{3})?[\p{Sc} ]*|[\p{Sc} ]*([A-Z]{3})?$`)
+	currencyPattern = regexp.MustCompile(`^([A-Z]{3})?(` + symbolExpression + `| )*|(` + symbolExpression + `| )*([A-Z]{3})?$`)
 )
 
 func (n notation) parseNumber(text string) (number string, isValid bool) {
