@@ -33,3 +33,15 @@ func TestAnEditDoesNotChangeSplitFromID(t *testing.T) {
 
 	assert.Nil(t, h.loadEntry(entry.ID).SplitFromID)
 }
+
+func TestAnEditOfASplitPartKeepsItsSplitFromID(t *testing.T) {
+	h := newHarness(t)
+	part := h.BuildTimeEntry()
+	mutation := fixtures.BuildEntryMutation(t, saveAction, 0, part)
+	mutation.SplitFromID = new(uuid.New())
+	version := *h.pushMutations(mutation)[0].AppliedVersion
+
+	h.syncEntry(saveAction, version, editNarrative(part, "Edited"))
+
+	assert.Equal(t, mutation.SplitFromID, h.loadEntry(part.ID).SplitFromID)
+}

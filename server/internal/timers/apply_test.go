@@ -132,6 +132,26 @@ func TestAStoppedTimerIsPulledWithTheStateThatTheStopReplaced(t *testing.T) {
 	assert.Equal(t, expected, h.syncTimers(nil).Timers[0].BeforeStop)
 }
 
+func TestBeforeStopKeepsTheWorkDateOfATimerResumedOnALaterDay(t *testing.T) {
+	h := newHarness(t)
+	resumed := changeState(h.BuildTimer(), "running", 24*60, 20)
+	h.pushTimer(0, resumed)
+
+	h.pushTimer(1, changeState(resumed, "stopped", 10, 10))
+
+	assert.Equal(t, "2027-01-22", h.syncTimers(nil).Timers[0].BeforeStop.Date)
+}
+
+func TestAPausedTimerHasNoBeforeStop(t *testing.T) {
+	h := newHarness(t)
+	timer := h.buildRunningTimer(0)
+	h.pushTimer(0, timer)
+
+	require.Equal(t, "synced", h.pushTimer(1, changeState(timer, "paused", 10, 10)))
+
+	assert.Nil(t, h.syncTimers(nil).Timers[0].BeforeStop)
+}
+
 func TestATimerWithAnEntryOrTombstoneCannotRun(t *testing.T) {
 	h := newHarness(t)
 	for _, action := range []api.EntryAction{"save", "delete"} {

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tenths/server/internal/firms"
 	"tenths/server/internal/imports"
 	"tenths/server/internal/router"
 	"tenths/server/internal/testserver"
@@ -155,4 +156,13 @@ func TestAnUploadIsKeptForAnHour(t *testing.T) {
 	console.Server.Clock.Advance(time.Hour - time.Second)
 
 	assert.Equal(t, http.StatusOK, console.GetPage(t, previewPath).Status)
+}
+
+func TestThePreviewChecksRatesAgainstTheFirmsCurrency(t *testing.T) {
+	console := testserver.StartConsole(t, func(firm *firms.Firm) { firm.Currency = "GBP" })
+	upload := testserver.BuildUpload(t, "/console/codes/expense-codes/import", "codes.csv", "Code,Rate\nE107,$12\n")
+
+	response := console.FollowRedirect(t, console.SendRequest(t, upload))
+
+	assert.Contains(t, response.Body, "Convert it to GBP")
 }
