@@ -15,3 +15,11 @@ type System struct{}
 func (System) Now() time.Time {
 	return time.Now().UTC().Truncate(time.Microsecond)
 }
+
+// ConvertToUTC returns instant in UTC, or nil if instant is nil.
+func ConvertToUTC(instant *time.Time) *time.Time {
+	if instant == nil {
+		return nil
+	}
+	return new(instant.UTC())
+}

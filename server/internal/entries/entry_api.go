@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"tenths/server/api"
+	"tenths/server/internal/clock"
 	"tenths/server/internal/codes"
 	"tenths/server/internal/rules"
 )
@@ -54,7 +55,7 @@ func (e *Entry) toTimeEntry(labels api.CodeLabels) api.TimeEntry {
 		Violations:       e.Violations,
 		CreatedAt:        e.CreatedAt.UTC(),
 		UpdatedAt:        e.UpdatedAt.UTC(),
-		ReleasedAt:       convertToUTC(e.ReleasedAt),
+		ReleasedAt:       clock.ConvertToUTC(e.ReleasedAt),
 		SplitFromID:      e.SplitFromID,
 	}
 	if e.DurationMinutes != nil {
@@ -87,14 +88,7 @@ func (e *Entry) toExpenseEntry(labels api.CodeLabels) api.ExpenseEntry {
 		Violations:    e.Violations,
 		CreatedAt:     e.CreatedAt.UTC(),
 		UpdatedAt:     e.UpdatedAt.UTC(),
-		ReleasedAt:    convertToUTC(e.ReleasedAt),
+		ReleasedAt:    clock.ConvertToUTC(e.ReleasedAt),
 		SplitFromID:   e.SplitFromID,
 	}
-}
-
-func convertToUTC(instant *time.Time) *time.Time {
-	if instant == nil {
-		return nil
-	}
-	return new(instant.UTC())
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"tenths/server/api"
+	"tenths/server/internal/clock"
 	"tenths/server/internal/codes"
 	"tenths/server/internal/rules"
 )
@@ -106,7 +107,7 @@ func (t *Timer) toAPI(lookup rules.CodeLookup) api.Timer {
 		ActivityCodeID:     t.ActivityCodeID,
 		Labels:             codes.BuildLabels(lookup.FindCodes(t.getCodeIDs())),
 		State:              t.State,
-		StartedAt:          t.getStartInUTC(),
+		StartedAt:          clock.ConvertToUTC(t.StartedAt),
 		AccumulatedSeconds: t.AccumulatedSeconds,
 		Date:               t.WorkDate.Format(time.DateOnly),
 		Note:               t.Note,
@@ -118,16 +119,9 @@ func (t *Timer) toAPI(lookup rules.CodeLookup) api.Timer {
 
 func (t *Timer) toSnapshot() *api.TimerSnapshot {
 	return &api.TimerSnapshot{
-		StartedAt:          t.getStartInUTC(),
+		StartedAt:          clock.ConvertToUTC(t.StartedAt),
 		AccumulatedSeconds: t.AccumulatedSeconds,
 		Date:               t.WorkDate.Format(time.DateOnly),
 		UpdatedAt:          t.UpdatedAt.UTC(),
 	}
-}
-
-func (t *Timer) getStartInUTC() *time.Time {
-	if t.StartedAt == nil {
-		return nil
-	}
-	return new(t.StartedAt.UTC())
 }
