@@ -65,7 +65,8 @@ export function listTimesBeyondStop(
   const isIdUsed = context.entryRecords.getRecord(deriveOfferId(sharedTimer)) !== undefined
   if (hasLaterOffer && !isIdUsed) {
     // The other phone makes no offer once this one is accepted, so this one cannot be shorter.
-    const serverSeconds = countServerSeconds(serverTimer, timer, endedAt) - stop.accumulatedSeconds
+    const serverSeconds =
+      countServerSeconds(baseTimer, serverTimer, timer, endedAt) - stop.accumulatedSeconds
     const { updatedAt } = serverTimer
     const times = listTimeBeyond(stop.accumulatedSeconds, { ...timer, updatedAt })
     return times.map((time) => ({ ...time, seconds: Math.max(time.seconds, serverSeconds) }))
@@ -76,7 +77,18 @@ export function listTimesBeyondStop(
 }
 
 /** A pause of `localTimer` ends the running period of `serverTimer`, unless that began later. */
-function countServerSeconds(serverTimer: TimerInput, localTimer: TimerInput, now: Date): number {
+function countServerSeconds(
+  baseTimer: TimerInput,
+  serverTimer: TimerInput,
+  localTimer: TimerInput,
+  now: Date,
+): number {
+  if (isEqual(serverTimer.startedAt ?? 0, baseTimer.startedAt ?? 0)) {
+    // `localTimer` has measured this period, so `serverTimer` can add only an adjustment.
+    const adjustmentSeconds = serverTimer.accumulatedSeconds - baseTimer.accumulatedSeconds
+    const adjustedSeconds = calculateElapsedSeconds(localTimer, now) + adjustmentSeconds
+    return Math.min(adjustedSeconds, calculateElapsedSeconds(serverTimer, now))
+  }
   const pausedAt = localTimer.state === 'paused' ? new Date(localTimer.updatedAt) : now
   const isResumedLater = serverTimer.startedAt && isAfter(serverTimer.startedAt, pausedAt)
   return calculateElapsedSeconds(serverTimer, isResumedLater ? now : pausedAt)

@@ -134,24 +134,86 @@ describe('offline A stops at 20 minutes, B resumes at 11:00, and C pulls the run
   })
 })
 
+/** Creates three phones that have pulled a running timer, which offline A stops at 10:10. */
+async function stopOnA() {
+  const context = await createPhones(getServer())
+  const { account, phoneA, setTime, syncBoth } = context
+  const id = await phoneA.timerActions.startTimer()
+  await syncBoth()
+  const phoneC = await account.createPhone()
+
+  function setAllTimes(time: string) {
+    setTime(time)
+    phoneC.now = phoneA.now
+  }
+
+  setAllTimes('10:10')
+  await phoneA.timerActions.stopTimer(id)
+  return { ...context, phoneC, setTime: setAllTimes, id }
+}
+
+/** Continues `stopOnA`: offline B pauses at 10:30, and offline C at 11:00. */
+async function pauseAfterStop() {
+  const context = await stopOnA()
+  const { phoneB, phoneC, setTime, id } = context
+  setTime('10:30')
+  await phoneB.timerActions.pauseTimer(id)
+  setTime('11:00')
+  await phoneC.timerActions.pauseTimer(id)
+  return context
+}
+
+test("offline C's stop is blocked if it covers a period that B paused and accepted", async () => {
+  const { phoneA, phoneB, phoneC, setTime, id } = await stopOnA()
+  setTime('10:30')
+  await phoneB.timerActions.pauseTimer(id)
+  await syncInOrder(phoneB, phoneA, phoneB)
+  await acceptAllOffers(phoneB)
+  setTime('11:00')
+  await phoneC.timerActions.stopTimer(id)
+
+  await phoneC.sync()
+
+  expect(phoneC.getEntry(id).conflict?.kind).toBe('timer_already_recorded')
+})
+
+describe("A's stop at 10:10 syncs, offline B pauses at 10:30, and offline C pauses at 11:00", () => {
+  async function acceptOnB() {
+    const context = await pauseAfterStop()
+    await context.syncBoth()
+    await acceptOffers(context.phoneB)
+    return context
+  }
+
+  test("offers on C only the time after B's accepted offer", async () => {
+    const { phoneB, phoneC } = await acceptOnB()
+
+    await syncInOrder(phoneB, phoneC)
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 1800 }])
+  })
+
+  test("shows C's open offer as another version of B's accepted one", async () => {
+    const { phoneB, phoneC } = await acceptOnB()
+
+    await syncInOrder(phoneC, phoneB, phoneC)
+
+    expect(listOffers(phoneC)).toMatchObject([
+      { unroundedSeconds: 3000, conflict: { serverVersion: { unroundedSeconds: 1200 } } },
+    ])
+  })
+})
+
 describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C pauses at 11:00", () => {
-  async function pauseAfterStop() {
-    const { account, phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
-    const id = await phoneA.timerActions.startTimer()
-    await syncBoth()
-    const phoneC = await account.createPhone()
-    setTime('10:10')
-    await phoneA.timerActions.stopTimer(id)
-    setTime('10:30')
-    await phoneB.timerActions.pauseTimer(id)
-    phoneC.now = new Date('2027-01-22T11:00:00Z')
-    await phoneC.timerActions.pauseTimer(id)
+  async function syncPauseFirst() {
+    const context = await pauseAfterStop()
+    const { phoneA, phoneB } = context
     await syncInOrder(phoneB, phoneA, phoneB)
-    return { account, phoneB, phoneC }
+    return context
   }
 
   test("shows C's open offer as another version of B's accepted one", async () => {
-    const { phoneB, phoneC } = await pauseAfterStop()
+    const { phoneB, phoneC } = await syncPauseFirst()
     await phoneC.sync()
     await acceptAllOffers(phoneB)
 
@@ -163,7 +225,7 @@ describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C paus
   })
 
   test("offers on C only the time after B's accepted offer", async () => {
-    const { phoneB, phoneC } = await pauseAfterStop()
+    const { phoneB, phoneC } = await syncPauseFirst()
     await acceptAllOffers(phoneB)
 
     await phoneC.sync()
@@ -172,7 +234,7 @@ describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C paus
   })
 
   test("does not offer on C the time that was split from B's accepted offer", async () => {
-    const { account, phoneB, phoneC } = await pauseAfterStop()
+    const { account, phoneB, phoneC } = await syncPauseFirst()
     const offer = listOffers(phoneB)[0]!
     const { entry } = account.buildEdit({
       id: offer.id,
@@ -188,7 +250,7 @@ describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C paus
   })
 
   test("offers all of C's time if B's accepted offer is deleted", async () => {
-    const { phoneB, phoneC } = await pauseAfterStop()
+    const { phoneB, phoneC } = await syncPauseFirst()
     const offerId = listOffers(phoneB)[0]!.id
     await acceptAllOffers(phoneB)
     await phoneB.entryStore.deleteEntry(phoneB.getEntry(offerId))
@@ -201,26 +263,20 @@ describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C paus
 
 describe("offline A stops at 10:10, offline C pauses at 10:30, and C accepts before B's next sync", () => {
   async function pauseOnC() {
-    const context = await createPhones(getServer())
-    const { account, phoneA, phoneB, setTime, syncBoth } = context
-    const id = await phoneA.timerActions.startTimer()
-    await syncBoth()
-    const phoneC = await account.createPhone()
-    setTime('10:10')
-    await phoneA.timerActions.stopTimer(id)
-    phoneC.now = new Date('2027-01-22T10:30:00Z')
+    const context = await stopOnA()
+    const { phoneA, phoneB, phoneC, setTime, id } = context
+    setTime('10:30')
     await phoneC.timerActions.pauseTimer(id)
 
     async function acceptOnCThenB(time: string) {
       setTime(time)
-      phoneC.now = phoneA.now
       await syncInOrder(phoneB, phoneA, phoneC)
       await acceptAllOffers(phoneC)
       await phoneB.sync()
       await acceptAllOffers(phoneB)
     }
 
-    return { ...context, id, acceptOnCThenB }
+    return { ...context, acceptOnCThenB }
   }
 
   test('records 60 minutes if B paused at 11:00', async () => {
@@ -253,5 +309,29 @@ describe("offline A stops at 10:10, offline C pauses at 10:30, and C accepts bef
     await acceptOnCThenB('14:00')
 
     expect(await sumRecordedMinutes(account)).toBe(30)
+  })
+
+  test('records 30 minutes if B and then C only edited the note', async () => {
+    const { account, phoneB, phoneC, setTime, id, acceptOnCThenB } = await pauseOnC()
+    setTime('11:00')
+    await phoneB.timerActions.updateTimer(id, { note: 'Later' })
+    setTime('13:00')
+    await phoneC.timerActions.updateTimer(id, { note: 'Latest' })
+
+    await acceptOnCThenB('14:00')
+
+    expect(await sumRecordedMinutes(account)).toBe(30)
+  })
+
+  test('records 96 minutes at 14:00 if B added 6 and C resumed at 13:00', async () => {
+    const { account, phoneB, phoneC, setTime, id, acceptOnCThenB } = await pauseOnC()
+    setTime('11:00')
+    await phoneB.timerActions.adjustTimer(id, 360)
+    setTime('13:00')
+    await phoneC.timerActions.resumeTimer(id)
+
+    await acceptOnCThenB('14:00')
+
+    expect(await sumRecordedMinutes(account)).toBe(96)
   })
 })

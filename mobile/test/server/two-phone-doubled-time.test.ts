@@ -133,63 +133,6 @@ describe("B's synced hour, which A replaces and accepts as a draft", () => {
   })
 })
 
-describe('a timer that A stops at 10:10, offline B pauses at 10:30 and offline C at 11:00', () => {
-  async function pauseOnTwoPhones() {
-    const { account, phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
-    const id = await phoneA.timerActions.startTimer()
-    await syncBoth()
-    const phoneC = await account.createPhone()
-    setTime('10:10')
-    await phoneA.timerActions.stopTimer(id)
-    setTime('10:30')
-    await phoneB.timerActions.pauseTimer(id)
-    phoneC.now = new Date('2027-01-22T11:00:00Z')
-    await phoneC.timerActions.pauseTimer(id)
-    await syncBoth()
-    await acceptOffers(phoneB)
-    return { phoneB, phoneC }
-  }
-
-  test("offers on C only the time after B's accepted offer", async () => {
-    const { phoneB, phoneC } = await pauseOnTwoPhones()
-
-    for (const phone of [phoneB, phoneC]) await phone.sync()
-
-    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 1800 }])
-  })
-
-  test("shows C's open offer as another version of B's accepted one", async () => {
-    const { phoneB, phoneC } = await pauseOnTwoPhones()
-
-    for (const phone of [phoneC, phoneB, phoneC]) await phone.sync()
-
-    expect(listOffers(phoneC)).toMatchObject([
-      { unroundedSeconds: 3000, conflict: { serverVersion: { unroundedSeconds: 1200 } } },
-    ])
-  })
-})
-
-test("offline C's stop is blocked if it covers a period that B paused and accepted", async () => {
-  const { account, phoneA, phoneB, setTime, syncBoth } = await createPhones(getServer())
-  const id = await phoneA.timerActions.startTimer()
-  await syncBoth()
-  const phoneC = await account.createPhone()
-  setTime('10:10')
-  await phoneA.timerActions.stopTimer(id)
-  setTime('10:30')
-  await phoneB.timerActions.pauseTimer(id)
-  await phoneB.sync()
-  await syncBoth()
-  await acceptOffers(phoneB)
-  await phoneB.sync()
-  phoneC.now = new Date('2027-01-22T11:00:00Z')
-  await phoneC.timerActions.stopTimer(id)
-
-  await phoneC.sync()
-
-  expect(phoneC.getEntry(id).conflict?.kind).toBe('timer_already_recorded')
-})
-
 describe('an entry that A releases while offline B and C edit it', () => {
   async function acceptOnBothPhones(narrativeOnC: string) {
     const { account, phoneA, phoneB, syncBoth } = await createPhones(getServer())
