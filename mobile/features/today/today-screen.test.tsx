@@ -104,6 +104,17 @@ describe('the release link', () => {
     expect(screen.getByRole('heading', { name: 'Release 2 entries?' })).toBeOnTheScreen()
   })
 
+  it('does not release a draft that a sync adds while the summary is shown', async () => {
+    const app = await renderApp({ entries: [buildServerTimeEntry()] })
+    await pressButton(app, 'Release 1 draft')
+    app.server.putEntries([buildServerTimeEntry({ narrative: 'Draft the reply' })])
+    await app.returnToForeground()
+
+    await pressButton(app, 'Release')
+
+    expect(app.server.getEntries().map((entry) => entry.status)).toEqual(['released', 'draft'])
+  })
+
   it('closes the summary of an earlier day when Start timer returns to today', async () => {
     const app = await renderApp({
       entries: [buildServerTimeEntry(), buildServerTimeEntry({ date: '2027-01-20' })],

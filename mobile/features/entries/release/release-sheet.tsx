@@ -26,10 +26,11 @@ interface ReleaseSheetProps {
 export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProps): ReactElement {
   const { t } = useTranslation('entries')
   const { isReady, checkEntries, releaseEntries } = useRelease()
-  const drafts = useReleaseDrafts(entryIds)
   const timers = useTimers()
   const isReadOnly = useIsReadOnly()
   const tabVisibility = useTabVisibility()
+  const isShown = tabVisibility === 'visible'
+  const drafts = useReleaseDrafts(entryIds, isShown)
   // Each entry stops being a draft as it is queued, so the confirmed summary is kept on screen.
   const [confirmedSummary, setConfirmedSummary] = useState<ReleaseSummary | null>(null)
 
@@ -71,7 +72,7 @@ export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProp
 
   return (
     <ConfirmSheet
-      isOpen={tabVisibility === 'visible'}
+      isOpen={isShown}
       title={t(`release.${state}.title`, { count: totalCount, validCount })}
       description={t(`release.${state}.description`, { count: totalCount })}
       confirmLabel={t('actions.release')}
