@@ -50,7 +50,7 @@ export function resolveRedundantConflict(
   record: EntryRecord,
   createId: () => string,
 ): EntryRecord | undefined {
-  const { id, serverRow, localChange, conflictReason } = record
+  const { id, serverRow, localChange, conflictReason, draftRejectReason } = record
   if (!localChange || !conflictReason) return record
   // Two phones that make the same split agree on this entry, but each has its own new drafts.
   if (serverRow && localChange.splitDraftIds?.length) return record
@@ -72,7 +72,7 @@ export function resolveRedundantConflict(
     return discardLocalChange(record)
   }
   const release = { ...localChange, mutationId: createId(), baseVersion: liveRow.version }
-  return { id, serverRow, localChange: release }
+  return { id, serverRow, draftRejectReason, localChange: release }
 }
 
 /** Two phones can offer one running period up to different instants. The user then keeps one. */

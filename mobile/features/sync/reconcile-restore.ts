@@ -1,6 +1,7 @@
 import type { Entry, Timer } from '@tenths/api-client'
 import {
   extractEntryInput,
+  getDraftRejectReason,
   hasSameContent,
   type EntryChange,
   type EntryRecord,
@@ -61,9 +62,10 @@ function reconcileEntry(
     // This server has not applied `sentMutation`, and resending it would not wait for a split.
     return record.sentMutation ? { ...record, sentMutation: undefined } : record
   }
+  const draftRejectReason = getDraftRejectReason(record, restoredRow)
   const hasUnsyncedWork = record.localChange !== undefined || missingPartIds.length > 0
   if (!hasUnsyncedWork && serverRow && restoredRow && hasSameState(serverRow, restoredRow)) {
-    return { id, serverRow: restoredRow }
+    return { id, serverRow: restoredRow, draftRejectReason }
   }
 
   const wasReleased =
@@ -75,6 +77,7 @@ function reconcileEntry(
   const conflictRecord: EntryRecord = {
     id,
     serverRow: restoredRow,
+    draftRejectReason,
     localChange: change && { ...change, mutationId: createId(), splitDraftIds },
     conflictReason: wasReleased ? 'server_restored_after_release' : 'server_restored',
   }

@@ -38,7 +38,8 @@ export async function resolveConflict(
     return records.updateRecord(id, (current) => {
       if (!current?.conflictReason) return current
       if (!localChange) return discardLocalChange(current)
-      return { id, serverRow: current.serverRow, localChange }
+      const { serverRow, draftRejectReason } = current
+      return { id, serverRow, draftRejectReason, localChange }
     })
   }
 
