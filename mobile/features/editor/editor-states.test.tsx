@@ -4,6 +4,7 @@ import { pressButtons } from '@/test/app-actions'
 import { buildMatter, buildServerTimeEntry } from '@/test/builders'
 import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { renderApp, type TestApp } from '@/test/render-app'
+import { blockReads } from '@/test/storage-faults'
 
 const draft = buildServerTimeEntry()
 
@@ -167,6 +168,21 @@ it('says that a refused entry can be released once its matter is reopened', asyn
       'Not accepted at the last sync. Its matter, code or period was closed then. Try releasing it again.',
     ),
   ).toBeOnTheScreen()
+})
+
+it('says that a matter missing from the loaded codes is no longer listed', async () => {
+  await openEntry(buildServerTimeEntry({ matterId: 'unknown-matter' }))
+
+  expect(screen.getByText(/^This matter is no longer listed/)).toBeOnTheScreen()
+})
+
+it('shows no unknown code error while the codes are loading', async () => {
+  await openEntry(draft, {
+    prepareServices: ({ storage }) => blockReads(storage, /codes\/matters\//),
+  })
+
+  expect(screen.getByLabelText(/^Matter/)).toBeOnTheScreen()
+  expect(screen.queryAllByText(/no longer listed/)).toHaveLength(0)
 })
 
 it('asks to check the hours of a timer that ran for over four hours', async () => {

@@ -7,6 +7,7 @@ import {
 import type { Violation } from '@tenths/api-client'
 import { useCallback, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useCodes } from '@/features/codes/use-codes'
 import { formatHours } from '@/features/rules/hours'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import { buildEntry } from './form/build-entry'
@@ -37,6 +38,7 @@ export function replaceValues(form: EntryForm, values: FormValues): void {
 export function useEntryForm(defaultValues: FormValues, showsMissingValues: boolean): EntryForm {
   const { t } = useTranslation('editor')
   const context = useFormContext()
+  const { isReady: areCodesReady } = useCodes()
   const getViolationMessage = useViolationMessage()
 
   // Errors are strings, so a field whose error is unchanged does not render again.
@@ -53,11 +55,14 @@ export function useEntryForm(defaultValues: FormValues, showsMissingValues: bool
         })
       }
 
-      const violations = findVisibleViolations(value, showsMissingValues, context)
+      // Until `areCodesReady`, a failed lookup does not mean that the code is unknown.
+      const violations = findVisibleViolations(value, showsMissingValues, context).filter(
+        ({ reason }) => areCodesReady || reason !== 'unknown_code',
+      )
       const errors = violations.map((violation) => [getFieldName(violation), getMessage(violation)])
       return { fields: Object.fromEntries(errors) }
     },
-    [context, getViolationMessage, showsMissingValues, t],
+    [areCodesReady, context, getViolationMessage, showsMissingValues, t],
   )
 
   const form: EntryForm = useForm({ defaultValues, validators: { onChange: validateValues } })
