@@ -141,6 +141,27 @@ describe('searchMatters', () => {
     expect(searchMatters(buildIndex([{ open: false }]), '10234-0017').ids).toEqual([])
   })
 
+  it.each(['0001', '0002'])('lists no other matter for the closed matter 10234-%s', (number) => {
+    const index = buildIndex([
+      { id: 'closed', number, open: false },
+      { id: 'other', number: '0021' },
+    ])
+
+    expect(searchMatters(index, `10234-${number}`).ids).toEqual([])
+  })
+
+  it.each(['10234-002', '10234.2'])('finds matter 0021 by the partial number %j', (query) => {
+    const index = buildIndex([{ id: 'expected', number: '0021' }])
+
+    expect(searchMatters(index, query).ids).toEqual(['expected'])
+  })
+
+  it('finds a year in the name after the client number', () => {
+    const index = buildIndex([{ id: 'expected', name: '2026 Audit' }])
+
+    expect(searchMatters(index, '10234 2026').ids).toEqual(['expected'])
+  })
+
   it('hides the matters of a closed client', () => {
     const index = buildIndex([{ id: 'harbour' }], [{ ...alder, open: false }])
 
