@@ -1,8 +1,8 @@
 import type { EntryInput } from '@tenths/api-client'
-import { listTimesBeyondStop, type TimerStop } from './additional-time'
 import type { EntryRecord } from './entry-record'
 import { findRecordForTimer } from './entry-index'
 import type { SyncContext } from './sync-context'
+import { listTimesBeyondStop, type TimerStop } from './time-beyond-stop'
 import {
   appendAdditionalTime,
   applyTimerEdit,

@@ -1,8 +1,9 @@
 import type { Timer, TimerInput } from '@tenths/api-client'
 import { isAfter } from 'date-fns/isAfter'
 import { isEqual } from 'date-fns/isEqual'
-import { findOverriddenTime, isStopOfOlderState } from './additional-time'
+import { findOverriddenTime } from './additional-time'
 import type { SyncContext } from './sync-context'
+import { isStopOfOlderState } from './time-beyond-stop'
 import {
   appendAdditionalTime,
   convertToLocalTimer,

@@ -1,10 +1,10 @@
 import type { Timer, TimerMutationResult } from '@tenths/api-client'
-import { listTimesBeyondStop } from './additional-time'
 import { findRecordForTimer } from './entry-index'
 import { isOwnStop } from './finish-stops'
 import { resolveTimerConflict } from './resolve-timer-conflict'
 import type { SyncContext } from './sync-context'
 import { selectNewerRow } from './sync-record'
+import { listTimesBeyondStop } from './time-beyond-stop'
 import { appendAdditionalTime, type TimerChange, type TimerRecord } from './timer-record'
 
 type ResultContext = Pick<SyncContext, 'entryRecords' | 'clock' | 'createId'>
@@ -18,11 +18,11 @@ export function applyTimerResult(
   if (!record?.localChange || record.sentMutation?.mutationId !== result.mutationId) return record
 
   const { sentMutation, localChange } = record
-  const answered = { ...record, sentMutation: undefined }
+  const acknowledgedRecord = { ...record, sentMutation: undefined }
   const current =
     result.appliedVersion === undefined
-      ? answered
-      : confirmMutation(answered, sentMutation, result.appliedVersion)
+      ? acknowledgedRecord
+      : confirmMutation(acknowledgedRecord, sentMutation, result.appliedVersion)
 
   if (result.timer?.state === 'stopped') {
     // On a retry, the other phone can have stopped the timer after seeing this very mutation.
