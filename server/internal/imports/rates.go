@@ -32,6 +32,8 @@ var (
 
 	// currencyPattern matches a symbol or code only at either end, because in 12€50 it is the decimal separator.
 	currencyPattern = regexp.MustCompile(`^([A-Z]{3})?(` + symbolExpression + `| )*|(` + symbolExpression + `| )*([A-Z]{3})?$`)
+
+	formattedDatePattern = regexp.MustCompile(`\d[-/.]\d+[-/.]\d|\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)`)
 )
 
 func (n notation) parseNumber(text string) (number string, isValid bool) {
@@ -51,9 +53,10 @@ func isInCents(text string) bool {
 }
 
 // selectRateText prefers a spreadsheet's stored number, because its format can show 0.655 as 0.66.
+// The stored number of a date is its serial number: in a decimal-comma locale, Excel converts 1.5 to 1 May.
 func selectRateText(formatted, unformatted string) string {
 	number, err := strconv.ParseFloat(unformatted, 64)
-	if err != nil || unformatted == formatted || isInCents(formatted) {
+	if err != nil || unformatted == formatted || isInCents(formatted) || formattedDatePattern.MatchString(formatted) {
 		return formatted
 	}
 	return strconv.FormatFloat(number, 'g', spreadsheetPrecision, 64)

@@ -58,6 +58,19 @@ func TestARateThatANumberFormatShowsInCentsIsRefused(t *testing.T) {
 	assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “65.5¢” isn’t valid.")
 }
 
+func TestARateThatASpreadsheetConvertedToADateIsRefused(t *testing.T) {
+	for numberFormat, expectedText := range map[string]string{
+		"d-mmm": "1-May", "mmm-yy": "May-26", "m/d/yy": "5/1/26", "yyyy-mm-dd": "2026-05-01", `dd\.mm\.yyyy`: "01.05.2026",
+	} {
+		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 46143})
+
+		file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
+
+		require.NoError(t, err)
+		assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “"+expectedText+"” isn’t valid.")
+	}
+}
+
 func TestASheetThatMixesNumbersAndDecimalCommasNamesTheAmbiguousRow(t *testing.T) {
 	content := buildWorkbook(t, "General", []any{"Code", "Rate"}, []any{"E1", "0,15"}, []any{}, []any{"E2", "1.250"})
 
