@@ -99,17 +99,17 @@ function countServerSeconds(
   baseTimer: TimerInput,
   serverTimer: TimerInput,
   localTimer: TimerInput,
-  now: Date,
+  endedAt: Date,
 ): number {
   if (isEqual(serverTimer.startedAt ?? 0, baseTimer.startedAt ?? 0)) {
     // `localTimer` has measured this period, so `serverTimer` can add only an adjustment.
     const adjustmentSeconds = serverTimer.accumulatedSeconds - baseTimer.accumulatedSeconds
-    const adjustedSeconds = calculateElapsedSeconds(localTimer, now) + adjustmentSeconds
-    return Math.min(adjustedSeconds, calculateElapsedSeconds(serverTimer, now))
+    const adjustedSeconds = calculateElapsedSeconds(localTimer, endedAt) + adjustmentSeconds
+    return Math.min(adjustedSeconds, calculateElapsedSeconds(serverTimer, endedAt))
   }
-  const pausedAt = localTimer.state === 'paused' ? new Date(localTimer.updatedAt) : now
+  const pausedAt = localTimer.state === 'paused' ? new Date(localTimer.updatedAt) : endedAt
   const isResumedLater = serverTimer.startedAt && isAfter(serverTimer.startedAt, pausedAt)
-  return calculateElapsedSeconds(serverTimer, isResumedLater ? now : pausedAt)
+  return calculateElapsedSeconds(serverTimer, isResumedLater ? endedAt : pausedAt)
 }
 
 /** True if the last action on `timer` came after `stop`, or `stop` adds nothing to its time. */

@@ -14,7 +14,7 @@ import { useReleasableCount } from './use-releasable-count'
 export function DayEntriesHeading({ entries }: { entries: readonly LocalEntry[] }): ReactElement {
   const { t } = useTranslation('today')
   const isReadOnly = useIsReadOnly()
-  // The summary reopens with the day's drafts, and these even if a correction changes their date.
+  // The summary reopens with `draftIds`, and with `releaseIds` even if an edit changed their date.
   const [releaseIds, setReleaseIds] = useState<string[] | null>(null)
   const draftIds = entries.filter(isEditableDraft).map((entry) => entry.id)
   const releasableCount = useReleasableCount(entries)
