@@ -6,16 +6,30 @@ import { convertToEdit } from './entry-store'
 const REASON = 'Name the subject'
 const DRAFT = buildServerTimeEntry()
 
-async function saveRejectedEntry() {
+async function pullRejectedEntry() {
   const { phone, mockApi } = await createMockPhone()
   mockApi.putEntries([{ ...DRAFT, narrative: 'Call', status: 'rejected', rejectReason: REASON }])
   await phone.sync()
+  return { phone, mockApi }
+}
+
+async function saveRejectedEntry() {
+  const { phone, mockApi } = await pullRejectedEntry()
   await phone.editNarrative(DRAFT.id, DRAFT.narrative)
   await phone.sync()
   return { phone, mockApi }
 }
 
 describe("a rejected entry that is saved as a draft keeps billing's reason", () => {
+  test('when another phone saves it', async () => {
+    const { phone, mockApi } = await pullRejectedEntry()
+    mockApi.putEntries([DRAFT])
+
+    await phone.sync()
+
+    expect(phone.getEntry(DRAFT.id)).toMatchObject({ status: 'draft', rejectReason: REASON })
+  })
+
   test("when the user keeps the phone's version of a conflict", async () => {
     const { phone, mockApi } = await saveRejectedEntry()
     await phone.editNarrative(DRAFT.id, 'Edited here')

@@ -177,6 +177,18 @@ test("offline C's stop is blocked if it covers a period that B paused and accept
   expect(phoneC.getEntry(id).conflict?.kind).toBe('timer_already_recorded')
 })
 
+test('records 66 minutes at 11:00 if offline A stopped at 10:10, and B and C each added 6', async () => {
+  const { account, phoneA, phoneB, phoneC, setTime, id } = await stopOnA()
+  setTime('11:00')
+  await phoneB.timerActions.adjustTimer(id, 360)
+  await phoneC.timerActions.adjustTimer(id, 360)
+  await syncInOrder(phoneB, phoneA, phoneC)
+
+  await acceptAllOffers(phoneC)
+
+  expect(await sumRecordedMinutes(account)).toBe(66)
+})
+
 describe("A's stop at 10:10 syncs, offline B pauses at 10:30, and offline C pauses at 11:00", () => {
   async function acceptOnB() {
     const context = await pauseAfterStop()
@@ -212,6 +224,20 @@ describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C paus
     return context
   }
 
+  /** B accepts its offer of 20 minutes, and moves 6 of them to the draft `partId`. */
+  async function splitOfferOnB() {
+    const { account, phoneB, phoneC } = await syncPauseFirst()
+    const offer = listOffers(phoneB)[0]!
+    const { entry } = account.buildEdit({
+      id: offer.id,
+      durationMinutes: 20,
+      unroundedSeconds: 1200,
+    })
+    await phoneB.entryStore.resolveConflict(offer, { keep: 'phone', entry })
+    const partId = await splitDraft(phoneB, offer.id, 6)
+    return { phoneB, phoneC, partId }
+  }
+
   test("shows C's open offer as another version of B's accepted one", async () => {
     const { phoneB, phoneC } = await syncPauseFirst()
     await phoneC.sync()
@@ -234,19 +260,21 @@ describe("offline A stops at 10:10, B's pause at 10:30 syncs, and offline C paus
   })
 
   test("does not offer on C the time that was split from B's accepted offer", async () => {
-    const { account, phoneB, phoneC } = await syncPauseFirst()
-    const offer = listOffers(phoneB)[0]!
-    const { entry } = account.buildEdit({
-      id: offer.id,
-      durationMinutes: 20,
-      unroundedSeconds: 1200,
-    })
-    await phoneB.entryStore.resolveConflict(offer, { keep: 'phone', entry })
-    await splitDraft(phoneB, offer.id, 6)
+    const { phoneB, phoneC } = await splitOfferOnB()
 
     await syncInOrder(phoneB, phoneC)
 
     expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 1800 }])
+  })
+
+  test("offers on C the time of a deleted part of B's accepted offer", async () => {
+    const { phoneB, phoneC, partId } = await splitOfferOnB()
+    await phoneB.sync()
+    await phoneB.entryStore.deleteEntry(phoneB.getEntry(partId))
+
+    await syncInOrder(phoneB, phoneC)
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 2160 }])
   })
 
   test("offers all of C's time if B's accepted offer is deleted", async () => {

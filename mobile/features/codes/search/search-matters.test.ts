@@ -156,6 +156,12 @@ describe('searchMatters', () => {
     expect(searchMatters(index, query).ids).toEqual(['expected'])
   })
 
+  it('finds a zero-padded number in the name after a word that is not the client number', () => {
+    const index = buildIndex([{ id: 'expected', name: 'Policy 0042' }])
+
+    expect(searchMatters(index, 'policy 0042').ids).toEqual(['expected'])
+  })
+
   it('finds a year in the name after the client number', () => {
     const index = buildIndex([{ id: 'expected', name: '2026 Audit' }])
 
