@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { Banner } from '@/components/ui/banner'
 import { useRefusalMessage } from '@/features/entries/use-refusal-message'
 import { useWithdrawRelease } from '@/features/entries/use-withdraw-release'
@@ -17,7 +18,7 @@ interface EditorNoticeProps {
   onOpenConflict: () => void
 }
 
-/** Shows the highest-priority notice about the entry, if there is one. */
+/** Shows why the entry is read-only or out of date, and otherwise what to check before a release. */
 export function EditorNotice({
   mode,
   isOutdated,
@@ -27,8 +28,6 @@ export function EditorNotice({
 }: EditorNoticeProps): ReactElement | null {
   const { t } = useTranslation('editor', { keyPrefix: 'notices' })
   const { entry } = useEditor()
-  const matterId = useFormSelector((values) => values.matterId)
-  const getRefusalMessage = useRefusalMessage()
 
   if (mode === 'detached') {
     return <Banner tone="warning" message={t(entry ? 'releasedElsewhere' : 'deletedElsewhere')} />
@@ -45,17 +44,29 @@ export function EditorNotice({
     const action = { label: t('loadLatest'), onPress: () => onLoadEntry(entry) }
     return <Banner tone="warning" message={t('changed')} action={action} />
   }
+  return (
+    <View className="gap-2">
+      {entry && <ReturnReasonNotice entry={entry} />}
+      {isRestored && <Banner icon="refresh-outline" message={t('restored')} />}
+      {entry && isFromLongTimer(entry) && <Banner tone="warning" message={t('longTimer')} />}
+    </View>
+  )
+}
+
+/** Shows why the server refused the release of `entry`, or why billing rejected it. */
+function ReturnReasonNotice({ entry }: { entry: LocalEntry }): ReactElement | null {
+  const { t } = useTranslation('editor', { keyPrefix: 'notices' })
+  const matterId = useFormSelector((values) => values.matterId)
+  const getRefusalMessage = useRefusalMessage()
+
   // With another matter chosen, "This matter is closed" would read as a statement about that one.
-  if (entry?.matterId === matterId && entry.violations.length > 0) {
+  if (entry.matterId === matterId && entry.violations.length > 0) {
     const message = getRefusalMessage(entry)
     return <Banner tone="destructive" title={t('refusedTitle')} message={message} />
   }
-  if (entry?.status === 'rejected' || entry?.rejectReason) {
-    const message = entry.rejectReason ?? t('rejectedWithoutReason')
-    return <Banner tone="destructive" title={t('rejectedTitle')} message={message} />
-  }
-  if (isRestored) return <Banner icon="refresh-outline" message={t('restored')} />
-  return entry && isFromLongTimer(entry) ? <Banner tone="warning" message={t('longTimer')} /> : null
+  if (entry.status !== 'rejected' && !entry.rejectReason) return null
+  const message = entry.rejectReason ?? t('rejectedWithoutReason')
+  return <Banner tone="destructive" title={t('rejectedTitle')} message={message} />
 }
 
 function QueuedNotice({ entry }: { entry: LocalEntry }): ReactElement {

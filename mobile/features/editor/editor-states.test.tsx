@@ -76,6 +76,15 @@ it('shows why billing rejected an entry', async () => {
   expect(screen.getByText('Rejected by billing. Name the subject')).toBeOnTheScreen()
 })
 
+it("shows a long timer's warning beside the reason for a rejection", async () => {
+  const longTimerEntry = { ...draft, timerId: draft.id, durationMinutes: 600 }
+
+  await openEntry({ ...longTimerEntry, status: 'rejected', rejectReason: 'Name the subject' })
+
+  expect(screen.getByText('Rejected by billing. Name the subject')).toBeOnTheScreen()
+  expect(screen.getByText(/^Was the timer left running/)).toBeOnTheScreen()
+})
+
 describe('a rejected entry that is saved as a draft', () => {
   const expectedNotice = 'Rejected by billing. Name the subject'
 
