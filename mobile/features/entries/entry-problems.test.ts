@@ -63,6 +63,19 @@ describe('listUnresolvedViolations', () => {
     expect(listUnresolvedViolations(entry, context)).toEqual([lockViolation])
   })
 
+  it('returns a lock date that was set after the refusal, once the matter has reopened', () => {
+    const entry = buildLocalTimeEntry({
+      date: '2027-01-22',
+      violations: [{ field: 'matterId', reason: 'closed' }],
+    })
+    const context = {
+      ...buildRequirementContext(),
+      firm: buildFirmSettings({ lockDate: '2027-02-01' }),
+    }
+
+    expect(listUnresolvedViolations(entry, context)).toEqual([lockViolation])
+  })
+
   it('keeps a violation that only the server can check', () => {
     const violation: Violation = { field: 'receiptIds', reason: 'unknown_code' }
     const entry = buildLocalExpenseEntry({ violations: [violation] })

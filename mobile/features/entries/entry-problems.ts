@@ -27,15 +27,21 @@ export function findEntryProblem(
   return isDraftIncomplete(entry, context) ? 'incomplete' : null
 }
 
-/** Returns the server's violations of `entry`, without those of a code or period that has reopened. */
+/**
+ * Returns the server's violations of `entry`, without those of a code or period that has reopened.
+ * If none is left, returns the violation of a lock date that was set after the refusal.
+ */
 export function listUnresolvedViolations(
   entry: LocalEntry,
   context: RequirementContext,
 ): Violation[] {
   const releaseContext = { ...context, otherMinutes: 0, wasRejected: entry.wasRejected }
-  const invalidFields = validateRelease(entry, releaseContext).map(({ field }) => field)
-  return entry.violations.filter(({ field, reason }) => {
+  const localViolations = validateRelease(entry, releaseContext)
+  const invalidFields = localViolations.map(({ field }) => field)
+  const serverViolations = entry.violations.filter(({ field, reason }) => {
     const canReopen = reason === 'closed' || reason === 'date_locked'
     return !canReopen || invalidFields.includes(field)
   })
+  if (serverViolations.length > 0) return serverViolations
+  return localViolations.filter(({ reason }) => reason === 'date_locked')
 }
