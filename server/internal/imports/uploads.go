@@ -45,10 +45,15 @@ func NewUploadStore(db *gorm.DB, clock clock.Clock) *UploadStore {
 	return &UploadStore{db: db, clock: clock}
 }
 
-// SaveUpload stores upload and returns its new id.
+// SaveUpload stores upload and returns its new id. It also deletes every expired upload, because
+// a deployment without Redis has no worker to do so.
 func (s *UploadStore) SaveUpload(ctx context.Context, upload Upload) (uuid.UUID, error) {
-	upload.ID, upload.ExpiresAt = uuid.New(), s.clock.Now().Add(uploadLifetime)
-	if err := s.db.WithContext(ctx).Create(&upload).Error; err != nil {
+	db, now := s.db.WithContext(ctx), s.clock.Now()
+	if err := db.Where("expires_at <= ?", now).Delete(&Upload{}).Error; err != nil {
+		return uuid.Nil, fmt.Errorf("delete expired uploads: %w", err)
+	}
+	upload.ID, upload.ExpiresAt = uuid.New(), now.Add(uploadLifetime)
+	if err := db.Create(&upload).Error; err != nil {
 		return uuid.Nil, fmt.Errorf("save upload of firm %s: %w", upload.FirmID, err)
 	}
 	return upload.ID, nil
