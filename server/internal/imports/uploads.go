@@ -46,7 +46,7 @@ func NewUploadStore(db *gorm.DB, clock clock.Clock) *UploadStore {
 }
 
 // SaveUpload stores upload and returns its new id. It also deletes every expired upload, because
-// a deployment without Redis has no worker to do so.
+// a deployment can run without a worker.
 func (s *UploadStore) SaveUpload(ctx context.Context, upload Upload) (uuid.UUID, error) {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
 	if err := db.Where("expires_at <= ?", now).Delete(&Upload{}).Error; err != nil {
