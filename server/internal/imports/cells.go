@@ -70,7 +70,7 @@ func (p *rowParser) parseRow(row row) codes.Input {
 		input.AllowedTaskCodes = new(splitList(p.getCell(row.cells, codes.FieldAllowedTaskCodes)))
 	}
 	if p.mapping.hasField(codes.FieldUnitRate) {
-		input.UnitRate = new(selectRateText(p.getCell(row.cells, codes.FieldUnitRate), p.getCell(row.unformattedCells, codes.FieldUnitRate)))
+		input.UnitRate = new(p.parseRateText(row))
 	}
 	return input
 }
@@ -112,6 +112,15 @@ func (p *rowParser) parseKey(row row, field codes.Field) string {
 	}
 	p.errors.Add(row.number, field, fmt.Sprintf("A spreadsheet has shortened the number to %.40s. Export it again as text.", key))
 	return key
+}
+
+func (p *rowParser) parseRateText(row row) string {
+	formatted, unformatted := p.getCell(row.cells, codes.FieldUnitRate), p.getCell(row.unformattedCells, codes.FieldUnitRate)
+	if isDateCell(formatted, unformatted) {
+		p.errors.AddUnparsed(row.number, codes.FieldUnitRate, formatted, fmt.Sprintf(invalidRateMessage, formatted))
+		return ""
+	}
+	return selectRateText(formatted, unformatted)
 }
 
 // parseBoolean returns nil for an empty cell.

@@ -14,6 +14,8 @@ import (
 // A spreadsheet stores binary floats, which are precise to 15 significant digits.
 const spreadsheetPrecision = 15
 
+const invalidRateMessage = "The unit rate “%.40s” isn’t valid. Use a positive figure such as 0.655."
+
 // notation is a way to write a number.
 type notation struct {
 	pattern  *regexp.Regexp
@@ -34,6 +36,9 @@ var (
 	currencyPattern = regexp.MustCompile(`^([A-Z]{3})?(` + symbolExpression + `| )*|(` + symbolExpression + `| )*([A-Z]{3})?$`)
 
 	formattedDatePattern = regexp.MustCompile(`\d[-/.]\d+[-/.]\d|\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)`)
+	// serialDatePattern matches the stored number of a date from 1927 to 2173.
+	serialDatePattern = regexp.MustCompile(`^\d{5}$`)
+	nonDigitPattern   = regexp.MustCompile(`\D`)
 )
 
 func (n notation) parseNumber(text string) (number string, isValid bool) {
@@ -52,11 +57,20 @@ func isInCents(text string) bool {
 	return strings.ContainsAny(text, "¢￠")
 }
 
+// isDateCell reports whether a spreadsheet shows its stored number as a date: in a decimal-comma
+// locale, it converts 1.5 to 1 May. A date shown as 01.05 is detected by the absence of the stored digits.
+func isDateCell(formatted, unformatted string) bool {
+	if unformatted == "" || unformatted == formatted || shortenedNumberPattern.MatchString(formatted) {
+		return false
+	}
+	hasStoredDigits := strings.Contains(nonDigitPattern.ReplaceAllString(formatted, ""), unformatted)
+	return formattedDatePattern.MatchString(formatted) || serialDatePattern.MatchString(unformatted) && !hasStoredDigits
+}
+
 // selectRateText prefers a spreadsheet's stored number, because its format can show 0.655 as 0.66.
-// The stored number of a date is its serial number: in a decimal-comma locale, Excel converts 1.5 to 1 May.
 func selectRateText(formatted, unformatted string) string {
 	number, err := strconv.ParseFloat(unformatted, 64)
-	if err != nil || unformatted == formatted || isInCents(formatted) || formattedDatePattern.MatchString(formatted) {
+	if err != nil || unformatted == formatted || isInCents(formatted) {
 		return formatted
 	}
 	return strconv.FormatFloat(number, 'g', spreadsheetPrecision, 64)
@@ -75,12 +89,13 @@ func normalizeRates(inputs []codes.Input, isSheet bool) codes.InputErrors {
 		text := *input.UnitRate
 		pointNumber, isPoint := pointNotation.parseNumber(text)
 		commaNumber, isComma := commaNotation.parseNumber(text)
-		message := "isn’t valid. Use a positive figure such as 0.655."
+		message := fmt.Sprintf(invalidRateMessage, text)
 		if isPoint && isComma && pointNumber != commaNumber {
 			hasPoint := strings.Contains(text, ".")
 			isPoint = !usesComma && (usesPoint || hasPoint)
 			isComma = usesComma && !usesPoint && (!isSheet || !hasPoint)
-			message = fmt.Sprintf("could mean %s or %s. Write it without a thousands separator, or with 4 decimal places.", pointNumber, commaNumber)
+			message = fmt.Sprintf("The unit rate “%.40s” could mean %s or %s. Write it without a thousands separator, or with 4 decimal places.",
+				text, pointNumber, commaNumber)
 		}
 		switch {
 		case isPoint:
@@ -89,7 +104,7 @@ func normalizeRates(inputs []codes.Input, isSheet bool) codes.InputErrors {
 			*input.UnitRate = commaNumber
 		default:
 			*input.UnitRate = ""
-			inputErrors.AddUnparsed(input.RowNumber, codes.FieldUnitRate, text, fmt.Sprintf("The unit rate “%.40s” %s", text, message))
+			inputErrors.AddUnparsed(input.RowNumber, codes.FieldUnitRate, text, message)
 		}
 	}
 	return inputErrors

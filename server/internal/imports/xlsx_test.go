@@ -61,6 +61,7 @@ func TestARateThatANumberFormatShowsInCentsIsRefused(t *testing.T) {
 func TestARateThatASpreadsheetConvertedToADateIsRefused(t *testing.T) {
 	for numberFormat, expectedText := range map[string]string{
 		"d-mmm": "1-May", "mmm-yy": "May-26", "m/d/yy": "5/1/26", "yyyy-mm-dd": "2026-05-01", `dd\.mm\.yyyy`: "01.05.2026",
+		`dd\.mm`: "01.05", "m/d": "5/1", "[$-407]d-mmm": "1-Mai",
 	} {
 		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 46143})
 
@@ -68,6 +69,14 @@ func TestARateThatASpreadsheetConvertedToADateIsRefused(t *testing.T) {
 
 		require.NoError(t, err)
 		assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “"+expectedText+"” isn’t valid.")
+	}
+}
+
+func TestAFiveDigitRateWithANumberFormatIsNotADate(t *testing.T) {
+	for _, numberFormat := range []string{"General", `"$"#,##0.00`, `#\ ##0`, "0.00E+00"} {
+		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 46143})
+
+		assert.Equal(t, "46143", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate, numberFormat)
 	}
 }
 
