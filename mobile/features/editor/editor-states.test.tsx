@@ -194,6 +194,15 @@ it('shows no unknown code error while the codes are loading', async () => {
   expect(screen.queryAllByText(/no longer listed/)).toHaveLength(0)
 })
 
+it("shows no rounding error while the client's rounding unit is loading", async () => {
+  await openEntry(buildServerTimeEntry({ durationMinutes: 15, unroundedSeconds: 840 }), {
+    prepareServices: ({ storage }) => blockReads(storage, /codes\/clients\//),
+  })
+
+  expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.25')
+  expect(screen.queryAllByRole('alert')).toHaveLength(0)
+})
+
 it('asks to check the hours of a timer that ran for over four hours', async () => {
   await openEntry(buildServerTimeEntry({ timerId: 'timer-1', durationMinutes: 246 }))
 

@@ -4,7 +4,7 @@ import {
   type FormValidateFn,
   type ReactFormExtendedApi,
 } from '@tanstack/react-form'
-import type { Violation } from '@tenths/api-client'
+import type { Violation, ViolationReason } from '@tenths/api-client'
 import { useCallback, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCodes } from '@/features/codes/use-codes'
@@ -15,6 +15,9 @@ import { hasFixedQuantity } from './form/fixed-quantity'
 import type { FormValues } from './form/form-values'
 import { calculateDayMinutes, findVisibleViolations } from './form/validate-form'
 import { useFormContext } from './use-form-context'
+
+/** While the codes load, a lookup can fail, and the firm's rounding unit replaces the client's. */
+const CODE_DEPENDENT_REASONS: readonly ViolationReason[] = ['unknown_code', 'not_rounded']
 
 // TanStack Form has one type parameter for each kind of validator; only `onChange` is in use.
 type None = undefined
@@ -55,9 +58,8 @@ export function useEntryForm(defaultValues: FormValues, showsMissingValues: bool
         })
       }
 
-      // Until `areCodesReady`, a failed lookup does not mean that the code is unknown.
       const violations = findVisibleViolations(value, showsMissingValues, context).filter(
-        ({ reason }) => areCodesReady || reason !== 'unknown_code',
+        ({ reason }) => areCodesReady || !CODE_DEPENDENT_REASONS.includes(reason),
       )
       const errors = violations.map((violation) => [getFieldName(violation), getMessage(violation)])
       return { fields: Object.fromEntries(errors) }
