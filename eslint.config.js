@@ -44,6 +44,12 @@ module.exports = defineConfig([
           message: "Import from 'date-fns/<function>': the index loads every function.",
           allowTypeImports: true,
         },
+        {
+          name: 'react',
+          importNames: ['startTransition', 'useTransition'],
+          message:
+            'FlashList mutates its layouts during render, so it throws if React interrupts a render with new `data`.',
+        },
       ],
     },
   },

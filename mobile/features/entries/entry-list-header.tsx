@@ -4,13 +4,13 @@ import { View } from 'react-native'
 import { TotalsStrip } from '@/components/data/totals-strip'
 import type { Action } from '@/components/ui/action'
 import { LinkButton } from '@/components/ui/link-button'
+import { SearchField } from '@/components/ui/search-field'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { StatusBanners } from '@/features/account/status-banners'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import { ArchiveBanner } from './archive/archive-status'
 import { calculateTotals } from './entry-totals'
-import { EntrySearchField } from './filter/entry-search-field'
 import { FilterChips } from './filter/filter-chips'
 import { OtherDatesBanner } from './filter/other-dates-banner'
 import type { EntryFilter } from './filter/use-entry-filter'
@@ -51,7 +51,7 @@ export function EntryListHeader({ filter, result, selection }: EntryListHeaderPr
       <FilterChips filter={filter} statusCounts={statusCounts} />
       <View className="flex-row flex-wrap items-center justify-end gap-4">
         <View className={isStacked ? 'w-full' : 'flex-1'}>
-          <EntrySearchField onSearch={filter.setQuery} />
+          <SearchField label={t('search')} value={filter.query} onChangeText={filter.setQuery} />
         </View>
         {draftIds.length > 0 && !isReadOnly && <LinkButton {...getSelectAction()} />}
       </View>
