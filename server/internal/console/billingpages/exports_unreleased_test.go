@@ -20,7 +20,7 @@ func TestExportListsUnreleasedWorkByMonth(t *testing.T) {
 
 	assert.Equal(t, []string{
 		"2 Mar 2026 to 30 Nov 2026: 2 drafts (1.0 h) from Test User",
-		"1 Dec 2026 to 31 Dec 2026: 1 draft and 1 rejected entry (1.5 h) from Test User",
+		"1 Dec 2026 to 31 Dec 2026: 1 draft and 1 rejected entry (1.5 h in total) from Test User",
 		"22 Jan 2027: 1 draft from Test User",
 	}, h.readTexts("/console/exports", "#unreleased li"))
 }
