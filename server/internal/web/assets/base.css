@@ -52,6 +52,11 @@ a {
   outline-offset: 2px;
 }
 
+/* A firm identifier wraps as a whole, because a hyphen at the end of a line reads as hyphenation. */
+.identifier {
+  display: inline-block;
+}
+
 .muted {
   color: var(--muted);
 }
