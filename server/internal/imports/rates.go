@@ -35,6 +35,9 @@ var (
 	// currencyPattern matches a symbol or code only at either end, because in 12€50 it is the decimal separator.
 	currencyPattern = regexp.MustCompile(`^([A-Z]{3})?(` + symbolExpression + `| )*|(` + symbolExpression + `| )*([A-Z]{3})?$`)
 
+	// nonAmountPattern matches a percentage or a Boolean, which a spreadsheet also stores as a number.
+	nonAmountPattern = regexp.MustCompile(`%|^(TRUE|FALSE)$`)
+
 	formattedDatePattern = regexp.MustCompile(`\d[-/.]\d+[-/.]\d|\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)`)
 	// serialDatePattern matches the stored number of a date from 1927 to 2173.
 	serialDatePattern = regexp.MustCompile(`^\d{5}$`)
@@ -70,7 +73,7 @@ func isDateCell(formatted, unformatted string) bool {
 // selectRateText prefers a spreadsheet's stored number, because its format can show 0.655 as 0.66.
 func selectRateText(formatted, unformatted string) string {
 	number, err := strconv.ParseFloat(unformatted, 64)
-	if err != nil || unformatted == formatted || isInCents(formatted) {
+	if err != nil || unformatted == formatted || isInCents(formatted) || nonAmountPattern.MatchString(formatted) {
 		return formatted
 	}
 	return strconv.FormatFloat(number, 'g', spreadsheetPrecision, 64)

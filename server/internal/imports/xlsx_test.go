@@ -72,6 +72,17 @@ func TestARateThatASpreadsheetConvertedToADateIsRefused(t *testing.T) {
 	}
 }
 
+func TestARateThatIsAPercentageOrABooleanIsRefused(t *testing.T) {
+	for expectedText, value := range map[string]any{"15%": 0.15, "TRUE": true, "FALSE": false} {
+		content := buildWorkbook(t, "0%", []any{"Code", "Rate"}, []any{"E109", value})
+
+		file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
+
+		require.NoError(t, err)
+		assert.ErrorContains(t, file.Errors, "The unit rate “"+expectedText+"” isn’t valid.")
+	}
+}
+
 func TestAFiveDigitRateWithANumberFormatIsNotADate(t *testing.T) {
 	for _, numberFormat := range []string{"General", `"$"#,##0.00`, `#\ ##0`, "0.00E+00"} {
 		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 46143})
