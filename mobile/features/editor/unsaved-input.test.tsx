@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { pressButtons } from '@/test/app-actions'
@@ -90,8 +91,11 @@ describe('after the app is killed', () => {
     expect(screen).toHavePathname('/')
   })
 
-  it('does not offer input again that was released just before the kill', async () => {
-    const app = await openEntry(buildServerTimeEntry())
+  it.each([
+    ['no timer', {}],
+    ['two timers', { timerId: randomUUID(), earlierTimerIds: [randomUUID()] }],
+  ])('does not offer released input again, for an entry with %s', async (_name, overrides) => {
+    const app = await openEntry(buildServerTimeEntry(overrides))
     await commitFieldText('Hours', '0.23')
     failWrites(app.services.storage, /unsaved-forms/)
     await pressButtons(app, 'Release')

@@ -1,6 +1,7 @@
 import isDeepEqual from 'fast-deep-equal'
 import { useEffectEvent, useLayoutEffect, useState } from 'react'
 import { hasSameContent } from '@/features/sync/entry-record'
+import { inheritEarlierTimers } from '@/features/sync/entry-timers'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { createObservable } from '@/lib/observable'
 import { useObservable } from '@/lib/use-observable'
@@ -43,8 +44,9 @@ export function useFormBase(
     if (!latestValues || (!isOutdated && base.version === latest.baseVersion)) return
     const merged = mergeValues(base.values, values, latestValues)
     if (merged) return rebaseForm(latest, merged)
+    const formEntry = inheritEarlierTimers(buildEntry(values, context), latest)
     // The app was killed between saving the entry and deleting its unsaved form.
-    if (hasSameContent(buildEntry(values, context), latest)) rebaseForm(latest)
+    if (hasSameContent(formEntry, latest)) rebaseForm(latest)
   })
 
   // Runs before paint, so that a change which merges never shows as outdated.

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/data/empty-state'
 import { useEntries } from '@/features/account/account-hooks'
 import { getEditorHref } from '@/features/editor/entry-routes'
+import { listTimerIds } from '@/features/sync/entry-timers'
 
 export function EndedTimerState({ timerId }: { timerId: string }): ReactElement {
   const { t } = useTranslation('timers')
-  const entryId = useEntries().find(
-    (entry) => entry.kind === 'time' && entry.timerId === timerId,
-  )?.id
+  const entryId = useEntries().find((entry) => listTimerIds(entry).includes(timerId))?.id
 
   return (
     <EmptyState

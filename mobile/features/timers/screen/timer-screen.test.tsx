@@ -315,6 +315,15 @@ describe('an ended timer', () => {
     expect(screen.getByText('It was stopped, and its time is saved in an entry.')).toBeOnTheScreen()
   })
 
+  it('confirms that its time is saved after a later timer was added to its entry', async () => {
+    const timerId = randomUUID()
+    const entry = buildServerTimeEntry({ timerId: randomUUID(), earlierTimerIds: [timerId] })
+
+    await renderApp({ url: `/timer/${timerId}`, entries: [entry] })
+
+    expect(screen.getByText('It was stopped, and its time is saved in an entry.')).toBeOnTheScreen()
+  })
+
   it('leads to its entry', async () => {
     const timerId = randomUUID()
     const entry = buildServerTimeEntry({ timerId })
