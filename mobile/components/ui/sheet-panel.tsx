@@ -21,7 +21,7 @@ export interface SheetContentProps {
   description?: string
   /** `content` fits and scrolls its children; `full` gives a virtualised list the whole height. */
   size?: 'content' | 'full'
-  /** Replaces the Close button, so it must offer its own way out. */
+  /** Replaces the Close button, so it must include a control that dismisses the sheet. */
   footer?: ReactNode
   children?: ReactNode
 }

@@ -21,7 +21,6 @@ const COLOR_CLASS_NAMES = {
   muted: 'text-muted',
   link: 'text-link',
   'primary-foreground': 'text-primary-foreground',
-  hero: 'text-hero',
   'hero-foreground': 'text-hero-foreground',
   'hero-muted': 'text-hero-muted',
   success: 'text-success',

@@ -18,8 +18,7 @@ export interface SyncEngineOptions extends SyncRunOptions {
   schedule?: Scheduler
 }
 
-const IDLE_STATUS: RunStatus = {
-  isSyncing: false,
+const HEALTHY_STATUS: RunStatus = {
   isOffline: false,
   needsSignIn: false,
   hasFailed: false,
@@ -29,18 +28,17 @@ const IDLE_STATUS: RunStatus = {
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const disposal = new AbortController()
   const runOptions = { ...options, api: options.api.bindSignal(disposal.signal) }
-  const runStatus = createObservable(IDLE_STATUS)
+  const runStatus = createObservable(HEALTHY_STATUS)
   const backoff = createBackoff(options.schedule)
   const runner = createCoalescingRunner(performRun, disposal.signal)
   let isFirstRun = true
 
   async function performRun(): Promise<void> {
-    runStatus.setSnapshot({ ...runStatus.getSnapshot(), isSyncing: true })
     try {
       await runSync(runOptions, isFirstRun)
       isFirstRun = false
       backoff.reset()
-      runStatus.setSnapshot(IDLE_STATUS)
+      runStatus.setSnapshot(HEALTHY_STATUS)
     } catch (error) {
       if (!disposal.signal.aborted) handleFailure(error)
     }
@@ -55,7 +53,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
     if (hasFailed && !previous.hasFailed) options.reportError(error)
     if (!needsSignIn) backoff.scheduleRetry(runner.requestRun)
-    runStatus.setSnapshot({ isSyncing: false, isOffline, needsSignIn, hasFailed })
+    runStatus.setSnapshot({ isOffline, needsSignIn, hasFailed })
   }
 
   return {

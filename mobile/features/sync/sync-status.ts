@@ -6,7 +6,6 @@ import type { SyncStores } from './sync-stores'
 import { deriveActiveTimer } from './timer-record'
 
 export interface RunStatus {
-  isSyncing: boolean
   /** The last run got no usable answer from the server. */
   isOffline: boolean
   /** The server refused the token. Only a successful run clears this. */
