@@ -1,9 +1,8 @@
 import { addHours } from 'date-fns/addHours'
 import { parseISO } from 'date-fns/parseISO'
+import { LONG_TIMER_HOURS } from '@/features/rules/entry-state'
 import { isDayShort, type WorkSchedule } from '@/features/calendar/daily-goal'
 import { addDaysToWorkDate, listWorkDates, toWorkDate, type WorkDate } from '@/lib/work-date'
-
-export const LONG_TIMER_HOURS = 4
 
 /** Reminders are scheduled ahead, so that they also fire on days when the app is not opened. */
 const REMINDER_DAY_COUNT = 14

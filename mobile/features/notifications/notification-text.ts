@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next'
+import { LONG_TIMER_HOURS } from '@/features/rules/entry-state'
 import { formatHours } from '@/features/rules/hours'
 import type { LocalNotification } from '@/services/services'
-import { LONG_TIMER_HOURS, type PlannedNotification } from './notification-plan'
+import type { PlannedNotification } from './notification-plan'
 
 export function buildNotification(
   planned: PlannedNotification,

@@ -1,10 +1,11 @@
 import { hoursToMinutes } from 'date-fns/hoursToMinutes'
-import { LONG_TIMER_HOURS } from '@/features/notifications/notification-plan'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { getEntryMinutes } from './day-totals'
 import type { ReleaseContext } from './release-context'
 import { validateRelease } from './validate-release'
+
+export const LONG_TIMER_HOURS = 4
 
 /** The settings and codes that determine which values an entry requires. */
 export type RequirementContext = Pick<ReleaseContext, 'firm' | 'codes' | 'receiptsEnabled'>

@@ -1,6 +1,4 @@
 import { useAccount } from '@/features/account/account-context'
-import { useTimers } from '@/features/account/account-hooks'
-import { summarizeRelease } from '@/features/entries/release/release-summary'
 import { useRequirementContext } from '@/features/entries/use-requirement-context'
 import { checkReleases } from '@/features/rules/check-release'
 import { isEditableDraft } from '@/features/rules/entry-state'
@@ -13,8 +11,7 @@ import { useObservable } from '@/lib/use-observable'
  */
 export function useReleasableCount(dayEntries: readonly LocalEntry[]): number {
   const receiptStatuses = useObservable(useAccount().receiptStore)
-  const timers = useTimers()
   const context = { ...useRequirementContext(), receiptStatuses, entries: dayEntries }
   const checks = checkReleases(dayEntries.filter(isEditableDraft), context)
-  return summarizeRelease(checks, timers).validChecks.length
+  return checks.filter((check) => check.violations.length === 0).length
 }
