@@ -5,6 +5,7 @@ import {
   buildFirmSettings,
   buildLocalExpenseEntry,
   buildLocalTimeEntry,
+  buildMatter,
 } from '@/test/builders'
 import { buildRequirementContext } from '@/test/requirement-context'
 import { findEntryProblem, listUnresolvedViolations, type EntryProblem } from './entry-problems'
@@ -74,6 +75,16 @@ describe('listUnresolvedViolations', () => {
     }
 
     expect(listUnresolvedViolations(entry, context)).toEqual([lockViolation])
+  })
+
+  it('returns a matter that was closed after the refusal, once the period has reopened', () => {
+    const entry = buildLocalTimeEntry({ violations: [lockViolation] })
+    const context = buildRequirementContext()
+    const codes = { ...context.codes, getMatter: () => buildMatter({ open: false }) }
+
+    expect(listUnresolvedViolations(entry, { ...context, codes })).toEqual([
+      { field: 'matterId', reason: 'closed' },
+    ])
   })
 
   it('keeps a violation that only the server can check', () => {

@@ -29,7 +29,7 @@ export function findEntryProblem(
 
 /**
  * Returns the server's violations of `entry`, without those of a code or period that has reopened.
- * If none is left, returns the violation of a lock date that was set after the refusal.
+ * If none is left, returns those of a code or period that was closed after the refusal.
  */
 export function listUnresolvedViolations(
   entry: LocalEntry,
@@ -38,10 +38,12 @@ export function listUnresolvedViolations(
   const releaseContext = { ...context, otherMinutes: 0, wasRejected: entry.wasRejected }
   const localViolations = validateRelease(entry, releaseContext)
   const invalidFields = localViolations.map(({ field }) => field)
-  const serverViolations = entry.violations.filter(({ field, reason }) => {
-    const canReopen = reason === 'closed' || reason === 'date_locked'
-    return !canReopen || invalidFields.includes(field)
-  })
-  if (serverViolations.length > 0) return serverViolations
-  return localViolations.filter(({ reason }) => reason === 'date_locked')
+  const serverViolations = entry.violations.filter(
+    (violation) => !canReopen(violation) || invalidFields.includes(violation.field),
+  )
+  return serverViolations.length > 0 ? serverViolations : localViolations.filter(canReopen)
+}
+
+function canReopen({ reason }: Violation): boolean {
+  return reason === 'closed' || reason === 'date_locked'
 }
