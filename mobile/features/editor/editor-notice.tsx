@@ -46,24 +46,27 @@ export function EditorNotice({
   }
   return (
     <View className="gap-2">
-      {entry && <ReturnReasonNotice entry={entry} />}
+      {entry && <RefusalNotice entry={entry} />}
+      {entry && <RejectionNotice entry={entry} />}
       {isRestored && <Banner icon="refresh-outline" message={t('restored')} />}
       {entry && isFromLongTimer(entry) && <Banner tone="warning" message={t('longTimer')} />}
     </View>
   )
 }
 
-/** Shows why the server refused the release of `entry`, or why billing rejected it. */
-function ReturnReasonNotice({ entry }: { entry: LocalEntry }): ReactElement | null {
+/** Shows why the server refused the release of `entry`. */
+function RefusalNotice({ entry }: { entry: LocalEntry }): ReactElement | null {
   const { t } = useTranslation('editor', { keyPrefix: 'notices' })
   const matterId = useFormSelector((values) => values.matterId)
   const getRefusalMessage = useRefusalMessage()
 
   // With another matter chosen, "This matter is closed" would read as a statement about that one.
-  if (entry.matterId === matterId && entry.violations.length > 0) {
-    const message = getRefusalMessage(entry)
-    return <Banner tone="destructive" title={t('refusedTitle')} message={message} />
-  }
+  if (entry.matterId !== matterId || entry.violations.length === 0) return null
+  return <Banner tone="destructive" title={t('refusedTitle')} message={getRefusalMessage(entry)} />
+}
+
+function RejectionNotice({ entry }: { entry: LocalEntry }): ReactElement | null {
+  const { t } = useTranslation('editor', { keyPrefix: 'notices' })
   if (entry.status !== 'rejected' && !entry.rejectReason) return null
   const message = entry.rejectReason ?? t('rejectedWithoutReason')
   return <Banner tone="destructive" title={t('rejectedTitle')} message={message} />

@@ -151,6 +151,15 @@ it('shows why the server refused a queued release', async () => {
   expect(screen.getByLabelText('Narrative')).toBeEnabled()
 })
 
+it("shows billing's reason beside the server's refusal", async () => {
+  const violations = [{ field: 'date', reason: 'date_locked', detail: '2027-02-01' }]
+
+  await openEntry({ ...draft, status: 'rejected', rejectReason: 'Name the subject', violations })
+
+  expect(screen.getByText(/^Not accepted at the last sync/)).toBeOnTheScreen()
+  expect(screen.getByText('Rejected by billing. Name the subject')).toBeOnTheScreen()
+})
+
 it('hides the server’s refusal once another matter is chosen', async () => {
   const app = await openEntry(draft, { isOnline: false })
   await pressButtons(app, 'Release', /^Harbour Lease Dispute/)

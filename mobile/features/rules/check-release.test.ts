@@ -41,6 +41,14 @@ it('keeps a timer that was raised to the minimum', () => {
   expect(check).toMatchObject({ entry: { durationMinutes: 12 }, previousMinutes: null })
 })
 
+it("keeps a timer's additional time that was raised to the minimum", () => {
+  const draft = buildLocalTimeEntry({ durationMinutes: 12, unroundedSeconds: 180, timerId: null })
+
+  const [check] = checkReleases([draft], buildFormContext({ firm: { minEntryHours: '0.2' } }))
+
+  expect(check).toMatchObject({ entry: { durationMinutes: 12 }, violations: [] })
+})
+
 it('does not raise typed hours to a minimum that the firm has since raised', () => {
   const draft = buildLocalTimeEntry({ durationMinutes: 6, unroundedSeconds: 360, timerId: null })
 

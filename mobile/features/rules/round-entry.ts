@@ -1,7 +1,7 @@
 import type { FirmSettings, TimeEntryInput } from '@tenths/api-client'
 import { secondsInMinute } from 'date-fns/constants'
 import type { CodeLookup } from '@/features/codes/code-lookup'
-import { getRoundingMinutes, roundTimerSeconds, roundUpSeconds } from './hours'
+import { getMinimumMinutes, getRoundingMinutes, roundTimerSeconds, roundUpSeconds } from './hours'
 
 type StoredDuration = Pick<TimeEntryInput, 'durationMinutes' | 'unroundedSeconds'>
 
@@ -24,7 +24,9 @@ export function roundEntryMinutes(
   if (entry.durationMinutes === null || isUnitUnknown) return entry.durationMinutes
 
   const seconds = getUnroundedSeconds(entry)
-  return entry.timerId === null
-    ? roundUpSeconds(seconds, getRoundingMinutes(firm, client))
-    : roundTimerSeconds(seconds, firm, client)
+  // A timer's additional time is also raised to the minimum, but has no `timerId`.
+  const isAtMinimum = entry.durationMinutes === getMinimumMinutes(firm, client)
+  return entry.timerId !== null || isAtMinimum
+    ? roundTimerSeconds(seconds, firm, client)
+    : roundUpSeconds(seconds, getRoundingMinutes(firm, client))
 }
