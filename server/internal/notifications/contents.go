@@ -52,7 +52,7 @@ func buildRejectionNotice(notice rejectionNotice) *mail.Content {
 	content := &mail.Content{
 		Heading: "1 entry was rejected",
 		Summary: "Your firm returned an entry for correction. Open Tenths to read the reason, then correct it and release it again.",
-		Note:    "In the app, go to Entries and choose Rejected.",
+		Note:    "In the app, tap Fix at the top of Today.",
 	}
 	if entryCount := notice.TimeEntryCount + notice.ExpenseCount; entryCount > 1 {
 		content.Heading = fmt.Sprintf("%d entries were rejected", entryCount)

@@ -75,6 +75,13 @@ func TestAUnitRateIsShownWithTwoDecimalPlaces(t *testing.T) {
 	assert.Equal(t, []string{"3 × 12.50"}, h.readTexts("/console/review", "td.numeric small"))
 }
 
+func TestAQuantityOfOneIsNotShown(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseEntry(t, h.db, h.BuildExpense(func(expense *api.ExpenseEntryInput) { expense.Quantity = new("1") }))
+
+	assert.Equal(t, []string{"USD 12.50"}, h.readTexts("/console/review", "td.numeric"))
+}
+
 func TestEachGroupingSumsItsHours(t *testing.T) {
 	h := newHarness(t)
 	h.releaseTwoEntries()
