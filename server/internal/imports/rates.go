@@ -35,8 +35,8 @@ var (
 	// currencyPattern matches a symbol or code only at either end, because in 12€50 it is the decimal separator.
 	currencyPattern = regexp.MustCompile(`^([A-Z]{3})?(` + symbolExpression + `| )*|(` + symbolExpression + `| )*([A-Z]{3})?$`)
 
-	// nonAmountPattern matches a percentage or a Boolean, which a spreadsheet also stores as a number.
-	nonAmountPattern = regexp.MustCompile(`%|^(TRUE|FALSE)$`)
+	// nonAmountPattern matches a percentage, a time or a Boolean, which a spreadsheet also stores as a number.
+	nonAmountPattern = regexp.MustCompile(`%|\d:\d|^(TRUE|FALSE)$`)
 
 	formattedDatePattern = regexp.MustCompile(`\d[-/.]\d+[-/.]\d|\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)`)
 	// serialDatePattern matches the stored number of a date from 1927 to 2173.

@@ -83,6 +83,15 @@ func TestARateThatIsAPercentageOrABooleanIsRefused(t *testing.T) {
 	}
 }
 
+func TestARateThatASpreadsheetConvertedToATimeIsRefused(t *testing.T) {
+	content := buildWorkbook(t, "h:mm", []any{"Code", "Rate"}, []any{"E109", 0.0625})
+
+	file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
+
+	require.NoError(t, err)
+	assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “1:30” isn’t valid.")
+}
+
 func TestAFiveDigitRateWithANumberFormatIsNotADate(t *testing.T) {
 	for _, numberFormat := range []string{"General", `"$"#,##0.00`, `#\ ##0`, "0.00E+00"} {
 		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 46143})
