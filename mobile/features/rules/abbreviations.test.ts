@@ -16,6 +16,12 @@ it.each([
     'tcw client',
     'Telephone conference with client',
   ],
+  [
+    'a space typed before another space',
+    'Email o/c today',
+    'Email o/c  today',
+    'Email opposing counsel  today',
+  ],
   ['a space, with its expansion taken literally', 'fee', 'fee ', 'fee of $& and $1 '],
 ])('expands a shortcut that is ended by %s', (_case, previousText, nextText, expected) => {
   expect(expandAbbreviation(previousText, nextText, abbreviations)).toBe(expected)
@@ -30,9 +36,28 @@ it.each([
   expect(expandAbbreviation(previousText, nextText, abbreviations)).toBe(nextText)
 })
 
+it('does not expand a shortcut that is the last word of an expansion', () => {
+  const feeAbbreviations = [{ shortcut: 'fee', expansion: 'filing fee' }]
+
+  expect(expandAbbreviation('Pay filing fee', 'Pay filing fee;', feeAbbreviations)).toBe(
+    'Pay filing fee;',
+  )
+})
+
 describe('a shortcut that ends the text', () => {
   it('is expanded', () => {
     expect(expandFinalAbbreviation('', 'Email o/c', abbreviations)).toBe('Email opposing counsel')
+  })
+
+  it('is expanded if only its last letters equal an expansion', () => {
+    const overlappingAbbreviations = [
+      { shortcut: 'r', expansion: 're' },
+      { shortcut: 'pre', expansion: 'preparation' },
+    ]
+
+    expect(expandFinalAbbreviation('', 'Trial pre', overlappingAbbreviations)).toBe(
+      'Trial preparation',
+    )
   })
 
   it('stays if the stored text ended with it', () => {

@@ -15,9 +15,9 @@ export function expandAbbreviation(
   const index = findInsertionIndex(previousText, nextText)
   if (index === null || !WORD_TERMINATOR.test(nextText.charAt(index))) return nextText
 
-  const match = abbreviations.find(({ shortcut }) => isWordBefore(nextText, index, shortcut))
-  if (!match) return nextText
-  return nextText.slice(0, index - match.shortcut.length) + match.expansion + nextText.slice(index)
+  return (
+    expandFinalAbbreviation('', nextText.slice(0, index), abbreviations) + nextText.slice(index)
+  )
 }
 
 /** Expands an abbreviation that ends `text`, unless `storedText` already ended with it. */
@@ -29,12 +29,21 @@ export function expandFinalAbbreviation(
   const match = abbreviations.find(({ shortcut }) => endsWithWord(text, shortcut))
   if (!match || endsWithWord(storedText, match.shortcut)) return text
   // An expansion can itself end in a shortcut.
-  if (abbreviations.some(({ expansion }) => text.endsWith(expansion))) return text
+  const isExpanded = abbreviations.some(
+    ({ expansion }) => text.endsWith(expansion) && endsWithWord(text, expansion),
+  )
+  if (isExpanded) return text
   return text.slice(0, -match.shortcut.length) + match.expansion
 }
 
+// Case is ignored because the keyboard capitalises the first word of a sentence.
 export function endsWithWord(text: string, word: string): boolean {
-  return isWordBefore(text, text.length, word)
+  const startIndex = text.length - word.length
+  return (
+    startIndex >= 0 &&
+    text.slice(startIndex).toLowerCase() === word.toLowerCase() &&
+    WORD_BOUNDARY.test(text.charAt(startIndex - 1))
+  )
 }
 
 /** Returns the index of the one character that `nextText` adds, or null for any other edit. */
@@ -42,15 +51,7 @@ function findInsertionIndex(previousText: string, nextText: string): number | nu
   if (nextText.length !== previousText.length + 1) return null
   let index = 0
   while (index < previousText.length && previousText[index] === nextText[index]) index += 1
+  // Any of several consecutive spaces can be the new one, but only the first can end a word.
+  while (nextText[index] === ' ' && nextText[index - 1] === ' ') index -= 1
   return previousText.slice(index) === nextText.slice(index + 1) ? index : null
-}
-
-// Case is ignored because the keyboard capitalises the first word of a sentence.
-function isWordBefore(text: string, endIndex: number, word: string): boolean {
-  const startIndex = endIndex - word.length
-  return (
-    startIndex >= 0 &&
-    text.slice(startIndex, endIndex).toLowerCase() === word.toLowerCase() &&
-    WORD_BOUNDARY.test(text.charAt(startIndex - 1))
-  )
 }
