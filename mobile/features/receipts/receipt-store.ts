@@ -56,9 +56,12 @@ export async function openReceiptStore(storage: KeyValueStorage): Promise<Receip
     async addReceipt(id, encodeImage) {
       setStatus(id, 'preparing')
       try {
+        // If the app is killed during `encodeImage`, the uploader reports this value as unreadable.
+        await writeStoredValue(storage, KEY_PREFIX + id, '')
         await writeStoredValue(storage, KEY_PREFIX + id, await enqueueTask(encodeImage))
       } catch (error) {
         deleteStatus(id)
+        await storage.removeItem(KEY_PREFIX + id)
         throw error
       }
       setStatus(id, 'queued')

@@ -1,5 +1,7 @@
 import { ApiRefusalError, createApiClient } from '@tenths/api-client'
+import { createMemoryStorage } from '@/test/memory-storage'
 import { openReceiptStores } from '@/test/open-receipt-stores'
+import { openReceiptStore } from './receipt-store'
 import { uploadReceipts } from './upload-receipts'
 
 /** Stores an expense with `receipt-1`, whose upload gets `response`. */
@@ -27,4 +29,18 @@ it('does not send a refused receipt again', async () => {
   await uploadReceipts(context)
 
   expect(context.receiptStore.getSnapshot().get('receipt-1')).toBe('tooLarge')
+})
+
+it('marks a receipt unreadable if the app was killed while its photo was encoded', async () => {
+  const context = await createUploadContext(new Response(null, { status: 204 }))
+  const storage = createMemoryStorage()
+  const storeBeforeKill = await openReceiptStore(storage)
+  await new Promise<void>((onEncodingStart) => {
+    void storeBeforeKill.addReceipt('receipt-1', () => new Promise(() => onEncodingStart()))
+  })
+  const receiptStore = await openReceiptStore(storage)
+
+  await uploadReceipts({ ...context, receiptStore })
+
+  expect(receiptStore.getSnapshot().get('receipt-1')).toBe('unreadable')
 })

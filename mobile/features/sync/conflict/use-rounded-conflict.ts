@@ -3,7 +3,7 @@ import { useCodes } from '@/features/codes/use-codes'
 import { roundTimerSeconds } from '@/features/rules/hours'
 import type { EntryConflict } from '../local-entry'
 
-/** A timer's additional time is stored unrounded. This returns it as the draft that Stop would make. */
+/** A timer's additional time is stored unrounded. This rounds it and sets `billable` as Stop does. */
 export function useRoundedConflict(conflict: EntryConflict): EntryConflict {
   const firm = useFirmSettings()
   const codes = useCodes()
