@@ -47,6 +47,11 @@ test('a receipt attached offline survives a restart and is released with its exp
   await phone.fillExpense([
     { ...JPEG_FILE, buffer: await createPhoto(page, { width: 300, height: 400 }) },
   ])
+  // The thumbnail has an image only once the scaled photo is stored.
+  await phone
+    .getButton(/^Receipt 1/)
+    .locator('img')
+    .waitFor({ state: 'attached' })
   await phone.tapButton('Release')
   await expect(phone.getButton(/^Series B Financing, .*Queued/)).toBeVisible()
 
