@@ -14,8 +14,11 @@ export class Phone {
     await page.addInitScript((url) => {
       if (location.protocol === 'http:') localStorage.setItem('dev.api-url', url)
     }, apiUrl)
-    // With APP_URL naming a running preview, Fast Refresh would reload the page mid-test.
-    await page.context().routeWebSocket(/\/(hot|message)$/, () => undefined)
+    // A running preview's Fast Refresh would reload the page mid-test. An export skips the route,
+    // because it replaces every WebSocket with a mock that can throw while the app closes one.
+    if (!process.env.IS_APP_EXPORTED) {
+      await page.context().routeWebSocket(/\/(hot|message)$/, () => undefined)
+    }
     return new Phone(page)
   }
 

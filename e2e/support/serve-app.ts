@@ -24,6 +24,7 @@ export default async function serveApp(): Promise<(() => Promise<void>) | undefi
   const server = createServer(sirv(outputDirectory, { single: true })).listen(0, 'localhost')
   await once(server, 'listening')
   process.env.APP_URL = `http://localhost:${(server.address() as AddressInfo).port}`
+  process.env.IS_APP_EXPORTED = 'true'
 
   return async () => {
     await once(server.close(), 'close')
