@@ -25,16 +25,16 @@ export interface GoServer {
 
 /** Builds and starts `server/dev` with a database of its own, on a free port. */
 export async function startGoServer(): Promise<GoServer> {
-  const listenPort = await findFreePort()
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tenths-'))
+  const binaryPath = await buildGoBinary('./dev', temporaryDirectory)
   const databaseUrl = await createDatabase()
   const database = new Pool({ connectionString: databaseUrl, max: 4 })
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tenths-'))
-  let binaryPath: string | undefined
+  // The port is chosen last, because a parallel test can take it until the server binds it.
+  const listenPort = await findFreePort()
   let stopProcess: StopProcess | undefined
   const stopReplicas: StopProcess[] = []
 
-  async function startProcess(processPort: number): Promise<StopProcess> {
-    binaryPath ??= await buildGoBinary('./dev', temporaryDirectory)
+  function startProcess(processPort: number): Promise<StopProcess> {
     return spawnServer(binaryPath, processPort, {
       DATABASE_URL: databaseUrl,
       DATA_DIRECTORY: temporaryDirectory,
