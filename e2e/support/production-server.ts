@@ -5,7 +5,8 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { createDatabase, dropDatabase } from '@/test/server/support/database'
-import { buildGoBinary, findFreePort, runCommand } from '@/test/server/support/go-process'
+import { buildGoBinary, runCommand } from '@/test/server/support/go-process'
+import { reservePort } from '@/test/server/support/reserve-port'
 
 const CERTIFICATE_ARGUMENTS =
   'req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=localhost -keyout key.pem -out certificate.pem'
@@ -39,7 +40,7 @@ async function serveFromDirectory(
   runTest: (server: ProductionServer) => Promise<void>,
 ): Promise<void> {
   const binaryPath = await buildGoBinary('./cmd/tenths', directory)
-  const port = await findFreePort()
+  const port = await reservePort()
   const url = `https://localhost:${port}`
   const options = {
     cwd: directory,

@@ -1,6 +1,5 @@
 import { execFile, spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { createServer, type AddressInfo } from 'node:net'
 import path from 'node:path'
 import { setTimeout as delay } from 'node:timers/promises'
 import { promisify } from 'node:util'
@@ -18,14 +17,6 @@ export async function buildGoBinary(packagePath: string, outputDirectory: string
   const binaryPath = path.join(outputDirectory, path.basename(packagePath))
   await runCommand('go', ['-C', SERVER_DIRECTORY, 'build', '-o', binaryPath, packagePath])
   return binaryPath
-}
-
-export async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0)
-  await once(listener, 'listening')
-  const { port } = listener.address() as AddressInfo
-  await once(listener.close(), 'close')
-  return port
 }
 
 /** Resolves once the server is ready. Its warnings and errors go to this process's stderr. */

@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { Pool } from 'pg'
 import { createDatabase, dropDatabase } from './database'
-import { buildGoBinary, findFreePort, spawnServer, type StopProcess } from './go-process'
+import { buildGoBinary, spawnServer, type StopProcess } from './go-process'
+import { reservePort } from './reserve-port'
 
 /** A cold Go build takes minutes on a small machine. */
 export const SERVER_SETUP_TIMEOUT_MS = 600_000
@@ -25,17 +26,16 @@ export interface GoServer {
 
 /** Builds and starts `server/dev` with a database of its own, on a free port. */
 export async function startGoServer(): Promise<GoServer> {
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tenths-'))
-  const binaryPath = await buildGoBinary('./dev', temporaryDirectory)
+  const listenPort = await reservePort()
   const databaseUrl = await createDatabase()
   const database = new Pool({ connectionString: databaseUrl, max: 4 })
-  // The port is chosen last, because a parallel test can take it until the server binds it.
-  const listenPort = await findFreePort()
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tenths-'))
+  const pendingBuild = buildGoBinary('./dev', temporaryDirectory)
   let stopProcess: StopProcess | undefined
   const stopReplicas: StopProcess[] = []
 
-  function startProcess(processPort: number): Promise<StopProcess> {
-    return spawnServer(binaryPath, processPort, {
+  async function startProcess(processPort: number): Promise<StopProcess> {
+    return spawnServer(await pendingBuild, processPort, {
       DATABASE_URL: databaseUrl,
       DATA_DIRECTORY: temporaryDirectory,
     })
@@ -50,7 +50,7 @@ export async function startGoServer(): Promise<GoServer> {
       stopProcess = await startProcess(listenPort)
     },
     async startReplica() {
-      const replicaPort = await findFreePort()
+      const replicaPort = await reservePort()
       stopReplicas.push(await startProcess(replicaPort))
       return `http://localhost:${replicaPort}`
     },
