@@ -22,16 +22,20 @@ import (
 
 // The audit actions. Their details hold the person's id and name.
 const (
-	ActionAdded       audit.Action = "person_added"
-	ActionChanged     audit.Action = "person_changed"
-	ActionDeactivated audit.Action = "person_deactivated"
-	ActionReactivated audit.Action = "person_reactivated"
-	ActionSignedOut   audit.Action = "person_signed_out"
-	ActionLinkIssued  audit.Action = "password_link_issued"
-	ActionUnlinked    audit.Action = "sso_account_unlinked"
+	ActionAdded               audit.Action = "person_added"
+	ActionChanged             audit.Action = "person_changed"
+	ActionDeactivated         audit.Action = "person_deactivated"
+	ActionReactivated         audit.Action = "person_reactivated"
+	ActionSignedOut           audit.Action = "person_signed_out"
+	ActionInvitationRequested audit.Action = "invitation_requested"
+	ActionLinkIssued          audit.Action = "password_link_issued"
+	ActionUnlinked            audit.Action = "sso_account_unlinked"
 )
 
-var errDeactivated = apperror.New(api.ErrorReasonInvalidState, "Reactivate this person before creating a link.")
+var (
+	errDeactivated  = apperror.New(api.ErrorReasonInvalidState, "Reactivate this person before creating a link.")
+	errNotInvitable = apperror.New(api.ErrorReasonInvalidState, "An invitation is for an active person who hasn’t joined yet.")
+)
 
 // Invitation is a user and the link with which that user sets a password.
 type Invitation struct {
@@ -132,6 +136,16 @@ func (s *Service) IssueLink(ctx context.Context, author changes.Author, id uuid.
 		return newChange(ActionLinkIssued, user, ""), err
 	})
 	return invitation, err
+}
+
+// RecordInvitationRequest audits a request to invite an active user who has no credential. The caller then queues the mail.
+func (s *Service) RecordInvitationRequest(ctx context.Context, author changes.Author, id uuid.UUID) error {
+	return s.changePerson(ctx, author, id, func(_ *gorm.DB, user users.User) (*changes.Change, error) {
+		if !user.Active || user.HasCredential() {
+			return nil, errNotInvitable
+		}
+		return newChange(ActionInvitationRequested, user, ""), nil
+	})
 }
 
 // revokeAccess also deletes the user's password links, because a lost phone's mailbox can contain one.

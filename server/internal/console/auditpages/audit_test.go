@@ -169,3 +169,20 @@ func TestAnAbsentValueIsLoggedAsNone(t *testing.T) {
 
 	assert.Equal(t, []string{"Changed the settings Lock date: none → 2027-01-01"}, listEvents(t, console.ConsoleSession, ""))
 }
+
+func TestARepeatedInvitationIsLoggedUnderPeople(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	console.PostForm(t, "/console/people/"+console.User.ID.String()+"/invitation", nil)
+
+	assert.Equal(t, []string{"Requested an invitation email for Test User"}, listEvents(t, console.ConsoleSession, "category=people"))
+}
+
+func TestARefusedInvitationIsNotLogged(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.PostForm(t, "/console/people/"+console.Administrator.ID.String()+"/invitation", nil)
+
+	require.Equal(t, http.StatusConflict, response.Status)
+	assert.Empty(t, listEvents(t, console.ConsoleSession, ""))
+}

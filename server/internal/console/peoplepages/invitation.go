@@ -6,8 +6,6 @@ import (
 
 	"github.com/gin-gonic/gin"
 
-	"tenths/server/api"
-	"tenths/server/internal/apperror"
 	"tenths/server/internal/console"
 	"tenths/server/internal/notifications"
 	"tenths/server/internal/people"
@@ -15,8 +13,6 @@ import (
 )
 
 var linkPage = console.MustParsePage(templateFiles, nil, "templates/link.gohtml")
-
-var errNotInvitable = apperror.New(api.ErrorReasonInvalidState, "An invitation is for an active person who hasn’t joined yet.")
 
 type linkView struct {
 	people.Invitation
@@ -41,8 +37,8 @@ func (h Handler) inviteNewPerson(c *gin.Context, invitation people.Invitation) e
 }
 
 func (h Handler) submitInvitation(c *gin.Context, person *people.Person) error {
-	if !person.Active || person.HasCredential() {
-		return renderRefusal(c, person, newProfileForm(person.User), errNotInvitable)
+	if err := h.People.RecordInvitationRequest(c.Request.Context(), console.GetAuthor(c), person.ID); err != nil {
+		return renderRefusal(c, person, newProfileForm(person.User), err)
 	}
 	h.sendInvitation(c, person.User)
 	return nil
