@@ -3,7 +3,6 @@ package settings
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -63,7 +62,7 @@ func convertFirm(firm firms.Firm) api.FirmSettings {
 		UpdatedAt:         firm.UpdatedAt.UTC(),
 	}
 	if firm.LockDate != nil {
-		settings.LockDate = new(firm.LockDate.Format(time.DateOnly))
+		settings.LockDate = new(FormatLockDate(firm))
 	}
 	return settings
 }
