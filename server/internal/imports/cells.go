@@ -114,13 +114,18 @@ func (p *rowParser) parseKey(row row, field codes.Field) string {
 	return key
 }
 
+// parseRateText prefers a spreadsheet's stored number, because its format can show 0.655 as 0.66.
 func (p *rowParser) parseRateText(row row) string {
 	formatted, unformatted := p.getCell(row.cells, codes.FieldUnitRate), p.getCell(row.unformattedCells, codes.FieldUnitRate)
-	if isDateCell(formatted, unformatted) {
+	if unformatted == "" || unformatted == formatted {
+		return formatted
+	}
+	storedNumber, err := parseStoredNumber(unformatted)
+	if err != nil || !showsNumber(formatted, storedNumber) {
 		p.errors.AddUnparsed(row.number, codes.FieldUnitRate, formatted, fmt.Sprintf(invalidRateMessage, formatted))
 		return ""
 	}
-	return selectRateText(formatted, unformatted)
+	return storedNumber.String()
 }
 
 // parseBoolean returns nil for an empty cell.

@@ -30,14 +30,8 @@ var misdecodedWordPattern = regexp.MustCompile(`\pL*(Ã[¡-º¼-¿„…†‡ˆ
 
 func listTextSources(content []byte) ([]source, error) {
 	text, err := decodeText(content)
-	if err != nil || bytes.IndexByte(text, 0) >= 0 {
-		return nil, errUnreadable
-	}
-	if isWindows1252(content) {
-		if word := misdecodedWordPattern.Find(text); word != nil {
-			return nil, apperror.New(api.ErrorReasonInvalidRequest,
-				"The file mixes text encodings, which garbles words such as “%.40s”. Export it again as CSV UTF-8 or XLSX.", word)
-		}
+	if err != nil {
+		return nil, err
 	}
 	// Excel for Mac ends lines with a bare CR, which encoding/csv does not accept.
 	if bytes.IndexByte(text, '\n') < 0 {
@@ -52,14 +46,23 @@ func listTextSources(content []byte) ([]source, error) {
 	return sources, nil
 }
 
-// decodeText returns content as UTF-8, without a byte order mark.
+// decodeText returns content as UTF-8, without a byte order mark. It refuses binary content and mixed encodings.
 func decodeText(content []byte) ([]byte, error) {
 	defaultEncoding := unicode.UTF8
 	if isWindows1252(content) {
 		defaultEncoding = charmap.Windows1252
 	}
 	text, _, err := transform.Bytes(unicode.BOMOverride(defaultEncoding.NewDecoder()), content)
-	return text, err
+	if err != nil || bytes.IndexByte(text, 0) >= 0 {
+		return nil, errUnreadable
+	}
+	if defaultEncoding == charmap.Windows1252 {
+		if word := misdecodedWordPattern.Find(text); word != nil {
+			return nil, apperror.New(api.ErrorReasonInvalidRequest,
+				"The file mixes text encodings, which garbles words such as “%.40s”. Export it again as CSV UTF-8 or XLSX.", word)
+		}
+	}
+	return text, nil
 }
 
 func isWindows1252(content []byte) bool {

@@ -13,8 +13,8 @@ import (
 	"tenths/server/internal/codes"
 )
 
-// symbolExpression matches a currency symbol such as $ or US$.
-const symbolExpression = `[A-Z]{0,2}\p{Sc}`
+// symbolExpression matches a currency symbol such as $ or US$, but no cent sign, which scales its number.
+const symbolExpression = `[A-Z]{0,2}[^\P{Sc}¢￠]`
 
 // currencyLabelPattern matches a code such as USD, or a symbol.
 var currencyLabelPattern = regexp.MustCompile(`^[A-Z]{3}|[A-Z]{3}$|` + symbolExpression)

@@ -3,7 +3,6 @@ package imports
 import (
 	"fmt"
 	"regexp"
-	"strconv"
 	"strings"
 
 	"github.com/shopspring/decimal"
@@ -11,10 +10,10 @@ import (
 	"tenths/server/internal/codes"
 )
 
-// A spreadsheet stores binary floats, which are precise to 15 significant digits.
-const spreadsheetPrecision = 15
-
-const invalidRateMessage = "The unit rate “%.40s” isn’t valid. Use a positive figure such as 0.655."
+const (
+	invalidRateMessage   = "The unit rate “%.40s” isn’t valid. Use a positive figure such as 0.655."
+	ambiguousRateMessage = "The unit rate “%.40s” could mean %s or %s. Write it without a thousands separator, or with 4 decimal places."
+)
 
 // notation is a way to write a number.
 type notation struct {
@@ -34,49 +33,15 @@ var (
 
 	// currencyPattern matches a symbol or code only at either end, because in 12€50 it is the decimal separator.
 	currencyPattern = regexp.MustCompile(`^([A-Z]{3})?(` + symbolExpression + `| )*|(` + symbolExpression + `| )*([A-Z]{3})?$`)
-
-	// nonAmountPattern matches a percentage, a time or a Boolean, which a spreadsheet also stores as a number.
-	nonAmountPattern = regexp.MustCompile(`%|\d:\d|^(TRUE|FALSE)$`)
-
-	formattedDatePattern = regexp.MustCompile(`\d[-/.]\d+[-/.]\d|\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)`)
-	// serialDatePattern matches the stored number of a date from 1927 to 2173.
-	serialDatePattern = regexp.MustCompile(`^\d{5}$`)
-	nonDigitPattern   = regexp.MustCompile(`\D`)
 )
 
-func (n notation) parseNumber(text string) (number string, isValid bool) {
-	if isInCents(text) {
-		return "", false
-	}
+func (n notation) parseNumber(text string) (number decimal.Decimal, isValid bool) {
 	text = currencyPattern.ReplaceAllString(text, "")
 	if !n.pattern.MatchString(text) {
-		return "", false
+		return decimal.Zero, false
 	}
-	value, err := decimal.NewFromString(n.replacer.Replace(text))
-	return value.String(), err == nil
-}
-
-func isInCents(text string) bool {
-	return strings.ContainsAny(text, "¢￠")
-}
-
-// isDateCell reports whether a spreadsheet shows its stored number as a date: in a decimal-comma
-// locale, it converts 1.5 to 1 May. A date shown as 01.05 is detected by the absence of the stored digits.
-func isDateCell(formatted, unformatted string) bool {
-	if unformatted == "" || unformatted == formatted || shortenedNumberPattern.MatchString(formatted) {
-		return false
-	}
-	hasStoredDigits := strings.Contains(nonDigitPattern.ReplaceAllString(formatted, ""), unformatted)
-	return formattedDatePattern.MatchString(formatted) || serialDatePattern.MatchString(unformatted) && !hasStoredDigits
-}
-
-// selectRateText prefers a spreadsheet's stored number, because its format can show 0.655 as 0.66.
-func selectRateText(formatted, unformatted string) string {
-	number, err := strconv.ParseFloat(unformatted, 64)
-	if err != nil || unformatted == formatted || isInCents(formatted) || nonAmountPattern.MatchString(formatted) {
-		return formatted
-	}
-	return strconv.FormatFloat(number, 'g', spreadsheetPrecision, 64)
+	number, err := decimal.NewFromString(n.replacer.Replace(text))
+	return number, err == nil
 }
 
 // normalizeRates rewrites each unit rate with a decimal point. A rate such as 1,250 is valid in both
@@ -92,22 +57,22 @@ func normalizeRates(inputs []codes.Input, isSheet bool) codes.InputErrors {
 		text := *input.UnitRate
 		pointNumber, isPoint := pointNotation.parseNumber(text)
 		commaNumber, isComma := commaNotation.parseNumber(text)
-		message := fmt.Sprintf(invalidRateMessage, text)
-		if isPoint && isComma && pointNumber != commaNumber {
+		isAmbiguous := isPoint && isComma && !pointNumber.Equal(commaNumber)
+		if isAmbiguous {
 			hasPoint := strings.Contains(text, ".")
 			isPoint = !usesComma && (usesPoint || hasPoint)
 			isComma = usesComma && !usesPoint && (!isSheet || !hasPoint)
-			message = fmt.Sprintf("The unit rate “%.40s” could mean %s or %s. Write it without a thousands separator, or with 4 decimal places.",
-				text, pointNumber, commaNumber)
 		}
+		*input.UnitRate = ""
 		switch {
 		case isPoint:
-			*input.UnitRate = pointNumber
+			*input.UnitRate = pointNumber.String()
 		case isComma:
-			*input.UnitRate = commaNumber
+			*input.UnitRate = commaNumber.String()
+		case isAmbiguous:
+			inputErrors.AddUnparsed(input.RowNumber, codes.FieldUnitRate, text, fmt.Sprintf(ambiguousRateMessage, text, pointNumber, commaNumber))
 		default:
-			*input.UnitRate = ""
-			inputErrors.AddUnparsed(input.RowNumber, codes.FieldUnitRate, text, message)
+			inputErrors.AddUnparsed(input.RowNumber, codes.FieldUnitRate, text, fmt.Sprintf(invalidRateMessage, text))
 		}
 	}
 	return inputErrors

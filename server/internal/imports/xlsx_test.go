@@ -13,6 +13,8 @@ import (
 	"tenths/server/internal/imports"
 )
 
+const accountingFormat = `_("$"* #,##0.00_);_("$"* \(#,##0.00\);_("$"* "-"??_);_(@_)`
+
 // buildWorkbook returns a cover sheet followed by a sheet of rows, whose column B has numberFormat.
 func buildWorkbook(t *testing.T, numberFormat string, rows ...[]any) string {
 	t.Helper()
@@ -118,4 +120,29 @@ func TestAHiddenSheetIsNotRead(t *testing.T) {
 	require.NoError(t, err)
 
 	assert.Equal(t, []codes.Input{{Number: "2"}}, parseInputs(t, codes.TypeClients, content.String()))
+}
+
+func TestARateIsReadThroughAnyFormatThatShowsItsNumber(t *testing.T) {
+	for _, numberFormat := range []string{"0", "#.00", `"Fr. "0.00`, `"Rs."0.00`, `0.00" kr."`, `"$"0.00"/mile"`, accountingFormat} {
+		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 0.655})
+
+		assert.Equal(t, "0.655", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate, numberFormat)
+	}
+}
+
+func TestARateThatTheAccountingFormatShowsAsADashIsZero(t *testing.T) {
+	content := buildWorkbook(t, accountingFormat, []any{"Code", "Rate"}, []any{"E109", 0})
+
+	assert.Equal(t, "0", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate)
+}
+
+func TestARateThatANumberFormatShowsAsAnotherNumberIsRefused(t *testing.T) {
+	for numberFormat, expectedText := range map[string]string{`dd\.mm`: "01.05", "yyyy": "2026"} {
+		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 46143.5})
+
+		file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
+
+		require.NoError(t, err)
+		assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “"+expectedText+"” isn’t valid.")
+	}
 }
