@@ -27,6 +27,11 @@ export interface ReleaseCheck {
   warnings: WarningType[]
 }
 
+/** Warnings do not block a release. */
+export function isReleasable(check: ReleaseCheck): boolean {
+  return check.violations.length === 0
+}
+
 /**
  * Applies the release rules. Only released and queued hours, and those of `releasedTogether`, count
  * towards the day's limit, so that a draft over the limit does not block the other entries.
@@ -65,14 +70,14 @@ export function checkReleases(
     const storedMinutes = getEntryMinutes(stored)
     // No rule or warning compares entries of different dates.
     const entries = entriesByDate.get(entry.date) ?? []
-    const violations = findReleaseViolations(entry, { ...context, entries }, validEntries)
-    if (violations.length === 0) validEntries.push(entry)
-    checks.push({
+    const check: ReleaseCheck = {
       entry,
       previousMinutes: storedMinutes === getEntryMinutes(entry) ? null : storedMinutes,
-      violations,
+      violations: findReleaseViolations(entry, { ...context, entries }, validEntries),
       warnings: findWarnings(entry, codes.getClient(entry.clientId), entries),
-    })
+    }
+    checks.push(check)
+    if (isReleasable(check)) validEntries.push(entry)
   }
   return checks
 }

@@ -7,7 +7,7 @@ import { useCodes } from '@/features/codes/use-codes'
 import { convertToEdit, type EntryEdit } from '@/features/sync/entry-store'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useServices } from '@/services/services-context'
-import { checkReleases, type ReleaseCheck } from './check-release'
+import { checkReleases, isReleasable, type ReleaseCheck } from './check-release'
 import { useRuleContext } from './use-rule-context'
 
 interface Release {
@@ -54,7 +54,7 @@ export function useRelease(): Release {
   }
 
   function releaseEntries(checks: readonly ReleaseCheck[]): Promise<number> {
-    const validChecks = checks.filter((check) => check.violations.length === 0)
+    const validChecks = checks.filter(isReleasable)
     return releaseEdits(
       validChecks.map(({ entry, warnings }) => ({ ...convertToEdit(entry), warnings })),
     )

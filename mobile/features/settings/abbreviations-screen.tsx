@@ -21,7 +21,7 @@ const MIN_SEARCHABLE_COUNT = 9
 const LIST_PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 }
 
 export function AbbreviationsScreen(): ReactElement {
-  const { t } = useTranslation('settings', { keyPrefix: 'abbreviations' })
+  const { t } = useTranslation(['settings', 'common'])
   const { abbreviations } = usePreferences()
   const isReadOnly = useIsReadOnly()
   const goBack = useGoBack()
@@ -31,10 +31,10 @@ export function AbbreviationsScreen(): ReactElement {
   const isFull = abbreviations.length >= MAX_ABBREVIATION_COUNT
 
   const footer = isFull ? (
-    <Banner message={t('limitReached', { limit: MAX_ABBREVIATION_COUNT })} />
+    <Banner message={t('abbreviations.limitReached', { limit: MAX_ABBREVIATION_COUNT })} />
   ) : (
     <Button
-      label={t('add')}
+      label={t('abbreviations.add')}
       icon="add"
       isDisabled={isReadOnly}
       onPress={() => setEditedAbbreviation(EMPTY_ABBREVIATION)}
@@ -43,15 +43,15 @@ export function AbbreviationsScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('title')}
-      subtitle={t('subtitle')}
+      title={t('abbreviations.title')}
+      subtitle={t('abbreviations.subtitle')}
       onBack={goBack}
       footer={footer}
       isScrollable={false}
     >
       {(abbreviations.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
         <View className="px-4 pb-2 pt-1">
-          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+          <SearchField label={t('abbreviations.search')} value={query} onChangeText={setQuery} />
         </View>
       )}
       <RecyclingList
@@ -61,9 +61,17 @@ export function AbbreviationsScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           query ? (
-            <EmptyState icon="search" title={t('noMatch')} message={t('noMatchHint')} />
+            <EmptyState
+              icon="search"
+              title={t('abbreviations.noMatch')}
+              message={t('common:noMatchesHint')}
+            />
           ) : (
-            <EmptyState icon="text-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+            <EmptyState
+              icon="text-outline"
+              title={t('abbreviations.emptyTitle')}
+              message={t('abbreviations.emptyMessage')}
+            />
           )
         }
         renderItem={({ item, index }) => (

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { Dimensions, RefreshControl, ScrollView } from 'react-native'
+import * as releaseRules from '@/features/rules/check-release'
 import { pressButton, pressButtons } from '@/test/app-actions'
 import { buildServerExpenseEntry, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
@@ -93,6 +94,15 @@ describe('the release link', () => {
     await renderApp({ entries: [buildServerTimeEntry(), buildServerTimeEntry({ narrative: '' })] })
 
     expect(getButton('Release 1 of 2 drafts')).toBeOnTheScreen()
+  })
+
+  it('does not check the drafts again when a timer changes', async () => {
+    const app = await renderApp({ entries: [buildServerTimeEntry()], timers: [buildTimer()] })
+    const checkReleases = jest.spyOn(releaseRules, 'checkReleases')
+
+    await pressButton(app, /^Pause/)
+
+    expect(checkReleases).not.toHaveBeenCalled()
   })
 
   it('adds a duplicate to the summary that its original was opened from', async () => {

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useScrollToTop } from 'expo-router'
-import { useEffect, useRef, type ReactElement } from 'react'
+import { useEffect, useMemo, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { getListPosition, ListItem } from '@/components/data/list-item'
@@ -46,7 +46,10 @@ export function TodayScreen(): ReactElement {
   }, [runningTimerId])
 
   const day = summarizeDay(date, timesheet)
-  const dayEntries = sortNewestFirst(entries.filter((entry) => entry.date === date))
+  const dayEntries = useMemo(
+    () => sortNewestFirst(entries.filter((entry) => entry.date === date)),
+    [entries, date],
+  )
   // An empty day has room to list pinned matters with their clients. The selected date is not
   // used here, so that the week strip does not move when one of its days is tapped.
   const isTodayEmpty =

@@ -1,6 +1,7 @@
+import { useMemo } from 'react'
 import { useAccount } from '@/features/account/account-context'
 import { useRequirementContext } from '@/features/entries/use-requirement-context'
-import { checkReleases } from '@/features/rules/check-release'
+import { checkReleases, isReleasable } from '@/features/rules/check-release'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useObservable } from '@/lib/use-observable'
@@ -11,7 +12,10 @@ import { useObservable } from '@/lib/use-observable'
  */
 export function useReleasableCount(dayEntries: readonly LocalEntry[]): number {
   const receiptStatuses = useObservable(useAccount().receiptStore)
-  const context = { ...useRequirementContext(), receiptStatuses, entries: dayEntries }
-  const checks = checkReleases(dayEntries.filter(isEditableDraft), context)
-  return checks.filter((check) => check.violations.length === 0).length
+  const requirementContext = useRequirementContext()
+
+  return useMemo(() => {
+    const context = { ...requirementContext, receiptStatuses, entries: dayEntries }
+    return checkReleases(dayEntries.filter(isEditableDraft), context).filter(isReleasable).length
+  }, [dayEntries, receiptStatuses, requirementContext])
 }

@@ -1,4 +1,4 @@
-import type { ReleaseCheck } from '@/features/rules/check-release'
+import { isReleasable, type ReleaseCheck } from '@/features/rules/check-release'
 import { isContinuedByTimer, isFromLongTimer } from '@/features/rules/entry-state'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { calculateTotals } from '../entry-totals'
@@ -16,14 +16,14 @@ export function summarizeRelease(
   checks: readonly ReleaseCheck[],
   timers: readonly LocalTimer[],
 ): ReleaseSummary {
-  const validChecks = checks.filter((check) => check.violations.length === 0)
+  const validChecks = checks.filter(isReleasable)
   const totals = calculateTotals(validChecks.map((check) => check.entry))
   return {
     validChecks: [
       ...validChecks.filter((check) => needsReview(check, timers)),
       ...validChecks.filter((check) => !needsReview(check, timers)),
     ],
-    invalidChecks: checks.filter((check) => check.violations.length > 0),
+    invalidChecks: checks.filter((check) => !isReleasable(check)),
     totalMinutes: totals.billableMinutes + totals.nonBillableMinutes,
     expenseAmount: totals.expenseAmount,
   }
