@@ -76,22 +76,17 @@ it('returns null or a plain non-negative decimal for any text', () => {
   )
 })
 
-it.each(['80', '$80', 'US$80', '80 $', 'USD 80'])(
-  'finds no foreign currency in %p for USD',
-  (text) => {
-    expect(hasForeignCurrency(text, 'USD', '$')).toBe(false)
-  },
-)
-
-it.each(['£80', '80,50 €', 'CA$80', '80 EUR'])('finds a foreign currency in %p for USD', (text) => {
-  expect(hasForeignCurrency(text, 'USD', '$')).toBe(true)
-})
-
 it.each([
+  ['80', 'USD', '$'],
   ['$80', 'USD', 'US$'],
   ['$80', 'CAD', 'CA$'],
   ['AU$80', 'AUD', 'A$'],
-  ['R$80', 'BRL', 'R$'],
+  ['S$80', 'SGD', 'SGD'],
+  ['¥80', 'JPY', '￥'],
 ])('finds no foreign currency in %p for %s, shown as %s', (text, currency, currencySymbol) => {
   expect(hasForeignCurrency(text, currency, currencySymbol)).toBe(false)
+})
+
+it('finds a foreign currency in a symbol that shares only its first letter with the shown one', () => {
+  expect(hasForeignCurrency('N$80', 'TWD', 'NT$')).toBe(true)
 })

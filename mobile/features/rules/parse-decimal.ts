@@ -7,6 +7,37 @@ const UNGROUPED_NUMBER = /^(?:\d+(?:[.,]\d*)?|[.,]\d+)$/
 // Groups of two digits occur in Indian notation. The decimal separator differs from the group's.
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/
 
+/** The symbols whose letters are not the country code, with which a currency code starts. */
+const LOCAL_SYMBOL_BY_CURRENCY: Record<string, string | undefined> = {
+  AUD: 'A$',
+  BMD: 'BD$',
+  BND: 'B$',
+  BRL: 'R$',
+  BSD: 'B$',
+  CAD: 'C$',
+  DOP: 'RD$',
+  EGP: 'E£',
+  FJD: 'F$',
+  GBP: 'UK£',
+  GYD: 'G$',
+  JMD: 'J$',
+  KYD: 'CI$',
+  LBP: 'L£',
+  LRD: 'L$',
+  NAD: 'N$',
+  NIO: 'C$',
+  SBD: 'SI$',
+  SGD: 'S$',
+  SYP: 'S£',
+  TOP: 'T$',
+  TWD: 'NT$',
+  USD: 'U$',
+  XAF: 'CFA',
+  XCD: 'EC$',
+  XOF: 'CFA',
+  XPF: 'CFP',
+}
+
 /**
  * Parses a typed quantity or rate into a decimal string, or returns null. Both `.` and `,` are
  * accepted in any locale; `decimalSeparator` only decides an ambiguous figure such as `1,250`.
@@ -30,12 +61,16 @@ export function hasForeignCurrency(
   currencySymbol: string,
 ): boolean {
   if (text.length > MAX_NUMBER_TEXT_LENGTH) return false
+  const countryCode = currency.slice(0, 2)
   return [CURRENCY_PREFIX, CURRENCY_SUFFIX].some((pattern) => {
-    const affix = pattern.exec(text.trim())?.[0].trim() ?? ''
-    const letters = affix.replace(/[^A-Z]/g, '')
-    const hasOwnLetters = currency.startsWith(letters) || currencySymbol.startsWith(letters)
+    const label = pattern.exec(text.trim())?.[0].trim()
+    if (!label) return false
+    const sign = label.replace(/[A-Z]/g, '')
+    const ownLabels = [currency, LOCAL_SYMBOL_BY_CURRENCY[currency]]
     // Hermes ignores `narrowSymbol`, so on a phone `currencySymbol` can be `US$` instead of `$`.
-    return !hasOwnLetters || !currencySymbol.includes(affix.slice(letters.length))
+    // NFKC converts the Japanese locale's full-width yen sign.
+    if (currencySymbol.normalize('NFKC').includes(sign)) ownLabels.push(sign, countryCode + sign)
+    return !ownLabels.includes(label)
   })
 }
 

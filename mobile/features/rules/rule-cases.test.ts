@@ -7,9 +7,11 @@ import type {
 } from '@tenths/api-client'
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
+import { createFormatters } from '@/lib/formatters'
 import { createCodeLookup } from '@/test/code-lookup'
 import { calculateAmount } from './amounts'
 import { formatHours } from './hours'
+import { hasForeignCurrency } from './parse-decimal'
 import type { ReleaseContext } from './release-context'
 import { validateRelease } from './validate-release'
 
@@ -33,6 +35,7 @@ interface RuleCases {
   }[]
   hours: { minutes: number; expected: string }[]
   amounts: { quantity: string; unitRate: string; expected: string }[]
+  currencies: { currency: string; own: string[]; foreign: string[] }[]
 }
 
 const CASES_PATH = path.join(__dirname, '../../../server/api/rule-cases.json')
@@ -69,3 +72,14 @@ it.each(cases.hours)('shows $minutes minutes as $expected h', ({ minutes, expect
 it.each(cases.amounts)('calculates $quantity × $unitRate as $expected', (amountCase) => {
   expect(calculateAmount(amountCase.quantity, amountCase.unitRate)).toBe(amountCase.expected)
 })
+
+it.each(cases.currencies)(
+  'finds the amounts that are foreign to $currency',
+  ({ currency, own, foreign }) => {
+    const currencySymbol = createFormatters('en-US').getCurrencySymbol(currency)
+
+    expect(
+      [...own, ...foreign].filter((text) => hasForeignCurrency(text, currency, currencySymbol)),
+    ).toEqual(foreign)
+  },
+)

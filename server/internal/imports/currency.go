@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"fmt"
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 
@@ -21,6 +22,13 @@ var currencyLabelPattern = regexp.MustCompile(`^[A-Z]{3}|[A-Z]{3}$|` + symbolExp
 
 // missingSymbolByCode holds the symbols for which currency.NarrowSymbol returns the code.
 var missingSymbolByCode = map[string]string{"AFN": "؋", "AMD": "֏", "AZN": "₼", "GHS": "₵", "IRR": "﷼"}
+
+// localSymbolByCode holds the symbols whose letters are not the country code, with which a currency code starts.
+var localSymbolByCode = map[string]string{
+	"AUD": "A$", "BMD": "BD$", "BND": "B$", "BRL": "R$", "BSD": "B$", "CAD": "C$", "DOP": "RD$", "EGP": "E£", "FJD": "F$",
+	"GBP": "UK£", "GYD": "G$", "JMD": "J$", "KYD": "CI$", "LBP": "L£", "LRD": "L$", "NAD": "N$", "NIO": "C$", "SBD": "SI$",
+	"SGD": "S$", "SYP": "S£", "TOP": "T$", "TWD": "NT$", "USD": "U$", "XAF": "CFA", "XCD": "EC$", "XOF": "CFA", "XPF": "CFP",
+}
 
 // checkRateCurrencies adds an error to f for each parsed rate that names a currency other than currencyCode.
 func (f *File) checkRateCurrencies(currencyCode string) error {
@@ -43,12 +51,16 @@ func (f *File) checkRateCurrencies(currencyCode string) error {
 
 // hasForeignCurrency applies the rule of the app's function of the same name.
 func hasForeignCurrency(text, currencyCode, currencySymbol string) bool {
+	countryCode := currencyCode[:2]
 	// NFKC converts a full-width symbol, such as ￥, to its usual form.
 	for _, label := range currencyLabelPattern.FindAllString(norm.NFKC.String(text), -1) {
 		sign := strings.TrimLeftFunc(label, unicode.IsLetter)
-		letters := strings.TrimSuffix(label, sign)
-		hasOwnLetters := strings.HasPrefix(currencyCode, letters) || strings.HasPrefix(currencySymbol, letters)
-		if !hasOwnLetters || !strings.Contains(currencySymbol, sign) {
+		ownLabels := []string{currencyCode, localSymbolByCode[currencyCode]}
+		if strings.Contains(currencySymbol, sign) {
+			ownLabels = append(ownLabels, sign, countryCode+sign)
+		}
+		// A number format can add a longer symbol, such as FCFA, of which label is only the start.
+		if !slices.Contains(ownLabels, label) && !strings.HasPrefix(currencySymbol, label) {
 			return true
 		}
 	}

@@ -1,6 +1,9 @@
 package imports_test
 
 import (
+	"encoding/json"
+	"os"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -37,6 +40,32 @@ func TestARateInTheFirmsCurrencyIsImported(t *testing.T) {
 	}
 }
 
+func TestTheImportRefusesTheSameCurrenciesAsTheApp(t *testing.T) {
+	var cases struct {
+		Currencies []struct {
+			Currency     string
+			Own, Foreign []string
+		}
+	}
+	content, err := os.ReadFile("../../api/rule-cases.json")
+	require.NoError(t, err)
+	require.NoError(t, json.Unmarshal(content, &cases))
+	require.NotEmpty(t, cases.Currencies)
+	h := newHarness(t)
+
+	for _, testCase := range cases.Currencies {
+		h.Firm.Currency = testCase.Currency
+		var refusedRates []string
+		for _, rate := range slices.Concat(testCase.Own, testCase.Foreign) {
+			if len(h.importFile(t, codes.TypeExpenseCodes, "Code;Rate\nE107;"+rate+"\n").Errors) > 0 {
+				refusedRates = append(refusedRates, rate)
+			}
+		}
+
+		assert.Equal(t, testCase.Foreign, refusedRates, testCase.Currency)
+	}
+}
+
 func TestARateThatANumberFormatShowsInAForeignCurrencyIsRefused(t *testing.T) {
 	h := newHarness(t)
 	for _, numberFormat := range []string{`"€"0.00`, `0.00\ [$€-407]`, `"HK$"0.00`} {
@@ -56,4 +85,12 @@ func TestACurrencyAbbreviationInANumberFormatIsIgnored(t *testing.T) {
 	content := buildWorkbook(t, `0.00" kr"`, []any{"Code", "Rate"}, []any{"E107", 12})
 
 	assert.Equal(t, codes.Result{UpdatedCount: 1}, newHarness(t).importFile(t, codes.TypeExpenseCodes, content).Result)
+}
+
+func TestARateThatANumberFormatShowsWithTheFirmsFourLetterSymbolIsImported(t *testing.T) {
+	h := newHarness(t)
+	h.Firm.Currency = "XAF"
+	content := buildWorkbook(t, `"FCFA "0`, []any{"Code", "Rate"}, []any{"E107", 12})
+
+	assert.Empty(t, h.importFile(t, codes.TypeExpenseCodes, content).Errors)
 }
