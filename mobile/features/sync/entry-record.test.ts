@@ -1,5 +1,5 @@
 import { buildExpenseInput, buildServerTimeEntry } from '@/test/builders'
-import { advanceBaseVersion, getDraftRejectReason, hasSameContent } from './entry-record'
+import { advanceBaseVersion, hasSameContent, replaceServerRow } from './entry-record'
 
 test("a base version does not advance past another phone's write", () => {
   expect(advanceBaseVersion(1, { first: 2, last: 3 })).toBe(1)
@@ -8,7 +8,9 @@ test("a base version does not advance past another phone's write", () => {
 test('a release clears draftRejectReason', () => {
   const record = { id: 'entry-1', draftRejectReason: 'Name the subject' }
 
-  expect(getDraftRejectReason(record, buildServerTimeEntry({ status: 'released' }))).toBeUndefined()
+  const released = replaceServerRow(record, buildServerTimeEntry({ status: 'released' }))
+
+  expect(released.draftRejectReason).toBeUndefined()
 })
 
 test('a unit rate that the server reformatted is the same content', () => {

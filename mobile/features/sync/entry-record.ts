@@ -93,13 +93,20 @@ export function advanceBaseVersion(
   return Math.max(baseVersion, ownVersions.last)
 }
 
-/** Returns the `draftRejectReason` to store when `serverRow` replaces the row of `record`. */
-export function getDraftRejectReason(
-  record: EntryRecord | undefined,
-  serverRow: Entry | undefined,
-): string | undefined {
-  if (serverRow?.status !== 'draft') return undefined
-  return record?.serverRow?.rejectReason ?? record?.draftRejectReason
+/** Returns `record` with `serverRow`. A draft inherits the `rejectReason` of the replaced row. */
+export function replaceServerRow(record: EntryRecord, serverRow: Entry | undefined): EntryRecord {
+  const draftRejectReason = serverRow?.status === 'draft' ? getRejectReason(record) : undefined
+  return { ...record, serverRow, draftRejectReason }
+}
+
+/** Returns only the fields of `record` that come from the server. */
+export function extractServerState(record: EntryRecord): EntryRecord {
+  const { id, serverRow, draftRejectReason } = record
+  return { id, serverRow, draftRejectReason }
+}
+
+export function getRejectReason(record: EntryRecord): string | undefined {
+  return record.serverRow?.rejectReason ?? record.draftRejectReason
 }
 
 export function hasSameContent(left: EntryInput, right: EntryInput): boolean {

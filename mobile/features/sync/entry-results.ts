@@ -2,8 +2,9 @@ import type { Entry, EntryInput, EntryMutationResult, Violation } from '@tenths/
 import { MIN_ADDITIONAL_SECONDS } from './additional-time'
 import {
   advanceBaseVersion,
-  getDraftRejectReason,
+  extractServerState,
   hasSameContent,
+  replaceServerRow,
   type EntryChange,
   type EntryRecord,
 } from './entry-record'
@@ -20,8 +21,7 @@ export function applyEntryResult(
 
   const { sentMutation, localChange } = record
   const serverRow = selectNewerRow(record.serverRow, result.entry)
-  const draftRejectReason = getDraftRejectReason(record, serverRow)
-  const updatedRecord = { ...record, serverRow, draftRejectReason, sentMutation: undefined }
+  const updatedRecord = { ...replaceServerRow(record, serverRow), sentMutation: undefined }
   const isEditedSinceSent = localChange.mutationId !== sentMutation.mutationId
 
   if (result.isApplied) {
@@ -50,7 +50,7 @@ export function resolveRedundantConflict(
   record: EntryRecord,
   createId: () => string,
 ): EntryRecord | undefined {
-  const { id, serverRow, localChange, conflictReason, draftRejectReason } = record
+  const { serverRow, localChange, conflictReason } = record
   if (!localChange || !conflictReason) return record
   // Two phones that make the same split agree on this entry, but each has its own new drafts.
   if (serverRow && localChange.splitDraftIds?.length) return record
@@ -72,7 +72,7 @@ export function resolveRedundantConflict(
     return discardLocalChange(record)
   }
   const release = { ...localChange, mutationId: createId(), baseVersion: liveRow.version }
-  return { id, serverRow, draftRejectReason, localChange: release }
+  return { ...extractServerState(record), localChange: release }
 }
 
 /** Two phones can offer one running period up to different instants. The user then keeps one. */
@@ -83,8 +83,7 @@ function isLongerOffer(offer: EntryInput, accepted: Entry): boolean {
 
 /** Returns `record` with only the server's state, or undefined if the server has none. */
 export function discardLocalChange(record: EntryRecord): EntryRecord | undefined {
-  const { id, serverRow, ownVersions, draftRejectReason } = record
-  return serverRow && { id, serverRow, ownVersions, draftRejectReason }
+  return record.serverRow && { ...extractServerState(record), ownVersions: record.ownVersions }
 }
 
 function extendOwnVersions(

@@ -7,7 +7,12 @@ import type {
   TimeEntryInput,
   Violation,
 } from '@tenths/api-client'
-import { extractEntryInput, type EntryChange, type EntryRecord } from './entry-record'
+import {
+  extractEntryInput,
+  getRejectReason,
+  type EntryChange,
+  type EntryRecord,
+} from './entry-record'
 import { mergeDuration } from './merge-duration'
 
 export type SyncState = 'local' | 'synced' | 'conflict'
@@ -83,7 +88,7 @@ export function convertServerEntry(entry: Entry): LocalEntry {
 /** Returns the entry that screens show for `record`, or undefined if it is deleted. */
 export function deriveLocalEntry(record: EntryRecord): LocalEntry | undefined {
   const { serverRow, localChange } = record
-  const rejectReason = serverRow?.rejectReason ?? record.draftRejectReason ?? null
+  const rejectReason = getRejectReason(record) ?? null
   if (!localChange) {
     if (!serverRow || serverRow.isDeleted) return undefined
     return { ...convertServerEntry(serverRow), rejectReason }

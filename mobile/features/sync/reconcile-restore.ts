@@ -1,8 +1,9 @@
 import type { Entry, Timer } from '@tenths/api-client'
 import {
   extractEntryInput,
-  getDraftRejectReason,
+  extractServerState,
   hasSameContent,
+  replaceServerRow,
   type EntryChange,
   type EntryRecord,
 } from './entry-record'
@@ -54,7 +55,7 @@ function reconcileEntry(
 ): EntryRecord | undefined {
   if (!record) return restoredRow && { id: restoredRow.id, serverRow: restoredRow }
 
-  const { id, serverRow } = record
+  const { serverRow } = record
   // An unacknowledged release may have been applied, and billed, before the restore undid it.
   const isReleaseUnacknowledged = record.sentMutation?.action === 'release'
   // `tenths reset-sync` never reuses a version, so an equal version is the same row.
@@ -62,10 +63,10 @@ function reconcileEntry(
     // This server has not applied `sentMutation`, and resending it would not wait for a split.
     return record.sentMutation ? { ...record, sentMutation: undefined } : record
   }
-  const draftRejectReason = getDraftRejectReason(record, restoredRow)
+  const restoredRecord = extractServerState(replaceServerRow(record, restoredRow))
   const hasUnsyncedWork = record.localChange !== undefined || missingPartIds.length > 0
   if (!hasUnsyncedWork && serverRow && restoredRow && hasSameState(serverRow, restoredRow)) {
-    return { id, serverRow: restoredRow, draftRejectReason }
+    return restoredRecord
   }
 
   const wasReleased =
@@ -75,9 +76,7 @@ function reconcileEntry(
   const change = getPhoneVersion(record)
   const splitDraftIds = [...new Set([...(change?.splitDraftIds ?? []), ...missingPartIds])]
   const conflictRecord: EntryRecord = {
-    id,
-    serverRow: restoredRow,
-    draftRejectReason,
+    ...restoredRecord,
     localChange: change && { ...change, mutationId: createId(), splitDraftIds },
     conflictReason: wasReleased ? 'server_restored_after_release' : 'server_restored',
   }

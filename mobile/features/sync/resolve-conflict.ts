@@ -1,6 +1,6 @@
 import type { EntryInput } from '@tenths/api-client'
 import { copyAsNewDraft, finishCopies, type ConflictContext } from './conflict-copies'
-import { extractEntryInput, type EntryChange } from './entry-record'
+import { extractEntryInput, extractServerState, type EntryChange } from './entry-record'
 import { discardLocalChange } from './entry-results'
 import { detachTimers } from './entry-timers'
 import { deriveLocalEntry, type LocalEntry } from './local-entry'
@@ -38,8 +38,7 @@ export async function resolveConflict(
     return records.updateRecord(id, (current) => {
       if (!current?.conflictReason) return current
       if (!localChange) return discardLocalChange(current)
-      const { serverRow, draftRejectReason } = current
-      return { id, serverRow, draftRejectReason, localChange }
+      return { ...extractServerState(current), localChange }
     })
   }
 

@@ -1,7 +1,7 @@
 import type { Entry, EntryMutation } from '@tenths/api-client'
 import { includesAcceptedTime, isStopOfSharedTimer } from './accepted-time'
 import { finishCopies } from './conflict-copies'
-import { getDraftRejectReason, type EntryChange, type EntryRecord } from './entry-record'
+import { replaceServerRow, type EntryChange, type EntryRecord } from './entry-record'
 import { applyEntryResult, resolveRedundantConflict } from './entry-results'
 import { markHiddenTimers } from './mark-hidden-timers'
 import { pushChanges } from './push-changes'
@@ -86,8 +86,7 @@ function reviewBlockedChanges(context: SyncContext): Promise<void> {
 function applyPulledEntry(record: EntryRecord | undefined, entry: Entry): EntryRecord {
   const serverRow = selectNewerRow(record?.serverRow, entry)
   if (record && serverRow === record.serverRow) return record
-  const draftRejectReason = getDraftRejectReason(record, serverRow)
-  return { ...record, id: entry.id, serverRow, draftRejectReason }
+  return replaceServerRow(record ?? { id: entry.id }, serverRow)
 }
 
 function convertToMutation(change: EntryChange): EntryMutation {
