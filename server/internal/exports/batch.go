@@ -12,6 +12,7 @@ import (
 )
 
 // Totals sums a set of rows. Minutes and Amount are net of reversals.
+// Amount is a control total over all currencies; Batch.SumAmountsByCurrency returns the amounts to show.
 type Totals struct {
 	EntryCount    int
 	ReversalCount int
@@ -33,6 +34,18 @@ type Batch struct {
 	Currency   string
 	UDFColumns []UDFColumn `gorm:"column:udf_columns;serializer:json"`
 	Totals
+	// ForeignAmountByCurrency sums the reversals of expenses that were exported in an earlier currency.
+	ForeignAmountByCurrency map[string]decimal.Decimal `gorm:"->;serializer:json"`
+}
+
+// SumAmountsByCurrency returns the net amount in the batch's currency, and in each other currency of its rows.
+func (b Batch) SumAmountsByCurrency() map[string]decimal.Decimal {
+	amountByCurrency := map[string]decimal.Decimal{b.Currency: b.Amount}
+	for currency, amount := range b.ForeignAmountByCurrency {
+		amountByCurrency[currency] = amount
+		amountByCurrency[b.Currency] = amountByCurrency[b.Currency].Sub(amount)
+	}
+	return amountByCurrency
 }
 
 // TableName implements GORM's Tabler.

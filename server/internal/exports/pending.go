@@ -15,7 +15,8 @@ type Pending struct {
 	Amount          decimal.Decimal
 	ReversalCount   int
 	ReversedMinutes int
-	ReversedAmount  decimal.Decimal
+	// A reversal keeps the currency in which its expense was exported.
+	ReversedAmountByCurrency map[string]decimal.Decimal `gorm:"serializer:json"`
 }
 
 const unexportedPredicate = "firm_id = @firmID AND status = 'released' AND export_batch_number IS NULL"
@@ -28,14 +29,20 @@ const UnexportedCondition = unexportedPredicate + `
 		AND (SELECT max(work_date) FROM entries WHERE ` + unexportedPredicate + `)`
 
 const sumPendingQuery = `
+	WITH reversed AS (
+		SELECT minutes, amount, currency
+		FROM pending_reversals JOIN export_rows USING (firm_id, user_id, entry_id, release_number)
+		WHERE firm_id = @firmID
+	)
 	SELECT * FROM (
 		SELECT count(*) AS entry_count, coalesce(sum(duration_minutes), 0) AS minutes, coalesce(sum(amount), 0) AS amount
 		FROM entries WHERE ` + UnexportedCondition + `
 	) releases, (
-		SELECT count(*) AS reversal_count, coalesce(sum(minutes), 0) AS reversed_minutes, coalesce(sum(amount), 0) AS reversed_amount
-		FROM pending_reversals JOIN export_rows USING (firm_id, user_id, entry_id, release_number)
-		WHERE firm_id = @firmID
-	) reversals`
+		SELECT count(*) AS reversal_count, coalesce(sum(minutes), 0) AS reversed_minutes FROM reversed
+	) reversals, (
+		SELECT json_object_agg(currency, amount) AS reversed_amount_by_currency
+		FROM (SELECT currency, sum(amount) AS amount FROM reversed WHERE currency IS NOT NULL GROUP BY currency) totals
+	) reversed_amounts`
 
 // HasRows reports whether a batch can be created.
 func (p Pending) HasRows() bool {

@@ -101,5 +101,9 @@ func insertBatch(tx *gorm.DB, batch *Batch, request BatchRequest) (err error) {
 	if batch.UDFColumns, err = listUDFColumns(tx, *batch, request.Firm.UDFDefs); err != nil {
 		return err
 	}
-	return tx.Create(batch).Error
+	if err := tx.Create(batch).Error; err != nil {
+		return err
+	}
+	*batch, err = loadBatch(tx, batch.FirmID, batch.Number)
+	return err
 }

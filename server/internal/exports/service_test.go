@@ -116,7 +116,7 @@ func TestABatchsTotalsAreNetOfReversals(t *testing.T) {
 	h := newHarness(t)
 	h.addPendingRows()
 
-	assert.Equal(t, exports.Totals{EntryCount: 2, ReversalCount: 1, Minutes: 90, Amount: decimal.RequireFromString("37.50")},
+	assert.Equal(t, exports.Totals{EntryCount: 2, ReversalCount: 1, Minutes: 90, Amount: decimal.RequireFromString("37.5")},
 		h.CreateBatch(t, h.db).Totals)
 }
 
@@ -129,7 +129,7 @@ func TestPendingReleasesAndReversalsAreSummedSeparately(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, exports.Pending{
 		EntryCount: 2, Minutes: 120, Amount: decimal.RequireFromString("37.50"),
-		ReversalCount: 1, ReversedMinutes: 30, ReversedAmount: decimal.RequireFromString("0"),
+		ReversalCount: 1, ReversedMinutes: 30,
 	}, pending)
 }
 

@@ -12,10 +12,24 @@ import (
 	"tenths/server/internal/listing"
 )
 
+// Only a reversal can have a foreign currency. Reversals are a batch's first lines, so no other row is read.
+const batchColumns = `*, (
+	SELECT json_object_agg(currency, amount) FROM (
+		SELECT currency, sum(amount) AS amount FROM export_rows
+		WHERE firm_id = export_batches.firm_id AND batch_number = export_batches.number
+			AND line_number <= export_batches.reversal_count AND currency <> export_batches.currency
+		GROUP BY currency
+	) totals
+) AS foreign_amount_by_currency`
+
 // GetBatch returns the firm's batch with number.
 func (s *Service) GetBatch(ctx context.Context, firmID string, number int32) (Batch, error) {
+	return loadBatch(s.db.WithContext(ctx), firmID, int(number))
+}
+
+func loadBatch(db *gorm.DB, firmID string, number int) (Batch, error) {
 	var batch Batch
-	err := s.db.WithContext(ctx).Take(&batch, "firm_id = ? AND number = ?", firmID, number).Error
+	err := db.Select(batchColumns).Take(&batch, "firm_id = ? AND number = ?", firmID, number).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Batch{}, apperror.New(api.ErrorReasonNotFound, "the firm has no export batch %d", number)
 	}
@@ -31,7 +45,7 @@ func (s *Service) SearchBatches(ctx context.Context, firmID string, query listin
 	var totalCount int64
 	err := s.db.WithContext(ctx).Model(&Batch{}).Where("firm_id = ?", firmID).
 		Scopes(query.MatchSearch("'batch ' || number || ' ' || created_by ILIKE @word")).
-		Count(&totalCount).Scopes(query.SelectPage).Order("number DESC").Find(&batches).Error
+		Count(&totalCount).Select(batchColumns).Scopes(query.SelectPage).Order("number DESC").Find(&batches).Error
 	if err != nil {
 		return nil, 0, fmt.Errorf("search export batches of firm %s: %w", firmID, err)
 	}
@@ -41,7 +55,8 @@ func (s *Service) SearchBatches(ctx context.Context, firmID string, query listin
 // ListBatchesAfter returns at most limit of the firm's batches that follow afterNumber, in order.
 func (s *Service) ListBatchesAfter(ctx context.Context, firmID string, afterNumber, limit int) ([]Batch, error) {
 	var batches []Batch
-	err := s.db.WithContext(ctx).Order("number").Limit(limit).Find(&batches, "firm_id = ? AND number > ?", firmID, afterNumber).Error
+	err := s.db.WithContext(ctx).Select(batchColumns).Order("number").Limit(limit).
+		Find(&batches, "firm_id = ? AND number > ?", firmID, afterNumber).Error
 	if err != nil {
 		return nil, fmt.Errorf("list export batches of firm %s: %w", firmID, err)
 	}

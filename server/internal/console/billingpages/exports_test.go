@@ -133,3 +133,31 @@ func TestTheReleasesOfADeactivatedUserAreExported(t *testing.T) {
 
 	assert.Equal(t, 1, h.CreateBatch(t, h.db).EntryCount)
 }
+
+// rejectExpenseAfterCurrencyChange leaves a pending reversal of USD 37.50 in a firm whose currency is EUR.
+func (h *harness) rejectExpenseAfterCurrencyChange(t *testing.T) {
+	t.Helper()
+	key := h.ReleaseEntry(t, h.db, h.BuildExpense())
+	h.CreateBatch(t, h.db)
+	require.NoError(t, h.db.Model(&h.Firm).Update("currency", "EUR").Error)
+	h.RejectEntries(t, h.db, key)
+}
+
+func TestAPendingReversalShowsItsOriginalCurrency(t *testing.T) {
+	h := newHarness(t)
+	timeKey := h.ReleaseTime(t, h.db)
+	h.rejectExpenseAfterCurrencyChange(t)
+	h.RejectEntries(t, h.db, timeKey)
+
+	assert.Equal(t, []string{"taking back 1.0 h and USD 37.50"}, h.readTexts("/console/exports", ".pending-totals small"))
+}
+
+func TestABatchShowsOneTotalForEachCurrency(t *testing.T) {
+	h := newHarness(t)
+	h.rejectExpenseAfterCurrencyChange(t)
+	h.ReleaseEntry(t, h.db, h.BuildExpense())
+
+	h.CreateBatch(t, h.db)
+
+	assert.Equal(t, []string{"EUR 37.50 USD -37.50"}, h.readTexts("/console/exports", "tr:first-child td:nth-child(4)"))
+}
