@@ -34,6 +34,8 @@ type OutstandingTime struct {
 
 // Time is expected from a timekeeper from the creation of the account, or from an earlier first entry.
 // Many administrators record no time, so it is expected from them only from their first entry.
+// width_bucket counts the days of the period that ended before created_at. AT TIME ZONE is not used,
+// because PostgreSQL refuses or misreads some zone names that Go accepts.
 const outstandingTimeQuery = `
 	WITH calendar AS (` + calendarQuery + `),
 	people AS MATERIALIZED (
@@ -41,7 +43,7 @@ const outstandingTimeQuery = `
 			coalesce((document->>'dailyGoalMinutes')::integer, @goalMinutes) AS goal_minutes,
 			coalesce(document->'daysOff', '[]') AS days_off,
 			least(
-				CASE role WHEN 'timekeeper' THEN (created_at AT TIME ZONE @timeZone)::date END,
+				CASE role WHEN 'timekeeper' THEN CAST(@from AS date) + width_bucket(created_at, CAST(@dayEnds AS timestamptz[])) END,
 				(SELECT min(work_date) FROM entries WHERE user_id = users.id AND NOT is_deleted)
 			) AS first_date
 		FROM users LEFT JOIN preferences ON preferences.user_id = users.id
@@ -86,20 +88,24 @@ func (s *Service) ListAllOutstandingTime(ctx context.Context, firm firms.Firm, p
 func (s *Service) findOutstandingTime(
 	ctx context.Context, firm firms.Firm, period Period, today time.Time, scopes ...func(*gorm.DB) *gorm.DB,
 ) ([]OutstandingTime, error) {
+	location, err := firm.LoadLocation()
+	if err != nil {
+		return nil, err
+	}
 	if !period.To.Before(today) {
 		period.To = today.AddDate(0, 0, -1)
 	}
 	outstanding := s.db.Raw(outstandingTimeQuery, map[string]any{
 		"firmID":       firm.ID,
 		"goalMinutes":  firm.DailyGoalMinutes,
-		"timeZone":     firm.TimeZone,
+		"dayEnds":      period.formatDayEnds(location),
 		"workingDays":  firm.WorkingDays,
 		"from":         period.From,
 		"to":           period.To,
 		"oldDraftDate": today.AddDate(0, 0, -OldDraftAgeDays),
 	})
 	var rows []OutstandingTime
-	err := s.db.WithContext(ctx).Table("(?) outstanding", outstanding).Select("*, count(*) OVER () AS total_count").
+	err = s.db.WithContext(ctx).Table("(?) outstanding", outstanding).Select("*, count(*) OVER () AS total_count").
 		Scopes(scopes...).Order("missing_minutes DESC NULLS LAST, name, user_id").Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list outstanding time of firm %s: %w", firm.ID, err)

@@ -1,6 +1,9 @@
 package overview
 
-import "time"
+import (
+	"strings"
+	"time"
+)
 
 // Period is an inclusive range of work dates, each at midnight UTC.
 type Period struct {
@@ -12,4 +15,14 @@ type Period struct {
 func GetMonth(date time.Time) Period {
 	firstDay := time.Date(date.Year(), date.Month(), 1, 0, 0, 0, 0, time.UTC)
 	return Period{From: firstDay, To: firstDay.AddDate(0, 1, -1)}
+}
+
+// formatDayEnds returns a PostgreSQL array literal of the instant at which each date ends in location.
+func (p Period) formatDayEnds(location *time.Location) string {
+	var instants []string
+	for date := p.From; !date.After(p.To); date = date.AddDate(0, 0, 1) {
+		year, month, day := date.Date()
+		instants = append(instants, time.Date(year, month, day+1, 0, 0, 0, 0, location).Format(time.RFC3339))
+	}
+	return "{" + strings.Join(instants, ",") + "}"
 }

@@ -172,3 +172,24 @@ func TestTheMonthArrowsInheritTheTextColor(t *testing.T) {
 
 	assert.Len(t, h.readTexts("/console", ".month-picker a svg[stroke=currentColor]:has(path)"), 2)
 }
+
+func TestTimeIsExpectedFromTheAccountsCreationDateInTheFirmsTimeZone(t *testing.T) {
+	// PostgreSQL reads CET as a fixed offset, although this IANA zone has daylight saving time.
+	h := newHarness(t, func(firm *firms.Firm) { firm.TimeZone = "CET" })
+
+	for createdAt, expected := range map[string]string{
+		"2026-07-30T21:59:59Z": "2 short days, latest 31 Jul",
+		"2026-07-30T22:00:00Z": "1 short day, on 31 Jul",
+	} {
+		h.updateUser("created_at", createdAt)
+
+		assert.Equal(t, []string{expected}, h.readTexts("/console?month=2026-07", "tbody td:nth-child(2) small"), createdAt)
+	}
+}
+
+func TestAFutureMonthHasNoMissingTime(t *testing.T) {
+	h := newHarness(t)
+	h.updateUser("created_at", "2027-01-04T09:00:00Z")
+
+	assert.Empty(t, h.readTexts("/console?month=2027-02", "tbody tr"))
+}
