@@ -33,7 +33,7 @@ func newImportCodesCommand() *cobra.Command {
 			return withFirm(command, firmID, func(operation operation) error {
 				return importCodes(command, operation, imports.Request{
 					Author: operation.author, Type: codes.Type(codeType), FileName: filepath.Base(arguments[0]),
-					Content: content, Currency: operation.currency, IsDryRun: isDryRun,
+					Content: content, Currency: operation.firm.Currency, IsDryRun: isDryRun,
 				})
 			})
 		},

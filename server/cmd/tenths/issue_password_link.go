@@ -1,6 +1,8 @@
 package main
 
 import (
+	"fmt"
+
 	"github.com/spf13/cobra"
 
 	"tenths/server/internal/config"
@@ -20,6 +22,9 @@ func newIssuePasswordLinkCommand() *cobra.Command {
 				return err
 			}
 			return withFirm(command, firmID, func(operation operation) error {
+				if operation.firm.PasswordsDisabled {
+					return fmt.Errorf("firm %[1]s has disabled passwords: run `tenths remove-sso --firm %[1]s` first", operation.firm.ID)
+				}
 				user, err := users.GetUserByEmail(command.Context(), operation.db, operation.author.FirmID, email)
 				if err != nil {
 					return err

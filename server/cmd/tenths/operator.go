@@ -20,7 +20,7 @@ type operation struct {
 	db        *gorm.DB
 	committer *changes.Committer
 	author    changes.Author
-	currency  string
+	firm      firms.Firm
 }
 
 // withFirm calls run for the firm with firmID, then tells open phones about its changes.
@@ -37,7 +37,7 @@ func withFirm(command *cobra.Command, firmID string, run func(operation) error) 
 			db:        db,
 			committer: changes.NewCommitter(db, clock.System{}, publisher),
 			author:    changes.Author{FirmID: firm.ID, Actor: operatorActor},
-			currency:  firm.Currency,
+			firm:      firm,
 		})
 	})
 }

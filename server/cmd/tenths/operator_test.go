@@ -209,3 +209,11 @@ func TestCreateFirmCreatesALicensedFirmWithAnAdministrator(t *testing.T) {
 	assert.Equal(t, users.RoleAdministrator, user.Role)
 	assert.True(t, loadFirm(t, db).LicenceActive)
 }
+
+func TestIssuePasswordLinkIsRefusedWhilePasswordsAreOff(t *testing.T) {
+	require.NoError(t, configureFirm(t).Exec("UPDATE firms SET sso_enabled = true, passwords_disabled = true").Error)
+
+	_, err := runCommand(t, "issue-password-link --firm northgate --email helen@northgate.example")
+
+	assert.ErrorContains(t, err, "run `tenths remove-sso --firm northgate`")
+}
