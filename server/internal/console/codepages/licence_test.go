@@ -23,3 +23,11 @@ func TestALapsedLicenceDisablesTheForms(t *testing.T) {
 		assert.Len(t, console.GetPage(t, path).ListTexts(t, "fieldset[disabled] .button-primary"), 1, path)
 	}
 }
+
+func TestALapsedLicenceOmitsTheLinkToAbsentGuidelines(t *testing.T) {
+	console := testserver.StartConsole(t, fixtures.WithLapsedLicence)
+
+	page := console.GetPage(t, "/console/codes/clients/"+console.Client.ID)
+
+	assert.Equal(t, []string{"Only the firm’s rules apply"}, page.ListTexts(t, ".action-row strong, .action-row a"))
+}
