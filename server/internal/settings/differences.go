@@ -42,8 +42,8 @@ func compareUDFDefs(stored, updated []api.UDFDef) audit.Differences {
 			continue
 		}
 		differences.Compare(label, stored[index].Label, definition.Label)
-		differences.Compare(label+", type", stored[index].Type, definition.Type)
-		differences.Compare(label+", shown on", stored[index].AppliesTo, definition.AppliesTo)
+		differences.Compare(label+", type", LabelByUDFType[stored[index].Type], LabelByUDFType[definition.Type])
+		differences.Compare(label+", shown on", LabelByUDFAppliesTo[stored[index].AppliesTo], LabelByUDFAppliesTo[definition.AppliesTo])
 		differences.Compare(label+", required", stored[index].Required, definition.Required)
 		differences.CompareWithoutValues(label+", choices", stored[index].Options, definition.Options)
 	}

@@ -6,7 +6,22 @@ import (
 	"strings"
 	"time"
 
+	"tenths/server/api"
 	"tenths/server/internal/firms"
+)
+
+// The labels of a user-defined field's properties, in its form and in the audit log.
+var (
+	LabelByUDFType = map[api.UDFDefType]string{
+		api.UDFDefTypeText:   "Text",
+		api.UDFDefTypeNumber: "Number",
+		api.UDFDefTypeCode:   "List of choices",
+	}
+	LabelByUDFAppliesTo = map[api.UDFDefAppliesTo]string{
+		api.UDFDefAppliesToBoth:    "Time and expenses",
+		api.UDFDefAppliesToTime:    "Time",
+		api.UDFDefAppliesToExpense: "Expenses",
+	}
 )
 
 // FormatLockDate returns the firm's lock date as YYYY-MM-DD, or the empty string if it has none.

@@ -186,3 +186,13 @@ func TestARefusedInvitationIsNotLogged(t *testing.T) {
 	require.Equal(t, http.StatusConflict, response.Status)
 	assert.Empty(t, listEvents(t, console.ConsoleSession, ""))
 }
+
+func TestAChangedFieldIsLoggedWithTheLabelsOfItsForm(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.EditForm(t, "/console/settings/new-field", url.Values{"key": {"site"}, "label": {"Site"}})
+
+	console.EditForm(t, "/console/settings/fields/site", url.Values{"type": {"code"}, "options": {"Court"}, "appliesTo": {"time"}})
+
+	assert.Equal(t, "Changed the settings Field site, type: Text → List of choices "+
+		"Field site, shown on: Time and expenses → Time Field site, choices changed", listEvents(t, console.ConsoleSession, "")[0])
+}

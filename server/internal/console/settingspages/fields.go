@@ -22,16 +22,16 @@ type fieldOptions struct {
 }
 
 var allFieldOptions = fieldOptions{
-	TypeOptions: []console.Option{
-		{Value: string(api.UDFDefTypeText), Label: "Text"},
-		{Value: string(api.UDFDefTypeNumber), Label: "Number"},
-		{Value: string(api.UDFDefTypeCode), Label: "List of choices"},
-	},
-	AppliesToOptions: []console.Option{
-		{Value: string(api.UDFDefAppliesToBoth), Label: "Time and expenses"},
-		{Value: string(api.UDFDefAppliesToTime), Label: "Time"},
-		{Value: string(api.UDFDefAppliesToExpense), Label: "Expenses"},
-	},
+	TypeOptions:      buildOptions(settings.LabelByUDFType, api.UDFDefTypeText, api.UDFDefTypeNumber, api.UDFDefTypeCode),
+	AppliesToOptions: buildOptions(settings.LabelByUDFAppliesTo, api.UDFDefAppliesToBoth, api.UDFDefAppliesToTime, api.UDFDefAppliesToExpense),
+}
+
+func buildOptions[Value ~string](labelByValue map[Value]string, values ...Value) []console.Option {
+	options := make([]console.Option, len(values))
+	for index, value := range values {
+		options[index] = console.Option{Value: string(value), Label: labelByValue[value]}
+	}
+	return options
 }
 
 type fieldsView struct {
