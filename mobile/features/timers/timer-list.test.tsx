@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns/subMinutes'
 import * as textModule from '@/components/ui/text'
 import { pressButton } from '@/test/app-actions'
@@ -117,6 +117,18 @@ describe('timers on Today', () => {
     await pressButton(app, 'Pause timer')
 
     expect(app.server.getActivityEvents().map((event) => event.type)).toContain('timer_paused')
+  })
+
+  it('records one activity event for a double tap on Stop', async () => {
+    const app = await renderApp({ timers: [runningTimer] })
+
+    fireEvent.press(getButton('Stop timer'))
+    fireEvent.press(getButton('Stop timer'))
+    await screen.findByRole('button', { name: 'Release' })
+    await app.waitForIdle()
+
+    const stopEvents = app.server.getActivityEvents().filter(({ type }) => type === 'timer_stopped')
+    expect(stopEvents).toHaveLength(1)
   })
 
   it('reports a pause that cannot be stored', async () => {

@@ -28,6 +28,11 @@ export function useTimerActions({
   const { haptics } = useServices()
   const { timerActions: actions, timerStore, activityQueue } = useAccount()
 
+  function reportEvent(eventType: ActivityEventType): void {
+    haptics.playImpact()
+    activityQueue.recordEvent(eventType)
+  }
+
   async function reportOutcome(
     write: Promise<unknown>,
     eventType?: ActivityEventType,
@@ -38,16 +43,15 @@ export function useTimerActions({
       reportSaveFailure(error)
       return false
     }
-    if (eventType) {
-      haptics.playImpact()
-      activityQueue.recordEvent(eventType)
-    }
+    if (eventType) reportEvent(eventType)
     return true
   }
 
   async function stopTimer(id: string): Promise<void> {
     const entryId = await actions.stopTimer(id)
-    if (entryId) onStopped(entryId)
+    if (!entryId) return
+    reportEvent('timer_stopped')
+    onStopped(entryId)
   }
 
   return {
@@ -68,6 +72,6 @@ export function useTimerActions({
     adjustTimer: (id, deltaSeconds) => reportOutcome(actions.adjustTimer(id, deltaSeconds)),
     setElapsedTime: (id, seconds) => reportOutcome(actions.setElapsedTime(id, seconds)),
     discardTimer: (id) => reportOutcome(actions.discardTimer(id), 'timer_discarded'),
-    stopTimer: (id) => reportOutcome(stopTimer(id), 'timer_stopped'),
+    stopTimer: (id) => reportOutcome(stopTimer(id)),
   }
 }
