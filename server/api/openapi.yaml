@@ -994,6 +994,11 @@ components:
         accumulatedSeconds: { type: integer }
         date: { type: string, description: The work date of the first start. }
         note: { type: string }
+        billable:
+          type: boolean
+          description: >-
+            False if the timer's draft is non-billable on any matter.
+            A mutation that omits it keeps the stored value.
         continuedEntryId:
           type: string
           format: uuid

@@ -102,7 +102,9 @@ function writeTimer(state: MockState, data: UserData, mutation: TimerMutation): 
   const labels = findLabels(state.codes, timer)
   const beforeStop = stored && timer.state === 'stopped' ? createSnapshot(stored) : undefined
   const version = data.changeCounter
-  data.timers.set(timer.id, { ...timer, userId: data.userId, version, labels, beforeStop })
+  const billable = timer.billable ?? stored?.billable
+  const { userId } = data
+  data.timers.set(timer.id, { ...timer, billable, userId, version, labels, beforeStop })
   return { appliedVersion: version }
 }
 

@@ -46,7 +46,7 @@ function createOfferRecord(
         // Left empty so that no total includes the time before the user accepts it.
         durationMinutes: null,
         unroundedSeconds: seconds,
-        billable: true,
+        billable: timer.billable ?? true,
         narrative: timer.note,
         timerId: null,
       },

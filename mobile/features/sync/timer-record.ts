@@ -44,6 +44,7 @@ const timerInputSchema = z.object({
   accumulatedSeconds: z.number(),
   date: z.string(),
   note: z.string(),
+  billable: z.boolean().optional(),
   continuedEntryId: z.string().nullable(),
   updatedAt: z.string(),
 })

@@ -5,6 +5,7 @@ import {
   buildClient,
   buildEdit,
   buildGuidelines,
+  buildLocalTimeEntry,
   buildMatter,
 } from '@/test/builders'
 import { openTestTimers, TEST_MATTER } from '@/test/open-test-timers'
@@ -144,6 +145,34 @@ describe('the draft from a stopped timer', () => {
     const app = await openTestTimers({ codes: { matters: [buildMatter({ billable: false })] } })
 
     expect(await recordDraft(app, { minutes: 6 })).toMatchObject({ billable: false })
+  })
+
+  it.each([true, false])('keeps billable %s from the entry that started it', async (billable) => {
+    const { actions, entryStore } = await openTestTimers()
+    const timerId = await actions.startTimerFromEntry(buildLocalTimeEntry({ billable }))
+
+    await actions.stopTimer(timerId)
+
+    expect(entryStore.getEntry(timerId)).toMatchObject({ billable })
+  })
+
+  it('is non-billable if it continued a non-billable draft that no longer exists', async () => {
+    const { actions, entryStore } = await openTestTimers()
+    const timerId = await actions.continueDraft(buildLocalTimeEntry({ billable: false }))
+
+    await actions.stopTimer(timerId)
+
+    expect(entryStore.getEntry(timerId)).toMatchObject({ billable: false })
+  })
+
+  it('keeps the non-billable choice of an entry after a relaunch', async () => {
+    const app = await openTestTimers()
+    const timerId = await app.actions.startTimerFromEntry(buildLocalTimeEntry({ billable: false }))
+    const { actions, entryStore } = await app.launchApp()
+
+    await actions.stopTimer(timerId)
+
+    expect(entryStore.getEntry(timerId)).toMatchObject({ billable: false })
   })
 
   it('is created with no matter', async () => {

@@ -20,7 +20,14 @@ import {
 export type TimerDetails = Partial<
   Pick<
     LocalTimer,
-    'clientId' | 'matterId' | 'taskId' | 'activityCodeId' | 'labels' | 'note' | 'continuedEntryId'
+    | 'clientId'
+    | 'matterId'
+    | 'taskId'
+    | 'activityCodeId'
+    | 'labels'
+    | 'note'
+    | 'billable'
+    | 'continuedEntryId'
   >
 >
 
@@ -40,7 +47,7 @@ export interface TimerActions {
   createTimer(id: string): Promise<void>
   /** Resumes the latest timer that bills the matter for today, or starts a new one. */
   switchToMatter(matter: PinnedMatter): Promise<string>
-  /** Starts a new timer with the codes and narrative of `entry`. */
+  /** Starts a new timer with the codes, `billable` and narrative of `entry`. */
   startTimerFromEntry(entry: LocalEntry): Promise<string>
   /** Starts or resumes the timer whose time Stop adds to `draft`. */
   continueDraft(draft: LocalTimeEntry): Promise<string>
@@ -54,11 +61,11 @@ export interface TimerActions {
   stopTimer(id: string): Promise<string | null>
 }
 
-function copyEntryCodes(entry: LocalEntry): TimerDetails {
+function copyEntryDetails(entry: LocalEntry): TimerDetails {
   const { clientId, matterId, labels } = entry
-  return entry.kind === 'time'
-    ? { clientId, matterId, labels, taskId: entry.taskId, activityCodeId: entry.activityCodeId }
-    : { clientId, matterId, labels: pickMatterLabels(labels) }
+  if (entry.kind === 'expense') return { clientId, matterId, labels: pickMatterLabels(labels) }
+  const { taskId, activityCodeId, billable } = entry
+  return { clientId, matterId, labels, taskId, activityCodeId, billable }
 }
 
 export function createTimerActions(dependencies: TimerDependencies): TimerActions {
@@ -147,12 +154,12 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
       }),
     startTimerFromEntry: (entry) =>
       resumeOrStartTimer({
-        ...copyEntryCodes(entry),
+        ...copyEntryDetails(entry),
         note: entry.kind === 'time' ? entry.narrative : '',
       }),
     continueDraft: (draft) =>
       resumeOrStartTimer(
-        { ...copyEntryCodes(draft), continuedEntryId: draft.id },
+        { ...copyEntryDetails(draft), continuedEntryId: draft.id },
         (timer) => timer.continuedEntryId === draft.id,
       ),
     pauseTimer: (id) => changeTimer(id, toPausedTimer),

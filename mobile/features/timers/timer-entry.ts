@@ -2,6 +2,7 @@ import type { Abbreviation, TimeEntryInput } from '@tenths/api-client'
 import { buildCodeLabels, pickMatterLabels } from '@/features/codes/code-labels'
 import { findUsableTaskId } from '@/features/codes/code-selection'
 import { expandFinalAbbreviation } from '@/features/rules/abbreviations'
+import { isBillable } from '@/features/rules/billable'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import { isCopiedText } from '@/features/rules/entry-text'
 import { roundTimerSeconds } from '@/features/rules/hours'
@@ -80,7 +81,7 @@ export function buildNewDraft(stoppedTimer: LocalTimer, context: SuggestionConte
     udf: suggested.udf,
     unroundedSeconds: accumulatedSeconds,
     durationMinutes: roundTimerSeconds(accumulatedSeconds, firm, codes.getClient(clientId)),
-    billable: matter?.billable ?? true,
+    billable: isBillable(stoppedTimer, codes),
     narrative: stoppedTimer.note.trim(),
   }
   const labels = { ...pickMatterLabels(stoppedTimer.labels), ...buildCodeLabels(entry, codes) }

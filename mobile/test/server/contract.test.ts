@@ -210,6 +210,18 @@ describe.each([
     expect(timers).toMatchObject([{ ...stop, beforeStop: { accumulatedSeconds: 600 } }])
   })
 
+  test.each([
+    [undefined, false],
+    [true, true],
+  ])('applies billable %s to a non-billable timer as %s', async (billable, expected) => {
+    const id = randomUUID()
+    const { results } = await pushTimer({ id, billable: false })
+
+    const { timers } = await pushTimer({ id, billable }, results[0]?.appliedVersion)
+
+    expect(timers).toMatchObject([{ billable: expected }])
+  })
+
   test('updates only the preference fields in the mask', async () => {
     const preferences = buildPreferences({ dailyGoalMinutes: 420, eveningReminderTime: '18:00' })
 

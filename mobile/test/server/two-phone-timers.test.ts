@@ -37,6 +37,18 @@ test.each(['phoneA', 'phoneB'] as const)(
   },
 )
 
+test('a timer started from a non-billable entry and stopped on another phone is non-billable', async () => {
+  const { account, phoneA, phoneB, syncBoth } = await createPhones(getServer())
+  const edit = account.buildEdit({ billable: false })
+  await phoneA.entryStore.saveEntry(edit)
+  const id = await phoneA.timerActions.startTimerFromEntry(phoneA.getEntry(edit.entry.id))
+  await syncBoth()
+
+  await phoneB.timerActions.stopTimer(id)
+
+  expect(phoneB.getEntry(id)).toMatchObject({ billable: false })
+})
+
 test('an offline discard overrides a later resume that synced first', async () => {
   const { account, phoneA, phoneB, setTime, id } = await createPausedTimer(getServer())
   await phoneA.timerActions.discardTimer(id)

@@ -64,3 +64,16 @@ func TestMigratingFromVersion10KeepsEveryRow(t *testing.T) {
 
 	assert.Equal(t, expectedRows, testdb.DumpRows(t, db))
 }
+
+func TestMigratingFromVersion12LeavesIsBillableOfEveryTimerNull(t *testing.T) {
+	databaseURL := testdb.Create(t)
+	db := testdb.Connect(t, databaseURL)
+	createEntriesAndTimers(t, db)
+	revertToVersion(t, databaseURL, 12)
+
+	require.NoError(t, database.Migrate(databaseURL))
+
+	var states []string
+	require.NoError(t, db.Table("timers").Where("is_billable IS NULL").Pluck("state", &states).Error)
+	assert.ElementsMatch(t, []string{"running", "paused", "stopped"}, states)
+}

@@ -25,8 +25,12 @@ func (p *push) applyMutation(mutation parsedMutation) mutations.Decision {
 		return mutations.NewConflict(reason)
 	}
 	violations := mutation.timer.clearUnknownCodes(p.lookup)
-	if stored := p.timersByID[mutation.timer.ID]; stored != nil && mutation.timer.State == api.TimerStateStopped {
-		mutation.timer.BeforeStop = stored.toSnapshot()
+	if stored := p.timersByID[mutation.timer.ID]; stored != nil {
+		// An older app omits billable, which must not clear the value that another phone set.
+		mutation.timer.IsBillable = cmp.Or(mutation.timer.IsBillable, stored.IsBillable)
+		if mutation.timer.State == api.TimerStateStopped {
+			mutation.timer.BeforeStop = stored.toSnapshot()
+		}
 	}
 	p.writeTimer(mutation.timer)
 	return mutations.NewApplied(violations...)

@@ -34,6 +34,8 @@ type Timer struct {
 	WorkDate           time.Time
 	Note               string
 	ContinuedEntryID   *uuid.UUID
+	// IsBillable is nil if the matter alone decides whether the timer's draft is billable.
+	IsBillable *bool
 	// UpdatedAt is the time of the user's last action, by the phone's clock.
 	UpdatedAt time.Time `gorm:"autoUpdateTime:false"`
 	// BeforeStop is the stored state that the stop replaced, or nil if there was none.
@@ -54,6 +56,7 @@ func parseTimer(input api.TimerInput) (*Timer, rules.Violations) {
 		WorkDate:           workDate,
 		Note:               input.Note,
 		ContinuedEntryID:   input.ContinuedEntryID,
+		IsBillable:         input.Billable,
 		UpdatedAt:          input.UpdatedAt,
 	}
 
@@ -111,6 +114,7 @@ func (t *Timer) toAPI(lookup rules.CodeLookup) api.Timer {
 		AccumulatedSeconds: t.AccumulatedSeconds,
 		Date:               t.WorkDate.Format(time.DateOnly),
 		Note:               t.Note,
+		Billable:           t.IsBillable,
 		ContinuedEntryID:   t.ContinuedEntryID,
 		UpdatedAt:          t.UpdatedAt.UTC(),
 		BeforeStop:         t.BeforeStop,

@@ -1,5 +1,6 @@
 import type { EntryInput } from '@tenths/api-client'
 import { endsWithWord, expandFinalAbbreviation } from '@/features/rules/abbreviations'
+import { isBillable } from '@/features/rules/billable'
 import { getEntryText, isCopiedText } from '@/features/rules/entry-text'
 import { hasForeignCurrency, parseDecimal } from '@/features/rules/parse-decimal'
 import { sanitizeText } from '@/features/rules/storable-text'
@@ -26,7 +27,7 @@ export function buildEntry(values: FormValues, context: FormContext): EntryInput
     ...entry,
     ...resolveDuration(values, context),
     udf,
-    billable: values.billable && context.codes.getMatter(values.matterId)?.billable !== false,
+    billable: isBillable(values, context.codes),
     narrative: sanitizeText(completeText(values, context)),
   }
 }

@@ -1,6 +1,7 @@
 import Decimal from 'decimal.js'
 import { applyCodeChange, type CodeChange } from '@/features/codes/code-selection'
 import { calculateAmount } from '@/features/rules/amounts'
+import { isBillableOnOtherMatter } from '@/features/rules/billable'
 import { suggestValues } from '@/features/rules/last-used'
 import { parseDecimal } from '@/features/rules/parse-decimal'
 import { parseUnitRate } from './build-entry'
@@ -44,8 +45,7 @@ export function changeClientOrMatter<Values extends FormValues>(
     udf,
     taskId: chosenTaskId ?? next.taskId,
     activityCodeId: chosenActivityId ?? next.activityCodeId,
-    // An entry that was non-billable only because of its matter becomes billable on another.
-    billable: values.billable || codes.getMatter(values.matterId)?.billable === false,
+    billable: isBillableOnOtherMatter(values, codes),
   }
 }
 

@@ -5,6 +5,7 @@ import { pressButton } from '@/test/app-actions'
 import { buildEdit, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { renderApp } from '@/test/render-app'
 import { deriveOfferId } from '../derived-ids'
+import type { LocalTimer } from '../timer-store'
 
 const ORIGINAL = buildServerTimeEntry({ narrative: 'Original wording' })
 const PART = buildServerTimeEntry({
@@ -185,6 +186,29 @@ test("a timer's additional time is saved as a rounded draft", async () => {
   await pressButton(app, 'Save as draft')
 
   expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 18, unroundedSeconds: 840 }])
+})
+
+/** Saves as a draft the time of a paused timer that another phone's entry left out. */
+async function acceptAdditionalTime(overrides: Partial<LocalTimer>) {
+  const timer = buildTimer({ state: 'paused', startedAt: null, note: 'Extra work', ...overrides })
+  const offerId = deriveOfferId(timer)
+  const app = await renderApp({
+    url: `/conflict/${offerId}`,
+    timers: [timer],
+    async prepareAccount({ syncEngine }, server) {
+      server.putEntries([buildServerTimeEntry({ id: timer.id, timerId: timer.id })])
+      await syncEngine.requestSync()
+    },
+  })
+  await pressButton(app, 'Save as draft')
+  return { app, offerId }
+}
+
+test("a non-billable timer's additional time is saved as non-billable", async () => {
+  const { app, offerId } = await acceptAdditionalTime({ accumulatedSeconds: 7200, billable: false })
+
+  const draft = app.server.getEntries().find(({ id }) => id === offerId)
+  expect(draft).toMatchObject({ billable: false })
 })
 
 test('additional time has the same name in the title as in its badge', async () => {

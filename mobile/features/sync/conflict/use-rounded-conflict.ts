@@ -1,5 +1,6 @@
 import { useFirmSettings } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
+import { isBillable } from '@/features/rules/billable'
 import { roundTimerSeconds } from '@/features/rules/hours'
 import type { EntryConflict } from '../local-entry'
 
@@ -10,13 +11,13 @@ export function useRoundedConflict(conflict: EntryConflict): EntryConflict {
   const { kind, phoneVersion } = conflict
   if (kind !== 'additional_time' || phoneVersion?.kind !== 'time') return conflict
 
-  const { unroundedSeconds, clientId, matterId } = phoneVersion
+  const { unroundedSeconds, clientId } = phoneVersion
   return {
     ...conflict,
     phoneVersion: {
       ...phoneVersion,
       durationMinutes: roundTimerSeconds(unroundedSeconds ?? 0, firm, codes.getClient(clientId)),
-      billable: codes.getMatter(matterId)?.billable ?? true,
+      billable: isBillable(phoneVersion, codes),
     },
   }
 }

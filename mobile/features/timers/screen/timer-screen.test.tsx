@@ -306,6 +306,24 @@ describe('a timer that continues a draft', () => {
   })
 })
 
+describe('a non-billable timer that moves to another matter', () => {
+  it.each([
+    ['stays non-billable if its previous matter was billable', true, false],
+    ['becomes billable if its previous matter was non-billable', false, true],
+  ])('%s', async (_behaviour, isMatterBillable, expected) => {
+    const matters = [
+      buildMatter({ billable: isMatterBillable }),
+      buildMatter({ id: 'matter-2', name: 'Patent Appeal' }),
+    ]
+    const app = await renderTimer({ billable: false }, { codes: { matters } })
+
+    await app.user.press(getButton(/^Matter/))
+    await pressButton(app, /^Patent Appeal/)
+
+    expect(app.server.getTimers()).toMatchObject([{ matterId: 'matter-2', billable: expected }])
+  })
+})
+
 describe('an ended timer', () => {
   it('confirms that its time is saved when it has an entry', async () => {
     const timerId = randomUUID()

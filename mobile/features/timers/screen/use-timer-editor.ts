@@ -5,6 +5,7 @@ import { buildCodeLabels } from '@/features/codes/code-labels'
 import { applyCodeChange, type CodeChange } from '@/features/codes/code-selection'
 import { useCodes } from '@/features/codes/use-codes'
 import { expandAbbreviation } from '@/features/rules/abbreviations'
+import { isBillableOnOtherMatter } from '@/features/rules/billable'
 import { MAX_TEXT_LENGTH } from '@/features/rules/limits'
 import { removeNulCharacters } from '@/features/rules/storable-text'
 import type { LocalTimer } from '@/features/sync/timer-store'
@@ -71,6 +72,7 @@ export function useTimerEditor(timerId: string, isNew: boolean): TimerEditor {
     return saveDetails({
       ...selection,
       labels: buildCodeLabels({ ...timer, ...selection }, codes),
+      billable: isBillableOnOtherMatter(timer, codes),
       // A draft that becomes editable again must not receive the time of another matter.
       continuedEntryId: null,
     })

@@ -1,0 +1,23 @@
+import type { CodeLookup } from '@/features/codes/code-lookup'
+
+/** The user's choice on an entry or timer. A timer without one counts as billable. */
+interface BillableChoice {
+  billable?: boolean
+  matterId: string | null
+}
+
+/** Time is billable unless the user or its matter makes it non-billable. */
+export function isBillable(
+  { billable = true, matterId }: BillableChoice,
+  codes: CodeLookup,
+): boolean {
+  return billable && codes.getMatter(matterId)?.billable !== false
+}
+
+/** Time that is non-billable only because of its matter becomes billable on another. */
+export function isBillableOnOtherMatter(
+  { billable = true, matterId }: BillableChoice,
+  codes: CodeLookup,
+): boolean {
+  return billable || codes.getMatter(matterId)?.billable === false
+}
