@@ -25,22 +25,22 @@ func (w *Writer) upsertCodes(codeType Type, codes []*Code) error {
 	toTask := func(code *Code) Task { return Task{Code: code.Number, Label: code.Name, IsOpen: code.IsOpen} }
 	switch codeType {
 	case TypeClients:
-		return upsertConverted(codes, w.UpsertClients, func(code *Code) Client {
+		return upsertConvertedCodes(codes, w.UpsertClients, func(code *Code) Client {
 			return Client{Number: code.Number, Name: code.Name, IsOpen: code.IsOpen}
 		}, "guidelines")
 	case TypeMatters:
-		return upsertConverted(codes, w.UpsertMatters, (*Code).toMatter)
+		return upsertConvertedCodes(codes, w.UpsertMatters, (*Code).toMatter)
 	case TypeTasks:
-		return upsertConverted(codes, w.UpsertTasks, toTask)
+		return upsertConvertedCodes(codes, w.UpsertTasks, toTask)
 	case TypeActivityCodes:
-		return upsertConverted(codes, w.UpsertActivityCodes, func(code *Code) ActivityCode { return ActivityCode(toTask(code)) })
+		return upsertConvertedCodes(codes, w.UpsertActivityCodes, func(code *Code) ActivityCode { return ActivityCode(toTask(code)) })
 	default:
-		return upsertConverted(codes, w.UpsertExpenseCodes, (*Code).toExpenseCode)
+		return upsertConvertedCodes(codes, w.UpsertExpenseCodes, (*Code).toExpenseCode)
 	}
 }
 
-// upsertConverted converts one batch at a time, so that a large import is not held in memory twice.
-func upsertConverted[Row any](
+// upsertConvertedCodes converts one batch at a time, so that a large import is not held in memory twice.
+func upsertConvertedCodes[Row any](
 	codes []*Code, upsert func([]Row, ...string) (int64, error), convert func(*Code) Row, preservedColumns ...string,
 ) error {
 	for batch := range slices.Chunk(codes, upsertBatchSize) {

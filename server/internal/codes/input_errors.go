@@ -31,12 +31,12 @@ func (e *InputErrors) Add(rowNumber int, field Field, message string) {
 	}
 }
 
-// AddUnparsed records message for a cell whose text could not be parsed.
-func (e *InputErrors) AddUnparsed(rowNumber int, field Field, text, message string) {
+// AddUnparsedCell records message for a cell whose text could not be parsed.
+func (e *InputErrors) AddUnparsedCell(rowNumber int, field Field, text, message string) {
 	*e = append(*e, InputError{RowNumber: rowNumber, Field: field, Message: message, UnparsedText: text})
 }
 
-// FindUnparsedText returns the text that AddUnparsed recorded for a cell, or "".
+// FindUnparsedText returns the text that AddUnparsedCell recorded for a cell, or "".
 func (e InputErrors) FindUnparsedText(rowNumber int, field Field) string {
 	for _, inputError := range e {
 		if inputError.RowNumber == rowNumber && inputError.Field == field && inputError.UnparsedText != "" {

@@ -77,8 +77,8 @@ func formatIDArray(references []rules.CodeIDs, selectID func(rules.CodeIDs) *str
 	return database.FormatUUIDArray(validIDs)
 }
 
-func convertRows[Row model[Code], Code any](rowsByID map[string]Row) map[string]*Code {
-	codesByID := make(map[string]*Code, len(rowsByID))
+func convertRows[Row model[APICode], APICode any](rowsByID map[string]Row) map[string]*APICode {
+	codesByID := make(map[string]*APICode, len(rowsByID))
 	for id, row := range rowsByID {
 		codesByID[id] = new(row.toAPI())
 	}

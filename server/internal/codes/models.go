@@ -59,10 +59,10 @@ type ExpenseCode struct {
 	RequiresQuantity bool             `json:"requires_quantity"`
 }
 
-// model is a row of any code table, whose API form is Code.
-type model[Code any] interface {
+// model is a row of any code table, whose API form is APICode.
+type model[APICode any] interface {
 	getPosition() cursor.Position
-	toAPI() Code
+	toAPI() APICode
 }
 
 func (r Record) getPosition() cursor.Position {

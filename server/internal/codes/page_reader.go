@@ -50,8 +50,8 @@ func (r *pageReader) beginPass() error {
 }
 
 // readTable sets codes to the page's rows from table. It reads none unless table is pass.TableIndex.
-func readTable[Row model[Code], Code any](r *pageReader, table tableIndex, codes *[]Code) error {
-	*codes = []Code{}
+func readTable[Row model[APICode], APICode any](r *pageReader, table tableIndex, codes *[]APICode) error {
+	*codes = []APICode{}
 	if r.pass.TableIndex != table {
 		return nil
 	}

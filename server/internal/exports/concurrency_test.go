@@ -34,7 +34,7 @@ func (h harness) commitWhileBlocking(tx *gorm.DB, runOperation func()) {
 	operation.Wait()
 }
 
-func (h harness) exportIfPending() {
+func (h harness) createBatchIfPending() {
 	if _, err := h.service.CreateBatch(h.t.Context(), h.BuildBatchRequest()); !errors.Is(err, exports.ErrNothingToExport) {
 		assert.NoError(h.t, err)
 	}
@@ -136,7 +136,7 @@ func TestBatchesSumToTheLastCorrectionsUnderConcurrentExports(t *testing.T) {
 			entry := author.BuildTimeEntry()
 			for range 10 {
 				key := author.ReleaseEntry(t, h.db, entry)
-				workers.Go(h.exportIfPending)
+				workers.Go(h.createBatchIfPending)
 				author.RejectEntries(t, h.db, key)
 			}
 			entry.DurationMinutes = new(18)
@@ -144,7 +144,7 @@ func TestBatchesSumToTheLastCorrectionsUnderConcurrentExports(t *testing.T) {
 		})
 	}
 	workers.Wait()
-	h.exportIfPending()
+	h.createBatchIfPending()
 
 	var netMinutesByEntry []int
 	require.NoError(t, h.db.Model(&exports.Row{}).Group("entry_id").Pluck("sum(minutes)", &netMinutesByEntry).Error)

@@ -122,7 +122,7 @@ func (p *rowParser) parseRateText(row row) string {
 	}
 	storedNumber, err := parseStoredNumber(unformatted)
 	if err != nil || !showsNumber(formatted, storedNumber) {
-		p.errors.AddUnparsed(row.number, codes.FieldUnitRate, formatted, fmt.Sprintf(invalidRateMessage, formatted))
+		p.errors.AddUnparsedCell(row.number, codes.FieldUnitRate, formatted, fmt.Sprintf(invalidRateMessage, formatted))
 		return ""
 	}
 	return storedNumber.String()
@@ -137,7 +137,7 @@ func (p *rowParser) parseBoolean(row row, field codes.Field, expectedWords strin
 	case slices.Contains(falseWords, word) || slices.Contains(falseWordsByField[field], word):
 		return new(false)
 	case word != "":
-		p.errors.AddUnparsed(row.number, field, cell, fmt.Sprintf("%.40s is “%.40s”. Use %s.", p.getCell(p.header, field), cell, expectedWords))
+		p.errors.AddUnparsedCell(row.number, field, cell, fmt.Sprintf("%.40s is “%.40s”. Use %s.", p.getCell(p.header, field), cell, expectedWords))
 	}
 	return nil
 }

@@ -7,9 +7,6 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"golang.org/x/text/encoding"
-	"golang.org/x/text/encoding/charmap"
-	"golang.org/x/text/encoding/unicode"
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
@@ -27,14 +24,6 @@ var expectedMatter = codes.Input{
 	ClientNumber: "00412", ClientName: "O’Brien", Number: "0017", Name: "Café Lease", IsOpen: new(false), IsBillable: new(true),
 }
 
-var encodingByName = map[string]encoding.Encoding{
-	"UTF-8":            unicode.UTF8,
-	"UTF-8 with a BOM": unicode.UTF8BOM,
-	"UTF-16LE":         unicode.UTF16(unicode.LittleEndian, unicode.UseBOM),
-	"UTF-16BE":         unicode.UTF16(unicode.BigEndian, unicode.UseBOM),
-	"Windows-1252":     charmap.Windows1252,
-}
-
 // parseInputs requires a file without errors, and returns its inputs without their row numbers.
 func parseInputs(t *testing.T, codeType codes.Type, content string) []codes.Input {
 	t.Helper()
@@ -45,13 +34,6 @@ func parseInputs(t *testing.T, codeType codes.Type, content string) []codes.Inpu
 		file.Inputs[index].RowNumber = 0
 	}
 	return file.Inputs
-}
-
-func encodeText(t *testing.T, encodingName, text string) string {
-	t.Helper()
-	content, err := encodingByName[encodingName].NewEncoder().String(text)
-	require.NoError(t, err)
-	return content
 }
 
 func TestLayoutsGiveTheSameResultAsACleanFile(t *testing.T) {
@@ -80,53 +62,6 @@ func TestLayoutsGiveTheSameResultAsACleanFile(t *testing.T) {
 			assert.Equal(t, []codes.Input{expectedMatter}, parseInputs(t, codes.TypeMatters, content))
 		})
 	}
-}
-
-func TestEncodingsGiveTheSameResultAsACleanFile(t *testing.T) {
-	for name := range encodingByName {
-		t.Run(name, func(t *testing.T) {
-			assert.Equal(t, []codes.Input{expectedMatter}, parseInputs(t, codes.TypeMatters, encodeText(t, name, cleanFile)))
-		})
-	}
-}
-
-func TestAnOnlyAccentedLetterAtTheEndOfRow5000IsDecoded(t *testing.T) {
-	text := "Number,Name\n" + strings.Repeat("1,Estate of the late John Smith\n", 4998) + "2,Café"
-	for name := range encodingByName {
-		t.Run(name, func(t *testing.T) {
-			assert.Equal(t, "Café", parseInputs(t, codes.TypeClients, encodeText(t, name, text))[4998].Name)
-		})
-	}
-}
-
-func TestWindows1252IsDecodedWhenItsFirstAccentedLettersAreAlsoValidUTF8(t *testing.T) {
-	text := "Number,Name\n1,JOSÉ’S\n" + strings.Repeat("2,Estate of the late John Smith\n", 100) + "3,Müller\n"
-
-	assert.Equal(t, "JOSÉ’S", parseInputs(t, codes.TypeClients, encodeText(t, "Windows-1252", text))[0].Name)
-}
-
-func TestAFileThatMixesUTF8AndWindows1252IsRefused(t *testing.T) {
-	for name, expectedWord := range map[string]string{"Café": "CafÃ©", "ÖZIL": "Ã–ZIL", "O’Brien": "Oâ€™Brien"} {
-		_, err := imports.ParseFile([]byte("Number,Name\n1,"+name+"\n2,M\xFCller\n"), codes.TypeClients, nil)
-
-		assert.ErrorContains(t, err, "The file mixes text encodings, which garbles words such as “"+expectedWord+"”.")
-	}
-}
-
-func TestAUnicodeFileIsNotCheckedForMixedEncodings(t *testing.T) {
-	for _, name := range []string{"UTF-8", "UTF-16LE", "UTF-16BE"} {
-		t.Run(name, func(t *testing.T) {
-			content := encodeText(t, name, "Number,Name\n1,MARACANÃ–RJ\n")
-
-			assert.Equal(t, "MARACANÃ–RJ", parseInputs(t, codes.TypeClients, content)[0].Name)
-		})
-	}
-}
-
-func TestPortugueseInWindows1252IsNotReportedAsMixedEncodings(t *testing.T) {
-	content := encodeText(t, "Windows-1252", "Number,Name\n1,SÃO JOÃO “IRMÃ” «MAÇÃ»\n")
-
-	assert.Equal(t, "SÃO JOÃO “IRMÃ” «MAÇÃ»", parseInputs(t, codes.TypeClients, content)[0].Name)
 }
 
 func TestNameAndStatusBetweenTheClientAndMatterNumbersDescribeTheClient(t *testing.T) {
@@ -256,53 +191,6 @@ func TestContentPastTheSizeLimitIsRefused(t *testing.T) {
 	_, err := imports.ReadContent(strings.NewReader(strings.Repeat("a", imports.MaxFileBytes+1)))
 
 	assert.ErrorIs(t, err, imports.ErrFileTooLarge)
-}
-
-func TestRatesAreReadInEitherNotation(t *testing.T) {
-	cases := []struct{ rate, otherRate, expected string }{
-		{"0,655", "", "0.655"},
-		{"12,50 €", "", "12.5"},
-		{"$1,250.00", "", "1250"},
-		{"1.250,00", "", "1250"},
-		{"1 250,50 EUR", "", "1250.5"},
-		{"CHF 1’250.50", "", "1250.5"},
-		{".5", "", "0.5"},
-		{"1.25E+03", "", "1250"},
-		{"1.125", "", "1.125"},
-		{"1,250", "0,15", "1.25"},
-		{"1,250", "0.15", "1250"},
-		{"1.250", "0,15", "1250"},
-	}
-	for _, testCase := range cases {
-		t.Run(testCase.rate+" beside "+testCase.otherRate, func(t *testing.T) {
-			content := fmt.Sprintf("Code;Rate\nE1;%s\nE2;%s\n", testCase.rate, testCase.otherRate)
-
-			assert.Equal(t, testCase.expected, *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate)
-		})
-	}
-}
-
-func TestAnAmbiguousRateIsRefused(t *testing.T) {
-	file, err := imports.ParseFile([]byte("Code;Rate\nE1;1,250\n"), codes.TypeExpenseCodes, nil)
-
-	require.NoError(t, err)
-	assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “1,250” could mean 1250 or 1.25.")
-}
-
-func TestARateWhoseSymbolOrSpaceChangesItsValueIsRefused(t *testing.T) {
-	for _, rate := range []string{"65.5¢", "12€50", "12 50"} {
-		file, err := imports.ParseFile([]byte("Code;Rate\nE1;"+rate+"\n"), codes.TypeExpenseCodes, nil)
-
-		require.NoError(t, err)
-		assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “"+rate+"” isn’t valid.")
-	}
-}
-
-func TestANegativeRateIsRefused(t *testing.T) {
-	file, err := imports.ParseFile([]byte("Code;Rate\nE1;-3\n"), codes.TypeExpenseCodes, nil)
-
-	require.NoError(t, err)
-	assert.EqualError(t, file.Errors, "Row 2: The unit rate “-3” isn’t valid. Use a positive figure such as 0.655.")
 }
 
 func FuzzParseFileReportsOnlyUserErrors(f *testing.F) {

@@ -44,7 +44,7 @@ func (f *File) checkRateCurrencies(currencyCode string) error {
 		}
 		*input.UnitRate = ""
 		message := fmt.Sprintf("The unit rate “%.40s” is in another currency. Convert it to %s, your firm’s currency.", text, currencyCode)
-		f.Errors.AddUnparsed(input.RowNumber, codes.FieldUnitRate, text, message)
+		f.Errors.AddUnparsedCell(input.RowNumber, codes.FieldUnitRate, text, message)
 	}
 	return nil
 }
@@ -59,8 +59,7 @@ func hasForeignCurrency(text, currencyCode, currencySymbol string) bool {
 		if strings.Contains(currencySymbol, sign) {
 			ownLabels = append(ownLabels, sign, countryCode+sign)
 		}
-		// A number format can add a longer symbol, such as FCFA, of which label is only the start.
-		if !slices.Contains(ownLabels, label) && !strings.HasPrefix(currencySymbol, label) {
+		if !slices.Contains(ownLabels, label) {
 			return true
 		}
 	}

@@ -86,11 +86,3 @@ func TestACurrencyAbbreviationInANumberFormatIsIgnored(t *testing.T) {
 
 	assert.Equal(t, codes.Result{UpdatedCount: 1}, newHarness(t).importFile(t, codes.TypeExpenseCodes, content).Result)
 }
-
-func TestARateThatANumberFormatShowsWithTheFirmsFourLetterSymbolIsImported(t *testing.T) {
-	h := newHarness(t)
-	h.Firm.Currency = "XAF"
-	content := buildWorkbook(t, `"FCFA "0`, []any{"Code", "Rate"}, []any{"E107", 12})
-
-	assert.Empty(t, h.importFile(t, codes.TypeExpenseCodes, content).Errors)
-}

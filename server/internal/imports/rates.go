@@ -70,9 +70,9 @@ func normalizeRates(inputs []codes.Input, isSheet bool) codes.InputErrors {
 		case isComma:
 			*input.UnitRate = commaNumber.String()
 		case isAmbiguous:
-			inputErrors.AddUnparsed(input.RowNumber, codes.FieldUnitRate, text, fmt.Sprintf(ambiguousRateMessage, text, pointNumber, commaNumber))
+			inputErrors.AddUnparsedCell(input.RowNumber, codes.FieldUnitRate, text, fmt.Sprintf(ambiguousRateMessage, text, pointNumber, commaNumber))
 		default:
-			inputErrors.AddUnparsed(input.RowNumber, codes.FieldUnitRate, text, fmt.Sprintf(invalidRateMessage, text))
+			inputErrors.AddUnparsedCell(input.RowNumber, codes.FieldUnitRate, text, fmt.Sprintf(invalidRateMessage, text))
 		}
 	}
 	return inputErrors
