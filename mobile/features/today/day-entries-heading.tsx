@@ -10,7 +10,10 @@ import { isEditableDraft } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useReleasableCount } from './use-releasable-count'
 
-/** Counts a day's entries, and releases its valid drafts in two taps. */
+/**
+ * Counts a day's entries, and releases its valid drafts in two taps. Keep it mounted while `entries`
+ * is empty, so that the summary reopens after an edit moves the last entry to another date.
+ */
 export function DayEntriesHeading({ entries }: { entries: readonly LocalEntry[] }): ReactElement {
   const { t } = useTranslation('today')
   const isReadOnly = useIsReadOnly()
@@ -28,12 +31,16 @@ export function DayEntriesHeading({ entries }: { entries: readonly LocalEntry[] 
 
   // The vertical padding contains the link's 44-point target, which the first row would cover.
   return (
-    <View className="-mt-3 flex-row flex-wrap items-center justify-between gap-x-3 pb-2.5 pt-3.5">
-      <Text role="heading" aria-level={2} weight="semibold">
-        {t('entryCount', { count: entries.length })}
-      </Text>
-      {draftIds.length > 0 && !isReadOnly && (
-        <LinkButton label={getLinkLabel()} onPress={() => setReleaseIds(draftIds)} />
+    <>
+      {entries.length > 0 && (
+        <View className="-mt-3 flex-row flex-wrap items-center justify-between gap-x-3 pb-2.5 pt-3.5">
+          <Text role="heading" aria-level={2} weight="semibold">
+            {t('entryCount', { count: entries.length })}
+          </Text>
+          {draftIds.length > 0 && !isReadOnly && (
+            <LinkButton label={getLinkLabel()} onPress={() => setReleaseIds(draftIds)} />
+          )}
+        </View>
       )}
       <SheetPresence>
         {releaseIds && (
@@ -43,6 +50,6 @@ export function DayEntriesHeading({ entries }: { entries: readonly LocalEntry[] 
           />
         )}
       </SheetPresence>
-    </View>
+    </>
   )
 }

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { Dimensions, RefreshControl, ScrollView } from 'react-native'
 import * as releaseRules from '@/features/rules/check-release'
-import { pressButton, pressButtons } from '@/test/app-actions'
+import { fillField, pressButton, pressButtons } from '@/test/app-actions'
 import { buildServerExpenseEntry, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
@@ -112,6 +112,16 @@ describe('the release link', () => {
     await pressButtons(app, 'More actions', 'Duplicate', 'Save draft')
 
     expect(screen.getByRole('heading', { name: 'Release 2 entries?' })).toBeOnTheScreen()
+  })
+
+  it('reopens the summary after the only entry of the day moves to another date', async () => {
+    const app = await renderApp({ entries: [buildServerTimeEntry()] })
+    await pressButtons(app, 'Release 1 draft', /^Harbour Lease Dispute ·/, /^Date, /)
+
+    await fillField(app, 'New value', '2027-01-21')
+    await pressButtons(app, 'Done', 'Save draft')
+
+    expect(screen.getByRole('heading', { name: 'Release 1 entry?' })).toBeOnTheScreen()
   })
 
   it('does not release a draft that a sync adds while the summary is shown', async () => {

@@ -65,11 +65,8 @@ export function TodayScreen(): ReactElement {
       <CaptureButtons date={date} />
       <WeekStrip selectedDate={date} timesheet={timesheet} onSelectDate={selectDate} />
       {/* The key closes the release summary when the date changes. */}
-      {dayEntries.length > 0 ? (
-        <DayEntriesHeading key={date} entries={dayEntries} />
-      ) : (
-        <EmptyDay day={day} />
-      )}
+      <DayEntriesHeading key={date} entries={dayEntries} />
+      {dayEntries.length === 0 && <EmptyDay day={day} />}
     </View>
   )
 
