@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { ActionSheet } from '@/components/ui/action-sheet'
-import { useEntry } from '@/features/account/account-hooks'
+import { useEntry, useIsReadOnly } from '@/features/account/account-hooks'
 import { joinLabels } from '@/features/codes/code-labels'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useDateLabels } from '../use-date-labels'
@@ -15,18 +15,28 @@ interface EntryMenuProps {
 
 /** The visible alternative to swiping a row. */
 export function EntryMenu({ initialEntry, onClose }: EntryMenuProps): ReactElement {
-  // A sync can change the entry while the menu is open. An archived entry is not in the store.
-  const entry = useEntry(initialEntry.id) ?? initialEntry
+  // A sync can change the entry while the menu is open.
+  const storedEntry = useEntry(initialEntry.id)
+  const entry = storedEntry ?? initialEntry
+  const isReadOnly = useIsReadOnly()
   const { createAction } = useEntryActions()
   const { formatDay } = useDateLabels()
   const { title, value } = useEntryDisplay(entry)
+  const actionNames = listActionNames(entry)
+
+  // A released entry that is not in the store is archived, not deleted.
+  const isDeleted = !storedEntry && entry.status !== 'released'
+  const isObsolete = isDeleted || isReadOnly || actionNames.length === 0
+  useEffect(() => {
+    if (isObsolete) onClose()
+  }, [isObsolete, onClose])
 
   return (
     <ActionSheet
       isOpen
       title={title}
       description={joinLabels([value, formatDay(entry.date)])}
-      actions={listActionNames(entry).map((name) => createAction(name, entry))}
+      actions={actionNames.map((name) => createAction(name, entry))}
       onClose={onClose}
     />
   )

@@ -96,6 +96,27 @@ describe('an entry row', () => {
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull()
   })
 
+  it('closes its menu when another phone deletes the entry meanwhile', async () => {
+    const entry = buildServerTimeEntry()
+    const app = await renderApp({ url: '/entries', entries: [entry] })
+    await pressButton(app, MENU_BUTTON_NAME)
+
+    app.server.putEntries([{ ...entry, isDeleted: true }])
+    await app.returnToForeground()
+
+    expect(screen.queryByRole('button', { name: 'Continue' })).not.toBeOnTheScreen()
+  })
+
+  it('closes its menu when the licence lapses meanwhile', async () => {
+    const app = await renderApp({ url: '/entries', entries: [buildServerTimeEntry()] })
+    await pressButton(app, MENU_BUTTON_NAME)
+
+    app.server.state.firm.licenceActive = false
+    await app.returnToForeground()
+
+    expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen()
+  })
+
   it('deletes a draft', async () => {
     const app = await runMenuAction(buildServerTimeEntry(), 'Delete')
 
