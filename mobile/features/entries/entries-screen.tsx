@@ -19,7 +19,7 @@ type ViewName = (typeof VIEW_NAMES)[number]
 
 export function EntriesScreen(): ReactElement {
   const { t } = useTranslation(['entries', 'common'])
-  const params = useLocalSearchParams<{ view?: string }>()
+  const params = useLocalSearchParams<{ view?: string; listKey?: string }>()
   const selection = useEntrySelection()
   const [releaseIds, setReleaseIds] = useState<string[] | null>(null)
   const { isSelecting, selectedIds, endSelection } = selection
@@ -49,7 +49,11 @@ export function EntriesScreen(): ReactElement {
       hasTabBar={!isSelecting}
       isScrollable={false}
     >
-      {viewName === 'calendar' ? <MonthCalendar /> : <EntryList selection={selection} />}
+      {viewName === 'calendar' ? (
+        <MonthCalendar />
+      ) : (
+        <EntryList key={params.listKey} selection={selection} />
+      )}
       <SheetPresence>
         {releaseIds && (
           <ReleaseSheet

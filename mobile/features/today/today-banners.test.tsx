@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { buildAdditionalTimeSeed } from '@/test/additional-time-seed'
-import { pressButton } from '@/test/app-actions'
+import { fillField, pressButton } from '@/test/app-actions'
 import { buildEdit, buildMatter, buildServerTimeEntry } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
@@ -137,6 +137,16 @@ describe('the earlier-drafts banner', () => {
 
     expect(getButton(/^Harbour Lease Dispute, 2\.4 h, Draft/)).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: /h, Released/ })).toBeNull()
+  })
+
+  it('clears an earlier search, which would hide the drafts', async () => {
+    const app = await renderApp({ url: '/entries', entries })
+    await fillField(app, 'Search entries', 'patent')
+    await app.user.press(screen.getByText('Today'))
+
+    await pressButton(app, 'View')
+
+    expect(getButton(/^Harbour Lease Dispute, 2\.4 h, Draft/)).toBeOnTheScreen()
   })
 })
 
