@@ -20,7 +20,6 @@ describe('filterByStatus', () => {
 describe('countByStatus', () => {
   it('counts each entry under one status', () => {
     expect(countByStatus(ENTRIES)).toEqual({
-      all: 4,
       draft: 1,
       queued: 1,
       rejected: 1,

@@ -4,7 +4,7 @@ import type { LocalEntry } from '@/features/sync/local-entry'
 export const STATUS_FILTERS = ['all', 'draft', 'queued', 'rejected', 'released'] as const
 
 export type StatusFilter = (typeof STATUS_FILTERS)[number]
-export type StatusCounts = Record<StatusFilter, number>
+export type StatusCounts = Record<Exclude<StatusFilter, 'all'>, number>
 
 export function filterByStatus(
   entries: readonly LocalEntry[],
@@ -14,7 +14,7 @@ export function filterByStatus(
 }
 
 export function countByStatus(entries: readonly LocalEntry[]): StatusCounts {
-  const counts = { all: entries.length, draft: 0, queued: 0, rejected: 0, released: 0 }
+  const counts = { draft: 0, queued: 0, rejected: 0, released: 0 }
   for (const entry of entries) counts[getDisplayStatus(entry)] += 1
   return counts
 }
