@@ -144,14 +144,22 @@ func TestImportCodesPrintsItsCounts(t *testing.T) {
 	assert.Equal(t, "Imported clients: 1 added, 0 updated, 0 unchanged.\n", output)
 }
 
-func TestADryRunPrintsEachRowAndWritesNothing(t *testing.T) {
-	db := configureFirm(t)
-	expectedRows := testdb.DumpRows(t, db)
+func TestADryRunPrintsEachRow(t *testing.T) {
+	configureFirm(t)
 
 	output, err := runCommand(t, "import-codes --firm northgate --code-type clients --dry-run", writeFile(t, "Number,Name,Status\n007,B & Q,Closed\n"))
 
 	require.NoError(t, err)
 	assert.Equal(t, `{"number":"007","name":"B & Q","open":false}`+"\n", output)
+}
+
+func TestADryRunWritesNothing(t *testing.T) {
+	db := configureFirm(t)
+	expectedRows := testdb.DumpRows(t, db)
+
+	_, err := runCommand(t, "import-codes --firm northgate --code-type clients --dry-run", writeFile(t, "Number,Name\n007,Birch\n"))
+
+	require.NoError(t, err)
 	assert.Equal(t, expectedRows, testdb.DumpRows(t, db))
 }
 
@@ -200,14 +208,15 @@ func TestMigratePreparesAnEmptyDatabase(t *testing.T) {
 	assert.NoError(t, database.CheckSchema(t.Context(), db))
 }
 
-func TestCreateFirmCreatesALicensedFirmWithAnAdministrator(t *testing.T) {
-	db := configureFirm(t)
+func TestCreateFirmCreatesALicensedFirm(t *testing.T) {
+	assert.True(t, loadFirm(t, configureFirm(t)).LicenceActive)
+}
 
-	user, err := users.GetUserByEmail(t.Context(), db, "northgate", "helen@northgate.example")
+func TestCreateFirmCreatesAnAdministrator(t *testing.T) {
+	user, err := users.GetUserByEmail(t.Context(), configureFirm(t), "northgate", "helen@northgate.example")
 
 	require.NoError(t, err)
 	assert.Equal(t, users.RoleAdministrator, user.Role)
-	assert.True(t, loadFirm(t, db).LicenceActive)
 }
 
 func TestIssuePasswordLinkIsRefusedWhilePasswordsAreOff(t *testing.T) {

@@ -26,14 +26,23 @@ func runSetSSO(t *testing.T) (string, error) {
 	return runCommand(t, "set-sso --firm northgate --client-id tenths --issuer "+issuer, "--client-secret-file", writeFile(t, "secret\n"))
 }
 
-func TestSetSSOEnablesSingleSignOnAndPrintsTheRedirectURI(t *testing.T) {
+func TestSetSSOEnablesSingleSignOn(t *testing.T) {
 	db := configureFirm(t)
+	trustTestProviders(t)
+
+	_, err := runSetSSO(t)
+
+	require.NoError(t, err)
+	assert.True(t, loadFirm(t, db).SSOEnabled)
+}
+
+func TestSetSSOPrintsTheRedirectURI(t *testing.T) {
+	configureFirm(t)
 	trustTestProviders(t)
 
 	output, err := runSetSSO(t)
 
 	require.NoError(t, err)
-	assert.True(t, loadFirm(t, db).SSOEnabled)
 	assert.Contains(t, output, "Redirect URI: https://tenths.example/auth/sso/callback/northgate\n")
 }
 

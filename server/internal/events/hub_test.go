@@ -54,16 +54,33 @@ func TestASocketReceivesNoEventOfAnotherUserOrFirm(t *testing.T) {
 	assert.Equal(t, "timers", readTopic(t, socket))
 }
 
-func TestAReconnectedListenerAnnouncesEveryTopicAndResumes(t *testing.T) {
+func (h *harness) disconnectListener(t *testing.T) {
+	t.Helper()
+	require.NoError(t, h.DB.Exec("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE "+listenerCondition).Error)
+}
+
+func TestAReconnectedListenerAnnouncesEveryTopic(t *testing.T) {
 	h := newHarness(t)
 	socket := openSocket(t, h.URL, h.token)
 
-	require.NoError(t, h.DB.Exec("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE "+listenerCondition).Error)
+	h.disconnectListener(t)
 
 	for _, expected := range []string{"settings", "codes", "entries", "timers"} {
 		assert.Equal(t, expected, readTopic(t, socket))
 	}
+}
+
+func TestAReconnectedListenerDeliversLaterEvents(t *testing.T) {
+	const announcedTopicCount = 4
+	h := newHarness(t)
+	socket := openSocket(t, h.URL, h.token)
+	h.disconnectListener(t)
+	for range announcedTopicCount {
+		readTopic(t, socket)
+	}
+
 	require.NoError(t, events.Notify(t.Context(), h.DB, h.buildUserEvent(events.TopicEntries)))
+
 	assert.Equal(t, "entries", readTopic(t, socket))
 }
 

@@ -101,12 +101,19 @@ func TestTheConsoleReportsANoticeThatWasNotQueued(t *testing.T) {
 	}, page.ListTexts(t, ".notice"))
 }
 
-func TestTheAPIRejectsAndLogsTheLostNoticeWhileRedisIsDown(t *testing.T) {
+func TestTheAPIRejectsWhileRedisIsDown(t *testing.T) {
 	h := newHarness(t, testserver.WithRedisDown(t))
 
 	response := h.rejectThroughAPI(t, h.ReleaseTime(t, h.DB))
 
 	assert.Len(t, testserver.DecodeBody[api.RejectEntries200JSONResponse](t, response).Rejected, 1)
+}
+
+func TestANoticeThatWasNotQueuedIsLogged(t *testing.T) {
+	h := newHarness(t, testserver.WithRedisDown(t))
+
+	h.rejectThroughAPI(t, h.ReleaseTime(t, h.DB))
+
 	assert.Contains(t, h.StopAndReadLog(t), `"msg":"mail not queued","type":"mail:rejection"`)
 }
 

@@ -101,12 +101,17 @@ func TestAClosedCodeCanBeReopened(t *testing.T) {
 	assert.True(t, pullCodes(t, console).ActivityCodes[0].Open)
 }
 
-func TestARefusedCodeKeepsItsInputAndShowsEveryError(t *testing.T) {
-	form := url.Values{"number": {"E107"}, "name": {""}, "unitRate": {"abc"}, "requiresQuantity": {"on"}}
+var invalidExpenseCodeForm = url.Values{"number": {"E107"}, "name": {""}, "unitRate": {"abc"}, "requiresQuantity": {"on"}}
 
-	response := testserver.StartConsole(t).PostForm(t, "/console/codes/expense-codes/new", form)
+func TestARefusedCodeKeepsItsInput(t *testing.T) {
+	response := testserver.StartConsole(t).PostForm(t, "/console/codes/expense-codes/new", invalidExpenseCodeForm)
 
-	assert.Equal(t, form, response.ReadFormValues(t))
+	assert.Equal(t, invalidExpenseCodeForm, response.ReadFormValues(t))
+}
+
+func TestARefusedCodeShowsEveryError(t *testing.T) {
+	response := testserver.StartConsole(t).PostForm(t, "/console/codes/expense-codes/new", invalidExpenseCodeForm)
+
 	assert.Equal(t, []string{
 		"The firm already has expense code E107.",
 		"Enter the description.",
