@@ -24,7 +24,7 @@ func createDatabaseIfAbsent(ctx context.Context, databaseURL string) error {
 	if err == nil {
 		return connection.Close(ctx)
 	}
-	cause := "no server answers"
+	cause := "no server responds"
 	if serverError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		if serverError.Code == pgerrcode.InvalidCatalogName {
 			return createDatabase(ctx, config)

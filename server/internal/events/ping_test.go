@@ -45,7 +45,7 @@ func openInMemorySocket(t *testing.T, authenticationResults ...error) *websocket
 	return socket
 }
 
-func TestASocketThatAnswersIsPingedEvery45Seconds(t *testing.T) {
+func TestASocketThatSendsPongsIsPingedEvery45Seconds(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		socket, openedAt := openInMemorySocket(t), time.Now()
 		errThirdPing := errors.New("received the third ping")

@@ -32,8 +32,8 @@ type Counts struct {
 	ActiveCount, AdministratorCount, InvitedCount, DeactivatedCount int
 }
 
-// hasCredential is users.User.HasCredential in SQL.
-const hasCredential = "(password_hash IS NOT NULL OR sso_subject IS NOT NULL)"
+// credentialCondition is users.User.HasCredential in SQL.
+const credentialCondition = "(password_hash IS NOT NULL OR sso_subject IS NOT NULL)"
 
 const personColumns = `users.*, (SELECT count(*) FROM session_tokens
 	WHERE firm_id = users.firm_id AND user_id = users.id AND audience = 'app' AND revoked_at IS NULL AND expires_at > ?
@@ -45,7 +45,7 @@ func ListPeople(ctx context.Context, db *gorm.DB, filter Filter, now time.Time) 
 		Scopes(filter.MatchSearch("name || ' ' || email ILIKE @word"))
 	countErr := rows.Session(&gorm.Session{}).Select(`count(*) FILTER (WHERE active) AS active_count,
 		count(*) FILTER (WHERE active AND role = 'administrator') AS administrator_count,
-		count(*) FILTER (WHERE active AND NOT ` + hasCredential + `) AS invited_count,
+		count(*) FILTER (WHERE active AND NOT ` + credentialCondition + `) AS invited_count,
 		count(*) FILTER (WHERE NOT active) AS deactivated_count`).Scan(&counts).Error
 	pageErr := rows.Select(personColumns, now).Where("active = ?", filter.IsActive).
 		Order("lower(name), id").Scopes(filter.SelectPage).Find(&people).Error

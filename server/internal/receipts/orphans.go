@@ -15,7 +15,7 @@ import (
 // It covers Undo and unresolved conflicts. A phone that is offline for longer uploads its copy again.
 const OrphanRetention = 30 * 24 * time.Hour
 
-const isReferenced = `EXISTS (
+const referencedCondition = `EXISTS (
 	SELECT FROM entries, jsonb_array_elements_text(entries.receipt_ids) AS reference (id)
 	WHERE entries.receipt_ids <> '[]' AND NOT entries.is_deleted
 		AND receipts.is_stored AND entries.user_id = receipts.user_id AND reference.id::uuid = receipts.id
@@ -54,11 +54,11 @@ func (s *Service) DeleteOrphans(ctx context.Context) (deletedCount int, err erro
 }
 
 func markOrphans(db *gorm.DB, now time.Time) error {
-	err := db.Exec("UPDATE receipts SET orphaned_at = NULL WHERE orphaned_at IS NOT NULL AND " + isReferenced).Error
+	err := db.Exec("UPDATE receipts SET orphaned_at = NULL WHERE orphaned_at IS NOT NULL AND " + referencedCondition).Error
 	if err != nil {
 		return fmt.Errorf("unmark referenced receipts: %w", err)
 	}
-	err = db.Exec("UPDATE receipts SET orphaned_at = ? WHERE orphaned_at IS NULL AND NOT "+isReferenced, now).Error
+	err = db.Exec("UPDATE receipts SET orphaned_at = ? WHERE orphaned_at IS NULL AND NOT "+referencedCondition, now).Error
 	if err != nil {
 		return fmt.Errorf("mark orphaned receipts: %w", err)
 	}
@@ -75,7 +75,7 @@ func expireOrphans(db *gorm.DB, userID uuid.UUID, cutoff time.Time) ([]string, e
 		}
 		return tx.Raw(`
 			UPDATE receipts SET is_stored = false
-			WHERE user_id = ? AND orphaned_at <= ? AND NOT `+isReferenced+`
+			WHERE user_id = ? AND orphaned_at <= ? AND NOT `+referencedCondition+`
 			RETURNING object_key`, userID, cutoff).Scan(&objectKeys).Error
 	})
 	if err != nil {

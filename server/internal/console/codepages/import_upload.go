@@ -36,11 +36,11 @@ var columnHintByField = map[codes.Field]string{
 
 type uploadView struct {
 	section
-	Form                            console.Form
-	Columns                         []imports.Column
-	HintByField                     map[codes.Field]string
-	MaxBytes, MaxMegabytes, MaxRows int
-	SizeError                       error
+	Form                                console.Form
+	Columns                             []imports.Column
+	HintByField                         map[codes.Field]string
+	MaxBytes, MaxMegabytes, MaxRowCount int
+	SizeError                           error
 }
 
 func showUpload(c *gin.Context, section section) error {
@@ -51,7 +51,7 @@ func showUpload(c *gin.Context, section section) error {
 func newUploadView(section section) uploadView {
 	return uploadView{
 		section: section, Form: console.NewForm(url.Values{}), Columns: imports.ListColumns(section.Type), HintByField: columnHintByField,
-		MaxBytes: imports.MaxFileBytes, MaxMegabytes: imports.MaxFileMegabytes, MaxRows: imports.MaxRowCount,
+		MaxBytes: imports.MaxFileBytes, MaxMegabytes: imports.MaxFileMegabytes, MaxRowCount: imports.MaxRowCount,
 		SizeError: imports.ErrFileTooLarge,
 	}
 }
