@@ -39,18 +39,18 @@ func (p *push) loadTimerEntries(tx *gorm.DB) error {
 // isTimerRecorded reports whether another entry holds the time of a timer of content. Of two phones
 // that stop one timer, one can add it to the draft that it continues while the other makes a new entry.
 func (p *push) isTimerRecorded(content rules.EntryContent) bool {
-	for _, timerID := range listTimerIDs(content) {
-		for _, entry := range p.entriesByID {
-			if entry.ID != content.ID && !entry.IsDeleted && entry.hasTimer(timerID) {
+	timerIDs := listTimerIDs(content)
+	for _, entry := range p.entriesByID {
+		if entry.ID == content.ID || entry.IsDeleted {
+			continue
+		}
+		for _, timerID := range listTimerIDs(entry.EntryContent) {
+			if slices.Contains(timerIDs, timerID) {
 				return true
 			}
 		}
 	}
 	return false
-}
-
-func (e *Entry) hasTimer(timerID uuid.UUID) bool {
-	return e.TimerID != nil && (*e.TimerID == timerID || slices.Contains(e.EarlierTimerIDs, timerID))
 }
 
 func listTimerIDs(content rules.EntryContent) []uuid.UUID {
