@@ -22,8 +22,13 @@ const (
 
 type secureCookiesKey struct{}
 
+// UsesSecureCookies reports whether cookies have the Secure attribute. Only development uses plain HTTP.
+func (s *Shell) UsesSecureCookies() bool {
+	return s.publicURL.Scheme != "http"
+}
+
 func (s *Shell) setCookiePolicy(c *gin.Context) {
-	c.Set(secureCookiesKey{}, s.publicURL.Scheme != "http")
+	c.Set(secureCookiesKey{}, s.UsesSecureCookies())
 	c.SetSameSite(http.SameSiteLaxMode)
 }
 

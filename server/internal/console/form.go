@@ -32,6 +32,7 @@ type Field struct {
 	Value                    string
 	Values                   []string
 	InputType, InputMode     string
+	Autocomplete             string
 	Options                  []Option
 	IsReadOnly               bool
 }

@@ -20,11 +20,12 @@ var templateFunctions = template.FuncMap{
 	"formatInstant": func(location *time.Location, instant time.Time) string {
 		return instant.In(location).Format("2 Jan 2006, 15:04")
 	},
-	"withHint":      func(hint string, field Field) Field { field.Hint = hint; return field },
-	"withType":      func(inputType string, field Field) Field { field.InputType = inputType; return field },
-	"withInputMode": func(inputMode string, field Field) Field { field.InputMode = inputMode; return field },
-	"withOptions":   func(options []Option, field Field) Field { field.Options = options; return field },
-	"withReadOnly":  func(isReadOnly bool, field Field) Field { field.IsReadOnly = isReadOnly; return field },
+	"withHint":         func(hint string, field Field) Field { field.Hint = hint; return field },
+	"withType":         func(inputType string, field Field) Field { field.InputType = inputType; return field },
+	"withInputMode":    func(inputMode string, field Field) Field { field.InputMode = inputMode; return field },
+	"withAutocomplete": func(token string, field Field) Field { field.Autocomplete = token; return field },
+	"withOptions":      func(options []Option, field Field) Field { field.Options = options; return field },
+	"withReadOnly":     func(isReadOnly bool, field Field) Field { field.IsReadOnly = isReadOnly; return field },
 }
 
 // Capitalize returns an ASCII phrase with its first letter in upper case.

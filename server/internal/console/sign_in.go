@@ -54,6 +54,14 @@ func (s *Shell) FindFirm(c *gin.Context, form Form) (firms.Firm, error) {
 	return firm, err
 }
 
+// ValidateCredentials returns an error for each empty field of a password form.
+func ValidateCredentials(email, password string) apperror.FieldErrors {
+	fieldErrors := apperror.FieldErrors{}
+	fieldErrors.Check(email != "", "email", "Enter your work email.")
+	fieldErrors.Check(password != "", "password", "Enter your password.")
+	return fieldErrors
+}
+
 func showSignIn(c *gin.Context) {
 	renderSignIn(c, http.StatusOK, NewFirmForm(c))
 }
@@ -81,8 +89,7 @@ func (s *Shell) verifyAdministrator(c *gin.Context, form Form) (users.User, erro
 	// Form trims its values, and a password can start or end with a space.
 	password := c.PostForm("password")
 	form.Errors.Check(form.Get("firm") != "", "firm", "Enter your firm’s identifier.")
-	form.Errors.Check(form.Get("email") != "", "email", "Enter your work email.")
-	form.Errors.Check(password != "", "password", "Enter your password.")
+	form.AddErrors(ValidateCredentials(form.Get("email"), password))
 	if err := form.Errors.ToError(); err != nil {
 		return users.User{}, err
 	}

@@ -20,7 +20,6 @@ func registerHostedPages(engine *gin.Engine, shell *console.Shell, dependencies 
 		Resets:            signin.ResetService{Limiter: ratelimit.NewLimiter(dependencies.DB, dependencies.Clock), Mail: services.mail},
 		SSO:               services.sso,
 		Console:           shell,
-		PublicURL:         dependencies.PublicURL,
 		IsRedirectAllowed: dependencies.IsRedirectAllowed,
 	}.RegisterRoutes(pages, forms)
 	peoplepages.PasswordHandler{Links: services.passwordLinks}.RegisterRoutes(pages, forms)

@@ -15,13 +15,12 @@ import (
 
 // formView is the data of sign_in.gohtml. It has no password field, so none is ever echoed.
 type formView struct {
-	Firm          firms.Firm
-	ResetPath     string
-	SSOPath       string
-	Email         string
-	EmailError    string
-	PasswordError string
-	FormError     string
+	Firm        firms.Firm
+	ResetPath   string
+	SSOPath     string
+	Email       string
+	FieldErrors apperror.FieldErrors
+	FormError   string
 }
 
 // formErrorByReason holds the failures after which the form is shown again.
@@ -58,17 +57,6 @@ func readCredentials(c *gin.Context, firmID string) auth.Credentials {
 
 func newFormView(c *gin.Context, firm firms.Firm) formView {
 	return formView{Firm: firm, ResetPath: web.AppendQuery(c, appResetPath), SSOPath: web.AppendQuery(c, appSSOPath)}
-}
-
-func validateForm(view formView, credentials auth.Credentials) (validated formView, isValid bool) {
-	view.Email = credentials.Email
-	if credentials.Email == "" {
-		view.EmailError = "Enter your work email."
-	}
-	if credentials.Password == "" {
-		view.PasswordError = "Enter your password."
-	}
-	return view, view.EmailError == "" && view.PasswordError == ""
 }
 
 func renderError(c *gin.Context, err error) {

@@ -3,7 +3,6 @@ package signin
 import (
 	"embed"
 	"net/http"
-	"net/url"
 	"strings"
 
 	"github.com/gin-gonic/gin"
@@ -37,7 +36,6 @@ type PageHandler struct {
 	Resets            ResetService
 	SSO               *sso.Service
 	Console           *console.Shell
-	PublicURL         url.URL
 	IsRedirectAllowed RedirectPolicy
 }
 
@@ -84,8 +82,10 @@ func showForm(c *gin.Context, _ AuthorizationRequest, firm firms.Firm) {
 
 func (h PageHandler) submitForm(c *gin.Context, request AuthorizationRequest, firm firms.Firm) {
 	credentials := readCredentials(c, firm.ID)
-	view, isValid := validateForm(newFormView(c, firm), credentials)
-	if !isValid {
+	view := newFormView(c, firm)
+	view.Email = credentials.Email
+	view.FieldErrors = console.ValidateCredentials(credentials.Email, credentials.Password)
+	if len(view.FieldErrors) > 0 {
 		formPage.Render(c, http.StatusBadRequest, view)
 		return
 	}

@@ -110,7 +110,7 @@ func (h PageHandler) buildAttemptCookie(value string) *http.Cookie {
 		Name:     attemptCookieName,
 		Value:    value,
 		Path:     sso.CallbackPath,
-		Secure:   h.PublicURL.Scheme != "http",
+		Secure:   h.Console.UsesSecureCookies(),
 		HttpOnly: true,
 		SameSite: http.SameSiteLaxMode,
 	}
