@@ -3,7 +3,6 @@ package imports
 import (
 	"regexp"
 	"strconv"
-	"strings"
 
 	"github.com/shopspring/decimal"
 )
@@ -26,12 +25,7 @@ func parseStoredNumber(unformatted string) (decimal.Decimal, error) {
 // showsNumber reports whether formatted is storedNumber, rounded. It is not for a date, a time, a
 // percentage or a Boolean, which a spreadsheet also stores as a number.
 func showsNumber(formatted string, storedNumber decimal.Decimal) bool {
-	figure := affixPattern.ReplaceAllString(formatted, "")
-	// The accounting format shows zero as a dash.
-	if figure == "" && strings.Contains(formatted, "-") {
-		return storedNumber.IsZero()
-	}
-	shownNumber, isValid := pointNotation.parseNumber(figure)
+	shownNumber, isValid := pointNotation.parseNumber(affixPattern.ReplaceAllString(formatted, ""))
 	maxRoundingError := decimal.New(5, shownNumber.Exponent()-1)
 	return isValid && shownNumber.Sub(storedNumber).Abs().LessThanOrEqual(maxRoundingError)
 }

@@ -130,7 +130,7 @@ func TestARateIsReadThroughAnyFormatThatShowsItsNumber(t *testing.T) {
 	}
 }
 
-func TestARateThatTheAccountingFormatShowsAsADashIsZero(t *testing.T) {
+func TestAZeroRateInTheAccountingFormatIsRead(t *testing.T) {
 	content := buildWorkbook(t, accountingFormat, []any{"Code", "Rate"}, []any{"E109", 0})
 
 	assert.Equal(t, "0", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate)
