@@ -21,7 +21,7 @@ const MAX_IDENTIFIER_LENGTH = 100
 export function ConnectScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common'])
   const { apiUrl } = useServices()
-  const { sessionStore } = useAuth()
+  const { sessionStore, signInFlow } = useAuth()
   const reportSaveFailure = useReportSaveFailure()
   const [identifier, setIdentifier] = useState('')
   const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false)
@@ -45,6 +45,8 @@ export function ConnectScreen(): ReactElement {
   }
 
   async function continueToSignIn({ firmId, firmName }: Firm): Promise<void> {
+    // An earlier failure can belong to another firm or user.
+    signInFlow.cancelSignIn()
     try {
       await sessionStore.connectFirm({ firmId, firmName })
       router.navigate('/sign-in')

@@ -18,11 +18,6 @@ export function SignInScreen(): ReactElement {
   const isPending = isSignInPending(useSignInState())
   if (!firm) return <Redirect href="/connect" />
 
-  function changeFirm(): void {
-    signInFlow.cancelSignIn()
-    router.dismissTo('/connect')
-  }
-
   return (
     <Screen
       footer={
@@ -31,7 +26,7 @@ export function SignInScreen(): ReactElement {
             label={t('signIn.changeFirm')}
             variant="secondary"
             isDisabled={isPending}
-            onPress={changeFirm}
+            onPress={() => router.dismissTo('/connect')}
           />
           <Button
             label={t('signIn.action')}

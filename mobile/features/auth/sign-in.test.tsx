@@ -138,6 +138,17 @@ test('a redirect from the previous firm’s page is refused after Change firm', 
   expect(screen.getByText(REFUSED_MESSAGE)).toBeOnTheScreen()
 })
 
+test('a failure is not shown again after Back to Firm connect', async () => {
+  const { app } = await renderSignIn()
+  await deliverLink(app, '/auth/callback?code=code-1&state=other')
+  await act(async () => router.back())
+
+  await pressButton(app, 'Continue to sign in')
+
+  expect(screen).toHavePathname('/sign-in')
+  expect(screen.queryByText(REFUSED_MESSAGE)).toBeNull()
+})
+
 test('a used redirect that launches the app again opens Today', async () => {
   await renderApp({ url: '/auth/callback?code=used&state=used' })
 
@@ -150,7 +161,7 @@ test.each([
   { status: 403, reason: 'licence', expectedMessage: /^Your firm has no active licence/ },
   { status: 503, reason: 'unavailable', expectedMessage: /Check your connection and try again/ },
 ])(
-  'an exchange answered with $reason explains the failure',
+  'an exchange that fails with $reason explains the failure',
   async ({ status, reason, expectedMessage }) => {
     const { app } = await renderSignIn()
     httpServer.use(
