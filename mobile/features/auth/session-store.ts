@@ -36,7 +36,7 @@ export function isSameUser(account: Account, session: Session): boolean {
 }
 
 export function createSessionStore(services: Services): SessionStore {
-  const { apiUrl, storage, devicePolicy, notifications, crashReporter } = services
+  const { apiUrl, storage, devicePolicy, crashReporter } = services
   const { subscribe, getSnapshot, setSnapshot } = createObservable<SessionState>({
     status: 'loading',
     firm: null,
@@ -66,7 +66,6 @@ export function createSessionStore(services: Services): SessionStore {
   async function endSession({ firm, user, account }: SignedInState): Promise<void> {
     await account.dispose()
     if (account.token) revokeToken(apiUrl, account.token)
-    await notifications.cancelAllNotifications().catch(crashReporter.recordError)
     await clearSession(services, firm, user)
   }
 

@@ -12,7 +12,10 @@ import {
 // The secure store and AsyncStorage cannot be written atomically. The order of the writes here
 // ensures that a kill at any point never pairs one user's data with another user's token.
 
-type SessionServices = Pick<Services, 'storage' | 'tokenStore' | 'devicePolicy' | 'crashReporter'>
+type SessionServices = Pick<
+  Services,
+  'storage' | 'tokenStore' | 'devicePolicy' | 'notifications' | 'crashReporter'
+>
 
 export interface StoredSession {
   firm: ConnectedFirm | null
@@ -45,13 +48,14 @@ export async function saveSession(
   await writeSessionRecord(storage, { firm, user: { id: user.id, name: user.name } })
 }
 
-/** Removes the token and all of the user's data. `restoreSession` finishes an interrupted call. */
+/** Removes the user's notifications, token and data. `restoreSession` finishes an interrupted call. */
 export async function clearSession(
-  { storage, tokenStore }: SessionServices,
+  { storage, tokenStore, notifications, crashReporter }: SessionServices,
   firm: ConnectedFirm,
   user: SessionUser,
 ): Promise<void> {
   await writeSessionRecord(storage, { firm, user, isSigningOut: true })
+  await notifications.cancelAllNotifications().catch(crashReporter.recordError)
   await tokenStore.deleteToken()
   await clearStorage(createScopedStorage(storage, { firmId: firm.firmId, userId: user.id }))
   await removeSessionRecord(storage)

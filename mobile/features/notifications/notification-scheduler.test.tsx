@@ -77,6 +77,16 @@ test('signing out removes every notification', async () => {
   expect(app.services.notifications.scheduled.size).toBe(0)
 })
 
+test('a sign-out that cannot be stored keeps the notifications', async () => {
+  const app = await renderRunningTimer('/settings')
+  jest.spyOn(app.services.storage, 'setItem').mockRejectedValueOnce(new Error('I/O error'))
+
+  await pressButton(app, 'Sign out')
+  await pressButton(app, 'Yes, sign out')
+
+  expect([...app.services.notifications.scheduled.keys()]).toEqual(['timer-running', 'long-timer'])
+})
+
 test('the evening reminder gives the hours recorded', async () => {
   const app = await renderShortDay()
 
