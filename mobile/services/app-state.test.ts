@@ -10,15 +10,20 @@ test('an app that iOS reports as inactive is in the foreground', () => {
 })
 
 test.each([
-  ['active', [[true]]],
-  ['background', [[false]]],
-  ['inactive', []],
-] as const)('a change to %s gives the listener calls %j', (state, expectedCalls) => {
+  [['inactive'], []],
+  [['inactive', 'active'], []],
+  [['inactive', 'background'], [[false]]],
+  [['background', 'inactive'], [[false]]],
+  [
+    ['background', 'active'],
+    [[false], [true]],
+  ],
+] as const)('the states %j give the listener calls %j', (states, expectedCalls) => {
   const listener = jest.fn()
   appState.subscribe(listener)
   const [, emitChange] = jest.mocked(AppState.addEventListener).mock.lastCall!
 
-  emitChange(state)
+  for (const state of states) emitChange(state)
 
   expect(listener.mock.calls).toEqual(expectedCalls)
 })

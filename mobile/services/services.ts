@@ -27,6 +27,7 @@ export interface Services {
 export interface AppStateMonitor {
   /** Returns whether the app is in the foreground. */
   isActive(): boolean
+  /** Calls `listener` on each change between the foreground and the background. */
   subscribe(listener: (isActive: boolean) => void): () => void
 }
 
