@@ -58,7 +58,10 @@ export function useVersionFields(): (version: EntryVersion) => VersionField[] {
       createField('quantity', entry.quantity),
       createField('unitRate', entry.unitRate && formatAmount(entry.unitRate)),
       createField('amount', amount && formatAmount(amount)),
-      createField('receipts', String(entry.receiptIds.length)),
+      {
+        ...createField('receipts', String(entry.receiptIds.length)),
+        comparisonKey: entry.receiptIds.join(),
+      },
       createField('description', entry.description),
     ]
   }
