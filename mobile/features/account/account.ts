@@ -17,7 +17,7 @@ import type { Services } from '@/services/services'
 import { createClosableStorage } from './closable-storage'
 
 export interface AccountCredentials extends StorageScope {
-  /** Null if the secure store has lost the token. The server then answers 401, which prompts sign-in. */
+  /** Null if the secure store has lost the token. The server then returns 401, which prompts sign-in. */
   token: string | null
 }
 

@@ -87,8 +87,8 @@ test('the socket is open only in the foreground', () => {
   expect(openSockets.size).toBe(0)
 })
 
-test('stopping removes every trigger and closes the socket', () => {
-  const { appState, network, editCount, openSockets, requestSync, stopTriggers } = startTriggers()
+test('stopping removes every trigger', () => {
+  const { appState, network, editCount, requestSync, stopTriggers } = startTriggers()
   editCount.setSnapshot(1)
 
   stopTriggers()
@@ -98,5 +98,12 @@ test('stopping removes every trigger and closes the socket', () => {
   jest.runAllTimers()
 
   expect(requestSync).not.toHaveBeenCalled()
+})
+
+test('stopping closes the socket', () => {
+  const { openSockets, stopTriggers } = startTriggers()
+
+  stopTriggers()
+
   expect(openSockets.size).toBe(0)
 })

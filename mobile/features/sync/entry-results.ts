@@ -11,7 +11,7 @@ import {
 import { hasSameDuration } from './merge-duration'
 import { selectNewerRow } from './sync-record'
 
-/** Returns `record` after the server's answer to its `sentMutation`. */
+/** Returns `record` after the server's `result` for its `sentMutation`. */
 export function applyEntryResult(
   record: EntryRecord | undefined,
   result: EntryMutationResult,

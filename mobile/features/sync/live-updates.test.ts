@@ -58,12 +58,19 @@ test('calls onChange instead of reconnecting when the token is refused', () => {
   expect(jest.getTimerCount()).toBe(0)
 })
 
-test('disconnecting closes the socket and cancels a pending reconnection', () => {
+test('disconnecting closes the socket', () => {
+  const { socket, disconnect } = connectFakeSocket()
+
+  disconnect()
+
+  expect(socket.close).toHaveBeenCalledTimes(1)
+})
+
+test('disconnecting cancels a pending reconnection', () => {
   const { socket, disconnect } = connectFakeSocket()
   socket.emitClose(1006)
 
   disconnect()
 
-  expect(socket.close).toHaveBeenCalled()
   expect(jest.getTimerCount()).toBe(0)
 })

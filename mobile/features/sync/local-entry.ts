@@ -42,7 +42,7 @@ export interface LocalEntryState {
   labels: CodeLabels
   status: EntryStatus
   syncState: SyncState
-  /** A release is waiting for the server. `status` stays `draft` until the server answers. */
+  /** A release is waiting for the server. `status` stays `draft` until the server responds. */
   isQueued: boolean
   /** The queued release has not been sent, so `withdrawRelease` can make the entry a draft again. */
   canWithdrawRelease: boolean

@@ -16,16 +16,20 @@ interface PushOptions<Stored extends AnyRecord, Result extends MutationResult> {
   applyResult: (record: Stored | undefined, result: Result | MutationResult) => Stored | undefined
 }
 
-/** Pushes local changes in batches until each has been answered once. */
+/** Pushes local changes in batches until each has one result. */
 export async function pushChanges<Stored extends AnyRecord, Result extends MutationResult>(
   options: PushOptions<Stored, Result>,
 ): Promise<void> {
   const { records, isBlocked, isDeferred, sendMutations, applyResult } = options
-  const answeredIds = new Set<string>()
+  const acknowledgedMutationIds = new Set<string>()
 
   function isSendable(record: Stored): boolean {
     const change = record.sentMutation ?? (isBlocked(record) ? undefined : record.localChange)
-    return change !== undefined && !answeredIds.has(change.mutationId) && !isDeferred?.(change)
+    return (
+      change !== undefined &&
+      !acknowledgedMutationIds.has(change.mutationId) &&
+      !isDeferred?.(change)
+    )
   }
 
   function markAsSent(record: Stored | undefined): Stored | undefined {
@@ -54,7 +58,7 @@ export async function pushChanges<Stored extends AnyRecord, Result extends Mutat
       if (result?.mutationId !== mutation.mutationId) {
         throw new Error(`The response has no result for mutation ${mutation.mutationId}`)
       }
-      answeredIds.add(mutation.mutationId)
+      acknowledgedMutationIds.add(mutation.mutationId)
       return [id, (record) => applyResult(record, result)]
     })
     await records.updateRecords(updates)

@@ -82,7 +82,7 @@ describe('the missing part of a split', () => {
     expect(phone.entryStore.listSplitDraftIds(ORIGINAL.id)).toEqual([nestedPartId])
   })
 
-  test('is not resent if its request was unanswered', async () => {
+  test('is not resent if its response was lost', async () => {
     const { phone, mockApi } = await createSyncedPhone([SHORTENED])
     await phone.entryStore.createEntryIfAbsent({
       entry: PART,

@@ -12,7 +12,7 @@ export interface SyncRecord<Row extends { version: number }, LocalChange extends
   serverRow?: Row
   /** The user's latest edit that the server has not applied. */
   localChange?: LocalChange
-  /** A copy of `localChange`, stored before the request and resent unchanged until answered. */
+  /** A copy of `localChange`, stored before the request and resent unchanged until acknowledged. */
   sentMutation?: LocalChange
 }
 

@@ -6,7 +6,7 @@ import type { SyncStores } from './sync-stores'
 import { deriveActiveTimer } from './timer-record'
 
 export interface RunStatus {
-  /** The last run got no usable answer from the server. */
+  /** The last run got no valid response from the server. */
   isOffline: boolean
   /** The server refused the token. Only a successful run clears this. */
   needsSignIn: boolean

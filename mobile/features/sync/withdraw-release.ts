@@ -3,7 +3,7 @@ import { deriveLocalEntry } from './local-entry'
 
 /**
  * Turns an unsent release into a save of the same content. Returns any other `record` unchanged,
- * because the server may have applied a release that it has not answered.
+ * because the server may have applied a release that it has not acknowledged.
  */
 export function withdrawRelease(record: EntryRecord): EntryRecord {
   if (!record.localChange || !deriveLocalEntry(record)?.canWithdrawRelease) return record

@@ -48,7 +48,7 @@ async function runWithTimeout<Body>(
 }
 
 function createResponseError(status: number, body: unknown): Error {
-  // A reverse proxy enforces its own size limit and answers without an ErrorBody.
+  // A reverse proxy enforces its own size limit and responds without an ErrorBody.
   if (status === 413) return new ApiRefusalError(status, 'too_large')
 
   const isTransient = status === 429 || status >= 500

@@ -106,9 +106,9 @@ function ResolvedConflict(): ReactElement {
     <Screen title={t('title.offer')} onBack={goBack}>
       <EmptyState
         icon="checkmark-circle-outline"
-        title={t('settled.title')}
-        message={t('settled.message')}
-        action={{ label: t('settled.action'), onPress: goBack }}
+        title={t('resolved.title')}
+        message={t('resolved.message')}
+        action={{ label: t('resolved.action'), onPress: goBack }}
       />
     </Screen>
   )
