@@ -26,7 +26,7 @@ it('shows a photographed receipt in full', async () => {
   })
 })
 
-it('leads to Settings if the camera permission is denied', async () => {
+it('links to the phone’s settings if the camera permission is denied', async () => {
   const app = await openExpense()
   app.services.photoPicker.requestCameraPermission.mockResolvedValue(false)
 
@@ -36,15 +36,30 @@ it('leads to Settings if the camera permission is denied', async () => {
   expect(app.services.photoPicker.takePhoto).not.toHaveBeenCalled()
 })
 
-it('attaches ten photos at most', async () => {
-  const app = await openExpense()
-  app.services.photoPicker.choosePhotos.mockResolvedValue(Array(11).fill('file:///photo.jpg'))
+describe('when eleven photos are chosen', () => {
+  async function chooseElevenPhotos() {
+    const app = await openExpense()
+    app.services.photoPicker.choosePhotos.mockResolvedValue(Array(11).fill('file:///photo.jpg'))
+    await pressButtons(app, 'Choose photo')
+  }
 
-  await pressButtons(app, 'Choose photo')
+  it('attaches ten', async () => {
+    await chooseElevenPhotos()
 
-  expect(countThumbnails()).toBe(10)
-  expect(screen.getByText('Some of the photos you chose weren’t attached.')).toBeOnTheScreen()
-  expect(screen.queryByRole('button', { name: 'Choose photo' })).toBeNull()
+    expect(countThumbnails()).toBe(10)
+  })
+
+  it('says that some were not attached', async () => {
+    await chooseElevenPhotos()
+
+    expect(screen.getByText('Some of the photos you chose weren’t attached.')).toBeOnTheScreen()
+  })
+
+  it('stops offering Choose photo', async () => {
+    await chooseElevenPhotos()
+
+    expect(screen.queryByRole('button', { name: 'Choose photo' })).toBeNull()
+  })
 })
 
 it('attaches the other photos if one cannot be read', async () => {
@@ -85,6 +100,14 @@ it('restores a removed receipt on Undo', async () => {
   expect(countThumbnails()).toBe(1)
 })
 
+it('restores a removed receipt at its previous index', async () => {
+  const app = await openExpense({ receiptIds: ['receipt-1', 'receipt-2'] })
+
+  await pressButtons(app, 'Receipt 1', 'Remove receipt', 'Undo', 'Save draft')
+
+  expect(app.server.getEntries()).toMatchObject([{ receiptIds: ['receipt-1', 'receipt-2'] }])
+})
+
 it('stops offering Undo for a removed receipt once its editor has closed', async () => {
   const app = await openExpense({ receiptIds: ['receipt-1'] })
   await pressButtons(app, 'Receipt 1', 'Remove receipt')
@@ -94,11 +117,17 @@ it('stops offering Undo for a removed receipt once its editor has closed', async
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
 })
 
-it('cannot change the receipts of a released expense', async () => {
-  const app = await openExpense({ status: 'released', receiptIds: ['receipt-1'] })
+it('cannot attach a receipt to a released expense', async () => {
+  await openExpense({ status: 'released', receiptIds: ['receipt-1'] })
 
   expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull()
+})
+
+it('cannot remove a receipt from a released expense', async () => {
+  const app = await openExpense({ status: 'released', receiptIds: ['receipt-1'] })
+
   await pressButtons(app, 'Receipt 1')
+
   expect(screen.queryByRole('button', { name: 'Remove receipt' })).toBeNull()
 })
 

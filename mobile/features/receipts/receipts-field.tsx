@@ -8,7 +8,7 @@ import { useAccount } from '@/features/account/account-context'
 import { useSettings } from '@/features/account/account-hooks'
 import { useObservable } from '@/lib/use-observable'
 import { AttachControls } from './attach-controls'
-import { MAX_RECEIPT_COUNT } from './receipt-ids'
+import { insertReceiptId } from './receipt-ids'
 import { isPending, isRefused } from './receipt-status'
 import { ReceiptThumbnail } from './receipt-thumbnail'
 import { ReceiptViewer } from './receipt-viewer'
@@ -39,7 +39,8 @@ export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
   const isReleaseWaiting = isReleaseQueued && pendingCount > 0
 
   function removeReceipt(id: string): void {
-    const restoreReceipt = (): void => onUpdate((ids) => [...ids, id].slice(0, MAX_RECEIPT_COUNT))
+    const index = receiptIds.indexOf(id)
+    const restoreReceipt = (): void => onUpdate((ids) => insertReceiptId(ids, id, index))
     setShownId(undefined)
     onUpdate((ids) => ids.filter((otherId) => otherId !== id))
     showToast({

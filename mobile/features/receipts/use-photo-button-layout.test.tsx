@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native'
 import { setFontScale } from '@/test/font-scale'
 import { usePhotoButtonLayout } from './use-photo-button-layout'
 
-test.each([
+it.each([
   { arrangement: 'a wide row', fontScale: 1, expectedLayout: 'inline' },
   { arrangement: 'a narrow row', fontScale: 1.2, expectedLayout: 'dense' },
   { arrangement: 'a column', fontScale: 2, expectedLayout: 'inline' },
