@@ -22,7 +22,7 @@ import { useFormContext } from '../use-form-context'
 import { SplitPartCard } from './split-part-card'
 import {
   addPart,
-  divideEvenly,
+  divideHoursEvenly,
   MAX_PART_COUNT,
   MIN_PART_COUNT,
   planSplit,
@@ -87,7 +87,7 @@ export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement
       headerAction={
         <LinkButton
           label={t('split.divideEvenly')}
-          onPress={() => setParts(divideEvenly(parts, context))}
+          onPress={() => setParts(divideHoursEvenly(parts, context))}
         />
       }
       footer={

@@ -9,6 +9,7 @@ import { MatterField } from '@/features/codes/matter-field'
 import { TaskField } from '@/features/codes/task-field'
 import { expandAbbreviation } from '@/features/rules/abbreviations'
 import { getEntryMinutes } from '@/features/rules/day-totals'
+import { getEntryText } from '@/features/rules/entry-text'
 import { formatHours } from '@/features/rules/hours'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
 import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
@@ -46,6 +47,12 @@ export function SplitPartCard({
   function getError(field: string): string | undefined {
     const violation = violations.find((candidate) => candidate.field === field)
     return violation && getViolationMessage(violation)
+  }
+
+  /** Shows the narrative as it will be stored, with a final abbreviation expanded. */
+  function commitNarrative(): void {
+    const narrative = getEntryText(entry)
+    if (narrative !== values.narrative) onChange({ ...values, narrative })
   }
 
   return (
@@ -95,6 +102,7 @@ export function SplitPartCard({
             narrative: expandAbbreviation(values.narrative, text, abbreviations),
           })
         }
+        onBlur={commitNarrative}
       />
       <MatterField
         value={values.matterId}

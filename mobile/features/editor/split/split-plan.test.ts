@@ -8,7 +8,7 @@ import {
   buildLocalTimeEntry,
 } from '@/test/builders'
 import { buildFormContext, buildTimeValues } from '@/test/form-context'
-import { addPart, divideEvenly, planSplit, proposeParts, type PlannedPart } from './split-plan'
+import { addPart, divideHoursEvenly, planSplit, proposeParts, type PlannedPart } from './split-plan'
 
 const ABBREVIATIONS = [{ shortcut: 'oc', expansion: 'opposing counsel' }]
 
@@ -133,7 +133,7 @@ it('keeps the unrounded total exactly, for any duration and number of entries', 
         for (let index = 0; index < addedCount; index += 1) parts = addPart(parts, context)
 
         const entries = listEntries(
-          planSplit(isEven ? divideEvenly(parts, context) : parts, context),
+          planSplit(isEven ? divideHoursEvenly(parts, context) : parts, context),
         )
 
         expect(entries.reduce((total, entry) => total + (entry.unroundedSeconds ?? 0), 0)).toBe(

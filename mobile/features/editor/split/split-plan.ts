@@ -33,7 +33,7 @@ export function proposeParts(context: SplitContext): TimeFormValues[] {
   const values = convertToTimeValues(context.original)
   const tasks = findNarrativeTasks(values.narrative)
   if (tasks.length < MIN_PART_COUNT || tasks.length > MAX_PART_COUNT) {
-    return divideEvenly([values, copyValues(values, context.createId())], context)
+    return divideHoursEvenly([values, copyValues(values, context.createId())], context)
   }
 
   const parts = tasks.map(({ text }, index) => ({
@@ -42,11 +42,11 @@ export function proposeParts(context: SplitContext): TimeFormValues[] {
   }))
   const weights = tasks.map((task) => task.itemisedMinutes ?? 0)
   return weights.includes(0)
-    ? divideEvenly(parts, context)
+    ? divideHoursEvenly(parts, context)
     : assignHours(parts, getUnroundedSeconds(context.original), weights, context)
 }
 
-export function divideEvenly(
+export function divideHoursEvenly(
   parts: readonly TimeFormValues[],
   context: SplitContext,
 ): TimeFormValues[] {

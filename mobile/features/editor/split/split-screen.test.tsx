@@ -29,6 +29,18 @@ it('leaves the draft unchanged when an edited split is discarded', async () => {
   expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 60 }])
 })
 
+it('expands an abbreviation that ends a part’s narrative when the field loses focus', async () => {
+  const abbreviations = [{ shortcut: 'oc', expansion: 'opposing counsel' }]
+  const app = await openEntry(buildServerTimeEntry({ narrative: 'Email' }), {
+    preferences: { abbreviations },
+  })
+  await pressButtons(app, 'More actions', 'Split')
+
+  await app.user.type(screen.getAllByLabelText('Narrative')[0]!, ' oc')
+
+  expect(screen.getAllByLabelText('Narrative')[0]).toHaveDisplayValue('Email opposing counsel')
+})
+
 it('shows a total that rounding raises before it is confirmed', async () => {
   const app = await openEntry(buildServerTimeEntry({ durationMinutes: 6, unroundedSeconds: 240 }))
 
