@@ -10,9 +10,9 @@ export function UnsavedFormRecovery(): null {
   const pathname = usePathname()
 
   const reopenEditors = useEffectEvent(() => {
-    for (const { values } of unsavedFormStore.listForms()) {
+    for (const [index, { values }] of unsavedFormStore.listForms().entries()) {
       const href = getEditorHref(values)
-      if (pathname === `/${values.kind}/new`) router.replace(href)
+      if (index === 0 && pathname === `/${values.kind}/new`) router.replace(href)
       else if (pathname !== href) router.push(href)
     }
   })

@@ -61,6 +61,22 @@ describe('after the app is killed', () => {
     expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Draft bri')
   })
 
+  it.each(['/', '/time/new'])(
+    'reopens both of two stacked editors when launched at %s',
+    async (url) => {
+      const longEntry = buildServerTimeEntry({ durationMinutes: 1410, unroundedSeconds: 84_600 })
+      const app = await renderApp({ url: '/time/new', entries: [longEntry] })
+      await commitFieldText('Hours', '1')
+      await pressButtons(app, 'See that day', /^Harbour Lease Dispute/)
+      await commitFieldText('Hours', '2')
+
+      await app.relaunch({ url })
+      await pressButtons(app, 'Save draft')
+
+      expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1.0')
+    },
+  )
+
   it('says that the input was restored', async () => {
     const app = await renderApp({ url: '/time/new' })
     await commitFieldText('Narrative', 'Draft brief')
