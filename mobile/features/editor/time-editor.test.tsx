@@ -33,10 +33,10 @@ describe('hours', () => {
     expect(screen.getByText('Rounded up from 0.23')).toBeOnTheScreen()
   })
 
-  it('says that a two-digit number is read as hours', async () => {
+  it.each(['15', '15 '])('says that the two-digit number %p is read as hours', async (text) => {
     await renderApp({ url: '/time/new' })
 
-    await commitFieldText('Hours', '15')
+    await commitFieldText('Hours', text)
 
     expect(screen.getByText('That’s 15 hours. For minutes, type 15m.')).toBeOnTheScreen()
   })
@@ -47,6 +47,12 @@ describe('hours', () => {
     await pressButtons(app, 'Subtract 15 minutes')
 
     expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.75')
+  })
+
+  it('labels a one-minute step in the singular', async () => {
+    await renderApp({ url: '/time/new', firm: { roundingMinutes: 1 } })
+
+    expect(screen.getAllByRole('button', { name: /^(Add|Subtract) 1 minute$/ })).toHaveLength(2)
   })
 
   it('takes the hours from a start and an end', async () => {

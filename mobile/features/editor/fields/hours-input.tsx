@@ -34,7 +34,7 @@ export function HoursInput({
 
   const { duration } = values
   const client = context.codes.getClient(values.clientId)
-  const minutes = getRoundingMinutes(context.firm, client)
+  const roundingMinutes = getRoundingMinutes(context.firm, client)
   const { durationMinutes, unroundedSeconds } = resolveDuration(values, context)
   const hours = durationMinutes === null ? null : formatHours(durationMinutes)
   const text = duration.source === 'text' ? duration.text : null
@@ -42,12 +42,16 @@ export function HoursInput({
   function getHint(): string | undefined {
     if (durationMinutes === null) return undefined
     if (duration.source === 'stored' && duration.durationMinutes !== durationMinutes) {
-      return t('reRounded', { hours: formatHours(duration.durationMinutes), minutes })
+      return t('reRounded', {
+        hours: formatHours(duration.durationMinutes),
+        minutes: roundingMinutes,
+      })
     }
     if (text === null) return undefined
-    if (TWO_DIGIT_NUMBER.test(text)) return t('readAsHours', { text })
+    const trimmedText = text.trim()
+    if (TWO_DIGIT_NUMBER.test(trimmedText)) return t('readAsHours', { text: trimmedText })
     if (unroundedSeconds === durationMinutes * secondsInMinute) return undefined
-    return isTyping ? t('bills', { hours }) : t('roundedFrom', { text: text.trim() })
+    return isTyping ? t('bills', { hours }) : t('roundedFrom', { text: trimmedText })
   }
 
   function stepByUnits(unitCount: number): void {
@@ -84,7 +88,7 @@ export function HoursInput({
         <IconButton
           icon="remove"
           color="link"
-          label={t('decrease', { minutes })}
+          label={t('decrease', { count: roundingMinutes })}
           isDisabled={(durationMinutes ?? 0) <= getMinimumMinutes(context.firm, client)}
           onPress={() => stepByUnits(-1)}
         />
@@ -93,7 +97,7 @@ export function HoursInput({
         <IconButton
           icon="add"
           color="link"
-          label={t('increase', { minutes })}
+          label={t('increase', { count: roundingMinutes })}
           onPress={() => stepByUnits(1)}
         />
       }
