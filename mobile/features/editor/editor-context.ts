@@ -9,6 +9,8 @@ export interface Editor {
   form: EntryForm
   /** The stored entry; undefined while it is new, or once it is deleted. */
   entry: LocalEntry | undefined
+  /** The id that a save writes to: a new one if `entry` is locked, otherwise the form's own. */
+  draftId: string
   isReadOnly: boolean
   /** Records the vertical `offset` of `fieldNames`, for scrolling to an error. */
   setFieldOffset: (fieldNames: readonly FieldName[], offset: number) => void

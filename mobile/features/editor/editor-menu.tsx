@@ -27,7 +27,11 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactElemen
       : { hint: t('common:actionHints.startTimer'), onPress: actions.startTimer }
 
   const sheetActions: RowAction[] = [
-    { label: t('actions.saveAndNew'), icon: 'add-circle-outline', onPress: actions.saveAndNew },
+    {
+      label: t('actions.saveAndNew'),
+      icon: 'add-circle-outline',
+      onPress: actions.saveAndOpenNewEntry,
+    },
   ]
   if (hasHours && isDraft) {
     sheetActions.push({

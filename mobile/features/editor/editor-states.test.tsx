@@ -30,7 +30,13 @@ it('hides an earlier confirmation when a stored entry opens', async () => {
   expect(screen.queryByText(/^Draft saved/)).not.toBeOnTheScreen()
 })
 
-it('shows a released entry read-only, with the hours that were billed', async () => {
+it('shows a released entry read-only', async () => {
+  await openEntry({ ...draft, status: 'released' })
+
+  expectReadOnly()
+})
+
+it('shows the billed hours of a released entry after the rounding unit changes', async () => {
   const entry = buildServerTimeEntry({
     status: 'released',
     durationMinutes: 18,
@@ -39,7 +45,6 @@ it('shows a released entry read-only, with the hours that were billed', async ()
 
   await openEntry(entry, { firm: { roundingMinutes: 15 } })
 
-  expectReadOnly()
   expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.3')
 })
 
@@ -68,6 +73,27 @@ it('is read-only while the licence is lapsed', async () => {
   await openEntry(draft, { firm: { licenceActive: false } })
 
   expectReadOnly()
+})
+
+describe('when the licence lapses while the hours are unsaved', () => {
+  async function lapseLicenceAfterTyping(hours: string) {
+    const app = await openEntry(draft)
+    await commitFieldText('Hours', hours)
+    app.server.state.firm.licenceActive = false
+    await app.returnToForeground()
+  }
+
+  it('keeps the typed hours in the read-only field', async () => {
+    await lapseLicenceAfterTyping('2')
+
+    expect(screen.getByDisplayValue('2.0')).toBeDisabled()
+  })
+
+  it('keeps the typed hours in the day’s total', async () => {
+    await lapseLicenceAfterTyping('2')
+
+    expect(screen.getByLabelText(/total with this entry, 2\.0.h/)).toBeOnTheScreen()
+  })
 })
 
 it('shows why billing rejected an entry', async () => {
@@ -261,7 +287,7 @@ describe('when the entry changes elsewhere', () => {
     expect(screen.getByRole('button', { name: 'Release' })).toBeDisabled()
   })
 
-  it('leads to the conflict, and overwrites nothing, if the user saves that field', async () => {
+  it('redirects to the conflict, and overwrites nothing, if the user saves that field', async () => {
     const app = await openEntry(draft)
     await commitFieldText('Narrative', 'Mine')
     await changeEntryOnServer(app, { narrative: 'Theirs' })
@@ -302,6 +328,25 @@ describe('when the entry changes elsewhere', () => {
     await changeEntryOnServer(app, { isDeleted: true })
 
     expect(screen.getByText('Entry not found')).toBeOnTheScreen()
+  })
+
+  it('adds the user’s new draft to the released hours in the day’s total', async () => {
+    const app = await openEntry(draft)
+    await commitFieldText('Hours', '2')
+
+    await changeEntryOnServer(app, { status: 'released' })
+
+    expect(screen.getByLabelText(/total with this entry, 3\.0.h/)).toBeOnTheScreen()
+  })
+
+  it('shows the error if the new draft and the released hours exceed the day’s limit', async () => {
+    const app = await openEntry(draft, { firm: { maxDayHours: '8' } })
+    await commitFieldText('Hours', '7.5')
+    await changeEntryOnServer(app, { status: 'released' })
+
+    await pressButtons(app, 'Save as new draft')
+
+    expect(screen.getByText(/^This makes 8\.5.h for the day/)).toBeOnTheScreen()
   })
 
   it.each<Partial<TimeEntry>>([{ isDeleted: true }, { status: 'released' }])(

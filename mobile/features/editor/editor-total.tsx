@@ -9,15 +9,13 @@ import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
 import { getWeekRange, isInRange } from '@/lib/work-date'
 import { useServices } from '@/services/services-context'
-import { useEditor, useFormSelector } from './editor-context'
-import { buildEntry } from './form/build-entry'
 import { calculateDayMinutes } from './form/validate-form'
+import { useEntrySelector } from './use-entry-selector'
 import { useFormContext } from './use-form-context'
 
-/** The footer's live figure: the day's hours for a time entry, the amount for an expense. */
+/** The footer's total: the day's hours for a time entry, the amount for an expense. */
 export function EditorTotal(): ReactElement {
   const { t } = useTranslation('editor')
-  const { entry: storedEntry, isReadOnly } = useEditor()
   const context = useFormContext()
   const { formatWeekday, formatDayMonth } = useFormatters()
   const { formatAmount, formatDuration } = useValueLabels()
@@ -44,8 +42,6 @@ export function EditorTotal(): ReactElement {
     return { label: t('totals.amountOf', { quantity, unitRate }), value }
   }
 
-  const total = useFormSelector((values) =>
-    describeTotal(isReadOnly && storedEntry ? storedEntry : buildEntry(values, context)),
-  )
+  const total = useEntrySelector(describeTotal)
   return <TotalsStrip totals={[total]} />
 }

@@ -7,9 +7,10 @@ import { Screen } from '@/components/layout/screen'
 import { useExclusiveAction } from '@/components/ui/use-exclusive-action'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { useEntryIncludingArchive } from '@/features/entries/archive/use-entry-including-archive'
-import { getDisplayStatus } from '@/features/rules/entry-state'
+import { getDisplayStatus, isEntryLocked } from '@/features/rules/entry-state'
 import { useFrozenValue } from '@/lib/use-frozen-value'
 import { useGoBack } from '@/lib/use-go-back'
+import { useServices } from '@/services/services-context'
 import { EditorContext } from './editor-context'
 import { EditorFooter } from './editor-footer'
 import { EditorMenu } from './editor-menu'
@@ -31,14 +32,17 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
   const { t } = useTranslation(['editor', 'common'])
   const { id, kind } = snapshot.values
   const goBack = useGoBack()
+  const { crypto } = useServices()
   const isLicenceLapsed = useIsReadOnly()
   const { isBusy, isLeaving, runAction } = useExclusiveAction()
   // The editor's own write must not look like a change from elsewhere while the screen closes.
   const entry = useFrozenValue(useEntryIncludingArchive(id), isBusy)
+  const [newDraftId] = useState(crypto.createUuid)
+  const draftId = entry && isEntryLocked(entry) ? newDraftId : id
 
   const [showsMissingValues, setShowsMissingValues] = useState(entry !== undefined)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
-  const form = useEntryForm(snapshot.values, showsMissingValues)
+  const form = useEntryForm(snapshot.values, draftId, showsMissingValues)
   const { base, isOutdated, loadEntry } = useFormBase(form, snapshot.base, entry)
   const { scrollViewRef, setFieldOffset, scrollToFirstField } = useErrorScroll()
   const submitEntry = useSubmitEntry((violations, action) => {
@@ -47,7 +51,15 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
     // A field announces its error only when the error first appears.
     AccessibilityInfo.announceForAccessibility(t('invalidFields', { count: violations.length }))
   })
-  const actions = useEditorActions({ form, base, entry, submitEntry, loadEntry, runAction })
+  const actions = useEditorActions({
+    form,
+    base,
+    entry,
+    newDraftId,
+    submitEntry,
+    loadEntry,
+    runAction,
+  })
 
   const mode = useSelector(form.store, ({ values }) =>
     getEditorMode({
@@ -59,8 +71,8 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
   )
   const isReadOnly = mode === 'locked' || mode === 'unlicensed'
   const editor = useMemo(
-    () => ({ form, entry, isReadOnly, setFieldOffset }),
-    [form, entry, isReadOnly, setFieldOffset],
+    () => ({ form, entry, draftId, isReadOnly, setFieldOffset }),
+    [form, entry, draftId, isReadOnly, setFieldOffset],
   )
 
   function getSubtitle(): string {

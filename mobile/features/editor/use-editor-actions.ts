@@ -7,7 +7,6 @@ import type { LocalEntry } from '@/features/sync/local-entry'
 import { useTimerActions } from '@/features/timers/use-timer-actions'
 import { useFormatters } from '@/lib/use-formatters'
 import { useGoBack } from '@/lib/use-go-back'
-import { useServices } from '@/services/services-context'
 import { getDuplicateHref, getEntryHref, getNextEntryHref } from './entry-routes'
 import type { FormValues } from './form/form-values'
 import { copyValues } from './form/new-values'
@@ -23,7 +22,7 @@ export interface EditorActions {
   discardChanges: (navigate: Navigate) => void
   releaseEntry: () => void
   deleteDraft: () => void
-  saveAndNew: () => void
+  saveAndOpenNewEntry: () => void
   saveAsNewDraft: (navigate?: Navigate) => void
   duplicateEntry: () => void
   startTimer: () => void
@@ -36,25 +35,26 @@ interface EditorActionOptions {
   form: EntryForm
   base: FormBase
   entry: LocalEntry | undefined
+  /** The id that `saveAsNewDraft` writes to. */
+  newDraftId: string
   submitEntry: SubmitEntry
   loadEntry: (entry: LocalEntry) => void
   runAction: ExclusiveAction['runAction']
 }
 
 export function useEditorActions(options: EditorActionOptions): EditorActions {
-  const { form, base, entry, submitEntry, loadEntry, runAction } = options
+  const { form, base, entry, newDraftId, submitEntry, loadEntry, runAction } = options
   const { t } = useTranslation('editor')
   const { formatShortDate } = useFormatters()
   const router = useRouter()
   const goBack = useGoBack()
-  const { crypto } = useServices()
   const showToast = useToast()
   const timerActions = useTimerActions()
   const deleteEntry = useDeleteEntry()
 
   const baseVersion = base.version ?? 0
 
-  function saveAndLeave(values: FormValues, version: number, navigate: Navigate): void {
+  function saveDraftAndLeave(values: FormValues, version: number, navigate: Navigate): void {
     void runAction(async () => {
       if (!(await submitEntry(values, 'save', version))) return undefined
       // Names the date, because the previous screen can list another date and omit this entry.
@@ -82,7 +82,7 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
   }
 
   return {
-    saveDraft: (navigate = goBack) => saveAndLeave(form.state.values, baseVersion, navigate),
+    saveDraft: (navigate = goBack) => saveDraftAndLeave(form.state.values, baseVersion, navigate),
     discardChanges: (navigate) => void runAction(async () => navigate),
     releaseEntry() {
       void runAction(async () =>
@@ -92,12 +92,12 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
     deleteDraft() {
       void runAction(async () => (entry && (await deleteEntry(entry)) ? goBack : undefined))
     },
-    saveAndNew() {
+    saveAndOpenNewEntry() {
       const { values } = form.state
-      saveAndLeave(values, baseVersion, () => router.replace(getNextEntryHref(values)))
+      saveDraftAndLeave(values, baseVersion, () => router.replace(getNextEntryHref(values)))
     },
     saveAsNewDraft(navigate = goBack) {
-      saveAndLeave(copyValues(form.state.values, crypto.createUuid()), 0, navigate)
+      saveDraftAndLeave(copyValues(form.state.values, newDraftId), 0, navigate)
     },
     duplicateEntry: () =>
       runEntryAction(async (stored) => () => router.replace(getDuplicateHref(stored))),

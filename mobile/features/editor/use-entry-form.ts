@@ -37,8 +37,12 @@ export function replaceValues(form: EntryForm, values: FormValues): void {
   form.validateSync('change')
 }
 
-/** Creates the form, which validates every field on each change of its values or of the rules' data. */
-export function useEntryForm(defaultValues: FormValues, showsMissingValues: boolean): EntryForm {
+/** Creates the form, and validates it as entry `draftId` whenever it or the rules' data changes. */
+export function useEntryForm(
+  defaultValues: FormValues,
+  draftId: string,
+  showsMissingValues: boolean,
+): EntryForm {
   const { t } = useTranslation('editor')
   const context = useFormContext()
   const { isReady: areCodesReady } = useCodes()
@@ -47,24 +51,26 @@ export function useEntryForm(defaultValues: FormValues, showsMissingValues: bool
   // Errors are strings, so a field whose error is unchanged does not render again.
   const validateValues = useCallback<FormValidateFn<FormValues>>(
     ({ value }) => {
+      const values = { ...value, id: draftId }
+
       function getMessage(violation: Violation): string {
         if (violation.field === 'unitRate' && violation.reason === 'required')
-          return t(hasFixedQuantity(value, context.codes) ? 'amountRequired' : 'unitRateRequired')
+          return t(hasFixedQuantity(values, context.codes) ? 'amountRequired' : 'unitRateRequired')
         if (violation.reason !== 'day_limit_exceeded') return getViolationMessage(violation)
-        const dayMinutes = calculateDayMinutes(buildEntry(value, context), context.entries)
+        const dayMinutes = calculateDayMinutes(buildEntry(values, context), context.entries)
         return t('hours.dayLimit', {
           total: formatHours(dayMinutes),
           limit: Number(violation.detail),
         })
       }
 
-      const violations = findVisibleViolations(value, showsMissingValues, context).filter(
+      const violations = findVisibleViolations(values, showsMissingValues, context).filter(
         ({ reason }) => areCodesReady || !CODE_DEPENDENT_REASONS.includes(reason),
       )
       const errors = violations.map((violation) => [getFieldName(violation), getMessage(violation)])
       return { fields: Object.fromEntries(errors) }
     },
-    [areCodesReady, context, getViolationMessage, showsMissingValues, t],
+    [areCodesReady, context, draftId, getViolationMessage, showsMissingValues, t],
   )
 
   const form: EntryForm = useForm({ defaultValues, validators: { onChange: validateValues } })

@@ -4,10 +4,11 @@ import { View } from 'react-native'
 import { FieldRow } from '@/components/ui/field-row'
 import { LinkButton } from '@/components/ui/link-button'
 import { TextField } from '@/components/ui/text-field'
-import { getEntryMinutes, isOverDayLimit, sumMinutes } from '@/features/rules/day-totals'
+import { getEntryMinutes, isOverDayLimit } from '@/features/rules/day-totals'
 import { formatHours } from '@/features/rules/hours'
-import { useEditor, useEntryField, useFormSelector } from '../editor-context'
-import { resolveDuration } from '../form/duration-input'
+import { useEditor, useEntryField } from '../editor-context'
+import { calculateDayMinutes } from '../form/validate-form'
+import { useEntrySelector } from '../use-entry-selector'
 import { useFormContext } from '../use-form-context'
 import { DayEntriesSheet } from './day-entries-sheet'
 import { EntryDateField } from './entry-date-field'
@@ -17,29 +18,23 @@ import { TimeRangeFields } from './time-range-fields'
 
 export function DateHoursRow(): ReactElement {
   const { t } = useTranslation('editor', { keyPrefix: 'hours' })
-  const { entry } = useEditor()
-  const context = useFormContext()
+  const { draftId } = useEditor()
+  const { entries, firm } = useFormContext()
   const { value: duration, onChange, error, isReadOnly } = useEntryField('duration')
   const [isRangeShown, setIsRangeShown] = useState(duration.source === 'range')
   const [isDayOpen, setIsDayOpen] = useState(false)
-  const { id, date, clientId } = useFormSelector((values) => ({
-    id: values.id,
-    date: values.date,
-    clientId: values.clientId,
+  const { date, clientId, timerId, minutes, dayMinutes } = useEntrySelector((entry) => ({
+    date: entry.date,
+    clientId: entry.clientId,
+    timerId: entry.kind === 'time' ? entry.timerId : null,
+    minutes: getEntryMinutes(entry),
+    dayMinutes: calculateDayMinutes(entry, entries),
   }))
-  const values = {
-    duration,
-    date,
-    clientId,
-    timerId: entry?.kind === 'time' ? entry.timerId : null,
-  }
 
-  const dayEntries = context.entries.filter(
-    (other) => other.date === date && other.kind === 'time' && other.id !== id,
+  const dayEntries = entries.filter(
+    (other) => other.date === date && other.kind === 'time' && other.id !== draftId,
   )
-  const dayMinutes =
-    sumMinutes(dayEntries) + (resolveDuration(values, context).durationMinutes ?? 0)
-  const isDayOverLimit = dayEntries.length > 0 && isOverDayLimit(dayMinutes, context.firm)
+  const isDayOverLimit = dayEntries.length > 0 && isOverDayLimit(dayMinutes, firm)
   const viewDayAction = { label: t('viewDay'), onPress: () => setIsDayOpen(true) }
 
   return (
@@ -47,15 +42,10 @@ export function DateHoursRow(): ReactElement {
       <FieldRow>
         <EntryDateField />
         {isReadOnly ? (
-          <TextField
-            label={t('label')}
-            value={formatHours(entry ? getEntryMinutes(entry) : 0)}
-            isEmphasized
-            isReadOnly
-          />
+          <TextField label={t('label')} value={formatHours(minutes)} isEmphasized isReadOnly />
         ) : (
           <HoursInput
-            values={values}
+            values={{ duration, date, clientId, timerId }}
             error={error}
             errorAction={isDayOverLimit ? viewDayAction : undefined}
             accessory={

@@ -5,8 +5,7 @@ import { useDebounce } from 'use-debounce'
 import { Banner } from '@/components/ui/banner'
 import { getEntryMinutes } from '@/features/rules/day-totals'
 import { findWarnings } from '@/features/rules/warnings'
-import { useFormSelector } from '../editor-context'
-import { buildEntry } from '../form/build-entry'
+import { useEntrySelector } from '../use-entry-selector'
 import { useFormContext } from '../use-form-context'
 
 // "Call with client" lacks a subject only if the user stops typing there.
@@ -16,7 +15,7 @@ const WARNINGS_FIXED_BY_SPLIT: readonly WarningType[] = ['block_billing', 'trave
 export function WarningBanners({ onSplit }: { onSplit?: () => void }): ReactElement[] {
   const { t } = useTranslation(['rules', 'editor'])
   const context = useFormContext()
-  const typedEntry = useFormSelector((values) => buildEntry(values, context))
+  const typedEntry = useEntrySelector((entry) => entry)
   const [entry] = useDebounce(typedEntry, WARNING_DELAY_MS)
   const client = context.codes.getClient(entry.clientId)
   const canSplit = onSplit && getEntryMinutes(entry) > 0

@@ -8,7 +8,7 @@ import { formatDecimalInput } from '@/features/rules/parse-decimal'
  */
 export const MAX_INPUT_LENGTH = 20_000
 
-const CURRENCY_PLACES = 2
+const CURRENCY_DECIMAL_PLACES = 2
 
 const codeIdSchema = z.string().nullable()
 
@@ -79,5 +79,5 @@ export function convertToTimeValues(entry: TimeEntryInput): TimeFormValues {
 }
 
 export function formatRateInput(unitRate: string | null, decimalSeparator: string): string {
-  return formatDecimalInput(unitRate, decimalSeparator, CURRENCY_PLACES)
+  return formatDecimalInput(unitRate, decimalSeparator, CURRENCY_DECIMAL_PLACES)
 }
