@@ -13,7 +13,8 @@ const MAX_FONT_SCALES = {
   '[data-testid="avatar"] *': 1,
   '[data-testid="week-row"] *': 1.2,
   '[data-testid="swipe-action"] *': 1.2,
-  '[data-testid="segmented-ring"] *': 1,
+  '[data-testid="segmented-ring"] *': 1.15,
+  '[data-testid="segmented-ring"] [role="timer"]': 1,
 }
 
 /** Doubles the text size of `page`, and returns a function that restores it. */
