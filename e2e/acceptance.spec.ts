@@ -14,6 +14,13 @@ async function startTimer(phone: Phone, matterName: string) {
   await phone.tapButton('Back')
 }
 
+/** Search omits the matter once the phone has downloaded and stored the change. */
+async function waitUntilMatterIsClosed(phone: Phone, matterName: string) {
+  await phone.searchMatters(matterName)
+  await expect(phone.getText('No matching open matters')).toBeVisible()
+  await phone.tapButton('Close')
+}
+
 test.beforeEach(({ context }) => setClockToStartOfDay(context))
 
 test('acceptance 1: an unknown firm is not found', async ({ phone, expectedErrors }) => {
@@ -86,22 +93,17 @@ test('acceptance 6: a timer keeps counting while the app is killed', async ({
   await expect(page.getByRole('timer')).toHaveText('0:10:00')
 })
 
-test('acceptance 7: a draft on a closed matter is not released', async ({
-  phone,
-  page,
-  server,
-}) => {
+test('acceptance 7: a draft on a closed matter is not released', async ({ phone, server }) => {
   const firm = await createTestFirm(server.database)
   const user = await createTestUser(server.database, firm.id)
   await phone.signIn(user)
   await phone.fillTimeEntry({ matterName: 'Harbour Lease Dispute' })
   await phone.tapButton('Save draft')
   await expect.poll(() => listEntryRows(server.database, user.id)).toHaveLength(1)
-  // A sync that is still running could otherwise send the request that is awaited below.
-  await phone.killApp()
   await closeMatter(server.database, firm.id, firm.matterId)
-  await Promise.all([page.waitForResponse('**/codes?*'), phone.launchApp()])
+  await phone.launchApp()
   await phone.tapButton(/^Harbour Lease Dispute, 0\.5 h, Draft/)
+  await waitUntilMatterIsClosed(phone, 'Harbour Lease Dispute')
 
   await phone.tapButton('Release')
 

@@ -7,7 +7,10 @@ import { enlargePageText } from './screenshots/large-text'
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 }
 const MIN_TOUCH_TARGET_SIZE = 44
 
-function listBounds(locator: Locator): Promise<DOMRect[]> {
+/** Measures once the style sheets and fonts have loaded. */
+async function listBounds(locator: Locator): Promise<DOMRect[]> {
+  await locator.first().waitFor()
+  await locator.page().waitForLoadState()
   return locator.evaluateAll(async (elements) => {
     await document.fonts.ready
     return elements.map((element) => element.getBoundingClientRect())
@@ -19,16 +22,15 @@ test.use({ viewport: DESKTOP_VIEWPORT })
 test.beforeEach(({ firmConsole }) => firmConsole.signIn(DEV_LOGINS.administrator))
 
 test('a console search box that wraps at 200% text aligns left', async ({ page }) => {
-  for (const pagePath of ['/console', '/console/audit']) {
+  // Without a search, Overview has no search box until the month has a past working day.
+  for (const pagePath of ['/console?search=a', '/console/audit']) {
     await page.goto(pagePath)
     await enlargePageText(page)
 
     const searchBox = page.getByRole('searchbox')
     const firstItem = page.locator('form', { has: searchBox }).locator('> :first-child')
-    const [searchBounds, firstItemBounds] = await Promise.all([
-      searchBox.boundingBox(),
-      firstItem.boundingBox(),
-    ])
+    const [searchBounds] = await listBounds(searchBox)
+    const [firstItemBounds] = await listBounds(firstItem)
     expect.soft(searchBounds, pagePath).toMatchObject({ x: firstItemBounds?.x })
   }
 })
@@ -38,13 +40,13 @@ test('an open menu aligns with the sidebar when the window widens', async ({
   page,
 }) => {
   const navigation = page.getByRole('navigation', { name: 'Console' })
-  const expectedBounds = await navigation.boundingBox()
+  const expectedBounds = await listBounds(navigation)
 
   await page.setViewportSize(SMALL_PHONE_VIEWPORT)
   await firmConsole.clickButton('Menu')
   await page.setViewportSize(DESKTOP_VIEWPORT)
 
-  expect(await navigation.boundingBox()).toEqual(expectedBounds)
+  expect(await listBounds(navigation)).toEqual(expectedBounds)
 })
 
 test('a form error has the border and font size of a notice', async ({

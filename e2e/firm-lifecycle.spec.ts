@@ -49,8 +49,6 @@ async function createFirm(server: ProductionServer): Promise<string> {
     '--name=Ashby LLP',
     '--admin-name=Ada Ashby',
     `--admin-email=${ADMINISTRATOR.email}`,
-    // The console's default period follows the firm's date, which must be the phone's too.
-    `--time-zone=${Intl.DateTimeFormat().resolvedOptions().timeZone}`,
   )
   const link = /https:\S+/.exec(output)?.[0]
   if (!link) throw new Error(`create-firm printed no link: ${output}`)

@@ -1,7 +1,6 @@
 import type { BrowserContext } from '@playwright/test'
-import { startOfToday } from 'date-fns'
 
-/** The clock keeps running, but the date cannot change during a test that starts near midnight. */
+/** The clock keeps running from local midnight of a fixed date, whatever the real date is. */
 export function setClockToStartOfDay(context: BrowserContext): Promise<void> {
-  return context.clock.setSystemTime(startOfToday())
+  return context.clock.setSystemTime('2027-01-22T00:00')
 }

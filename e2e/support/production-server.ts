@@ -46,6 +46,8 @@ async function serveFromDirectory(
     cwd: directory,
     env: {
       ...process.env,
+      // The variable of `npm run test:worker` would leave this server's mail in that Redis.
+      REDIS_URL: '',
       DATABASE_URL: databaseUrl,
       LISTEN_HOST: '127.0.0.1',
       LOG_LEVEL: 'info',

@@ -10,6 +10,10 @@ function findLayoutHandler(element: typeof screen.root): (event: unknown) => voi
   return element.props.onLayout ?? findLayoutHandler(element.parent!)
 }
 
+// FlashList sets state in an animation frame, which real timers can run outside `act`.
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
 it('ignores a layout event of a row that has left the list', async () => {
   await renderAsync(<MatterList names={['Patent Appeal', 'Series B Financing']} />)
   // fireEvent skips unmounted elements, so the test keeps the cell's handler.
