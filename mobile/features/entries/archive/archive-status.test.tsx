@@ -43,6 +43,14 @@ describe('a range older than 13 months', () => {
     expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Negotiate the original lease')
   })
 
+  it('opens the menu of a fetched entry', async () => {
+    const app = await renderApp(OPTIONS)
+
+    await pressButton(app, 'Actions for Harbour Lease Dispute')
+
+    expect(getButton('Duplicate')).toBeOnTheScreen()
+  })
+
   it('shows a skeleton while it loads', async () => {
     await renderApp({
       ...OPTIONS,
