@@ -15,6 +15,7 @@ describe('splitByMatches', () => {
     ['O’Brien Trust', 'obrien', '[O’Brien] Trust'],
     ['Straße 12', 'strasse', '[Straße] 12'],
     ['10234-0017', '10234.17', '[10234]-[0017]'],
+    ['10234-0001', '0001', '10234-[0001]'],
     ['Patent (Appeal)', '', 'Patent (Appeal)'],
   ])('marks %j for the query %j', (text, query, expected) => {
     expect(bracketMatches(text, query)).toBe(expected)

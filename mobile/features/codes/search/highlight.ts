@@ -9,7 +9,8 @@ export interface TextSegment {
 function findTokenEnd(foldedCharacters: readonly string[], start: number, token: string): number {
   let prefix = ''
   for (let index = start; index < foldedCharacters.length; index++) {
-    prefix = `${prefix}${foldedCharacters[index]}`.replace(/^0/, '')
+    prefix += foldedCharacters[index]
+    if (!token.startsWith('0')) prefix = prefix.replace(/^0/, '')
     if (prefix.startsWith(token)) return index + 1
     if (!token.startsWith(prefix)) break
   }

@@ -28,6 +28,10 @@ describe('searchClients', () => {
     expect(searchClients(index, '102').ids).toEqual(['exact', 'longer'])
   })
 
+  it('does not match 0002 to client 0021', () => {
+    expect(searchClients(buildIndex([{ number: '0021' }]), '0002').ids).toEqual([])
+  })
+
   it('lists clients in name order for an empty query', () => {
     const index = buildIndex([
       { id: 'corvid', name: 'Corvid' },

@@ -9,8 +9,6 @@ export interface ClientDocument extends SearchDocument {
 /** Refers to its client instead of copying the client's text, so a client change updates one document. */
 export interface MatterDocument extends SearchDocument {
   client: ClientDocument
-  /** The length of the matter number, including its leading zeros. */
-  numberLength: number
 }
 
 export interface SearchIndex {
@@ -58,7 +56,6 @@ export function indexMatter(index: SearchIndex, row: Matter): void {
     id: row.id,
     text: buildSearchText(`${row.name} ${row.number}`),
     numberKey: buildNumberKey(row.number),
-    numberLength: row.number.length,
     isOpen: true,
     client: getOrCreateClientDocument(index, row.clientId),
   }

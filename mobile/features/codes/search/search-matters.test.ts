@@ -150,11 +150,37 @@ describe('searchMatters', () => {
     expect(searchMatters(index, `10234-${number}`).ids).toEqual([])
   })
 
-  it.each(['10234-002', '10234.2'])('finds matter 0021 by the partial number %j', (query) => {
-    const index = buildIndex([{ id: 'expected', number: '0021' }])
+  it.each([{}, { clientId: 'alder' }, { matterIds: ['other'] }])(
+    'does not match 0002 to matter 0021 with the filter %j',
+    (filter) => {
+      const index = buildIndex([{ id: 'other', number: '0021' }])
 
-    expect(searchMatters(index, query).ids).toEqual(['expected'])
+      expect(searchMatters(index, '0002', filter).ids).toEqual([])
+    },
+  )
+
+  it('does not match 0001 to the client number 10234', () => {
+    expect(searchMatters(buildIndex([{ id: 'harbour' }]), '0001').ids).toEqual([])
   })
+
+  it.each(['017', '10234-00017'])('finds matter 0017 by the differently padded %j', (query) => {
+    expect(searchMatters(buildIndex([{ id: 'expected' }]), query).ids).toEqual(['expected'])
+  })
+
+  it('does not report matter 0000 as an exact match of an empty query', () => {
+    const index = buildIndex([{ id: 'general', number: '0000' }])
+
+    expect(searchMatters(index, '', { matterIds: ['general'] }).exactIds).toEqual([])
+  })
+
+  it.each(['002', '10234-002', '10234.2'])(
+    'finds matter 0021 by the partial number %j',
+    (query) => {
+      const index = buildIndex([{ id: 'expected', number: '0021' }])
+
+      expect(searchMatters(index, query).ids).toEqual(['expected'])
+    },
+  )
 
   it('finds a zero-padded number in the name after a word that is not the client number', () => {
     const index = buildIndex([{ id: 'expected', name: 'Policy 0042' }])

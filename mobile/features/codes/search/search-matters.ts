@@ -38,23 +38,6 @@ function* listExactMatches(index: SearchIndex, query: string): MatterLists {
   }
 }
 
-/**
- * Returns a predicate for the matters that a complete, zero-padded number in `query` excludes.
- * Tokens have no leading zeros, so `10234-0002` would otherwise match `10234-0021` as a prefix.
- */
-function createNumberMismatchCheck(query: string): (matter: MatterDocument) => boolean {
-  const words = splitWords(foldText(query))
-  const matterNumber = words.at(-1) ?? ''
-  const matterKey = buildNumberKey(matterNumber)
-  const clientKey = buildNumberKey(words.slice(0, -1).join(' '))
-  const isZeroPadded = matterNumber.startsWith('0')
-  return ({ client, numberKey, numberLength }) =>
-    isZeroPadded &&
-    client.numberKey === clientKey &&
-    numberLength === matterNumber.length &&
-    numberKey !== matterKey
-}
-
 function estimateCandidateCount(index: SearchIndex, token: string): number {
   const mattersPerClient = index.matters.size / Math.max(index.clients.size, 1)
   return (
@@ -102,7 +85,6 @@ export function searchMatters(
     estimateCandidateCount(index, token),
   )
   const wordPrefixes = tokens.map((token) => ` ${token}`)
-  const isNumberMismatch = createNumberMismatchCheck(query)
 
   function isSelectable({ isOpen, client }: MatterDocument): boolean {
     return isOpen && client.isOpen && (!clientId || client.id === clientId)
@@ -112,9 +94,7 @@ export function searchMatters(
     return (
       wordPrefixes.every(
         (prefix) => matter.text.includes(prefix) || matter.client.text.includes(prefix),
-      ) &&
-      isSelectable(matter) &&
-      !isNumberMismatch(matter)
+      ) && isSelectable(matter)
     )
   }
 

@@ -20,7 +20,8 @@ const WORDS = /[\p{L}\p{M}\p{N}]+/gu
 const ASCII_WORDS = /[a-z0-9]+/g
 /** Words such as `o'brien`, and spaced initials such as `j. p.` or `h & m`. */
 const PUNCTUATED_WORDS = /\b(?:[a-z0-9]+(?:['.&/-][a-z0-9]+)+|[a-z](?:[ .&]+[a-z]\b(?!'))+)/g
-const LEADING_ZEROS = / 0+/g
+/** Excludes a word's last character, so that `0000` without its leading zeros is `0`. */
+const LEADING_ZEROS = /^0+(?=.)/
 /** An apostrophe, or the punctuation inside an initialism such as `j.p.` or `at&t`. */
 const QUERY_JOINERS = /'|([a-z])[.&](?=[a-z]\b)/g
 /** Words that users type in a case name whether or not the matter's name has them. */
@@ -41,15 +42,21 @@ export function splitWords(foldedText: string): string[] {
   return foldedText.match(NON_ASCII.test(foldedText) ? WORDS : ASCII_WORDS) ?? []
 }
 
+function removeLeadingZeros(word: string): string {
+  return word.replace(LEADING_ZEROS, '')
+}
+
 /**
  * Normalises `text` to words that each follow a space, so that a word-prefix test is one `includes`
- * call. `O'Brien 0017` gives ` o brien 17 obrien`: a punctuated word is stored split and joined.
+ * call. `O'Brien 0017` gives ` o brien 0017 obrien 17`: a number is stored with and without its
+ * leading zeros, and a punctuated word split and joined.
  */
 export function buildSearchText(text: string): string {
   const foldedText = foldText(text)
   const words = splitWords(foldedText)
   foldedText.match(PUNCTUATED_WORDS)?.forEach((word) => words.push(splitWords(word).join('')))
-  return ` ${words.join(' ')}`.replace(LEADING_ZEROS, ' ')
+  words.push(...words.filter((word) => word[0] === '0').map(removeLeadingZeros))
+  return ` ${words.join(' ')}`
 }
 
 function splitQueryWords(query: string): string[] {
@@ -57,14 +64,14 @@ function splitQueryWords(query: string): string[] {
 }
 
 /**
- * Splits `query` into the word prefixes that a match must contain, without leading zeros or stop
- * words. The last word is always kept, because `re` can be the start of `renewal`.
+ * Splits `query` into the word prefixes that a match must contain, without stop words. The last word
+ * is always kept, because `re` can be the start of `renewal`. Leading zeros are kept, so that `0002`
+ * does not match `0021`.
  */
 export function tokenizeQuery(query: string): string[] {
-  return splitQueryWords(query)
-    .filter((word, index, words) => !STOP_WORDS.has(word) || index === words.length - 1)
-    .map((word) => word.replace(/^0+/, ''))
-    .filter((word) => word !== '')
+  return splitQueryWords(query).filter(
+    (word, index, words) => !STOP_WORDS.has(word) || index === words.length - 1,
+  )
 }
 
 /** Returns `query` without its stop words if it ends in one and has no matches, as in `alder v`. */
@@ -76,5 +83,5 @@ export function dropUnmatchedStopWord(query: string, hasMatches: () => boolean):
 
 /** Normalises a number for exact comparison: `10234-0017` and `10234.17` give the same key. */
 export function buildNumberKey(number: string): string {
-  return ` ${splitWords(foldText(number)).join(' ')}`.replace(LEADING_ZEROS, ' ')
+  return splitWords(foldText(number)).map(removeLeadingZeros).join(' ')
 }

@@ -31,6 +31,10 @@ describe('searchEntries', () => {
     expect(searchIds('hibits')).toEqual([])
   })
 
+  it('does not match 10234-0001 to matter 10234-0017', () => {
+    expect(searchIds('10234-0001')).toEqual([])
+  })
+
   it('requires every word of the query', () => {
     expect(searchIds('courier exhibits')).toEqual([])
   })
