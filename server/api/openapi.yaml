@@ -746,7 +746,11 @@ components:
               description: The duration before rounding, from which rounding always starts.
             billable: { type: boolean }
             narrative: { type: string }
-            timerId: { type: string, format: uuid, nullable: true }
+            timerId:
+              type: string
+              format: uuid
+              nullable: true
+              description: The last timer whose time was added. For a timer's additional time, the entry's own id.
             earlierTimerIds:
               type: array
               items: { type: string, format: uuid }

@@ -41,7 +41,7 @@ it('keeps a timer that was raised to the minimum', () => {
   expect(check).toMatchObject({ entry: { durationMinutes: 12 }, previousMinutes: null })
 })
 
-it("keeps a timer's additional time that was raised to the minimum", () => {
+it('keeps timer time that was raised to the minimum and has no timerId', () => {
   const draft = buildLocalTimeEntry({ durationMinutes: 12, unroundedSeconds: 180, timerId: null })
 
   const [check] = checkReleases([draft], buildFormContext({ firm: { minEntryHours: '0.2' } }))

@@ -24,7 +24,7 @@ export function roundEntryMinutes(
   if (entry.durationMinutes === null || isUnitUnknown) return entry.durationMinutes
 
   const seconds = getUnroundedSeconds(entry)
-  // A timer's additional time is also raised to the minimum, but has no `timerId`.
+  // Timer time has no `timerId` after `detachTimers`, or in an offer that an older app made.
   const isAtMinimum = entry.durationMinutes === getMinimumMinutes(firm, client)
   return entry.timerId !== null || isAtMinimum
     ? roundTimerSeconds(seconds, firm, client)

@@ -48,7 +48,8 @@ function createOfferRecord(
         unroundedSeconds: seconds,
         billable: timer.billable ?? true,
         narrative: timer.note,
-        timerId: null,
+        // Marks the entry as timer time. No timer has this id, whereas `timer.id` would stop the timer.
+        timerId: entryId,
       },
     },
   }

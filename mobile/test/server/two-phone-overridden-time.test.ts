@@ -14,6 +14,20 @@ test("B's offline hour is offered on B when A's later resume syncs first", async
   expect(listOffers(phoneA)).toEqual([])
 })
 
+test('accepting an offer leaves its timer running on both phones', async () => {
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
+  await phoneA.timerActions.resumeTimer(id)
+  await syncBoth()
+
+  await acceptOffers(phoneB)
+  await syncBoth()
+
+  for (const { entryStore, timerStore } of [phoneA, phoneB]) {
+    expect(entryStore.getSnapshot()).toMatchObject([{ syncState: 'synced' }])
+    expect(timerStore.getTimer(id)).toMatchObject({ state: 'running' })
+  }
+})
+
 test("B's synced hour is offered on A when A's later resume replaces it", async () => {
   const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
   await phoneB.sync()

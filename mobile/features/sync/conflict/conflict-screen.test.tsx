@@ -211,6 +211,14 @@ test("a non-billable timer's additional time is saved as non-billable", async ()
   expect(draft).toMatchObject({ billable: false })
 })
 
+test('the draft of an overnight timer’s additional time has the long-timer warning', async () => {
+  const { app } = await acceptAdditionalTime({ accumulatedSeconds: 54_000 })
+
+  await pressButton(app, /Extra work/)
+
+  expect(screen.getByText(/^Was the timer left running/)).toBeOnTheScreen()
+})
+
 test('additional time has the same name in the title as in its badge', async () => {
   const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 7200 })
   await renderApp({

@@ -27,7 +27,7 @@ export function SameTimerEntryList({ entry }: { entry: LocalEntry }): ReactEleme
   )
 }
 
-/** An offer names no timer, but its id derives from one. */
+/** An offer does not name its timer, but its id derives from the timer's. */
 function listIdPrefixes(entry: LocalEntry): string[] {
   return [entry.id, ...listTimerIds(entry)].map(getIdPrefix)
 }

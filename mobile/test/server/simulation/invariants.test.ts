@@ -14,6 +14,7 @@ test.each([
   ["the timer's entry", [buildRow({ id: 'timer', timerId: 'timer' })]],
 ])('a copy of a lengthened offer that equals %s is a duplicate', (_description, otherRows) => {
   const expectedState = createExpectedState()
+  expectedState.startedTimerIds.add('timer')
   getHistory(expectedState, OFFER).lengthenedOfferIds.add(OFFER.id)
   const rows = [buildRow(), buildRow({ id: 'copy' }), ...otherRows]
 

@@ -97,7 +97,9 @@ export function checkNoDuplicates(
     const originalCount = copiedEntryIds.size === 0 ? 1 : 0
     const otherRows = matches.filter(({ id }) => !copiedEntryIds.has(id))
     // A lengthened offer can equal its timer's entry. `checkTimerSeconds` checks their seconds.
-    const hasTimerEntry = otherRows.some(({ timerId }) => timerId !== null)
+    const hasTimerEntry = otherRows.some(
+      ({ timerId }) => timerId !== null && expectedState.startedTimerIds.has(timerId),
+    )
     const offerCount =
       hasTimerEntry && otherRows.some(({ id }) => lengthenedOfferIds.has(id)) ? 1 : 0
     return otherRows.length > originalCount + copyKeys.size + offerCount
