@@ -32,6 +32,8 @@ it.each<[string, ViolationReason, string | undefined, string]>([
   ['expenseCodeId', 'not_allowed', undefined, 'This client doesn’t pay for this kind of expense.'],
   ['durationMinutes', 'below_minimum', '0.20', 'Enter at least 0.2 h.'],
   ['durationMinutes', 'day_limit_exceeded', '24.00', 'This takes the day over the 24 h limit.'],
+  ['narrative', 'too_short', '1', 'This client asks for a narrative.'],
+  ['narrative', 'too_short', '20', 'This client asks for a narrative of at least 20 characters.'],
   ['narrative', 'too_long', undefined, 'Shorten the narrative to 4,000 characters.'],
   ['description', 'forbidden_phrase', 'misc', 'This client doesn’t accept “misc”. Reword it.'],
   ['quantity', 'invalid', undefined, 'This expense code takes a quantity of 1.'],

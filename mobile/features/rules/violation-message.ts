@@ -41,7 +41,7 @@ export function describeViolation(violation: Violation, context: MessageContext)
     case 'narrative':
     case 'description':
       if (reason === 'required') return t(`${field}.required`)
-      if (reason === 'too_short') return t('narrative.tooShort', { length: detail })
+      if (reason === 'too_short') return t('narrative.tooShort', { count: Number(detail) })
       if (reason === 'too_long') return t(`${field}.tooLong`, { length: MAX_TEXT_LENGTH })
       return reason === 'forbidden_phrase'
         ? t('forbiddenPhrase', { phrase: detail })

@@ -9,7 +9,7 @@ import { resolveDuration } from './duration-input'
 import type { FormContext } from './form-context'
 import type { FormValues } from './form-values'
 
-/** Converts typed input to the entry that would be stored. An unreadable figure becomes null. */
+/** Converts typed input to the entry that would be stored. An unparsable number becomes null. */
 export function buildEntry(values: FormValues, context: FormContext): EntryInput {
   const udf = buildUdfValues(values, context)
   if (values.kind === 'expense') {
