@@ -1143,8 +1143,13 @@ components:
         reversalCount: { type: integer }
         minutes: { type: integer, description: The sum of the rows' `minutes`. }
         hours: { type: string, description: Derived from `minutes`. }
-        amount: { type: string, description: The sum of the rows' `amount`. }
-        currency: { type: string }
+        amount:
+          { type: string, description: A control total of the rows' `amount` in all currencies. }
+        currency: { type: string, description: The firm's currency when the batch was created. }
+        amountByCurrency:
+          type: object
+          description: The net amount in `currency`, and in each earlier currency that a reversal has.
+          additionalProperties: { type: string }
     ExportBatchPage:
       type: object
       required: [batches, hasMore]

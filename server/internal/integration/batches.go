@@ -47,15 +47,20 @@ func (h *Handler) ListExportBatches(
 }
 
 func convertBatch(batch exports.Batch) api.ExportBatch {
+	amountByCurrency := map[string]string{}
+	for currency, amount := range batch.SumAmountsByCurrency() {
+		amountByCurrency[currency] = amount.StringFixed(2)
+	}
 	return api.ExportBatch{
-		Number:        batch.Number,
-		CreatedAt:     batch.CreatedAt.UTC(),
-		CreatedBy:     batch.CreatedBy,
-		EntryCount:    batch.EntryCount,
-		ReversalCount: batch.ReversalCount,
-		Minutes:       batch.Minutes,
-		Hours:         rules.FormatHours(batch.Minutes),
-		Amount:        batch.Amount.StringFixed(2),
-		Currency:      batch.Currency,
+		Number:           batch.Number,
+		CreatedAt:        batch.CreatedAt.UTC(),
+		CreatedBy:        batch.CreatedBy,
+		EntryCount:       batch.EntryCount,
+		ReversalCount:    batch.ReversalCount,
+		Minutes:          batch.Minutes,
+		Hours:            rules.FormatHours(batch.Minutes),
+		Amount:           batch.Amount.StringFixed(2),
+		Currency:         batch.Currency,
+		AmountByCurrency: &amountByCurrency,
 	}
 }

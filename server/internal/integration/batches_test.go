@@ -77,6 +77,19 @@ func TestTheReversalOfAnExpenseHasItsNegatedValues(t *testing.T) {
 	}}, page.Rows)
 }
 
+func TestABatchSumsAReversalInItsOriginalCurrency(t *testing.T) {
+	h := newHarness(t)
+	key := h.ReleaseEntry(t, h.db, h.BuildExpense())
+	h.CreateBatch(t, h.db)
+	require.NoError(t, h.db.Model(&h.Firm).Update("currency", "EUR").Error)
+	h.RejectEntries(t, h.db, key)
+	h.ReleaseEntry(t, h.db, h.BuildExpense())
+
+	const expectedAmounts = `"amountByCurrency":{"EUR":"37.50","USD":"-37.50"}`
+	assert.Contains(t, h.sendPost("/integration/batches", nil).Body, expectedAmounts)
+	assert.Contains(t, h.sendGet("/integration/batches?after=1").Body, expectedAmounts)
+}
+
 func TestANarrativeIsNotEscapedInJSON(t *testing.T) {
 	h := newHarness(t)
 	h.ReleaseTime(t, h.db, fixtures.WithNarrative("=1+1"))
