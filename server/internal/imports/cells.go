@@ -117,10 +117,11 @@ func (p *rowParser) parseKey(row row, field codes.Field) string {
 // parseRateText prefers a spreadsheet's stored number, because its format can show 0.655 as 0.66.
 func (p *rowParser) parseRateText(row row) string {
 	formatted, unformatted := p.getCell(row.cells, codes.FieldUnitRate), p.getCell(row.unformattedCells, codes.FieldUnitRate)
-	if unformatted == "" || unformatted == formatted {
+	storedNumber, err := parseStoredNumber(unformatted)
+	isText := err != nil && strings.Contains(formatted, unformatted)
+	if isText || unformatted == formatted {
 		return formatted
 	}
-	storedNumber, err := parseStoredNumber(unformatted)
 	if err != nil || !showsNumber(formatted, storedNumber) {
 		p.errors.AddUnparsedCell(row.number, codes.FieldUnitRate, formatted, fmt.Sprintf(invalidRateMessage, formatted))
 		return ""

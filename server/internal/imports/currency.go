@@ -39,7 +39,7 @@ func (f *File) checkRateCurrencies(currencyCode string) error {
 	currencySymbol := cmp.Or(missingSymbolByCode[currencyCode], fmt.Sprint(currency.NarrowSymbol(unit)))
 	for index, input := range f.Inputs {
 		text := f.formattedRates[index]
-		if input.UnitRate == nil || *input.UnitRate == "" || !hasForeignCurrency(text, currencyCode, currencySymbol) {
+		if input.UnitRate == nil || *input.UnitRate == "" || !hasForeignCurrency(removeUnit(text), currencyCode, currencySymbol) {
 			continue
 		}
 		*input.UnitRate = ""

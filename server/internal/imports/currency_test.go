@@ -86,3 +86,15 @@ func TestACurrencyAbbreviationInANumberFormatIsIgnored(t *testing.T) {
 
 	assert.Equal(t, codes.Result{UpdatedCount: 1}, newHarness(t).importFile(t, codes.TypeExpenseCodes, content).Result)
 }
+
+func TestAForeignCurrencyCodeBeforeAUnitIsRefused(t *testing.T) {
+	content := buildWorkbook(t, `0.00" EUR/km"`, []any{"Code", "Rate"}, []any{"E107", 0.3})
+
+	assert.ErrorContains(t, newHarness(t).importFile(t, codes.TypeExpenseCodes, content).Errors, "“0.30 EUR/km” is in another currency")
+}
+
+func TestAnUpperCaseUnitIsNotACurrencyCode(t *testing.T) {
+	content := buildWorkbook(t, `"$"0.00"/MILE"`, []any{"Code", "Rate"}, []any{"E107", 0.655})
+
+	assert.Equal(t, codes.Result{UpdatedCount: 1}, newHarness(t).importFile(t, codes.TypeExpenseCodes, content).Result)
+}

@@ -10,9 +10,17 @@ import (
 // A spreadsheet stores binary floats, which are precise to 15 significant digits.
 const spreadsheetPrecision = 15
 
-// affixPattern matches what a number format adds around a figure, such as "Fr. " or "/mile". It
-// excludes the percent and cent signs, which scale the figure.
-var affixPattern = regexp.MustCompile(`^(\pL\.|[^\d.%¢￠])*|[^\d%¢￠]*$`)
+// maxComparedScale excludes the floating-point error that a format with more decimal places shows.
+const maxComparedScale = 6
+
+var (
+	// nonAmountPattern matches the percent and cent signs, which scale a figure, and the month of 12-Jan or Jan-00.
+	nonAmountPattern = regexp.MustCompile(`[%¢￠]|\d-\pL|\pL\pL-\d`)
+	// unitPattern matches a unit of measure, which can have digits, such as "/m2" or " per 100".
+	unitPattern = regexp.MustCompile(`(?i)( ?/\pL| / | per )[\pL\d]*`)
+	// affixPattern matches the text around a figure, such as "Fr. " or "S/.", but not the decimal point of "$.50".
+	affixPattern = regexp.MustCompile(`^([\pL\pM/]\.|[^\d.])*|\D*$`)
+)
 
 func parseStoredNumber(unformatted string) (decimal.Decimal, error) {
 	number, err := strconv.ParseFloat(unformatted, 64)
@@ -25,7 +33,16 @@ func parseStoredNumber(unformatted string) (decimal.Decimal, error) {
 // showsNumber reports whether formatted is storedNumber, rounded. It is not for a date, a time, a
 // percentage or a Boolean, which a spreadsheet also stores as a number.
 func showsNumber(formatted string, storedNumber decimal.Decimal) bool {
-	shownNumber, isValid := pointNotation.parseNumber(affixPattern.ReplaceAllString(formatted, ""))
-	maxRoundingError := decimal.New(5, shownNumber.Exponent()-1)
+	if nonAmountPattern.MatchString(formatted) {
+		return false
+	}
+	figure := affixPattern.ReplaceAllString(removeUnit(formatted), "")
+	// A format can group digits in any way, as in 1,25,000, so its separators are removed unchecked.
+	shownNumber, isValid := pointNotation.parseNumber(pointNotation.replacer.Replace(figure))
+	maxRoundingError := decimal.New(5, max(shownNumber.Exponent(), -maxComparedScale)-1)
 	return isValid && shownNumber.Sub(storedNumber).Abs().LessThanOrEqual(maxRoundingError)
+}
+
+func removeUnit(formatted string) string {
+	return unitPattern.ReplaceAllString(formatted, "")
 }

@@ -33,6 +33,13 @@ func buildWorkbook(t *testing.T, numberFormat string, rows ...[]any) string {
 	return content.String()
 }
 
+// parseWorkbookRate requires that value is accepted in a cell with numberFormat, and returns its rate.
+func parseWorkbookRate(t *testing.T, numberFormat string, value any) string {
+	t.Helper()
+	content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", value})
+	return *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate
+}
+
 func TestANumberFormatKeepsLeadingZeros(t *testing.T) {
 	content := buildWorkbook(t, "00000", []any{"Name", "Number"}, []any{"Alder", 412})
 
@@ -46,9 +53,7 @@ func TestALongNumberIsNotShortenedToAnExponent(t *testing.T) {
 }
 
 func TestANumberFormatDoesNotRoundARate(t *testing.T) {
-	content := buildWorkbook(t, `"$"0.00`, []any{"Code", "Rate"}, []any{"E109", 0.655})
-
-	assert.Equal(t, "0.655", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate)
+	assert.Equal(t, "0.655", parseWorkbookRate(t, `"$"0.00`, 0.655))
 }
 
 func TestARateThatANumberFormatShowsInCentsIsRefused(t *testing.T) {
@@ -96,9 +101,7 @@ func TestARateThatASpreadsheetConvertedToATimeIsRefused(t *testing.T) {
 
 func TestAFiveDigitRateWithANumberFormatIsNotADate(t *testing.T) {
 	for _, numberFormat := range []string{"General", `"$"#,##0.00`, `#\ ##0`, "0.00E+00"} {
-		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 46143})
-
-		assert.Equal(t, "46143", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate, numberFormat)
+		assert.Equal(t, "46143", parseWorkbookRate(t, numberFormat, 46143), numberFormat)
 	}
 }
 
@@ -124,21 +127,54 @@ func TestAHiddenSheetIsNotRead(t *testing.T) {
 
 func TestARateIsReadThroughAnyFormatThatShowsItsNumber(t *testing.T) {
 	for _, numberFormat := range []string{"0", "#.00", `"Fr. "0.00`, `"Rs."0.00`, `0.00" kr."`, `"$"0.00"/mile"`, accountingFormat} {
-		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 0.655})
-
-		assert.Equal(t, "0.655", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate, numberFormat)
+		assert.Equal(t, "0.655", parseWorkbookRate(t, numberFormat, 0.655), numberFormat)
 	}
 }
 
 func TestAZeroRateInTheAccountingFormatIsRead(t *testing.T) {
-	content := buildWorkbook(t, accountingFormat, []any{"Code", "Rate"}, []any{"E109", 0})
-
-	assert.Equal(t, "0", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate)
+	assert.Equal(t, "0", parseWorkbookRate(t, accountingFormat, 0))
 }
 
 func TestARateThatANumberFormatShowsAsAnotherNumberIsRefused(t *testing.T) {
 	for numberFormat, expectedText := range map[string]string{`dd\.mm`: "01.05", "yyyy": "2026"} {
 		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 46143.5})
+
+		file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
+
+		require.NoError(t, err)
+		assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “"+expectedText+"” isn’t valid.")
+	}
+}
+
+func TestThePointOfACurrencyAbbreviationIsNotADecimalPoint(t *testing.T) {
+	for _, numberFormat := range []string{`"S/."0.00`, `[$B/.-180A]\ #,##0.00`, `"रु."\ 0.00`} {
+		assert.Equal(t, "0.655", parseWorkbookRate(t, numberFormat, 0.655), numberFormat)
+	}
+}
+
+func TestARateIsReadThroughAnyDigitGrouping(t *testing.T) {
+	for _, numberFormat := range []string{`#\ ##0.00`, `##\,##\,##0.00`} {
+		assert.Equal(t, "1250.5", parseWorkbookRate(t, numberFormat, 1250.5), numberFormat)
+	}
+}
+
+func TestTheDigitsOfAUnitAreNotPartOfARate(t *testing.T) {
+	for _, numberFormat := range []string{`0.00" per 100"`, `0.00" per A4 page"`, `0.00"/m2"`, `0.00" / 24h"`} {
+		assert.Equal(t, "0.655", parseWorkbookRate(t, numberFormat, 0.655), numberFormat)
+	}
+}
+
+func TestARateIsReadThroughAFormatThatShowsItsFloatingPointError(t *testing.T) {
+	assert.Equal(t, "0.655", parseWorkbookRate(t, "0.000000000000000000", 0.655))
+}
+
+func TestARateStoredAsTextIsReadThroughATextFormat(t *testing.T) {
+	assert.Equal(t, "1250", parseWorkbookRate(t, `"$"@`, "1,250.00"))
+}
+
+func TestADateOrTimeThatStartsWithItsRoundedNumberIsRefused(t *testing.T) {
+	for numberFormat, expectedText := range map[string]string{"d-mmm": "0-Jan", "mmm-yy": "Jan-00", "h:mm": "0:18"} {
+		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 0.0125})
 
 		file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
 
