@@ -183,3 +183,13 @@ func TestAReminderIsQueuedWithItsTaskOptions(t *testing.T) {
 	taskID := asynq.TaskID("reminder:" + h.User.ID.String() + ":2027-01-18")
 	assert.Equal(t, asynq.NewTask("mail:reminder", actual.Payload(), asynq.MaxRetry(12), taskID, asynq.Retention(48*time.Hour)), actual)
 }
+
+func TestADeactivatedUserWithAnOldDraftGetsNoReminder(t *testing.T) {
+	h := newReminderHarness(t)
+	h.PushEntry(t, h.DB, api.EntryActionSave, h.BuildTimeEntry(fixtures.WithTime("2027-01-11", 60)))
+	require.NoError(t, h.DB.Model(&h.User).Update("active", false).Error)
+
+	h.enqueueReminders(t, mondayMorning)
+
+	assert.Empty(t, h.DeliverMail(t))
+}

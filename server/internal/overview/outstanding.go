@@ -15,11 +15,13 @@ import (
 // OldDraftAgeDays is the age of a work date above which an unreleased entry is an old draft.
 const OldDraftAgeDays = 7
 
-// OutstandingTime is one active user's missing time and old drafts.
+// OutstandingTime is one user's missing time and old drafts.
 type OutstandingTime struct {
 	UserID uuid.UUID
 	Name   string
 	Email  string
+	// IsActive is false for a deactivated user, who can have old drafts but no missing time.
+	IsActive bool
 	// ShortDayCount counts the working days on which entries of any status sum to less than the goal.
 	ShortDayCount  int
 	MissingMinutes int
@@ -39,7 +41,7 @@ type OutstandingTime struct {
 const outstandingTimeQuery = `
 	WITH calendar AS (` + calendarQuery + `),
 	people AS MATERIALIZED (
-		SELECT users.id AS user_id, name, email,
+		SELECT users.id AS user_id, name, email, active AS is_active,
 			coalesce((document->>'dailyGoalMinutes')::integer, @goalMinutes) AS goal_minutes,
 			coalesce(document->'daysOff', '[]') AS days_off,
 			least(
@@ -47,7 +49,7 @@ const outstandingTimeQuery = `
 				(SELECT min(work_date) FROM entries WHERE user_id = users.id AND NOT is_deleted)
 			) AS first_date
 		FROM users LEFT JOIN preferences ON preferences.user_id = users.id
-		WHERE users.firm_id = @firmID AND active
+		WHERE users.firm_id = @firmID
 	),
 	recorded AS (
 		SELECT user_id, work_date, sum(duration_minutes) AS minutes FROM entries
@@ -59,7 +61,7 @@ const outstandingTimeQuery = `
 		SELECT user_id, count(*) AS short_day_count, max(work_date) AS last_short_date,
 			sum(goal_minutes - coalesce(minutes, 0))::integer AS missing_minutes
 		FROM people CROSS JOIN calendar LEFT JOIN recorded USING (user_id, work_date)
-		WHERE is_working_day AND work_date >= first_date AND NOT days_off @> to_jsonb(work_date)
+		WHERE is_active AND is_working_day AND work_date >= first_date AND NOT days_off @> to_jsonb(work_date)
 			AND coalesce(minutes, 0) < goal_minutes
 		GROUP BY user_id
 	),

@@ -6,7 +6,7 @@ import (
 	"time"
 )
 
-// UnreleasedWork sums the drafts and rejected entries of active users in one range of work dates.
+// UnreleasedWork sums the drafts and rejected entries in one range of work dates.
 type UnreleasedWork struct {
 	FirstDate     time.Time
 	LastDate      time.Time
@@ -22,7 +22,9 @@ const unreleasedWorkQuery = `
 	SELECT min(first_date) AS first_date, max(last_date) AS last_date,
 		sum(draft_count)::integer AS draft_count, sum(rejected_count)::integer AS rejected_count,
 		coalesce(sum(minutes), 0)::integer AS minutes,
-		to_jsonb((array_agg(name ORDER BY draft_count + rejected_count DESC, name))[:3]) AS user_names,
+		to_jsonb((array_agg(
+			CASE WHEN active THEN name ELSE name || ' (deactivated)' END ORDER BY draft_count + rejected_count DESC, name
+		))[:3]) AS user_names,
 		greatest(count(*) - 3, 0) AS other_user_count
 	FROM (
 		SELECT user_id, greatest(date_trunc('month', work_date::timestamp)::date, @earliestMonth) AS month,
@@ -33,7 +35,7 @@ const unreleasedWorkQuery = `
 		WHERE firm_id = @firmID AND status <> 'released' AND NOT is_deleted
 		GROUP BY user_id, month
 	) unreleased
-	JOIN users ON users.id = user_id AND active
+	JOIN users ON users.id = user_id
 	GROUP BY month ORDER BY month`
 
 // ListUnreleasedWork returns the firm's unreleased work by month, oldest first. Everything before
@@ -50,11 +52,11 @@ func (s *Service) ListUnreleasedWork(ctx context.Context, firmID string, today t
 	return items, nil
 }
 
-// CountLockedDrafts returns the count of active users' drafts that lockDate prevents from being released.
+// CountLockedDrafts returns the count of the firm's drafts that lockDate prevents from being released.
 func (s *Service) CountLockedDrafts(ctx context.Context, firmID string, lockDate time.Time) (int, error) {
 	var count int64
-	err := s.db.WithContext(ctx).Table("entries").Joins("JOIN users ON users.id = user_id AND active").
-		Where("entries.firm_id = ? AND status = 'draft' AND NOT is_deleted AND NOT was_rejected AND work_date < ?", firmID, lockDate).
+	err := s.db.WithContext(ctx).Table("entries").
+		Where("firm_id = ? AND status = 'draft' AND NOT is_deleted AND NOT was_rejected AND work_date < ?", firmID, lockDate).
 		Count(&count).Error
 	if err != nil {
 		return 0, fmt.Errorf("count locked drafts of firm %s: %w", firmID, err)

@@ -39,6 +39,7 @@ type Row struct {
 	Kind              rules.Kind
 	WorkDate          time.Time
 	TimekeeperName    string
+	IsUserActive      bool
 	ClientName        string
 	FullMatterNumber  string
 	MatterName        string
@@ -59,7 +60,8 @@ const rowOrder = "work_date DESC, released_at DESC, user_id, id"
 
 // The page is selected before the joins, so that they read only its rows.
 const listRowsQuery = `
-	SELECT e.*, users.name AS timekeeper_name, clients.name AS client_name, matters.name AS matter_name,
+	SELECT e.*, users.name AS timekeeper_name, users.active AS is_user_active,
+		clients.name AS client_name, matters.name AS matter_name,
 		clients.number || '-' || matters.number AS full_matter_number,
 		to_jsonb(array_remove(ARRAY[
 			tasks.code || ' ' || tasks.label,

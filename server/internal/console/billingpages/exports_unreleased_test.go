@@ -48,10 +48,13 @@ func TestUnreleasedWorkOmitsEntriesThatNobodyAtTheFirmCanRelease(t *testing.T) {
 	assert.Empty(t, h.readTexts("/console/exports", "#unreleased"))
 }
 
-func TestUnreleasedWorkOmitsADeactivatedUser(t *testing.T) {
+func TestUnreleasedWorkIncludesADeactivatedUser(t *testing.T) {
 	h := newHarness(t)
 	h.PushEntry(t, h.db, api.EntryActionSave, h.BuildTimeEntry())
+	key := h.ReleaseTime(t, h.db)
 	h.updateUser("active", false)
+	h.RejectEntries(t, h.db, key)
 
-	assert.Empty(t, h.readTexts("/console/exports", "#unreleased"))
+	assert.Equal(t, []string{"22 Jan 2027: 1 draft and 1 rejected entry (2.0 h in total) from Test User (deactivated)"},
+		h.readTexts("/console/exports", "#unreleased li"))
 }

@@ -97,6 +97,15 @@ func TestADeactivatedUserHasNoMissingTime(t *testing.T) {
 	assert.Empty(t, h.listOutstandingSince("2027-01-21"))
 }
 
+func TestTheOldDraftsOfADeactivatedUserAreListed(t *testing.T) {
+	h := newHarness(t)
+	key := h.ReleaseTime(t, h.db, fixtures.WithTime("2027-01-14", 60))
+	h.updateUser("active", false)
+	h.RejectEntries(t, h.db, key)
+
+	assert.Equal(t, []string{"Deactivated", "1 draft 1.0 h, since 14 Jan 2027"}, h.readTexts("/console", "tbody .badge, tbody td:last-child"))
+}
+
 func TestAnAdministratorWhoRecordsNoTimeHasNoMissingTime(t *testing.T) {
 	h := newHarness(t)
 	h.updateUser("role", "administrator")

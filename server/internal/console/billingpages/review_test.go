@@ -186,3 +186,11 @@ func TestAWholeEmailSelectsOnlyThatTimekeeper(t *testing.T) {
 		assert.Equal(t, []string{"Alder"}, h.readTexts("/console/review?timekeeper="+email, ".narrative"), email)
 	}
 }
+
+func TestReviewMarksOnlyTheEntriesOfADeactivatedUser(t *testing.T) {
+	h := newHarness(t)
+	h.releaseTwoEntries()
+	h.updateUser("active", false)
+
+	assert.Equal(t, []string{"Alder", "Timekeeper deactivated"}, h.readTexts("/console/review", "tr:has([data-deactivated]) .narrative, .badge"))
+}

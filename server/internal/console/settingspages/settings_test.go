@@ -67,6 +67,16 @@ func TestALockDateCountsTheDraftsThatCanNoLongerBeReleased(t *testing.T) {
 		page.ListTexts(t, ".notice-warning"))
 }
 
+func TestALockDateCountsTheDraftsOfADeactivatedUser(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.PushEntry(t, console.Server.DB, api.EntryActionSave, console.BuildTimeEntry(fixtures.WithTime("2026-12-31", 60)))
+	require.NoError(t, console.Server.DB.Model(&console.User).Update("active", false).Error)
+
+	page := console.FollowRedirect(t, console.EditForm(t, settingsPath, url.Values{"lockDate": {"2027-01-01"}}))
+
+	assert.Contains(t, page.Body, "1 draft dated before the lock date")
+}
+
 func TestAnInvalidSettingIsMarkedAndKept(t *testing.T) {
 	invalidValuesByField := url.Values{
 		"firmName":        {""},

@@ -79,8 +79,13 @@
   container-type: inline-size;
 }
 
-.selection:not(:has(tbody :checked)) .selection-footer {
+.selection:not(:has(tbody :checked)) .selection-footer,
+.selection:not(:has([data-deactivated]:checked)) .deactivated-warning {
   display: none;
+}
+
+.deactivated-warning {
+  flex-basis: 100%;
 }
 
 .entry-table td {
