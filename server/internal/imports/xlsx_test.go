@@ -182,3 +182,13 @@ func TestADateOrTimeThatStartsWithItsRoundedNumberIsRefused(t *testing.T) {
 		assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “"+expectedText+"” isn’t valid.")
 	}
 }
+
+func TestAShownFigureMayDifferFromItsNumberOnlyByRounding(t *testing.T) {
+	// The day of the month truncates 2.6 to 2, where rounding gives 3.
+	content := buildWorkbook(t, "d", []any{"Code", "Rate"}, []any{"E109", 2.6})
+
+	file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
+
+	require.NoError(t, err)
+	assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “2” isn’t valid.")
+}
