@@ -23,3 +23,14 @@ func ConvertToUTC(instant *time.Time) *time.Time {
 	}
 	return new(instant.UTC())
 }
+
+// GetStartOfDay returns the first instant in location that has the year, month and day of date.
+func GetStartOfDay(date time.Time, location *time.Location) time.Time {
+	year, month, day := date.Date()
+	start := time.Date(year, month, day, 0, 0, 0, 0, location)
+	// If daylight saving time skips midnight, time.Date can return 23:00 on the previous day.
+	if start.Day() != day {
+		_, start = start.ZoneBounds()
+	}
+	return start
+}

@@ -3,6 +3,8 @@ package overview
 import (
 	"strings"
 	"time"
+
+	"tenths/server/internal/clock"
 )
 
 // Period is an inclusive range of work dates, each at midnight UTC.
@@ -21,8 +23,7 @@ func GetMonth(date time.Time) Period {
 func (p Period) formatDayEnds(location *time.Location) string {
 	var instants []string
 	for date := p.From; !date.After(p.To); date = date.AddDate(0, 0, 1) {
-		year, month, day := date.Date()
-		instants = append(instants, time.Date(year, month, day+1, 0, 0, 0, 0, location).Format(time.RFC3339))
+		instants = append(instants, clock.GetStartOfDay(date.AddDate(0, 0, 1), location).Format(time.RFC3339))
 	}
 	return "{" + strings.Join(instants, ",") + "}"
 }

@@ -77,6 +77,18 @@ func TestThePeriodUsesTheFirmsTimeZone(t *testing.T) {
 	assert.Equal(t, []string{"Created the firm"}, listEvents(t, console.ConsoleSession, "from=2026-07-14&to=2026-07-14"))
 }
 
+func TestThePeriodIncludesTheLastHourOfADayThatHasNoMidnight(t *testing.T) {
+	console := testserver.StartConsole(t)
+	// Daylight saving time skips from 00:00 to 01:00 on 6 September. The event is at 23:30 that day.
+	require.NoError(t, console.Server.DB.Model(&console.Firm).Update("time_zone", "America/Santiago").Error)
+	require.NoError(t, audit.RecordEvent(console.Server.DB, audit.Event{
+		FirmID: console.Firm.ID, Actor: audit.Actor{Label: "Test"}, Action: "firm_created",
+		CreatedAt: time.Date(2026, time.September, 7, 2, 30, 0, 0, time.UTC),
+	}))
+
+	assert.Equal(t, []string{"Created the firm"}, listEvents(t, console.ConsoleSession, "from=2026-09-06&to=2026-09-06"))
+}
+
 func TestActivityCountsTheFirmsEventsAndPeopleInThePeriod(t *testing.T) {
 	console := testserver.StartConsole(t)
 	recordEvent := func(user users.User, at time.Time) {
@@ -96,7 +108,7 @@ func TestAnInvalidDateIsExplainedBesideItsField(t *testing.T) {
 	console := testserver.StartConsole(t)
 
 	for query, expected := range map[string]string{
-		"from=yesterday":                "Enter a date.",
+		"from=yesterday":                "Enter a date from 2000 to 2099.",
 		"from=2027-01-06&to=2027-01-05": "Enter the From date or a later one.",
 	} {
 		assert.Equal(t, []string{expected}, console.GetPage(t, "/console/audit?"+query).ListTexts(t, ".field-error"), query)

@@ -6,6 +6,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"tenths/server/internal/clock"
 	"tenths/server/internal/console"
 )
 
@@ -34,19 +35,20 @@ func readPeriod(form console.Form, now time.Time) period {
 	lastDay := readDate(form, "to", now)
 	firstDay := readDate(form, "from", lastDay.AddDate(0, 0, 1-defaultPeriodDays))
 	form.CheckDateOrder(&firstDay, &lastDay)
+	location := now.Location()
 	if len(form.Errors) > 0 {
-		return period{Location: now.Location(), Form: form}
+		return period{Location: location, Form: form}
 	}
-	return period{Location: now.Location(), Form: form, start: firstDay, end: lastDay.AddDate(0, 0, 1)}
+	return period{
+		Location: location,
+		Form:     form,
+		start:    clock.GetStartOfDay(firstDay, location),
+		end:      clock.GetStartOfDay(lastDay.AddDate(0, 0, 1), location),
+	}
 }
 
-// readDate returns the midnight that starts the field's date, and fills an empty field with defaultDate.
+// readDate fills an empty field with defaultDate, which it also returns for an invalid field.
 func readDate(form console.Form, name string, defaultDate time.Time) time.Time {
 	form.Set(name, cmp.Or(form.Get(name), defaultDate.Format(time.DateOnly)))
-	date, err := time.ParseInLocation(time.DateOnly, form.Get(name), defaultDate.Location())
-	if err != nil {
-		form.Errors.Add(name, "Enter a date.")
-		return defaultDate
-	}
-	return date
+	return *cmp.Or(form.ReadWorkDate(name), &defaultDate)
 }

@@ -196,6 +196,14 @@ func TestTimeIsExpectedFromTheAccountsCreationDateInTheFirmsTimeZone(t *testing.
 	}
 }
 
+func TestTheCreationDateIsCorrectJustBeforeASkippedMidnight(t *testing.T) {
+	h := newHarness(t, func(firm *firms.Firm) { firm.TimeZone, firm.WorkingDays = "America/Santiago", []int{6} })
+	// This is 23:30 on Saturday 5 September. Daylight saving time starts 30 minutes later.
+	h.updateUser("created_at", "2026-09-06T03:30:00Z")
+
+	assert.Equal(t, []string{"4 short days, latest 26 Sep"}, h.readTexts("/console?month=2026-09", "tbody td:nth-child(2) small"))
+}
+
 func TestAFutureMonthHasNoMissingTime(t *testing.T) {
 	h := newHarness(t)
 	h.updateUser("created_at", "2027-01-04T09:00:00Z")
