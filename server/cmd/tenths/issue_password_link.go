@@ -1,11 +1,13 @@
 package main
 
 import (
+	"errors"
 	"fmt"
 
 	"github.com/spf13/cobra"
 
 	"tenths/server/internal/config"
+	"tenths/server/internal/people"
 	"tenths/server/internal/users"
 )
 
@@ -22,14 +24,14 @@ func newIssuePasswordLinkCommand() *cobra.Command {
 				return err
 			}
 			return withFirm(command, firmID, func(operation operation) error {
-				if operation.firm.PasswordsDisabled {
-					return fmt.Errorf("firm %[1]s has disabled passwords: run `tenths remove-sso --firm %[1]s` first", operation.firm.ID)
-				}
 				user, err := users.GetUserByEmail(command.Context(), operation.db, operation.author.FirmID, email)
 				if err != nil {
 					return err
 				}
 				invitation, err := operation.newPeopleService(publicURL).IssueLink(command.Context(), operation.author, user.ID)
+				if errors.Is(err, people.ErrPasswordsDisabled) {
+					return fmt.Errorf("firm %[1]s has disabled passwords: run `tenths remove-sso --firm %[1]s` first", operation.firm.ID)
+				}
 				if err != nil {
 					return err
 				}

@@ -32,6 +32,9 @@ const (
 	ActionUnlinked            audit.Action = "sso_account_unlinked"
 )
 
+// ErrPasswordsDisabled is returned by IssueLink for a firm that signs in only through its identity provider.
+var ErrPasswordsDisabled = apperror.New(api.ErrorReasonInvalidState, "Passwords are turned off, so nobody could sign in with one.")
+
 var (
 	errDeactivated  = apperror.New(api.ErrorReasonInvalidState, "Reactivate this person before creating a link.")
 	errNotInvitable = apperror.New(api.ErrorReasonInvalidState, "An invitation is for an active person who hasn’t joined yet.")
@@ -130,6 +133,13 @@ func (s *Service) IssueLink(ctx context.Context, author changes.Author, id uuid.
 	err := s.changePerson(ctx, author, id, func(tx *gorm.DB, user users.User) (*changes.Change, error) {
 		if !user.Active {
 			return nil, errDeactivated
+		}
+		firm, err := firms.GetFirm(ctx, tx, user.FirmID)
+		if err != nil {
+			return nil, err
+		}
+		if firm.PasswordsDisabled {
+			return nil, ErrPasswordsDisabled
 		}
 		link, err := s.links.CreateLink(tx, user, passwordlinks.InvitationLifetime)
 		invitation = Invitation{User: user, Link: link}

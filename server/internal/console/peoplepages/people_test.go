@@ -148,6 +148,15 @@ func TestADeactivatedPersonGetsNoLinkOrInvitation(t *testing.T) {
 	}
 }
 
+func TestNoLinkIsCreatedWhilePasswordsAreOff(t *testing.T) {
+	console := testserver.StartConsole(t)
+	console.Server.DisablePasswords(t, console.Firm.ID)
+
+	response := console.PostForm(t, getPersonPath(console.User)+"/password-link", nil)
+
+	assert.Equal(t, []string{"Passwords are turned off, so nobody could sign in with one."}, response.ListTexts(t, ".alert"))
+}
+
 func TestTheListShowsAZeroPhoneCountAsText(t *testing.T) {
 	console := testserver.StartConsole(t)
 
