@@ -9,7 +9,7 @@ export interface Editor {
   form: EntryForm
   /** The stored entry; undefined while it is new, or once it is deleted. */
   entry: LocalEntry | undefined
-  /** The id that a save writes to: a new one if `entry` is locked, otherwise the form's own. */
+  /** The form's id in totals and validation: a new one if `entry` is locked, so that both count. */
   draftId: string
   isReadOnly: boolean
   /** Records the vertical `offset` of `fieldNames`, for scrolling to an error. */

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListGroup } from '@/components/data/list-group'
@@ -7,7 +6,7 @@ import { EntryRowContent } from '@/features/entries/row/entry-row-content'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useFormatters } from '@/lib/use-formatters'
 import type { WorkDate } from '@/lib/work-date'
-import { getEntryHref } from '../entry-routes'
+import { useOpenEntry } from '../use-open-entry'
 
 interface DayEntriesSheetProps {
   isOpen: boolean
@@ -16,7 +15,7 @@ interface DayEntriesSheetProps {
   entries: readonly LocalEntry[]
 }
 
-/** Lists the other entries of a date over the limit. Each opens above the editor and its input. */
+/** Lists the other entries of a date over the limit. */
 export function DayEntriesSheet({
   isOpen,
   onClose,
@@ -25,11 +24,11 @@ export function DayEntriesSheet({
 }: DayEntriesSheetProps): ReactElement {
   const { t } = useTranslation('editor')
   const { formatLongDate } = useFormatters()
-  const router = useRouter()
+  const openEntry = useOpenEntry()
 
-  function openEntry(entry: LocalEntry): void {
+  function selectEntry(entry: LocalEntry): void {
     onClose()
-    router.push(getEntryHref(entry))
+    openEntry(entry)
   }
 
   return (
@@ -45,7 +44,7 @@ export function DayEntriesSheet({
             key={entry.id}
             role="button"
             entry={entry}
-            onPress={() => openEntry(entry)}
+            onPress={() => selectEntry(entry)}
           />
         ))}
       </ListGroup>
