@@ -4,7 +4,7 @@ import { AccessibilityInfo, ScrollView } from 'react-native'
 import { pressButtons } from '@/test/app-actions'
 import { buildMatter, buildServerTimeEntry } from '@/test/builders'
 import { commitFieldText, openEntry } from '@/test/editor-driver'
-import { renderApp } from '@/test/render-app'
+import { renderApp, type TestApp } from '@/test/render-app'
 
 const UDF_DEFS: UdfDef[] = [
   {
@@ -21,6 +21,14 @@ const UDF_DEFS: UdfDef[] = [
 
 function listErrors() {
   return screen.queryAllByRole('alert').map((alert) => alert.props.children)
+}
+
+async function chooseTimeRange(app: TestApp, startTime: string, endTime: string) {
+  await pressButtons(app, 'Start / end', 'Start')
+  await commitFieldText('New value', startTime)
+  await pressButtons(app, 'Done', 'End')
+  await commitFieldText('New value', endTime)
+  await pressButtons(app, 'Done')
 }
 
 describe('hours', () => {
@@ -58,13 +66,21 @@ describe('hours', () => {
   it('takes the hours from a start and an end', async () => {
     const app = await renderApp({ url: '/time/new' })
 
-    await pressButtons(app, 'Start / end', 'Start')
-    await commitFieldText('New value', '23:30')
-    await pressButtons(app, 'Done', 'End')
-    await commitFieldText('New value', '00:45')
-    await pressButtons(app, 'Done')
+    await chooseTimeRange(app, '23:30', '00:45')
 
     expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1.3')
+  })
+
+  it('clears the start and end when Load latest replaces their hours', async () => {
+    const draft = buildServerTimeEntry()
+    const app = await openEntry(draft)
+    await chooseTimeRange(app, '09:15', '09:45')
+    app.server.putEntries([{ ...draft, durationMinutes: 120, unroundedSeconds: 7200 }])
+    await app.returnToForeground()
+
+    await pressButtons(app, 'Load latest')
+
+    expect(screen.queryAllByText(/9:[14]5/)).toHaveLength(0)
   })
 
   it('opens the End picker at the start time', async () => {

@@ -10,6 +10,8 @@ interface PartialRange {
   endTime: string | null
 }
 
+const EMPTY_RANGE: PartialRange = { startTime: null, endTime: null }
+
 interface TimeRangeFieldsProps {
   duration: DurationInput
   /** Called once both times are chosen, so that choosing the first does not clear the hours. */
@@ -18,15 +20,15 @@ interface TimeRangeFieldsProps {
 
 export function TimeRangeFields({ duration, onChange }: TimeRangeFieldsProps): ReactElement {
   const { t } = useTranslation('editor', { keyPrefix: 'hours' })
-  const [range, setRange] = useState<PartialRange>(
-    duration.source === 'range' ? duration : { startTime: null, endTime: null },
-  )
+  const [incompleteRange, setIncompleteRange] = useState(EMPTY_RANGE)
+  const range = duration.source === 'range' ? duration : incompleteRange
   const isOvernight =
     range.startTime && range.endTime && isOvernightRange(range.startTime, range.endTime)
 
   function changeRange({ startTime, endTime }: PartialRange): void {
-    setRange({ startTime, endTime })
-    if (startTime && endTime) onChange({ source: 'range', startTime, endTime })
+    if (!startTime || !endTime) return setIncompleteRange({ startTime, endTime })
+    setIncompleteRange(EMPTY_RANGE)
+    onChange({ source: 'range', startTime, endTime })
   }
 
   return (
