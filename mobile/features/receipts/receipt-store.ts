@@ -13,7 +13,7 @@ const KEY_PREFIX = 'receipt/'
  * launch every receipt is `queued` again, which is safe because an upload can be repeated.
  */
 export interface ReceiptStore extends Observable<ReceiptStatuses> {
-  /** The receipt is `preparing` from this call until its image is stored. */
+  /** The receipt is `preparing` until its image is stored, and `unreadable` if that fails. */
   addReceipt: (id: string, encodeImage: () => Promise<string>) => Promise<void>
   readImage: (id: string) => Promise<string | undefined>
   /** Also moves the receipt to the end of the upload order, so one that keeps failing blocks no other. */
@@ -39,13 +39,9 @@ export async function openReceiptStore(storage: KeyValueStorage): Promise<Receip
     setSnapshot(copyStatusesWithout(id).set(id, status))
   }
 
-  function deleteStatus(id: string): void {
-    setSnapshot(copyStatusesWithout(id))
-  }
-
   async function deleteReceipt(id: string): Promise<void> {
     await storage.removeItem(KEY_PREFIX + id)
-    deleteStatus(id)
+    setSnapshot(copyStatusesWithout(id))
   }
 
   return {
@@ -56,12 +52,11 @@ export async function openReceiptStore(storage: KeyValueStorage): Promise<Receip
     async addReceipt(id, encodeImage) {
       setStatus(id, 'preparing')
       try {
-        // If the app is killed during `encodeImage`, the uploader reports this value as unreadable.
+        // After a relaunch, the uploader reports this value as unreadable unless the image replaced it.
         await writeStoredValue(storage, KEY_PREFIX + id, '')
         await writeStoredValue(storage, KEY_PREFIX + id, await enqueueTask(encodeImage))
       } catch (error) {
-        deleteStatus(id)
-        await storage.removeItem(KEY_PREFIX + id)
+        setStatus(id, 'unreadable')
         throw error
       }
       setStatus(id, 'queued')

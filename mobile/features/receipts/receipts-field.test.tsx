@@ -73,6 +73,36 @@ it('attaches the other photos if one cannot be read', async () => {
   expect(screen.getByText(/^A photo couldn’t be attached/)).toBeOnTheScreen()
 })
 
+describe('when scaling a photo fails after its expense is saved', () => {
+  async function failScalingAfterSave() {
+    const app = await openExpense()
+    let failEncoding = (_error: Error): void => undefined
+    app.services.photoPicker.encodeJpeg.mockReturnValue(
+      new Promise((_resolve, reject) => (failEncoding = reject)),
+    )
+    await pressButtons(app, 'Take photo', 'Save draft')
+    await act(async () => failEncoding(new Error('Corrupt image')))
+    await app.waitForIdle()
+    return app
+  }
+
+  it('shows an error toast', async () => {
+    await failScalingAfterSave()
+
+    expect(
+      screen.getByText('A photo couldn’t be attached. Open the expense to replace it.'),
+    ).toBeOnTheScreen()
+  })
+
+  it('marks the receipt as unreadable in the expense', async () => {
+    const app = await failScalingAfterSave()
+
+    await pressButtons(app, /^Harbour Lease Dispute, \$37\.50/)
+
+    expect(screen.getByText(/^This receipt couldn’t be read as a photo/)).toBeOnTheScreen()
+  })
+})
+
 it('saves an expense without its removed receipt', async () => {
   const app = await openExpense({ receiptIds: ['receipt-1', 'receipt-2'] })
 

@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useToast } from '@/components/ui/toast'
 import { useAccount } from '@/features/account/account-context'
 import { useServices } from '@/services/services-context'
+import { collectReceiptIds } from './receipt-ids'
 import { scalePhoto } from './scale-photo'
 
 export type AttachFailure = 'cameraDenied' | 'pickerFailed' | 'photoFailed' | 'tooMany'
@@ -25,8 +28,10 @@ export function useAttachPhotos(
   pickerState: PickerState,
   updateIds: UpdateReceiptIds,
 ): AttachPhotos {
+  const { t } = useTranslation('receipts')
   const { photoPicker, crypto, crashReporter } = useServices()
-  const { receiptStore, syncEngine } = useAccount()
+  const { entryStore, receiptStore, syncEngine } = useAccount()
+  const showToast = useToast()
   const [failure, setFailure] = useState<AttachFailure | null>(null)
   const isPickerOpenRef = useRef(false)
 
@@ -45,6 +50,10 @@ export function useAttachPhotos(
     } catch {
       updateIds((ids) => ids.filter((otherId) => otherId !== id))
       reportFailure('photoFailed')
+      // A save closes the editor, which would have shown `failure`.
+      if (collectReceiptIds(entryStore.getSnapshot()).has(id)) {
+        showToast({ message: t('failedAfterSave'), tone: 'error' })
+      }
     }
     void syncEngine.requestSync()
   }
