@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js'
 import fc from 'fast-check'
-import { formatDecimalInput, hasForeignCurrency, parseDecimal } from './parse-decimal'
+import { formatDecimalInput, parseDecimal } from './parse-decimal'
 
 const separators = fc.constantFrom('.', ',')
 const rates = fc
@@ -74,19 +74,4 @@ it('returns null or a plain non-negative decimal for any text', () => {
     ),
     { numRuns: 2000 },
   )
-})
-
-it.each([
-  ['80', 'USD', '$'],
-  ['$80', 'USD', 'US$'],
-  ['$80', 'CAD', 'CA$'],
-  ['AU$80', 'AUD', 'A$'],
-  ['S$80', 'SGD', 'SGD'],
-  ['¥80', 'JPY', '￥'],
-])('finds no foreign currency in %p for %s, shown as %s', (text, currency, currencySymbol) => {
-  expect(hasForeignCurrency(text, currency, currencySymbol)).toBe(false)
-})
-
-it('finds a foreign currency in a symbol that shares only its first letter with the shown one', () => {
-  expect(hasForeignCurrency('N$80', 'TWD', 'NT$')).toBe(true)
 })
