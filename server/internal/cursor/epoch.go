@@ -24,7 +24,7 @@ func CheckEpoch(firmEpoch, requestEpoch string) error {
 func ResetSync(ctx context.Context, db *gorm.DB) error {
 	var firmIDs []string
 	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		// The restore rewound the counters. The Unix time in milliseconds exceeds every version
+		// The restore reverted the counters. The Unix time in milliseconds exceeds every version
 		// issued before it, so no version that a phone holds is issued again for other content.
 		err := tx.Exec(`UPDATE users
 			SET change_counter = greatest(change_counter, (extract(epoch FROM now()) * 1000)::bigint)`).Error

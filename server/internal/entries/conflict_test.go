@@ -157,7 +157,7 @@ func TestAConflictReturnsTheLabelsOfTheStoredEntry(t *testing.T) {
 }
 
 // The phone has acted on the first result, so a delayed copy of the request must not get another.
-func TestALateRetryOfAConflictIsNotAppliedOnceItsCauseIsGone(t *testing.T) {
+func TestALateRetryOfAConflictIsNotAppliedOnceItsCauseIsRemoved(t *testing.T) {
 	h := newHarness(t)
 	timerID := uuid.New()
 	first := h.BuildTimeEntry(withTimer(timerID))

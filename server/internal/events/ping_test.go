@@ -66,7 +66,7 @@ func TestASocketThatSendsPongsIsPingedEvery45Seconds(t *testing.T) {
 	})
 }
 
-func TestASocketIsClosed30SecondsAfterAnUnansweredPing(t *testing.T) {
+func TestASocketIsClosed30SecondsAfterAPingWithoutAPong(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		socket := openInMemorySocket(t)
 		var pingedAt time.Time

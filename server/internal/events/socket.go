@@ -45,7 +45,7 @@ func (s *socket) serveConnection(ctx context.Context) {
 	if errors.Is(s.writeUntilClosed(ctx), errUnauthorized) {
 		closeCode = CloseUnauthorized
 	}
-	// Both fail if the peer is already gone, which needs no handling.
+	// Both fail if the peer has disconnected, which needs no handling.
 	_ = s.connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(writeTimeout))
 	_ = s.connection.Close()
 }

@@ -23,7 +23,7 @@ const (
 	pngImage  = "\x89PNG\r\n\x1a\n court fee"
 )
 
-// harness is a timekeeper on a server whose S3 client talks to bucket.
+// harness is a timekeeper on a server whose S3 client connects to bucket.
 type harness struct {
 	fixtures.Tenant
 	t       *testing.T

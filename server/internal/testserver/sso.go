@@ -41,7 +41,7 @@ func (s *Server) DisablePasswords(t testing.TB, firmID string) {
 	require.NoError(t, s.DB.Updates(&firms.Firm{ID: firmID, SSOEnabled: true, PasswordsDisabled: true}).Error)
 }
 
-// BuildSSOCallback follows redirect to provider, and returns the request with which a browser comes back.
+// BuildSSOCallback follows redirect to provider, and returns the browser's callback request.
 func BuildSSOCallback(t testing.TB, provider *testoidc.Provider, redirect Response, claims testoidc.Claims) Request {
 	t.Helper()
 	require.Equal(t, http.StatusSeeOther, redirect.Status, redirect.Body)
