@@ -3,7 +3,6 @@ import { openAccount, type Account } from '@/features/account/account'
 import { createObservable, type Observable } from '@/lib/observable'
 import { createTaskQueue } from '@/lib/task-queue'
 import type { Services } from '@/services/services'
-import { revokeToken } from './revoke-token'
 import { writeSessionRecord, type ConnectedFirm, type SessionUser } from './session-record'
 import { clearSession, restoreSession, saveSession } from './stored-session'
 
@@ -36,7 +35,7 @@ export function isSameUser(account: Account, session: Session): boolean {
 }
 
 export function createSessionStore(services: Services): SessionStore {
-  const { apiUrl, storage, devicePolicy, crashReporter } = services
+  const { storage, devicePolicy, crashReporter } = services
   const { subscribe, getSnapshot, setSnapshot } = createObservable<SessionState>({
     status: 'loading',
     firm: null,
@@ -65,7 +64,6 @@ export function createSessionStore(services: Services): SessionStore {
 
   async function endSession({ firm, user, account }: SignedInState): Promise<void> {
     await account.dispose()
-    if (account.token) revokeToken(apiUrl, account.token)
     await clearSession(services, firm, user)
   }
 

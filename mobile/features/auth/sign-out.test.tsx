@@ -141,6 +141,15 @@ test('the next launch finishes an interrupted sign-out', async () => {
   expect(screen).toHavePathname('/connect')
 })
 
+test('a sign-out that cannot be stored leaves the token valid', async () => {
+  const app = await renderApp({ url: '/settings' })
+  jest.spyOn(app.services.storage, 'setItem').mockRejectedValueOnce(new Error('I/O error'))
+
+  await signOut(app)
+
+  expect(app.server.state.usersByToken.size).toBe(1)
+})
+
 test('a sign-out that cannot be stored shows an error', async () => {
   const app = await renderApp({ url: '/settings' })
   jest.spyOn(app.services.storage, 'setItem').mockRejectedValueOnce(new Error('I/O error'))

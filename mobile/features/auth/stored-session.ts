@@ -1,6 +1,7 @@
 import type { Session } from '@tenths/api-client'
 import { clearStorage, createScopedStorage } from '@/lib/scoped-storage'
 import type { Services } from '@/services/services'
+import { revokeToken } from './revoke-token'
 import {
   readSessionRecord,
   removeSessionRecord,
@@ -14,7 +15,7 @@ import {
 
 type SessionServices = Pick<
   Services,
-  'storage' | 'tokenStore' | 'devicePolicy' | 'notifications' | 'crashReporter'
+  'apiUrl' | 'storage' | 'tokenStore' | 'devicePolicy' | 'notifications' | 'crashReporter'
 >
 
 export interface StoredSession {
@@ -48,13 +49,20 @@ export async function saveSession(
   await writeSessionRecord(storage, { firm, user: { id: user.id, name: user.name } })
 }
 
-/** Removes the user's notifications, token and data. `restoreSession` finishes an interrupted call. */
+/**
+ * Revokes the token and removes it with the user's notifications and data. `restoreSession` finishes
+ * an interrupted call.
+ */
 export async function clearSession(
-  { storage, tokenStore, notifications, crashReporter }: SessionServices,
+  services: SessionServices,
   firm: ConnectedFirm,
   user: SessionUser,
 ): Promise<void> {
+  const { apiUrl, storage, tokenStore, notifications, crashReporter } = services
+
   await writeSessionRecord(storage, { firm, user, isSigningOut: true })
+  const token = await readToken(services)
+  if (token) revokeToken(apiUrl, token)
   await notifications.cancelAllNotifications().catch(crashReporter.recordError)
   await tokenStore.deleteToken()
   await clearStorage(createScopedStorage(storage, { firmId: firm.firmId, userId: user.id }))
