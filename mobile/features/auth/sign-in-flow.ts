@@ -52,9 +52,13 @@ export function createSignInFlow(sessionStore: SessionStore, services: Services)
   }
 
   async function exchangeCode({ code, state }: RedirectParameters): Promise<SignInState> {
-    const { firm } = sessionStore.getSnapshot()
+    const current = sessionStore.getSnapshot()
+    const { firm } = current
     const codeVerifier = firm && (await takeCodeVerifier(storage, firm.firmId, state))
-    if (!firm || !codeVerifier) return { status: 'failed', failure: 'refused' }
+    if (!firm || !codeVerifier) {
+      // Android can deliver a used redirect again at a later launch, when no sign-in was requested.
+      return needsSignIn(current) ? { status: 'failed', failure: 'refused' } : IDLE
+    }
 
     const api = createApiClient({ baseUrl: apiUrl })
     const session = await api.createToken({
@@ -112,6 +116,12 @@ export function createSignInFlow(sessionStore: SessionStore, services: Services)
 
 export function isSignInPending({ status }: SignInState): boolean {
   return status === 'browserOpen' || status === 'exchanging'
+}
+
+function needsSignIn(current: SessionState): boolean {
+  return (
+    current.status !== 'signedIn' || current.account.syncEngine.status.getSnapshot().needsSignIn
+  )
 }
 
 function wouldDiscardWork(current: SessionState, session: Session): boolean {

@@ -156,6 +156,16 @@ test('a used redirect that launches the app again opens Today', async () => {
   expect(screen.queryByText(REFUSED_MESSAGE)).toBeNull()
 })
 
+test('a used redirect is not reported as a failure when the session later expires', async () => {
+  const app = await renderApp({ url: '/auth/callback?code=used&state=used' })
+  app.server.revokeTokens()
+
+  await app.returnToForeground()
+
+  expect(screen.getByText('Sign in again to sync.')).toBeOnTheScreen()
+  expect(screen.queryByText(REFUSED_MESSAGE)).toBeNull()
+})
+
 test.each([
   { status: 400, reason: 'invalid_grant', expectedMessage: REFUSED_MESSAGE },
   { status: 403, reason: 'licence', expectedMessage: /^Your firm has no active licence/ },
