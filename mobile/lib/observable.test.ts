@@ -1,16 +1,27 @@
 import { createObservable, deriveObservable } from './observable'
 
-test('notifies a listener of each change until it unsubscribes', () => {
+function subscribeToCount() {
   const count = createObservable(0)
   const listener = jest.fn()
-  const unsubscribe = count.subscribe(listener)
+  return { count, listener, unsubscribe: count.subscribe(listener) }
+}
+
+test('notifies a listener only when the value changes', () => {
+  const { count, listener } = subscribeToCount()
 
   count.setSnapshot(1)
   count.setSnapshot(1)
-  unsubscribe()
-  count.setSnapshot(2)
 
   expect(listener).toHaveBeenCalledTimes(1)
+})
+
+test('does not notify a listener that has unsubscribed', () => {
+  const { count, listener, unsubscribe } = subscribeToCount()
+  unsubscribe()
+
+  count.setSnapshot(1)
+
+  expect(listener).not.toHaveBeenCalled()
 })
 
 test('computes a derived value once, on the first read after any number of changes', () => {

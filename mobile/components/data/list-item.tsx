@@ -11,10 +11,10 @@ const POSITION_CLASS_NAMES = {
 
 export type ListPosition = keyof typeof POSITION_CLASS_NAMES
 
-export function getListPosition(index: number, count: number): ListPosition {
-  if (count === 1) return 'only'
+export function getListPosition(index: number, rowCount: number): ListPosition {
+  if (rowCount === 1) return 'only'
   if (index === 0) return 'first'
-  return index === count - 1 ? 'last' : 'middle'
+  return index === rowCount - 1 ? 'last' : 'middle'
 }
 
 interface ListItemProps {

@@ -39,9 +39,9 @@ export function createMockSession(state: MockState, user: User): Session {
 }
 
 export function createMockHandlers(state: MockState, baseUrl: string): HttpHandler[] {
-  /** Wraps `respond` with the token and licence checks. An undefined result becomes a 204. */
+  /** Wraps `handleCall` with the token and licence checks. An undefined result becomes a 204. */
   function requireSession<Body, Result extends object | void>(
-    respond: (call: Call<Body>) => Result,
+    handleCall: (call: Call<Body>) => Result,
   ): (info: { request: Request }) => Promise<Response> {
     return async ({ request }) => {
       const user = state.usersByToken.get(getToken(request))
@@ -50,7 +50,7 @@ export function createMockHandlers(state: MockState, baseUrl: string): HttpHandl
 
       const body: Body = request.method === 'GET' ? undefined : await request.json()
       const query = new URL(request.url).searchParams
-      const result = respond({ user, data: getUserData(state, user.id), query, body })
+      const result = handleCall({ user, data: getUserData(state, user.id), query, body })
       return result ? HttpResponse.json(result) : new HttpResponse(null, { status: 204 })
     }
   }

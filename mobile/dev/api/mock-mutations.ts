@@ -37,11 +37,11 @@ export function applyTimerMutation(
   return { ...result, timer: data.timers.get(mutation.timer.id) }
 }
 
-function applyOnce(data: UserData, mutationId: string, write: () => Outcome): MutationResult {
+function applyOnce(data: UserData, mutationId: string, writeRow: () => Outcome): MutationResult {
   const storedResult = data.resultsByMutationId.get(mutationId)
   if (storedResult) return storedResult
 
-  const { appliedVersion, reason, violations = [] } = write()
+  const { appliedVersion, reason, violations = [] } = writeRow()
   const outcome = reason ? 'conflict' : 'synced'
   const isApplied = appliedVersion !== undefined
   const result = { mutationId, outcome, isApplied, appliedVersion, reason, violations } as const

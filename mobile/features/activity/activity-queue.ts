@@ -24,7 +24,7 @@ type QueueState = z.infer<typeof queueSchema>
 
 export interface ActivityQueue {
   /** Never throws. Past `MAX_QUEUED_EVENT_COUNT`, the oldest event is dropped. */
-  recordEvent: (type: ActivityEventType, count?: number) => void
+  recordEvent: (type: ActivityEventType, eventCount?: number) => void
   /** Resolves on an API failure too, because activity data must not fail a sync run. */
   flushEvents: (api: Pick<ApiClient, 'recordActivity'>) => Promise<void>
 }
@@ -46,9 +46,9 @@ export async function openActivityQueue(options: ActivityQueueOptions): Promise<
   })
 
   return {
-    recordEvent(type, count = 1) {
+    recordEvent(type, eventCount = 1) {
       const at = clock().toISOString()
-      const events = Array.from({ length: count }, () => ({ id: createId(), type, at }))
+      const events = Array.from({ length: eventCount }, () => ({ id: createId(), type, at }))
       queue.updateValue((state) => appendEvents(state, events)).catch(reportError)
     },
 
