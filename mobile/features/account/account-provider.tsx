@@ -1,4 +1,4 @@
-import { focusManager, QueryClientProvider } from '@tanstack/react-query'
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { useServices } from '@/services/services-context'
 import type { Account } from './account'
@@ -10,11 +10,16 @@ interface AccountProviderProps {
   children: ReactNode
 }
 
+/** Holds state of one user, so it needs a `key` that changes with `account.userId`. */
 export function AccountProvider({ account, children }: AccountProviderProps): ReactElement {
   const services = useServices()
   const { appState, crashReporter } = services
   const { firmId, userId, activityQueue, codeStore, syncEngine } = account
   const [isLaunchSyncFinished, setIsLaunchSyncFinished] = useState(false)
+  // A mounted `useQuery` keeps its first client, so the client must outlive a replaced `account`.
+  const [queryClient] = useState(() => new QueryClient())
+
+  useEffect(() => () => queryClient.clear(), [queryClient])
 
   useEffect(() => {
     crashReporter.setUser({ userId, firmId })
@@ -46,7 +51,7 @@ export function AccountProvider({ account, children }: AccountProviderProps): Re
 
   return (
     <AccountContext value={account}>
-      <QueryClientProvider client={account.queryClient}>
+      <QueryClientProvider client={queryClient}>
         <LaunchSyncContext value={isLaunchSyncFinished}>{children}</LaunchSyncContext>
       </QueryClientProvider>
     </AccountContext>

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 import { ARCHIVE_QUERY_KEY } from '@/features/entries/archive/archived-entries'
 import { useAccount } from './account-context'
@@ -11,7 +12,8 @@ interface ManualSync {
 
 /** The sync that pull to refresh and Sync now request. */
 export function useManualSync(): ManualSync {
-  const { activityQueue, queryClient, syncEngine } = useAccount()
+  const { activityQueue, syncEngine } = useAccount()
+  const queryClient = useQueryClient()
   const [isSyncing, setIsSyncing] = useState(false)
 
   async function requestSync(): Promise<void> {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
 import { fillField, pressButton } from '@/test/app-actions'
 import {
   buildEdit,
@@ -18,6 +19,20 @@ function renderExpiredSessionWithDraft() {
       server.revokeTokens()
     },
   })
+}
+
+function renderArchivedEntry() {
+  return renderApp({
+    url: '/entries?from=2025-03-01&to=2025-03-31',
+    entries: [
+      buildServerTimeEntry({ date: '2025-03-03', status: 'released', narrative: 'Review lease' }),
+    ],
+  })
+}
+
+async function expireSession(app: TestApp) {
+  app.server.revokeTokens()
+  await app.returnToForeground()
 }
 
 async function signInAsOtherUser(app: TestApp) {
@@ -42,6 +57,16 @@ test('the queue syncs when the same user signs in', async () => {
 
   expect(app.server.getEntries()).toHaveLength(1)
   expect(screen.queryByText('Sign in again to sync.')).toBeNull()
+})
+
+test('an archived entry opens after the same user signs in', async () => {
+  const app = await renderArchivedEntry()
+  await expireSession(app)
+  await pressButton(app, 'Sign in')
+
+  await pressButton(app, ENTRY_ROW.name)
+
+  expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Review lease')
 })
 
 test('a second tap on Sign in opens no second browser', async () => {
@@ -148,6 +173,17 @@ describe('a different user signs in', () => {
     await signInAsOtherUser(app)
 
     expect(screen.queryByDisplayValue('Harbour', { includeHiddenElements: true })).toBeNull()
+  })
+
+  test('the second user does not see the first user’s archived entries', async () => {
+    const app = await renderArchivedEntry()
+    await expireSession(app)
+    await signInAsOtherUser(app)
+
+    await act(async () => router.navigate(`/time/${app.server.getEntries()[0]!.id}`))
+    await app.waitForIdle()
+
+    expect(screen.getByText('Entry not found')).toBeOnTheScreen()
   })
 
   test('declining keeps the queue for the first user', async () => {

@@ -14,7 +14,7 @@ export function SignedInGuard({ children }: GuardProps): ReactNode {
   if (state.status !== 'signedIn') return <Redirect href={state.firm ? '/sign-in' : '/connect'} />
 
   return (
-    <AccountProvider account={state.account}>
+    <AccountProvider key={state.user.id} account={state.account}>
       <UserSwitchGuard userName={state.user.name}>{children}</UserSwitchGuard>
     </AccountProvider>
   )

@@ -15,7 +15,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const { t } = useTranslation('auth')
   const services = useServices()
   const [auth] = useState(() => createAuth(services))
-  // Serves the calls made before sign-in and caches nothing. Each account has its own client.
+  // Serves the calls made before sign-in and caches nothing. AccountProvider has its own client.
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { mutations: { gcTime: 0 } } }),
   )

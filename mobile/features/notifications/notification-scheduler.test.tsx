@@ -26,6 +26,16 @@ test('permission is first requested when a timer starts', async () => {
   expect(await app.services.notifications.getPermission()).toBe('granted')
 })
 
+test('a permission granted after the user signs in again schedules notifications', async () => {
+  const app = await renderApp({ prepareAccount: async (_account, server) => server.revokeTokens() })
+  await pressButton(app, 'Sign in')
+
+  await pressButton(app, 'Start timer')
+  await pressButton(app, 'Start')
+
+  expect([...app.services.notifications.scheduled.keys()]).toEqual(['timer-running', 'long-timer'])
+})
+
 test('a reminder that was turned on from another phone is scheduled on this one', async () => {
   const app = await renderApp({ preferences: { eveningReminderTime: '18:00' } })
 
