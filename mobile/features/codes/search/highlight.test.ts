@@ -16,6 +16,9 @@ describe('splitByMatches', () => {
     ['Straße 12', 'strasse', '[Straße] 12'],
     ['10234-0017', '10234.17', '[10234]-[0017]'],
     ['10234-0001', '0001', '10234-[0001]'],
+    ['10234-0017', '017', '10234-[0017]'],
+    ['10234-17', '0017', '10234-[17]'],
+    ['10234-0021', '0002', '10234-0021'],
     ['Patent (Appeal)', '', 'Patent (Appeal)'],
   ])('marks %j for the query %j', (text, query, expected) => {
     expect(bracketMatches(text, query)).toBe(expected)

@@ -1,4 +1,4 @@
-import { foldText, splitWords, tokenizeQuery } from './tokenize'
+import { foldText, removeLeadingZeros, splitWords, tokenizeQuery } from './tokenize'
 
 export interface TextSegment {
   text: string
@@ -7,12 +7,15 @@ export interface TextSegment {
 
 /** Returns the index after the last character of `token` read from `start`, or `start` on a mismatch. */
 function findTokenEnd(foldedCharacters: readonly string[], start: number, token: string): number {
+  const unpaddedToken = removeLeadingZeros(token)
   let prefix = ''
   for (let index = start; index < foldedCharacters.length; index++) {
     prefix += foldedCharacters[index]
-    if (!token.startsWith('0')) prefix = prefix.replace(/^0/, '')
-    if (prefix.startsWith(token)) return index + 1
-    if (!token.startsWith(prefix)) break
+    const unpaddedPrefix = removeLeadingZeros(prefix)
+    if (prefix.startsWith(token) || unpaddedPrefix.startsWith(token)) return index + 1
+    const isWordEnd = !foldedCharacters[index + 1]?.trim()
+    if (isWordEnd && unpaddedPrefix === unpaddedToken) return index + 1
+    if (unpaddedPrefix !== '0' && !unpaddedToken.startsWith(unpaddedPrefix)) break
   }
   return start
 }

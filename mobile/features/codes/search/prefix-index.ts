@@ -1,3 +1,5 @@
+import { removeLeadingZeros } from './tokenize'
+
 /** A shorter prefix puts rare and common words in one posting list, which defeats `sortByCandidateCount`. */
 const PREFIX_LENGTH = 3
 
@@ -16,7 +18,7 @@ export interface SearchDocument {
  */
 export interface PrefixIndex<Document extends SearchDocument> {
   addDocument(document: Document): void
-  /** Returns the posting lists that together hold every document with a word starting with `token`. */
+  /** Returns the posting lists that together hold every document that `token` matches. */
   findPostingLists(token: string): Document[][]
   findByNumber(numberKey: string): Iterable<Document>
 }
@@ -44,7 +46,9 @@ export function createPrefixIndex<Document extends SearchDocument>(): PrefixInde
         token.length >= PREFIX_LENGTH
           ? [token.slice(0, PREFIX_LENGTH)]
           : [...documentsByPrefix.keys()].filter((prefix) => prefix.startsWith(token)).sort()
-      return prefixes.map((prefix) => documentsByPrefix.get(prefix) ?? [])
+      const prefixLists = prefixes.map((prefix) => documentsByPrefix.get(prefix) ?? [])
+      if (!token.startsWith('0')) return prefixLists
+      return [documentsByNumber.get(removeLeadingZeros(token)) ?? [], ...prefixLists]
     },
     *findByNumber(numberKey) {
       for (const document of documentsByNumber.get(numberKey) ?? []) {

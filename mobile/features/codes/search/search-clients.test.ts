@@ -32,6 +32,12 @@ describe('searchClients', () => {
     expect(searchClients(buildIndex([{ number: '0021' }]), '0002').ids).toEqual([])
   })
 
+  it('ignores the padding of a whole number after a name', () => {
+    const index = buildIndex([{ id: 'alder', name: 'Alder', number: '0021' }])
+
+    expect(searchClients(index, 'alder 021').ids).toEqual(['alder'])
+  })
+
   it('lists clients in name order for an empty query', () => {
     const index = buildIndex([
       { id: 'corvid', name: 'Corvid' },

@@ -2,10 +2,12 @@ import { compareText } from '@/lib/compare-text'
 import { countPostings, sortByCandidateCount } from './prefix-index'
 import type { ClientDocument, SearchIndex } from './search-index'
 import { buildSearchResults, collectMatches, type SearchResults } from './search-results'
+import { createTokenMatcher } from './token-matcher'
 import { buildNumberKey, tokenizeQuery } from './tokenize'
 
 /**
  * Finds open clients by number or name: an exact number first, then in name order.
+ * If `hasMore` is true, the results are the first matches scanned, not the first by name.
  * `clientIds` restricts the results to those clients, in that order.
  */
 export function searchClients(
@@ -16,10 +18,10 @@ export function searchClients(
   const tokens = sortByCandidateCount(tokenizeQuery(query), (token) =>
     countPostings(clientPrefixes.findPostingLists(token)),
   )
-  const wordPrefixes = tokens.map((token) => ` ${token}`)
+  const tokenMatchers = tokens.map(createTokenMatcher)
 
   function isMatch(client: ClientDocument): boolean {
-    return client.isOpen && wordPrefixes.every((prefix) => client.text.includes(prefix))
+    return client.isOpen && tokenMatchers.every((matchesToken) => matchesToken(client))
   }
 
   if (clientIds) {

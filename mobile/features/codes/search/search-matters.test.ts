@@ -167,6 +167,25 @@ describe('searchMatters', () => {
     expect(searchMatters(buildIndex([{ id: 'expected' }]), query).ids).toEqual(['expected'])
   })
 
+  it.each([
+    ['alder 017', '0017'],
+    ['017 alder', '0017'],
+    ['alder 0017', '17'],
+    ['010234 lease', '0017'],
+  ])('ignores the padding in %j for matter %s', (query, number) => {
+    expect(searchMatters(buildIndex([{ id: 'expected', number }]), query).ids).toEqual(['expected'])
+  })
+
+  it('ignores the padding of a whole number among matterIds', () => {
+    const index = buildIndex([{ id: 'recent' }])
+
+    expect(searchMatters(index, '017', { matterIds: ['recent'] }).exactIds).toEqual(['recent'])
+  })
+
+  it('does not match 0002 to a 2 in the name', () => {
+    expect(searchMatters(buildIndex([{ name: 'Phase 2' }]), '10234-0002').ids).toEqual([])
+  })
+
   it('does not report matter 0000 as an exact match of an empty query', () => {
     const index = buildIndex([{ id: 'general', number: '0000' }])
 

@@ -2,6 +2,7 @@ import { compareText } from '@/lib/compare-text'
 import { countPostings, sortByCandidateCount, type SearchDocument } from './prefix-index'
 import type { MatterDocument, SearchIndex } from './search-index'
 import { buildSearchResults, collectMatches, type SearchResults } from './search-results'
+import { createTokenMatcher } from './token-matcher'
 import { buildNumberKey, foldText, splitWords, tokenizeQuery } from './tokenize'
 
 const MIN_UNSEPARATED_NUMBER_LENGTH = 3
@@ -50,9 +51,9 @@ function* filterByToken<Document extends SearchDocument>(
   postingLists: readonly Document[][],
   token: string,
 ): Iterable<Document> {
-  const wordPrefix = ` ${token}`
+  const matchesToken = createTokenMatcher(token)
   for (const documents of postingLists) {
-    for (const document of documents) if (document.text.includes(wordPrefix)) yield document
+    for (const document of documents) if (matchesToken(document)) yield document
   }
 }
 
@@ -75,7 +76,10 @@ function compareFullNumbers(first: MatterDocument, second: MatterDocument): numb
   return compareNumbers(first.client, second.client) || compareNumbers(first, second)
 }
 
-/** Finds open matters of open clients: exact numbers first, then the others, each in number order. */
+/**
+ * Finds open matters of open clients: exact numbers first, then the others, each in number order.
+ * If `hasMore` is true, the results are the first matches scanned, not the lowest numbers.
+ */
 export function searchMatters(
   index: SearchIndex,
   query: string,
@@ -84,7 +88,7 @@ export function searchMatters(
   const tokens = sortByCandidateCount(tokenizeQuery(query), (token) =>
     estimateCandidateCount(index, token),
   )
-  const wordPrefixes = tokens.map((token) => ` ${token}`)
+  const tokenMatchers = tokens.map(createTokenMatcher)
 
   function isSelectable({ isOpen, client }: MatterDocument): boolean {
     return isOpen && client.isOpen && (!clientId || client.id === clientId)
@@ -92,9 +96,8 @@ export function searchMatters(
 
   function isMatch(matter: MatterDocument): boolean {
     return (
-      wordPrefixes.every(
-        (prefix) => matter.text.includes(prefix) || matter.client.text.includes(prefix),
-      ) && isSelectable(matter)
+      tokenMatchers.every((matchesToken) => matchesToken(matter) || matchesToken(matter.client)) &&
+      isSelectable(matter)
     )
   }
 

@@ -42,7 +42,7 @@ export function splitWords(foldedText: string): string[] {
   return foldedText.match(NON_ASCII.test(foldedText) ? WORDS : ASCII_WORDS) ?? []
 }
 
-function removeLeadingZeros(word: string): string {
+export function removeLeadingZeros(word: string): string {
   return word.replace(LEADING_ZEROS, '')
 }
 

@@ -20,6 +20,8 @@ describe('searchEntries', () => {
     ['MULLER', 'call'],
     ['obrien', 'call'],
     ['10234-0017', 'call'],
+    ['alder 017', 'call'],
+    ['010234', 'call'],
     ['briefs courier', 'courier'],
     ['corvid briefs', 'courier'],
     ['e107', 'courier'],

@@ -1,22 +1,27 @@
-import { buildSearchText, tokenizeQuery } from '@/features/codes/search/tokenize'
+import { createTokenMatcher } from '@/features/codes/search/token-matcher'
+import { buildNumberKey, buildSearchText, tokenizeQuery } from '@/features/codes/search/tokenize'
 import { getEntryText } from '@/features/rules/entry-text'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { memoizeByIdentity } from '@/lib/memoize'
 
 /** The store replaces an entry's object when it changes, so each version is normalised once. */
-const getSearchText = memoizeByIdentity((entry: LocalEntry) =>
-  buildSearchText([getEntryText(entry), ...Object.values(entry.labels)].join(' ')),
-)
+const getSearchDocuments = memoizeByIdentity((entry: LocalEntry) => [
+  {
+    text: buildSearchText([getEntryText(entry), ...Object.values(entry.labels)].join(' ')),
+    numberKey: buildNumberKey(entry.labels.matterNumber ?? ''),
+  },
+  { text: '', numberKey: buildNumberKey(entry.labels.clientNumber ?? '') },
+])
 
-/** Keeps entries whose text or code labels contain every word of `query` as a word prefix. */
+/** Keeps entries whose text or code labels match every word of `query`. */
 export function searchEntries(
   entries: readonly LocalEntry[],
   query: string,
 ): readonly LocalEntry[] {
-  const prefixes = tokenizeQuery(query).map((token) => ` ${token}`)
-  if (prefixes.length === 0) return entries
+  const tokenMatchers = tokenizeQuery(query).map(createTokenMatcher)
+  if (tokenMatchers.length === 0) return entries
   return entries.filter((entry) => {
-    const searchText = getSearchText(entry)
-    return prefixes.every((prefix) => searchText.includes(prefix))
+    const documents = getSearchDocuments(entry)
+    return tokenMatchers.every((matchesToken) => documents.some(matchesToken))
   })
 }
