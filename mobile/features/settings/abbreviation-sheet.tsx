@@ -9,6 +9,7 @@ import { useToast } from '@/components/ui/toast'
 import { usePreferences } from '@/features/account/account-hooks'
 import {
   createAbbreviationSchema,
+  MAX_ABBREVIATION_COUNT,
   MAX_EXPANSION_LENGTH,
   MAX_SHORTCUT_LENGTH,
   putAbbreviation,
@@ -48,13 +49,23 @@ export function AbbreviationSheet({ original, onClose }: AbbreviationSheetProps)
     },
   })
 
-  function saveAbbreviation(abbreviation: Abbreviation): Promise<boolean> {
-    return updatePreferences(({ abbreviations }) => ({
-      abbreviations: putAbbreviation(
-        removeAbbreviation(abbreviations, original.shortcut),
+  /** Checks the limit against the stored list, which can fill up before Save or Undo is pressed. */
+  async function saveAbbreviation(abbreviation: Abbreviation): Promise<boolean> {
+    let exceedsLimit = false
+    const isStored = await updatePreferences((preferences) => {
+      const abbreviations = putAbbreviation(
+        removeAbbreviation(preferences.abbreviations, original.shortcut),
         abbreviation,
-      ),
-    }))
+      )
+      exceedsLimit = abbreviations.length > MAX_ABBREVIATION_COUNT
+      return exceedsLimit ? {} : { abbreviations }
+    })
+    if (!exceedsLimit) return isStored
+    showToast({
+      message: t('abbreviations.limitExceeded', { limit: MAX_ABBREVIATION_COUNT }),
+      tone: 'error',
+    })
+    return false
   }
 
   async function deleteAbbreviation(): Promise<void> {

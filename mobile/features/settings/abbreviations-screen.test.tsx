@@ -1,7 +1,7 @@
 import type { Abbreviation } from '@tenths/api-client'
 import { screen } from '@testing-library/react-native'
 import { getUserData } from '@/dev/api/mock-state'
-import { fillField, pressButton } from '@/test/app-actions'
+import { fillField, pressButton, pressButtons } from '@/test/app-actions'
 import { renderApp, type TestApp } from '@/test/render-app'
 
 const ABBREVIATION = { shortcut: 'tcw', expansion: 'Telephone conference with' }
@@ -107,6 +107,17 @@ test('nothing can be added at the limit of 500', async () => {
 
   expect(screen.getByText(/^You have 500 abbreviations/)).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Add abbreviation' })).toBeNull()
+})
+
+test('Undo is refused if it would exceed the limit of 500', async () => {
+  const app = await renderAbbreviations(buildAbbreviations(500))
+  await pressButtons(app, /^a0/, 'Delete', 'Add abbreviation')
+  await submitAbbreviation(app, ABBREVIATION)
+
+  await pressButton(app, 'Undo')
+
+  expect(screen.getByText(/^Not saved\. You can have up to 500/)).toBeOnTheScreen()
+  expect(screen.queryByText('a0')).toBeNull()
 })
 
 test('a lapsed licence makes the list read-only', async () => {

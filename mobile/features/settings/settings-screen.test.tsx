@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { getUserData } from '@/dev/api/mock-state'
 import { fillField, pressButton } from '@/test/app-actions'
+import { buildTask } from '@/test/builders'
 import { setFontScale } from '@/test/font-scale'
 import { renderApp, type RenderAppOptions } from '@/test/render-app'
 
@@ -96,6 +97,15 @@ test('a default task chosen offline reaches the server on reconnect', async () =
 
   expect(screen.getByRole('button', { name: 'Default task, L330' })).toBeOnTheScreen()
   expect(getUserData(app.server.state).preferences.defaultTaskId).toBe('task-1')
+})
+
+test('a default task that has closed is marked', async () => {
+  await renderSettings({
+    codes: { tasks: [buildTask({ open: false })] },
+    preferences: { defaultTaskId: 'task-1' },
+  })
+
+  expect(screen.getByRole('button', { name: /^Default task, L330, Closed/ })).toBeOnTheScreen()
 })
 
 describe('goals', () => {

@@ -47,6 +47,7 @@ export function TimeEntrySection(): ReactElement {
           icon="pricetag-outline"
           label={t('timeEntry.defaultTask')}
           value={defaultTaskId ? defaultTask?.code : t('common:none')}
+          description={defaultTask?.open === false ? t('timeEntry.defaultTaskClosed') : undefined}
           onPress={createOpenHandler('defaultTask')}
         />
         <SettingsRow
