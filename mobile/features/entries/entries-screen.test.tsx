@@ -190,6 +190,15 @@ describe('the release summary', () => {
     expect(screen.getByText('20 Jan')).toBeOnTheScreen()
   })
 
+  it('shows the year of a row from another year', async () => {
+    await openReleaseSummary({
+      url: '/entries?range=allDates',
+      entries: [buildServerTimeEntry(), buildServerExpenseEntry({ date: '2026-01-22' })],
+    })
+
+    expect(screen.getByText('22 Jan 2026')).toBeOnTheScreen()
+  })
+
   describe('with an invalid entry', () => {
     const invalidEntry = buildServerTimeEntry({ matterId: 'closed-matter' })
     const options = {

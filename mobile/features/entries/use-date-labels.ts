@@ -4,6 +4,9 @@ import { useToday } from '@/lib/use-today'
 import { getYearRange, isInRange, type DateRange, type WorkDate } from '@/lib/work-date'
 
 interface DateLabels {
+  /** `22 Jan`, or `22 Jan 2026` */
+  formatDate(date: WorkDate): string
+  /** `Friday 22 January`, or `Thursday, 22 Jan 2026` */
   formatDay(date: WorkDate): string
   formatRange(range: DateRange): string
 }
@@ -13,6 +16,10 @@ export function useDateLabels(): DateLabels {
   const { t } = useTranslation('entries')
   const { formatDateWithYear, formatDayMonth, formatLongDate, formatWeekday } = useFormatters()
   const currentYear = getYearRange(useToday())
+
+  function formatDate(date: WorkDate): string {
+    return formatRange({ from: date, to: date })
+  }
 
   function formatDay(date: WorkDate): string {
     if (isInRange(date, currentYear)) return formatLongDate(date)
@@ -29,5 +36,5 @@ export function useDateLabels(): DateLabels {
     return t('range.bounds', { from: formatBound(from), to: formatBound(to) })
   }
 
-  return { formatDay, formatRange }
+  return { formatDate, formatDay, formatRange }
 }

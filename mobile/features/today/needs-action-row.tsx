@@ -5,8 +5,8 @@ import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { joinLabels } from '@/features/codes/code-labels'
 import { useEntryDisplay } from '@/features/entries/row/use-entry-display'
+import { useDateLabels } from '@/features/entries/use-date-labels'
 import type { LocalEntry } from '@/features/sync/local-entry'
-import { useFormatters } from '@/lib/use-formatters'
 
 interface NeedsActionRowProps {
   entry: LocalEntry
@@ -14,9 +14,9 @@ interface NeedsActionRowProps {
 }
 
 export function NeedsActionRow({ entry, onPress }: NeedsActionRowProps): ReactElement {
-  const { formatShortDate } = useFormatters()
+  const { formatDay } = useDateLabels()
   const { title, value, text, reason } = useEntryDisplay(entry)
-  const dateAndValue = joinLabels([formatShortDate(entry.date), value])
+  const dateAndValue = joinLabels([formatDay(entry.date), value])
 
   return (
     <RowFrame onPress={onPress}>

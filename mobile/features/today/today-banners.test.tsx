@@ -65,6 +65,16 @@ describe('the needs-action banner', () => {
     expect(getButton(/Call the client/)).toBeOnTheScreen()
   })
 
+  it('shows the year of a listed entry from another year', async () => {
+    const app = await renderApp({
+      entries: [buildRejectedEntry(), buildServerTimeEntry({ matterId: null })],
+    })
+
+    await app.user.press(getButton('Fix'))
+
+    expect(getButton(/10 Dec 2026/)).toBeOnTheScreen()
+  })
+
   it('reports a queued release that the server refused', async () => {
     await renderApp({
       async prepareAccount(account, server) {

@@ -9,9 +9,9 @@ import { joinLabels } from '@/features/codes/code-labels'
 import type { ReleaseCheck } from '@/features/rules/check-release'
 import { isContinuedByTimer, isFromLongTimer } from '@/features/rules/entry-state'
 import { useViolationMessage } from '@/features/rules/use-violation-message'
-import { useFormatters } from '@/lib/use-formatters'
 import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import { useEntryDisplay } from '../row/use-entry-display'
+import { useDateLabels } from '../use-date-labels'
 import { useValueLabels } from '../use-value-labels'
 
 const NOTE_ICONS = { destructive: 'alert-circle-outline', warning: 'warning-outline' } as const
@@ -32,7 +32,7 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
   const { entry, previousMinutes, violations, warnings } = check
   const { title, value, text } = useEntryDisplay(entry)
   const { formatDuration } = useValueLabels()
-  const { formatDayMonth } = useFormatters()
+  const { formatDate } = useDateLabels()
   const getViolationMessage = useViolationMessage()
   const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
   const isContinued = isContinuedByTimer(entry, useTimers())
@@ -58,7 +58,7 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
   }
 
   const notes = listNotes()
-  const date = showsDate ? formatDayMonth(entry.date) : undefined
+  const date = showsDate ? formatDate(entry.date) : undefined
 
   return (
     <Pressable
