@@ -51,6 +51,7 @@ type Row struct {
 	Quantity          string
 	UnitRate          string
 	Amount            decimal.NullDecimal
+	BatchCurrency     string
 	ReceiptIDs        []uuid.UUID       `gorm:"serializer:json"`
 	ReleaseWarnings   []api.WarningType `gorm:"serializer:json"`
 	ExportBatchNumber int
@@ -62,7 +63,7 @@ const rowOrder = "work_date DESC, released_at DESC, user_id, id"
 const listRowsQuery = `
 	SELECT e.*, users.name AS timekeeper_name, users.active AS is_user_active,
 		clients.name AS client_name, matters.name AS matter_name,
-		clients.number || '-' || matters.number AS full_matter_number,
+		clients.number || '-' || matters.number AS full_matter_number, export_batches.currency AS batch_currency,
 		to_jsonb(array_remove(ARRAY[
 			tasks.code || ' ' || tasks.label,
 			activity_codes.code || ' ' || activity_codes.label,
@@ -75,6 +76,7 @@ const listRowsQuery = `
 	LEFT JOIN tasks ON (tasks.firm_id, tasks.id) = (e.firm_id, e.task_id)
 	LEFT JOIN activity_codes ON (activity_codes.firm_id, activity_codes.id) = (e.firm_id, e.activity_code_id)
 	LEFT JOIN expense_codes ON (expense_codes.firm_id, expense_codes.id) = (e.firm_id, e.expense_code_id)
+	LEFT JOIN export_batches ON (export_batches.firm_id, export_batches.number) = (e.firm_id, e.export_batch_number)
 	ORDER BY ` + rowOrder
 
 // ListRows returns one page of the selection, latest work date first.
