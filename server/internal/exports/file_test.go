@@ -77,6 +77,7 @@ func TestCSVEscapesFormulasAndNothingElse(t *testing.T) {
 		"+1+1":                  "'+1+1",
 		"-2+3":                  "'-2+3",
 		"@SUM(A1)":              "'@SUM(A1)",
+		"＝1+1":                  "'＝1+1",
 		"\t=1+1":                "'\t=1+1",
 		"-12.50":                "-12.50",
 		"0017":                  "0017",

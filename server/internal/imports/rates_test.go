@@ -43,7 +43,7 @@ func TestAnAmbiguousRateIsRefused(t *testing.T) {
 }
 
 func TestARateWhoseSymbolOrSpaceChangesItsValueIsRefused(t *testing.T) {
-	for _, rate := range []string{"65.5¢", "12€50", "12 50"} {
+	for _, rate := range []string{"65.5¢", "65.5￠", "12€50", "12 50"} {
 		file, err := imports.ParseFile([]byte("Code;Rate\nE1;"+rate+"\n"), codes.TypeExpenseCodes, nil)
 
 		require.NoError(t, err)
@@ -56,4 +56,13 @@ func TestANegativeRateIsRefused(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.EqualError(t, file.Errors, "Row 2: The unit rate “-3” isn’t valid. Use a positive figure such as 0.655.")
+}
+
+func TestAnAmbiguousRateIsRefusedWhenTheOtherRatesMixNotations(t *testing.T) {
+	for _, rate := range []string{"1,250", "1.250"} {
+		file, err := imports.ParseFile([]byte("Code;Rate\nE1;"+rate+"\nE2;0,15\nE3;0.15\n"), codes.TypeExpenseCodes, nil)
+
+		require.NoError(t, err)
+		assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “"+rate+"” could mean")
+	}
 }

@@ -235,3 +235,11 @@ func TestANumberAndANameAtTheirLimitsAreImported(t *testing.T) {
 
 	assert.Equal(t, codes.Result{CreatedCount: 1}, newHarness(t).importFile(t, codes.TypeClients, content).Result)
 }
+
+func TestARepeatedAllowedTaskIsStoredOnce(t *testing.T) {
+	h := newHarness(t)
+
+	h.importFile(t, codes.TypeMatters, "Client Number,Matter Number,Allowed Tasks\n10234,0017,L330; L330\n")
+
+	assert.Equal(t, []string{h.Task.ID}, reloadRow[codes.Matter](t, h.db, h.Matter.ID).AllowedTaskIDs)
+}

@@ -192,3 +192,7 @@ func TestAShownFigureMayDifferFromItsNumberOnlyByRounding(t *testing.T) {
 	require.NoError(t, err)
 	assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “2” isn’t valid.")
 }
+
+func TestTheFloatingPointErrorOfACalculatedRateIsRemoved(t *testing.T) {
+	assert.Equal(t, "0.3", parseWorkbookRate(t, "0.00", 0.30000000000000004))
+}
