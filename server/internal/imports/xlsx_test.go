@@ -194,5 +194,12 @@ func TestAShownFigureMayDifferFromItsNumberOnlyByRounding(t *testing.T) {
 }
 
 func TestTheFloatingPointErrorOfACalculatedRateIsRemoved(t *testing.T) {
-	assert.Equal(t, "0.3", parseWorkbookRate(t, "0.00", 0.30000000000000004))
+	workbook, err := excelize.OpenReader(strings.NewReader(buildWorkbook(t, "0.00", []any{"Code", "Rate"}, []any{"E109", 0})))
+	require.NoError(t, err)
+	// Without an explicit precision, excelize rounds the value that it writes.
+	require.NoError(t, workbook.SetCellFloat("Data", "B2", 0.30000000000000004, 17, 64))
+	content, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+
+	assert.Equal(t, "0.3", *parseInputs(t, codes.TypeExpenseCodes, content.String())[0].UnitRate)
 }
