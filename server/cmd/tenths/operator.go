@@ -23,7 +23,7 @@ type operation struct {
 	firm      firms.Firm
 }
 
-// withFirm calls run for the firm with firmID, then tells open phones about its changes.
+// withFirm calls run for the firm with firmID, then notifies connected phones of its changes.
 func withFirm(command *cobra.Command, firmID string, run func(operation) error) error {
 	ctx := command.Context()
 	return withDatabase(ctx, func(db *gorm.DB) error {

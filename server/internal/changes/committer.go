@@ -1,5 +1,5 @@
 // Package changes commits an administrator's change to a firm: one transaction under the firm's
-// lock, with its audit event, followed by a notice to open phones.
+// lock, with its audit event, followed by a notification to connected phones.
 package changes
 
 import (
@@ -32,7 +32,7 @@ type Change struct {
 // WriteFunc makes a change in tx. It returns a nil Change if the data was already as requested.
 type WriteFunc func(tx *gorm.DB, firm firms.Firm) (*Change, error)
 
-// Publisher tells open phones that something changed.
+// Publisher notifies connected phones that something changed.
 type Publisher interface {
 	Publish(event events.Event)
 }

@@ -22,7 +22,7 @@ const (
 	ActionRejected audit.Action = "entries_rejected"
 )
 
-// Publisher announces a committed change to open phones.
+// Publisher announces a committed change to connected phones.
 type Publisher interface {
 	Publish(event events.Event)
 }

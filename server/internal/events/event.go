@@ -1,4 +1,4 @@
-// Package events tells open phones that something changed, so that they pull. Server processes share
+// Package events notifies connected phones that something changed, so that they pull. Server processes share
 // events through PostgreSQL LISTEN/NOTIFY. An event carries no data, so a lost one only delays a sync.
 package events
 

@@ -101,6 +101,13 @@ func TestTheConsoleReportsAnInvitationThatWasNotQueued(t *testing.T) {
 
 	assert.Equal(t, []string{"The email couldn’t be queued, because the mail service isn’t responding. Send the link yourself."},
 		page.ListTexts(t, "[role=alert]"))
+}
+
+func TestTheShownLinkWorksWhileRedisIsDown(t *testing.T) {
+	h := newHarness(t, testserver.WithRedisDown(t))
+
+	page := h.addPerson(t)
+
 	assert.Equal(t, http.StatusOK, h.setPassword(t, readShownLink(t, page)))
 }
 

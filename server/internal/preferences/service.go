@@ -15,7 +15,7 @@ import (
 	"tenths/server/internal/users"
 )
 
-// Publisher announces a committed change to open phones.
+// Publisher announces a committed change to connected phones.
 type Publisher interface {
 	Publish(event events.Event)
 }

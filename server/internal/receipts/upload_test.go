@@ -132,14 +132,24 @@ func TestAnUploadSucceedsAfterTheStoreRecovers(t *testing.T) {
 	assert.Equal(t, jpegImage, h.downloadReceipt(id).Body)
 }
 
-func TestAMissingBucketIsLoggedAndNotDisclosed(t *testing.T) {
+func newHarnessWithMissingBucket(t *testing.T) harness {
+	t.Helper()
 	settings := s3test.Start(t).Settings
 	settings.Bucket = "mistyped"
-	h := newHarnessWithStore(t, objectstore.NewS3(settings))
+	return newHarnessWithStore(t, objectstore.NewS3(settings))
+}
 
-	response := h.uploadReceipt(uuid.New(), jpegImage)
+func TestAMissingBucketIsNotDisclosed(t *testing.T) {
+	response := newHarnessWithMissingBucket(t).uploadReceipt(uuid.New(), jpegImage)
 
 	assert.JSONEq(t, `{"reason":"unavailable","message":"the object store is unavailable"}`, response.Body)
+}
+
+func TestAMissingBucketIsLogged(t *testing.T) {
+	h := newHarnessWithMissingBucket(t)
+
+	h.uploadReceipt(uuid.New(), jpegImage)
+
 	assert.Contains(t, h.server.StopAndReadLog(t), "NoSuchBucket")
 }
 

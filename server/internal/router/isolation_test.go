@@ -31,7 +31,7 @@ func generateRecordIDs() recordIDs {
 
 func createRecords(t *testing.T, owner session) recordIDs {
 	t.Helper()
-	entry := owner.BuildTimeEntry(func(entry *api.TimeEntryInput) { entry.Narrative = confidentialText })
+	entry := owner.BuildTimeEntry(fixtures.WithNarrative(confidentialText))
 	timer := owner.BuildTimer(func(timer *api.TimerInput) { timer.Note = confidentialText })
 	entryMutation, timerMutation := fixtures.BuildEntryMutation(t, api.EntryActionSave, 0, entry), fixtures.BuildTimerMutation(0, timer)
 	update := buildPreferencesUpdate(api.PreferenceFieldAbbreviations, func(preferences *api.Preferences) {

@@ -10,13 +10,14 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tenths/server/api"
+	"tenths/server/internal/fixtures"
 	"tenths/server/internal/router"
 	"tenths/server/internal/testserver"
 )
 
 func buildConfidentialRelease(t *testing.T, s session) testserver.Request {
 	t.Helper()
-	return s.buildRelease(t, s.BuildTimeEntry(func(entry *api.TimeEntryInput) { entry.Narrative = "Confidential" }))
+	return s.buildRelease(t, s.BuildTimeEntry(fixtures.WithNarrative("Confidential")))
 }
 
 func TestRequestLogNamesTheRouteAndTheCaller(t *testing.T) {

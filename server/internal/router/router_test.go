@@ -37,9 +37,7 @@ func TestAPIResponsesForbidCaching(t *testing.T) {
 func TestLargeResponseIsCompressed(t *testing.T) {
 	t.Parallel()
 	s := startSession(t)
-	s.sendRequest(t, s.buildRelease(t, s.BuildTimeEntry(func(entry *api.TimeEntryInput) {
-		entry.Narrative = strings.Repeat("a", 4000)
-	})))
+	s.sendRequest(t, s.buildRelease(t, s.BuildTimeEntry(fixtures.WithNarrative(strings.Repeat("a", 4000)))))
 
 	response := s.sendRequest(t, testserver.Request{Path: "/entries", Headers: map[string]string{"Accept-Encoding": "gzip"}})
 

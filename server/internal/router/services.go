@@ -98,7 +98,7 @@ func newHub(dependencies Dependencies, tokens *auth.TokenService) *events.Hub {
 	return events.NewHub(events.HubConfig{
 		DatabaseURL: dependencies.DatabaseURL,
 		Logger:      dependencies.Logger,
-		// The licence is not checked, so that its renewal reaches an open phone.
+		// The licence is not checked, so that its renewal reaches a connected phone.
 		Authenticate: func(ctx context.Context, token string) (events.Subscriber, error) {
 			principal, err := tokens.Authenticate(ctx, auth.AudienceApp, token)
 			return events.Subscriber{FirmID: principal.Firm.ID, UserID: principal.User.ID}, err

@@ -85,13 +85,24 @@ func TestAnUnknownBatchOrFormatIsNotFound(t *testing.T) {
 	}
 }
 
-func TestAnotherFirmsBatchIsNeitherListedNorDownloadable(t *testing.T) {
+func (h harness) createBatchOfAnotherFirm() {
+	h.t.Helper()
+	other := fixtures.CreateTenant(h.t, h.db)
+	other.ReleaseTime(h.t, h.db)
+	other.CreateBatch(h.t, h.db)
+}
+
+func TestAnotherFirmsBatchIsNotListed(t *testing.T) {
 	h := newHarness(t)
-	other := fixtures.CreateTenant(t, h.db)
-	other.ReleaseTime(t, h.db)
-	other.CreateBatch(t, h.db)
+	h.createBatchOfAnotherFirm()
 
 	assert.Empty(t, h.readTexts("/console/exports", "tbody tr"))
+}
+
+func TestAnotherFirmsBatchCannotBeDownloaded(t *testing.T) {
+	h := newHarness(t)
+	h.createBatchOfAnotherFirm()
+
 	assert.Equal(t, http.StatusNotFound, h.GetPage(t, "/console/exports/1/csv").Status)
 }
 

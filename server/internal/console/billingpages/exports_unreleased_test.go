@@ -36,7 +36,7 @@ func TestUnreleasedWorkNamesAtMostThreePeople(t *testing.T) {
 	assert.Equal(t, []string{"22 Jan 2027: 4 drafts from Al, Bo, Cy and 1 other"}, h.readTexts("/console/exports", "#unreleased li"))
 }
 
-func TestUnreleasedWorkOmitsEntriesThatNobodyAtTheFirmCanRelease(t *testing.T) {
+func TestUnreleasedWorkOmitsReleasesTombstonesAndOtherFirms(t *testing.T) {
 	h := newHarness(t)
 	h.ReleaseTime(t, h.db)
 	deleted := h.BuildTimeEntry()
