@@ -18,3 +18,9 @@ test('a unit rate that the server reformatted is the same content', () => {
 
   expect(hasSameContent(expense, { ...expense, unitRate: '12.5' })).toBe(true)
 })
+
+test('an offer that an older app accepted without a timerId is the same content', () => {
+  const offer = buildServerTimeEntry({ id: 'offer-1', timerId: 'offer-1' })
+
+  expect(hasSameContent(offer, { ...offer, timerId: null })).toBe(true)
+})

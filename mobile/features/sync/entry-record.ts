@@ -116,6 +116,10 @@ export function hasSameContent(left: EntryInput, right: EntryInput): boolean {
 /** The server omits an empty list and reformats decimals, so `12.50` has to equal `12.5`. */
 function normalizeContent(entry: EntryInput): object {
   const input = extractEntryInput(entry)
-  if (input.kind === 'time') return { ...input, earlierTimerIds: input.earlierTimerIds ?? [] }
+  if (input.kind === 'time') {
+    // An offer has its own id as `timerId`, but null if an older app made it.
+    const timerId = input.timerId ?? input.id
+    return { ...input, timerId, earlierTimerIds: input.earlierTimerIds ?? [] }
+  }
   return { ...input, quantity: Number(input.quantity), unitRate: Number(input.unitRate) }
 }

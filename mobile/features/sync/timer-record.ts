@@ -29,7 +29,7 @@ export interface TimerRecord extends SyncRecord<Timer, TimerChange> {
   entrySeconds?: number
   /** The time that the server's timer loses if `localChange` applies. */
   overriddenTime?: AdditionalTime
-  /** Stored with the server's answer in one write, then moved to entry records. */
+  /** Stored with the mutation's result in one write, then moved to entry records. */
   additionalTimes?: AdditionalTime[]
 }
 

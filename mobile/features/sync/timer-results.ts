@@ -9,7 +9,7 @@ import { appendAdditionalTime, type TimerChange, type TimerRecord } from './time
 
 type ResultContext = Pick<SyncContext, 'entryRecords' | 'clock' | 'createId'>
 
-/** Returns `record` after the server's answer to its `sentMutation`. */
+/** Returns `record` after the server's `result` for its `sentMutation`. */
 export function applyTimerResult(
   record: TimerRecord | undefined,
   result: TimerMutationResult,
