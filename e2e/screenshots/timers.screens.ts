@@ -81,6 +81,21 @@ test('interrupted work', async ({ phone, page, user }) => {
   await captureScreen(page, 'timer-continued-draft')
 })
 
+test('non-billable timer', async ({ phone, page, user }) => {
+  await phone.signIn(user)
+  await phone.fillTimeEntry()
+  await page.getByRole('switch', { name: 'Billable' }).click()
+  await phone.tapButton('Save draft')
+  await phone.tapButton(/^Actions for Series B Financing/)
+  await phone.tapButton(/^Continue/)
+  await phone.getButton(/^Running timer/).waitFor()
+  await captureScreen(page, 'today-non-billable-timer')
+  await phone.tapButton('Pause timer')
+  await captureScreen(page, 'today-non-billable-paused-timer')
+  await phone.tapButton(/^Paused timer/)
+  await captureScreen(page, 'timer-non-billable')
+})
+
 test('offered timer time', async ({ phone, page, secondPhone, user, expectedErrors }) => {
   expectedErrors.push(OFFLINE_ERROR)
   await phone.signIn(user)

@@ -29,6 +29,7 @@ interface TestTimerOptions {
 /** Creates the timer actions over real stores in memory, with a clock that the test advances. */
 export async function openTestTimers(options: TestTimerOptions = {}) {
   const storage = createMemoryStorage()
+  const recordEvent = jest.fn()
   let now = new Date(options.now ?? '2027-01-22T10:00:00')
 
   function getNow() {
@@ -45,6 +46,7 @@ export async function openTestTimers(options: TestTimerOptions = {}) {
       codeStore,
       getFirmSettings: () => buildFirmSettings(options.firm),
       getPreferences: () => buildPreferences(options.preferences),
+      recordEvent,
       clock: getNow,
       createId: randomUUID,
     })
@@ -64,5 +66,5 @@ export async function openTestTimers(options: TestTimerOptions = {}) {
     ...options.codes,
   })
   await app.codeStore.pullCodes(createCodeApi(codePage))
-  return { ...app, storage, getNow, advanceClock, launchApp }
+  return { ...app, storage, recordEvent, getNow, advanceClock, launchApp }
 }

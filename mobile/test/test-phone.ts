@@ -93,6 +93,7 @@ export async function createTestPhone(options: TestPhoneOptions): Promise<TestPh
         codeStore: createCodeStore({ storage }),
         getFirmSettings: buildFirmSettings,
         getPreferences: stores.syncedPreferences.getSnapshot,
+        recordEvent: () => undefined,
         clock,
         createId,
       }),

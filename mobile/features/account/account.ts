@@ -71,6 +71,7 @@ export async function openAccount(
     codeStore,
     getFirmSettings: () => requireSettings(settingsStore.getSnapshot()).firm,
     getPreferences: syncedPreferences.getSnapshot,
+    recordEvent: activityQueue.recordEvent,
     clock,
     createId,
   })

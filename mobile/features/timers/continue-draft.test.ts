@@ -69,6 +69,13 @@ describe('continuing a draft', () => {
     expect(await actions.switchToMatter(TEST_MATTER)).not.toBe(timerId)
   })
 
+  it('is not resumed by a switch if the draft has since become non-billable', async () => {
+    const { actions, entryStore, draft, timerId } = await continueDraft()
+    await entryStore.saveEntry(convertToEdit({ ...draft, billable: false }))
+
+    expect(await actions.switchToMatter(TEST_MATTER)).not.toBe(timerId)
+  })
+
   it('is not resumed by a switch to a matter that the draft no longer has', async () => {
     const { actions, entryStore, draft, timerId } = await continueDraft()
     await entryStore.saveEntry(convertToEdit({ ...draft, matterId: 'matter-2' }))

@@ -19,7 +19,7 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
   const { resumeTimer } = useTimerActions()
   const isReadOnly = useIsReadOnly()
   const isCompact = useIsCompact()
-  const { name, clientName, destination } = useTimerSummary(timer)
+  const { name, clientName, nonBillableLabel, destination } = useTimerSummary(timer)
   const elapsedTime = formatElapsedTime(timer.accumulatedSeconds)
   const isStarted = hasStarted(timer)
   const status = t(isStarted ? 'status.paused' : 'status.notStarted')
@@ -28,6 +28,7 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
     <RowFrame
       accessibilityLabel={joinLabels([
         isStarted ? t('openPaused', { name, elapsedTime }) : t('openNotStarted', { name }),
+        nonBillableLabel,
         destination,
         clientName,
       ])}
@@ -51,6 +52,7 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
           {joinLabels([
             isCompact ? elapsedTime : undefined,
             status,
+            nonBillableLabel,
             destination,
             clientName,
             timer.note.trim(),

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { useIsReadOnly, useTimers } from '@/features/account/account-hooks'
 import { formatDistinctMatterName } from '@/features/codes/code-labels'
 import { usePinnedMatters } from '@/features/codes/use-pinned-matters'
+import { useContinuedDraft } from './use-continued-draft'
 import { useTimerActions } from './use-timer-actions'
 
 /** Starts or switches to a pinned matter's timer in one tap. The running matter is left out. */
@@ -16,7 +17,8 @@ export function PinnedMatters({ layout }: { layout: 'chips' | 'list' }): ReactEl
   const { t } = useTranslation('timers')
   const { switchToMatter } = useTimerActions()
   const isReadOnly = useIsReadOnly()
-  const runningMatterId = useTimers().find((timer) => timer.state === 'running')?.matterId
+  const runningTimer = useTimers().find((timer) => timer.state === 'running')
+  const runningMatterId = (useContinuedDraft(runningTimer) ?? runningTimer)?.matterId
   const { pinnedMatters } = usePinnedMatters()
   const pinnedLabels = pinnedMatters.map((matter) => matter.labels)
   const items = pinnedMatters

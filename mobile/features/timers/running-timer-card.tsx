@@ -7,7 +7,6 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { joinLabels } from '@/features/codes/code-labels'
-import { formatHours } from '@/features/rules/hours'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { formatElapsedTime, WIDE_CLOCK_SECONDS } from './elapsed-time'
 import { useTimerActions } from './use-timer-actions'
@@ -18,7 +17,8 @@ export function RunningTimerCard({ timer }: { timer: LocalTimer }): ReactElement
   const { t } = useTranslation('timers')
   const { pauseTimer, stopTimer } = useTimerActions()
   const isReadOnly = useIsReadOnly()
-  const { name, codeDetail, destination } = useTimerSummary(timer)
+  const { name, codeDetail, nonBillableLabel, destination } = useTimerSummary(timer)
+  const status = joinLabels([nonBillableLabel, destination])
   const detail = codeDetail || timer.note || (isReadOnly ? undefined : t('chooseMatter'))
 
   function openTimer(): void {
@@ -29,7 +29,7 @@ export function RunningTimerCard({ timer }: { timer: LocalTimer }): ReactElement
     <HeroCard>
       <Pressable
         role="button"
-        aria-label={joinLabels([t('openRunning', { name }), destination])}
+        aria-label={joinLabels([t('openRunning', { name }), status])}
         accessibilityHint={detail}
         onPress={openTimer}
         className="-mx-4 -mt-4 px-4 pb-1 pt-3.5 active:opacity-70"
@@ -40,9 +40,9 @@ export function RunningTimerCard({ timer }: { timer: LocalTimer }): ReactElement
         <Text variant="small" color="hero-muted" numberOfLines={2}>
           {detail}
         </Text>
-        {destination ? (
+        {status ? (
           <Text variant="small" weight="semibold" color="hero-muted">
-            {destination}
+            {status}
           </Text>
         ) : null}
       </Pressable>
@@ -75,8 +75,7 @@ export function RunningTimerCard({ timer }: { timer: LocalTimer }): ReactElement
 }
 
 function CardClock({ timer }: { timer: LocalTimer }): ReactElement {
-  const { t } = useTranslation('timers')
-  const { elapsedSeconds, billedMinutes, includesDraft } = useTimerReading(timer)
+  const { elapsedSeconds, roundedHoursLabel } = useTimerReading(timer)
 
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-2">
@@ -88,7 +87,7 @@ function CardClock({ timer }: { timer: LocalTimer }): ReactElement {
         {formatElapsedTime(elapsedSeconds)}
       </Text>
       <Text variant="small" color="hero-muted">
-        {t(includesDraft ? 'billsWithDraft' : 'bills', { hours: formatHours(billedMinutes) })}
+        {roundedHoursLabel}
       </Text>
     </View>
   )

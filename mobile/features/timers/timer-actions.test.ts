@@ -1,4 +1,4 @@
-import { buildLocalExpenseEntry, buildLocalTimeEntry } from '@/test/builders'
+import { buildLocalExpenseEntry, buildLocalTimeEntry, buildMatter } from '@/test/builders'
 import { openTestTimers, TEST_MATTER } from '@/test/open-test-timers'
 import { calculateElapsedSeconds } from './elapsed-time'
 
@@ -61,6 +61,22 @@ describe('starting and switching', () => {
       date: '2027-01-23',
       accumulatedSeconds: 0,
     })
+  })
+
+  it('does not resume a non-billable timer on a switch to its billable matter', async () => {
+    const { actions } = await openTestTimers()
+    const timerId = await actions.startTimer({ ...TEST_MATTER, billable: false })
+
+    expect(await actions.switchToMatter(TEST_MATTER)).not.toBe(timerId)
+  })
+
+  it('resumes a non-billable timer on a switch to its non-billable matter', async () => {
+    const { actions } = await openTestTimers({
+      codes: { matters: [buildMatter({ billable: false })] },
+    })
+    const timerId = await actions.startTimer({ ...TEST_MATTER, billable: false })
+
+    expect(await actions.switchToMatter(TEST_MATTER)).toBe(timerId)
   })
 
   it('copies the codes and narrative of an entry, but not its time', async () => {
@@ -196,5 +212,39 @@ describe('discarding', () => {
     ])
 
     expect(timerStore.getSnapshot()).toEqual([])
+  })
+})
+
+describe('a repeated action', () => {
+  it.each([
+    ['pauseTimer', 'timer_paused'],
+    ['discardTimer', 'timer_discarded'],
+    ['stopTimer', 'timer_stopped'],
+  ] as const)('%s records one %s event', async (actionName, expected) => {
+    const { actions, recordEvent } = await openTestTimers()
+    const timerId = await actions.startTimer()
+    recordEvent.mockClear()
+
+    await Promise.all([actions[actionName](timerId), actions[actionName](timerId)])
+
+    expect(recordEvent.mock.calls).toEqual([[expected]])
+  })
+
+  it('resumeTimer records one timer_resumed event', async () => {
+    const { actions, recordEvent } = await openTestTimers()
+    await actions.createTimer('timer-1')
+    await actions.adjustTimer('timer-1', 360)
+
+    await Promise.all([actions.resumeTimer('timer-1'), actions.resumeTimer('timer-1')])
+
+    expect(recordEvent.mock.calls).toEqual([['timer_resumed']])
+  })
+
+  it('switchToMatter records one timer_started event', async () => {
+    const { actions, recordEvent } = await openTestTimers()
+
+    await Promise.all([actions.switchToMatter(TEST_MATTER), actions.switchToMatter(TEST_MATTER)])
+
+    expect(recordEvent.mock.calls).toEqual([['timer_started']])
   })
 })

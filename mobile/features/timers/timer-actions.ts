@@ -1,6 +1,8 @@
 import type { FirmSettings, PinnedMatter, Preferences } from '@tenths/api-client'
+import type { ActivityEventType } from '@/features/activity/activity-event'
 import { pickMatterLabels } from '@/features/codes/code-labels'
 import type { CodeStore } from '@/features/codes/code-store'
+import { isBillable } from '@/features/rules/billable'
 import type { EntryStore } from '@/features/sync/entry-store'
 import type { LocalEntry, LocalTimeEntry } from '@/features/sync/local-entry'
 import type { LocalTimer, TimerStore } from '@/features/sync/timer-store'
@@ -11,6 +13,7 @@ import { buildContinuedDraft, buildNewDraft, expandNote, getContinuableDraft } f
 import { sortTimers } from './timer-order'
 import {
   buildUnstartedTimer,
+  hasStarted,
   toAdjustedTimer,
   toPausedTimer,
   toRunningTimer,
@@ -37,6 +40,8 @@ export interface TimerDependencies {
   codeStore: Pick<CodeStore, 'loadCodes' | 'getSnapshot'>
   getFirmSettings: () => FirmSettings
   getPreferences: () => Preferences
+  /** Called once for each stored change of state that the user requested. */
+  recordEvent: (eventType: ActivityEventType) => void
   clock: Clock
   createId: () => string
 }
@@ -45,7 +50,7 @@ export interface TimerDependencies {
 export interface TimerActions {
   /** Stores a timer that has not started, unless `id` exists. */
   createTimer(id: string): Promise<void>
-  /** Resumes the latest timer that bills the matter for today, or starts a new one. */
+  /** Resumes today's latest timer with the matter and its `billable`, or starts a new one. */
   switchToMatter(matter: PinnedMatter): Promise<string>
   /** Starts a new timer with the codes, `billable` and narrative of `entry`. */
   startTimerFromEntry(entry: LocalEntry): Promise<string>
@@ -69,7 +74,7 @@ function copyEntryDetails(entry: LocalEntry): TimerDetails {
 }
 
 export function createTimerActions(dependencies: TimerDependencies): TimerActions {
-  const { timerStore, entryStore, codeStore, clock, createId } = dependencies
+  const { timerStore, entryStore, codeStore, recordEvent, clock, createId } = dependencies
   const enqueueTask = createTaskQueue()
 
   /** Runs actions in call order. Each gets the instant of its call, however long it waits. */
@@ -95,7 +100,9 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
         await timerStore.saveTimer(toPausedTimer(otherTimer, now))
       }
     }
-    if (timer.state !== 'running') await timerStore.saveTimer(toRunningTimer(timer, now))
+    if (timer.state === 'running') return
+    await timerStore.saveTimer(toRunningTimer(timer, now))
+    recordEvent(hasStarted(timer) ? 'timer_resumed' : 'timer_started')
   }
 
   function resumeOrStartTimer(
@@ -114,6 +121,17 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
   function findContinuedDraft(timer: LocalTimer): LocalTimeEntry | undefined {
     if (!timer.continuedEntryId) return undefined
     return getContinuableDraft(timer, entryStore.getEntry(timer.continuedEntryId))
+  }
+
+  /** Whether Stop gives the time of both timers the same matter, date and `billable`. */
+  function hasSameBilling(timer: LocalTimer, newTimer: LocalTimer): boolean {
+    const destination = findContinuedDraft(timer) ?? timer
+    const codes = codeStore.getSnapshot()
+    return (
+      destination.matterId === newTimer.matterId &&
+      destination.date === newTimer.date &&
+      isBillable(destination, codes) === isBillable(newTimer, codes)
+    )
   }
 
   /** A draft needs the client's rounding unit, and large code lists take seconds to load at launch. */
@@ -148,10 +166,7 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
         if (!timerStore.getTimer(id)) await timerStore.saveTimer(buildUnstartedTimer(id, now))
       }),
     switchToMatter: ({ clientId, matterId, labels }) =>
-      resumeOrStartTimer({ clientId, matterId, labels }, (timer, newTimer) => {
-        const destination = findContinuedDraft(timer) ?? timer
-        return destination.matterId === matterId && destination.date === newTimer.date
-      }),
+      resumeOrStartTimer({ clientId, matterId, labels }, hasSameBilling),
     startTimerFromEntry: (entry) =>
       resumeOrStartTimer({
         ...copyEntryDetails(entry),
@@ -162,7 +177,13 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
         { ...copyEntryDetails(draft), continuedEntryId: draft.id },
         (timer) => timer.continuedEntryId === draft.id,
       ),
-    pauseTimer: (id) => changeTimer(id, toPausedTimer),
+    pauseTimer: (id) =>
+      enqueueAction(async (now) => {
+        const timer = timerStore.getTimer(id)
+        if (timer?.state !== 'running') return
+        await timerStore.saveTimer(toPausedTimer(timer, now))
+        recordEvent('timer_paused')
+      }),
     resumeTimer: (id) =>
       enqueueAction(async (now) => {
         const timer = timerStore.getTimer(id)
@@ -176,7 +197,13 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
       changeTimer(id, (timer, now) =>
         toAdjustedTimer(timer, seconds - calculateElapsedSeconds(timer, now), now),
       ),
-    discardTimer: (id) => changeTimer(id, toStoppedTimer),
+    discardTimer: (id) =>
+      enqueueAction(async (now) => {
+        const timer = timerStore.getTimer(id)
+        if (!timer) return
+        await timerStore.saveTimer(toStoppedTimer(timer, now))
+        recordEvent('timer_discarded')
+      }),
     stopTimer: (id) =>
       enqueueAction(async (now) => {
         if (!codeStore.getSnapshot().isReady) await pauseUntilCodesLoad(id, now)
@@ -188,6 +215,7 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
         // The entry is written first: a timer counts as stopped once an entry refers to it.
         const entryId = await writeDraft(expandedTimer)
         await timerStore.saveTimer(stoppedTimer)
+        recordEvent('timer_stopped')
         return entryId
       }),
   }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router'
 import { useReportSaveFailure } from '@/components/ui/use-report-save-failure'
 import { useAccount } from '@/features/account/account-context'
-import type { ActivityEventType } from '@/features/activity/activity-event'
 import { getEditorHref } from '@/features/editor/entry-routes'
 import { useServices } from '@/services/services-context'
 import type { TimerActions } from './timer-actions'
@@ -20,58 +19,43 @@ function openEditor(entryId: string): void {
   router.push(getEditorHref({ kind: 'time', id: entryId }))
 }
 
-/** The account's timer actions, with haptics, activity events, failure toasts and navigation. */
+/** The account's timer actions, with haptics, failure toasts and navigation. */
 export function useTimerActions({
   onStopped = openEditor,
 }: TimerActionOptions = {}): TimerCommands {
   const reportSaveFailure = useReportSaveFailure()
-  const { haptics } = useServices()
-  const { timerActions: actions, timerStore, activityQueue } = useAccount()
+  const { playImpact } = useServices().haptics
+  const { timerActions: actions } = useAccount()
 
-  function reportEvent(eventType: ActivityEventType): void {
-    haptics.playImpact()
-    activityQueue.recordEvent(eventType)
-  }
-
-  async function reportOutcome(
-    write: Promise<unknown>,
-    eventType?: ActivityEventType,
-  ): Promise<boolean> {
+  async function reportOutcome(write: Promise<unknown>, onStored?: () => void): Promise<boolean> {
     try {
       await write
     } catch (error) {
       reportSaveFailure(error)
       return false
     }
-    if (eventType) reportEvent(eventType)
+    onStored?.()
     return true
   }
 
   async function stopTimer(id: string): Promise<void> {
     const entryId = await actions.stopTimer(id)
     if (!entryId) return
-    reportEvent('timer_stopped')
+    playImpact()
     onStopped(entryId)
   }
 
   return {
     createTimer: (id) => reportOutcome(actions.createTimer(id)),
-    switchToMatter: (matter) => reportOutcome(actions.switchToMatter(matter), 'timer_started'),
-    startTimerFromEntry: (entry) =>
-      reportOutcome(actions.startTimerFromEntry(entry), 'timer_started'),
-    continueDraft: (draft) => reportOutcome(actions.continueDraft(draft), 'timer_started'),
-    pauseTimer: (id) => reportOutcome(actions.pauseTimer(id), 'timer_paused'),
-    resumeTimer(id) {
-      const isFirstStart = !timerStore.getTimer(id)?.accumulatedSeconds
-      return reportOutcome(
-        actions.resumeTimer(id),
-        isFirstStart ? 'timer_started' : 'timer_resumed',
-      )
-    },
+    switchToMatter: (matter) => reportOutcome(actions.switchToMatter(matter), playImpact),
+    startTimerFromEntry: (entry) => reportOutcome(actions.startTimerFromEntry(entry), playImpact),
+    continueDraft: (draft) => reportOutcome(actions.continueDraft(draft), playImpact),
+    pauseTimer: (id) => reportOutcome(actions.pauseTimer(id), playImpact),
+    resumeTimer: (id) => reportOutcome(actions.resumeTimer(id), playImpact),
     updateTimer: (id, details) => reportOutcome(actions.updateTimer(id, details)),
     adjustTimer: (id, deltaSeconds) => reportOutcome(actions.adjustTimer(id, deltaSeconds)),
     setElapsedTime: (id, seconds) => reportOutcome(actions.setElapsedTime(id, seconds)),
-    discardTimer: (id) => reportOutcome(actions.discardTimer(id), 'timer_discarded'),
+    discardTimer: (id) => reportOutcome(actions.discardTimer(id), playImpact),
     stopTimer: (id) => reportOutcome(stopTimer(id)),
   }
 }

@@ -1,8 +1,10 @@
 import { millisecondsInSecond } from 'date-fns/constants'
 import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { useFirmSettings } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
-import { roundTimerSeconds } from '@/features/rules/hours'
+import { isBillable } from '@/features/rules/billable'
+import { formatHours, roundTimerSeconds } from '@/features/rules/hours'
 import { getUnroundedSeconds } from '@/features/rules/round-entry'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { useServices } from '@/services/services-context'
@@ -13,8 +15,9 @@ import { useContinuedDraft } from './use-continued-draft'
 export interface TimerReading {
   elapsedSeconds: number
   /** The duration of the draft that Stop would produce now. */
-  billedMinutes: number
-  includesDraft: boolean
+  roundedMinutes: number
+  /** Display text for `roundedMinutes`. */
+  roundedHoursLabel: string
 }
 
 function useElapsedSeconds(timer: LocalTimer): number {
@@ -44,15 +47,23 @@ function useElapsedSeconds(timer: LocalTimer): number {
 
 /** Renders its component every second while `timer` runs, so only a leaf component should call it. */
 export function useTimerReading(timer: LocalTimer): TimerReading {
+  const { t } = useTranslation('timers')
   const firm = useFirmSettings()
+  const codes = useCodes()
   const draft = useContinuedDraft(timer)
-  const client = useCodes().getClient((draft ?? timer).clientId)
+  const destination = draft ?? timer
+  const client = codes.getClient(destination.clientId)
   const elapsedSeconds = useElapsedSeconds(timer)
   const totalSeconds = elapsedSeconds + (draft ? getUnroundedSeconds(draft) : 0)
+  const roundedMinutes =
+    draft || hasStarted(timer) ? roundTimerSeconds(totalSeconds, firm, client) : 0
+  const labelKey = isBillable(destination, codes) ? 'billable' : 'nonBillable'
 
   return {
     elapsedSeconds,
-    billedMinutes: draft || hasStarted(timer) ? roundTimerSeconds(totalSeconds, firm, client) : 0,
-    includesDraft: draft !== undefined,
+    roundedMinutes,
+    roundedHoursLabel: t(`roundedHours.${labelKey}${draft ? 'WithDraft' : ''}`, {
+      hours: formatHours(roundedMinutes),
+    }),
   }
 }

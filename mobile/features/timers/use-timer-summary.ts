@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { formatMatterNumber, joinLabels } from '@/features/codes/code-labels'
+import { useCodes } from '@/features/codes/use-codes'
+import { isBillable } from '@/features/rules/billable'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
@@ -11,6 +13,8 @@ interface TimerSummary {
   clientName: string | undefined
   /** The client and the full matter number. */
   codeDetail: string
+  /** Undefined if Stop records billable time. */
+  nonBillableLabel: string | undefined
   /** The entry that Stop writes, unless that is a new draft dated today. */
   destination: string | undefined
 }
@@ -19,6 +23,7 @@ export function useTimerSummary(timer: LocalTimer): TimerSummary {
   const { t } = useTranslation('timers')
   const { formatShortDate } = useFormatters()
   const today = useToday()
+  const codes = useCodes()
   const draft = useContinuedDraft(timer)
   // The draft's matter can change while its timer exists, and Stop bills the draft's matter.
   const { labels } = draft ?? timer
@@ -33,6 +38,7 @@ export function useTimerSummary(timer: LocalTimer): TimerSummary {
     name: labels.matterName ?? t('noMatter'),
     clientName: labels.clientName,
     codeDetail: joinLabels([labels.clientName, formatMatterNumber(labels)]),
+    nonBillableLabel: isBillable(draft ?? timer, codes) ? undefined : t('status.nonBillable'),
     destination: describeDestination(),
   }
 }

@@ -10,12 +10,13 @@ import { SheetPresence } from '@/components/ui/sheet-presence'
 import { Text } from '@/components/ui/text'
 import { useFirmSettings } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
-import { formatHours, getRoundingMinutes } from '@/features/rules/hours'
+import { getRoundingMinutes } from '@/features/rules/hours'
 import type { LocalTimer } from '@/features/sync/timer-store'
 import { useServices } from '@/services/services-context'
 import { countTenthsInHour, formatElapsedTime, WIDE_CLOCK_SECONDS } from '../elapsed-time'
 import { hasStarted } from '../timer-transitions'
 import { useTimerReading } from '../use-timer-reading'
+import { useTimerSummary } from '../use-timer-summary'
 import { ElapsedTimeSheet } from './elapsed-time-sheet'
 
 /** In a shorter window, the regular dial pushes the Matter field out of view. */
@@ -97,15 +98,20 @@ export function TimerDial({
 }
 
 function DialClock({ timer }: { timer: LocalTimer }): ReactElement {
-  const { t } = useTranslation('timers')
-  const { elapsedSeconds, billedMinutes, includesDraft } = useTimerReading(timer)
+  const { elapsedSeconds, roundedMinutes, roundedHoursLabel } = useTimerReading(timer)
+  const { nonBillableLabel } = useTimerSummary(timer)
   const { height } = useWindowDimensions()
   const { ringSize, clockVariant, wideClockVariant } =
     DIAL_SIZES[height < REGULAR_DIAL_MIN_WINDOW_HEIGHT ? 'compact' : 'regular']
 
   // The ring does not grow with the system text size, so the text inside it is capped.
   return (
-    <SegmentedRing size={ringSize} filledCount={countTenthsInHour(billedMinutes)}>
+    <SegmentedRing size={ringSize} filledCount={countTenthsInHour(roundedMinutes)}>
+      {nonBillableLabel ? (
+        <Text variant="small" weight="semibold" color="hero-muted" maxFontSizeMultiplier={1.15}>
+          {nonBillableLabel}
+        </Text>
+      ) : null}
       <Text
         role="timer"
         variant={elapsedSeconds < WIDE_CLOCK_SECONDS ? clockVariant : wideClockVariant}
@@ -115,7 +121,7 @@ function DialClock({ timer }: { timer: LocalTimer }): ReactElement {
         {formatElapsedTime(elapsedSeconds)}
       </Text>
       <Text color="hero-muted" maxFontSizeMultiplier={1.15}>
-        {t(includesDraft ? 'billsWithDraft' : 'bills', { hours: formatHours(billedMinutes) })}
+        {roundedHoursLabel}
       </Text>
     </SegmentedRing>
   )

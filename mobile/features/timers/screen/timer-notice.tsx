@@ -16,7 +16,7 @@ interface TimerNoticeProps {
 }
 
 /** Says what Stop does whenever that is not a new draft dated today. */
-export function TimerNotice({ timer, isReadOnly }: TimerNoticeProps): ReactElement | null {
+export function TimerNotice({ timer, isReadOnly }: TimerNoticeProps): ReactElement {
   const { t } = useTranslation('timers')
   const { formatLongDate } = useFormatters()
   const today = useToday()
@@ -41,16 +41,17 @@ export function TimerNotice({ timer, isReadOnly }: TimerNoticeProps): ReactEleme
       />
     )
   }
-  if (timer.continuedEntryId) {
-    return <Banner icon="information-circle-outline" message={t('notice.draftUnavailable')} />
-  }
-  if (isFromAnotherDay(timer, today)) {
-    return (
-      <Banner
-        icon="calendar-outline"
-        message={t('notice.dated', { date: formatLongDate(timer.date) })}
-      />
-    )
-  }
-  return null
+  return (
+    <>
+      {timer.continuedEntryId !== null && (
+        <Banner icon="information-circle-outline" message={t('notice.draftUnavailable')} />
+      )}
+      {isFromAnotherDay(timer, today) && (
+        <Banner
+          icon="calendar-outline"
+          message={t('notice.dated', { date: formatLongDate(timer.date) })}
+        />
+      )}
+    </>
+  )
 }

@@ -212,6 +212,12 @@ describe('a running timer', () => {
     expect(screen.getByText(/This timer started on Thursday,? 21 January/)).toBeOnTheScreen()
   })
 
+  it('says that it is non-billable', async () => {
+    await renderTimer({ billable: false })
+
+    expect(screen.getByText('Non-billable')).toBeOnTheScreen()
+  })
+
   it('shows the elapsed time before it is discarded', async () => {
     const app = await renderTimer()
 
@@ -293,6 +299,13 @@ describe('a timer that continues a draft', () => {
     await renderTimer({ continuedEntryId: entry.id }, { entries: [entry] })
 
     expect(screen.getByText(/Stop makes a new draft\.$/)).toBeOnTheScreen()
+  })
+
+  it('names the earlier date of the new draft once its draft is released', async () => {
+    const entry = buildServerTimeEntry({ status: 'released' })
+    await renderTimer({ continuedEntryId: entry.id, date: '2027-01-21' }, { entries: [entry] })
+
+    expect(screen.getByText(/This timer started on Thursday,? 21 January/)).toBeOnTheScreen()
   })
 
   it('no longer continues a released draft once another matter is chosen', async () => {
