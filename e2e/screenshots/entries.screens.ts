@@ -88,6 +88,29 @@ test('entry actions', async ({ phone, page, server }) => {
   await captureScreen(page, 'search-matters-undo')
 })
 
+test('drafts from another year', async ({ phone, page, server }) => {
+  const firm = await createTestFirm(server.database)
+  const user = await createTestUser(server.database, firm.id)
+  const otherDevice = await createOtherDevice(server, user)
+  const { clientId, matterId } = firm
+  for (const dayOffset of [0, -400]) {
+    const date = addDaysToWorkDate(toWorkDate(new Date()), dayOffset)
+    await otherDevice.pushEntry(buildTimeInput({ date, clientId, matterId, narrative: '' }))
+  }
+  await phone.signIn(user)
+  await phone.tapButton('Fix')
+  await captureScreen(page, 'needs-action-other-year')
+  await phone.tapButton('Close')
+
+  await phone.openTab('Entries')
+  await phone.tapButton('Dates, This week')
+  await phone.tapButton('All dates')
+  await phone.tapButton('Select')
+  await phone.tapButton('Select all')
+  await phone.tapButton('Release selected')
+  await captureScreen(page, 'release-summary-other-year')
+})
+
 test('queued and refused releases', async ({ phone, page, server, expectedErrors }) => {
   expectedErrors.push(OFFLINE_ERROR)
   const firm = await openEntries(phone, server)

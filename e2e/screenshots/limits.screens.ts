@@ -50,6 +50,28 @@ test('abbreviation search', async ({ phone, page, user }) => {
   await captureScreen(page, 'abbreviations-no-match')
 })
 
+test('closed default task', async ({ phone, page, server }) => {
+  const firm = await createTestFirm(server.database)
+  await server.database.query(
+    `INSERT INTO tasks (firm_id, version, code, label, is_open)
+     VALUES ($1, 1, 'L330', 'Depositions', true)`,
+    [firm.id],
+  )
+  await phone.signIn(await createTestUser(server.database, firm.id))
+  await phone.openTab('Settings')
+  await phone.tapButton(/^Default task/)
+  await phone.tapButton('L330 Depositions')
+
+  await server.database.query(
+    `WITH firm AS (UPDATE firms SET code_counter = 2 WHERE id = $1)
+     UPDATE tasks SET is_open = false, version = 2 WHERE firm_id = $1`,
+    [firm.id],
+  )
+  await phone.tapButton('Sync now')
+  await phone.getText('Closed by your firm').waitFor()
+  await captureScreen(page, 'settings-closed-default-task')
+})
+
 test('lapsed licence and expired session', async ({ phone, page, server, expectedErrors }) => {
   expectedErrors.push(/^40[13] /, /WebSocket/)
   const firm = await createTestFirm(server.database)
