@@ -1,4 +1,3 @@
-import { QueryClient } from '@tanstack/react-query'
 import { createApiClient, type ApiClient } from '@tenths/api-client'
 import { openActivityQueue, type ActivityQueue } from '@/features/activity/activity-queue'
 import { createCodeStore, type CodeStore } from '@/features/codes/code-store'
@@ -32,7 +31,6 @@ export interface Account extends AccountCredentials, Omit<SyncStores, 'internals
   activityQueue: ActivityQueue
   timerActions: TimerActions
   syncEngine: SyncEngine
-  queryClient: QueryClient
   /** Cancels requests. Once it resolves, nothing more is written to `storage`. */
   dispose: () => Promise<void>
 }
@@ -91,7 +89,6 @@ export async function openAccount(
     isReleaseDeferred: receiptUploader.hasPendingReceipts,
     extraSteps: [startUploads, codeStore.pullCodes, activityQueue.flushEvents],
   })
-  const queryClient = new QueryClient()
 
   return {
     ...credentials,
@@ -104,11 +101,9 @@ export async function openAccount(
     activityQueue,
     timerActions,
     syncEngine,
-    queryClient,
     async dispose() {
       await Promise.all([syncEngine.dispose(), receiptUploader.dispose(), codeStore.dispose()])
       await storage.close()
-      queryClient.clear()
     },
   }
 }
