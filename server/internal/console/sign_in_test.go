@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"tenths/server/internal/fixtures"
+	"tenths/server/internal/router"
 	"tenths/server/internal/testserver"
 	"tenths/server/internal/users"
 )
@@ -134,4 +135,30 @@ func TestFailuresOnTheHostedPageCountAgainstTheConsole(t *testing.T) {
 	response := console.PostForm(t, "/console/sign-in", buildSignInForm(console.Administrator, testserver.Password))
 
 	assert.Equal(t, http.StatusTooManyRequests, response.Status)
+}
+
+func TestAnEmptySignInFormShowsAnErrorForEachField(t *testing.T) {
+	t.Parallel()
+
+	response := testserver.StartConsole(t).PostForm(t, "/console/sign-in", nil)
+
+	assert.Equal(t, []string{"Enter your firm’s identifier.", "Enter your work email.", "Enter your password."}, response.ListTexts(t, ".field-error"))
+}
+
+func TestThePasswordFieldAutocompletesTheCurrentPassword(t *testing.T) {
+	t.Parallel()
+
+	page := testserver.StartConsole(t).GetPage(t, "/console/sign-in")
+
+	assert.Equal(t, "current-password", page.FindElements(t, "#password").AttrOr("autocomplete", ""))
+}
+
+func TestTheSessionCookieOmitsSecureForAnHTTPPublicURL(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t, func(dependencies *router.Dependencies) { dependencies.PublicURL.Scheme = "http" })
+	console := server.OpenConsole(t, fixtures.CreateFirm(t, server.DB).ID)
+
+	response := console.PostForm(t, "/console/sign-in", buildSignInForm(console.Administrator, testserver.Password))
+
+	assert.Regexp(t, `^tenths_session=[\w.-]+; Path=/console; HttpOnly; SameSite=Lax$`, response.Header.Get("Set-Cookie"))
 }

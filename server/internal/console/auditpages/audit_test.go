@@ -208,3 +208,14 @@ func TestAChangedFieldIsLoggedWithTheLabelsOfItsForm(t *testing.T) {
 	assert.Equal(t, "Changed the settings Field site, type: Text → List of choices "+
 		"Field site, shown on: Time and expenses → Time Field site, choices changed", listEvents(t, console.ConsoleSession, "")[0])
 }
+
+func TestThePeriodStartsAtMidnightInTheFirmsTimeZone(t *testing.T) {
+	t.Parallel()
+	console := testserver.StartConsole(t)
+
+	// In this time zone, the change is made at 23:00 on 21 January.
+	console.EditForm(t, "/console/settings", url.Values{"timeZone": {"Pacific/Pago_Pago"}})
+
+	require.Len(t, listEvents(t, console.ConsoleSession, "from=2027-01-21&to=2027-01-22"), 1)
+	assert.Empty(t, listEvents(t, console.ConsoleSession, "from=2027-01-22&to=2027-01-22"))
+}

@@ -44,7 +44,7 @@ func TestAGroupSumsOnlyTheBatchesInTheCurrentCurrency(t *testing.T) {
 	assert.Equal(t, []string{"12.50"}, h.readTexts("/console/review?group=matter", "td:last-child"))
 }
 
-func TestAnotherFirmsCurrencyChangeDoesNotAffectTheReviewTotal(t *testing.T) {
+func TestAnotherFirmsCurrencyChangeDoesNotAffectReview(t *testing.T) {
 	h := newHarness(t)
 	h.ReleaseEntry(t, h.db, h.BuildExpense())
 	h.CreateBatch(t, h.db)
@@ -53,5 +53,5 @@ func TestAnotherFirmsCurrencyChangeDoesNotAffectTheReviewTotal(t *testing.T) {
 
 	other.releaseExpensesInTwoCurrencies()
 
-	assert.Equal(t, []string{"37.50"}, h.readTexts("/console/review", ".totals > :nth-child(3) dd"))
+	assert.Equal(t, []string{"37.50", "USD 37.50"}, h.readTexts("/console/review", ".totals > :nth-child(3) dd, td.numeric strong"))
 }
