@@ -17,8 +17,12 @@ import (
 // symbolExpression matches a currency symbol such as $ or US$, but no cent sign, which scales its number.
 const symbolExpression = `[A-Z]{0,2}[^\P{Sc}¢￠]`
 
-// currencyLabelPattern matches a code such as USD, or a symbol.
-var currencyLabelPattern = regexp.MustCompile(`^[A-Z]{3}|[A-Z]{3}$|` + symbolExpression)
+var (
+	symbolOrWordPattern = regexp.MustCompile(symbolExpression + `|\pL+`)
+	// currencyLabelPattern matches a code such as USD, or a symbol.
+	currencyLabelPattern = regexp.MustCompile(`^([A-Z]{3}|` + symbolExpression + `)$`)
+	taxAbbreviations     = []string{"GST", "HST", "VAT"}
+)
 
 // missingSymbolByCode holds the symbols for which currency.NarrowSymbol returns the code.
 var missingSymbolByCode = map[string]string{"AFN": "؋", "AMD": "֏", "AZN": "₼", "GHS": "₵", "IRR": "﷼"}
@@ -39,7 +43,7 @@ func (f *File) checkRateCurrencies(currencyCode string) error {
 	currencySymbol := cmp.Or(missingSymbolByCode[currencyCode], fmt.Sprint(currency.NarrowSymbol(unit)))
 	for index, input := range f.Inputs {
 		text := f.formattedRates[index]
-		if input.UnitRate == nil || *input.UnitRate == "" || !hasForeignCurrency(removeUnit(text), currencyCode, currencySymbol) {
+		if input.UnitRate == nil || *input.UnitRate == "" || !hasForeignCurrency(text, currencyCode, currencySymbol) {
 			continue
 		}
 		*input.UnitRate = ""
@@ -49,11 +53,10 @@ func (f *File) checkRateCurrencies(currencyCode string) error {
 	return nil
 }
 
-// hasForeignCurrency applies the rule of the app's function of the same name.
+// hasForeignCurrency applies the rule of the app's function of the same name to each label in text.
 func hasForeignCurrency(text, currencyCode, currencySymbol string) bool {
 	countryCode := currencyCode[:2]
-	// NFKC converts a full-width symbol, such as ￥, to its usual form.
-	for _, label := range currencyLabelPattern.FindAllString(norm.NFKC.String(text), -1) {
+	for _, label := range listCurrencyLabels(text) {
 		sign := strings.TrimLeftFunc(label, unicode.IsLetter)
 		ownLabels := []string{currencyCode, localSymbolByCode[currencyCode]}
 		if strings.Contains(currencySymbol, sign) {
@@ -64,4 +67,13 @@ func hasForeignCurrency(text, currencyCode, currencySymbol string) bool {
 		}
 	}
 	return false
+}
+
+// listCurrencyLabels returns the symbols and codes in text, to which a number format can add other words.
+func listCurrencyLabels(text string) []string {
+	// NFKC converts a full-width symbol, such as ￥, to its usual form.
+	tokens := symbolOrWordPattern.FindAllString(norm.NFKC.String(removeUnit(text)), -1)
+	return slices.DeleteFunc(tokens, func(token string) bool {
+		return !currencyLabelPattern.MatchString(token) || slices.Contains(taxAbbreviations, token)
+	})
 }

@@ -87,14 +87,20 @@ func TestACurrencyAbbreviationInANumberFormatIsIgnored(t *testing.T) {
 	assert.Equal(t, codes.Result{UpdatedCount: 1}, newHarness(t).importFile(t, codes.TypeExpenseCodes, content).Result)
 }
 
-func TestAForeignCurrencyCodeBeforeAUnitIsRefused(t *testing.T) {
-	content := buildWorkbook(t, `0.00" EUR/km"`, []any{"Code", "Rate"}, []any{"E107", 0.3})
+func TestAForeignCurrencyCodeAnywhereInANumberFormatIsRefused(t *testing.T) {
+	h := newHarness(t)
+	for _, suffix := range []string{" EUR/km", " EUR/Stk.", " EUR each", " EUR per A4 page", " (EUR)"} {
+		content := buildWorkbook(t, `0.00"`+suffix+`"`, []any{"Code", "Rate"}, []any{"E107", 0.3})
 
-	assert.ErrorContains(t, newHarness(t).importFile(t, codes.TypeExpenseCodes, content).Errors, "“0.30 EUR/km” is in another currency")
+		assert.ErrorContains(t, h.importFile(t, codes.TypeExpenseCodes, content).Errors, "“0.30"+suffix+"” is in another currency")
+	}
 }
 
-func TestAnUpperCaseUnitIsNotACurrencyCode(t *testing.T) {
-	content := buildWorkbook(t, `"$"0.00"/MILE"`, []any{"Code", "Rate"}, []any{"E107", 0.655})
+func TestAnUpperCaseUnitOrTaxIsNotACurrencyCode(t *testing.T) {
+	h := newHarness(t)
+	for _, suffix := range []string{"/MILE", " PER DAY", " EACH", " PER A4 PAGE", " + VAT"} {
+		content := buildWorkbook(t, `"$"0.00"`+suffix+`"`, []any{"Code", "Rate"}, []any{"E107", 0.655})
 
-	assert.Equal(t, codes.Result{UpdatedCount: 1}, newHarness(t).importFile(t, codes.TypeExpenseCodes, content).Result)
+		assert.Empty(t, h.importFile(t, codes.TypeExpenseCodes, content).Errors, suffix)
+	}
 }

@@ -49,7 +49,7 @@ func (n notation) parseNumber(text string) (number decimal.Decimal, isValid bool
 // In a sheet, 1.250 can also be a stored number, so decimal commas elsewhere do not decide it.
 func normalizeRates(inputs []codes.Input, isSheet bool) codes.InputErrors {
 	var inputErrors codes.InputErrors
-	usesPoint, usesComma := findNotations(inputs)
+	usesPoint, usesComma := findNotations(inputs, isSheet)
 	for _, input := range inputs {
 		if input.UnitRate == nil || *input.UnitRate == "" {
 			continue
@@ -78,15 +78,20 @@ func normalizeRates(inputs []codes.Input, isSheet bool) codes.InputErrors {
 	return inputErrors
 }
 
-// findNotations reports the notations of the rates that are valid in only one.
-func findNotations(inputs []codes.Input) (usesPoint, usesComma bool) {
+// findNotations reports the notations of the rates that are valid in only one. It skips a sheet's
+// stored numbers, which have a decimal point in every locale.
+func findNotations(inputs []codes.Input, isSheet bool) (usesPoint, usesComma bool) {
 	for _, input := range inputs {
-		if input.UnitRate != nil {
-			_, isPoint := pointNotation.parseNumber(*input.UnitRate)
-			_, isComma := commaNotation.parseNumber(*input.UnitRate)
-			usesPoint = usesPoint || isPoint && !isComma
-			usesComma = usesComma || isComma && !isPoint
+		if input.UnitRate == nil {
+			continue
 		}
+		if _, err := parseStoredNumber(*input.UnitRate); isSheet && err == nil {
+			continue
+		}
+		_, isPoint := pointNotation.parseNumber(*input.UnitRate)
+		_, isComma := commaNotation.parseNumber(*input.UnitRate)
+		usesPoint = usesPoint || isPoint && !isComma
+		usesComma = usesComma || isComma && !isPoint
 	}
 	return usesPoint, usesComma
 }

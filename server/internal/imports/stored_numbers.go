@@ -15,7 +15,10 @@ const maxComparedScale = 6
 
 var (
 	// nonAmountPattern matches the percent and cent signs, which scale a figure, and the month of 12-Jan or Jan-00.
-	nonAmountPattern = regexp.MustCompile(`[%¢￠]|\d-\pL|\pL\pL-\d`)
+	// Only in January 1900 does the day of the month equal a date's stored number.
+	nonAmountPattern = regexp.MustCompile(`[%¢￠]|\d-\pL|\pL\pL-\d|\bJan`)
+	// minorUnitPattern matches a figure in cents or pence, such as "30 ct" or "45p".
+	minorUnitPattern = regexp.MustCompile(`^[\d.,]+ ?(p|(?i:c|cts?|cents?|pence))( |\.?$)`)
 	// unitPattern matches a unit of measure, which can have digits, such as "/m2" or " per 100".
 	unitPattern = regexp.MustCompile(`(?i)( ?/\pL| / | per )[\pL\d]*`)
 	// affixPattern matches the text around a figure, such as "Fr. " or "S/.", but not the decimal point of "$.50".
@@ -30,10 +33,10 @@ func parseStoredNumber(unformatted string) (decimal.Decimal, error) {
 	return decimal.NewFromString(strconv.FormatFloat(number, 'g', spreadsheetPrecision, 64))
 }
 
-// showsNumber reports whether formatted is storedNumber, rounded. It is not for a date, a time, a
-// percentage or a Boolean, which a spreadsheet also stores as a number.
+// showsNumber reports whether formatted is storedNumber, rounded. It returns false for a date, a time,
+// a percentage, a Boolean and an amount in cents, which a spreadsheet also stores as a number.
 func showsNumber(formatted string, storedNumber decimal.Decimal) bool {
-	if nonAmountPattern.MatchString(formatted) {
+	if nonAmountPattern.MatchString(formatted) || minorUnitPattern.MatchString(removeUnit(formatted)) {
 		return false
 	}
 	figure := affixPattern.ReplaceAllString(removeUnit(formatted), "")

@@ -56,13 +56,21 @@ func TestANumberFormatDoesNotRoundARate(t *testing.T) {
 	assert.Equal(t, "0.655", parseWorkbookRate(t, `"$"0.00`, 0.655))
 }
 
-func TestARateThatANumberFormatShowsInCentsIsRefused(t *testing.T) {
-	content := buildWorkbook(t, `0.0"¢"`, []any{"Code", "Rate"}, []any{"E109", 65.5})
+func TestARateThatANumberFormatShowsInCentsOrPenceIsRefused(t *testing.T) {
+	for _, suffix := range []string{"¢", "c", " cents", " Ct/km", " ct.", "p", "p/mile", "p each", " pence per mile"} {
+		content := buildWorkbook(t, `0"`+suffix+`"`, []any{"Code", "Rate"}, []any{"E109", 45})
 
-	file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
+		file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
 
-	require.NoError(t, err)
-	assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “65.5¢” isn’t valid.")
+		require.NoError(t, err)
+		assert.ErrorContains(t, file.Errors, "Row 2: The unit rate “45"+suffix+"” isn’t valid.")
+	}
+}
+
+func TestAnAbbreviatedUnitIsNotACentsOrPenceSuffix(t *testing.T) {
+	for _, numberFormat := range []string{`"£"0.00" p/mile"`, `0.00" p.p."`, `0.00" copy"`} {
+		assert.Equal(t, "0.655", parseWorkbookRate(t, numberFormat, 0.655), numberFormat)
+	}
 }
 
 func TestARateThatASpreadsheetConvertedToADateIsRefused(t *testing.T) {
@@ -112,6 +120,21 @@ func TestASheetThatMixesNumbersAndDecimalCommasNamesTheAmbiguousRow(t *testing.T
 
 	require.NoError(t, err)
 	assert.ErrorContains(t, file.Errors, "Row 4: The unit rate “1.250” could mean 1.25 or 1250.")
+}
+
+func TestAStoredNumberDoesNotDecideTheNotationOfATextRate(t *testing.T) {
+	content := buildWorkbook(t, "General", []any{"Code", "Rate"}, []any{"E1", 0.15}, []any{"E2", "1,250"})
+
+	file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
+
+	require.NoError(t, err)
+	assert.ErrorContains(t, file.Errors, "Row 3: The unit rate “1,250” could mean 1250 or 1.25.")
+}
+
+func TestATextRateInASheetFollowsTheNotationOfAnotherTextRate(t *testing.T) {
+	content := buildWorkbook(t, "General", []any{"Code", "Rate"}, []any{"E1", "2,000"}, []any{"E2", "1,250.50"})
+
+	assert.Equal(t, "2000", *parseInputs(t, codes.TypeExpenseCodes, content)[0].UnitRate)
 }
 
 func TestAHiddenSheetIsNotRead(t *testing.T) {
@@ -173,7 +196,7 @@ func TestARateStoredAsTextIsReadThroughATextFormat(t *testing.T) {
 }
 
 func TestADateOrTimeThatStartsWithItsRoundedNumberIsRefused(t *testing.T) {
-	for numberFormat, expectedText := range map[string]string{"d-mmm": "0-Jan", "mmm-yy": "Jan-00", "h:mm": "0:18"} {
+	for numberFormat, expectedText := range map[string]string{"d-mmm": "0-Jan", "d mmm": "0 Jan", "mmm-yy": "Jan-00", "h:mm": "0:18"} {
 		content := buildWorkbook(t, numberFormat, []any{"Code", "Rate"}, []any{"E109", 0.0125})
 
 		file, err := imports.ParseFile([]byte(content), codes.TypeExpenseCodes, nil)
