@@ -188,3 +188,21 @@ func TestAColleaguesEntryDoesNotStopATimer(t *testing.T) {
 
 	assert.Equal(t, "synced", h.pushTimer(0, timer))
 }
+
+func TestAMutationReplacesBillableUnlessItOmitsIt(t *testing.T) {
+	for name, testCase := range map[string]struct{ billable, expected *bool }{
+		"present": {billable: new(true), expected: new(true)},
+		"omitted": {billable: nil, expected: new(false)},
+	} {
+		t.Run(name, func(t *testing.T) {
+			h := newHarness(t)
+			timer := h.BuildTimer(func(timer *api.TimerInput) { timer.Billable = new(false) })
+			h.pushTimer(0, timer)
+			timer.Billable = testCase.billable
+
+			require.Equal(t, "synced", h.pushTimer(1, timer))
+
+			assert.Equal(t, testCase.expected, h.syncTimers(nil).Timers[0].Billable)
+		})
+	}
+}

@@ -16,7 +16,7 @@ import (
 
 const pageSize = 500
 
-// Publisher announces a committed change to open phones.
+// Publisher announces a committed change to connected phones.
 type Publisher interface {
 	Publish(event events.Event)
 }

@@ -55,8 +55,16 @@ func TestARejectionWithoutAReasonKeepsTheSelection(t *testing.T) {
 
 	response := h.PostForm(t, "/console/review", h.fillRejectionForm("/console/review", " "))
 
-	assert.Equal(t, []string{"Enter a reason of up to 500 characters."}, response.ListTexts(t, ".field-error"))
 	assert.Len(t, response.ReadFormValues(t)["entry"], 1)
+}
+
+func TestAMissingReasonIsExplainedBesideItsField(t *testing.T) {
+	h := newHarness(t)
+	h.ReleaseTime(t, h.db)
+
+	response := h.PostForm(t, "/console/review", h.fillRejectionForm("/console/review", " "))
+
+	assert.Equal(t, []string{"Enter a reason of up to 500 characters."}, response.ListTexts(t, ".field-error"))
 }
 
 func TestAStalePageCannotRejectACorrection(t *testing.T) {

@@ -26,12 +26,20 @@ func uploadClients(t *testing.T, console testserver.TenantConsole, content strin
 	return response.Header.Get("Location")
 }
 
-func TestThePreviewCountsChangesWithoutMakingThem(t *testing.T) {
+func TestThePreviewCountsTheChanges(t *testing.T) {
 	console := testserver.StartConsole(t)
 
 	response := console.GetPage(t, uploadClients(t, console, "Number,Name\n10234,Alder Group\n2,Birch\n3,Cedar\n"))
 
 	assert.Equal(t, []string{"2", "1", "0"}, response.ListTexts(t, ".totals dd"))
+}
+
+func TestThePreviewImportsNothing(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.GetPage(t, uploadClients(t, console, "Number,Name\n2,Birch\n"))
+
+	require.Equal(t, http.StatusOK, response.Status)
 	assert.Len(t, pullCodes(t, console).Clients, 1)
 }
 
