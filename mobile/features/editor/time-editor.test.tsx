@@ -101,6 +101,29 @@ describe('hours', () => {
     expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.25')
     expect(screen.getByText('Was 0.3 h. Now billed in 15-minute units.')).toBeOnTheScreen()
   })
+
+  describe('of a timer’s draft, after the firm raises minEntryHours', () => {
+    async function openShortTimerDraft() {
+      const entry = buildServerTimeEntry({
+        durationMinutes: 6,
+        unroundedSeconds: 40,
+        timerId: 'timer-1',
+      })
+      await openEntry(entry, { firm: { minEntryHours: '0.2' } })
+    }
+
+    it('shows the new minimum', async () => {
+      await openShortTimerDraft()
+
+      expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.2')
+    })
+
+    it('names the minimum in the hint', async () => {
+      await openShortTimerDraft()
+
+      expect(screen.getByText('Was 0.1 h. Now billed at your firm’s minimum.')).toBeOnTheScreen()
+    })
+  })
 })
 
 describe('Save draft', () => {
@@ -146,6 +169,14 @@ describe('Save draft', () => {
     await pressButtons(app, 'See that day', /^Harbour Lease Dispute/)
 
     expect(screen).toHavePathname(`/time/${longEntry.id}`)
+  })
+
+  it('has no link to the day if only this entry exceeds its limit', async () => {
+    await openEntry(buildServerTimeEntry())
+
+    await commitFieldText('Hours', '24.5')
+
+    expect(screen.queryByRole('button', { name: 'See that day' })).not.toBeOnTheScreen()
   })
 
   it('saves user-defined fields of each type', async () => {

@@ -5,7 +5,13 @@ import type { FieldProps } from '@/components/ui/field'
 import { HOURS_KEYBOARD } from '@/components/ui/hours-keyboard'
 import { IconButton } from '@/components/ui/icon-button'
 import { TextField } from '@/components/ui/text-field'
-import { formatHours, getMinimumMinutes, getRoundingMinutes } from '@/features/rules/hours'
+import {
+  formatHours,
+  getMinimumMinutes,
+  getRoundingMinutes,
+  roundUpSeconds,
+} from '@/features/rules/hours'
+import { getUnroundedSeconds } from '@/features/rules/round-entry'
 import { useRuleContext } from '@/features/rules/use-rule-context'
 import { useServices } from '@/services/services-context'
 import { resolveDuration, stepHours, type DurationValues } from '../form/duration-input'
@@ -42,10 +48,10 @@ export function HoursInput({
   function getHint(): string | undefined {
     if (durationMinutes === null) return undefined
     if (duration.source === 'stored' && duration.durationMinutes !== durationMinutes) {
-      return t('reRounded', {
-        hours: formatHours(duration.durationMinutes),
-        minutes: roundingMinutes,
-      })
+      const storedHours = formatHours(duration.durationMinutes)
+      return durationMinutes > roundUpSeconds(getUnroundedSeconds(duration), roundingMinutes)
+        ? t('raisedToMinimum', { hours: storedHours })
+        : t('reRounded', { hours: storedHours, minutes: roundingMinutes })
     }
     if (text === null) return undefined
     const trimmedText = text.trim()
