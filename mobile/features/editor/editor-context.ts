@@ -9,7 +9,7 @@ export interface Editor {
   form: EntryForm
   /** The stored entry; undefined while it is new, or once it is deleted. */
   entry: LocalEntry | undefined
-  /** The form's id in totals and validation: a new one if `entry` is locked, so that both count. */
+  /** The form's id in totals and validation: the new draft's if `entry` is locked or deleted. */
   draftId: string
   isReadOnly: boolean
   /** Records the vertical `offset` of `fieldNames`, for scrolling to an error. */

@@ -37,8 +37,9 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
   const { isBusy, isLeaving, runAction } = useExclusiveAction()
   // The editor's own write must not look like a change from elsewhere while the screen closes.
   const entry = useFrozenValue(useEntryIncludingArchive(id), isBusy)
-  const [newDraftId] = useState(crypto.createUuid)
-  const draftId = entry && isEntryLocked(entry) ? newDraftId : id
+  const [newDraftId] = useState(() => snapshot.newDraftId ?? crypto.createUuid())
+  const isLockedOrDeleted = entry ? isEntryLocked(entry) : snapshot.base.version !== null
+  const draftId = isLockedOrDeleted ? newDraftId : id
 
   const [showsMissingValues, setShowsMissingValues] = useState(entry !== undefined)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
@@ -126,6 +127,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
       )}
       <UnsavedChangesGuard
         base={base}
+        newDraftId={newDraftId}
         isLeaving={isLeaving}
         isPickerOpen={isPickerOpen}
         saveLabel={t(mode === 'detached' ? 'actions.saveAsNew' : 'common:save')}

@@ -12,6 +12,7 @@ type LeaveHandler = (navigate: () => void) => void
 
 interface UnsavedChangesGuardProps {
   base: FormBase
+  newDraftId: string
   /** Whether the input has been saved or discarded, and the screen is closing. */
   isLeaving: boolean
   /** Android can destroy the app while a picker is open, so an unchanged form is stored then too. */
@@ -24,6 +25,7 @@ interface UnsavedChangesGuardProps {
 /** Protects unsaved input: it stores every change, and asks before the user leaves the screen. */
 export function UnsavedChangesGuard({
   base,
+  newDraftId,
   isLeaving,
   isPickerOpen,
   saveLabel,
@@ -40,10 +42,19 @@ export function UnsavedChangesGuard({
   useEffect(() => {
     const write =
       hasChanges || (isPickerOpen && !isLeaving)
-        ? unsavedFormStore.saveForm({ base, values, isPickerOpen })
+        ? unsavedFormStore.saveForm({ base, values, isPickerOpen, newDraftId })
         : unsavedFormStore.deleteForm(values.id)
     write.catch(crashReporter.recordError)
-  }, [base, crashReporter, hasChanges, isLeaving, isPickerOpen, unsavedFormStore, values])
+  }, [
+    base,
+    crashReporter,
+    hasChanges,
+    isLeaving,
+    isPickerOpen,
+    newDraftId,
+    unsavedFormStore,
+    values,
+  ])
 
   function resolveLeavePrompt(handleLeave: LeaveHandler): void {
     cancelNavigation()

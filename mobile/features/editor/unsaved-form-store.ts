@@ -14,6 +14,8 @@ const formSnapshotSchema = z.object({
   values: formValuesSchema,
   /** Whether this form was waiting for the camera or the photo library. */
   isPickerOpen: z.boolean().optional(),
+  /** The id that Save as new draft writes to, so that repeating it after a kill adds no draft. */
+  newDraftId: z.string().optional(),
 })
 
 /** What the user's changes are relative to. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { act, screen } from '@testing-library/react-native'
+import type { TimeEntry } from '@tenths/api-client'
 import { router } from 'expo-router'
 import { pressButtons } from '@/test/app-actions'
 import { buildServerTimeEntry } from '@/test/builders'
@@ -123,6 +124,41 @@ describe('after the app is killed', () => {
     ).toBeOnTheScreen()
   })
 })
+
+describe.each<Partial<TimeEntry>>([{ isDeleted: true }, { status: 'released' }])(
+  'after %p elsewhere, and a kill between Save as new draft and the deletion of its form',
+  (change) => {
+    async function relaunchAfterSavingNewDraft() {
+      const draft = buildServerTimeEntry()
+      const app = await openEntry(draft)
+      await commitFieldText('Hours', '2')
+      app.server.putEntries([{ ...draft, ...change }])
+      await app.returnToForeground()
+      const restoreWrites = failWrites(app.services.storage, /unsaved-forms/)
+      await pressButtons(app, 'Save as new draft')
+      restoreWrites()
+      await app.relaunch()
+      return app
+    }
+
+    it('updates the same new draft on a second save', async () => {
+      const app = await relaunchAfterSavingNewDraft()
+
+      await commitFieldText('Hours', '3')
+      await pressButtons(app, 'Save as new draft')
+
+      expect(app.server.getEntries()).toMatchObject([change, { durationMinutes: 180 }])
+    })
+
+    it('counts the new draft once towards the day’s limit', async () => {
+      await relaunchAfterSavingNewDraft()
+
+      await commitFieldText('Hours', '22.5')
+
+      expect(screen.queryByText(/^This makes/)).not.toBeOnTheScreen()
+    })
+  },
+)
 
 it('keeps the input when storage fails, so that saving can be retried', async () => {
   const app = await renderApp({ url: '/time/new' })
