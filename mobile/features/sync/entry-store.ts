@@ -46,8 +46,10 @@ export interface EntryStore extends EntryQueries {
   releaseEntries: (edits: readonly EntryEdit[]) => Promise<void>
   /** Makes a queued entry a draft again. Resolves to false if its release has been sent. */
   withdrawRelease: (id: string) => Promise<boolean>
-  /** Saves a draft unless an entry or tombstone already has its id. */
-  createEntryIfAbsent: (draft: Pick<EntryEdit, 'entry' | 'labels' | 'splitFromId'>) => Promise<void>
+  /** Saves a draft, or resolves to false if an entry or tombstone already has its id. */
+  createEntryIfAbsent: (
+    draft: Pick<EntryEdit, 'entry' | 'labels' | 'splitFromId'>,
+  ) => Promise<boolean>
   deleteEntry: (entry: LocalEntry) => Promise<void>
   /** Undoes `deleteEntry(entry)`, also after the deletion has synced. */
   restoreEntry: (entry: LocalEntry) => Promise<void>
@@ -124,11 +126,14 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
       await writeRecord(id, (record) => record && withdrawRelease(record))
       return queries.getEntry(id)?.isEditable ?? false
     },
-    createEntryIfAbsent: (draft) =>
-      writeRecord(
-        draft.entry.id,
-        (record) => record ?? applyEdit(record, 'save', { ...draft, baseVersion: 0 }),
-      ),
+    async createEntryIfAbsent(draft) {
+      let wasAbsent = false
+      await writeRecord(draft.entry.id, (record) => {
+        wasAbsent = record === undefined
+        return record ?? applyEdit(record, 'save', { ...draft, baseVersion: 0 })
+      })
+      return wasAbsent
+    },
     deleteEntry: (entry) => writeEdit('delete', convertToEdit(entry)),
     restoreEntry: (entry) => writeEdit('save', convertToEdit(entry)),
     async resolveConflict(entry, choice) {

@@ -40,7 +40,8 @@ export function listTimesBeyondStop(
   const endedAt = hiddenAt ? new Date(hiddenAt) : context.clock()
 
   // Every phone that pulled time beyond the stop makes one offer, from the server's last state.
-  const pulledTimer = { ...localTimer, ...(serverRow ?? baseTimer) }
+  const { startedAt, accumulatedSeconds, date, updatedAt } = serverRow ?? baseTimer ?? localTimer
+  const pulledTimer = { ...localTimer, startedAt, accumulatedSeconds, date, updatedAt }
   const serverTimer = { ...pulledTimer, ...stop.beforeStop }
   const hasPulledMissedTime = listMissedTime(pulledTimer, stop, endedAt).length > 0
   const serverTimes = hasPulledMissedTime ? listMissedTime(serverTimer, stop, endedAt) : []

@@ -17,6 +17,7 @@ export type { LocalTimer }
 
 /** The running and paused timers. A timer counts as stopped once an entry or tombstone has it. */
 export interface TimerStore extends Observable<readonly LocalTimer[]> {
+  /** Unlike the snapshot, it reflects each write of a pulled page that is still being stored. */
   getTimer: (id: string) => LocalTimer | undefined
   /** A stopped `timer` must carry its final elapsed time in `accumulatedSeconds`. */
   saveTimer: (timer: LocalTimer) => Promise<void>
@@ -35,20 +36,21 @@ interface TimerStoreOptions {
 export function createTimerStore(options: TimerStoreOptions): TimerStore {
   const { records, entryRecords, clock, createId, onEdit } = options
   const getActiveTimer = memoizeByIdentity(deriveActiveTimer)
+
+  function getTimer(id: string): LocalTimer | undefined {
+    const record = records.getRecord(id)
+    return record && !findRecordForTimer(entryRecords, id) ? getActiveTimer(record) : undefined
+  }
+
   const timers = deriveObservable(
     [records.revision, entryRecords.revision],
-    () =>
-      records
-        .listRecords()
-        .map(getActiveTimer)
-        .filter((timer) => timer !== undefined)
-        .filter((timer) => !findRecordForTimer(entryRecords, timer.id)),
+    () => records.listRecords().flatMap(({ id }) => getTimer(id) ?? []),
     isDeepEqual,
   )
 
   return {
     ...timers,
-    getTimer: (id) => timers.getSnapshot().find((timer) => timer.id === id),
+    getTimer,
     async saveTimer(timer) {
       await records.updateRecord(timer.id, (record) => applyTimerEdit(record, timer, createId()))
       onEdit()

@@ -142,7 +142,8 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
     await Promise.allSettled([codeStore.loadCodes()])
   }
 
-  async function writeDraft(stoppedTimer: LocalTimer): Promise<string> {
+  /** Resolves to null if a pull has meanwhile stored the entry of another phone's Stop. */
+  async function writeDraft(stoppedTimer: LocalTimer): Promise<string | null> {
     const context = {
       firm: dependencies.getFirmSettings(),
       codes: codeStore.getSnapshot(),
@@ -156,8 +157,8 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
       await entryStore.saveEntry(buildContinuedDraft(stoppedTimer, draft, context))
       return draft.id
     }
-    await entryStore.createEntryIfAbsent(buildNewDraft(stoppedTimer, context))
-    return stoppedTimer.id
+    const isCreated = await entryStore.createEntryIfAbsent(buildNewDraft(stoppedTimer, context))
+    return isCreated ? stoppedTimer.id : null
   }
 
   return {
@@ -214,6 +215,8 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
         const expandedTimer = expandNote(stoppedTimer, abbreviations, entryStore.getSnapshot())
         // The entry is written first: a timer counts as stopped once an entry refers to it.
         const entryId = await writeDraft(expandedTimer)
+        // The sync offers additional time only for a timer that this phone has not stopped.
+        if (!entryId) return null
         await timerStore.saveTimer(stoppedTimer)
         recordEvent('timer_stopped')
         return entryId

@@ -38,11 +38,12 @@ export function useTimerActions({
     return true
   }
 
-  async function stopTimer(id: string): Promise<void> {
-    const entryId = await actions.stopTimer(id)
-    if (!entryId) return
+  async function stopTimer(id: string): Promise<boolean> {
+    const entryId = await actions.stopTimer(id).catch(reportSaveFailure)
+    if (!entryId) return false
     playImpact()
     onStopped(entryId)
+    return true
   }
 
   return {
@@ -56,6 +57,6 @@ export function useTimerActions({
     adjustTimer: (id, deltaSeconds) => reportOutcome(actions.adjustTimer(id, deltaSeconds)),
     setElapsedTime: (id, seconds) => reportOutcome(actions.setElapsedTime(id, seconds)),
     discardTimer: (id) => reportOutcome(actions.discardTimer(id), playImpact),
-    stopTimer: (id) => reportOutcome(stopTimer(id)),
+    stopTimer,
   }
 }

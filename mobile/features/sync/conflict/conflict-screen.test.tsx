@@ -188,55 +188,13 @@ test("a timer's additional time is saved as a rounded draft", async () => {
   expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 18, unroundedSeconds: 840 }])
 })
 
-/** Saves as a draft the time of a paused timer that another phone's entry left out. */
-async function acceptAdditionalTime(overrides: Partial<LocalTimer>) {
-  const timer = buildTimer({ state: 'paused', startedAt: null, note: 'Extra work', ...overrides })
+/** Opens the offer of the time on a paused timer that another phone's entry does not include. */
+async function renderAdditionalTime(overrides: Partial<LocalTimer> = {}) {
+  const timing = { state: 'paused', startedAt: null, accumulatedSeconds: 7200 } as const
+  const timer = buildTimer({ ...timing, note: 'Extra work', ...overrides })
   const offerId = deriveOfferId(timer)
   const app = await renderApp({
     url: `/conflict/${offerId}`,
-    timers: [timer],
-    async prepareAccount({ syncEngine }, server) {
-      server.putEntries([buildServerTimeEntry({ id: timer.id, timerId: timer.id })])
-      await syncEngine.requestSync()
-    },
-  })
-  await pressButton(app, 'Save as draft')
-  return { app, offerId }
-}
-
-test("a non-billable timer's additional time is saved as non-billable", async () => {
-  const { app, offerId } = await acceptAdditionalTime({ accumulatedSeconds: 7200, billable: false })
-
-  const draft = app.server.getEntries().find(({ id }) => id === offerId)
-  expect(draft).toMatchObject({ billable: false })
-})
-
-test('the draft of an overnight timer’s additional time has the long-timer warning', async () => {
-  const { app } = await acceptAdditionalTime({ accumulatedSeconds: 54_000 })
-
-  await pressButton(app, /Extra work/)
-
-  expect(screen.getByText(/^Was the timer left running/)).toBeOnTheScreen()
-})
-
-test('additional time has the same name in the title as in its badge', async () => {
-  const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 7200 })
-  await renderApp({
-    url: `/conflict/${deriveOfferId(timer)}`,
-    timers: [timer],
-    async prepareAccount({ syncEngine }, server) {
-      server.putEntries([buildServerTimeEntry({ id: timer.id, timerId: timer.id })])
-      await syncEngine.requestSync()
-    },
-  })
-
-  expect(screen.getByRole('heading', { name: 'Extra time' })).toBeOnTheScreen()
-})
-
-test('additional time lists only the entries that already have time from its timer', async () => {
-  const timer = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 7200 })
-  await renderApp({
-    url: `/conflict/${deriveOfferId(timer)}`,
     entries: [ORIGINAL],
     timers: [timer],
     async prepareAccount({ syncEngine }, server) {
@@ -245,6 +203,35 @@ test('additional time lists only the entries that already have time from its tim
       await syncEngine.requestSync()
     },
   })
+  return { app, offerId }
+}
+
+test("a non-billable timer's additional time is saved as non-billable", async () => {
+  const { app, offerId } = await renderAdditionalTime({ billable: false })
+
+  await pressButton(app, 'Save as draft')
+
+  const draft = app.server.getEntries().find(({ id }) => id === offerId)
+  expect(draft).toMatchObject({ billable: false })
+})
+
+test('the draft of an overnight timer’s additional time has the long-timer warning', async () => {
+  const { app } = await renderAdditionalTime({ accumulatedSeconds: 54_000 })
+  await pressButton(app, 'Save as draft')
+
+  await pressButton(app, /Extra work/)
+
+  expect(screen.getByText(/^Was the timer left running/)).toBeOnTheScreen()
+})
+
+test('additional time has the same name in the title as in its badge', async () => {
+  await renderAdditionalTime()
+
+  expect(screen.getByRole('heading', { name: 'Extra time' })).toBeOnTheScreen()
+})
+
+test('additional time lists only the entries that already have time from its timer', async () => {
+  await renderAdditionalTime()
 
   expect(screen.getByText('Stopped elsewhere')).toBeOnTheScreen()
   expect(screen.queryByText('Original wording')).not.toBeOnTheScreen()

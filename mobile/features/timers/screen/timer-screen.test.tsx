@@ -338,6 +338,26 @@ describe('a non-billable timer that moves to another matter', () => {
 })
 
 describe('an ended timer', () => {
+  it('is shown if Stop is pressed while a pull stores another phone’s entry for it', async () => {
+    const id = randomUUID()
+    const app = await renderTimer({ id })
+    const { setItem } = app.services.storage
+    let unblockWrite!: () => void
+    const writeUnblocked = new Promise<void>((resolve) => (unblockWrite = resolve))
+    jest.spyOn(app.services.storage, 'setItem').mockImplementation(async (key, value) => {
+      if (key.endsWith(`entry/${id}`)) await writeUnblocked
+      return setItem(key, value)
+    })
+    app.server.putEntries([buildServerTimeEntry({ id, timerId: id })])
+    await app.returnToForeground()
+
+    await pressButton(app, 'Stop')
+    unblockWrite()
+    await app.waitForIdle()
+
+    expect(screen.getByText('This timer has ended')).toBeOnTheScreen()
+  })
+
   it('confirms that its time is saved when it has an entry', async () => {
     const timerId = randomUUID()
 
