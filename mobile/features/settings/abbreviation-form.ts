@@ -11,7 +11,7 @@ export const MAX_EXPANSION_LENGTH = 500
 export interface AbbreviationMessages {
   shortcutRequired: string
   shortcutInvalid: string
-  shortcutTaken: string
+  shortcutDuplicate: string
   expansionRequired: string
 }
 
@@ -20,16 +20,13 @@ export function createAbbreviationSchema(
   otherAbbreviations: readonly Abbreviation[],
   messages: AbbreviationMessages,
 ): z.ZodType<Abbreviation, Abbreviation> {
-  const existingShortcuts = new Set(
-    otherAbbreviations.map(({ shortcut }) => shortcut.toLowerCase()),
-  )
-  const text = z.string().overwrite(sanitizeText)
+  const textSchema = z.string().overwrite(sanitizeText)
   return z.object({
-    shortcut: text
+    shortcut: textSchema
       .min(1, messages.shortcutRequired)
       .regex(/^\S*$/, messages.shortcutInvalid)
-      .refine((shortcut) => !existingShortcuts.has(shortcut.toLowerCase()), messages.shortcutTaken),
-    expansion: text.min(1, messages.expansionRequired),
+      .refine((shortcut) => !hasShortcut(otherAbbreviations, shortcut), messages.shortcutDuplicate),
+    expansion: textSchema.min(1, messages.expansionRequired),
   })
 }
 
@@ -47,9 +44,15 @@ export function removeAbbreviation(
   abbreviations: readonly Abbreviation[],
   shortcut: string,
 ): Abbreviation[] {
-  return abbreviations.filter(
-    (abbreviation) => abbreviation.shortcut.toLowerCase() !== shortcut.toLowerCase(),
-  )
+  return abbreviations.filter((abbreviation) => !matchesShortcut(abbreviation, shortcut))
+}
+
+export function hasShortcut(abbreviations: readonly Abbreviation[], shortcut: string): boolean {
+  return abbreviations.some((abbreviation) => matchesShortcut(abbreviation, shortcut))
+}
+
+function matchesShortcut(abbreviation: Abbreviation, shortcut: string): boolean {
+  return abbreviation.shortcut.toLowerCase() === shortcut.toLowerCase()
 }
 
 /** Returns the abbreviations whose shortcut or expansion contains `query`, sorted by shortcut. */

@@ -6,9 +6,11 @@ import type { TextInput } from 'react-native'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { TextField } from '@/components/ui/text-field'
 import { useToast } from '@/components/ui/toast'
+import { useAccount } from '@/features/account/account-context'
 import { usePreferences } from '@/features/account/account-hooks'
 import {
   createAbbreviationSchema,
+  hasShortcut,
   MAX_ABBREVIATION_COUNT,
   MAX_EXPANSION_LENGTH,
   MAX_SHORTCUT_LENGTH,
@@ -28,6 +30,7 @@ interface AbbreviationSheetProps {
 /** Open for as long as it is mounted, so that each opening starts from `original`. */
 export function AbbreviationSheet({ original, onClose }: AbbreviationSheetProps): ReactElement {
   const { t } = useTranslation(['settings', 'common'])
+  const { syncedPreferences } = useAccount()
   const updatePreferences = useUpdatePreferences()
   const showToast = useToast()
   const expansionInputRef = useRef<TextInput>(null)
@@ -76,8 +79,18 @@ export function AbbreviationSheet({ original, onClose }: AbbreviationSheetProps)
     onClose()
     showToast({
       message: t('abbreviations.deleted'),
-      action: { label: t('common:undo'), onPress: () => saveAbbreviation(original) },
+      action: { label: t('common:undo'), onPress: restoreAbbreviation },
     })
+  }
+
+  /** An abbreviation that has reused the shortcut since the deletion is not overwritten. */
+  async function restoreAbbreviation(): Promise<void> {
+    const { shortcut } = original
+    if (hasShortcut(syncedPreferences.getSnapshot().abbreviations, shortcut)) {
+      showToast({ message: t('abbreviations.notRestored', { shortcut }), tone: 'error' })
+      return
+    }
+    await saveAbbreviation(original)
   }
 
   function requestClose(): void {

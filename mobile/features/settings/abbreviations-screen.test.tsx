@@ -74,15 +74,32 @@ test('closing the editor with changes asks before discarding them', async () => 
   expect(screen.getByLabelText('Shortcut')).toHaveDisplayValue('tcw')
 })
 
+test('an abbreviation can be deleted', async () => {
+  const app = await renderAbbreviations([ABBREVIATION])
+
+  await pressButtons(app, /^tcw/, 'Delete')
+
+  expect(screen.getByText('No abbreviations yet')).toBeOnTheScreen()
+})
+
 test('a deletion can be undone', async () => {
   const app = await renderAbbreviations([ABBREVIATION])
-  await pressButton(app, /^tcw/)
-  await pressButton(app, 'Delete')
-  expect(screen.getByText('No abbreviations yet')).toBeOnTheScreen()
+  await pressButtons(app, /^tcw/, 'Delete')
 
   await pressButton(app, 'Undo')
 
   expect(getServerAbbreviations(app)).toEqual([ABBREVIATION])
+})
+
+test('Undo keeps a newer abbreviation with the same shortcut', async () => {
+  const app = await renderAbbreviations([ABBREVIATION])
+  await pressButtons(app, /^tcw/, 'Delete', 'Add abbreviation')
+  await submitAbbreviation(app, { shortcut: 'tcw', expansion: 'Call with' })
+
+  await pressButton(app, 'Undo')
+
+  expect(screen.getByText(/^Not restored\. You already use “tcw”/)).toBeOnTheScreen()
+  expect(getServerAbbreviations(app)).toEqual([{ shortcut: 'tcw', expansion: 'Call with' }])
 })
 
 test('a long list can be searched by expansion', async () => {

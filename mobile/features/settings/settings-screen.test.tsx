@@ -88,6 +88,19 @@ test('a lapsed licence makes the preferences read-only', async () => {
   expect(screen.queryByRole('button', { name: /^Daily goal/ })).toBeNull()
 })
 
+test('a sheet that is open when the licence lapses does not save', async () => {
+  const app = await renderSettings()
+  await pressButton(app, 'Daily goal, 7.5 h')
+  await fillField(app, 'Hours a day', '6')
+  app.server.state.firm.licenceActive = false
+  await app.returnToForeground()
+
+  await pressButton(app, 'Save')
+
+  expect(screen.getByText('Not saved. Your firm’s licence has lapsed.')).toBeOnTheScreen()
+  expect(screen.getByText('7.5 h')).toBeOnTheScreen()
+})
+
 test('a default task chosen offline reaches the server on reconnect', async () => {
   const app = await renderSettings({ isOnline: false })
 
