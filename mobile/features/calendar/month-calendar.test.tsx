@@ -96,6 +96,14 @@ describe('the month', () => {
     expect(screen.getByLabelText('November, 1.0 h')).toBeOnTheScreen()
   })
 
+  it('counts the whole goal of an archived month for a user with earlier time', async () => {
+    const app = await renderCalendar({ entries: [ARCHIVED_ENTRY] })
+
+    await openEarlierMonth(app, 13)
+
+    expect(await screen.findByLabelText('Goal, 172.5 h')).toBeOnTheScreen()
+  })
+
   it('shows no total for an old month that it cannot fetch', async () => {
     const app = await renderCalendar({ entries: [ARCHIVED_ENTRY], isOnline: false })
 

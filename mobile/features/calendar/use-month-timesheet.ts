@@ -1,9 +1,10 @@
 import { useCallback, useMemo } from 'react'
+import { useAccount } from '@/features/account/account-context'
 import { useEntryQuery } from '@/features/account/account-hooks'
-import {
-  useEntriesInRange,
-  type ArchiveRequest,
-} from '@/features/entries/archive/use-entries-in-range'
+import { fetchEarlierTimeEntry } from '@/features/entries/archive/archived-entries'
+import { useArchiveQuery, type ArchiveRequest } from '@/features/entries/archive/use-archive-query'
+import { useArchiveRange } from '@/features/entries/archive/use-archive-range'
+import { useEntriesInRange } from '@/features/entries/archive/use-entries-in-range'
 import type { DateRange } from '@/lib/work-date'
 import { selectEarlierTimeEntry } from './earlier-time-entry'
 import type { Timesheet } from './timesheet'
@@ -15,13 +16,27 @@ interface MonthTimesheet {
   archiveRequest: ArchiveRequest | null
 }
 
-export function useMonthTimesheet({ from, to }: DateRange): MonthTimesheet {
-  const { entries, archiveRequest } = useEntriesInRange({ from, to })
+export function useMonthTimesheet(month: DateRange): MonthTimesheet {
+  const { api } = useAccount()
+  const { from } = month
+  const { entries, archiveRequest } = useEntriesInRange(month)
   const earlierEntries = useEntryQuery(
     useCallback((queries) => selectEarlierTimeEntry(queries, from), [from]),
   )
-  const timesheet = useTimesheet(
-    useMemo(() => [...earlierEntries, ...entries], [earlierEntries, entries]),
+
+  // Only the server has the released entries that precede an archived month.
+  const needsEarlierArchive = useArchiveRange(month) !== null && earlierEntries.length === 0
+  const earlierArchive = useArchiveQuery(
+    { before: from },
+    needsEarlierArchive ? () => fetchEarlierTimeEntry(api, from) : null,
+    archiveRequest === null,
   )
-  return { timesheet, archiveRequest }
+
+  const timesheet = useTimesheet(
+    useMemo(
+      () => [...earlierArchive.entries, ...earlierEntries, ...entries],
+      [earlierArchive.entries, earlierEntries, entries],
+    ),
+  )
+  return { timesheet, archiveRequest: archiveRequest ?? earlierArchive.archiveRequest }
 }

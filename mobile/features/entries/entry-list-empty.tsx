@@ -7,7 +7,7 @@ import { getNewEntryHref } from '@/features/editor/entry-routes'
 import { useToday } from '@/lib/use-today'
 import { isInRange } from '@/lib/work-date'
 import { ArchivePlaceholder } from './archive/archive-status'
-import type { ArchiveRequest } from './archive/use-entries-in-range'
+import type { ArchiveRequest } from './archive/use-archive-query'
 import type { EntryFilter } from './filter/use-entry-filter'
 
 interface EntryListEmptyProps {

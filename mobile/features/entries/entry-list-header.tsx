@@ -20,16 +20,20 @@ import { useValueLabels } from './use-value-labels'
 
 interface EntryListHeaderProps {
   filter: EntryFilter
-  result: FilteredEntries
+  filteredEntries: FilteredEntries
   selection: EntrySelection
 }
 
-export function EntryListHeader({ filter, result, selection }: EntryListHeaderProps): ReactElement {
+export function EntryListHeader({
+  filter,
+  filteredEntries,
+  selection,
+}: EntryListHeaderProps): ReactElement {
   const { t } = useTranslation('entries')
   const { formatAmount, formatDuration } = useValueLabels()
   const isReadOnly = useIsReadOnly()
   const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
-  const { entries, statusCounts, archiveRequest } = result
+  const { entries, statusCounts, archiveRequest } = filteredEntries
   const totals = useMemo(() => calculateTotals(entries), [entries])
   const draftIds = entries.filter(isEditableDraft).map((entry) => entry.id)
 

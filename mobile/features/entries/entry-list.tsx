@@ -23,8 +23,8 @@ import { useValueLabels } from './use-value-labels'
 
 export function EntryList({ selection }: { selection: EntrySelection }): ReactElement {
   const filter = useEntryFilter()
-  const result = useFilteredEntries(filter)
-  const items = useMemo(() => groupByDay(result.entries), [result.entries])
+  const filteredEntries = useFilteredEntries(filter)
+  const items = useMemo(() => groupByDay(filteredEntries.entries), [filteredEntries.entries])
   const isReadOnly = useIsReadOnly()
   const { isSyncing, requestSync } = useManualSync()
   const { formatDay } = useDateLabels()
@@ -74,11 +74,15 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
         getItemType={(item) => item.type}
         renderItem={renderItem}
         ListHeaderComponent={
-          <EntryListHeader filter={filter} result={result} selection={selection} />
+          <EntryListHeader
+            filter={filter}
+            filteredEntries={filteredEntries}
+            selection={selection}
+          />
         }
         ListEmptyComponent={
           <View className="px-4 pt-3">
-            <EntryListEmpty filter={filter} archiveRequest={result.archiveRequest} />
+            <EntryListEmpty filter={filter} archiveRequest={filteredEntries.archiveRequest} />
           </View>
         }
         contentContainerStyle={{ paddingBottom: 16 }}

@@ -12,6 +12,8 @@ export interface EntryQueries extends Observable<readonly LocalEntry[]> {
   /** Changes with any entry, and is read in constant time. */
   revision: Observable<number>
   getEntry: (id: string) => LocalEntry | undefined
+  /** Unlike `getEntry`, it also finds the tombstone of a deleted entry. */
+  hasRecord: (id: string) => boolean
   /** Stops at the first match. */
   findEntry: (predicate: (entry: LocalEntry) => boolean) => LocalEntry | undefined
   listEntriesOnDates: (dates: readonly WorkDate[]) => LocalEntry[]
@@ -45,6 +47,7 @@ export function createEntryQueries(records: RecordStore<EntryRecord>): EntryQuer
       const record = records.getRecord(id)
       return record && getLocalEntry(record)
     },
+    hasRecord: (id) => records.getRecord(id) !== undefined,
     findEntry(predicate) {
       for (const record of records.iterateRecords()) {
         const entry = getLocalEntry(record)

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { http, HttpResponse } from 'msw'
 import { RefreshControl } from 'react-native'
-import { pressButton } from '@/test/app-actions'
+import { pressButton, pressButtons } from '@/test/app-actions'
 import { buildServerTimeEntry } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { httpServer, renderApp } from '@/test/render-app'
@@ -49,6 +49,16 @@ describe('a range older than 13 months', () => {
     await pressButton(app, 'Actions for Harbour Lease Dispute')
 
     expect(getButton('Duplicate')).toBeOnTheScreen()
+  })
+
+  it('omits a fetched entry that became a draft and was deleted', async () => {
+    const app = await renderApp(OPTIONS)
+    app.server.putEntries(OPTIONS.entries.map((entry) => ({ ...entry, status: 'draft' })))
+    await app.returnToForeground()
+
+    await pressButtons(app, 'Actions for Harbour Lease Dispute', 'Delete')
+
+    expect(screen.getByText('No entries on these dates.')).toBeOnTheScreen()
   })
 
   it('shows a skeleton while it loads', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ErrorState } from '@/components/data/error-state'
 import { LoadingState } from '@/components/data/loading-state'
 import { Banner } from '@/components/ui/banner'
-import type { ArchiveRequest } from './use-entries-in-range'
+import type { ArchiveRequest } from './use-archive-query'
 
 /** Replaces content that cannot be shown without the archive. */
 export function ArchivePlaceholder({ status, retry }: ArchiveRequest): ReactElement {

@@ -1,6 +1,16 @@
-import { buildEdit, buildLocalTimeEntry, buildServerTimeEntry } from '@/test/builders'
+import {
+  buildEdit,
+  buildLocalTimeEntry,
+  buildServerExpenseEntry,
+  buildServerTimeEntry,
+} from '@/test/builders'
 import { openTestStores } from '@/test/open-test-stores'
-import { fetchArchivedEntries, getArchiveRange, omitStoredEntries } from './archived-entries'
+import {
+  fetchArchivedEntries,
+  fetchEarlierTimeEntry,
+  getArchiveRange,
+  omitStoredEntries,
+} from './archived-entries'
 
 const RETENTION_START_DATE = '2025-12-22'
 const OLD_RANGE = { from: '2025-03-01', to: '2025-03-31' }
@@ -59,6 +69,23 @@ describe('fetchArchivedEntries', () => {
       'first',
     ])
     expect(entries.map((entry) => entry.id)).toEqual(['a', 'b'])
+  })
+})
+
+describe('fetchEarlierTimeEntry', () => {
+  it.each([
+    ['an expense', buildServerExpenseEntry({ date: '2025-02-03' })],
+    ['time on the date itself', buildServerTimeEntry({ date: '2025-03-01' })],
+  ])('reads the next page after one with only %s', async (_description, skippedEntry) => {
+    const earlierEntry = buildServerTimeEntry({ id: 'expected', date: '2025-02-04' })
+    const listEntries = jest
+      .fn()
+      .mockResolvedValueOnce({ entries: [skippedEntry], cursor: 'first', hasMore: true })
+      .mockResolvedValueOnce({ entries: [earlierEntry], cursor: 'second', hasMore: true })
+
+    const entries = await fetchEarlierTimeEntry({ listEntries }, '2025-03-01')
+
+    expect(entries.map((entry) => entry.id)).toEqual(['expected'])
   })
 })
 

@@ -1,9 +1,10 @@
 import type { ApiClient, EntryPage } from '@tenths/api-client'
 import type { EntryQueries } from '@/features/sync/entry-queries'
 import { convertServerEntry, type LocalEntry } from '@/features/sync/local-entry'
-import { addDaysToWorkDate, type DateRange, type WorkDate } from '@/lib/work-date'
+import { addDaysToWorkDate, MIN_WORK_DATE, type DateRange, type WorkDate } from '@/lib/work-date'
 
 const PAGE_SIZE = 500
+const EARLIER_ENTRY_PAGE_SIZE = 20
 
 /** The archive is the set of released entries that are too old for the phone to retain. */
 export const ARCHIVE_QUERY_KEY = ['archivedEntries'] as const
@@ -34,10 +35,30 @@ export async function fetchArchivedEntries(
   return [...entriesById.values()]
 }
 
-/** A stored entry replaces its archived copy, since sync keeps only the stored one current. */
+/** Returns one released time entry dated before `date`, if the server has any. */
+export async function fetchEarlierTimeEntry(
+  api: Pick<ApiClient, 'listEntries'>,
+  date: WorkDate,
+): Promise<LocalEntry[]> {
+  let page: EntryPage | undefined
+  do {
+    page = await api.listEntries({
+      from: MIN_WORK_DATE,
+      to: date,
+      status: 'released',
+      limit: EARLIER_ENTRY_PAGE_SIZE,
+      updatedSince: page?.cursor,
+    })
+    const earlierEntry = page.entries.find((entry) => entry.kind === 'time' && entry.date < date)
+    if (earlierEntry) return [convertServerEntry(earlierEntry)]
+  } while (page.hasMore)
+  return []
+}
+
+/** A stored entry or tombstone replaces its archived copy, which sync does not update. */
 export function omitStoredEntries(
   archivedEntries: readonly LocalEntry[],
-  store: Pick<EntryQueries, 'getEntry'>,
+  store: Pick<EntryQueries, 'hasRecord'>,
 ): LocalEntry[] {
-  return archivedEntries.filter((entry) => !store.getEntry(entry.id))
+  return archivedEntries.filter((entry) => !store.hasRecord(entry.id))
 }

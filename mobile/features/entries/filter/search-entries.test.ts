@@ -37,6 +37,10 @@ describe('searchEntries', () => {
     expect(searchIds('10234-0001')).toEqual([])
   })
 
+  it('keeps the matches while a query ends in a stop word', () => {
+    expect(searchIds('corvid v')).toEqual(['courier'])
+  })
+
   it('requires every word of the query', () => {
     expect(searchIds('courier exhibits')).toEqual([])
   })

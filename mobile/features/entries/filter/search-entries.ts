@@ -1,5 +1,10 @@
 import { createTokenMatcher } from '@/features/codes/search/token-matcher'
-import { buildNumberKey, buildSearchText, tokenizeQuery } from '@/features/codes/search/tokenize'
+import {
+  buildNumberKey,
+  buildSearchText,
+  dropUnmatchedStopWord,
+  tokenizeQuery,
+} from '@/features/codes/search/tokenize'
 import { getEntryText } from '@/features/rules/entry-text'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { memoizeByIdentity } from '@/lib/memoize'
@@ -18,6 +23,11 @@ export function searchEntries(
   entries: readonly LocalEntry[],
   query: string,
 ): readonly LocalEntry[] {
+  const searchQuery = dropUnmatchedStopWord(query, () => filterByQuery(entries, query).length > 0)
+  return filterByQuery(entries, searchQuery)
+}
+
+function filterByQuery(entries: readonly LocalEntry[], query: string): readonly LocalEntry[] {
   const tokenMatchers = tokenizeQuery(query).map(createTokenMatcher)
   if (tokenMatchers.length === 0) return entries
   return entries.filter((entry) => {

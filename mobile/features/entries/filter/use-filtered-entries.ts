@@ -1,6 +1,7 @@
 import { useMemo } from 'react'
 import type { LocalEntry } from '@/features/sync/local-entry'
-import { useEntriesInRange, type ArchiveRequest } from '../archive/use-entries-in-range'
+import type { ArchiveRequest } from '../archive/use-archive-query'
+import { useEntriesInRange } from '../archive/use-entries-in-range'
 import { searchEntries } from './search-entries'
 import { countByStatus, filterByStatus, includesReleased, type StatusCounts } from './status-filter'
 import type { EntryFilter } from './use-entry-filter'
