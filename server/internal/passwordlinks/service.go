@@ -92,6 +92,7 @@ func DeleteLinks(tx *gorm.DB, user users.User) error {
 }
 
 // GetUser returns the user of a valid link. It does not consume the link, because mail scanners open links.
+// If the firm has disabled passwords since the link was issued, it returns the user with auth.ErrPasswordsDisabled.
 func (s *Service) GetUser(ctx context.Context, token string) (users.User, error) {
 	return s.loadUser(s.db.WithContext(ctx), token)
 }
@@ -105,6 +106,13 @@ func (s *Service) loadUser(db *gorm.DB, token string) (users.User, error) {
 	}
 	if err != nil {
 		return users.User{}, fmt.Errorf("load password link: %w", err)
+	}
+	firm, err := firms.GetFirm(db.Statement.Context, db, user.FirmID)
+	if err != nil {
+		return users.User{}, err
+	}
+	if firm.PasswordsDisabled {
+		return user, auth.ErrPasswordsDisabled
 	}
 	return user, nil
 }

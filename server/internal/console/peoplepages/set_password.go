@@ -10,6 +10,7 @@ import (
 
 	"tenths/server/api"
 	"tenths/server/internal/apperror"
+	"tenths/server/internal/auth"
 	"tenths/server/internal/console"
 	"tenths/server/internal/passwordlinks"
 	"tenths/server/internal/users"
@@ -53,7 +54,7 @@ func (h PasswordHandler) withLink(next func(*gin.Context, setPasswordView)) gin.
 		c.Header("Referrer-Policy", "strict-origin")
 		user, err := h.Links.GetUser(c.Request.Context(), c.Query("token"))
 		if err != nil {
-			renderLinkError(c, err)
+			renderLinkError(c, user.FirmID, err)
 			return
 		}
 		next(c, setPasswordView{User: user, Form: console.NewForm(url.Values{}), MinLength: users.MinPasswordLength})
@@ -69,16 +70,22 @@ func (h PasswordHandler) submitPassword(c *gin.Context, view setPasswordView) {
 		view.Form.Errors.Add("password", fmt.Sprintf("That password is too short. Use at least %d characters.", view.MinLength))
 		setPasswordPage.Render(c, http.StatusBadRequest, view)
 	case err != nil:
-		renderLinkError(c, err)
+		renderLinkError(c, view.User.FirmID, err)
 	default:
 		passwordSetPage.Render(c, http.StatusOK, view.User)
 	}
 }
 
-func renderLinkError(c *gin.Context, err error) {
-	message := web.UnexpectedErrorMessage
-	if errors.Is(err, passwordlinks.ErrInvalidLink) {
-		message = invalidLinkMessage
+func renderLinkError(c *gin.Context, firmID string, err error) {
+	switch {
+	case errors.Is(err, passwordlinks.ErrInvalidLink):
+		web.RenderError(c, err, invalidLinkMessage)
+	case errors.Is(err, auth.ErrPasswordsDisabled):
+		web.RenderError(c, err, web.Message{
+			Title: "Your firm uses single sign-on",
+			Text:  "You don’t need a password. Open the Tenths app, enter the firm identifier “" + firmID + "” and use your usual work account.",
+		})
+	default:
+		web.RenderUnexpectedError(c, err)
 	}
-	web.RenderError(c, err, message)
 }

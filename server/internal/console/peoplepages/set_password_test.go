@@ -128,3 +128,27 @@ func TestALinkWorksForSevenDays(t *testing.T) {
 
 	assert.Equal(t, http.StatusOK, console.GetPage(t, linkPath).Status)
 }
+
+func TestALinkExplainsSingleSignOnWhilePasswordsAreOff(t *testing.T) {
+	console := testserver.StartConsole(t)
+	linkPath := issueLink(t, console)
+	console.Server.DisablePasswords(t, console.User.FirmID)
+
+	page := console.GetPage(t, linkPath)
+
+	assert.Equal(t, []string{
+		"Your firm uses single sign-on",
+		"You don’t need a password. Open the Tenths app, enter the firm identifier “" + console.User.FirmID + "” and use your usual work account.",
+	}, page.ListTexts(t, "h1, p, form"))
+}
+
+func TestSubmittingALinkWhilePasswordsAreOffEndsNoSession(t *testing.T) {
+	console := testserver.StartConsole(t)
+	appToken := console.Server.IssueToken(t, console.User)
+	linkPath := issueLink(t, console)
+	console.Server.DisablePasswords(t, console.User.FirmID)
+
+	setPassword(t, console, linkPath, testserver.Password)
+
+	assert.Equal(t, http.StatusOK, requestSettingsStatus(t, console, appToken))
+}
