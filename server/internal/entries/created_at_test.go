@@ -36,10 +36,12 @@ func TestAnImplausibleCreationTimeIsReplacedByTheServers(t *testing.T) {
 
 func TestAnEditDoesNotChangeTheCreationTime(t *testing.T) {
 	h := newHarness(t)
-	entry := h.BuildTimeEntry()
-	version := h.syncEntry(saveAction, 0, entry)
+	entry, expected := h.BuildTimeEntry(), fixtures.Now.Add(-2*time.Hour)
+	saveWithCreatedAt(t, h, 0, entry, expected)
 
-	assert.Equal(t, fixtures.Now, saveWithCreatedAt(t, h, version, entry, fixtures.Now.Add(-time.Hour)))
+	actual := saveWithCreatedAt(t, h, h.loadEntry(entry.ID).Version, entry, fixtures.Now.Add(-time.Hour))
+
+	assert.Equal(t, expected, actual)
 }
 
 func TestACreationTimeCanHaveAnOffsetThatPostgreSQLRefuses(t *testing.T) {
