@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { pressButtons } from '@/test/app-actions'
-import { buildServerTimeEntry } from '@/test/builders'
+import { buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { renderApp } from '@/test/render-app'
 
@@ -65,4 +65,17 @@ it('opens no second editor for an edited entry that was released elsewhere', asy
   await pressButtons(app, 'See that day', /Draft brief/)
 
   expect(countEditors()).toBe(1)
+})
+
+it('opens an entry whose id is also that of a Timer screen in the stack', async () => {
+  const timer = buildTimer({ continuedEntryId: shortEntry.id })
+  const app = await renderApp({ url: `/timer/${timer.id}`, entries: [shortEntry], timers: [timer] })
+  await pressButtons(app, 'Open draft')
+  app.server.putEntries([{ ...longEntry, id: timer.id, timerId: timer.id }])
+  await app.returnToForeground()
+  await commitFieldText('Hours', '2')
+
+  await pressButtons(app, 'See that day', /Attend trial/)
+
+  expect(screen).toHavePathname(`/time/${timer.id}`)
 })

@@ -17,7 +17,10 @@ export function useOpenEntry(): (entry: LocalEntry) => void {
   return (entry) => {
     if (entry.id === currentId) return
     const state = navigation.getState()
-    const index = state.routes.findIndex(({ params }) => params?.id === entry.id)
+    // The route's name is compared too, because a timer and its entry have the same `id`.
+    const index = state.routes.findIndex(
+      ({ name, params }) => name.startsWith(`${entry.kind}/`) && params?.id === entry.id,
+    )
     if (index >= 0) {
       navigation.reset({ ...state, index, routes: state.routes.slice(0, index + 1) })
     } else {
