@@ -75,6 +75,14 @@ it('is read-only while the licence is lapsed', async () => {
   expectReadOnly()
 })
 
+it('shows a draft’s stored hours while the licence is lapsed and the unit has changed', async () => {
+  const entry = buildServerTimeEntry({ durationMinutes: 18, unroundedSeconds: 840 })
+
+  await openEntry(entry, { firm: { licenceActive: false, roundingMinutes: 15 } })
+
+  expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.3')
+})
+
 describe('when the licence lapses while the hours are unsaved', () => {
   async function lapseLicenceAfterTyping(hours: string) {
     const app = await openEntry(draft)
@@ -337,6 +345,16 @@ describe('when the entry changes elsewhere', () => {
     await changeEntryOnServer(app, { status: 'released' })
 
     expect(screen.getByLabelText(/total with this entry, 3\.0.h/)).toBeOnTheScreen()
+  })
+
+  it('shows the hours that the new draft gets, without the minimum of the original’s timer', async () => {
+    const timerDraft = { ...draft, durationMinutes: 6, unroundedSeconds: 40, timerId: 'timer-1' }
+    const app = await openEntry(timerDraft, { firm: { minEntryHours: '0.2' } })
+    await commitFieldText('Narrative', 'Mine')
+
+    await changeEntryOnServer(app, { ...timerDraft, isDeleted: true })
+
+    expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.1')
   })
 
   it('shows the error if the new draft and the released hours exceed the day’s limit', async () => {

@@ -13,6 +13,7 @@ import { useViolationMessage } from '@/features/rules/use-violation-message'
 import { buildEntry } from './form/build-entry'
 import { hasFixedQuantity } from './form/fixed-quantity'
 import type { FormValues } from './form/form-values'
+import { copyValues } from './form/new-values'
 import { calculateDayMinutes, findVisibleViolations } from './form/validate-form'
 import { useFormContext } from './use-form-context'
 
@@ -51,7 +52,7 @@ export function useEntryForm(
   // Errors are strings, so a field whose error is unchanged does not render again.
   const validateValues = useCallback<FormValidateFn<FormValues>>(
     ({ value }) => {
-      const values = { ...value, id: draftId }
+      const values = copyValues(value, draftId)
 
       function getMessage(violation: Violation): string {
         if (violation.field === 'unitRate' && violation.reason === 'required')

@@ -26,8 +26,9 @@ export function createNewValues(options: NewEntryOptions, context: FormContext):
   return changeClientOrMatter({ ...values, clientId }, { matterId }, context)
 }
 
-/** Returns `values` as those of another entry. A timer belongs to one entry. */
+/** Returns `values` as those of entry `id`. A timer belongs to one entry, so a copy has none. */
 export function copyValues<Values extends FormValues>(values: Values, id: string): Values {
+  if (id === values.id) return values
   return values.kind === 'time' ? { ...values, id, timerId: null } : { ...values, id }
 }
 
