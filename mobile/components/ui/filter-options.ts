@@ -1,13 +1,15 @@
+import { foldText } from '@/lib/fold-text'
+
 export interface Option {
   value: string
   label: string
 }
 
-/** Returns the options whose label contains every word of `query`, in any order. */
+/** Returns the options whose label contains every word of `query`, ignoring order, case and accents. */
 export function filterOptions(options: readonly Option[], query: string): Option[] {
-  const words = query.toLowerCase().split(/\s+/)
+  const words = foldText(query).split(/\s+/)
   return options.filter(({ label }) => {
-    const text = label.toLowerCase()
+    const text = foldText(label)
     return words.every((word) => text.includes(word))
   })
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { useState, type ReactElement } from 'react'
-import { KeyboardAvoidingView, Modal } from 'react-native'
+import { AccessibilityInfo, KeyboardAvoidingView, Modal } from 'react-native'
 import { renderWithServices } from '@/test/render-with-services'
 import { Screen } from '../layout/screen'
 import { Button } from './button'
@@ -10,7 +10,7 @@ import type { Toast } from './toast-context'
 
 function ToastButton(toast: Toast) {
   const showToast = useToast()
-  return <Button label="Show" onPress={() => showToast(toast)} />
+  return <Button label="Show" onPress={() => showToast({ ...toast })} />
 }
 
 function renderScreen(toast: Toast) {
@@ -52,6 +52,16 @@ test('pressing the action runs it and hides the toast', () => {
 
   expect(onPress).toHaveBeenCalledTimes(1)
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen()
+})
+
+test('a toast that repeats the current message is announced again', () => {
+  const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear()
+  renderScreen({ message: 'Deleted' })
+  pressButton('Show')
+
+  pressButton('Show')
+
+  expect(announceMessage.mock.calls).toEqual([['Deleted'], ['Deleted']])
 })
 
 test('a toast stays above the keyboard', () => {

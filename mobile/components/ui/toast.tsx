@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react'
+import { AccessibilityInfo } from 'react-native'
 import {
   ToastControlsContext,
   ToastStateContext,
@@ -6,7 +7,6 @@ import {
   type Toast,
   type ToastControls,
 } from './toast-context'
-import { useAnnouncement } from './use-announcement'
 
 const SHORT_TIMEOUT_MS = 3_500
 const LONG_TIMEOUT_MS = 8_000
@@ -19,10 +19,11 @@ export function useToast(): (toast: Toast) => void {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null)
   const [outletIds, setOutletIds] = useState<string[]>([])
-  useAnnouncement(toast?.message)
 
   useEffect(() => {
     if (!toast) return undefined
+    // `useAnnouncement` would skip a toast with the same message as the one that it replaces.
+    AccessibilityInfo.announceForAccessibility(toast.message)
     const timeoutMs = isConfirmation(toast) ? SHORT_TIMEOUT_MS : LONG_TIMEOUT_MS
     const timeoutId = setTimeout(() => setToast(null), timeoutMs)
     return () => clearTimeout(timeoutId)

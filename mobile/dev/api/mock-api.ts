@@ -11,7 +11,7 @@ import {
 } from './mock-state'
 
 /**
- * An in-memory stand-in for the server. It knows the firm `northgate` and the unlicensed firm
+ * An in-memory stand-in for the server. It serves the firm `northgate` and the unlicensed firm
  * `lapsed`. Every `user` and `userId` parameter defaults to `MOCK_USER`.
  */
 export interface MockApi {

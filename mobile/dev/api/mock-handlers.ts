@@ -39,14 +39,20 @@ export function createMockSession(state: MockState, user: User): Session {
 }
 
 export function createMockHandlers(state: MockState, baseUrl: string): HttpHandler[] {
+  /** Throws a refusal, which msw sends as the response, if the token or the licence is not valid. */
+  function authorizeRequest(request: Request): User {
+    const user = state.usersByToken.get(getToken(request))
+    if (!user) throw createRefusal(401, 'unauthorized')
+    if (!state.firm.licenceActive) throw createRefusal(403, 'licence')
+    return user
+  }
+
   /** Wraps `handleCall` with the token and licence checks. An undefined result becomes a 204. */
   function requireSession<Body, Result extends object | void>(
     handleCall: (call: Call<Body>) => Result,
   ): (info: { request: Request }) => Promise<Response> {
     return async ({ request }) => {
-      const user = state.usersByToken.get(getToken(request))
-      if (!user) return createRefusal(401, 'unauthorized')
-      if (!state.firm.licenceActive) return createRefusal(403, 'licence')
+      const user = authorizeRequest(request)
 
       const body: Body = request.method === 'GET' ? undefined : await request.json()
       const query = new URL(request.url).searchParams
@@ -107,15 +113,13 @@ export function createMockHandlers(state: MockState, baseUrl: string): HttpHandl
       })),
     ),
     http.put<{ id: string }>(`${baseUrl}/receipts/:id`, async ({ request, params }) => {
-      const user = state.usersByToken.get(getToken(request))
-      if (!user) return createRefusal(401, 'unauthorized')
+      const user = authorizeRequest(request)
       if (!state.receiptsEnabled) return createRefusal(409, 'invalid_state')
       getUserData(state, user.id).receipts.set(params.id, await request.arrayBuffer())
       return new HttpResponse(null, { status: 204 })
     }),
     http.get<{ id: string }>(`${baseUrl}/receipts/:id`, ({ request, params }) => {
-      const user = state.usersByToken.get(getToken(request))
-      if (!user) return createRefusal(401, 'unauthorized')
+      const user = authorizeRequest(request)
       const image = getUserData(state, user.id).receipts.get(params.id)
       if (!image) return createRefusal(404, 'not_found')
       return HttpResponse.arrayBuffer(image, { headers: { 'Content-Type': 'image/jpeg' } })

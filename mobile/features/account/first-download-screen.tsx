@@ -9,8 +9,9 @@ import { ButtonRow } from '@/components/ui/button-row'
 import { ErrorBanner } from '@/components/ui/error-banner'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Text } from '@/components/ui/text'
-import { useAuth, useSessionState } from '@/features/auth/session-context'
+import { useAuth, useSessionState, useSignInState } from '@/features/auth/session-context'
 import { SignInFailureBanner } from '@/features/auth/sign-in-failure-banner'
+import { isSignInPending } from '@/features/auth/sign-in-flow'
 import { SignOutSheet } from '@/features/auth/sign-out-sheet'
 import type { DownloadProgress } from '@/features/codes/code-store'
 import { useObservable } from '@/lib/use-observable'
@@ -23,6 +24,7 @@ export function FirstDownloadScreen(): ReactElement {
   const { firmId, codeStore, syncEngine } = useAccount()
   const { signInFlow } = useAuth()
   const firmName = useSessionState().firm?.firmName
+  const isSigningIn = isSignInPending(useSignInState())
   const status = useSyncStatus()
   const progress = useObservable(codeStore.downloadProgress)
   const [isRetryRequested, setIsRetryRequested] = useState(false)
@@ -38,7 +40,11 @@ export function FirstDownloadScreen(): ReactElement {
 
   const recoveryAction =
     problem === 'unauthorized'
-      ? { label: t('auth:signIn.action'), onPress: () => signInFlow.signIn(firmId) }
+      ? {
+          label: t('auth:signIn.action'),
+          isLoading: isSigningIn,
+          onPress: () => signInFlow.signIn(firmId),
+        }
       : { label: t('common:retry'), onPress: retryDownload }
 
   return (

@@ -70,3 +70,14 @@ test('a failed download offers sign-out', async () => {
 
   expect(screen).toHavePathname('/connect')
 })
+
+test('Sign in is busy while an expired session is renewed', async () => {
+  const app = await signInWithHandlers(createFailingCodesHandler())
+  app.server.revokeTokens()
+  await pressButton(app, 'Retry')
+  httpServer.use(http.post('*/auth/token', () => new Promise<void>(() => undefined)))
+
+  await pressButton(app, 'Sign in')
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeBusy()
+})

@@ -1,13 +1,14 @@
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
-import { fillField, pressButton } from '@/test/app-actions'
+import { http } from 'msw'
+import { fillField, pressButton, pressButtons } from '@/test/app-actions'
 import {
   buildEdit,
   buildServerExpenseEntry,
   buildServerTimeEntry,
   buildUser,
 } from '@/test/builders'
-import { renderApp, type TestApp } from '@/test/render-app'
+import { httpServer, renderApp, type TestApp } from '@/test/render-app'
 
 const OTHER_USER = buildUser({ id: 'user-2', name: 'Ben Adler' })
 const ENTRY_ROW = { name: /^Harbour Lease Dispute, 1\.0 h/ }
@@ -111,6 +112,52 @@ test('an unreadable token asks for sign-in and keeps the entries', async () => {
 
   expect(screen.getByText('Sign in again to sync.')).toBeOnTheScreen()
   expect(screen.getByRole('button', ENTRY_ROW)).toBeOnTheScreen()
+})
+
+describe('while the sign-in code is exchanged', () => {
+  async function renderPendingExchange() {
+    const app = await renderApp({ url: '/settings' })
+    await expireSession(app)
+    const pendingResponses: (() => void)[] = []
+    httpServer.use(
+      http.post(
+        '*/auth/token',
+        () => new Promise<void>((resolve) => pendingResponses.push(resolve)),
+      ),
+    )
+    await pressButton(app, 'Sign in')
+
+    async function finishExchange() {
+      pendingResponses[0]!()
+      await app.waitForIdle()
+    }
+    return { app, finishExchange }
+  }
+
+  test('the banner shows progress in place of Sign in', async () => {
+    await renderPendingExchange()
+
+    expect(screen.getByText('Signing you in…')).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull()
+  })
+
+  test('a user who signs out stays signed out', async () => {
+    const { app, finishExchange } = await renderPendingExchange()
+    await pressButtons(app, 'Sign out', 'Yes, sign out')
+
+    await finishExchange()
+
+    expect(screen).toHavePathname('/connect')
+  })
+
+  test('signing out revokes the token that the exchange returns', async () => {
+    const { app, finishExchange } = await renderPendingExchange()
+    await pressButtons(app, 'Sign out', 'Yes, sign out')
+
+    await finishExchange()
+
+    expect(app.server.state.usersByToken.size).toBe(0)
+  })
 })
 
 describe('a different user signs in', () => {

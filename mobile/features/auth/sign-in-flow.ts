@@ -52,12 +52,13 @@ export function createSignInFlow(sessionStore: SessionStore, services: Services)
   }
 
   async function exchangeCode({ code, state }: RedirectParameters): Promise<SignInState> {
-    const current = sessionStore.getSnapshot()
-    const { firm } = current
+    const { firm } = sessionStore.getSnapshot()
     const codeVerifier = firm && (await takeCodeVerifier(storage, firm.firmId, state))
     if (!firm || !codeVerifier) {
       // Android can deliver a used redirect again at a later launch, when no sign-in was requested.
-      return needsSignIn(current) ? { status: 'failed', failure: 'refused' } : IDLE
+      return needsSignIn(sessionStore.getSnapshot())
+        ? { status: 'failed', failure: 'refused' }
+        : IDLE
     }
 
     const api = createApiClient({ baseUrl: apiUrl })
@@ -66,7 +67,13 @@ export function createSignInFlow(sessionStore: SessionStore, services: Services)
       codeVerifier,
       redirectUri: authBrowser.redirectUri,
     })
-    if (wouldDiscardWork(sessionStore.getSnapshot(), session)) {
+    const sessionState = sessionStore.getSnapshot()
+    // The user can sign out or connect another firm while `createToken` is pending.
+    if (sessionState.firm?.firmId !== firm.firmId) {
+      revokeToken(apiUrl, session.token)
+      return IDLE
+    }
+    if (wouldDiscardWork(sessionState, session)) {
       return { status: 'confirmingUserSwitch', firm, session, isConfirmed: false }
     }
     return startSession(firm, session)
@@ -118,15 +125,16 @@ export function isSignInPending({ status }: SignInState): boolean {
   return status === 'browserOpen' || status === 'exchanging'
 }
 
-function needsSignIn(current: SessionState): boolean {
+function needsSignIn(sessionState: SessionState): boolean {
   return (
-    current.status !== 'signedIn' || current.account.syncEngine.status.getSnapshot().needsSignIn
+    sessionState.status !== 'signedIn' ||
+    sessionState.account.syncEngine.status.getSnapshot().needsSignIn
   )
 }
 
-function wouldDiscardWork(current: SessionState, session: Session): boolean {
-  if (current.status !== 'signedIn' || isSameUser(current.account, session)) return false
-  const { account } = current
+function wouldDiscardWork(sessionState: SessionState, session: Session): boolean {
+  if (sessionState.status !== 'signedIn' || isSameUser(sessionState.account, session)) return false
+  const { account } = sessionState
   const work = listUnsyncedWork({
     status: account.syncEngine.status.getSnapshot(),
     unsentReceiptCount: listUnsentReceipts(account).length,

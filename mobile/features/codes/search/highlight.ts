@@ -1,4 +1,5 @@
-import { foldText, removeLeadingZeros, splitWords, tokenizeQuery } from './tokenize'
+import { foldText } from '@/lib/fold-text'
+import { removeLeadingZeros, splitWords, tokenizeQuery } from './tokenize'
 
 export interface TextSegment {
   text: string

@@ -1,9 +1,10 @@
 import { compareText } from '@/lib/compare-text'
+import { foldText } from '@/lib/fold-text'
 import { countPostings, sortByCandidateCount, type SearchDocument } from './prefix-index'
 import type { MatterDocument, SearchIndex } from './search-index'
 import { buildSearchResults, collectMatches, type SearchResults } from './search-results'
 import { createTokenMatcher } from './token-matcher'
-import { buildNumberKey, foldText, splitWords, tokenizeQuery } from './tokenize'
+import { buildNumberKey, splitWords, tokenizeQuery } from './tokenize'
 
 const MIN_UNSEPARATED_NUMBER_LENGTH = 3
 

@@ -1,21 +1,5 @@
-/** Letters that NFKD normalisation does not decompose. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ø: 'o',
-  ł: 'l',
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ı: 'i',
-  ς: 'σ',
-}
+import { foldText, NON_ASCII } from '@/lib/fold-text'
 
-const NON_ASCII = /[^ -~]/
-const COMBINING_MARKS = /[\u0300-\u036f]/g
-const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g')
-const TYPOGRAPHIC_APOSTROPHES = /[‘’ʼ´]/g
 const WORDS = /[\p{L}\p{M}\p{N}]+/gu
 const ASCII_WORDS = /[a-z0-9]+/g
 /** Words such as `o'brien`, and spaced initials such as `j. p.` or `h & m`. */
@@ -26,17 +10,6 @@ const LEADING_ZEROS = /^0+(?=.)/
 const QUERY_JOINERS = /'|([a-z])[.&](?=[a-z]\b)/g
 /** Words that users type in a case name whether or not the matter's name has them. */
 const STOP_WORDS = new Set(['and', 're', 'the', 'v', 'vs'])
-
-/** Converts `text` to lower case without accents. ASCII skips `normalize`, which is slow on Android. */
-export function foldText(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase()
-  return text
-    .replace(TYPOGRAPHIC_APOSTROPHES, "'")
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(COMBINING_MARKS, '')
-    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-}
 
 export function splitWords(foldedText: string): string[] {
   return foldedText.match(NON_ASCII.test(foldedText) ? WORDS : ASCII_WORDS) ?? []
