@@ -156,13 +156,13 @@ test("a different user on the same phone neither sees nor sends the first user's
     const phone = await account.createPhone({ storage: createScopedStorage(deviceStorage, scope) })
     return { account, phone }
   }
-  const first = await signInNewUser()
-  await first.phone.entryStore.saveEntry(first.account.buildEdit())
+  const firstUser = await signInNewUser()
+  await firstUser.phone.entryStore.saveEntry(firstUser.account.buildEdit())
 
-  const second = await signInNewUser()
+  const secondUser = await signInNewUser()
 
-  expect(second.phone.entryStore.getSnapshot()).toEqual([])
-  expect(await second.account.listEntryRows()).toEqual([])
+  expect(secondUser.phone.entryStore.getSnapshot()).toEqual([])
+  expect(await secondUser.account.listEntryRows()).toEqual([])
 })
 
 test('the queue is kept while the licence is lapsed and syncs after renewal', async () => {

@@ -6,11 +6,15 @@ export interface TextSegment {
   isMatch: boolean
 }
 
-/** Returns the index after the last character of `token` read from `start`, or `start` on a mismatch. */
-function findTokenEnd(foldedCharacters: readonly string[], start: number, token: string): number {
+/** Returns the index after `token` as read from `startIndex`, or `startIndex` on a mismatch. */
+function findTokenEnd(
+  foldedCharacters: readonly string[],
+  startIndex: number,
+  token: string,
+): number {
   const unpaddedToken = removeLeadingZeros(token)
   let prefix = ''
-  for (let index = start; index < foldedCharacters.length; index++) {
+  for (let index = startIndex; index < foldedCharacters.length; index++) {
     prefix += foldedCharacters[index]
     const unpaddedPrefix = removeLeadingZeros(prefix)
     if (prefix.startsWith(token) || unpaddedPrefix.startsWith(token)) return index + 1
@@ -18,7 +22,7 @@ function findTokenEnd(foldedCharacters: readonly string[], start: number, token:
     if (isWordEnd && unpaddedPrefix === unpaddedToken) return index + 1
     if (unpaddedPrefix !== '0' && !unpaddedToken.startsWith(unpaddedPrefix)) break
   }
-  return start
+  return startIndex
 }
 
 /** Folds one character. Punctuation gives an empty string, so a token can span it but not a space. */
