@@ -150,3 +150,25 @@ test('annual target and read-only entries', async ({ phone, page, server, expect
   await phone.getField('Unit rate').waitFor()
   await captureScreen(page, 'read-only-expense')
 })
+
+test('missing time before the lock date', async ({ phone, page, server }) => {
+  const firm = await createTestFirm(server.database)
+  const user = await createTestUser(server.database, firm.id)
+  const today = toWorkDate(new Date())
+  await server.database.query('UPDATE firms SET lock_date = $2 WHERE id = $1', [firm.id, today])
+  const otherDevice = await createOtherDevice(server, user)
+  const { clientId, matterId } = firm
+  await otherDevice.pushEntry(
+    buildTimeInput({ clientId, matterId, date: addDaysToWorkDate(today, -70) }),
+  )
+  await phone.signIn(user)
+  await phone.openTab('Entries')
+  await phone.tapButton('Calendar')
+  await phone.tapButton('Previous month')
+
+  const shortDay = page.getByText('Billing closed').nth(4)
+  await shortDay.scrollIntoViewIfNeeded()
+  await captureScreen(page, 'calendar-locked')
+  await shortDay.click()
+  await captureScreen(page, 'calendar-locked-day')
+})

@@ -11,6 +11,7 @@ import { useUpdatePreferences } from '@/features/settings/use-update-preferences
 import { toggleDayOff } from './days-off'
 import type { DaySummary } from './timesheet'
 import { useDayDescription } from './use-day-description'
+import { useIsDateLocked } from './use-is-date-locked'
 
 interface DaySheetProps {
   day: DaySummary
@@ -25,10 +26,12 @@ export function DaySheet({ day, onClose }: DaySheetProps): ReactElement {
   // The "today" suffix describes the cell's highlight, which the sheet does not have.
   const description = useDayDescription({ ...day, isToday: false })
   const { date, goalMinutes, isDayOff } = day
+  const isDateLocked = useIsDateLocked(date)
 
   const addTimeAction: RowAction = {
     label: t('addTime'),
     icon: 'add',
+    hint: isDateLocked ? t('lockedDateHint') : undefined,
     onPress: () => router.navigate(getNewEntryHref('time', date)),
   }
   const showEntriesAction: RowAction = {

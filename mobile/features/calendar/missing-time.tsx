@@ -12,6 +12,7 @@ import { formatHours } from '@/features/rules/hours'
 import { useFormatters } from '@/lib/use-formatters'
 import type { WorkDate } from '@/lib/work-date'
 import type { DaySummary } from './timesheet'
+import { useIsDateLocked } from './use-is-date-locked'
 
 interface MissingTimeProps {
   days: readonly DaySummary[]
@@ -20,8 +21,7 @@ interface MissingTimeProps {
 
 export function MissingTime({ days, onPressDate }: MissingTimeProps): ReactElement | null {
   const { t } = useTranslation('calendar')
-  const { formatLongDate, formatMonth } = useFormatters()
-  const isReadOnly = useIsReadOnly()
+  const { formatMonth } = useFormatters()
   const shortDays = days.filter((day) => day.missingMinutes > 0)
   const pastWorkingDay = days.find((day) => day.isGoalDue && !day.isToday)
 
@@ -34,28 +34,40 @@ export function MissingTime({ days, onPressDate }: MissingTimeProps): ReactEleme
   return (
     <Section label={t('missing.title')}>
       <ListGroup>
-        {shortDays.map(({ date, recordedMinutes, missingMinutes }) => (
-          <ListRow
-            key={date}
-            title={formatLongDate(date)}
-            subtitle={
-              recordedMinutes === 0
-                ? t('day.nothingRecorded')
-                : t('day.short', { hours: formatHours(missingMinutes) })
-            }
-            onPress={() => onPressDate(date)}
-            trailing={
-              !isReadOnly && (
-                <LinkButton
-                  label={t('addTime')}
-                  accessibilityLabel={t('missing.addTimeTo', { date: formatLongDate(date) })}
-                  onPress={() => router.navigate(getNewEntryHref('time', date))}
-                />
-              )
-            }
-          />
+        {shortDays.map((day) => (
+          <ShortDayRow key={day.date} day={day} onPress={() => onPressDate(day.date)} />
         ))}
       </ListGroup>
     </Section>
+  )
+}
+
+function ShortDayRow({ day, onPress }: { day: DaySummary; onPress(): void }): ReactElement {
+  const { t } = useTranslation('calendar')
+  const { formatLongDate } = useFormatters()
+  const isReadOnly = useIsReadOnly()
+  const { date, recordedMinutes, missingMinutes } = day
+  const isDateLocked = useIsDateLocked(date)
+  const shortfall =
+    recordedMinutes === 0
+      ? t('day.nothingRecorded')
+      : t('day.short', { hours: formatHours(missingMinutes) })
+
+  return (
+    <ListRow
+      title={formatLongDate(date)}
+      subtitle={isDateLocked ? t('missing.locked', { shortfall }) : shortfall}
+      onPress={onPress}
+      trailing={
+        !isReadOnly &&
+        !isDateLocked && (
+          <LinkButton
+            label={t('addTime')}
+            accessibilityLabel={t('missing.addTimeTo', { date: formatLongDate(date) })}
+            onPress={() => router.navigate(getNewEntryHref('time', date))}
+          />
+        )
+      }
+    />
   )
 }

@@ -218,6 +218,30 @@ describe('the annual target', () => {
   })
 })
 
+describe('a day before the lock date', () => {
+  const firm = { lockDate: '2027-01-20' }
+
+  it('is marked as closed under Missing time', async () => {
+    await renderCalendar({ firm })
+
+    expect(screen.getByText('Nothing recorded · Billing closed')).toBeOnTheScreen()
+  })
+
+  it('has no Add time link, unlike the lock date itself', async () => {
+    await renderCalendar({ firm })
+
+    expect(screen.getByLabelText(/^Add time to/)).toHaveAccessibleName(/20 January/)
+  })
+
+  it('says in its sheet that a new draft cannot be released', async () => {
+    const app = await renderCalendar({ firm })
+
+    await app.user.press(getButton(/19 January, Nothing recorded, 7\.5 h short$/))
+
+    expect(screen.getByText(/^Billing is closed for this day/)).toBeOnTheScreen()
+  })
+})
+
 describe('with a lapsed licence', () => {
   it('offers no change to a day or to the target', async () => {
     const app = await renderCalendar({ firm: { licenceActive: false } })
