@@ -106,6 +106,14 @@ describe.each([
     await expect(request).rejects.toMatchObject({ status: 403, reason: 'licence' })
   })
 
+  test('refuses a receipt download once the licence lapses', async () => {
+    await backend.lapseLicence()
+
+    const request = backend.api.downloadReceipt(randomUUID())
+
+    await expect(request).rejects.toMatchObject({ status: 403, reason: 'licence' })
+  })
+
   test('lists a closed matter after the previous code cursor', async () => {
     const { cursor } = await backend.api.listCodes()
     await backend.closeMatter()
