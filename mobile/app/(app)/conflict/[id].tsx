@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react'
-import { ConflictScreen } from '@/features/sync/conflict/conflict-screen'
-
-export default function ConflictRoute(): ReactElement {
-  return <ConflictScreen />
-}
+export { ConflictScreen as default } from '@/features/sync/conflict/conflict-screen'

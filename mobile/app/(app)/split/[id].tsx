@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react'
-import { SplitScreen } from '@/features/editor/split/split-screen'
-
-export default function SplitRoute(): ReactElement {
-  return <SplitScreen />
-}
+export { SplitScreen as default } from '@/features/editor/split/split-screen'
