@@ -32,6 +32,22 @@ test('crash and unreadable storage', async ({ phone, page, user, expectedErrors 
   await captureScreen(page, 'launch-failed')
 })
 
+test('an expired session is renewed', async ({ phone, page, user, expectedErrors }) => {
+  expectedErrors.push(/^401 /, /WebSocket/)
+  await phone.signIn(user)
+  await page.evaluate(() => localStorage.setItem('dev.session-token', 'expired'))
+  await phone.launchApp()
+  await page.getByText('Sign in again to sync.').waitFor()
+  // A pending route would reach the request timeout before every image is captured.
+  await page.evaluate(() => {
+    window.fetch = () => new Promise(() => undefined)
+  })
+
+  await phone.submitHostedPage(user)
+  await page.getByText('Signing you in…').waitFor()
+  await captureScreen(page, 'today-signing-in')
+})
+
 test('a different user signs in', async ({ phone, page, server, user, expectedErrors }) => {
   expectedErrors.push(/^401 /, /WebSocket/)
   const otherUser = await createTestUser(server.database, user.firmId, LONG_USER_NAME)

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native'
 import { storeSplit } from '@/features/editor/split/store-split'
 import { connectFirm, pressButton } from '@/test/app-actions'
 import { buildEdit, buildLocalTimeEntry, buildServerTimeEntry } from '@/test/builders'
-import { renderApp } from '@/test/render-app'
+import { renderApp, type TestApp } from '@/test/render-app'
+
+function listActivityTypes(app: TestApp) {
+  return app.server
+    .getActivityEvents()
+    .map(({ type }) => type)
+    .sort()
+}
 
 test('Today renders before any code is read', async () => {
   const app = await renderApp({ entries: [buildServerTimeEntry()] })
@@ -58,12 +65,7 @@ test('signing in and opening the app are recorded as activity', async () => {
 
   await pressButton(app, 'Sign in')
 
-  expect(
-    app.server
-      .getActivityEvents()
-      .map(({ type }) => type)
-      .sort(),
-  ).toEqual(['app_opened', 'signed_in'])
+  expect(listActivityTypes(app)).toEqual(['app_opened', 'signed_in'])
 })
 
 test('a return to the foreground is recorded as activity', async () => {
@@ -71,10 +73,15 @@ test('a return to the foreground is recorded as activity', async () => {
 
   await app.returnToForeground()
 
-  expect(app.server.getActivityEvents().map(({ type }) => type)).toEqual([
-    'app_opened',
-    'app_opened',
-  ])
+  expect(listActivityTypes(app)).toEqual(['app_opened', 'app_opened'])
+})
+
+test('renewing an expired session is not recorded as opening the app', async () => {
+  const app = await renderApp({ prepareAccount: async (_account, server) => server.revokeTokens() })
+
+  await pressButton(app, 'Sign in')
+
+  expect(listActivityTypes(app)).toEqual(['app_opened', 'signed_in'])
 })
 
 test('a policy set while the app was closed applies to that launch', async () => {

@@ -1,5 +1,5 @@
 import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query'
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react'
 import { useServices } from '@/services/services-context'
 import type { Account } from './account'
 import { AccountContext, LaunchSyncContext } from './account-context'
@@ -40,12 +40,14 @@ export function AccountProvider({ account, children }: AccountProviderProps): Re
     return () => cancelAnimationFrame(frameId)
   }, [codeStore, crashReporter, syncEngine])
 
+  // Renewing the session replaces `activityQueue`, which must not count as opening the app.
+  const recordAppOpened = useEffectEvent(() => activityQueue.recordEvent('app_opened'))
   useEffect(() => {
-    activityQueue.recordEvent('app_opened')
+    recordAppOpened()
     return appState.subscribe((isActive) => {
-      if (isActive) activityQueue.recordEvent('app_opened')
+      if (isActive) recordAppOpened()
     })
-  }, [activityQueue, appState])
+  }, [appState])
 
   useEffect(() => appState.subscribe((isActive) => focusManager.setFocused(isActive)), [appState])
 
