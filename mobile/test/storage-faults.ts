@@ -10,6 +10,18 @@ export function failWrites(storage: KeyValueStorage, keyPattern: RegExp): () => 
   }
 }
 
+/** Delays each write of a key that matches `keyPattern`, until the returned function is called. */
+export function blockWrites(storage: KeyValueStorage, keyPattern: RegExp): () => void {
+  const { setItem } = storage
+  let unblockWrites!: () => void
+  const writesUnblocked = new Promise<void>((resolve) => (unblockWrites = resolve))
+  storage.setItem = async (key, value) => {
+    if (keyPattern.test(key)) await writesUnblocked
+    return setItem(key, value)
+  }
+  return unblockWrites
+}
+
 /** Leaves each read of a key that matches `keyPattern` pending. */
 export function blockReads(storage: KeyValueStorage, keyPattern: RegExp): void {
   const { getItem, multiGet } = storage

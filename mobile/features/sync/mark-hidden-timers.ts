@@ -6,22 +6,29 @@ import type { SyncContext } from './sync-context'
 import { deriveActiveTimer, type TimerRecord } from './timer-record'
 
 /**
- * Sets `hiddenAt` on each visible timer that one of `serverEntries` stops. Call it before storing
- * them: that write hides the timer, and the run can fail before it reaches the timer steps.
+ * Sets `hiddenAt` on each visible timer that one of `serverEntries` stops, and calls `storeEntries`.
+ * That write hides the timer, and the run can fail before it reaches the timer steps.
  */
-export function markHiddenTimers(context: SyncContext, serverEntries: Entry[]): Promise<void> {
-  const { timerRecords, entryRecords, clock } = context
+export async function markHiddenTimers(
+  { timerRecords, entryRecords, clock }: SyncContext,
+  serverEntries: Entry[],
+  storeEntries: () => Promise<void>,
+): Promise<void> {
+  const visibleTimerIds = serverEntries
+    .flatMap((entry) => [...new Set([entry.id, ...listTimerIds(entry)])])
+    .filter((id) => timerRecords.getRecord(id) && !findRecordForTimer(entryRecords, id))
 
   function markRecord(record: TimerRecord | undefined): TimerRecord | undefined {
-    const isVisible =
-      record && deriveActiveTimer(record) && !findRecordForTimer(entryRecords, record.id)
-    if (!isVisible) return record
+    if (!record || !deriveActiveTimer(record)) return record
     const entrySeconds = getEntrySeconds(serverEntries.find(({ id }) => id === record.id))
     return { ...record, hiddenAt: clock().toISOString(), entrySeconds }
   }
 
-  const timerIds = serverEntries
-    .flatMap((entry) => [...new Set([entry.id, ...listTimerIds(entry)])])
-    .filter((id) => timerRecords.getRecord(id))
-  return timerRecords.updateRecords(timerIds.map((id) => [id, markRecord]))
+  if (visibleTimerIds.length === 0) return storeEntries()
+  await timerRecords.updateRecords(visibleTimerIds.map((id) => [id, markRecord]))
+  await storeEntries()
+  // A timer action during `storeEntries` clears `hiddenAt`.
+  await timerRecords.updateRecords(
+    visibleTimerIds.map((id) => [id, (record) => (record?.hiddenAt ? record : markRecord(record))]),
+  )
 }

@@ -13,6 +13,11 @@ interface PushOptions<Stored extends AnyRecord, Result extends MutationResult> {
   /** Whether a change, even one that was sent before, must wait for a later run. */
   isDeferred?: (change: NonNullable<Stored['sentMutation']>) => boolean
   sendMutations: (mutations: NonNullable<Stored['sentMutation']>[]) => Promise<Result[]>
+  /** Adds steps before and after `writeResults`, which stores the `results` of one batch. */
+  wrapResultWrite?: (
+    results: (Result | MutationResult)[],
+    writeResults: () => Promise<void>,
+  ) => Promise<void>
   applyResult: (record: Stored | undefined, result: Result | MutationResult) => Stored | undefined
 }
 
@@ -20,7 +25,7 @@ interface PushOptions<Stored extends AnyRecord, Result extends MutationResult> {
 export async function pushChanges<Stored extends AnyRecord, Result extends MutationResult>(
   options: PushOptions<Stored, Result>,
 ): Promise<void> {
-  const { records, isBlocked, isDeferred, sendMutations, applyResult } = options
+  const { records, isBlocked, isDeferred, sendMutations, wrapResultWrite, applyResult } = options
   const acknowledgedMutationIds = new Set<string>()
 
   function isSendable(record: Stored): boolean {
@@ -61,7 +66,8 @@ export async function pushChanges<Stored extends AnyRecord, Result extends Mutat
       acknowledgedMutationIds.add(mutation.mutationId)
       return [id, (record) => applyResult(record, result)]
     })
-    await records.updateRecords(updates)
+    const writeResults = (): Promise<void> => records.updateRecords(updates)
+    await (wrapResultWrite ? wrapResultWrite(results, writeResults) : writeResults())
   }
 
   async function sendEachMutation(ids: string[]): Promise<void> {

@@ -6,6 +6,7 @@ import { getEntryMinutes } from '@/features/rules/day-totals'
 import { buildServerTimeEntry } from '@/test/builders'
 import { createMockPhone } from '@/test/mock-phone'
 import { splitDraft } from '@/test/split-draft'
+import { syncWithActionDuringWrite } from '@/test/sync-with-action'
 import { loseResponse } from '@/test/test-phone'
 import { failWrites } from '@/test/storage-faults'
 
@@ -45,6 +46,22 @@ test('a second restore leaves the hours of an edit that is still in conflict', a
   expect(phone.getEntry(ORIGINAL.id).conflict?.phoneVersion).toMatchObject({
     durationMinutes: 120,
   })
+})
+
+test('choosing the server’s version while a restore removes it keeps the entry', async () => {
+  const earlierEntry = buildServerTimeEntry()
+  const { phone, mockApi } = await createSyncedPhone([earlierEntry, ORIGINAL])
+  mockApi.putEntries([{ ...ORIGINAL, narrative: 'Edited elsewhere' }])
+  await phone.editNarrative(ORIGINAL.id, 'Edited here')
+  await phone.sync()
+  const shownEntry = phone.getEntry(ORIGINAL.id)
+  restoreBackup(mockApi, [])
+
+  await syncWithActionDuringWrite(phone, `entry/${earlierEntry.id}`, () =>
+    Promise.allSettled([phone.entryStore.resolveConflict(shownEntry, { keep: 'server' })]),
+  )
+
+  expect(phone.getEntry(ORIGINAL.id).conflict).toMatchObject({ kind: 'missing_after_restore' })
 })
 
 describe('the missing part of a split', () => {

@@ -37,6 +37,10 @@ export async function resolveConflict(
   function endConflict(localChange?: EntryChange): Promise<void> {
     return records.updateRecord(id, (current) => {
       if (!current?.conflictReason) return current
+      // Reconciling a database restore replaces the change, and can remove the server's version.
+      if (current.localChange?.mutationId !== record?.localChange?.mutationId) {
+        throw new Error(`Cannot resolve entry ${id}: its localChange has been replaced`)
+      }
       if (!localChange) return discardLocalChange(current)
       return { ...extractServerState(current), localChange }
     })

@@ -1,4 +1,4 @@
-import type { Entry, EntryMutation } from '@tenths/api-client'
+import type { Entry, EntryMutation, EntryMutationResult } from '@tenths/api-client'
 import { includesAcceptedTime, isStopOfSharedTimer } from './accepted-time'
 import { finishCopies } from './conflict-copies'
 import { replaceServerRow, type EntryChange, type EntryRecord } from './entry-record'
@@ -34,10 +34,11 @@ function pushEntries(
     isDeferred: ({ action, entry }) => action === 'release' && context.isReleaseDeferred(entry),
     async sendMutations(changes) {
       const mutations = changes.map(convertToMutation)
-      const { results } = await api.pushEntries({ syncEpoch, mutations })
+      return (await api.pushEntries({ syncEpoch, mutations })).results
+    },
+    wrapResultWrite(results: EntryMutationResult[], writeResults) {
       const serverEntries = results.flatMap(({ entry }) => entry ?? [])
-      await markHiddenTimers(context, serverEntries)
-      return results
+      return markHiddenTimers(context, serverEntries, writeResults)
     },
     applyResult: (record, result) => applyEntryResult(record, result, createId),
   })
@@ -55,9 +56,10 @@ async function pullEntries(context: SyncContext): Promise<void> {
   while (hasMore) {
     const updatedSince = checkpoint.getSnapshot().entryCursor
     const page = await api.listEntries({ updatedSince, releasedFrom })
-    await markHiddenTimers(context, page.entries)
-    await entryRecords.updateRecords(
-      page.entries.map((entry) => [entry.id, (record) => applyPulledEntry(record, entry)]),
+    await markHiddenTimers(context, page.entries, () =>
+      entryRecords.updateRecords(
+        page.entries.map((entry) => [entry.id, (record) => applyPulledEntry(record, entry)]),
+      ),
     )
     await checkpoint.updateValue((current) => ({ ...current, entryCursor: page.cursor }))
     hasMore = page.hasMore

@@ -1,6 +1,7 @@
 import type { Clock } from '@/lib/clock'
 import type { KeyValueStorage } from '@/lib/key-value-storage'
 import { createObservable } from '@/lib/observable'
+import { createTaskQueue, type EnqueueTask } from '@/lib/task-queue'
 import type { ValueStore } from '@/lib/value-store'
 import { openCheckpointStore, type CheckpointStore } from './checkpoint-store'
 import { getEntryIndexKeys } from './entry-index'
@@ -74,12 +75,38 @@ export async function openSyncStores(options: SyncStoresOptions): Promise<SyncSt
 
   const editCount = createObservable(0)
   const onEdit = (): void => editCount.setSnapshot(editCount.getSnapshot() + 1)
+  // A timer action reads a timer and then saves it, which would overwrite a row pulled in between.
+  const enqueueTimerTask = createTaskQueue()
   return {
     entryStore: createEntryStore({ records: entryRecords, clock, createId, onEdit }),
-    timerStore: createTimerStore({ records: timerRecords, entryRecords, clock, createId, onEdit }),
+    timerStore: createTimerStore({
+      records: timerRecords,
+      entryRecords,
+      clock,
+      createId,
+      onEdit,
+      enqueueTask: enqueueTimerTask,
+    }),
     settingsStore,
     syncedPreferences: createSyncedPreferences(preferenceRecord, onEdit),
     subscribeToEdits: editCount.subscribe,
-    internals: { entryRecords, timerRecords, preferenceRecord, checkpoint, createId },
+    internals: {
+      entryRecords,
+      timerRecords: serializeUpdates(timerRecords, enqueueTimerTask),
+      preferenceRecord,
+      checkpoint,
+      createId,
+    },
+  }
+}
+
+function serializeUpdates<Stored>(
+  records: RecordStore<Stored>,
+  enqueueTask: EnqueueTask,
+): RecordStore<Stored> {
+  return {
+    ...records,
+    updateRecord: (id, updater) => enqueueTask(() => records.updateRecord(id, updater)),
+    updateRecords: (updates) => enqueueTask(() => records.updateRecords(updates)),
   }
 }

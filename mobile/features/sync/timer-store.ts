@@ -2,6 +2,7 @@ import isDeepEqual from 'fast-deep-equal'
 import type { Clock } from '@/lib/clock'
 import { memoizeByIdentity } from '@/lib/memoize'
 import { deriveObservable, type Observable } from '@/lib/observable'
+import type { EnqueueTask } from '@/lib/task-queue'
 import type { EntryRecord } from './entry-record'
 import { findRecordForTimer } from './entry-index'
 import { finishStopsBeforePull } from './finish-stops'
@@ -19,6 +20,10 @@ export type { LocalTimer }
 export interface TimerStore extends Observable<readonly LocalTimer[]> {
   /** Unlike the snapshot, it reflects each write of a pulled page that is still being stored. */
   getTimer: (id: string) => LocalTimer | undefined
+  /** Lists the current result of `getTimer` for each timer. */
+  listTimers: () => LocalTimer[]
+  /** Runs tasks in call order. The sync engine writes no timer while one is running. */
+  enqueueTask: EnqueueTask
   /** A stopped `timer` must carry its final elapsed time in `accumulatedSeconds`. */
   saveTimer: (timer: LocalTimer) => Promise<void>
   /** Completes each interrupted Stop. Call it before adding another timer's time to an entry. */
@@ -31,10 +36,11 @@ interface TimerStoreOptions {
   clock: Clock
   createId: () => string
   onEdit: () => void
+  enqueueTask: EnqueueTask
 }
 
 export function createTimerStore(options: TimerStoreOptions): TimerStore {
-  const { records, entryRecords, clock, createId, onEdit } = options
+  const { records, entryRecords, clock, createId, onEdit, enqueueTask } = options
   const getActiveTimer = memoizeByIdentity(deriveActiveTimer)
 
   function getTimer(id: string): LocalTimer | undefined {
@@ -42,15 +48,21 @@ export function createTimerStore(options: TimerStoreOptions): TimerStore {
     return record && !findRecordForTimer(entryRecords, id) ? getActiveTimer(record) : undefined
   }
 
+  function listTimers(): LocalTimer[] {
+    return records.listRecords().flatMap(({ id }) => getTimer(id) ?? [])
+  }
+
   const timers = deriveObservable(
     [records.revision, entryRecords.revision],
-    () => records.listRecords().flatMap(({ id }) => getTimer(id) ?? []),
+    listTimers,
     isDeepEqual,
   )
 
   return {
     ...timers,
     getTimer,
+    listTimers,
+    enqueueTask,
     async saveTimer(timer) {
       await records.updateRecord(timer.id, (record) => applyTimerEdit(record, timer, createId()))
       onEdit()

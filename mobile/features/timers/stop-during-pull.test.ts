@@ -1,6 +1,7 @@
 import type { TimeEntry } from '@tenths/api-client'
 import { buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { createMockPhone } from '@/test/mock-phone'
+import { syncWithActionDuringWrite } from '@/test/sync-with-action'
 import type { TestPhone } from '@/test/test-phone'
 
 const TIMER = buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 4800 })
@@ -22,17 +23,9 @@ async function createPhoneBeforePull(stopEntry: TimeEntry, continuedEntryId: str
 
 /** Syncs, and calls Stop while the write of the pulled entry `entryId` is pending. */
 async function stopDuringWrite(phone: TestPhone, entryId: string): Promise<void> {
-  const { setItem } = phone.storage
-  let pendingStop: Promise<unknown> | undefined
-  jest.spyOn(phone.storage, 'setItem').mockImplementation(async (key, value) => {
-    if (key === `entry/${entryId}`) {
-      pendingStop ??= phone.timerActions.stopTimer(TIMER.id)
-      await new Promise(setImmediate)
-    }
-    return setItem(key, value)
-  })
-  await phone.sync()
-  await pendingStop
+  await syncWithActionDuringWrite(phone, `entry/${entryId}`, () =>
+    phone.timerActions.stopTimer(TIMER.id),
+  )
   await phone.sync()
 }
 

@@ -7,7 +7,6 @@ import type { EntryStore } from '@/features/sync/entry-store'
 import type { LocalEntry, LocalTimeEntry } from '@/features/sync/local-entry'
 import type { LocalTimer, TimerStore } from '@/features/sync/timer-store'
 import type { Clock } from '@/lib/clock'
-import { createTaskQueue } from '@/lib/task-queue'
 import { calculateElapsedSeconds } from './elapsed-time'
 import { buildContinuedDraft, buildNewDraft, expandNote, getContinuableDraft } from './timer-entry'
 import { sortTimers } from './timer-order'
@@ -75,12 +74,11 @@ function copyEntryDetails(entry: LocalEntry): TimerDetails {
 
 export function createTimerActions(dependencies: TimerDependencies): TimerActions {
   const { timerStore, entryStore, codeStore, recordEvent, clock, createId } = dependencies
-  const enqueueTask = createTaskQueue()
 
   /** Runs actions in call order. Each gets the instant of its call, however long it waits. */
   function enqueueAction<Result>(action: (now: Date) => Promise<Result>): Promise<Result> {
     const now = clock()
-    return enqueueTask(() => action(now))
+    return timerStore.enqueueTask(() => action(now))
   }
 
   function changeTimer(
@@ -95,7 +93,7 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
 
   /** Pauses the others first, so that a kill between the writes cannot leave two running. */
   async function runTimerExclusively(timer: LocalTimer, now: Date): Promise<void> {
-    for (const otherTimer of timerStore.getSnapshot()) {
+    for (const otherTimer of timerStore.listTimers()) {
       if (otherTimer.state === 'running' && otherTimer.id !== timer.id) {
         await timerStore.saveTimer(toPausedTimer(otherTimer, now))
       }
@@ -111,7 +109,7 @@ export function createTimerActions(dependencies: TimerDependencies): TimerAction
   ): Promise<string> {
     return enqueueAction(async (now) => {
       const newTimer = { ...buildUnstartedTimer(createId(), now), ...details }
-      const timers = sortTimers(timerStore.getSnapshot())
+      const timers = sortTimers(timerStore.listTimers())
       const timer = timers.find((candidate) => isReusable?.(candidate, newTimer)) ?? newTimer
       await runTimerExclusively(timer, now)
       return timer.id

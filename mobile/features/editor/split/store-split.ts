@@ -62,7 +62,12 @@ export async function completePendingSplit({ storage, entryStore }: SplitStores)
   if (journal.status !== 'found') return
 
   const { originalId, originalSeconds, newDrafts } = journal.value
-  if (!hasDuration(entryStore, originalId, originalSeconds)) {
+  // An original that was released elsewhere shows the server's duration even after the commit point.
+  const unsentDraftIds = entryStore.listSplitDraftIds(originalId)
+  const isCommitted =
+    !hasDuration(entryStore, originalId, originalSeconds) ||
+    newDrafts.some(({ entry }) => unsentDraftIds.includes(entry.id))
+  if (isCommitted) {
     for (const draft of newDrafts) {
       await entryStore.createEntryIfAbsent({ ...draft, splitFromId: originalId })
     }
