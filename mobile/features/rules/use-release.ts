@@ -56,7 +56,11 @@ export function useRelease(): Release {
   function releaseEntries(checks: readonly ReleaseCheck[]): Promise<number> {
     const validChecks = checks.filter(isReleasable)
     return releaseEdits(
-      validChecks.map(({ entry, warnings }) => ({ ...convertToEdit(entry), warnings })),
+      validChecks.map(({ entry, warnings }) => ({
+        ...convertToEdit(entry),
+        warnings,
+        isDurationUnedited: true,
+      })),
     )
   }
 

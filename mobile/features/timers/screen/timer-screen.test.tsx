@@ -13,6 +13,7 @@ import {
 import { setFontScale } from '@/test/font-scale'
 import { getButton } from '@/test/queries'
 import { renderApp, type RenderAppOptions } from '@/test/render-app'
+import { blockWrites } from '@/test/storage-faults'
 import { TEST_NOW } from '@/test/test-services'
 
 /** Opens a timer that has been running for 14 minutes. */
@@ -341,13 +342,7 @@ describe('an ended timer', () => {
   it('is shown if Stop is pressed while a pull stores another phone’s entry for it', async () => {
     const id = randomUUID()
     const app = await renderTimer({ id })
-    const { setItem } = app.services.storage
-    let unblockWrite!: () => void
-    const writeUnblocked = new Promise<void>((resolve) => (unblockWrite = resolve))
-    jest.spyOn(app.services.storage, 'setItem').mockImplementation(async (key, value) => {
-      if (key.endsWith(`entry/${id}`)) await writeUnblocked
-      return setItem(key, value)
-    })
+    const unblockWrite = blockWrites(app.services.storage, new RegExp(`entry/${id}$`))
     app.server.putEntries([buildServerTimeEntry({ id, timerId: id })])
     await app.returnToForeground()
 

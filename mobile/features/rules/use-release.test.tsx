@@ -1,0 +1,21 @@
+import { screen } from '@testing-library/react-native'
+import { pressButton, pressButtons } from '@/test/app-actions'
+import { buildServerTimeEntry } from '@/test/builders'
+import { renderApp } from '@/test/render-app'
+import { blockWrites } from '@/test/storage-faults'
+
+test('a release during the pull of a longer duration takes that duration in its conflict', async () => {
+  const draft = buildServerTimeEntry({ narrative: 'Review the lease' })
+  const app = await renderApp({ url: '/entries', entries: [draft] })
+  await pressButtons(app, 'Select', 'Select all', 'Release selected')
+  const unblockWrites = blockWrites(app.services.storage, new RegExp(`entry/${draft.id}$`))
+  app.server.putEntries([{ ...draft, durationMinutes: 120, unroundedSeconds: 7200 }])
+  await app.returnToForeground()
+
+  await pressButton(app, 'Release')
+  unblockWrites()
+  await app.waitForIdle()
+
+  await pressButton(app, /Review the lease/)
+  expect(screen.getAllByText('2.0 h')).toHaveLength(2)
+})
