@@ -40,6 +40,10 @@ export async function takeCodeVerifier(
   const stored = await readStoredValue(storage, STORAGE_KEY, requestSchema)
   if (stored.status !== 'found') return null
   if (stored.value.firmId !== firmId || stored.value.state !== state) return null
-  await storage.removeItem(STORAGE_KEY)
+  await removeAuthorizationRequest(storage)
   return stored.value.codeVerifier
+}
+
+export function removeAuthorizationRequest(storage: KeyValueStorage): Promise<void> {
+  return storage.removeItem(STORAGE_KEY)
 }

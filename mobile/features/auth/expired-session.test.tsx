@@ -114,6 +114,17 @@ test('an unreadable token asks for sign-in and keeps the entries', async () => {
   expect(screen.getByRole('button', ENTRY_ROW)).toBeOnTheScreen()
 })
 
+test('signing out removes the code verifier of a cancelled sign-in', async () => {
+  const app = await renderApp({ url: '/settings' })
+  await expireSession(app)
+  app.services.authBrowser.openSignIn.mockResolvedValue(null)
+  await pressButton(app, 'Sign in')
+
+  await pressButtons(app, 'Sign out', 'Yes, sign out')
+
+  expect(await app.services.storage.getAllKeys()).toEqual([])
+})
+
 describe('while the sign-in code is exchanged', () => {
   async function renderPendingExchange() {
     const app = await renderApp({ url: '/settings' })
@@ -146,6 +157,21 @@ describe('while the sign-in code is exchanged', () => {
     await pressButtons(app, 'Sign out', 'Yes, sign out')
 
     await finishExchange()
+
+    expect(screen).toHavePathname('/connect')
+  })
+
+  test('an exchange that ends during sign-out starts no session', async () => {
+    const { app, finishExchange } = await renderPendingExchange()
+    const pendingCancellations: (() => void)[] = []
+    jest
+      .spyOn(app.services.notifications, 'cancelAllNotifications')
+      .mockReturnValueOnce(new Promise((resolve) => pendingCancellations.push(resolve)))
+    await pressButtons(app, 'Sign out', 'Yes, sign out')
+
+    await finishExchange()
+    pendingCancellations[0]!()
+    await app.waitForIdle()
 
     expect(screen).toHavePathname('/connect')
   })

@@ -3,6 +3,7 @@ import { openAccount, type Account } from '@/features/account/account'
 import { createObservable, type Observable } from '@/lib/observable'
 import { createTaskQueue } from '@/lib/task-queue'
 import type { Services } from '@/services/services'
+import { revokeToken } from './revoke-token'
 import { writeSessionRecord, type ConnectedFirm, type SessionUser } from './session-record'
 import { clearSession, restoreSession, saveSession } from './stored-session'
 
@@ -23,7 +24,10 @@ export interface SessionStore extends Observable<SessionState> {
   /** Never rejects: a storage error gives the status `failed`, from which it can be called again. */
   loadSession: () => Promise<void>
   connectFirm: (firm: ConnectedFirm) => Promise<void>
-  /** Keeps the local data if `session` is of the signed-in user, and clears it otherwise. */
+  /**
+   * Keeps the local data if `session` is of the signed-in user, and clears it otherwise.
+   * Only revokes `session` if `firm` is no longer the connected firm.
+   */
   startSession: (firm: ConnectedFirm, session: Session) => Promise<void>
   signOut: () => Promise<void>
   /** Disposes the account and keeps its data. */
@@ -35,7 +39,7 @@ export function isSameUser(account: Account, session: Session): boolean {
 }
 
 export function createSessionStore(services: Services): SessionStore {
-  const { storage, devicePolicy, crashReporter } = services
+  const { apiUrl, storage, devicePolicy, crashReporter } = services
   const { subscribe, getSnapshot, setSnapshot } = createObservable<SessionState>({
     status: 'loading',
     firm: null,
@@ -75,6 +79,8 @@ export function createSessionStore(services: Services): SessionStore {
     connectFirm: (firm) => changeSession(() => writeSessionRecord(storage, { firm, user: null })),
     startSession: (firm, session) =>
       changeSession(async (state) => {
+        // The user can sign out or connect another firm while the sign-in code is exchanged.
+        if (state.firm?.firmId !== firm.firmId) return revokeToken(apiUrl, session.token)
         if (state.status === 'signedIn' && !isSameUser(state.account, session))
           await endSession(state)
         await saveSession(services, firm, session)

@@ -67,13 +67,7 @@ export function createSignInFlow(sessionStore: SessionStore, services: Services)
       codeVerifier,
       redirectUri: authBrowser.redirectUri,
     })
-    const sessionState = sessionStore.getSnapshot()
-    // The user can sign out or connect another firm while `createToken` is pending.
-    if (sessionState.firm?.firmId !== firm.firmId) {
-      revokeToken(apiUrl, session.token)
-      return IDLE
-    }
-    if (wouldDiscardWork(sessionState, session)) {
+    if (wouldDiscardWork(sessionStore.getSnapshot(), session)) {
       return { status: 'confirmingUserSwitch', firm, session, isConfirmed: false }
     }
     return startSession(firm, session)

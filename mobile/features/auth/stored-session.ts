@@ -1,6 +1,7 @@
 import type { Session } from '@tenths/api-client'
 import { clearStorage, createScopedStorage } from '@/lib/scoped-storage'
 import type { Services } from '@/services/services'
+import { removeAuthorizationRequest } from './authorization-request'
 import { revokeToken } from './revoke-token'
 import {
   readSessionRecord,
@@ -65,6 +66,7 @@ export async function clearSession(
   if (token) revokeToken(apiUrl, token)
   await notifications.cancelAllNotifications().catch(crashReporter.recordError)
   await tokenStore.deleteToken()
+  await removeAuthorizationRequest(storage)
   await clearStorage(createScopedStorage(storage, { firmId: firm.firmId, userId: user.id }))
   await removeSessionRecord(storage)
 }
