@@ -7,6 +7,7 @@ import {
   type TimerInput,
 } from '@tenths/api-client'
 import { createMockApi } from '@/dev/api/mock-api'
+import { fetchEarlierTimeEntry } from '@/features/entries/archive/archived-entries'
 import { buildClient, buildMatter, buildPreferences, buildTimeInput, buildTimer } from '../builders'
 import { createMockFetch, MOCK_BASE_URL } from '../mock-phone'
 import { closeMatter, setLicenceActive } from './support/firm-actions'
@@ -196,6 +197,23 @@ describe.each([
     const page = await backend.api.listEntries({ updatedSince: cursor })
 
     expect(page).toMatchObject({ entries: [], hasMore: false })
+  })
+
+  test('finds an earlier time entry on the second page of released entries', async () => {
+    const firstPageDates = Array.from({ length: 20 }, () => '2025-03-01')
+    for (const date of [...firstPageDates, '2025-02-28']) {
+      await pushEntry({ action: 'release', entry: { ...backend.entry, id: randomUUID(), date } })
+    }
+
+    const entries = await fetchEarlierTimeEntry(backend.api, '2025-03-01')
+
+    expect(entries).toMatchObject([{ date: '2025-02-28', status: 'released' }])
+  })
+
+  test('finds no earlier time entry before the first released one', async () => {
+    await pushEntry({ action: 'release', entry: { ...backend.entry, date: '2025-03-01' } })
+
+    expect(await fetchEarlierTimeEntry(backend.api, '2025-03-01')).toEqual([])
   })
 
   test('does not resume a stopped timer', async () => {
