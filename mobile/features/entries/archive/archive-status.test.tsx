@@ -61,6 +61,19 @@ describe('a range older than 13 months', () => {
     expect(screen.getByText('No entries on these dates.')).toBeOnTheScreen()
   })
 
+  it('does not replace an open draft that is deleted elsewhere with its fetched copy', async () => {
+    const app = await renderApp(OPTIONS)
+    const drafts = OPTIONS.entries.map((entry) => ({ ...entry, status: 'draft' as const }))
+    app.server.putEntries(drafts)
+    await app.returnToForeground()
+    await pressButton(app, /Draft.*Negotiate the original lease$/)
+
+    app.server.putEntries(drafts.map((draft) => ({ ...draft, isDeleted: true })))
+    await app.returnToForeground()
+
+    expect(screen.getByText('Entry not found')).toBeOnTheScreen()
+  })
+
   it('shows a skeleton while it loads', async () => {
     await renderApp({
       ...OPTIONS,
