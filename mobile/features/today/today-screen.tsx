@@ -50,8 +50,8 @@ export function TodayScreen(): ReactElement {
     () => sortNewestFirst(entries.filter((entry) => entry.date === date)),
     [entries, date],
   )
-  // An empty day has room to list pinned matters with their clients. The selected date is not
-  // used here, so that the week strip does not move when one of its days is tapped.
+  // Selects the `layout` of `PinnedMatters`. It does not depend on `date`, so that the week strip
+  // does not move when one of its days is tapped.
   const isTodayEmpty =
     timers.length === 0 && !entries.some((entry) => entry.date === timesheet.today)
 

@@ -28,7 +28,7 @@ export function useSelectedDate(): SelectedDate {
     })
   }, [navigation, params.date])
 
-  // A day selected last night must not receive this morning's new entries.
+  // Clears the `date` param when `today` changes, so that new entries default to the current date.
   useEffect(() => {
     if (previousTodayRef.current === today) return
     previousTodayRef.current = today
