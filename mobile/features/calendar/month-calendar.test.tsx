@@ -104,6 +104,23 @@ describe('the month', () => {
     expect(await screen.findByLabelText('Goal, 172.5 h')).toBeOnTheScreen()
   })
 
+  it('counts the whole goal of a retained month if all earlier time is archived', async () => {
+    const app = await renderCalendar({ entries: [ARCHIVED_ENTRY] })
+
+    await openEarlierMonth(app, 1)
+
+    expect(await screen.findByLabelText('Goal, 172.5 h')).toBeOnTheScreen()
+  })
+
+  it('shows the total of the first retained month with time while offline', async () => {
+    const entries = [buildServerTimeEntry({ date: '2026-12-15' })]
+    const app = await renderCalendar({ entries, isOnline: false })
+
+    await openEarlierMonth(app, 1)
+
+    expect(screen.getByLabelText('December, 1.0 h')).toBeOnTheScreen()
+  })
+
   it('shows no total for an old month that it cannot fetch', async () => {
     const app = await renderCalendar({ entries: [ARCHIVED_ENTRY], isOnline: false })
 

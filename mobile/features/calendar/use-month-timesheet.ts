@@ -5,6 +5,7 @@ import { fetchEarlierTimeEntry } from '@/features/entries/archive/archived-entri
 import { useArchiveQuery, type ArchiveRequest } from '@/features/entries/archive/use-archive-query'
 import { useArchiveRange } from '@/features/entries/archive/use-archive-range'
 import { useEntriesInRange } from '@/features/entries/archive/use-entries-in-range'
+import { useToday } from '@/lib/use-today'
 import type { DateRange } from '@/lib/work-date'
 import { selectEarlierTimeEntry } from './earlier-time-entry'
 import type { Timesheet } from './timesheet'
@@ -18,14 +19,16 @@ interface MonthTimesheet {
 
 export function useMonthTimesheet(month: DateRange): MonthTimesheet {
   const { api } = useAccount()
-  const { from } = month
+  const { from, to } = month
+  const isPastMonth = to < useToday()
+  const isArchivedMonth = useArchiveRange(month) !== null
   const { entries, archiveRequest } = useEntriesInRange(month)
   const earlierEntries = useEntryQuery(
     useCallback((queries) => selectEarlierTimeEntry(queries, from), [from]),
   )
 
-  // Only the server has the released entries that precede an archived month.
-  const needsEarlierArchive = useArchiveRange(month) !== null && earlierEntries.length === 0
+  // If the store has no earlier time entry, the archive can still have one.
+  const needsEarlierArchive = isPastMonth && earlierEntries.length === 0
   const earlierArchive = useArchiveQuery(
     { before: from },
     needsEarlierArchive ? () => fetchEarlierTimeEntry(api, from) : null,
@@ -38,5 +41,7 @@ export function useMonthTimesheet(month: DateRange): MonthTimesheet {
       [earlierArchive.entries, earlierEntries, entries],
     ),
   )
+  // A retained month must render offline, so it does not wait for `earlierArchive`.
+  if (!isArchivedMonth) return { timesheet, archiveRequest: null }
   return { timesheet, archiveRequest: archiveRequest ?? earlierArchive.archiveRequest }
 }
