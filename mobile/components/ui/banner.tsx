@@ -18,10 +18,8 @@ const TONES = {
   },
 } as const
 
-export type BannerTone = keyof typeof TONES
-
 export interface BannerProps {
-  tone?: BannerTone
+  tone?: keyof typeof TONES
   icon?: IconName
   title?: string
   message: string

@@ -28,11 +28,10 @@ const COLOR_CLASS_NAMES = {
   destructive: 'text-destructive',
 }
 
-export type TextVariant = keyof typeof VARIANTS
 export type TextColor = keyof typeof COLOR_CLASS_NAMES
 
 export interface TextProps extends NativeTextProps {
-  variant?: TextVariant
+  variant?: keyof typeof VARIANTS
   weight?: keyof typeof WEIGHT_CLASS_NAMES
   color?: TextColor
 }

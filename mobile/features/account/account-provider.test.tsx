@@ -94,11 +94,19 @@ test('a policy set while the app was closed applies to that launch', async () =>
   expect(screen.getByRole('heading', { name: 'Security check' })).toBeOnTheScreen()
 })
 
+test('a policy change does not lock the running app', async () => {
+  const app = await renderApp()
+  app.server.state.firm.requirePin = true
+
+  await app.returnToForeground()
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
+})
+
 test('a policy change locks the app at the next launch, deep links included', async () => {
   const app = await renderApp()
   app.server.state.firm.requirePin = true
   await app.returnToForeground()
-  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
 
   await app.relaunch({ url: '/time/new' })
 

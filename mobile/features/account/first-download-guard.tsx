@@ -3,10 +3,7 @@ import { useObservable } from '@/lib/use-observable'
 import { useAccount } from './account-context'
 import { FirstDownloadScreen } from './first-download-screen'
 
-/**
- * Renders `children` only after the first download, so they can always read the settings.
- * A different user starts with no data, so it also unmounts the previous user's screens.
- */
+/** Renders `children` only after the first download, so they can always read the settings. */
 export function FirstDownloadGuard({ children }: { children: ReactNode }): ReactNode {
   const { settingsStore, syncEngine } = useAccount()
   const settings = useObservable(settingsStore)

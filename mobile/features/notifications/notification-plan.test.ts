@@ -19,7 +19,7 @@ test('nothing is planned without a running timer or a reminder time', () => {
 })
 
 describe('a running timer', () => {
-  test('has a notice, and a prompt four hours after its start', () => {
+  test('has an ongoing notification, and one scheduled four hours after its start', () => {
     const timerStartedAt = new Date(2027, 0, 22, 14, 16)
 
     expect(buildPlan({ timerStartedAt })).toEqual([
@@ -28,7 +28,7 @@ describe('a running timer', () => {
     ])
   })
 
-  test('is not prompted again after four hours', () => {
+  test('has only the ongoing notification after four hours', () => {
     const plan = buildPlan({ timerStartedAt: new Date(2027, 0, 22, 9, 0) })
 
     expect(plan.map(({ kind }) => kind)).toEqual(['timerRunning'])

@@ -52,7 +52,7 @@ test('nothing is scheduled when permission is denied', async () => {
   expect(app.services.notifications.scheduled.size).toBe(0)
 })
 
-test('a running timer has a notice and a prompt that name no client or matter', async () => {
+test('a running timer has two notifications that name no client or matter', async () => {
   const app = await renderRunningTimer()
 
   expect([...app.services.notifications.scheduled.values()]).toEqual([

@@ -1,7 +1,7 @@
 import { createFakeNotifications } from '@/dev/fake-notifications'
 import { createNotificationUpdater } from './notification-updater'
 
-const NOTICE = { id: 'timer-running', title: 'Timer running', body: 'Since 14:16.' }
+const NOTIFICATION = { id: 'timer-running', title: 'Timer running', body: 'Since 14:16.' }
 
 function createUpdater() {
   const service = createFakeNotifications()
@@ -11,7 +11,7 @@ function createUpdater() {
 
 test('the first update removes the notifications of an earlier launch', async () => {
   const { service, updateNotifications } = createUpdater()
-  await service.scheduleNotification(NOTICE)
+  await service.scheduleNotification(NOTIFICATION)
 
   await updateNotifications([])
 
@@ -20,18 +20,18 @@ test('the first update removes the notifications of an earlier launch', async ()
 
 test('an unchanged notification is not scheduled again', async () => {
   const { scheduleNotification, updateNotifications } = createUpdater()
-  await updateNotifications([NOTICE])
+  await updateNotifications([NOTIFICATION])
 
-  await updateNotifications([{ ...NOTICE }])
+  await updateNotifications([{ ...NOTIFICATION }])
 
   expect(scheduleNotification).toHaveBeenCalledTimes(1)
 })
 
 test('a changed notification is replaced', async () => {
   const { service, updateNotifications } = createUpdater()
-  await updateNotifications([NOTICE])
+  await updateNotifications([NOTIFICATION])
 
-  await updateNotifications([{ ...NOTICE, body: 'Since 15:00.' }])
+  await updateNotifications([{ ...NOTIFICATION, body: 'Since 15:00.' }])
 
   expect(service.scheduled.get('timer-running')?.body).toBe('Since 15:00.')
 })
@@ -39,9 +39,9 @@ test('a changed notification is replaced', async () => {
 test('a notification that failed to schedule is tried again by the next update', async () => {
   const { service, scheduleNotification, updateNotifications } = createUpdater()
   scheduleNotification.mockRejectedValueOnce(new Error('Scheduling failed'))
-  await expect(updateNotifications([NOTICE])).rejects.toThrow('Scheduling failed')
+  await expect(updateNotifications([NOTIFICATION])).rejects.toThrow('Scheduling failed')
 
-  await updateNotifications([NOTICE])
+  await updateNotifications([NOTIFICATION])
 
   expect(service.scheduled.size).toBe(1)
 })

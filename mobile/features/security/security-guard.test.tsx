@@ -41,13 +41,13 @@ function pressButton(name: string) {
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
-test('a firm without a policy admits a phone without a PIN', async () => {
+test('without a policy, the content renders on a phone without a PIN', async () => {
   await renderGuard({ isPinSet: false }, { policy: NO_POLICY })
 
   expect(screen.getByText('Protected content')).toBeOnTheScreen()
 })
 
-test('a phone that meets the policy is admitted', async () => {
+test('the content renders on a phone that meets the policy', async () => {
   await renderGuard({})
 
   expect(screen.getByText('Protected content')).toBeOnTheScreen()
@@ -75,7 +75,7 @@ test('the explanation names only what the firm requires', async () => {
   ).toBeOnTheScreen()
 })
 
-test('Retry admits the phone once a PIN is set', async () => {
+test('Retry renders the content once a PIN is set', async () => {
   const { devicePolicy } = await renderGuard({ isPinSet: false })
   await devicePolicy.updateResults({ isPinSet: true })
 
@@ -101,7 +101,7 @@ test('no step names Open phone settings while the button is Grant permission', a
   expect(screen.queryByText(/Open phone settings/)).not.toBeOnTheScreen()
 })
 
-test('granting the administrator permission admits the phone without Retry', async () => {
+test('granting the administrator permission renders the content without Retry', async () => {
   await renderGuard({ isAdminActive: false })
 
   await pressButton('Grant permission')
