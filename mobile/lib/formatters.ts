@@ -11,6 +11,8 @@ type WeekdayWidth = 'long' | 'short' | 'narrow'
 export interface Formatters {
   /** Friday 22 January */
   formatLongDate(workDate: WorkDate): string
+  /** Friday 22 January 2027 */
+  formatLongDateWithYear(workDate: WorkDate): string
   /** Fri 22 Jan */
   formatShortDate(workDate: WorkDate): string
   /** 22 Jan */
@@ -60,6 +62,8 @@ export function createFormatters(languageTag: string): Formatters {
 
   return {
     formatLongDate: (date) => formatDate(date, { weekday: 'long', day: 'numeric', month: 'long' }),
+    formatLongDateWithYear: (date) =>
+      formatDate(date, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
     formatShortDate: (date) =>
       formatDate(date, { weekday: 'short', day: 'numeric', month: 'short' }),
     formatDayMonth: (date) => formatDate(date, { day: 'numeric', month: 'short' }),

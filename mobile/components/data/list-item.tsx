@@ -2,11 +2,12 @@ import { clsx } from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
+// `pt-px` equals the first row's top border. FlashList ignores a 1 px difference, which leaves a gap.
 const POSITION_CLASS_NAMES = {
   only: 'rounded-control border-t',
   first: 'rounded-t-control border-t',
-  middle: '',
-  last: 'rounded-b-control',
+  middle: 'pt-px',
+  last: 'rounded-b-control pt-px',
 }
 
 export type ListPosition = keyof typeof POSITION_CLASS_NAMES

@@ -6,7 +6,7 @@ import { getYearRange, isInRange, type DateRange, type WorkDate } from '@/lib/wo
 interface DateLabels {
   /** `22 Jan`, or `22 Jan 2026` */
   formatDate(date: WorkDate): string
-  /** `Friday 22 January`, or `Thursday, 22 Jan 2026` */
+  /** `Friday 22 January`, or `Thursday 22 January 2026` */
   formatDay(date: WorkDate): string
   formatRange(range: DateRange): string
 }
@@ -14,7 +14,8 @@ interface DateLabels {
 /** Formats dates for lists that can span years: a date outside the current year shows its year. */
 export function useDateLabels(): DateLabels {
   const { t } = useTranslation('entries')
-  const { formatDateWithYear, formatDayMonth, formatLongDate, formatWeekday } = useFormatters()
+  const { formatDateWithYear, formatDayMonth, formatLongDate, formatLongDateWithYear } =
+    useFormatters()
   const currentYear = getYearRange(useToday())
 
   function formatDate(date: WorkDate): string {
@@ -22,11 +23,7 @@ export function useDateLabels(): DateLabels {
   }
 
   function formatDay(date: WorkDate): string {
-    if (isInRange(date, currentYear)) return formatLongDate(date)
-    return t('dayWithYear', {
-      weekday: formatWeekday(date, 'long'),
-      date: formatDateWithYear(date),
-    })
+    return isInRange(date, currentYear) ? formatLongDate(date) : formatLongDateWithYear(date)
   }
 
   function formatRange({ from, to }: DateRange): string {

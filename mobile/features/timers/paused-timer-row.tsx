@@ -23,14 +23,13 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
   const elapsedTime = formatElapsedTime(timer.accumulatedSeconds)
   const isStarted = hasStarted(timer)
   const status = t(isStarted ? 'status.paused' : 'status.notStarted')
+  const details = [nonBillableLabel, destination, clientName, timer.note.trim()]
 
   return (
     <RowFrame
       accessibilityLabel={joinLabels([
         isStarted ? t('openPaused', { name, elapsedTime }) : t('openNotStarted', { name }),
-        nonBillableLabel,
-        destination,
-        clientName,
+        ...details,
       ])}
       onPress={() => router.navigate(`/timer/${timer.id}`)}
       trailing={
@@ -48,15 +47,8 @@ export function PausedTimerRow({ timer }: { timer: LocalTimer }): ReactElement {
         <Text weight="semibold" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="small" color="muted" numberOfLines={2}>
-          {joinLabels([
-            isCompact ? elapsedTime : undefined,
-            status,
-            nonBillableLabel,
-            destination,
-            clientName,
-            timer.note.trim(),
-          ])}
+        <Text variant="small" color="muted" numberOfLines={isCompact ? 4 : 2}>
+          {joinLabels([isCompact ? elapsedTime : undefined, status, ...details])}
         </Text>
       </View>
       {!isCompact && (

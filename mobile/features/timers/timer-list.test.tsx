@@ -127,6 +127,14 @@ describe('timers on Today', () => {
     expect(getButton(/^Paused timer.*Non-billable/)).toHaveTextContent(/Paused · Non-billable/)
   })
 
+  it('includes the note in the accessible name of a paused timer', async () => {
+    const timing = { startedAt: null, accumulatedSeconds: 60 }
+
+    await renderApp({ timers: [{ ...runningTimer, ...timing, state: 'paused' }] })
+
+    expect(getButton(/^Paused timer.*Review lease$/)).toBeOnTheScreen()
+  })
+
   it('does not say that a non-billable timer bills its time', async () => {
     await renderApp({ timers: [{ ...runningTimer, billable: false }] })
 

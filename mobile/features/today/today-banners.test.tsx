@@ -72,7 +72,7 @@ describe('the needs-action banner', () => {
 
     await app.user.press(getButton('Fix'))
 
-    expect(getButton(/10 Dec 2026/)).toBeOnTheScreen()
+    expect(getButton(/10 December 2026/)).toBeOnTheScreen()
   })
 
   it('reports a queued release that the server refused', async () => {

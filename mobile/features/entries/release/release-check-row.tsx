@@ -68,7 +68,12 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
       className="gap-1 px-3.5 py-2.5 active:bg-surface"
     >
       <View className="min-h-6 flex-row items-center gap-3">
-        <View className={clsx('flex-1 gap-x-3', !isStacked && 'flex-row items-center')}>
+        <View
+          className={clsx(
+            'flex-1 gap-x-3',
+            !isStacked && ['flex-row', showsDate ? 'items-start' : 'items-center'],
+          )}
+        >
           <View className={clsx(!isStacked && 'flex-1')}>
             <Text weight="semibold" numberOfLines={isStacked ? 4 : 2}>
               {title}

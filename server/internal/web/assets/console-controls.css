@@ -97,18 +97,14 @@
 
 .badge {
   display: inline-block;
-  padding: 2px 8px;
+  padding: 1px 7px;
+  border: 1px solid color-mix(in srgb, currentColor 22%, transparent);
   border-radius: 999px;
   background: var(--surface);
   color: var(--muted);
   font-size: var(--text-caption);
   font-weight: 600;
   white-space: nowrap;
-}
-
-/* A badge's fill alone is not visible on the workspace. */
-.page-header .badge {
-  border: 1px solid color-mix(in srgb, currentColor 22%, transparent);
 }
 
 .badge-info {
