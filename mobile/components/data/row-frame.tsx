@@ -41,7 +41,7 @@ export function RowFrame({
           {children}
         </View>
       )}
-      {trailing ? <View className="min-h-12 flex-row items-center pr-3">{trailing}</View> : null}
+      {trailing ? <View className="min-h-12 flex-row items-center pr-3.5">{trailing}</View> : null}
     </View>
   )
 }
