@@ -8,6 +8,17 @@ test('abbreviations are sorted by shortcut, ignoring letter case', () => {
   expect(matches.map(({ shortcut }) => shortcut)).toEqual(['dep', 'MSJ', 'tcw'])
 })
 
+test('a search ignores accents and word order', () => {
+  const abbreviations = [
+    { shortcut: 'mz', expansion: 'Meeting in Zürich' },
+    { shortcut: 'mg', expansion: 'Meeting in Geneva' },
+  ]
+
+  const matches = searchAbbreviations(abbreviations, 'zurich meeting')
+
+  expect(matches.map(({ shortcut }) => shortcut)).toEqual(['mz'])
+})
+
 test('an abbreviation replaces one whose shortcut differs only in letter case', () => {
   const abbreviations = putAbbreviation([{ shortcut: 'TCW', expansion: 'Old' }], {
     shortcut: 'tcw',

@@ -2,6 +2,7 @@ import type { Abbreviation } from '@tenths/api-client'
 import { z } from 'zod'
 import { sanitizeText } from '@/features/rules/storable-text'
 import { compareText } from '@/lib/compare-text'
+import { includesEveryWord } from '@/lib/includes-every-word'
 
 // The limits of `Preferences.abbreviations` in the API contract.
 export const MAX_ABBREVIATION_COUNT = 500
@@ -60,11 +61,8 @@ export function searchAbbreviations(
   abbreviations: readonly Abbreviation[],
   query: string,
 ): Abbreviation[] {
-  const searchText = query.trim().toLowerCase()
   return abbreviations
-    .filter(({ shortcut, expansion }) =>
-      `${shortcut} ${expansion}`.toLowerCase().includes(searchText),
-    )
+    .filter(({ shortcut, expansion }) => includesEveryWord(`${shortcut} ${expansion}`, query))
     .sort((first, second) =>
       compareText(first.shortcut.toLowerCase(), second.shortcut.toLowerCase()),
     )

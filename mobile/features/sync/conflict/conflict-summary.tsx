@@ -23,7 +23,13 @@ export function ConflictSummary({ kind }: { kind: ConflictKind }): ReactElement 
     <HeroCard className="gap-1.5">
       <View className="flex-row items-center gap-2">
         <Icon name={ICONS[kind]} color="hero-foreground" />
-        <Text role="heading" weight="semibold" color="hero-foreground" className="flex-1">
+        <Text
+          role="heading"
+          aria-level={2}
+          weight="semibold"
+          color="hero-foreground"
+          className="flex-1"
+        >
           {t(`situation.${kind}.heading`)}
         </Text>
       </View>
