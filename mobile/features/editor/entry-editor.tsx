@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/screen'
 import { useExclusiveAction } from '@/components/ui/use-exclusive-action'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { useEntryIncludingArchive } from '@/features/entries/archive/use-entry-including-archive'
+import type { PickerStatus } from '@/features/receipts/use-attach-photos'
 import { getDisplayStatus, isEntryLocked } from '@/features/rules/entry-state'
 import { useFrozenValue } from '@/lib/use-frozen-value'
 import { useGoBack } from '@/lib/use-go-back'
@@ -42,7 +43,9 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
   const draftId = isLockedOrDeleted ? newDraftId : id
 
   const [showsMissingValues, setShowsMissingValues] = useState(entry !== undefined)
-  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const [pickerStatus, setPickerStatus] = useState<PickerStatus>(
+    snapshot.isPickerOpen ? 'interrupted' : 'closed',
+  )
   const form = useEntryForm(snapshot.values, draftId, showsMissingValues)
   const { base, isOutdated, loadEntry } = useFormBase(form, snapshot.base, entry)
   const { scrollViewRef, setFieldOffset, scrollToFirstField } = useErrorScroll()
@@ -116,12 +119,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
           {kind === 'time' ? (
             <TimeFields onSplit={mode === 'editable' ? actions.splitDraft : undefined} />
           ) : (
-            <ExpenseFields
-              pickerState={{
-                wasInterrupted: snapshot.isPickerOpen ?? false,
-                setIsOpen: setIsPickerOpen,
-              }}
-            />
+            <ExpenseFields pickerState={{ status: pickerStatus, setStatus: setPickerStatus }} />
           )}
         </Screen>
       )}
@@ -129,7 +127,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
         base={base}
         newDraftId={newDraftId}
         isLeaving={isLeaving}
-        isPickerOpen={isPickerOpen}
+        isPickerOpen={pickerStatus === 'open'}
         saveLabel={t(mode === 'detached' ? 'actions.saveAsNew' : 'common:save')}
         onSave={mode === 'detached' ? actions.saveAsNewDraft : actions.saveDraft}
         onDiscard={actions.discardChanges}

@@ -15,6 +15,7 @@ const KEY_PREFIX = 'receipt/'
 export interface ReceiptStore extends Observable<ReceiptStatuses> {
   /** The receipt is `preparing` until its image is stored, and `unreadable` if that fails. */
   addReceipt: (id: string, encodeImage: () => Promise<string>) => Promise<void>
+  /** Resolves to '' if `addReceipt` has not stored the image, and to undefined for an unknown `id`. */
   readImage: (id: string) => Promise<string | undefined>
   /** Also moves the receipt to the end of the upload order, so one that keeps failing blocks no other. */
   setStatus: (id: string, status: ReceiptStatus) => void
@@ -52,7 +53,7 @@ export async function openReceiptStore(storage: KeyValueStorage): Promise<Receip
     async addReceipt(id, encodeImage) {
       setStatus(id, 'preparing')
       try {
-        // After a relaunch, the uploader reports this value as unreadable unless the image replaced it.
+        // The empty value outlasts a kill during `encodeImage`, which the status does not.
         await writeStoredValue(storage, KEY_PREFIX + id, '')
         await writeStoredValue(storage, KEY_PREFIX + id, await enqueueTask(encodeImage))
       } catch (error) {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, ScrollView, View } from 'react-native'
+import { EmptyState } from '@/components/data/empty-state'
 import { ErrorState } from '@/components/data/error-state'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
@@ -83,11 +84,15 @@ function ViewerImage({ id, label }: { id: string; label: string }): ReactElement
   }
   return (
     <ScrollView contentContainerClassName="grow justify-center">
-      <ErrorState
-        title={t(`viewer.${image.state}.title`)}
-        message={t(`viewer.${image.state}.message`)}
-        onRetry={image.retry}
-      />
+      {image.state === 'unreadable' ? (
+        <EmptyState icon="receipt-outline" message={t('viewer.unreadable')} />
+      ) : (
+        <ErrorState
+          title={t(`viewer.${image.state}.title`)}
+          message={t(`viewer.${image.state}.message`)}
+          onRetry={image.retry}
+        />
+      )}
     </ScrollView>
   )
 }

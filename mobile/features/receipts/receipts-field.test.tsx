@@ -101,6 +101,24 @@ describe('when scaling a photo fails after its expense is saved', () => {
 
     expect(screen.getByText(/^This receipt couldn’t be read as a photo/)).toBeOnTheScreen()
   })
+
+  it('shows an empty state in the viewer instead of a download error', async () => {
+    const app = await failScalingAfterSave()
+
+    await pressButtons(app, /^Harbour Lease Dispute, \$37\.50/, 'Receipt 1, not accepted')
+
+    expect(screen.getByText('There’s no photo to show.')).toBeOnTheScreen()
+  })
+})
+
+it('marks an unsaved expense’s receipt as unreadable if the app was killed during scaling', async () => {
+  const app = await openExpense()
+  app.services.photoPicker.encodeJpeg.mockReturnValue(new Promise(() => undefined))
+  await pressButtons(app, 'Take photo')
+
+  await app.relaunch()
+
+  expect(screen.getByText(/^This receipt couldn’t be read as a photo/)).toBeOnTheScreen()
 })
 
 it('saves an expense without its removed receipt', async () => {
@@ -221,6 +239,7 @@ describe('when the app is destroyed while the camera is open', () => {
     app.services.photoPicker.recoverPhotos.mockResolvedValueOnce(recoveredUris)
     await pressButtons(app, 'Take photo')
     await app.relaunch()
+    return app
   }
 
   it('reopens the expense with the recovered photo', async () => {
@@ -233,6 +252,17 @@ describe('when the app is destroyed while the camera is open', () => {
     await relaunchWithCameraOpen([])
 
     expect(screen.getByText('We couldn’t get that photo. Try again.')).toBeOnTheScreen()
+  })
+
+  it('shows no error for a recovered photo after the licence lapses and is renewed', async () => {
+    const app = await relaunchWithCameraOpen(['file:///camera.jpg'])
+    app.server.state.firm.licenceActive = false
+    await app.returnToForeground()
+
+    app.server.state.firm.licenceActive = true
+    await app.returnToForeground()
+
+    expect(screen.queryByText('We couldn’t get that photo. Try again.')).not.toBeOnTheScreen()
   })
 })
 

@@ -10,10 +10,12 @@ export type AttachFailure = 'cameraDenied' | 'pickerFailed' | 'photoFailed' | 't
 
 export type UpdateReceiptIds = (updater: (receiptIds: string[]) => string[]) => void
 
+/** `interrupted`: the app was destroyed while this form had the camera or photo library open. */
+export type PickerStatus = 'open' | 'closed' | 'interrupted'
+
 export interface PickerState {
-  /** Whether the app was last destroyed while this form had the camera or photo library open. */
-  wasInterrupted: boolean
-  setIsOpen: (isOpen: boolean) => void
+  status: PickerStatus
+  setStatus: (status: PickerStatus) => void
 }
 
 interface AttachPhotos {
@@ -67,7 +69,7 @@ export function useAttachPhotos(
   async function runPicker(pickPhotos: () => Promise<string[]>): Promise<void> {
     if (isPickerOpenRef.current) return
     isPickerOpenRef.current = true
-    pickerState.setIsOpen(true)
+    pickerState.setStatus('open')
     setFailure(null)
     try {
       attachPhotos(await pickPhotos())
@@ -75,7 +77,7 @@ export function useAttachPhotos(
       reportFailure('pickerFailed')
     }
     isPickerOpenRef.current = false
-    pickerState.setIsOpen(false)
+    pickerState.setStatus('closed')
   }
 
   async function openCamera(): Promise<string[]> {
@@ -85,11 +87,14 @@ export function useAttachPhotos(
   }
 
   const recoverPhotos = useEffectEvent(() => {
-    if (!pickerState.wasInterrupted) return
-    photoPicker.recoverPhotos().then(
-      (uris) => (uris.length > 0 ? attachPhotos(uris) : setFailure('pickerFailed')),
-      () => reportFailure('pickerFailed'),
-    )
+    if (pickerState.status !== 'interrupted') return
+    void photoPicker
+      .recoverPhotos()
+      .then(
+        (uris) => (uris.length > 0 ? attachPhotos(uris) : setFailure('pickerFailed')),
+        () => reportFailure('pickerFailed'),
+      )
+      .finally(() => pickerState.setStatus('closed'))
   })
   useEffect(() => recoverPhotos(), [])
 

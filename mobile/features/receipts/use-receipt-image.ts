@@ -5,6 +5,7 @@ import { useObservable } from '@/lib/use-observable'
 
 export type ReceiptImage =
   | { state: 'loading' }
+  | { state: 'unreadable' }
   | { state: 'loaded'; uri: string }
   | { state: 'missing' | 'failed'; retry: () => void }
 
@@ -16,6 +17,11 @@ export function useReceiptImage(id: string): ReceiptImage {
     queryKey: ['receipt', id],
     async queryFn() {
       const image = await receiptStore.readImage(id)
+      // The app was killed during scaling. The uploader detects that only for a saved entry.
+      if (image === '') {
+        receiptStore.setStatus(id, 'unreadable')
+        return null
+      }
       return image ? `data:image/jpeg;base64,${image}` : api.downloadReceipt(id)
     },
     enabled: status !== 'preparing',
@@ -25,6 +31,7 @@ export function useReceiptImage(id: string): ReceiptImage {
   })
 
   if (data) return { state: 'loaded', uri: data }
+  if (status === 'unreadable') return { state: 'unreadable' }
   if (!error) return { state: 'loading' }
   return {
     state: isRefusal(error, 'not_found') ? 'missing' : 'failed',

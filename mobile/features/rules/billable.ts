@@ -6,12 +6,17 @@ interface BillableChoice {
   matterId: string | null
 }
 
+/** A null or unknown `matterId` counts as billable. */
+export function isMatterBillable(matterId: string | null, codes: CodeLookup): boolean {
+  return codes.getMatter(matterId)?.billable !== false
+}
+
 /** Time is billable unless the user or its matter makes it non-billable. */
 export function isBillable(
   { billable = true, matterId }: BillableChoice,
   codes: CodeLookup,
 ): boolean {
-  return billable && codes.getMatter(matterId)?.billable !== false
+  return billable && isMatterBillable(matterId, codes)
 }
 
 /** Time that is non-billable only because of its matter becomes billable on another. */
@@ -19,5 +24,5 @@ export function isBillableOnOtherMatter(
   { billable = true, matterId }: BillableChoice,
   codes: CodeLookup,
 ): boolean {
-  return billable || codes.getMatter(matterId)?.billable === false
+  return billable || !isMatterBillable(matterId, codes)
 }

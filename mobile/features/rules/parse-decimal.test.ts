@@ -46,8 +46,10 @@ it.each([
 
 it('reads back any stored rate from its field text', () => {
   fc.assert(
-    fc.property(rates, separators, fc.nat(2), (rate, separator, minimumPlaces) => {
-      expect(parseDecimal(formatDecimalInput(rate, separator, minimumPlaces), separator)).toBe(rate)
+    fc.property(rates, separators, fc.nat(2), (rate, separator, minDecimalPlaces) => {
+      expect(parseDecimal(formatDecimalInput(rate, separator, minDecimalPlaces), separator)).toBe(
+        rate,
+      )
     }),
   )
 })

@@ -29,10 +29,10 @@ export function parseDecimal(text: string, decimalSeparator: string): string | n
 export function formatDecimalInput(
   value: string | null,
   decimalSeparator: string,
-  minimumPlaces = 0,
+  minDecimalPlaces = 0,
 ): string {
   if (value === null) return ''
   const decimal = new Decimal(value)
-  const text = decimal.toFixed(Math.max(decimal.decimalPlaces(), minimumPlaces))
+  const text = decimal.toFixed(Math.max(decimal.decimalPlaces(), minDecimalPlaces))
   return decimalSeparator === ',' ? text.replace('.', ',') : text
 }

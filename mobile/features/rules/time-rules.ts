@@ -1,5 +1,6 @@
 import type { Client, FirmSettings, TimeEntryInput, Violation } from '@tenths/api-client'
 import { isTaskAllowed } from '@/features/codes/code-selection'
+import { isMatterBillable } from './billable'
 import { checkCode } from './code-rules'
 import { isOverDayLimit } from './day-totals'
 import { convertHoursToMinutes, getRoundingMinutes } from './hours'
@@ -26,7 +27,7 @@ export function checkTimeEntry(
       code: codes.getActivityCode(entry.activityCodeId),
       isRequired: client?.guidelines?.activityRequired ?? false,
     }),
-    entry.billable && matter?.billable === false
+    entry.billable && !isMatterBillable(entry.matterId, codes)
       ? { field: 'billable', reason: 'not_billable' }
       : null,
   ]

@@ -79,7 +79,7 @@ function describeHours({ reason, detail = '0' }: Violation, t: TFunction<'rules'
 function describeQuantity({ reason, detail }: Violation, t: TFunction<'rules'>): string {
   if (reason === 'required') return t('quantity.required')
   if (reason === 'above_maximum') return t('quantity.aboveMaximum')
-  // The form's own check names the number of places; the release rule has no detail.
+  // The form's own check names the number of decimal places; the release rule has no detail.
   return detail ? t('quantity.invalid', { places: detail }) : t('quantity.mustBeOne')
 }
 

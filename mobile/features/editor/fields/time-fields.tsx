@@ -4,6 +4,7 @@ import { SwitchRow } from '@/components/ui/switch-row'
 import { ActivityCodeField } from '@/features/codes/activity-code-field'
 import { TaskField } from '@/features/codes/task-field'
 import { useCodes } from '@/features/codes/use-codes'
+import { isMatterBillable } from '@/features/rules/billable'
 import { useEditor, useEntryField, useFormSelector } from '../editor-context'
 import { ClientMatterRows } from './client-matter-rows'
 import { CodeFieldRow } from './code-field-row'
@@ -49,7 +50,7 @@ function BillableRow(): ReactElement {
   const codes = useCodes()
   const { value, onChange, isReadOnly } = useEntryField('billable')
   const isForcedOff = useFormSelector(
-    ({ matterId }) => !isReadOnly && codes.getMatter(matterId)?.billable === false,
+    ({ matterId }) => !isReadOnly && !isMatterBillable(matterId, codes),
   )
 
   return (

@@ -14,7 +14,7 @@ import type { DurationInput, TimeFormValues } from './form-values'
 export type DurationValues = Pick<TimeFormValues, 'duration' | 'date' | 'clientId' | 'timerId'>
 type RoundingContext = Pick<RuleContext, 'firm' | 'codes'>
 
-/** Both are null while the input is empty or unreadable. */
+/** Both are null while the input is empty or unparsable. */
 export interface Duration {
   durationMinutes: number | null
   unroundedSeconds: number | null

@@ -44,17 +44,17 @@ const storableEntrySchema = z
 export function findInputViolations(values: FormValues, entry: EntryInput): Violation[] {
   const issues = storableEntrySchema.safeParse(entry).error?.issues ?? []
   return [
-    ...findUnreadableFields(values, entry).map((field) => createViolation(field, 'invalid')),
+    ...findUnparsableFields(values, entry).map((field) => createViolation(field, 'invalid')),
     ...issues.map(({ path, message }) =>
       createViolation(path.join('.'), reasonSchema.parse(message)),
     ),
   ]
 }
 
-function findUnreadableFields(values: FormValues, entry: EntryInput): string[] {
+function findUnparsableFields(values: FormValues, entry: EntryInput): string[] {
   if (values.kind === 'time' && entry.kind === 'time') {
-    const isUnreadable = entry.durationMinutes === null && !isDurationEmpty(values.duration)
-    return isUnreadable ? ['durationMinutes'] : []
+    const isUnparsable = entry.durationMinutes === null && !isDurationEmpty(values.duration)
+    return isUnparsable ? ['durationMinutes'] : []
   }
   if (values.kind === 'expense' && entry.kind === 'expense') {
     const fields = ['quantity', 'unitRate'] as const

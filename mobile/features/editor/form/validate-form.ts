@@ -19,7 +19,7 @@ export function calculateDayMinutes(entry: EntryInput, entries: readonly EntryIn
   return sumDayMinutes(otherEntries, entry.date) + getEntryMinutes(entry)
 }
 
-/** Returns what blocks `action`. An incomplete draft can be saved; an unreadable one cannot. */
+/** Returns what blocks `action`. An incomplete draft can be saved; unparsable input cannot. */
 export function findBlockingViolations(
   values: FormValues,
   action: SubmitAction,
