@@ -134,7 +134,8 @@ export function createEntryStore(options: EntryStoreOptions): EntryStore {
       })
       return wasAbsent
     },
-    deleteEntry: (entry) => writeEdit('delete', convertToEdit(entry)),
+    deleteEntry: (entry) =>
+      writeEdit('delete', { ...convertToEdit(entry), isDurationUnedited: true }),
     restoreEntry: (entry) => writeEdit('save', convertToEdit(entry)),
     async resolveConflict(entry, choice) {
       await resolveConflict({ records, createId }, entry, choice)

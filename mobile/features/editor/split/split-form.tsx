@@ -34,9 +34,11 @@ interface SplitFormProps {
   original: LocalTimeEntry
   /** Called before the first write. */
   onConfirm: () => void
+  /** Called if the split was not stored because `original` is out of date. */
+  onStale: () => void
 }
 
-export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement {
+export function SplitForm({ original, onConfirm, onStale }: SplitFormProps): ReactElement {
   const { t } = useTranslation('editor')
   const { formatShortDate } = useFormatters()
   const { formatDuration } = useValueLabels()
@@ -66,13 +68,18 @@ export function SplitForm({ original, onConfirm }: SplitFormProps): ReactElement
       : t('split.changedTotal', { hours })
   }
 
-  async function confirmSplit(): Promise<() => void> {
+  async function confirmSplit(): Promise<(() => void) | void> {
     const drafts = entries.map((entry) => ({
       entry,
       labels: buildCodeLabels(entry, context.codes),
     }))
     onConfirm()
-    await storeSplit(account, original, drafts)
+    const isStored = await storeSplit(account, original, drafts)
+    if (!isStored) {
+      showToast({ message: t('split.stale'), tone: 'error' })
+      onStale()
+      return
+    }
     account.activityQueue.recordEvent('entry_split')
     showToast({ message: t('split.done', { count: drafts.length }) })
     // Closes the original's editor as well, which is the screen beneath this one.

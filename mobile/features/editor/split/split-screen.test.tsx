@@ -3,6 +3,7 @@ import { pressButtons } from '@/test/app-actions'
 import { buildMatter, buildServerTimeEntry } from '@/test/builders'
 import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { renderApp } from '@/test/render-app'
+import { failWrites } from '@/test/storage-faults'
 
 it('divides a new entry across matters', async () => {
   const matters = [buildMatter(), buildMatter({ id: 'matter-2', name: 'Depot Renewal' })]
@@ -77,6 +78,32 @@ it('is unavailable once the entry is released elsewhere', async () => {
   await app.returnToForeground()
 
   expect(screen.getByText('Only a draft with hours can be split.')).toBeOnTheScreen()
+})
+
+describe('a retry after a pull has changed the hours', () => {
+  async function retryAfterPull() {
+    const draft = buildServerTimeEntry()
+    const app = await openEntry(draft)
+    await pressButtons(app, 'More actions', 'Split')
+    const restoreWrites = failWrites(app.services.storage, /pending-split$/)
+    await pressButtons(app, 'Split into 2 drafts')
+    restoreWrites()
+    app.server.putEntries([{ ...draft, durationMinutes: 120, unroundedSeconds: 7200 }])
+    await app.returnToForeground()
+    await pressButtons(app, 'Split into 2 drafts')
+  }
+
+  it('says that the split was not saved', async () => {
+    await retryAfterPull()
+
+    expect(screen.getByText(/^The draft has changed, so this split wasn’t saved/)).toBeOnTheScreen()
+  })
+
+  it('proposes a split of the pulled hours', async () => {
+    await retryAfterPull()
+
+    expect(screen.getByLabelText('Total after rounding, 2.0 h')).toBeOnTheScreen()
+  })
 })
 
 describe('a rejected entry', () => {

@@ -35,7 +35,14 @@ export function SplitScreen(): ReactElement {
   if (canSplit && isReady) {
     // A change from elsewhere starts a new plan, since the old one would not add up.
     const contentKey = JSON.stringify(extractEntryInput(entry))
-    return <SplitForm key={contentKey} original={entry} onConfirm={() => setIsConfirmed(true)} />
+    return (
+      <SplitForm
+        key={contentKey}
+        original={entry}
+        onConfirm={() => setIsConfirmed(true)}
+        onStale={() => setIsConfirmed(false)}
+      />
+    )
   }
   return (
     <Screen title={t('split.title')} onBack={goBack}>

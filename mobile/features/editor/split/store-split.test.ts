@@ -98,3 +98,15 @@ it.each([0, 1, 2, 3, 4])(
     expect(listMinutes(stores.entryStore)).toEqual([30, 18, 12])
   },
 )
+
+it.each([
+  ['the same drafts', true, drafts],
+  ['another draft', false, [...drafts, buildEdit()]],
+])('after the commit point, a retry with %s resolves to %s', async (_name, expected, retried) => {
+  const { quota, stores } = await openLimitedStores(2)
+  await expect(storeSplit(stores, original, drafts)).rejects.toThrow('Storage is full')
+
+  quota.writeCount = Infinity
+
+  expect(await storeSplit(stores, original, retried)).toBe(expected)
+})

@@ -1,7 +1,9 @@
 import { z } from 'zod'
 import { getUnroundedSeconds } from '@/features/rules/round-entry'
+import { hasSameContent } from '@/features/sync/entry-record'
 import { codeLabelsSchema, entryInputSchema } from '@/features/sync/entry-schema'
 import type { EntryEdit, EntryStore } from '@/features/sync/entry-store'
+import { inheritEarlierTimers } from '@/features/sync/entry-timers'
 import type { LocalTimeEntry } from '@/features/sync/local-entry'
 import type { KeyValueStorage } from '@/lib/key-value-storage'
 import { readStoredValue, writeStoredValue } from '@/lib/stored-value'
@@ -25,19 +27,22 @@ interface SplitStores {
  * Replaces `original` with `drafts`, one of which has its id. Storage has no transactions, so the
  * new drafts go to a journal first. Shortening the original is the commit point: an interruption
  * before it changes nothing, and `completePendingSplit` finishes the work after it.
+ * Resolves to false if `drafts` were not stored because the duration of `original` is out of date.
  */
 export async function storeSplit(
   stores: SplitStores,
   original: LocalTimeEntry,
   drafts: readonly SplitDraft[],
-): Promise<void> {
+): Promise<boolean> {
   const shortened = drafts.find(({ entry }) => entry.id === original.id)
   if (!shortened) throw new Error(`drafts must include the original entry ${original.id}`)
 
   await completePendingSplit(stores)
   const originalSeconds = getUnroundedSeconds(original)
-  // A retry after a failure past the commit point has just been completed from its journal.
-  if (!hasDuration(stores.entryStore, original.id, originalSeconds)) return
+  if (!hasDuration(stores.entryStore, original.id, originalSeconds)) {
+    // A retry after a failure past the commit point has just been completed from its journal.
+    return drafts.every((draft) => isDraftStored(stores.entryStore, draft))
+  }
 
   const newDrafts = drafts.filter((draft) => draft !== shortened)
   await writeStoredValue(stores.storage, JOURNAL_KEY, {
@@ -51,9 +56,13 @@ export async function storeSplit(
       baseVersion: original.baseVersion,
       splitDraftIds: newDrafts.map(({ entry }) => entry.id),
     })
-  } finally {
-    await completePendingSplit(stores)
+  } catch (error) {
+    // `completePendingSplit` would treat a duration that a pull has changed as the commit point.
+    await stores.storage.removeItem(JOURNAL_KEY)
+    throw error
   }
+  await completePendingSplit(stores)
+  return true
 }
 
 /** Finishes or abandons an interrupted split. It runs at launch, before the first sync. */
@@ -73,6 +82,12 @@ export async function completePendingSplit({ storage, entryStore }: SplitStores)
     }
   }
   await storage.removeItem(JOURNAL_KEY)
+}
+
+function isDraftStored(entryStore: EntryStore, { entry }: SplitDraft): boolean {
+  const storedEntry = entryStore.getEntry(entry.id)
+  if (!storedEntry) return false
+  return hasSameContent(storedEntry, inheritEarlierTimers(entry, storedEntry))
 }
 
 function hasDuration(entryStore: EntryStore, entryId: string, seconds: number): boolean {
