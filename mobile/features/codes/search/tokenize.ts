@@ -19,6 +19,10 @@ export function removeLeadingZeros(word: string): string {
   return word.replace(LEADING_ZEROS, '')
 }
 
+function removeQueryJoiners(foldedText: string): string {
+  return foldedText.replace(QUERY_JOINERS, '$1')
+}
+
 /**
  * Normalises `text` to words that each follow a space, so that a word-prefix test is one `includes`
  * call. `O'Brien 0017` gives ` o brien 0017 obrien 17`: a number is stored with and without its
@@ -28,12 +32,17 @@ export function buildSearchText(text: string): string {
   const foldedText = foldText(text)
   const words = splitWords(foldedText)
   foldedText.match(PUNCTUATED_WORDS)?.forEach((word) => words.push(splitWords(word).join('')))
+  // Adds the words that a query equal to `text` has, such as `obrien` for `Smith-O'Brien`.
+  const queryText = removeQueryJoiners(foldedText)
+  if (queryText !== foldedText) {
+    words.push(...splitWords(queryText).filter((word) => !words.includes(word)))
+  }
   words.push(...words.filter((word) => word[0] === '0').map(removeLeadingZeros))
   return ` ${words.join(' ')}`
 }
 
 function splitQueryWords(query: string): string[] {
-  return splitWords(foldText(query).replace(QUERY_JOINERS, '$1'))
+  return splitWords(removeQueryJoiners(foldText(query)))
 }
 
 /**
