@@ -125,6 +125,18 @@ describe('selection', () => {
     expect(screen.getByRole('heading', { name: '1 selected' })).toBeOnTheScreen()
   })
 
+  it('does not resume when a licence that lapsed during it is renewed', async () => {
+    const app = await selectAllDrafts({ entries: [buildServerTimeEntry()] })
+    app.server.state.firm.licenceActive = false
+    await app.returnToForeground()
+    await pressButton(app, 'Calendar')
+
+    app.server.state.firm.licenceActive = true
+    await app.returnToForeground()
+
+    expect(screen.getByRole('heading', { name: 'Entries' })).toBeOnTheScreen()
+  })
+
   it('is not offered with a lapsed licence', async () => {
     await renderApp({
       url: '/entries',

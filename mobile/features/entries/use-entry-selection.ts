@@ -14,14 +14,19 @@ export interface EntrySelection {
   endSelection(): void
 }
 
-/** A selection survives a change of filter, and drops an entry that stops being an editable draft. */
+/**
+ * A selection persists when the filter changes, and ends when the licence lapses. `selectedIds`
+ * omits an entry that stops being an editable draft.
+ */
 export function useEntrySelection(): EntrySelection {
   const { haptics } = useServices()
   const entries = useOpenEntries()
   const isReadOnly = useIsReadOnly()
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string> | null>(null)
 
-  const isSelecting = checkedIds !== null && !isReadOnly
+  if (isReadOnly && checkedIds !== null) setCheckedIds(null)
+
+  const isSelecting = checkedIds !== null
   const selectedDrafts = isSelecting
     ? entries.filter((entry) => checkedIds.has(entry.id) && isEditableDraft(entry))
     : []
