@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ErrorState } from '@/components/data/error-state'
 import { TotalsStrip } from '@/components/data/totals-strip'
 import { Screen } from '@/components/layout/screen'
 import { Button } from '@/components/ui/button'
@@ -28,7 +29,7 @@ import {
   planSplit,
   proposeParts,
 } from './split-plan'
-import { storeSplit } from './store-split'
+import { isSplitCommitted, storeSplit } from './store-split'
 
 interface SplitFormProps {
   original: LocalTimeEntry
@@ -50,8 +51,9 @@ export function SplitForm({ original, onConfirm, onStale }: SplitFormProps): Rea
   const context = { ...useFormContext(), original, createId: useServices().crypto.createUuid }
   const [proposedParts] = useState(() => proposeParts(context))
   const [parts, setParts] = useState(proposedParts)
+  const [isPartiallyStored, setIsPartiallyStored] = useState(false)
   const { resumeNavigation, cancelNavigation } = useBlockedNavigation(
-    parts !== proposedParts && !isLeaving,
+    parts !== proposedParts && !isLeaving && !isPartiallyStored,
   )
 
   const plan = planSplit(parts, context)
@@ -74,7 +76,10 @@ export function SplitForm({ original, onConfirm, onStale }: SplitFormProps): Rea
       labels: buildCodeLabels(entry, context.codes),
     }))
     onConfirm()
-    const isStored = await storeSplit(account, original, drafts)
+    const isStored = await storeSplit(account, original, drafts).catch((error: unknown) => {
+      setIsPartiallyStored(isSplitCommitted(account.entryStore, drafts))
+      throw error
+    })
     if (!isStored) {
       showToast({ message: t('split.stale'), tone: 'error' })
       onStale()
@@ -84,6 +89,19 @@ export function SplitForm({ original, onConfirm, onStale }: SplitFormProps): Rea
     showToast({ message: t('split.done', { count: drafts.length }) })
     // Closes the original's editor as well, which is the screen beneath this one.
     return () => router.dismiss(2)
+  }
+
+  // After the commit point, the plan can be neither edited nor discarded.
+  if (isPartiallyStored) {
+    return (
+      <Screen title={t('split.title')} onBack={goBack}>
+        <ErrorState
+          title={t('split.partialTitle')}
+          message={t('split.partialMessage')}
+          onRetry={() => void runAction(confirmSplit)}
+        />
+      </Screen>
+    )
   }
 
   return (

@@ -106,6 +106,35 @@ describe('a retry after a pull has changed the hours', () => {
   })
 })
 
+describe('when storage fails after the original is shortened', () => {
+  async function failAfterCommitPoint() {
+    const draft = buildServerTimeEntry()
+    const app = await openEntry(draft)
+    await pressButtons(app, 'More actions', 'Split')
+    const restoreWrites = failWrites(app.services.storage, new RegExp(`entry/(?!${draft.id})`))
+    await pressButtons(app, 'Split into 2 drafts')
+    restoreWrites()
+    return app
+  }
+
+  it('says that the split is partly saved', async () => {
+    await failAfterCommitPoint()
+
+    expect(screen.getByText('This split is partly saved')).toBeOnTheScreen()
+  })
+
+  it('stores the remaining draft on Retry', async () => {
+    const app = await failAfterCommitPoint()
+
+    await pressButtons(app, 'Retry')
+
+    expect(app.server.getEntries()).toMatchObject([
+      { durationMinutes: 30 },
+      { durationMinutes: 30 },
+    ])
+  })
+})
+
 describe('a rejected entry', () => {
   const entry = buildServerTimeEntry({ date: '2026-12-29', status: 'rejected', wasRejected: true })
 

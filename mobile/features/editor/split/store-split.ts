@@ -84,6 +84,11 @@ export async function completePendingSplit({ storage, entryStore }: SplitStores)
   await storage.removeItem(JOURNAL_KEY)
 }
 
+/** Whether `storeSplit` has passed its commit point for `drafts`. */
+export function isSplitCommitted(entryStore: EntryStore, drafts: readonly SplitDraft[]): boolean {
+  return drafts.some((draft) => isDraftStored(entryStore, draft))
+}
+
 function isDraftStored(entryStore: EntryStore, { entry }: SplitDraft): boolean {
   const storedEntry = entryStore.getEntry(entry.id)
   if (!storedEntry) return false
