@@ -43,8 +43,8 @@ type BatchRequest struct {
 	Actor audit.Actor
 	// CreatedBy is the actor's display name.
 	CreatedBy string
-	// ThroughDate, unless nil, leaves entries with a later work date for a later batch. A reversal
-	// never waits, because its correction can have an earlier date and would then be billed twice.
+	// ThroughDate, unless nil, defers entries with a later work date to a later batch. A reversal is
+	// never deferred, because its correction can have an earlier date and would then be billed twice.
 	ThroughDate *time.Time
 }
 

@@ -52,7 +52,7 @@ func TestEachFirmHasItsOwnNumbersAndRows(t *testing.T) {
 	assert.Equal(t, [][]string{{"1", "Own"}}, h.exportColumns("Batch Number", "Narrative"))
 }
 
-func TestWorkAfterTheThroughDateWaitsForTheNextBatch(t *testing.T) {
+func TestWorkAfterTheThroughDateIsDeferredToTheNextBatch(t *testing.T) {
 	h := newHarness(t)
 	h.ReleaseTime(t, h.db, fixtures.WithTime("2026-12-31", 60))
 	h.ReleaseTime(t, h.db, fixtures.WithTime("2027-01-01", 60))
@@ -154,7 +154,7 @@ func TestPendingTotalsOmitAnotherFirm(t *testing.T) {
 	assert.False(t, pending.HasRows())
 }
 
-func TestAReversalDoesNotWaitForTheThroughDate(t *testing.T) {
+func TestTheThroughDateDoesNotDeferAReversal(t *testing.T) {
 	h := newHarness(t)
 	h.addPendingRows()
 

@@ -156,7 +156,7 @@ func TestRemindersNeedTheSettingAndALicence(t *testing.T) {
 	}
 }
 
-func TestAnAdministratorSwitchesRemindersOn(t *testing.T) {
+func TestAnAdministratorEnablesReminders(t *testing.T) {
 	h := newReminderHarness(t)
 	h.updateFirm(t, "weekly_reminder_enabled", false)
 

@@ -101,10 +101,20 @@ func TestAnAdministratorWithOnlyAPasswordDoesNotReplaceTheLastOneWhilePasswordsA
 	h.updateUser("role", users.RoleAdministrator)
 	h.DisablePasswords(t, h.user.FirmID)
 	administrator := h.OpenConsole(t, h.user.FirmID)
-	deactivationPath := "/console/people/" + administrator.Administrator.ID.String() + "/deactivate"
-	assert.Equal(t, http.StatusConflict, administrator.PostForm(t, deactivationPath, nil).Status)
 
+	response := administrator.PostForm(t, "/console/people/"+administrator.Administrator.ID.String()+"/deactivate", nil)
+
+	assert.Equal(t, http.StatusConflict, response.Status)
+}
+
+func TestAnAdministratorWhoHasUsedSingleSignOnReplacesTheLastOneWhilePasswordsAreOff(t *testing.T) {
+	h := newHarness(t)
+	h.updateUser("role", users.RoleAdministrator)
+	h.DisablePasswords(t, h.user.FirmID)
 	h.requireSignedIn(h.signIn(nil))
+	administrator := h.OpenConsole(t, h.user.FirmID)
 
-	assert.Equal(t, http.StatusSeeOther, administrator.PostForm(t, deactivationPath, nil).Status)
+	response := administrator.PostForm(t, "/console/people/"+administrator.Administrator.ID.String()+"/deactivate", nil)
+
+	assert.Equal(t, http.StatusSeeOther, response.Status)
 }

@@ -10,8 +10,6 @@ import (
 	"gorm.io/gorm"
 
 	"tenths/server/api"
-	"tenths/server/internal/clock/clocktest"
-	"tenths/server/internal/entries"
 	"tenths/server/internal/fixtures"
 	"tenths/server/internal/testdb"
 	"tenths/server/internal/timers"
@@ -66,9 +64,7 @@ func (h *harness) pushTimer(baseVersion int64, timer api.TimerInput) string {
 func (h *harness) pushEntryOfTimer(action api.EntryAction, timerID uuid.UUID) {
 	h.t.Helper()
 	entry := h.BuildTimeEntry(func(entry *api.TimeEntryInput) { entry.TimerID = &timerID })
-	push := api.EntryPush{SyncEpoch: h.Firm.SyncEpoch, Mutations: []api.EntryMutation{fixtures.BuildEntryMutation(h.t, action, 0, entry)}}
-	_, err := entries.NewService(h.db, clocktest.New(fixtures.Now), h.publisher).PushEntries(h.t.Context(), h.Principal, push)
-	require.NoError(h.t, err)
+	h.PushEntry(h.t, h.db, action, entry)
 }
 
 // describeTimer returns the stored state and accumulated time, such as "paused 20m0s".

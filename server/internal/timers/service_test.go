@@ -72,8 +72,10 @@ func TestARetryReturnsItsStoredResultWithTheCurrentTimer(t *testing.T) {
 
 func TestOnlyASyncThatChangesATimerPublishesAnEvent(t *testing.T) {
 	h := newHarness(t)
+	mutation := fixtures.BuildTimerMutation(0, h.buildRunningTimer(0))
 
-	h.pushTimer(0, h.buildRunningTimer(0))
+	h.syncTimers(nil, mutation)
+	h.syncTimers(nil, mutation)
 	h.syncTimers(nil)
 
 	assert.Equal(t, []events.Event{{FirmID: h.Firm.ID, UserID: h.User.ID, Topic: "timers"}}, h.publisher.ListEvents())

@@ -80,7 +80,7 @@ func checkInstant(instant *time.Time) *api.Violation {
 }
 
 // pauseAt pauses a running timer. UpdatedAt is unchanged because this is not the user's action: an
-// earlier pause from an offline phone must still win, or the timer would gain time.
+// earlier pause from an offline phone must still take precedence, or the timer would gain time.
 func (t *Timer) pauseAt(instant time.Time) {
 	elapsedSeconds := max(0, int(instant.Sub(*t.StartedAt)/time.Second))
 	t.AccumulatedSeconds = min(t.AccumulatedSeconds+elapsedSeconds, rules.MaxDurationSeconds)

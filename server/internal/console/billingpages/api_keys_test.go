@@ -72,7 +72,7 @@ func TestAnInvalidKeyNameIsExplainedBesideItsField(t *testing.T) {
 	}
 }
 
-func TestARevokedKeyStopsWorking(t *testing.T) {
+func TestARevokedKeyIsUnauthorized(t *testing.T) {
 	h := newHarness(t)
 	key := h.CreateAPIKey(t, h.db)
 

@@ -41,7 +41,11 @@ func (h Handler) renderExports(c *gin.Context, status int, view exportsView) (er
 	if view.Pending, err = h.Exports.SumPending(ctx, firm.ID); err != nil {
 		return err
 	}
-	if view.Unreleased, err = h.Overview.ListUnreleasedWork(ctx, firm.ID, h.Clock.Now().In(view.Location)); err != nil {
+	today, err := h.getToday(c)
+	if err != nil {
+		return err
+	}
+	if view.Unreleased, err = h.Overview.ListUnreleasedWork(ctx, firm.ID, today); err != nil {
 		return err
 	}
 	if view.Batches, view.List.TotalCount, err = h.Exports.SearchBatches(ctx, firm.ID, view.List.Query); err != nil {

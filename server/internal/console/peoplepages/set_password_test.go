@@ -70,7 +70,7 @@ func TestARefusedPasswordDoesNotConsumeTheLink(t *testing.T) {
 	assert.Equal(t, http.StatusOK, setPassword(t, console, linkPath, testserver.Password).Status)
 }
 
-func TestALinkStopsWorking(t *testing.T) {
+func TestALinkIsInvalidated(t *testing.T) {
 	invalidatorByName := map[string]func(t *testing.T, console testserver.TenantConsole, linkPath string){
 		"once used": func(t *testing.T, console testserver.TenantConsole, linkPath string) {
 			setPassword(t, console, linkPath, testserver.Password)
