@@ -26,6 +26,18 @@ function listOffers(phone: TestPhone) {
   return phone.entryStore.getSnapshot().filter((entry) => entry.conflict)
 }
 
+it('stores a pause without waiting for a pending request for timers', async () => {
+  const { phone } = await createPhonesWithTimer()
+  phone.interceptOnce('/timers/sync', async (request, sendRequest) => {
+    await phone.timerActions.pauseTimer(TIMER.id)
+    return sendRequest(request)
+  })
+
+  await phone.sync()
+
+  expect(phone.timerStore.getTimer(TIMER.id)).toMatchObject({ state: 'paused' })
+})
+
 describe('while a pull stores 30 minutes that another phone added to a timer', () => {
   async function runDuringPull(action: (actions: TimerActions) => Promise<unknown>) {
     const { phone, otherPhone } = await createPhonesWithTimer()

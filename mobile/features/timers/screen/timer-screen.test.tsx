@@ -119,6 +119,19 @@ describe('a running timer', () => {
     expect(screen.queryByRole('button', { name: 'Release' })).toBeNull()
   })
 
+  it('is not shown as ended after a double tap on Stop while its note is being stored', async () => {
+    const app = await renderTimer()
+    const unblockWrites = blockWrites(app.services.storage, /timer\//)
+    await app.user.paste(screen.getByLabelText('Note'), 'Review lease')
+
+    await app.user.press(getButton('Stop'))
+    await app.user.press(getButton('Stop'))
+    unblockWrites()
+    await act(() => jest.advanceTimersByTimeAsync(150))
+
+    expect(screen.queryByText('This timer has ended')).toBeNull()
+  })
+
   it('stays on Today if the user goes back before the editor opens', async () => {
     const app = await renderTimer()
     await app.user.press(getButton('Stop'))

@@ -117,9 +117,10 @@ export function useTimerEditor(timerId: string, isNew: boolean): TimerEditor {
       await actions.setElapsedTime(timerId, seconds)
     },
     async stopTimer() {
-      if (unsavedNote && !(await saveDetails(unsavedNote))) return
       setClosingTimer(timer)
-      if (!(await actions.stopTimer(timerId))) setClosingTimer(undefined)
+      const isNoteStored = !unsavedNote || (await saveDetails(unsavedNote))
+      const isStopped = isNoteStored && (await actions.stopTimer(timerId))
+      if (!isStopped) setClosingTimer(undefined)
     },
     async discardTimer() {
       setClosingTimer(timer)
