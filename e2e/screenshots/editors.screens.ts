@@ -78,6 +78,26 @@ test('day limit and split errors', async ({ phone, page }) => {
   await captureScreen(page, 'split-errors')
 })
 
+test('partly saved split', async ({ phone, page }) => {
+  await phone.fillTimeEntry({ hours: '2' })
+  await phone.tapButton('More actions')
+  await phone.tapButton('Split')
+  await phone.getButton('Add another entry').waitFor()
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype
+    Storage.prototype.setItem = (key, value) => {
+      const isNewEntry = key.includes('entry/') && localStorage.getItem(key) === null
+      if (isNewEntry) throw new Error('Storage is full')
+      setItem.call(localStorage, key, value)
+    }
+  })
+  await disableToastTimeout(page)
+
+  await phone.tapButton('Split into 2 drafts')
+  await phone.getButton('Retry').waitFor()
+  await captureScreen(page, 'split-partly-saved')
+})
+
 test('entry changed on another phone', async ({ phone, page, secondPhone, user }) => {
   await phone.fillTimeEntry()
   await Promise.all([page.waitForResponse('**/entries/push'), phone.tapButton('Save draft')])
@@ -103,6 +123,20 @@ test('attached receipt', async ({ phone, page }) => {
   await captureScreen(page, 'expense-receipt')
   await phone.tapButton(/^Receipt 1/)
   await captureScreen(page, 'receipt-viewer')
+})
+
+test('lost receipt photo', async ({ phone, page, expectedErrors }) => {
+  expectedErrors.push(/^404 /)
+  await fillExpenseWithReceipts(phone, 1)
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage)) {
+      if (key.includes('receipt/')) localStorage.removeItem(key)
+    }
+  })
+
+  await phone.launchApp()
+  await phone.tapButton('Receipt 1, not accepted')
+  await captureScreen(page, 'receipt-viewer-unreadable')
 })
 
 test('receipt limit and denied camera', async ({ phone, page }) => {

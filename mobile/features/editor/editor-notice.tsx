@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Banner } from '@/components/ui/banner'
 import { useRefusalMessage } from '@/features/entries/use-refusal-message'
 import { useWithdrawRelease } from '@/features/entries/use-withdraw-release'
@@ -45,12 +44,12 @@ export function EditorNotice({
     return <Banner tone="warning" message={t('changed')} action={action} />
   }
   return (
-    <View className="gap-2">
+    <>
       {entry && <RefusalNotice entry={entry} />}
       {entry && <RejectionNotice entry={entry} />}
       {isRestored && <Banner icon="refresh-outline" message={t('restored')} />}
       {entry && isFromLongTimer(entry) && <Banner tone="warning" message={t('longTimer')} />}
-    </View>
+    </>
   )
 }
 

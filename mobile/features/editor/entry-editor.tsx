@@ -85,6 +85,16 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
     return entry.kind === 'time' && entry.timerId ? t('subtitle.fromTimer', { status }) : status
   }
 
+  const notice = (
+    <EditorNotice
+      mode={mode}
+      isOutdated={isOutdated}
+      isRestored={base === snapshot.base && !isDeepEqual(snapshot.values, base.values)}
+      onLoadEntry={loadEntry}
+      onOpenConflict={actions.openConflict}
+    />
+  )
+
   return (
     <EditorContext value={editor}>
       {mode === 'missing' ? (
@@ -107,15 +117,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
           keepsConfirmation={snapshot.base.version === null}
         >
           {/* Without a notice, this height keeps the target of Start / end inside the scroll view. */}
-          <View className="min-h-1">
-            <EditorNotice
-              mode={mode}
-              isOutdated={isOutdated}
-              isRestored={base === snapshot.base && !isDeepEqual(snapshot.values, base.values)}
-              onLoadEntry={loadEntry}
-              onOpenConflict={actions.openConflict}
-            />
-          </View>
+          {kind === 'time' ? <View className="min-h-1 gap-3">{notice}</View> : notice}
           {kind === 'time' ? (
             <TimeFields onSplit={mode === 'editable' ? actions.splitDraft : undefined} />
           ) : (

@@ -65,9 +65,7 @@ it('shows the limit beside a total that leaves the last entry no time', async ()
 
   await commitFieldText('Hours', '1.5')
 
-  expect(
-    screen.getByLabelText('Before the last entry (must be under 1.0 h), 1.5 h'),
-  ).toBeOnTheScreen()
+  expect(screen.getByLabelText('Other entries (must total under 1.0 h), 1.5 h')).toBeOnTheScreen()
 })
 
 it('is unavailable once the entry is released elsewhere', async () => {
