@@ -6,11 +6,12 @@ import { ButtonRow } from './button-row'
 import { Sheet, type SheetProps } from './sheet'
 import { SheetDismissContext } from './sheet-dismiss-context'
 
-interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'isDismissible'> {
   confirmLabel: string
   /** The sheet stays open until its owner closes it, so that a failure can be retried. */
   onConfirm(): void
   isDestructive?: boolean
+  /** Also prevents dismissal, because the confirmed action cannot be cancelled. */
   isLoading?: boolean
   isConfirmDisabled?: boolean
   cancelLabel?: string
@@ -34,7 +35,7 @@ export function ConfirmSheet({
     <>
       {alternative && <Button {...alternative} variant="destructive" isDisabled={isLoading} />}
       <ButtonRow>
-        <CancelButton label={cancelLabel ?? t('cancel')} />
+        <CancelButton label={cancelLabel ?? t('cancel')} isDisabled={isLoading} />
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
@@ -46,9 +47,9 @@ export function ConfirmSheet({
     </>
   )
 
-  return <Sheet {...sheetProps} footer={footer} />
+  return <Sheet {...sheetProps} footer={footer} isDismissible={!isLoading} />
 }
 
-function CancelButton({ label }: { label: string }): ReactElement {
-  return <Button label={label} variant="secondary" onPress={use(SheetDismissContext)} />
+function CancelButton(props: { label: string; isDisabled?: boolean }): ReactElement {
+  return <Button {...props} variant="secondary" onPress={use(SheetDismissContext)} />
 }

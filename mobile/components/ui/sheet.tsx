@@ -9,6 +9,8 @@ import { useSheetMotion } from './use-sheet-motion'
 
 export interface SheetProps extends SheetContentProps {
   isOpen: boolean
+  /** Pass false to ignore the backdrop, a drag and Android Back. */
+  isDismissible?: boolean
   onClose(): void
 }
 
@@ -32,8 +34,8 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | nul
 
 function AnimatedSheet(props: Omit<SheetProps, 'isOpen'>): ReactElement {
   const isClosed = use(SheetClosedContext)
-  const { onClose, ...contentProps } = useFrozenValue(props, isClosed)
-  const motion = useSheetMotion(isClosed, () => {
+  const { onClose, isDismissible = true, ...contentProps } = useFrozenValue(props, isClosed)
+  const motion = useSheetMotion({ isClosed, isDismissible }, () => {
     if (!isClosed) onClose()
     removeClosedSheets()
   })

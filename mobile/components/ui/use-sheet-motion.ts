@@ -10,17 +10,25 @@ const TIMING = { duration: MOTION_DURATION_MS }
 
 type AnimatedViewStyle = ReturnType<typeof useAnimatedStyle<ViewStyle>>
 
+interface SheetState {
+  isClosed: boolean
+  isDismissible: boolean
+}
+
 export interface SheetMotion {
   panelStyle: AnimatedViewStyle
   scrimStyle: AnimatedViewStyle
   dragGesture: PanGesture
   isExiting: boolean
-  /** Slides the sheet out, then calls `onExitEnd`. */
+  /** Slides the sheet out, then calls `onExitEnd`. Does nothing unless `isDismissible`. */
   dismissSheet(): void
 }
 
 /** Slides a sheet in and out, and lets it be dragged away. `withTiming` honours Reduce Motion. */
-export function useSheetMotion(isClosed: boolean, onExitEnd: () => void): SheetMotion {
+export function useSheetMotion(
+  { isClosed, isDismissible }: SheetState,
+  onExitEnd: () => void,
+): SheetMotion {
   const { height } = useWindowDimensions()
   const offset = useSharedValue(height)
   const [isDismissing, setIsDismissing] = useState(false)
@@ -40,7 +48,9 @@ export function useSheetMotion(isClosed: boolean, onExitEnd: () => void): SheetM
     return () => clearTimeout(timeoutId)
   }, [height, isExiting, offset])
 
-  const dismissSheet = (): void => setIsDismissing(true)
+  function dismissSheet(): void {
+    if (isDismissible) setIsDismissing(true)
+  }
 
   const panelStyle = useAnimatedStyle<ViewStyle>(() => ({
     transform: [{ translateY: offset.get() }],
@@ -48,6 +58,7 @@ export function useSheetMotion(isClosed: boolean, onExitEnd: () => void): SheetM
   const scrimStyle = useAnimatedStyle<ViewStyle>(() => ({ opacity: 1 - offset.get() / height }))
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
+    .enabled(isDismissible)
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
