@@ -13,6 +13,8 @@ export interface ToastControls {
   hideToast(toast: Toast): void
   /** Hides the current toast unless it has an action or reports an error. */
   hideConfirmation(): void
+  /** Hides the current toast if it has an action. */
+  hideActionToast(): void
   /** Makes `outletId` the active outlet until the returned function is called. */
   registerOutlet(outletId: string): () => void
 }

@@ -35,6 +35,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       hideToast: (target) => setToast((current) => (current === target ? null : current)),
       hideConfirmation: () =>
         setToast((current) => (current && isConfirmation(current) ? null : current)),
+      hideActionToast: () => setToast((current) => (current?.action ? null : current)),
       registerOutlet: (outletId) => {
         setOutletIds((ids) => [...ids, outletId])
         return () => setOutletIds((ids) => ids.filter((id) => id !== outletId))

@@ -1,5 +1,6 @@
 import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react'
+import { useToastControls } from '@/components/ui/toast-context'
 import { useServices } from '@/services/services-context'
 import type { Account } from './account'
 import { AccountContext, LaunchSyncContext } from './account-context'
@@ -15,11 +16,15 @@ export function AccountProvider({ account, children }: AccountProviderProps): Re
   const services = useServices()
   const { appState, crashReporter } = services
   const { firmId, userId, activityQueue, codeStore, syncEngine } = account
+  const { hideActionToast } = useToastControls()
   const [isLaunchSyncFinished, setIsLaunchSyncFinished] = useState(false)
   // A mounted `useQuery` keeps its first client, so the client must outlive a replaced `account`.
   const [queryClient] = useState(() => new QueryClient())
 
   useEffect(() => () => queryClient.clear(), [queryClient])
+
+  // A toast's Undo writes to `account`, which rejects writes once it is disposed.
+  useEffect(() => () => hideActionToast(), [account, hideActionToast])
 
   useEffect(() => {
     crashReporter.setUser({ userId, firmId })

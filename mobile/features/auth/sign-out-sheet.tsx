@@ -30,6 +30,8 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactEleme
       await sessionStore.signOut()
     } catch (error) {
       crashReporter.recordError(error)
+      // The store reloads after a failure, which can finish the interrupted sign-out.
+      if (sessionStore.getSnapshot().status === 'signedOut') return
       showToast({ message: t('signOut.failed'), tone: 'error' })
       setIsSigningOut(false)
     }

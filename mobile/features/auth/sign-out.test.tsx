@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
 import { http } from 'msw'
 import { convertToTimeValues } from '@/features/editor/form/form-values'
 import { pressButton } from '@/test/app-actions'
@@ -157,4 +158,26 @@ test('a sign-out that cannot be stored shows an error', async () => {
   await signOut(app)
 
   expect(screen.getByText('We couldn’t sign you out. Try again.')).toBeOnTheScreen()
+})
+
+test('a sign-out that finishes after one failed write shows no error', async () => {
+  const app = await renderApp({ url: '/settings' })
+  jest.spyOn(app.services.storage, 'multiRemove').mockRejectedValueOnce(new Error('I/O error'))
+
+  await signOut(app)
+
+  expect(screen).toHavePathname('/connect')
+  expect(screen.queryByText('We couldn’t sign you out. Try again.')).not.toBeOnTheScreen()
+})
+
+test('the Undo of a deleted draft is not offered after sign-out', async () => {
+  const entry = buildServerTimeEntry()
+  const app = await renderApp({ url: `/time/${entry.id}`, entries: [entry] })
+  await pressButton(app, 'Delete')
+  await act(async () => router.navigate('/settings'))
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen()
+
+  await signOut(app)
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen()
 })
