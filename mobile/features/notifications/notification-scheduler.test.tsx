@@ -124,3 +124,15 @@ test('a lapsed licence cancels the evening reminders', async () => {
 
   expect(app.services.notifications.scheduled.size).toBe(0)
 })
+
+test('permission is not requested for a reminder that a lapsed licence suspends', async () => {
+  const app = await renderApp({
+    preferences: { eveningReminderTime: '18:00' },
+    async prepareAccount({ syncEngine }, server) {
+      server.state.firm.licenceActive = false
+      await syncEngine.requestSync()
+    },
+  })
+
+  expect(await app.services.notifications.getPermission()).toBe('undetermined')
+})

@@ -30,9 +30,9 @@ export function NotificationScheduler(): null {
   )
   const firm = useFirmSettings()
   const preferences = usePreferences()
-  const isReadOnly = useIsReadOnly()
+  const eveningReminderTime = useIsReadOnly() ? null : preferences.eveningReminderTime
   const timerStartedAt = useTimers().find(({ state }) => state === 'running')?.startedAt
-  const hasNotifications = Boolean(timerStartedAt ?? preferences.eveningReminderTime)
+  const hasNotifications = Boolean(timerStartedAt ?? eveningReminderTime)
   const shouldRequestPermission = permission === 'undetermined' && hasNotifications
 
   useEffect(() => {
@@ -45,7 +45,7 @@ export function NotificationScheduler(): null {
     const plan = planNotifications({
       now: clock(),
       timerStartedAt: timerStartedAt ? new Date(timerStartedAt) : null,
-      eveningReminderTime: isReadOnly ? null : preferences.eveningReminderTime,
+      eveningReminderTime,
       minutesByDate: sumMinutesByDate(entries),
       schedule: createWorkSchedule(firm, preferences),
     })
