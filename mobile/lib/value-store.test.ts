@@ -17,12 +17,23 @@ test('stores concurrent updates one after another', async () => {
   expect((await openCounter(storage)).getSnapshot()).toBe(2)
 })
 
-test('a failed write changes nothing and blocks no later update', async () => {
+async function openCounterAfterFailedWrite() {
   const storage = createMemoryStorage()
   const counter = await openCounter(storage)
   jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'))
-
   await expect(counter.updateValue(incrementCount)).rejects.toThrow('Disk full')
+  return counter
+}
+
+test('a failed write does not change the snapshot', async () => {
+  const counter = await openCounterAfterFailedWrite()
+
+  expect(counter.getSnapshot()).toBe(0)
+})
+
+test('a failed write blocks no later update', async () => {
+  const counter = await openCounterAfterFailedWrite()
+
   await counter.updateValue(incrementCount)
 
   expect(counter.getSnapshot()).toBe(1)

@@ -187,12 +187,19 @@ describe('while the sign-in code is exchanged', () => {
 })
 
 describe('a different user signs in', () => {
-  test('a confirmation counts the unsynced work and hides the entries', async () => {
+  test('a confirmation counts the unsynced work', async () => {
     const app = await renderExpiredSessionWithDraft()
 
     await signInAsOtherUser(app)
 
     expect(screen.getByText('1 unsynced entry')).toBeOnTheScreen()
+  })
+
+  test('the confirmation hides the first user’s entries', async () => {
+    const app = await renderExpiredSessionWithDraft()
+
+    await signInAsOtherUser(app)
+
     expect(screen.queryByText('Harbour Lease Dispute', { includeHiddenElements: true })).toBeNull()
   })
 
