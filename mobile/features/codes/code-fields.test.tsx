@@ -139,18 +139,27 @@ describe('matter search', () => {
     expect(screen.queryByText('Pinned')).toBeNull()
   })
 
-  it('explains missing codes and downloads them on Retry', async () => {
-    const app = await renderNewTimer({
+  describe('offline with an unreadable chunk', () => {
+    const options: RenderAppOptions = {
       isOnline: false,
       prepareAccount: (account) => account.storage.setItem('codes/matters/0', 'unreadable'),
+    }
+
+    it('says that codes are missing', async () => {
+      await searchMatters(await renderNewTimer(options), 'patent')
+
+      expect(screen.getByText(/codes aren’t on this phone yet/)).toBeOnTheScreen()
     })
-    await searchMatters(app, 'patent')
-    expect(screen.getByText(/codes aren’t on this phone yet/)).toBeOnTheScreen()
 
-    app.server.state.isOffline = false
-    await pressButton(app, 'Retry')
+    it('downloads the codes on Retry after a reconnection', async () => {
+      const app = await renderNewTimer(options)
+      await searchMatters(app, 'patent')
 
-    expect(listMatterNames()).toEqual(['Patent Appeal'])
+      app.server.state.isOffline = false
+      await pressButton(app, 'Retry')
+
+      expect(listMatterNames()).toEqual(['Patent Appeal'])
+    })
   })
 })
 

@@ -149,14 +149,21 @@ describe('selection', () => {
 })
 
 describe('the release summary', () => {
-  it('shows the count and the totals before anything is released', async () => {
-    const app = await openReleaseSummary({
+  it('shows the count and the totals', async () => {
+    await openReleaseSummary({
       entries: [buildServerTimeEntry(), buildServerExpenseEntry()],
     })
 
     expect(screen.getByRole('heading', { name: 'Release 2 entries?' })).toBeOnTheScreen()
     expect(screen.getByLabelText('Total hours, 1.0')).toBeOnTheScreen()
-    expect(listServerStatuses(app)).toEqual(['draft', 'draft'])
+  })
+
+  it('releases nothing before it is confirmed', async () => {
+    const app = await openReleaseSummary({ entries: [buildServerTimeEntry()] })
+
+    await app.waitForIdle()
+
+    expect(listServerStatuses(app)).toEqual(['draft'])
   })
 
   it('records one activity event for each entry', async () => {
@@ -218,10 +225,15 @@ describe('the release summary', () => {
       entries: [buildServerExpenseEntry(), invalidEntry],
     }
 
-    it('says why it cannot be released', async () => {
+    it('counts the valid entries in its title', async () => {
       await openReleaseSummary(options)
 
       expect(screen.getByRole('heading', { name: 'Release 1 of 2 entries?' })).toBeOnTheScreen()
+    })
+
+    it('says why it cannot be released', async () => {
+      await openReleaseSummary(options)
+
       expect(screen.getByText(/^This matter is closed/)).toBeOnTheScreen()
     })
 

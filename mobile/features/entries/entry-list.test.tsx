@@ -141,7 +141,7 @@ describe('filters', () => {
     expect(screen.queryByRole('button', { name: 'Show all drafts' })).toBeNull()
   })
 
-  it('leads to the drafts that the range hides, without a connection', async () => {
+  it('lists the drafts outside the range on Show all drafts, without a connection', async () => {
     const oldDraft = buildServerTimeEntry({ narrative: 'Forgotten call', date: '2025-03-03' })
     const app = await renderApp({
       url: '/entries',
@@ -161,7 +161,7 @@ describe('filters', () => {
     expect(screen.getByText('No drafts left to release.')).toBeOnTheScreen()
   })
 
-  it('leads to the rejected entries that the range hides', async () => {
+  it('lists the rejected entries outside the range on Show all dates', async () => {
     const app = await renderApp({
       url: '/entries?range=lastWeek&status=rejected',
       entries: ENTRIES,

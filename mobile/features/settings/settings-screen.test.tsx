@@ -9,18 +9,16 @@ function renderSettings(options: RenderAppOptions = {}) {
   return renderApp({ url: '/settings', ...options })
 }
 
-test('Settings shows the user, the firm, its rules and the app version', async () => {
+test.each([
+  ['the user', 'Dana Okafor'],
+  ['the firm', 'Northgate Law LLP'],
+  ['the rounding unit', '15-minute units'],
+  ['the security policy', 'Not required'],
+  ['the app version', '0.1.0'],
+])('Settings shows %s', async (_description, expectedText) => {
   await renderSettings({ firm: { roundingMinutes: 15 } })
 
-  for (const text of [
-    'Dana Okafor',
-    'Northgate Law LLP',
-    '15-minute units',
-    'Not required',
-    '0.1.0',
-  ]) {
-    expect(screen.getByText(text)).toBeOnTheScreen()
-  }
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
 test.each([
@@ -214,7 +212,7 @@ describe('evening reminder', () => {
     expect(getUserData(app.server.state).preferences.eveningReminderTime).toBe('19:30')
   })
 
-  test('a denied permission leads to the phone’s settings', async () => {
+  test('Turn on opens the phone’s settings if the permission is denied', async () => {
     const app = await renderWithDeniedPermission()
     const openSettings = jest.spyOn(app.services.notifications, 'openSettings')
 

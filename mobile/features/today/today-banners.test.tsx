@@ -41,7 +41,18 @@ describe('the needs-action banner', () => {
     expect(screen.getByText('2 entries need your attention')).toBeOnTheScreen()
   })
 
-  it('lists several entries by reason and opens the one that is chosen', async () => {
+  it('groups several entries by problem', async () => {
+    const app = await renderApp({
+      entries: [buildRejectedEntry(), buildServerTimeEntry({ matterId: null })],
+    })
+
+    await app.user.press(getButton('Fix'))
+
+    expect(screen.getByText('1 entry was rejected by billing')).toBeOnTheScreen()
+    expect(screen.getByText('1 draft is incomplete')).toBeOnTheScreen()
+  })
+
+  it('opens the listed entry that is pressed', async () => {
     const entry = buildRejectedEntry()
     const app = await renderApp({ entries: [entry, buildServerTimeEntry({ matterId: null })] })
 
@@ -87,7 +98,7 @@ describe('the needs-action banner', () => {
     expect(getButton(/1\.0 h, Draft, This matter is closed/)).toBeOnTheScreen()
   })
 
-  it('leads from a conflict to the choice between its versions', async () => {
+  it('opens the conflict screen for a conflict', async () => {
     const entry = buildServerTimeEntry()
     const app = await renderApp({
       entries: [entry],
@@ -140,7 +151,7 @@ describe('the earlier-drafts banner', () => {
     expect(screen.queryByText(/earlier draft/)).toBeNull()
   })
 
-  it('leads to the drafts of every date', async () => {
+  it('navigates to the drafts of every date', async () => {
     const app = await renderApp({ entries })
 
     await pressButton(app, 'View')
@@ -171,7 +182,7 @@ describe('the day-limit banner', () => {
     ).toBeOnTheScreen()
   })
 
-  it('leads to the entries of that date', async () => {
+  it('shows the entries of that date', async () => {
     const app = await renderApp({ entries })
 
     await app.user.press(getButton('Review'))

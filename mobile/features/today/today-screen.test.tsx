@@ -10,17 +10,22 @@ import { blockReads } from '@/test/storage-faults'
 const WEDNESDAY = /^Wednesday,? 20 January/
 
 describe('the day', () => {
+  const mixedEntries = [
+    buildServerTimeEntry({ durationMinutes: 144 }),
+    buildServerTimeEntry({ durationMinutes: 36, status: 'released' }),
+    buildServerTimeEntry({ date: '2027-01-21' }),
+    buildServerExpenseEntry(),
+  ]
+
   it('totals only the time of today against the goal', async () => {
-    await renderApp({
-      entries: [
-        buildServerTimeEntry({ durationMinutes: 144 }),
-        buildServerTimeEntry({ durationMinutes: 36, status: 'released' }),
-        buildServerTimeEntry({ date: '2027-01-21' }),
-        buildServerExpenseEntry(),
-      ],
-    })
+    await renderApp({ entries: mixedEntries })
 
     expect(screen.getByLabelText('Total, 3.0 of 7.5 h')).toBeOnTheScreen()
+  })
+
+  it('counts the time and expense entries of today', async () => {
+    await renderApp({ entries: mixedEntries })
+
     expect(screen.getByRole('heading', { name: '3 entries' })).toBeOnTheScreen()
   })
 

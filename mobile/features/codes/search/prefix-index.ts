@@ -1,6 +1,9 @@
 import { removeLeadingZeros } from './tokenize'
 
-/** A shorter prefix puts rare and common words in one posting list, which defeats `sortByCandidateCount`. */
+/**
+ * A shorter prefix puts rare and common words in one posting list, so that `sortByCandidateCount`
+ * cannot distinguish them.
+ */
 const PREFIX_LENGTH = 3
 
 export interface SearchDocument {

@@ -61,7 +61,7 @@ export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProp
   }
 
   const state = getState()
-  // The editor led to another tab, or it released or deleted the last draft.
+  // The editor navigated to another tab, or it released or deleted the last draft.
   const isObsolete =
     tabVisibility === 'inactive' || (tabVisibility === 'covered' && state === 'empty')
   useEffect(() => {

@@ -41,13 +41,17 @@ describe('listActionNames', () => {
 })
 
 describe('splitSwipeActions', () => {
-  it('makes Release the leading action, and omits Start timer if Continue applies', () => {
-    expect(splitSwipeActions(['release', 'continue', 'startTimer', 'duplicate', 'delete'])).toEqual(
-      {
-        leading: ['release'],
-        trailing: ['continue', 'duplicate', 'delete'],
-      },
-    )
+  it('makes Release the leading action', () => {
+    expect(splitSwipeActions(['release', 'duplicate', 'delete'])).toEqual({
+      leading: ['release'],
+      trailing: ['duplicate', 'delete'],
+    })
+  })
+
+  it('omits Start timer if Continue applies', () => {
+    const { trailing } = splitSwipeActions(['release', 'continue', 'startTimer', 'duplicate'])
+
+    expect(trailing).toEqual(['continue', 'duplicate'])
   })
 
   it('keeps Start timer where Continue does not apply', () => {
