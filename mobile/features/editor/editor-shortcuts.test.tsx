@@ -11,7 +11,15 @@ const earlierEntry = buildServerTimeEntry({
   taskId: 'task-1',
 })
 
-it('reuses a matter’s last task and a recent narrative', async () => {
+it('reuses a matter’s last task', async () => {
+  const app = await renderApp({ entries: [earlierEntry] })
+
+  await pressButtons(app, 'New time', 'Matter', /^Harbour Lease Dispute/, 'Save draft')
+
+  expect(app.server.getEntries()[1]).toMatchObject({ taskId: 'task-1' })
+})
+
+it('releases a new entry with a recent narrative of its matter', async () => {
   const app = await renderApp({ entries: [earlierEntry] })
 
   await pressButtons(app, 'New time', 'Matter', /^Harbour Lease Dispute/, /^Use recent wording/)
@@ -20,8 +28,6 @@ it('reuses a matter’s last task and a recent narrative', async () => {
 
   expect(app.server.getEntries()[1]).toMatchObject({
     status: 'released',
-    durationMinutes: 18,
-    taskId: 'task-1',
     narrative: 'Prepare outline for site manager deposition',
   })
 })

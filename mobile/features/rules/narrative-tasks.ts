@@ -60,11 +60,14 @@ const CLAUSE_BOUNDARY = new RegExp(CLAUSE_BOUNDARIES.map(({ source }) => source)
 const LEADING_CONJUNCTION = /^(?:and|then) /i
 const MIN_COMMA_LIST_LENGTH = 3
 
-/** Splits `narrative` into tasks. An ambiguous clause is appended to the previous task. */
-export function findNarrativeTasks(narrative: string): NarrativeTask[] {
+/**
+ * Splits `narrative` into tasks. An ambiguous clause is appended to the previous task. A number
+ * that would exceed `maxMinutes`, as in "Revise clause (4.2)", is text and not an itemised time.
+ */
+export function findNarrativeTasks(narrative: string, maxMinutes = Infinity): NarrativeTask[] {
   const tasks: NarrativeTask[] = []
   for (const clause of splitClauses(narrative)) {
-    const task = parseTask(clause)
+    const task = parseTask(clause, maxMinutes)
     const previous = tasks.at(-1)
     if (previous && isContinuation(previous, task)) {
       tasks[tasks.length - 1] = { ...task, text: `${previous.text}; ${task.text}` }
@@ -104,11 +107,11 @@ function isTask(clause: string): boolean {
   return TASK_OPENER.test(clause) && clause.includes(' ')
 }
 
-function parseTask(clause: string): NarrativeTask {
+function parseTask(clause: string, maxMinutes: number): NarrativeTask {
   const duration = ITEMISED_DURATION.exec(clause)?.[1]
   const seconds = duration ? parseHours(duration, 1) : null
-  return {
-    text: clause.replace(ITEMISED_DURATION, ''),
-    itemisedMinutes: seconds && Math.round(seconds / secondsInMinute),
-  }
+  const itemisedMinutes = seconds && Math.round(seconds / secondsInMinute)
+  return itemisedMinutes !== null && itemisedMinutes > maxMinutes
+    ? { text: clause, itemisedMinutes: null }
+    : { text: clause.replace(ITEMISED_DURATION, ''), itemisedMinutes }
 }

@@ -13,14 +13,14 @@ export function containsPhrase(text: string, phrase: string): boolean {
   if (normalizedPhrase === '') return false
 
   for (
-    let start = normalizedText.indexOf(normalizedPhrase);
-    start >= 0;
-    start = normalizedText.indexOf(normalizedPhrase, start + 1)
+    let startIndex = normalizedText.indexOf(normalizedPhrase);
+    startIndex >= 0;
+    startIndex = normalizedText.indexOf(normalizedPhrase, startIndex + 1)
   ) {
     // Two UTF-16 units hold the neighbouring code point.
-    const before = normalizedText.slice(Math.max(start - 2, 0), start)
-    const after = normalizedText.slice(start + normalizedPhrase.length)
-    if (!ENDS_IN_WORD.test(before) && !STARTS_IN_WORD.test(after)) return true
+    const precedingText = normalizedText.slice(Math.max(startIndex - 2, 0), startIndex)
+    const followingText = normalizedText.slice(startIndex + normalizedPhrase.length)
+    if (!ENDS_IN_WORD.test(precedingText) && !STARTS_IN_WORD.test(followingText)) return true
   }
   return false
 }

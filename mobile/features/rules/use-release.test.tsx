@@ -4,7 +4,7 @@ import { buildServerTimeEntry } from '@/test/builders'
 import { renderApp } from '@/test/render-app'
 import { blockWrites } from '@/test/storage-faults'
 
-test('a release during the pull of a longer duration takes that duration in its conflict', async () => {
+test('both versions of a conflict have the pulled duration if a release overlaps the pull', async () => {
   const draft = buildServerTimeEntry({ narrative: 'Review the lease' })
   const app = await renderApp({ url: '/entries', entries: [draft] })
   await pressButtons(app, 'Select', 'Select all', 'Release selected')

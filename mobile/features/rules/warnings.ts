@@ -33,7 +33,7 @@ function findNarrativeWarnings({
   const hasCombinedTravel = hasCombinedTasks && texts.some(isTravel)
   const warnings: WarningType[] = []
 
-  // Both have the same remedy, so only the more specific one is shown.
+  // A split resolves both warnings, so only the more specific one is returned.
   if (hasCombinedTravel || texts.some(hasTravelAndWork)) {
     warnings.push('travel_combined')
   } else if (hasCombinedTasks && minutes > BLOCK_BILLING_THRESHOLD_MINUTES) {

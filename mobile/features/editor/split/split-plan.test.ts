@@ -51,6 +51,15 @@ it('divides the time evenly if only some tasks are itemised', () => {
   ])
 })
 
+it('keeps a bracketed number in the narrative if it exceeds the entry’s hours', () => {
+  const context = buildContext({ narrative: 'Revise clause (4.2); review clause (7.1)' })
+
+  expect(proposeParts(context)).toMatchObject([
+    { narrative: 'Revise clause (4.2)' },
+    { narrative: 'Review clause (7.1)' },
+  ])
+})
+
 it('keeps an abbreviation that ends a task of the original', () => {
   const context = {
     ...buildContext({ narrative: 'Travel to OC; attend hearing' }),

@@ -4,7 +4,7 @@ import { endsWithWord } from '@/features/rules/abbreviations'
 import { getEntryMinutes, sumDayMinutes, sumMinutes } from '@/features/rules/day-totals'
 import { divideSeconds } from '@/features/rules/divide-seconds'
 import { getRoundingMinutes, roundUpSeconds } from '@/features/rules/hours'
-import { findNarrativeTasks } from '@/features/rules/narrative-tasks'
+import { findNarrativeTasks, type NarrativeTask } from '@/features/rules/narrative-tasks'
 import { getUnroundedSeconds } from '@/features/rules/round-entry'
 import { checkDayLimit, checkMinimumDuration } from '@/features/rules/time-rules'
 import { buildEntry } from '../form/build-entry'
@@ -31,7 +31,7 @@ export interface PlannedPart {
 /** Proposes one part for each task in the narrative, or else two halves. The first keeps the id. */
 export function proposeParts(context: SplitContext): TimeFormValues[] {
   const values = convertToTimeValues(context.original)
-  const tasks = findNarrativeTasks(values.narrative)
+  const tasks = findEntryTasks(context.original)
   if (tasks.length < MIN_PART_COUNT || tasks.length > MAX_PART_COUNT) {
     return divideHoursEvenly([values, copyValues(values, context.createId())], context)
   }
@@ -85,9 +85,13 @@ export function planSplit(parts: readonly TimeFormValues[], context: SplitContex
   })
 }
 
+function findEntryTasks(entry: TimeEntryInput): NarrativeTask[] {
+  return findNarrativeTasks(entry.narrative, getEntryMinutes(entry))
+}
+
 /** Omits each shortcut that ends a task of `original`, because a part gets it without typing. */
 function omitCopiedAbbreviations(context: SplitContext): SplitContext {
-  const tasks = findNarrativeTasks(context.original.narrative)
+  const tasks = findEntryTasks(context.original)
   const abbreviations = context.abbreviations.filter(
     ({ shortcut }) => !tasks.some(({ text }) => endsWithWord(text, shortcut)),
   )

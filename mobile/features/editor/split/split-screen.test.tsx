@@ -78,6 +78,51 @@ it('is unavailable once the entry is released elsewhere', async () => {
   expect(screen.getByText('Only a draft with hours can be split.')).toBeOnTheScreen()
 })
 
+it('names the lapsed licence as the reason that it is unavailable', async () => {
+  const draft = buildServerTimeEntry()
+  const app = await renderApp({ url: `/split/${draft.id}`, entries: [draft] })
+
+  app.server.state.firm.licenceActive = false
+  await app.returnToForeground()
+
+  expect(
+    screen.getByText('Your firm’s licence has lapsed, so entries are read-only.'),
+  ).toBeOnTheScreen()
+})
+
+it('names a conflict as the reason that it is unavailable', async () => {
+  const draft = buildServerTimeEntry()
+  const app = await openEntry(draft)
+  await commitFieldText('Narrative', 'Mine')
+  app.server.putEntries([{ ...draft, narrative: 'Theirs' }])
+
+  await pressButtons(app, 'More actions', 'Split')
+
+  expect(screen.getByText(/^This entry has two versions. Go back/)).toBeOnTheScreen()
+})
+
+it('keeps an edited plan when a sync changes only the key order of udf', async () => {
+  const draft = buildServerTimeEntry({ udf: { site: 'Court', pages: '12' } })
+  const app = await renderApp({ url: `/split/${draft.id}`, entries: [draft] })
+  await commitFieldText('Hours', '0.2')
+
+  app.server.putEntries([{ ...draft, udf: { pages: '12', site: 'Court' } }])
+  await app.returnToForeground()
+
+  expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.2')
+})
+
+it('starts a new plan when a pull changes the hours', async () => {
+  const draft = buildServerTimeEntry()
+  const app = await renderApp({ url: `/split/${draft.id}`, entries: [draft] })
+  await commitFieldText('Hours', '0.2')
+
+  app.server.putEntries([{ ...draft, durationMinutes: 120, unroundedSeconds: 7200 }])
+  await app.returnToForeground()
+
+  expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1.0')
+})
+
 describe('a retry after a pull has changed the hours', () => {
   async function retryAfterPull() {
     const draft = buildServerTimeEntry()

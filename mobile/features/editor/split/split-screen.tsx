@@ -7,10 +7,10 @@ import { Screen } from '@/components/layout/screen'
 import { useEntry, useFirmSettings, useIsReadOnly } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
 import { checkLockDate } from '@/features/rules/validate-release'
-import { extractEntryInput } from '@/features/sync/entry-record'
 import { useFrozenValue } from '@/lib/use-frozen-value'
 import { useGoBack } from '@/lib/use-go-back'
 import { SplitForm } from './split-form'
+import { useContentRevision } from './use-content-revision'
 
 export function SplitScreen(): ReactElement {
   const { t } = useTranslation('editor')
@@ -18,10 +18,11 @@ export function SplitScreen(): ReactElement {
   const goBack = useGoBack()
   const { isReady } = useCodes()
   const firm = useFirmSettings()
-  const isReadOnly = useIsReadOnly()
+  const isLicenceLapsed = useIsReadOnly()
   // The split's own writes shorten the entry. Ignoring them lets a retry repeat the same plan.
   const [isConfirmed, setIsConfirmed] = useState(false)
   const entry = useFrozenValue(useEntry(id), isConfirmed)
+  const contentRevision = useContentRevision(entry)
   // A rejected entry is exempt from `lockDate`, but the drafts split from it would not be.
   const wouldLockDrafts =
     entry?.wasRejected && checkLockDate(entry.date, { firm, wasRejected: false }) !== null
@@ -29,15 +30,20 @@ export function SplitScreen(): ReactElement {
     entry?.kind === 'time' &&
     entry.isEditable &&
     entry.durationMinutes &&
-    !isReadOnly &&
+    !isLicenceLapsed &&
     !wouldLockDrafts
 
+  function getUnavailableMessage(): string {
+    if (isLicenceLapsed) return t('notices.unlicensed')
+    if (entry?.conflict) return t('split.conflict')
+    return t(wouldLockDrafts ? 'split.dateLocked' : 'split.unavailable')
+  }
+
   if (canSplit && isReady) {
-    // A change from elsewhere starts a new plan, since the old one would not add up.
-    const contentKey = JSON.stringify(extractEntryInput(entry))
     return (
       <SplitForm
-        key={contentKey}
+        // A change from elsewhere starts a new plan, since the old one would not add up.
+        key={contentRevision}
         original={entry}
         onConfirm={() => setIsConfirmed(true)}
         onStale={() => setIsConfirmed(false)}
@@ -51,7 +57,7 @@ export function SplitScreen(): ReactElement {
       ) : (
         <EmptyState
           icon="cut-outline"
-          message={t(wouldLockDrafts ? 'split.dateLocked' : 'split.unavailable')}
+          message={getUnavailableMessage()}
           action={{ label: t('missing.action'), onPress: goBack }}
         />
       )}
