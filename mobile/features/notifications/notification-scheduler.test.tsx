@@ -78,6 +78,16 @@ test('pausing the timer removes its notifications', async () => {
   expect(app.services.notifications.scheduled.size).toBe(0)
 })
 
+test('a timer paused after permission was revoked leaves no notification scheduled', async () => {
+  const app = await renderRunningTimer()
+  jest.spyOn(app.services.notifications, 'getPermission').mockResolvedValue('denied')
+  await app.returnToForeground()
+
+  await pressButton(app, 'Pause timer')
+
+  expect(app.services.notifications.scheduled.size).toBe(0)
+})
+
 test('signing out removes every notification', async () => {
   const app = await renderRunningTimer('/settings')
 

@@ -41,7 +41,7 @@ export function NotificationScheduler(): null {
 
   // Every input of the plan causes a render, and an unchanged plan reaches no native call.
   useEffect(() => {
-    if (permission !== 'granted') return
+    if (!permission) return
     const plan = planNotifications({
       now: clock(),
       timerStartedAt: timerStartedAt ? new Date(timerStartedAt) : null,
@@ -49,9 +49,12 @@ export function NotificationScheduler(): null {
       minutesByDate: sumMinutesByDate(entries),
       schedule: createWorkSchedule(firm, preferences),
     })
-    updateNotifications(plan.map((planned) => buildNotification(planned, t, formatTime))).catch(
-      crashReporter.recordError,
-    )
+    // Revoking permission cancels nothing, so an outdated notification could fire once it is restored.
+    const expected =
+      permission === 'granted'
+        ? plan.map((planned) => buildNotification(planned, t, formatTime))
+        : []
+    updateNotifications(expected).catch(crashReporter.recordError)
   })
 
   return null
