@@ -1,6 +1,8 @@
 import { filterOptions } from './filter-options'
 
 test.each([
+  ['appeal', 'Appeal'],
+  ['Appeal Patent', 'Patent Appeal'],
   ['zurich', 'Zürich'],
   ['King’s', "King's Bench"],
   ["King's", 'King’s Bench'],

@@ -44,12 +44,17 @@ describe('offline', () => {
 describe('a lapsed licence', () => {
   const firm = { licenceActive: false }
 
-  test('makes the app read-only, with a notice that counts the queue', async () => {
+  test('shows a notice that counts the queue', async () => {
     await renderWithDraft({ firm })
 
     expect(
       screen.getByText(/Tenths is read-only until it’s renewed\. 1 entry is saved/),
     ).toBeOnTheScreen()
+  })
+
+  test('disables New time', async () => {
+    await renderApp({ firm })
+
     expect(screen.getByRole('button', { name: 'New time' })).toBeDisabled()
   })
 

@@ -72,13 +72,20 @@ test('the warning mentions a synced timer that has not been stopped', async () =
 test.each([
   ['online', true],
   ['offline', false],
-])('signing out %s clears all local data and opens Firm connect', async (_connection, isOnline) => {
+])('signing out %s clears all local data', async (_connection, isOnline) => {
   const app = await renderApp({ url: '/settings', isOnline, entries: [buildServerTimeEntry()] })
 
   await signOut(app)
 
   expect(await app.services.storage.getAllKeys()).toEqual([])
   expect(await app.services.tokenStore.getToken()).toBeNull()
+})
+
+test('signing out opens Firm connect', async () => {
+  const app = await renderApp({ url: '/settings' })
+
+  await signOut(app)
+
   expect(screen).toHavePathname('/connect')
 })
 
