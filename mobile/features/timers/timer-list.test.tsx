@@ -18,10 +18,15 @@ const pinnedPatentMatter = {
 }
 
 describe('timers on Today', () => {
-  it('shows the elapsed time and what it bills', async () => {
+  it('shows the elapsed time', async () => {
     await renderApp({ timers: [runningTimer] })
 
     expect(screen.getByRole('timer')).toHaveTextContent('0:14:00')
+  })
+
+  it('shows the rounded hours', async () => {
+    await renderApp({ timers: [runningTimer] })
+
     expect(screen.getByText('bills 0.3 h')).toBeOnTheScreen()
   })
 

@@ -265,11 +265,17 @@ describe('a running timer', () => {
 describe('a timer that continues a draft', () => {
   const codes = { matters: [buildMatter(), buildMatter({ id: 'matter-2', name: 'Patent Appeal' })] }
 
-  it('names the draft and locks the matter', async () => {
+  it('names the draft', async () => {
     const draft = buildServerTimeEntry()
     await renderTimer({ continuedEntryId: draft.id }, { entries: [draft] })
 
     expect(screen.getByText(/^Stop adds this time to your 1.0 h draft/)).toBeOnTheScreen()
+  })
+
+  it('disables the Matter field', async () => {
+    const draft = buildServerTimeEntry()
+    await renderTimer({ continuedEntryId: draft.id }, { entries: [draft] })
+
     expect(getButton(/^Matter/)).toBeDisabled()
   })
 
@@ -288,6 +294,16 @@ describe('a timer that continues a draft', () => {
     await renderTimer({ continuedEntryId: draft.id }, { entries: [draft] })
 
     expect(screen.getByText('bills 1.3 h in all')).toBeOnTheScreen()
+  })
+
+  it('shows the same total between Stop and the editor', async () => {
+    const draft = buildServerTimeEntry()
+    const app = await renderTimer({ continuedEntryId: draft.id }, { entries: [draft] })
+
+    await app.user.press(getButton('Stop'))
+    await act(() => jest.advanceTimersByTimeAsync(150))
+
+    expect(screen.getByText(/in all$/)).toHaveTextContent('bills 1.3 h in all')
   })
 
   it('adjusts by the rounding unit of the client that the draft was moved to', async () => {
