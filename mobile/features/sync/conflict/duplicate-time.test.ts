@@ -67,6 +67,12 @@ describe('an entry that another phone shortened to 36 minutes', () => {
   })
 })
 
+test('a longer offer duplicates the same offer that another phone has released', () => {
+  const conflict = buildDurationConflict('additional_time', 120, { status: 'released' })
+
+  expect(findDuplicateTime(conflict, [], [])).toMatchObject({ minutes: 60, source: 'release' })
+})
+
 describe('a split that a restore undid', () => {
   test("duplicates nothing if it replaces the backup's draft", () => {
     const conflict = buildDurationConflict('differs_after_restore', 36, { durationMinutes: 30 })

@@ -11,8 +11,8 @@ interface DuplicateTime {
 }
 
 /**
- * Returns the time that a split would count twice if the user kept the phone's version of
- * `conflict` with its `splitDrafts`, or null if there is none.
+ * Returns the time that a split or a longer offer would count twice if the user kept the phone's
+ * version of `conflict` with its `splitDrafts`, or null if there is none.
  */
 export function findDuplicateTime(
   { kind, phoneVersion, serverVersion }: EntryConflict,
@@ -35,7 +35,8 @@ export function findDuplicateTime(
   const retainedEntries = isReleased ? [serverVersion, ...serverParts] : serverParts
   const minutes = Math.min(addedMinutes, sumMinutes(retainedEntries))
   if (serverParts.length > 0) return { minutes, source: 'serverParts', serverParts }
-  if (isReleased && splitDrafts.length > 0) return { minutes, source: 'release', serverParts }
+  const overlapsServerVersion = splitDrafts.length > 0 || kind === 'additional_time'
+  if (isReleased && overlapsServerVersion) return { minutes, source: 'release', serverParts }
 
   // The other phone sends its parts after the shortened original, so they can still be unsent.
   const isEditConflict = kind === 'edited_elsewhere' || kind === 'released_elsewhere'
