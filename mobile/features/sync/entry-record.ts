@@ -105,6 +105,11 @@ export function extractServerState(record: EntryRecord): EntryRecord {
   return { id, serverRow, draftRejectReason }
 }
 
+/** Returns `serverRow` unless it is a tombstone. */
+export function getLiveServerRow({ serverRow }: EntryRecord): Entry | null {
+  return serverRow && !serverRow.isDeleted ? serverRow : null
+}
+
 export function getRejectReason(record: EntryRecord): string | undefined {
   return record.serverRow?.rejectReason ?? record.draftRejectReason
 }

@@ -3,6 +3,7 @@ import { MIN_ADDITIONAL_SECONDS } from './additional-time'
 import {
   advanceBaseVersion,
   extractServerState,
+  getLiveServerRow,
   hasSameContent,
   replaceServerRow,
   type EntryChange,
@@ -59,7 +60,7 @@ export function resolveRedundantConflict(
     return isLongerOffer(localChange.entry, serverRow) ? record : discardLocalChange(record)
   }
 
-  const liveRow = serverRow?.isDeleted ? undefined : serverRow
+  const liveRow = getLiveServerRow(record)
   const isReleased = liveRow?.status === 'released'
   if (localChange.action === 'delete') {
     return !liveRow || isReleased ? discardLocalChange(record) : record

@@ -9,6 +9,7 @@ import type {
 } from '@tenths/api-client'
 import {
   extractEntryInput,
+  getLiveServerRow,
   getRejectReason,
   type EntryChange,
   type EntryRecord,
@@ -124,7 +125,7 @@ export function deriveLocalEntry(record: EntryRecord): LocalEntry | undefined {
 function describeConflict(record: EntryRecord, change: EntryChange): EntryConflict {
   const { action, labels, baseVersion } = change
   const kind = getConflictKind(record)
-  const serverVersion = record.serverRow && !record.serverRow.isDeleted ? record.serverRow : null
+  const serverVersion = getLiveServerRow(record)
   const entry = kind === 'edited_elsewhere' ? mergeDuration(change, serverVersion) : change.entry
   return {
     kind,

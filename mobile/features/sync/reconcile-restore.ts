@@ -2,6 +2,7 @@ import type { Entry, Timer } from '@tenths/api-client'
 import {
   extractEntryInput,
   extractServerState,
+  getLiveServerRow,
   hasSameContent,
   replaceServerRow,
   type EntryChange,
@@ -112,11 +113,12 @@ function hasSameState(left: Entry, right: Entry): boolean {
   )
 }
 
-function getPhoneVersion({ serverRow, localChange }: EntryRecord): UnkeyedChange | undefined {
+function getPhoneVersion(record: EntryRecord): UnkeyedChange | undefined {
+  const { serverRow, localChange } = record
   // A released entry cannot be deleted, so such a change says nothing about the entry's state.
   const isChangeVoid = serverRow?.status === 'released' && localChange?.action === 'delete'
   if (!localChange || isChangeVoid) return serverRow && convertToChange(serverRow)
-  const liveRow = serverRow && !serverRow.isDeleted ? serverRow : null
+  const liveRow = getLiveServerRow(record)
   // The restored row replaces `serverRow`, and a second restore must not merge that row's duration.
   return { ...localChange, entry: mergeDuration(localChange, liveRow), isDurationUnchanged: false }
 }
