@@ -91,17 +91,31 @@ describe('pulling entries', () => {
 
     expect(queries).toEqual([''])
   })
+})
 
-  test("recovers the server's copy of an unreadable entry and keeps the unreadable text", async () => {
+describe('an unreadable entry that the server has', () => {
+  async function createPhoneWithUnreadableEntry() {
     const { phone, mockApi } = await createMockPhone()
     mockApi.putEntries([buildServerTimeEntry({ id: 'entry-1' })])
     await phone.sync()
     await phone.storage.setItem('entry/entry-1', '{"truncated')
     await phone.relaunch()
+    return phone
+  }
+
+  test('is downloaded again', async () => {
+    const phone = await createPhoneWithUnreadableEntry()
 
     await phone.sync()
 
     expect(phone.getEntry('entry-1').syncState).toBe('synced')
+  })
+
+  test('has its text moved to a key under unreadable/', async () => {
+    const phone = await createPhoneWithUnreadableEntry()
+
+    await phone.sync()
+
     expect(await phone.storage.getItem('unreadable/entry/entry-1')).toBe('{"truncated')
   })
 })

@@ -54,17 +54,20 @@ test('a response with no result for a mutation keeps it queued', async () => {
   expect(await phone.sync()).toMatchObject({ hasFailed: true, unsyncedEntryCount: 1 })
 })
 
-test('the retry delay doubles with each failure and resets after a success', async () => {
+test.each([
+  ['doubles with each failure', [true, true, true], [1000, 2000, 4000]],
+  ['resets after a success', [true, false, true], [1000, 1000]],
+])('the retry delay %s', async (_behaviour, offlineStates, expectedDelaysMs) => {
   const { phone, mockApi } = await createMockPhone()
   const random = jest.spyOn(Math, 'random').mockReturnValue(0)
 
-  for (const isOffline of [true, true, true, false, true]) {
+  for (const isOffline of offlineStates) {
     mockApi.state.isOffline = isOffline
     await phone.sync()
   }
 
   random.mockRestore()
-  expect(phone.retryDelaysMs).toEqual([1000, 2000, 4000, 1000])
+  expect(phone.retryDelaysMs).toEqual(expectedDelaysMs)
 })
 
 test('the retry delay is capped at 2.5 minutes with minimum jitter', async () => {

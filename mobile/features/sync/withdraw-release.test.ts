@@ -1,6 +1,7 @@
 import { buildEdit, buildMatter, buildServerTimeEntry } from '@/test/builders'
 import { createMockPhone } from '@/test/mock-phone'
 import { loseRequest, loseResponse } from '@/test/test-phone'
+import { getSplitIndexKey } from './split-drafts'
 
 const ID = 'entry-1'
 
@@ -77,11 +78,12 @@ test('a withdrawal made while a push is storing the release as sent is refused',
 test('a push that selects a release while its withdrawal is being stored sends a draft', async () => {
   const { phone, mockApi } = await createPhoneWithQueuedRelease()
   const { entryRecords } = phone.internals
-  const { updateRecords } = entryRecords
+  const { findRecords } = entryRecords
   let withdrawal: Promise<boolean> | undefined
-  jest.spyOn(entryRecords, 'updateRecords').mockImplementationOnce((updates) => {
-    withdrawal = phone.entryStore.withdrawRelease(ID)
-    return updateRecords(updates)
+  // The push reads the split index while it selects a batch.
+  jest.spyOn(entryRecords, 'findRecords').mockImplementation((indexKey) => {
+    if (indexKey === getSplitIndexKey(ID)) withdrawal ??= phone.entryStore.withdrawRelease(ID)
+    return findRecords(indexKey)
   })
 
   await phone.sync()
