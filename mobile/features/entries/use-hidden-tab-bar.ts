@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router'
 import { useLayoutEffect } from 'react'
-import { useTabBarStyle } from '@/features/account/use-tab-bar-style'
+import { useTabBarStyle } from '@/components/layout/use-tab-bar-style'
 
 export function useHiddenTabBar(isHidden: boolean): void {
   const navigation = useNavigation()
