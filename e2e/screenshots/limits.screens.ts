@@ -91,6 +91,9 @@ test('lapsed licence and expired session', async ({ phone, page, server, expecte
   await phone.tapButton('Back')
   await phone.tapButton(/^Harbour Lease Dispute, 0\.5 h/)
   await captureScreen(page, 'read-only-time')
+  await phone.launchApp(new URL(page.url()).pathname.replace('/time/', '/split/'))
+  await phone.getText('licence has lapsed').waitFor()
+  await captureScreen(page, 'read-only-split')
 
   await setLicenceActive(server.database, firm.id, true)
   await phone.launchApp()

@@ -59,6 +59,7 @@ export function AbbreviationsScreen(): ReactElement {
         keyExtractor={({ shortcut }) => shortcut}
         contentContainerStyle={LIST_PADDING}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         ListEmptyComponent={
           query ? (
             <EmptyState

@@ -19,6 +19,12 @@ test('a unit rate that the server reformatted is the same content', () => {
   expect(hasSameContent(expense, { ...expense, unitRate: '12.5' })).toBe(true)
 })
 
+test('an empty unit rate differs from a rate of zero', () => {
+  const expense = buildExpenseInput({ unitRate: null })
+
+  expect(hasSameContent(expense, { ...expense, unitRate: '0' })).toBe(false)
+})
+
 test('an offer that an older app accepted without a timerId is the same content', () => {
   const offer = buildServerTimeEntry({ id: 'offer-1', timerId: 'offer-1' })
 

@@ -126,5 +126,10 @@ function normalizeContent(entry: EntryInput): object {
     const timerId = input.timerId ?? input.id
     return { ...input, timerId, earlierTimerIds: input.earlierTimerIds ?? [] }
   }
-  return { ...input, quantity: Number(input.quantity), unitRate: Number(input.unitRate) }
+  const { quantity, unitRate } = input
+  return {
+    ...input,
+    quantity: quantity && Number(quantity),
+    unitRate: unitRate && Number(unitRate),
+  }
 }

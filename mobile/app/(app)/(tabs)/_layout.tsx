@@ -1,8 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Icon } from '@/components/ui/icon'
 import { TAB_LABEL_LINE_HEIGHT, useTabBarStyle } from '@/components/layout/use-tab-bar-style'
+import { Icon } from '@/components/ui/icon'
 import { FONT_FAMILIES, useColors } from '@/lib/theme'
 
 const TABS = [

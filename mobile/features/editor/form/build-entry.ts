@@ -59,9 +59,9 @@ function buildUdfValues(
   return Object.fromEntries(pairs.filter(([, value]) => value !== ''))
 }
 
-/** Resolves commas as decimal or group separators. Other text keeps its leading and trailing zeros. */
+/** Resolves commas and a leading decimal point. Other text keeps its leading and trailing zeros. */
 function normalizeNumber(text: string, decimalSeparator: string): string {
-  if (!text.includes(',')) return text
+  if (!/,|^-?\./.test(text)) return text
   const sign = text.startsWith('-') ? '-' : ''
   const magnitude = parseDecimal(text.slice(sign.length), decimalSeparator)
   return magnitude === null ? text : sign + magnitude

@@ -24,7 +24,6 @@ export function DuplicateTimeWarning(props: DuplicateTimeWarningProps): ReactEle
     <>
       <Banner
         tone="warning"
-        icon="cut-outline"
         title={t('duplicateTime.title', { hours: formatHours(minutes) })}
         message={t(`duplicateTime.${source}`, { count: serverParts.length })}
       />
