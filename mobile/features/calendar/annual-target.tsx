@@ -8,7 +8,6 @@ import { SheetPresence } from '@/components/ui/sheet-presence'
 import { Text } from '@/components/ui/text'
 import { useIsReadOnly, usePreferences } from '@/features/account/account-hooks'
 import { useStoredEntries } from '@/features/entries/use-stored-entries'
-import { useValueLabels } from '@/features/entries/use-value-labels'
 import { formatHours } from '@/features/rules/hours'
 import { GoalSheet } from '@/features/settings/goal-sheet'
 import { convertTargetToHours } from '@/features/settings/goal-text'
@@ -19,7 +18,6 @@ import type { Timesheet } from './timesheet'
 export function AnnualTarget({ timesheet }: { timesheet: Timesheet }): ReactElement {
   const { t } = useTranslation('calendar')
   const { today, schedule } = timesheet
-  const { formatDuration } = useValueLabels()
   const { annualTargetMinutes } = usePreferences()
   const entries = useStoredEntries(getYearRange(today))
   const isReadOnly = useIsReadOnly()
@@ -41,7 +39,7 @@ export function AnnualTarget({ timesheet }: { timesheet: Timesheet }): ReactElem
       <View className="gap-2 rounded-control border border-border bg-card px-3.5 py-3">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="heading">
-            {formatDuration(billableMinutes)}
+            {t('year.total', { hours: Number(formatHours(billableMinutes)) })}
             {hasTarget && (
               <Text variant="small" color="muted">
                 {' '}

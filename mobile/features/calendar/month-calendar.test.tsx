@@ -22,11 +22,14 @@ async function openEarlierMonth(app: TestApp, monthCount: number) {
 }
 
 describe('the month', () => {
-  it('opens from the Entries list with its total against the goal to date', async () => {
+  it('opens from the Entries list', async () => {
     const app = await renderCalendar({ url: '/entries' })
-
     await app.user.press(getButton('Calendar'))
+    expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen()
+  })
 
+  it('shows its total against the goal to date', async () => {
+    await renderCalendar()
     expect(screen.getByLabelText('January so far, 19.4 h')).toBeOnTheScreen()
     expect(screen.getByLabelText('Goal to date, 37.5 h')).toBeOnTheScreen()
   })
@@ -209,6 +212,14 @@ describe('the annual target', () => {
     await renderCalendar({ preferences: { annualTargetMinutes: 54_000 } })
 
     expect(screen.getByText('15.3 h of 900 h')).toBeOnTheScreen()
+  })
+
+  it('groups the thousands of the total like those of the target', async () => {
+    const entries = Array.from({ length: 50 }, () =>
+      buildServerTimeEntry({ durationMinutes: 1200, status: 'released' }),
+    )
+    await renderCalendar({ entries, preferences: { annualTargetMinutes: 108_000 } })
+    expect(screen.getByText('1,000.0 h of 1,800 h')).toBeOnTheScreen()
   })
 
   it('names the current year under a month of an earlier year', async () => {

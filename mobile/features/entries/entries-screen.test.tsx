@@ -149,13 +149,19 @@ describe('selection', () => {
 })
 
 describe('the release summary', () => {
-  it('shows the count and the totals', async () => {
-    await openReleaseSummary({
-      entries: [buildServerTimeEntry(), buildServerExpenseEntry()],
-    })
-
+  it('counts time and expense entries in its title', async () => {
+    await openReleaseSummary({ entries: [buildServerTimeEntry(), buildServerExpenseEntry()] })
     expect(screen.getByRole('heading', { name: 'Release 2 entries?' })).toBeOnTheScreen()
-    expect(screen.getByLabelText('Total hours, 1.0')).toBeOnTheScreen()
+  })
+
+  it('totals the hours', async () => {
+    await openReleaseSummary({
+      entries: [
+        buildServerTimeEntry(),
+        buildServerTimeEntry({ durationMinutes: 30, unroundedSeconds: 1800 }),
+      ],
+    })
+    expect(screen.getByLabelText('Total hours, 1.5')).toBeOnTheScreen()
   })
 
   it('releases nothing before it is confirmed', async () => {

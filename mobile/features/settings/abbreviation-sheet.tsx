@@ -10,13 +10,15 @@ import { useAccount } from '@/features/account/account-context'
 import { usePreferences } from '@/features/account/account-hooks'
 import {
   createAbbreviationSchema,
-  hasShortcut,
-  MAX_ABBREVIATION_COUNT,
   MAX_EXPANSION_LENGTH,
   MAX_SHORTCUT_LENGTH,
+} from './abbreviation-form'
+import {
+  hasShortcut,
+  MAX_ABBREVIATION_COUNT,
   putAbbreviation,
   removeAbbreviation,
-} from './abbreviation-form'
+} from './abbreviation-list'
 import { useUpdatePreferences } from './use-update-preferences'
 
 export const EMPTY_ABBREVIATION: Abbreviation = { shortcut: '', expansion: '' }

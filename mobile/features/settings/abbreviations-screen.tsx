@@ -14,7 +14,7 @@ import { SearchField } from '@/components/ui/search-field'
 import { SheetPresence } from '@/components/ui/sheet-presence'
 import { useIsReadOnly, usePreferences } from '@/features/account/account-hooks'
 import { useGoBack } from '@/lib/use-go-back'
-import { MAX_ABBREVIATION_COUNT, searchAbbreviations } from './abbreviation-form'
+import { MAX_ABBREVIATION_COUNT, searchAbbreviations } from './abbreviation-list'
 import { AbbreviationSheet, EMPTY_ABBREVIATION } from './abbreviation-sheet'
 
 const MIN_SEARCHABLE_COUNT = 9

@@ -190,7 +190,7 @@ describe('evening reminder', () => {
     })
   }
 
-  test('turning it on requests permission and schedules it for 18:00', async () => {
+  test('turning it on schedules it for 18:00', async () => {
     const app = await renderSettings()
     await pressButton(app, 'Evening reminder, Off')
 

@@ -10,13 +10,16 @@ function buildIndex(clients: Partial<Client>[]) {
 }
 
 describe('searchClients', () => {
-  it('ignores accents and word order', () => {
+  it.each([
+    ['accents', 'muller sohne'],
+    ['word order', 'Söhne Müller'],
+  ])('ignores %s', (_description, query) => {
     const index = buildIndex([
       { id: 'muller', name: 'Müller & Söhne GmbH' },
       { id: 'corvid', name: 'Corvid Systems' },
     ])
 
-    expect(searchClients(index, 'sohne muller').ids).toEqual(['muller'])
+    expect(searchClients(index, query).ids).toEqual(['muller'])
   })
 
   it('lists the exact number first', () => {

@@ -127,16 +127,23 @@ describe('a range older than 13 months', () => {
     expect(screen.getByLabelText('Released')).toBeOnTheScreen()
   })
 
-  it('keeps the stored entries on screen offline, and says what the totals omit', async () => {
-    await renderApp({
+  describe('with stored entries, offline', () => {
+    const options = {
       url: '/entries?range=allDates',
       entries: [...OPTIONS.entries, buildServerTimeEntry()],
       isOnline: false,
+    }
+
+    it('totals the stored entries', async () => {
+      await renderApp(options)
+      expect(screen.getByLabelText('Billable, 1.0 h')).toBeOnTheScreen()
     })
 
-    expect(screen.getByLabelText('Billable, 1.0 h')).toBeOnTheScreen()
-    expect(
-      screen.getByText('Entries older than 13 months need a connection and aren’t included.'),
-    ).toBeOnTheScreen()
+    it('says what the totals omit', async () => {
+      await renderApp(options)
+      expect(
+        screen.getByText('Entries older than 13 months need a connection and aren’t included.'),
+      ).toBeOnTheScreen()
+    })
   })
 })

@@ -1,4 +1,4 @@
-import { putAbbreviation, searchAbbreviations } from './abbreviation-form'
+import { putAbbreviation, searchAbbreviations } from './abbreviation-list'
 
 test('abbreviations are sorted by shortcut, ignoring letter case', () => {
   const abbreviations = ['tcw', 'MSJ', 'dep'].map((shortcut) => ({ shortcut, expansion: 'Text' }))
@@ -8,13 +8,16 @@ test('abbreviations are sorted by shortcut, ignoring letter case', () => {
   expect(matches.map(({ shortcut }) => shortcut)).toEqual(['dep', 'MSJ', 'tcw'])
 })
 
-test('a search ignores accents and word order', () => {
+test.each([
+  ['accents', 'zurich'],
+  ['word order', 'Zürich Meeting'],
+])('a search ignores %s', (_description, query) => {
   const abbreviations = [
     { shortcut: 'mz', expansion: 'Meeting in Zürich' },
     { shortcut: 'mg', expansion: 'Meeting in Geneva' },
   ]
 
-  const matches = searchAbbreviations(abbreviations, 'zurich meeting')
+  const matches = searchAbbreviations(abbreviations, query)
 
   expect(matches.map(({ shortcut }) => shortcut)).toEqual(['mz'])
 })
