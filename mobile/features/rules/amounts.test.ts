@@ -19,8 +19,9 @@ it('rounds half a cent up where a binary float rounds it down', () => {
   expect(calculateAmount('1', '1.005')).toBe('1.01')
 })
 
-it('is exact at the largest quantity and rate', () => {
-  expect(calculateAmount('999999.9999', '99999999.9999')).toBe('99999999989900.00')
+it('rounds a product of 22 significant digits only once', () => {
+  // The product is 99999949990100.00499999.
+  expect(calculateAmount('999999.9999', '99999950.0001')).toBe('99999949990100.00')
 })
 
 it('returns null if the quantity or the rate is missing', () => {

@@ -48,15 +48,11 @@ const HOURS_UNIT = 'h|hrs?|hours?'
 const DURATION = `\\d{0,2}[.,]\\d{1,2} ?(?:${HOURS_UNIT})?|\\d{1,3} ?(?:${HOURS_UNIT}|mins?|minutes)`
 const ITEMISED_DURATION = new RegExp(`(?:\\s?[([]| [-–—] )(${DURATION})\\.?[)\\]]?$`, 'i')
 
-const CLAUSE_BOUNDARIES = [
-  /[;\n]/,
-  // A full stop ends a clause only after a whole word, so "Mr. Call" and "J. Draft" stay intact.
-  /(?<=[a-z]{4})\. /,
-  // A bracketed number ends a clause only before punctuation or a later bracketed number, so
-  // "clause (4.2) of lease" stays intact.
-  /(?<=[.,]\d{1,2}[)\]])(?:[.,] | (?=[^;]*[.,]\d{1,2}[)\]]))/,
-]
-const CLAUSE_BOUNDARY = new RegExp(CLAUSE_BOUNDARIES.map(({ source }) => source).join('|'))
+// A full stop ends a clause only after a whole word, so "Mr. Call" and "J. Draft" stay intact.
+const CLAUSE_BOUNDARY = /[;\n]|(?<=[a-z]{4})\. /
+// A bracketed number can end a clause only before punctuation or a later bracketed number, so
+// "clause (4.2) of lease" stays intact.
+const SEPARATOR_AFTER_NUMBER = /(?<=[.,]\d{1,2}[)\]])(?:[.,] | (?=[^;]*[.,]\d{1,2}[)\]]))/g
 const LEADING_CONJUNCTION = /^(?:and|then) /i
 const MIN_COMMA_LIST_LENGTH = 3
 
@@ -64,9 +60,9 @@ const MIN_COMMA_LIST_LENGTH = 3
  * Splits `narrative` into tasks. An ambiguous clause is appended to the previous task. A number
  * that would exceed `maxMinutes`, as in "Revise clause (4.2)", is text and not an itemised time.
  */
-export function findNarrativeTasks(narrative: string, maxMinutes = Infinity): NarrativeTask[] {
+export function findNarrativeTasks(narrative: string, maxMinutes: number): NarrativeTask[] {
   const tasks: NarrativeTask[] = []
-  for (const clause of splitClauses(narrative)) {
+  for (const clause of splitClauses(markNumberBoundaries(narrative, maxMinutes))) {
     const task = parseTask(clause, maxMinutes)
     const previous = tasks.at(-1)
     if (previous && isContinuation(previous, task)) {
@@ -83,6 +79,15 @@ function isContinuation(previous: NarrativeTask, task: NarrativeTask): boolean {
   if (previous.itemisedMinutes !== null) return false
   if (CONTINUATION_CLAUSE.test(task.text)) return true
   return !isTask(task.text) || /(?<!\bre): /i.test(previous.text)
+}
+
+/** Puts a semicolon after each bracketed number that is an itemised time or precedes a task. */
+function markNumberBoundaries(narrative: string, maxMinutes: number): string {
+  return narrative.replace(SEPARATOR_AFTER_NUMBER, (separator, index: number) => {
+    const { itemisedMinutes } = parseTask(narrative.slice(0, index), maxMinutes)
+    const followingText = trimClause(narrative.slice(index + separator.length))
+    return itemisedMinutes !== null || isTask(followingText) ? ';' : separator
+  })
 }
 
 // "And" never divides a clause: it joins the verbs of one task too often, as in "Review and revise".

@@ -27,7 +27,7 @@ function findNarrativeWarnings({
   billable,
 }: TimeEntryInput): WarningType[] {
   const minutes = durationMinutes ?? 0
-  const tasks = findNarrativeTasks(narrative)
+  const tasks = findNarrativeTasks(narrative, durationMinutes ?? Infinity)
   const texts = tasks.map((task) => task.text)
   const hasCombinedTasks = tasks.length > 1 && !isItemised(tasks, minutes) && !texts.every(isTravel)
   const hasCombinedTravel = hasCombinedTasks && texts.some(isTravel)

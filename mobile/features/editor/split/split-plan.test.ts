@@ -60,6 +60,15 @@ it('keeps a bracketed number in the narrative if it exceeds the entry’s hours'
   ])
 })
 
+it('keeps the words between two bracketed numbers that are not durations', () => {
+  const context = buildContext({ narrative: 'Review clauses (4.2) and (7.1); draft reply' })
+
+  expect(proposeParts(context)).toMatchObject([
+    { narrative: 'Review clauses (4.2) and (7.1)' },
+    { narrative: 'Draft reply' },
+  ])
+})
+
 it('keeps an abbreviation that ends a task of the original', () => {
   const context = {
     ...buildContext({ narrative: 'Travel to OC; attend hearing' }),
