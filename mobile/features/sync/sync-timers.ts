@@ -8,11 +8,16 @@ import { applyPulledTimer, applyTimerResult } from './timer-results'
 
 /** Runs after the entry steps, because a timer counts as stopped once its entry exists. */
 export async function syncTimers(context: SyncContext): Promise<void> {
-  await deductAcceptedTime(context)
-  await pushTimers(context)
-  await pullTimers(context)
-  await finishStops(context)
-  await pushTimers(context).finally(() => offerAdditionalTime(context))
+  try {
+    await deductAcceptedTime(context)
+    await pushTimers(context)
+    await pullTimers(context)
+    await finishStops(context)
+    await pushTimers(context)
+  } finally {
+    // No screen shows `additionalTimes` until they are offers, and sign-out does not count them.
+    await offerAdditionalTime(context)
+  }
 }
 
 function pushTimers(context: SyncContext): Promise<void> {
