@@ -4,10 +4,12 @@ import { useFirmSettings } from '@/features/account/account-hooks'
 import { formatCode, formatMatterNumber, joinLabels } from '@/features/codes/code-labels'
 import { useValueLabels } from '@/features/entries/use-value-labels'
 import { calculateAmount } from '@/features/rules/amounts'
+import { formatDecimalInput } from '@/features/rules/parse-decimal'
 import { getUdfValue } from '@/features/rules/udf-rules'
 import { formatElapsedTime } from '@/features/timers/elapsed-time'
 import type strings from '@/lib/i18n/en/sync.json'
 import { useFormatters } from '@/lib/use-formatters'
+import { useServices } from '@/services/services-context'
 import type { EntryVersion } from '../local-entry'
 import type { VersionField } from './compare-fields'
 
@@ -28,6 +30,7 @@ export function useVersionFields(): (version: EntryVersion) => VersionField[] {
   const { udfDefs } = useFirmSettings()
   const { formatLongDate } = useFormatters()
   const { formatDuration, formatAmount } = useValueLabels()
+  const { decimalSeparator } = useServices().locale
 
   function createField(key: FieldKey, value: string | null): VersionField {
     return {
@@ -55,7 +58,7 @@ export function useVersionFields(): (version: EntryVersion) => VersionField[] {
     const amount = calculateAmount(entry.quantity, entry.unitRate)
     return [
       createField('expenseCode', formatCode(labels.expenseCode, labels.expenseLabel)),
-      createField('quantity', entry.quantity),
+      createField('quantity', formatDecimalInput(entry.quantity, decimalSeparator)),
       createField('unitRate', entry.unitRate && formatAmount(entry.unitRate)),
       createField('amount', amount && formatAmount(amount)),
       {

@@ -1,7 +1,7 @@
 import type { ExpenseEntryInput } from '@tenths/api-client'
 import { screen } from '@testing-library/react-native'
 import { buildServerExpenseEntry } from '@/test/builders'
-import { renderApp } from '@/test/render-app'
+import { renderApp, type RenderAppOptions } from '@/test/render-app'
 
 const EXPENSE = buildServerExpenseEntry()
 
@@ -9,8 +9,10 @@ const EXPENSE = buildServerExpenseEntry()
 function renderExpenseConflict(
   phoneChange: Partial<ExpenseEntryInput>,
   serverChange: Partial<ExpenseEntryInput>,
+  options: RenderAppOptions = {},
 ) {
   return renderApp({
+    ...options,
     url: `/conflict/${EXPENSE.id}`,
     entries: [EXPENSE],
     async prepareAccount({ entryStore, syncEngine }, server) {
@@ -37,4 +39,14 @@ test('versions with the same receipts do not list them', async () => {
   )
 
   expect(screen.getByRole('radio', { name: /On this phone/ })).not.toHaveTextContent(/Receipts/)
+})
+
+test('a quantity has the decimal separator of the locale', async () => {
+  const locale = { languageTag: 'de-DE', decimalSeparator: ',', weekStartsOn: 1 } as const
+
+  await renderExpenseConflict({ quantity: '1.25' }, { quantity: '2' }, { services: { locale } })
+
+  expect(screen.getByRole('radio', { name: /On this phone/ })).toHaveTextContent(
+    /QuantityDifferent1,25/,
+  )
 })
