@@ -90,7 +90,7 @@ test('after a 401 needsSignIn stays true while offline', async () => {
   expect(await phone.sync()).toMatchObject({ needsSignIn: true, unsyncedEntryCount: 1 })
 })
 
-test('a lapsed licence is remembered at an offline launch', async () => {
+test('isLicenceLapsed persists across an offline launch', async () => {
   const { phone, mockApi } = await createPhoneWithDraft()
   mockApi.state.firm.licenceActive = false
   await phone.sync()

@@ -63,8 +63,8 @@ function applyRefusal(
   if (isActive && reason === 'unstorable') return { ...record, isUnstorable: true }
   // The server has the timer's entry but not yet its stop; `finishStops` handles that case.
   if (isActive && reason === 'already_stopped') return record
-  const isNeeded = record.serverRow ?? record.additionalTimes
-  return isNeeded && { ...record, localChange: undefined, overriddenTime: undefined }
+  if (!record.serverRow && !record.additionalTimes) return undefined
+  return { ...record, localChange: undefined, overriddenTime: undefined }
 }
 
 export function applyPulledTimer(

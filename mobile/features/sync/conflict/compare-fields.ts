@@ -15,7 +15,7 @@ export interface ComparedField extends VersionField {
   isDifferent: boolean
 }
 
-/** Returns the `fields` worth showing beside `otherFields`, or on their own if there are none. */
+/** Returns the `fields` that have `isAlwaysShown` or differ from `otherFields`, if given. */
 export function compareFields(
   fields: VersionField[],
   otherFields: VersionField[] | null,

@@ -45,7 +45,7 @@ export function TimerDial({
 }: TimerDialProps): ReactElement {
   const { t } = useTranslation('timers')
   const { haptics } = useServices()
-  const minutes = getRoundingMinutes(useFirmSettings(), useCodes().getClient(clientId))
+  const roundingMinutes = getRoundingMinutes(useFirmSettings(), useCodes().getClient(clientId))
   const [isEditing, setIsEditing] = useState(false)
 
   function addMinutes(deltaMinutes: number): void {
@@ -63,16 +63,16 @@ export function TimerDial({
           <View className="flex-row flex-wrap justify-center gap-x-2">
             <Chip
               variant="hero"
-              label={t('adjust.subtract', { minutes })}
-              accessibilityLabel={t('adjust.subtractLabel', { count: minutes })}
-              onPress={() => addMinutes(-minutes)}
+              label={t('adjust.subtract', { minutes: roundingMinutes })}
+              accessibilityLabel={t('adjust.subtractLabel', { count: roundingMinutes })}
+              onPress={() => addMinutes(-roundingMinutes)}
               isDisabled={!hasStarted(timer)}
             />
             <Chip
               variant="hero"
-              label={t('adjust.add', { minutes })}
-              accessibilityLabel={t('adjust.addLabel', { count: minutes })}
-              onPress={() => addMinutes(minutes)}
+              label={t('adjust.add', { minutes: roundingMinutes })}
+              accessibilityLabel={t('adjust.addLabel', { count: roundingMinutes })}
+              onPress={() => addMinutes(roundingMinutes)}
             />
           </View>
           <IconButton
@@ -87,7 +87,7 @@ export function TimerDial({
       <SheetPresence>
         {isEditing && (
           <ElapsedTimeSheet
-            roundingMinutes={minutes}
+            roundingMinutes={roundingMinutes}
             onSave={onSetElapsedTime}
             onClose={() => setIsEditing(false)}
           />

@@ -177,7 +177,7 @@ describe('a running timer', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('0:08:00')
   })
 
-  it('takes a typed elapsed time', async () => {
+  it('accepts a typed elapsed time', async () => {
     const app = await renderTimer({ accumulatedSeconds: 108_000 })
 
     await app.user.press(getButton('Edit elapsed time'))
@@ -200,7 +200,7 @@ describe('a running timer', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('1:30:00')
   })
 
-  it('says what to type for an elapsed time that cannot be parsed', async () => {
+  it('shows a format error for an elapsed time that cannot be parsed', async () => {
     const app = await renderTimer()
 
     await app.user.press(getButton('Edit elapsed time'))
@@ -315,7 +315,7 @@ describe('a timer that continues a draft', () => {
     expect(getButton('Add 15 minutes')).toBeOnTheScreen()
   })
 
-  it('leads to the draft, where the matter can be changed', async () => {
+  it('navigates to the draft, where the matter can be changed', async () => {
     const draft = buildServerTimeEntry()
     const app = await renderTimer({ continuedEntryId: draft.id }, { entries: [draft] })
 
@@ -399,7 +399,7 @@ describe('an ended timer', () => {
     expect(screen.getByText('It was stopped, and its time is saved in an entry.')).toBeOnTheScreen()
   })
 
-  it('leads to its entry', async () => {
+  it('navigates to its entry', async () => {
     const timerId = randomUUID()
     const entry = buildServerTimeEntry({ timerId })
     const app = await renderApp({ url: `/timer/${timerId}`, entries: [entry] })
