@@ -39,7 +39,7 @@ test('editor recovery', async ({ phone, page, expectedErrors }) => {
   await phone.tapButton(/A107/)
   await phone.goOffline()
   await phone.launchApp()
-  await phone.getText('Tenths closed before you saved').waitFor()
+  await phone.getText('This screen closed before you saved').waitFor()
   await captureScreen(page, 'time-restored')
 
   const restoreStorage = await page.evaluateHandle(() => {

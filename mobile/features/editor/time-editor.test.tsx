@@ -238,7 +238,7 @@ describe('Release', () => {
       'Choose a client.',
       'Choose a matter.',
       'Write a narrative.',
-      'Work location is required.',
+      'Fill in Work location.',
     ])
   })
 

@@ -84,7 +84,7 @@ describe('after the app is killed', () => {
 
     await app.relaunch()
 
-    expect(screen.getByText(/^Tenths closed before you saved/)).toBeOnTheScreen()
+    expect(screen.getByText(/^This screen closed before you saved/)).toBeOnTheScreen()
   })
 
   it('saves restored input to the entry that it came from', async () => {

@@ -41,7 +41,7 @@ it.each<[string, ViolationReason, string | undefined, string]>([
   ['unitRate', 'above_maximum', undefined, 'That cost is too large.'],
   ['unitRate', 'not_allowed', undefined, 'Convert this to USD, your firm’s currency.'],
   ['receiptIds', 'required', '25', 'This client needs a receipt for expenses over $25.00.'],
-  ['udf.site', 'required', undefined, 'Work location is required.'],
+  ['udf.site', 'required', undefined, 'Fill in Work location.'],
   ['entry', 'invalid', undefined, 'Check this entry and try again.'],
 ])('explains %s: %s (%s)', (field, reason, detail, expected) => {
   expect(describeViolation({ field, reason, detail }, context)).toBe(expected)

@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -25,20 +25,21 @@ export function NeedsActionBanner(): ReactElement | null {
   return groups.length > 0 ? <ProblemsBanner groups={groups} /> : <EarlierDraftsBanner />
 }
 
+function openEntry(entry: LocalEntry): void {
+  router.navigate(getEntryHref(entry))
+}
+
 function ProblemsBanner({ groups }: { groups: readonly ProblemGroup[] }): ReactElement {
   const { t } = useTranslation('today')
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  // The sheet is hidden while one of its entries is open, and is shown again afterwards.
+  const isFocused = useIsFocused()
   const entries = groups.flatMap((group) => group.entries)
   const onlyProblem = groups.length === 1 ? groups[0]?.problem : undefined
   const onlyEntry = entries.length === 1 ? entries[0] : undefined
   const hasFailure = groups.some(
     ({ problem }) => problem !== 'incomplete' && problem !== 'additionalTime',
   )
-
-  function openEntry(entry: LocalEntry): void {
-    setIsSheetOpen(false)
-    router.navigate(getEntryHref(entry))
-  }
 
   return (
     <View>
@@ -51,7 +52,7 @@ function ProblemsBanner({ groups }: { groups: readonly ProblemGroup[] }): ReactE
         }}
       />
       <Sheet
-        isOpen={isSheetOpen}
+        isOpen={isSheetOpen && isFocused}
         title={t('needsAction.title')}
         onClose={() => setIsSheetOpen(false)}
       >

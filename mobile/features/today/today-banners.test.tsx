@@ -62,6 +62,34 @@ describe('the needs-action banner', () => {
     expect(screen).toHavePathname(`/time/${entry.id}`)
   })
 
+  it('hides the list while one of its entries is open', async () => {
+    const app = await renderApp({
+      entries: [buildRejectedEntry(), buildServerTimeEntry({ matterId: null })],
+    })
+
+    await pressButton(app, 'Fix')
+    await pressButton(app, /Name the subject of the call/)
+    await app.advanceClock({ seconds: 1 })
+
+    expect(screen.queryByTestId('sheet', { includeHiddenElements: true })).toBeNull()
+  })
+
+  it('returns to the list of the other entries after a correction', async () => {
+    const app = await renderApp({
+      entries: [
+        { ...buildRejectedEntry(), narrative: 'Draft the motion' },
+        { ...buildRejectedEntry(), narrative: 'Call the client' },
+      ],
+    })
+    await pressButton(app, 'Fix')
+    await pressButton(app, /Call the client/)
+
+    await fillField(app, 'Narrative', 'Call the client about the lease')
+    await pressButton(app, 'Save draft')
+
+    expect(getButton(/Draft the motion/)).toBeOnTheScreen()
+  })
+
   it('shows the narrative of each listed entry', async () => {
     const app = await renderApp({
       entries: [
