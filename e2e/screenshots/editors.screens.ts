@@ -125,12 +125,13 @@ test('attached receipt', async ({ phone, page }) => {
   await captureScreen(page, 'receipt-viewer')
 })
 
-test('lost receipt photo', async ({ phone, page, expectedErrors }) => {
-  expectedErrors.push(/^404 /)
+test('lost receipt photo', async ({ phone, page }) => {
   await fillExpenseWithReceipts(phone, 1)
+  // A kill while the photo is scaled leaves an empty value.
   await page.evaluate(() => {
     for (const key of Object.keys(localStorage)) {
-      if (key.includes('receipt/')) localStorage.removeItem(key)
+      if (key.includes('receipt/'))
+        localStorage.setItem(key, JSON.stringify({ ...JSON.parse(localStorage[key]), value: '' }))
     }
   })
 
