@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import {
   useCallback,
   useImperativeHandle,
@@ -14,12 +15,14 @@ const FIELD_MARGIN_POINTS = 32
 
 interface FormScrollViewProps extends Pick<ScrollViewProps, 'children' | 'refreshControl'> {
   ref?: Ref<ScrollView | null>
+  bottomPaddingClassName?: string
 }
 
 /** Scrolling content with the page padding, which keeps the focused field above the keyboard. */
 export function FormScrollView({
   ref,
   refreshControl,
+  bottomPaddingClassName = 'pb-4',
   children,
 }: FormScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null)
@@ -51,7 +54,11 @@ export function FormScrollView({
       }}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
-      <View ref={contentRef} collapsable={false} className="grow gap-3 px-4 pb-4 pt-1">
+      <View
+        ref={contentRef}
+        collapsable={false}
+        className={clsx('grow gap-3 px-4 pt-1', bottomPaddingClassName)}
+      >
         <RevealInputContext value={revealInput}>{children}</RevealInputContext>
       </View>
     </ScrollView>

@@ -53,6 +53,14 @@ test('a read-only picker cannot be opened', () => {
   expect(screen.getByRole('button', { name: 'Client, Alder' })).toBeDisabled()
 })
 
+test('a picker has its detail as its accessibility hint', () => {
+  renderWithServices(
+    <PickerField label="Client" value="Alder" detail="10234" onPress={jest.fn()} />,
+  )
+
+  expect(screen.getByHintText('10234')).toHaveAccessibleName('Client, Alder')
+})
+
 test('an empty read-only picker has None in its accessible name', () => {
   renderWithServices(<PickerField label="Task" isReadOnly onPress={jest.fn()} />)
 

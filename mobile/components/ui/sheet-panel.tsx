@@ -75,7 +75,7 @@ export function SheetPanel({
                 </View>
               </View>
             </GestureDetector>
-            <SheetBody size={size}>
+            <SheetBody size={size} hasFooter={Boolean(footer)}>
               {description ? <Text color="muted">{description}</Text> : null}
               {children}
             </SheetBody>
@@ -93,7 +93,15 @@ export function SheetPanel({
   )
 }
 
-function SheetBody({ size, children }: Pick<SheetContentProps, 'size' | 'children'>): ReactElement {
+interface SheetBodyProps extends Pick<SheetContentProps, 'size' | 'children'> {
+  hasFooter: boolean
+}
+
+function SheetBody({ size, hasFooter, children }: SheetBodyProps): ReactElement {
   if (size === 'full') return <View className="flex-1 px-4">{children}</View>
-  return <FormScrollView>{children}</FormScrollView>
+  return (
+    <FormScrollView bottomPaddingClassName={hasFooter ? 'pb-1' : undefined}>
+      {children}
+    </FormScrollView>
+  )
 }

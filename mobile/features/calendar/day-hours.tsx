@@ -5,6 +5,9 @@ import { formatHours } from '@/features/rules/hours'
 import type { DaySummary } from './timesheet'
 import { DAY_MAX_FONT_SCALE } from './week-row'
 
+// Empty text has no height, so a week without hours would be shorter than the others.
+const NO_BREAK_SPACE = '\u00a0'
+
 interface DayHoursProps {
   day: DaySummary
   color: TextColor
@@ -12,7 +15,11 @@ interface DayHoursProps {
   placeholder?: string
 }
 
-export function DayHours({ day, color, placeholder }: DayHoursProps): ReactElement {
+export function DayHours({
+  day,
+  color,
+  placeholder = NO_BREAK_SPACE,
+}: DayHoursProps): ReactElement {
   const { t } = useTranslation('calendar')
   const emptyText = day.isDayOff ? t('day.off') : placeholder
 

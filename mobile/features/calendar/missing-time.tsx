@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/data/list-group'
 import { ListRow } from '@/components/data/list-row'
 import { Section } from '@/components/data/section'
 import { Banner } from '@/components/ui/banner'
+import { Icon } from '@/components/ui/icon'
 import { LinkButton } from '@/components/ui/link-button'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { getNewEntryHref } from '@/features/editor/entry-routes'
@@ -57,6 +58,7 @@ function ShortDayRow({ day, onPress }: { day: DaySummary; onPress(): void }): Re
     <ListRow
       title={formatLongDate(date)}
       subtitle={isDateLocked ? t('missing.locked', { shortfall }) : shortfall}
+      value={isDateLocked && <Icon name="chevron-forward" size={16} color="muted" />}
       onPress={onPress}
       trailing={
         !isReadOnly &&

@@ -59,7 +59,7 @@ export function SplitPartCard({
     <View className="gap-3 rounded-control border border-border bg-card p-3">
       <View className="flex-row flex-wrap justify-between gap-3">
         <View className="items-start gap-3">
-          <Text role="heading" variant="heading">
+          <Text role="heading" aria-level={2} variant="heading">
             {t('split.part', { number: partNumber })}
           </Text>
           {onRemove && (

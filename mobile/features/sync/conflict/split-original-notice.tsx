@@ -20,6 +20,7 @@ export function SplitOriginalNotice({ entry }: { entry: LocalEntry }): ReactElem
   return (
     <>
       <Banner
+        tone="warning"
         icon="cut-outline"
         title={t('splitOriginal.title', { hours: formatHours(getEntryMinutes(entry)) })}
         message={t('splitOriginal.message')}
