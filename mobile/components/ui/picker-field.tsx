@@ -41,7 +41,7 @@ export function PickerField({
       <Pressable
         role="button"
         aria-label={valueText ? `${label}, ${valueText}` : emptyLabel}
-        accessibilityHint={error ?? detail}
+        accessibilityHint={error ?? detail ?? undefined}
         disabled={isReadOnly}
         onPress={openPicker}
         className={clsx(

@@ -49,6 +49,7 @@ function ShortDayRow({ day, onPress }: { day: DaySummary; onPress(): void }): Re
   const isReadOnly = useIsReadOnly()
   const { date, recordedMinutes, missingMinutes } = day
   const isDateLocked = useIsDateLocked(date)
+  const canAddTime = !isReadOnly && !isDateLocked
   const shortfall =
     recordedMinutes === 0
       ? t('day.nothingRecorded')
@@ -58,11 +59,10 @@ function ShortDayRow({ day, onPress }: { day: DaySummary; onPress(): void }): Re
     <ListRow
       title={formatLongDate(date)}
       subtitle={isDateLocked ? t('missing.locked', { shortfall }) : shortfall}
-      value={isDateLocked && <Icon name="chevron-forward" size={16} color="muted" />}
+      value={!canAddTime && <Icon name="chevron-forward" size={16} color="muted" />}
       onPress={onPress}
       trailing={
-        !isReadOnly &&
-        !isDateLocked && (
+        canAddTime && (
           <LinkButton
             label={t('addTime')}
             accessibilityLabel={t('missing.addTimeTo', { date: formatLongDate(date) })}

@@ -89,7 +89,24 @@ describe('when the licence lapses while the hours are unsaved', () => {
     await commitFieldText('Hours', hours)
     app.server.state.firm.licenceActive = false
     await app.returnToForeground()
+    return app
   }
+
+  it('saves the typed hours from the leave prompt', async () => {
+    const app = await lapseLicenceAfterTyping('2')
+
+    await pressButtons(app, 'Back', 'Save')
+
+    expect(screen.getByRole('button', { name: /, 2\.0 h, Draft/ })).toBeOnTheScreen()
+  })
+
+  it('says why the leave prompt cannot save unparsable hours', async () => {
+    const app = await lapseLicenceAfterTyping('1:75')
+
+    await pressButtons(app, 'Back', 'Save')
+
+    expect(screen.getByText(/^Not saved\. A field needs correcting/)).toBeOnTheScreen()
+  })
 
   it('keeps the typed hours in the read-only field', async () => {
     await lapseLicenceAfterTyping('2')

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, View } from 'react-native'
 import { Screen } from '@/components/layout/screen'
+import { useToast } from '@/components/ui/toast'
 import { useExclusiveAction } from '@/components/ui/use-exclusive-action'
 import { useIsReadOnly } from '@/features/account/account-hooks'
 import { useEntryIncludingArchive } from '@/features/entries/archive/use-entry-including-archive'
@@ -33,6 +34,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
   const { t } = useTranslation(['editor', 'common'])
   const { id, kind } = snapshot.values
   const goBack = useGoBack()
+  const showToast = useToast()
   const { crypto } = useServices()
   const isLicenceLapsed = useIsReadOnly()
   const { isBusy, isLeaving, runAction } = useExclusiveAction()
@@ -50,6 +52,8 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
   const { base, isOutdated, loadEntry } = useFormBase(form, snapshot.base, entry)
   const { scrollViewRef, setFieldOffset, scrollToFirstField } = useErrorScroll()
   const submitEntry = useSubmitEntry((violations, action) => {
+    // A read-only field shows no error.
+    if (isLicenceLapsed) return showToast({ message: t('invalidWhileReadOnly'), tone: 'error' })
     if (action === 'release') setShowsMissingValues(true)
     scrollToFirstField(violations.map(getFieldName))
     // A field announces its error only when the error first appears.

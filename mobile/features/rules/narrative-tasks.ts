@@ -81,12 +81,14 @@ function isContinuation(previous: NarrativeTask, task: NarrativeTask): boolean {
   return !isTask(task.text) || /(?<!\bre): /i.test(previous.text)
 }
 
-/** Puts a semicolon after each bracketed number that is an itemised time or precedes a task. */
+/** Puts a semicolon after each bracketed number that is an itemised time or ends a task's sentence. */
 function markNumberBoundaries(narrative: string, maxMinutes: number): string {
   return narrative.replace(SEPARATOR_AFTER_NUMBER, (separator, index: number) => {
     const { itemisedMinutes } = parseTask(narrative.slice(0, index), maxMinutes)
     const followingText = trimClause(narrative.slice(index + separator.length))
-    return itemisedMinutes !== null || isTask(followingText) ? ';' : separator
+    return itemisedMinutes !== null || (separator === '. ' && isTask(followingText))
+      ? ';'
+      : separator
   })
 }
 

@@ -89,6 +89,7 @@ it.each([
   'Revise clause (4.2) of the lease',
   'Review lease clauses (4.2) and (7.1)',
   'Revise clause (4.2), the indemnity cap',
+  'Compare original clause (4.2) and revised clause (4.3)',
   'Draft brief (1.2) and call with client on exhibits (.3)',
   'Draft brief (1.2 hrs.); call with client on exhibits (0.3 hours)',
   'Draft brief (1 hr); call with client on exhibits (30 min)',

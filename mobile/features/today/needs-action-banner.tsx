@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Section } from '@/components/data/section'
 import { Banner } from '@/components/ui/banner'
 import { Sheet } from '@/components/ui/sheet'
-import { useIsReadOnly, useOpenEntries } from '@/features/account/account-hooks'
+import { useIsReadOnly, useOpenEntries, useTimers } from '@/features/account/account-hooks'
 import { getEntryHref } from '@/features/editor/entry-routes'
 import { PagedListGroup } from '@/features/entries/paged-list-group'
 import { useRequirementContext } from '@/features/entries/use-requirement-context'
@@ -19,10 +19,16 @@ export function NeedsActionBanner(): ReactElement | null {
   const entries = useOpenEntries()
   const context = useRequirementContext()
   const isReadOnly = useIsReadOnly()
+  // Starting a timer from a listed entry returns to Today, where the list must not cover the timer.
+  const runningTimerId = useTimers().find(({ state }) => state === 'running')?.id
   const groups = useMemo(() => groupByProblem(entries, context), [entries, context])
 
   if (isReadOnly) return null
-  return groups.length > 0 ? <ProblemsBanner groups={groups} /> : <EarlierDraftsBanner />
+  return groups.length > 0 ? (
+    <ProblemsBanner key={runningTimerId} groups={groups} />
+  ) : (
+    <EarlierDraftsBanner />
+  )
 }
 
 function openEntry(entry: LocalEntry): void {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { buildAdditionalTimeSeed } from '@/test/additional-time-seed'
-import { fillField, pressButton } from '@/test/app-actions'
+import { fillField, pressButton, pressButtons } from '@/test/app-actions'
 import { buildEdit, buildMatter, buildServerTimeEntry } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
@@ -88,6 +88,17 @@ describe('the needs-action banner', () => {
     await pressButton(app, 'Save draft')
 
     expect(getButton(/Draft the motion/)).toBeOnTheScreen()
+  })
+
+  it('does not return to the list after a timer is started from an entry', async () => {
+    const app = await renderApp({
+      entries: [buildRejectedEntry(), buildServerTimeEntry({ narrative: '' })],
+    })
+
+    await pressButtons(app, 'Fix', /Name the subject of the call/, 'More actions', /^Start timer/)
+
+    expect(screen).toHavePathname('/')
+    expect(screen.queryByText('1 draft is incomplete')).toBeNull()
   })
 
   it('shows the narrative of each listed entry', async () => {

@@ -15,7 +15,10 @@ export interface ComparedField extends VersionField {
   isDifferent: boolean
 }
 
-/** Returns the `fields` that have `isAlwaysShown` or differ from `otherFields`, if given. */
+/**
+ * Returns the `fields` that have `isAlwaysShown` or differ from `otherFields`, if given. It omits an
+ * `isMinor` field if any other field differs.
+ */
 export function compareFields(
   fields: VersionField[],
   otherFields: VersionField[] | null,
