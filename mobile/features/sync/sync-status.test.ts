@@ -18,3 +18,15 @@ test('a timer discarded offline counts as an unsynced timer', async () => {
 
   expect(countUnsynced(stores).unsyncedTimerCount).toBe(1)
 })
+
+test('additional time that is not yet an offer counts as an unsynced timer', async () => {
+  const stores = await openTestStores()
+  const timer = buildTimer()
+
+  await stores.internals.timerRecords.updateRecord(timer.id, () => ({
+    id: timer.id,
+    additionalTimes: [{ entryId: 'offer-1', seconds: 3600, timer }],
+  }))
+
+  expect(countUnsynced(stores).unsyncedTimerCount).toBe(1)
+})

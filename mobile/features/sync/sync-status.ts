@@ -3,7 +3,7 @@ import { deriveObservable, type Observable } from '@/lib/observable'
 import { findRecordForTimer } from './entry-index'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
 import type { SyncStores } from './sync-stores'
-import { deriveActiveTimer } from './timer-record'
+import { deriveActiveTimer, type TimerRecord } from './timer-record'
 
 export interface RunStatus {
   /** The last run got no valid response from the server. */
@@ -19,7 +19,7 @@ export interface UnsyncedCounts {
   unsyncedEntryCount: number
   queuedReleaseCount: number
   conflictCount: number
-  /** Excludes stopped timers whose time is in an entry. */
+  /** Timers with a change that no entry includes, or with time that can still become an offer. */
   unsyncedTimerCount: number
   unreadableEntryCount: number
 }
@@ -34,10 +34,8 @@ export function countUnsynced({ internals }: SyncStores): UnsyncedCounts {
   const records = internals.entryRecords.findRecords(UNSYNCED_INDEX_KEY)
   const queued = records.filter((record) => !record.conflictReason)
   const timers = internals.timerRecords
-    .findRecords(UNSYNCED_INDEX_KEY)
-    .filter(
-      (timer) => deriveActiveTimer(timer) || !findRecordForTimer(internals.entryRecords, timer.id),
-    )
+    .listRecords()
+    .filter((record) => hasUnsyncedChange(record, internals) || hasPendingOffer(record))
   return {
     unsyncedEntryCount: records.length,
     queuedReleaseCount: queued.filter((record) => record.localChange?.action === 'release').length,
@@ -45,6 +43,20 @@ export function countUnsynced({ internals }: SyncStores): UnsyncedCounts {
     unsyncedTimerCount: timers.length,
     unreadableEntryCount: internals.entryRecords.countUnreadable(),
   }
+}
+
+/** Excludes a stop whose time is in an entry, because the entry is counted. */
+function hasUnsyncedChange(
+  record: TimerRecord,
+  { entryRecords }: SyncStores['internals'],
+): boolean {
+  if (!record.localChange) return false
+  return deriveActiveTimer(record) !== undefined || !findRecordForTimer(entryRecords, record.id)
+}
+
+/** Whether a later sync can make an offer from `record`, for time that no screen shows yet. */
+function hasPendingOffer({ hiddenAt, overriddenTime, additionalTimes }: TimerRecord): boolean {
+  return Boolean(hiddenAt ?? overriddenTime ?? additionalTimes)
 }
 
 export function deriveSyncStatus(

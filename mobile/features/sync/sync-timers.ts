@@ -15,7 +15,7 @@ export async function syncTimers(context: SyncContext): Promise<void> {
     await finishStops(context)
     await pushTimers(context)
   } finally {
-    // No screen shows `additionalTimes` until they are offers, and sign-out does not count them.
+    // No screen shows `additionalTimes` until they are offers.
     await offerAdditionalTime(context)
   }
 }

@@ -21,7 +21,7 @@ export interface AdditionalTime {
 export interface TimerRecord extends SyncRecord<Timer, TimerChange> {
   /** The server cannot store `localChange`, so the timer stays on this phone until it is edited. */
   isUnstorable?: boolean
-  /** The timer at `localChange.baseVersion`. */
+  /** The synced state that `localChange` began from, less any time accepted on another phone. */
   baseTimer?: TimerInput
   /** When another phone's entry removed the timer from this phone's screens. */
   hiddenAt?: string

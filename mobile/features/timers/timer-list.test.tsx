@@ -11,6 +11,9 @@ const runningTimer = buildTimer({
   startedAt: subMinutes(TEST_NOW, 14).toISOString(),
   note: 'Review lease',
 })
+const twelvePausedTimers = Array.from({ length: 12 }, () =>
+  buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 60 }),
+)
 const patentMatter = buildMatter({ id: 'matter-2', number: '0021', name: 'Patent Appeal' })
 const pinnedPatentMatter = {
   codes: { matters: [buildMatter(), patentMatter] },
@@ -180,12 +183,14 @@ describe('timers on Today', () => {
     expect(getButton('Start timer: Harbour Lease Dispute')).toBeOnTheScreen()
   })
 
-  it('collapses 12 paused timers until the user asks for all', async () => {
-    const timers = Array.from({ length: 12 }, () =>
-      buildTimer({ state: 'paused', startedAt: null, accumulatedSeconds: 60 }),
-    )
-    const app = await renderApp({ timers })
+  it('collapses 12 paused timers to 2', async () => {
+    await renderApp({ timers: twelvePausedTimers })
+
     expect(screen.getAllByRole('button', { name: /^Paused timer/ })).toHaveLength(2)
+  })
+
+  it('expands the collapsed timers on request', async () => {
+    const app = await renderApp({ timers: twelvePausedTimers })
 
     await app.user.press(getButton('Show 10 more timers'))
 

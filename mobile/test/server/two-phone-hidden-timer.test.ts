@@ -70,3 +70,28 @@ test("the time in B's interrupted Stop is not offered again after A discards the
   expect(await account.listEntryRows()).toMatchObject([{ unroundedSeconds: 4800 }])
   expect(listOffers(phoneB)).toEqual([])
 })
+
+describe("B's synced hour on a timer that A's entry hides before B's timer request is lost", () => {
+  async function hideTimerOnB() {
+    const { phoneA, phoneB, id } = await recordHourOnB(getServer())
+    await phoneB.sync()
+    await phoneA.timerActions.stopTimer(id)
+    await phoneA.sync()
+    phoneB.interceptOnce('/timers/sync', loseRequest)
+    return { phoneB, status: await phoneB.sync() }
+  }
+
+  test('counts as an unsynced timer', async () => {
+    const { status } = await hideTimerOnB()
+
+    expect(status).toMatchObject({ unsyncedTimerCount: 1, unsyncedEntryCount: 0 })
+  })
+
+  test('counts only as its offer after the next sync', async () => {
+    const { phoneB } = await hideTimerOnB()
+
+    const status = await phoneB.sync()
+
+    expect(status).toMatchObject({ unsyncedTimerCount: 0, unsyncedEntryCount: 1 })
+  })
+})

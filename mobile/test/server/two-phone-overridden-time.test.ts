@@ -1,8 +1,16 @@
-import { loseResponse } from '../test-phone'
+import { loseResponse, type TestPhone } from '../test-phone'
 import { setUpGoServer } from './test-account'
 import { acceptOffers, createPhones, listOffers, recordHourOnB } from './two-phones'
 
 const getServer = setUpGoServer()
+
+/** The first timer request is refused as stale. The second applies, and its response is lost. */
+function loseOverrideResponse(phone: TestPhone) {
+  phone.interceptOnce('/timers/sync', (request, sendRequest) => {
+    phone.interceptOnce('/timers/sync', loseResponse)
+    return sendRequest(request)
+  })
+}
 
 test("B's offline hour is offered on B when A's later resume syncs first", async () => {
   const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
@@ -47,11 +55,7 @@ test("B's synced hour is offered once after a lost response and a relaunch", asy
   const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
   await phoneB.sync()
   await phoneA.timerActions.resumeTimer(id)
-  phoneA.interceptOnce('/timers/sync', (request, sendRequest) => {
-    // The first request is refused as stale. The second replaces B's hour.
-    phoneA.interceptOnce('/timers/sync', loseResponse)
-    return sendRequest(request)
-  })
+  loseOverrideResponse(phoneA)
   await phoneA.sync()
   await phoneA.relaunch()
 
@@ -71,6 +75,19 @@ test("B's synced hour is offered when offline A stops after two hours of its own
 
   expect(await account.listEntryRows()).toMatchObject([{ unroundedSeconds: 8400 }])
   expect([phoneA, phoneB].flatMap(listOffers)).toMatchObject([{ unroundedSeconds: 3600 }])
+})
+
+test("A's stop that overrides B's hour counts as an unsynced timer if its response is lost", async () => {
+  const { phoneA, phoneB, setTime, id } = await recordHourOnB(getServer())
+  await phoneB.sync()
+  await phoneA.timerActions.resumeTimer(id)
+  setTime('15:00')
+  await phoneA.timerActions.stopTimer(id)
+  loseOverrideResponse(phoneA)
+
+  const status = await phoneA.sync()
+
+  expect(status).toMatchObject({ unsyncedTimerCount: 1, unsyncedEntryCount: 0 })
 })
 
 test("B's synced hour is offered with its later time when A has stopped an older state", async () => {
@@ -93,6 +110,20 @@ test("B's synced hour is not offered on A too when A stops an older state", asyn
   await syncBoth()
 
   expect(listOffers(phoneA)).toEqual([])
+})
+
+test("B's synced hour is recorded once if both phones stop and B's version is kept", async () => {
+  const { account, phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
+  await phoneB.sync()
+  await phoneA.timerActions.stopTimer(id)
+  await phoneB.timerActions.stopTimer(id)
+  await syncBoth()
+
+  await phoneB.entryStore.resolveConflict(phoneB.getEntry(id), { keep: 'phone' })
+  await acceptOffers(phoneA)
+  await syncBoth()
+
+  expect(await account.listEntryRows()).toMatchObject([{ unroundedSeconds: 4800 }])
 })
 
 test("a later edit of the note keeps B's offline hour on the timer", async () => {

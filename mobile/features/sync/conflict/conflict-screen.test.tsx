@@ -144,9 +144,14 @@ describe('an edit of an entry that is final on the server', () => {
     expect(screen.getByText(/could count 1\.0 h twice/)).toBeOnTheScreen()
   })
 
+  test('says that the entry is already released', async () => {
+    await renderConflict({ status: 'released' })
+
+    expect(screen.getByRole('heading', { name: 'Already released' })).toBeOnTheScreen()
+  })
+
   test('becomes a new draft beside the released entry', async () => {
     const app = await renderConflict({ status: 'released' })
-    expect(screen.getByRole('heading', { name: 'Already released' })).toBeOnTheScreen()
 
     await pressButton(app, 'Save as draft')
 
