@@ -5,10 +5,10 @@ import {
   useFirmSettings,
   useIsReadOnly,
   usePreferences,
-  useTimers,
 } from '@/features/account/account-hooks'
 import { createWorkSchedule } from '@/features/calendar/daily-goal'
 import { sumMinutesByDate } from '@/features/entries/entry-totals'
+import { useRunningTimer } from '@/features/timers/use-running-timer'
 import { useFormatters } from '@/lib/use-formatters'
 import { useToday } from '@/lib/use-today'
 import { useServices } from '@/services/services-context'
@@ -31,7 +31,7 @@ export function NotificationScheduler(): null {
   const firm = useFirmSettings()
   const preferences = usePreferences()
   const eveningReminderTime = useIsReadOnly() ? null : preferences.eveningReminderTime
-  const timerStartedAt = useTimers().find(({ state }) => state === 'running')?.startedAt
+  const timerStartedAt = useRunningTimer()?.startedAt
   const hasNotifications = Boolean(timerStartedAt ?? eveningReminderTime)
   const shouldRequestPermission = permission === 'undetermined' && hasNotifications
 

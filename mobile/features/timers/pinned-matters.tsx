@@ -6,10 +6,11 @@ import { Section } from '@/components/data/section'
 import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import { IconButton } from '@/components/ui/icon-button'
-import { useIsReadOnly, useTimers } from '@/features/account/account-hooks'
+import { useIsReadOnly } from '@/features/account/account-hooks'
 import { formatDistinctMatterName } from '@/features/codes/code-labels'
 import { usePinnedMatters } from '@/features/codes/use-pinned-matters'
 import { useContinuedDraft } from './use-continued-draft'
+import { useRunningTimer } from './use-running-timer'
 import { useTimerActions } from './use-timer-actions'
 
 /** Starts or switches to a pinned matter's timer in one tap. The running matter is left out. */
@@ -17,7 +18,7 @@ export function PinnedMatters({ layout }: { layout: 'chips' | 'list' }): ReactEl
   const { t } = useTranslation('timers')
   const { switchToMatter } = useTimerActions()
   const isReadOnly = useIsReadOnly()
-  const runningTimer = useTimers().find((timer) => timer.state === 'running')
+  const runningTimer = useRunningTimer()
   const runningMatterId = (useContinuedDraft(runningTimer) ?? runningTimer)?.matterId
   const { pinnedMatters } = usePinnedMatters()
   const pinnedLabels = pinnedMatters.map((matter) => matter.labels)

@@ -5,11 +5,12 @@ import { View } from 'react-native'
 import { Section } from '@/components/data/section'
 import { Banner } from '@/components/ui/banner'
 import { Sheet } from '@/components/ui/sheet'
-import { useIsReadOnly, useOpenEntries, useTimers } from '@/features/account/account-hooks'
+import { useIsReadOnly, useOpenEntries } from '@/features/account/account-hooks'
 import { getEntryHref } from '@/features/editor/entry-routes'
 import { PagedListGroup } from '@/features/entries/paged-list-group'
 import { useRequirementContext } from '@/features/entries/use-requirement-context'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import { useRunningTimer } from '@/features/timers/use-running-timer'
 import { EarlierDraftsBanner } from './earlier-drafts-banner'
 import { groupByProblem, type ProblemGroup } from './needs-action'
 import { NeedsActionRow } from './needs-action-row'
@@ -20,7 +21,7 @@ export function NeedsActionBanner(): ReactElement | null {
   const context = useRequirementContext()
   const isReadOnly = useIsReadOnly()
   // Starting a timer from a listed entry returns to Today, where the list must not cover the timer.
-  const runningTimerId = useTimers().find(({ state }) => state === 'running')?.id
+  const runningTimerId = useRunningTimer()?.id
   const groups = useMemo(() => groupByProblem(entries, context), [entries, context])
 
   if (isReadOnly) return null

@@ -17,6 +17,7 @@ import { EntryRow } from '@/features/entries/row/entry-row'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { PinnedMatters } from '@/features/timers/pinned-matters'
 import { TimerList } from '@/features/timers/timer-list'
+import { useRunningTimer } from '@/features/timers/use-running-timer'
 import { useFormatters } from '@/lib/use-formatters'
 import { CaptureButtons } from './capture-buttons'
 import { DayEntriesHeading } from './day-entries-heading'
@@ -40,7 +41,7 @@ export function TodayScreen(): ReactElement {
   useScrollToTop(listRef)
 
   // Starting a timer from an editor or from Entries returns here, at the previous scroll offset.
-  const runningTimerId = timers.find((timer) => timer.state === 'running')?.id
+  const runningTimerId = useRunningTimer()?.id
   useEffect(() => {
     if (runningTimerId) listRef.current?.scrollToTop()
   }, [runningTimerId])
