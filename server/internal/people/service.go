@@ -76,7 +76,7 @@ func (s *Service) AddPerson(ctx context.Context, author changes.Author, profile 
 
 // UpdatePerson changes a user's name, email and role.
 func (s *Service) UpdatePerson(ctx context.Context, author changes.Author, id uuid.UUID, profile Profile) error {
-	return s.changePerson(ctx, author, id, func(tx *gorm.DB, stored users.User) (*changes.Change, error) {
+	return s.changePerson(ctx, author, id, func(tx *gorm.DB, _ firms.Firm, stored users.User) (*changes.Change, error) {
 		updated := profile.applyTo(stored)
 		differences := compareProfiles(stored, updated)
 		if len(differences) == 0 {
@@ -90,7 +90,7 @@ func (s *Service) UpdatePerson(ctx context.Context, author changes.Author, id uu
 
 // DeactivatePerson ends a user's sessions and prevents new ones. The user's entries remain.
 func (s *Service) DeactivatePerson(ctx context.Context, author changes.Author, id uuid.UUID) error {
-	return s.changePerson(ctx, author, id, func(tx *gorm.DB, user users.User) (*changes.Change, error) {
+	return s.changePerson(ctx, author, id, func(tx *gorm.DB, _ firms.Firm, user users.User) (*changes.Change, error) {
 		if err := checkAdministratorRemains(tx, user); err != nil || !user.Active {
 			return nil, err
 		}
@@ -101,7 +101,7 @@ func (s *Service) DeactivatePerson(ctx context.Context, author changes.Author, i
 
 // ReactivatePerson lets a deactivated user sign in again.
 func (s *Service) ReactivatePerson(ctx context.Context, author changes.Author, id uuid.UUID) error {
-	return s.changePerson(ctx, author, id, func(tx *gorm.DB, user users.User) (*changes.Change, error) {
+	return s.changePerson(ctx, author, id, func(tx *gorm.DB, _ firms.Firm, user users.User) (*changes.Change, error) {
 		if user.Active {
 			return nil, nil
 		}
@@ -111,14 +111,14 @@ func (s *Service) ReactivatePerson(ctx context.Context, author changes.Author, i
 
 // SignOutPerson ends every session of a user.
 func (s *Service) SignOutPerson(ctx context.Context, author changes.Author, id uuid.UUID) error {
-	return s.changePerson(ctx, author, id, func(tx *gorm.DB, user users.User) (*changes.Change, error) {
+	return s.changePerson(ctx, author, id, func(tx *gorm.DB, _ firms.Firm, user users.User) (*changes.Change, error) {
 		return newChange(ActionSignedOut, user, events.TopicSessions), s.revokeAccess(ctx, tx, user)
 	})
 }
 
 // UnlinkPerson ends a user's sessions, and lets the next single sign-on with the user's email bind its subject.
 func (s *Service) UnlinkPerson(ctx context.Context, author changes.Author, id uuid.UUID) error {
-	return s.changePerson(ctx, author, id, func(tx *gorm.DB, user users.User) (*changes.Change, error) {
+	return s.changePerson(ctx, author, id, func(tx *gorm.DB, _ firms.Firm, user users.User) (*changes.Change, error) {
 		if user.SSOSubject == nil {
 			return nil, nil
 		}
@@ -130,13 +130,9 @@ func (s *Service) UnlinkPerson(ctx context.Context, author changes.Author, id uu
 // IssueLink returns a new set-password link for an active user. The current password stays valid until it is used.
 func (s *Service) IssueLink(ctx context.Context, author changes.Author, id uuid.UUID) (Invitation, error) {
 	var invitation Invitation
-	err := s.changePerson(ctx, author, id, func(tx *gorm.DB, user users.User) (*changes.Change, error) {
+	err := s.changePerson(ctx, author, id, func(tx *gorm.DB, firm firms.Firm, user users.User) (*changes.Change, error) {
 		if !user.Active {
 			return nil, errDeactivated
-		}
-		firm, err := firms.GetFirm(ctx, tx, user.FirmID)
-		if err != nil {
-			return nil, err
 		}
 		if firm.PasswordsDisabled {
 			return nil, ErrPasswordsDisabled
@@ -150,7 +146,7 @@ func (s *Service) IssueLink(ctx context.Context, author changes.Author, id uuid.
 
 // RecordInvitationRequest audits a request to invite an active user who has no credential. The caller then queues the mail.
 func (s *Service) RecordInvitationRequest(ctx context.Context, author changes.Author, id uuid.UUID) error {
-	return s.changePerson(ctx, author, id, func(_ *gorm.DB, user users.User) (*changes.Change, error) {
+	return s.changePerson(ctx, author, id, func(_ *gorm.DB, _ firms.Firm, user users.User) (*changes.Change, error) {
 		if !user.Active || user.HasCredential() {
 			return nil, errNotInvitable
 		}
@@ -164,14 +160,14 @@ func (s *Service) revokeAccess(ctx context.Context, tx *gorm.DB, user users.User
 }
 
 func (s *Service) changePerson(
-	ctx context.Context, author changes.Author, id uuid.UUID, write func(*gorm.DB, users.User) (*changes.Change, error),
+	ctx context.Context, author changes.Author, id uuid.UUID, write func(*gorm.DB, firms.Firm, users.User) (*changes.Change, error),
 ) error {
 	return s.committer.CommitChange(ctx, author, func(tx *gorm.DB, firm firms.Firm) (*changes.Change, error) {
 		user, err := users.GetUser(ctx, tx, firm.ID, id)
 		if err != nil {
 			return nil, err
 		}
-		return write(tx, user)
+		return write(tx, firm, user)
 	})
 }
 
