@@ -19,6 +19,8 @@ const (
 	SignInPath = BasePath + "/sign-in"
 	ResetPath  = BasePath + "/reset-password"
 	SSOPath    = BasePath + "/sso"
+	// StandaloneParameter, in the query of ResetPath, omits the links to SignInPath, which refuses a timekeeper.
+	StandaloneParameter = "standalone"
 
 	maxFormBytes = 1 << 20
 )

@@ -41,6 +41,39 @@ func TestAResetFromTheHostedPageSetsANewPassword(t *testing.T) {
 	assert.NotEmpty(t, h.RequestSignInCode(t, h.User))
 }
 
+// getNewLinkPath returns the address of the reset form that an invalid link offers.
+func (h harness) getNewLinkPath(t *testing.T) string {
+	t.Helper()
+	page := h.SendRequest(t, testserver.Request{Path: "/auth/set-password?token=unknown"})
+	return page.FindElements(t, `a:contains("Get a new link")`).AttrOr("href", "")
+}
+
+func TestAnInvalidLinkOffersATimekeeperANewOne(t *testing.T) {
+	h := newHarness(t)
+	form := url.Values{"firm": {h.Firm.ID}, "email": {h.User.Email}}
+
+	h.SendRequest(t, testserver.Request{Method: http.MethodPost, Path: h.getNewLinkPath(t), Body: form})
+
+	assert.Equal(t, "Reset your Tenths password", h.DeliverOneMail(t).Subject)
+}
+
+func TestTheResetFromAnInvalidLinkDoesNotLinkToTheConsole(t *testing.T) {
+	h := newHarness(t)
+	path, form := h.getNewLinkPath(t), url.Values{"firm": {h.Firm.ID}, "email": {h.User.Email}}
+
+	formPage := h.SendRequest(t, testserver.Request{Path: path})
+	resultPage := h.SendRequest(t, testserver.Request{Method: http.MethodPost, Path: path, Body: form})
+
+	assert.Equal(t, []string{"Reset your password"}, formPage.ListTexts(t, "h1, a"))
+	assert.Equal(t, []string{"Check your email"}, resultPage.ListTexts(t, "h1, a"))
+}
+
+func TestTheConsolesResetLinksBackToItsSignIn(t *testing.T) {
+	page := newHarness(t).SendRequest(t, testserver.Request{Path: "/console/reset-password"})
+
+	assert.Equal(t, "/console/sign-in", page.FindElements(t, `a:contains("Back to sign-in")`).AttrOr("href", ""))
+}
+
 func TestTheConsoleOffersAResetWhileTheLicenceIsLapsed(t *testing.T) {
 	h := newHarness(t)
 	require.NoError(t, h.DB.Model(&h.Firm).Update("licence_active", false).Error)

@@ -51,11 +51,11 @@ func (h PageHandler) submitAppReset(c *gin.Context, _ AuthorizationRequest, firm
 }
 
 func showConsoleReset(c *gin.Context) {
-	resetPage.Render(c, http.StatusOK, resetView{Form: console.NewFirmForm(c), SignInPath: web.AppendQuery(c, console.SignInPath)})
+	resetPage.Render(c, http.StatusOK, resetView{Form: console.NewFirmForm(c), SignInPath: buildReturnPath(c, console.SignInPath)})
 }
 
 func (h PageHandler) submitConsoleReset(c *gin.Context) {
-	view := resetView{Form: console.ReadForm(c), SignInPath: web.AppendQuery(c, console.SignInPath)}
+	view := resetView{Form: console.ReadForm(c), SignInPath: buildReturnPath(c, console.SignInPath)}
 	firm, err := h.Console.FindFirm(c, view.Form)
 	if err == nil {
 		err = h.Resets.RequestReset(c.Request.Context(), firm, view.Form.Get("email"), c.ClientIP())
@@ -68,9 +68,17 @@ func (h PageHandler) requireMail(signInPath string) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		if !h.Resets.Mail.IsEnabled() {
 			c.Abort()
-			renderOutcome(c, http.StatusOK, mailDisabledMessage, web.AppendQuery(c, signInPath))
+			renderOutcome(c, http.StatusOK, mailDisabledMessage, buildReturnPath(c, signInPath))
 		}
 	}
+}
+
+// buildReturnPath returns signInPath with the request's query, or "" if the query has console.StandaloneParameter.
+func buildReturnPath(c *gin.Context, signInPath string) string {
+	if c.Request.URL.Query().Has(console.StandaloneParameter) {
+		return ""
+	}
+	return web.AppendQuery(c, signInPath)
 }
 
 func renderResetResult(c *gin.Context, view resetView, err error) {

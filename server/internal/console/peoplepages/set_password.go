@@ -25,7 +25,7 @@ var (
 var invalidLinkMessage = web.Message{
 	Title: "This link no longer works",
 	Text:  "It has expired, or has already been used or replaced.",
-	Link:  web.Link{Label: "Get a new link", URL: console.ResetPath},
+	Link:  web.Link{Label: "Get a new link", URL: console.ResetPath + "?" + console.StandaloneParameter},
 }
 
 // PasswordHandler serves the page that a set-password link opens. The link is its only credential.
