@@ -16,7 +16,7 @@ import (
 	"tenths/server/internal/rules"
 )
 
-var decimalCommaPattern = regexp.MustCompile(`^(\d*),(\d{1,2})$`)
+var ambiguousCommaPattern = regexp.MustCompile(`^[1-9]\d{0,2},\d{3}$`)
 
 // Form holds a form's values as typed, so that a refused form is shown again unchanged.
 type Form struct {
@@ -93,10 +93,13 @@ func (f Form) GetInteger(name string) int {
 	return value
 }
 
-// GetDecimal returns the field name with .5 and 0,5 rewritten as 0.5. Any other text is unchanged,
-// including 1,250, whose comma can be either separator.
+// GetDecimal returns the field name with .5 and 0,5 rewritten as 0.5. It does not validate the text.
+// 1,250 is unchanged, because its comma can be either separator.
 func (f Form) GetDecimal(name string) string {
-	text := decimalCommaPattern.ReplaceAllString(f.Get(name), "$1.$2")
+	text := f.Get(name)
+	if !ambiguousCommaPattern.MatchString(text) {
+		text = strings.Replace(text, ",", ".", 1)
+	}
 	if strings.HasPrefix(text, ".") {
 		return "0" + text
 	}

@@ -7,7 +7,7 @@ import (
 )
 
 // RateMessage tells an administrator what CheckDecimal accepts as a rate or an amount.
-const RateMessage = "Enter an amount such as 0.655, below 100,000,000 and with up to 4 decimal places."
+const RateMessage = "Enter a figure such as 0.655 or 1250, with no thousands separator, up to 8 digits before the point and 4 after it."
 
 // DescribeTextViolation returns what is wrong with a required text, in an administrator's words,
 // or the empty string. noun names the text, as in "client name".

@@ -101,6 +101,24 @@ func TestAClosedCodeCanBeReopened(t *testing.T) {
 	assert.True(t, pullCodes(t, console).ActivityCodes[0].Open)
 }
 
+func TestAUnitRateCanHaveADecimalComma(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	for text, expectedRate := range map[string]string{"0,655": "0.655", ",655": "0.655", "12,5": "12.5", "1,2505": "1.2505", "1250,125": "1250.125"} {
+		console.EditForm(t, "/console/codes/expense-codes/"+console.ExpenseCode.ID, url.Values{"unitRate": {text}})
+
+		assert.Equal(t, &expectedRate, pullCodes(t, console).ExpenseCodes[0].UnitRate, text)
+	}
+}
+
+func TestAUnitRateWhoseCommaCanBeAThousandsSeparatorIsRefused(t *testing.T) {
+	console := testserver.StartConsole(t)
+
+	response := console.EditForm(t, "/console/codes/expense-codes/"+console.ExpenseCode.ID, url.Values{"unitRate": {"1,250"}})
+
+	assert.Contains(t, response.FindElements(t, ".field-error").Text(), "no thousands separator")
+}
+
 var invalidExpenseCodeForm = url.Values{"number": {"E107"}, "name": {""}, "unitRate": {"abc"}, "requiresQuantity": {"on"}}
 
 func TestARefusedCodeKeepsItsInput(t *testing.T) {
@@ -115,7 +133,7 @@ func TestARefusedCodeShowsEveryError(t *testing.T) {
 	assert.Equal(t, []string{
 		"The firm already has expense code E107.",
 		"Enter the description.",
-		"The unit rate isn’t valid. Enter an amount such as 0.655, below 100,000,000 and with up to 4 decimal places.",
+		"The unit rate isn’t valid. Enter a figure such as 0.655 or 1250, with no thousands separator, up to 8 digits before the point and 4 after it.",
 	}, response.ListTexts(t, ".field-error"))
 }
 
