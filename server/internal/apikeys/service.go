@@ -99,7 +99,7 @@ func (s *Service) RevokeKey(ctx context.Context, firmID string, actor audit.Acto
 func (s *Service) SearchKeys(ctx context.Context, firmID string, query listing.Query) ([]Key, int, error) {
 	var keys []Key
 	var totalCount int64
-	err := s.db.WithContext(ctx).Model(&Key{}).Where("firm_id = ?", firmID).Scopes(query.MatchSearch("name ILIKE @word")).
+	err := s.db.WithContext(ctx).Model(&Key{}).Where("firm_id = ?", firmID).Scopes(query.MatchText("name")).
 		Count(&totalCount).Scopes(query.SelectPage).Order("revoked_at IS NOT NULL, created_at DESC, id").Find(&keys).Error
 	if err != nil {
 		return nil, 0, fmt.Errorf("list API keys of firm %s: %w", firmID, err)

@@ -12,9 +12,9 @@ import (
 )
 
 // The search covers the actor, the action, and the text values of the details but not their keys.
-const searchCondition = `concat_ws(' ', users.name, actor_label, action,
+const searchExpression = `concat_ws(' ', users.name, actor_label, action,
 	jsonb_path_query_array(details - 'entryIds' - 'userId' - 'differences', '$.*'),
-	jsonb_path_query_array(details, '$.differences[*].*')) ILIKE @word`
+	jsonb_path_query_array(details, '$.differences[*].*'))`
 
 // Filter selects one page of a firm's events.
 type Filter struct {
@@ -39,7 +39,7 @@ func ListEvents[Details any](ctx context.Context, db *gorm.DB, filter Filter) ([
 	rows := db.WithContext(ctx).Table("audit_events").Joins("LEFT JOIN users ON users.id = actor_user_id").
 		Where("audit_events.firm_id = ?", filter.FirmID).
 		Where("audit_events.created_at >= ? AND audit_events.created_at < ?", filter.Start, filter.End).
-		Scopes(filter.MatchSearch(searchCondition))
+		Scopes(filter.MatchText(searchExpression))
 	if len(filter.Actions) > 0 {
 		rows = rows.Where("action IN ?", filter.Actions)
 	}

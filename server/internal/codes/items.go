@@ -15,11 +15,11 @@ import (
 	"tenths/server/internal/listing"
 )
 
-// The first clause reads stored lower-case text, and lets PostgreSQL filter the matters before it
+// The first clause reads stored fold_text values, and lets PostgreSQL filter the matters before it
 // joins their clients. The second checks a word such as 10234-0017, which can span the two.
-const matterSearchCondition = `(stored.search_text LIKE lower(@segment) OR client_id IN (
-		SELECT id FROM clients WHERE firm_id = @firmID AND search_text LIKE lower(@segment)))
-	AND (@word = @segment OR clients.name || ' ' || clients.number || '-' || stored.search_text ILIKE @word)`
+const matterSearchCondition = `(stored.search_text LIKE fold_text(@segment) OR client_id IN (
+		SELECT id FROM clients WHERE firm_id = @firmID AND search_text LIKE fold_text(@segment)))
+	AND (@word = @segment OR fold_text(clients.name || ' ' || clients.number) || '-' || stored.search_text LIKE fold_text(@word))`
 
 // Item is a code as the console shows it.
 type Item struct {
@@ -75,7 +75,7 @@ func newItemQuery(db *gorm.DB, firmID string, codeType Type) itemQuery {
 		rows:            table.selectRows(db, firmID),
 		columns:         strings.Join(table.listColumns(), ", "),
 		order:           table.numberColumn,
-		searchCondition: table.numberColumn + " || ' ' || " + table.nameColumn + " ILIKE @word",
+		searchCondition: "fold_text(" + table.numberColumn + " || ' ' || " + table.nameColumn + ") LIKE fold_text(@word)",
 	}
 	switch codeType {
 	case TypeClients:

@@ -44,7 +44,7 @@ func (s *Service) SearchBatches(ctx context.Context, firmID string, query listin
 	var batches []Batch
 	var totalCount int64
 	err := s.db.WithContext(ctx).Model(&Batch{}).Where("firm_id = ?", firmID).
-		Scopes(query.MatchSearch("'batch ' || number || ' ' || created_by ILIKE @word")).
+		Scopes(query.MatchText("'batch ' || number || ' ' || created_by")).
 		Count(&totalCount).Select(batchColumns).Scopes(query.SelectPage).Order("number DESC").Find(&batches).Error
 	if err != nil {
 		return nil, 0, fmt.Errorf("search export batches of firm %s: %w", firmID, err)

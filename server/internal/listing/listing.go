@@ -30,6 +30,12 @@ func (q Query) SelectPage(db *gorm.DB) *gorm.DB {
 	return db.Limit(PageSize).Offset(q.PageIndex * PageSize)
 }
 
+// MatchText returns a GORM scope that keeps the rows in which sqlExpression, a constant, contains every
+// word of the search, ignoring letter case and accents.
+func (q Query) MatchText(sqlExpression string) func(*gorm.DB) *gorm.DB {
+	return q.MatchSearch("fold_text(" + sqlExpression + ") LIKE fold_text(@word)")
+}
+
 // MatchSearch returns a GORM scope that keeps the rows for which condition, a constant, is true of
 // every word of the search. In condition, @word is the LIKE pattern of text that contains the word,
 // and @segment that of its longest part between hyphens. arguments are further sql.Named values.

@@ -79,7 +79,7 @@ const outstandingTimeQuery = `
 func (s *Service) ListOutstandingTime(
 	ctx context.Context, firm firms.Firm, period Period, today time.Time, query listing.Query,
 ) ([]OutstandingTime, error) {
-	return s.findOutstandingTime(ctx, firm, period, today, query.MatchSearch("name || ' ' || email ILIKE @word"), query.SelectPage)
+	return s.findOutstandingTime(ctx, firm, period, today, query.MatchText("name || ' ' || email"), query.SelectPage)
 }
 
 // ListAllOutstandingTime returns every page of ListOutstandingTime.

@@ -42,7 +42,7 @@ const personColumns = `users.*, (SELECT count(*) FROM session_tokens
 // ListPeople returns one page of people, ordered by name.
 func ListPeople(ctx context.Context, db *gorm.DB, filter Filter, now time.Time) (people []Person, counts Counts, err error) {
 	rows := db.WithContext(ctx).Table("users").Where("firm_id = ?", filter.FirmID).
-		Scopes(filter.MatchSearch("name || ' ' || email ILIKE @word"))
+		Scopes(filter.MatchText("name || ' ' || email"))
 	countErr := rows.Session(&gorm.Session{}).Select(`count(*) FILTER (WHERE active) AS active_count,
 		count(*) FILTER (WHERE active AND role = 'administrator') AS administrator_count,
 		count(*) FILTER (WHERE active AND NOT ` + credentialCondition + `) AS invited_count,

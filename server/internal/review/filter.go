@@ -103,5 +103,5 @@ func (r reference) buildCondition(db *gorm.DB, firmID, search string) (*gorm.DB,
 	if len(exactIDs) > 0 {
 		return db.Where(r.column+" IN ?", exactIDs), nil
 	}
-	return db.Where(r.column+" IN (?)", targets.Scopes(listing.Query{Search: search}.MatchSearch("key || ' ' || name ILIKE @word"))), nil
+	return db.Where(r.column+" IN (?)", targets.Scopes(listing.Query{Search: search}.MatchText("key || ' ' || name"))), nil
 }

@@ -53,6 +53,27 @@ func TestTheMatterSearchMatchesAHyphenatedWordAsAWhole(t *testing.T) {
 	}
 }
 
+func TestTheMatterSearchIgnoresAccents(t *testing.T) {
+	console := testserver.StartConsole(t)
+	client := fixtures.CreateClient(t, console.Server.DB, console.Firm.ID, func(client *codes.Client) { client.Number, client.Name = "20001", "Nørgaard-Weiß" })
+	fixtures.CreateMatter(t, console.Server.DB, client, func(matter *codes.Matter) { matter.Name = "Zürich Cafe" })
+
+	for _, search := range []string{"zurich", "ZÜRICH", "café", "norgaard", "norgaard-weiss"} {
+		page := console.GetPage(t, "/console/codes/matters?search="+url.QueryEscape(search))
+
+		assert.Equal(t, []string{"Zürich Cafe"}, page.ListTexts(t, ".row-link"), search)
+	}
+}
+
+func TestTheClientSearchIgnoresAccents(t *testing.T) {
+	console := testserver.StartConsole(t)
+	fixtures.CreateClient(t, console.Server.DB, console.Firm.ID, func(client *codes.Client) { client.Number, client.Name = "20001", "Ibáñez SL" })
+
+	page := console.GetPage(t, "/console/codes/clients?search=ibanez")
+
+	assert.Equal(t, []string{"Ibáñez SL"}, page.ListTexts(t, ".row-link"))
+}
+
 func TestTheNextPageKeepsTheSearch(t *testing.T) {
 	console := testserver.StartConsole(t)
 	clients := make([]codes.Client, 51)
