@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test'
+import { addDaysToWorkDate, toWorkDate } from '@/lib/work-date'
+import { createTestFirm, createTestUser } from '@/test/server/support/accounts'
+import { rejectEntry } from '@/test/server/support/firm-actions'
 import { test } from '../support/fixtures'
 import { OFFLINE_ERROR, type Phone } from '../support/phone'
 import { captureScreen, disableToastTimeout } from './capture'
@@ -28,6 +31,11 @@ async function captureReceipts(page: Page, stateName: string): Promise<void> {
     new ResizeObserver(() => label.scrollIntoView()).observe(label.parentElement ?? label)
   })
   await captureScreen(page, stateName)
+}
+
+async function openSplit(phone: Phone): Promise<void> {
+  await phone.tapButton('More actions')
+  await phone.tapButton('Split')
 }
 
 test.beforeEach(({ phone, user }) => phone.signIn(user))
@@ -70,8 +78,7 @@ test('day limit and split errors', async ({ phone, page }) => {
   await phone.tapButton('Close')
 
   await phone.getField('Hours').fill('2')
-  await phone.tapButton('More actions')
-  await phone.tapButton('Split')
+  await openSplit(phone)
   await phone.tapButton('Add another entry')
   await phone.getField('Hours').last().fill('5')
   await phone.getButton('Add another entry').focus()
@@ -80,8 +87,7 @@ test('day limit and split errors', async ({ phone, page }) => {
 
 test('partly saved split', async ({ phone, page }) => {
   await phone.fillTimeEntry({ hours: '2' })
-  await phone.tapButton('More actions')
-  await phone.tapButton('Split')
+  await openSplit(phone)
   await phone.getButton('Add another entry').waitFor()
   await page.evaluate(() => {
     const { setItem } = Storage.prototype
@@ -96,6 +102,101 @@ test('partly saved split', async ({ phone, page }) => {
   await phone.tapButton('Split into 2 drafts')
   await phone.getButton('Retry').waitFor()
   await captureScreen(page, 'split-partly-saved')
+})
+
+test('edited split', async ({ phone, page }) => {
+  await phone.fillTimeEntry({ hours: '2' })
+  await openSplit(phone)
+  await phone.getButton('Add another entry').waitFor()
+  await phone.getField('Hours').last().fill('7m')
+  await phone.getField('Hours').last().blur()
+  await phone.getText('Total after rounding (was').waitFor()
+  await captureScreen(page, 'split-rounded-total')
+
+  await phone.tapButton('Back')
+  await phone.getText('Discard this split?').waitFor()
+  await captureScreen(page, 'split-discard')
+  await phone.tapButton('Keep editing')
+
+  await disableToastTimeout(page)
+  await phone.tapButton('Split into 2 drafts')
+  await phone.getText('Saved as 2 drafts').waitFor()
+  await captureScreen(page, 'split-saved')
+})
+
+test('split of an unknown entry', async ({ phone, page }) => {
+  await phone.launchApp('/split/unknown')
+  await phone.getText('Only a draft with hours can be split').waitFor()
+  await captureScreen(page, 'split-unavailable')
+})
+
+test('split of an entry with a conflict', async ({ phone, page, secondPhone, user }) => {
+  await phone.fillTimeEntry()
+  await Promise.all([page.waitForResponse('**/entries/push'), phone.tapButton('Save draft')])
+  await phone.tapButton(/^Series B Financing, 0\.5 h/)
+  await phone.getField('Hours').fill('0.6')
+  await secondPhone.signIn(user)
+  await secondPhone.tapButton(/^Series B Financing, 0\.5 h/)
+  await secondPhone.getField('Hours').fill('0.8')
+  await secondPhone.tapButton('Save draft')
+  await phone.getButton('Load latest').waitFor()
+
+  await openSplit(phone)
+  await phone.getText('Go back and compare them').waitFor()
+  await captureScreen(page, 'split-conflict')
+})
+
+test('split retried after its hours changed', async ({ phone, page, secondPhone, user }) => {
+  await phone.fillTimeEntry({ hours: '2' })
+  await Promise.all([page.waitForResponse('**/entries/push'), openSplit(phone)])
+  // After a failed confirmation, the screen keeps its plan when a pull changes the entry.
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype
+    Storage.prototype.setItem = (key, value) => {
+      if (!key.endsWith('pending-split')) return setItem.call(localStorage, key, value)
+      Storage.prototype.setItem = setItem
+      throw new Error('Storage is full')
+    }
+  })
+  await phone.tapButton('Split into 2 drafts')
+  await secondPhone.signIn(user)
+  await secondPhone.tapButton(/^Series B Financing, 2\.0 h/)
+  await secondPhone.getField('Hours').fill('3')
+  await secondPhone.tapButton('Save draft')
+  await page.waitForFunction(() =>
+    Object.values(localStorage).join().includes('"durationMinutes":180'),
+  )
+
+  await disableToastTimeout(page)
+  await phone.tapButton('Split into 2 drafts')
+  await phone.getText('The draft has changed').waitFor()
+  await captureScreen(page, 'split-stale')
+})
+
+test.describe('in a firm of its own', () => {
+  test.use({
+    user: async ({ server }, provideFixture) => {
+      const firm = await createTestFirm(server.database)
+      await provideFixture(await createTestUser(server.database, firm.id))
+    },
+  })
+
+  test('split of a rejected entry before the lock date', async ({ phone, page, server, user }) => {
+    await phone.fillTimeEntry({ matterName: 'Harbour Lease Dispute' })
+    await phone.tapButton('Release')
+    await phone.tapButton(/^Harbour Lease Dispute, .*Released/)
+    await page.waitForURL('**/time/*')
+    const entryId = new URL(page.url()).pathname.replace('/time/', '')
+    await rejectEntry(server.database, user.id, entryId, 'Bill each task separately')
+    await server.database.query('UPDATE firms SET lock_date = $2 WHERE id = $1', [
+      user.firmId,
+      addDaysToWorkDate(toWorkDate(new Date()), 1),
+    ])
+
+    await phone.launchApp(`/split/${entryId}`)
+    await phone.getText('Billing is closed for this date').waitFor()
+    await captureScreen(page, 'split-date-locked')
+  })
 })
 
 test('entry changed on another phone', async ({ phone, page, secondPhone, user }) => {

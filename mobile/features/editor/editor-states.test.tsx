@@ -36,6 +36,17 @@ it('shows a released entry read-only', async () => {
   expectReadOnly()
 })
 
+it.each(['text', 'code'] as const)(
+  'shows a user-defined %s field of a released entry read-only',
+  async (type) => {
+    const udfDef = { key: 'site', label: 'Site', type, required: false, appliesTo: 'time' } as const
+
+    await openEntry({ ...draft, status: 'released' }, { firm: { udfDefs: [udfDef] } })
+
+    expect(screen.getByLabelText(/^Site/)).toBeDisabled()
+  },
+)
+
 it('shows the billed hours of a released entry after the rounding unit changes', async () => {
   const entry = buildServerTimeEntry({
     status: 'released',

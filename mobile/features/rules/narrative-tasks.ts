@@ -52,7 +52,8 @@ const ITEMISED_DURATION = new RegExp(`(?:\\s?[([]| [-–—] )(${DURATION})\\.?[
 const CLAUSE_BOUNDARY = /[;\n]|(?<=[a-z]{4})\. /
 // A bracketed number can end a clause only before punctuation or a later bracketed number, so
 // "clause (4.2) of lease" stays intact.
-const SEPARATOR_AFTER_NUMBER = /(?<=[.,]\d{1,2}[)\]])(?:[.,] | (?=[^;]*[.,]\d{1,2}[)\]]))/g
+const SEPARATOR_AFTER_NUMBER = /(?<=[.,]\d{1,2}[)\]])(?:[.,] | (?=[^;]*?[.,]\d{1,2}[)\]]))/g
+const MAX_BRACKETED_NUMBER_LENGTH = ' - 12.25)'.length
 const LEADING_CONJUNCTION = /^(?:and|then) /i
 const MIN_COMMA_LIST_LENGTH = 3
 
@@ -84,11 +85,10 @@ function isContinuation(previous: NarrativeTask, task: NarrativeTask): boolean {
 /** Puts a semicolon after each bracketed number that is an itemised time or ends a task's sentence. */
 function markNumberBoundaries(narrative: string, maxMinutes: number): string {
   return narrative.replace(SEPARATOR_AFTER_NUMBER, (separator, index: number) => {
-    const { itemisedMinutes } = parseTask(narrative.slice(0, index), maxMinutes)
-    const followingText = trimClause(narrative.slice(index + separator.length))
-    return itemisedMinutes !== null || (separator === '. ' && isTask(followingText))
-      ? ';'
-      : separator
+    const bracketText = narrative.slice(Math.max(index - MAX_BRACKETED_NUMBER_LENGTH, 0), index)
+    if (parseTask(bracketText, maxMinutes).itemisedMinutes !== null) return ';'
+    if (separator !== '. ') return separator
+    return isTask(trimClause(narrative.slice(index + separator.length))) ? ';' : separator
   })
 }
 

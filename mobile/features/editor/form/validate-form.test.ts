@@ -41,6 +41,17 @@ describe('saving a draft', () => {
     expect(findBlockingViolations(values, 'save', context)).toEqual([])
   })
 
+  it('refuses a start and an end that are less than the minimum apart', () => {
+    const context = buildFormContext({ firm: { minEntryHours: '0.2' } })
+    const values = buildTimeValues({
+      duration: { source: 'range', startTime: '09:00', endTime: '09:05' },
+    })
+
+    expect(listReasons(findBlockingViolations(values, 'save', context))).toEqual([
+      'durationMinutes: below_minimum',
+    ])
+  })
+
   it.each([
     ['durationMinutes: invalid', buildTimeValues({ hours: 'abc' })],
     ['durationMinutes: below_minimum', buildTimeValues({ hours: '0.1' })],
