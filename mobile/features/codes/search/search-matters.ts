@@ -1,12 +1,10 @@
 import { compareText } from '@/lib/compare-text'
-import { foldText } from '@/lib/fold-text'
+import { parseFullNumbers } from './full-number'
 import { countPostings, sortByCandidateCount, type SearchDocument } from './prefix-index'
 import type { MatterDocument, SearchIndex } from './search-index'
 import { buildSearchResults, collectMatches, type SearchResults } from './search-results'
 import { createTokenMatcher } from './token-matcher'
-import { buildNumberKey, splitWords, tokenizeQuery } from './tokenize'
-
-const MIN_UNSEPARATED_NUMBER_LENGTH = 3
+import { buildNumberKey, tokenizeQuery } from './tokenize'
 
 export interface MatterFilter {
   /** Restricts the results to one client's matters. */
@@ -19,21 +17,13 @@ type MatterLists = Iterable<Iterable<MatterDocument>>
 
 /** Yields the matters whose full number, client number or own number equals `query`. */
 function* listExactMatches(index: SearchIndex, query: string): MatterLists {
-  const words = splitWords(foldText(query))
-  if (words.length === 0) return
-
   const queryKey = buildNumberKey(query)
+  if (queryKey === '') return
+
   for (const client of index.clientPrefixes.findByNumber(queryKey)) yield client.matters
   yield index.matterPrefixes.findByNumber(queryKey)
 
-  // A full number divides at a separator, or at any character if it was typed without one.
-  const fullNumber = words.join(' ')
-  for (let offset = 1; offset < fullNumber.length; offset++) {
-    if (words.length > 1 && fullNumber[offset] !== ' ') continue
-    const matterKey = buildNumberKey(fullNumber.slice(offset))
-    const clientKey = buildNumberKey(fullNumber.slice(0, offset))
-    // Without a separator, `10234` must not be read as client 1023, matter 0004.
-    if (words.length === 1 && fullNumber.length - offset < MIN_UNSEPARATED_NUMBER_LENGTH) return
+  for (const { clientKey, matterKey } of parseFullNumbers(query)) {
     for (const client of index.clientPrefixes.findByNumber(clientKey)) {
       yield client.matters.filter((matter) => matter.numberKey === matterKey)
     }

@@ -20,6 +20,8 @@ describe('searchEntries', () => {
     ['MULLER', 'call'],
     ['obrien', 'call'],
     ['10234-0017', 'call'],
+    ['102340017', 'call'],
+    ['10234017 exhibits', 'call'],
     ['alder 017', 'call'],
     ['010234', 'call'],
     ['briefs courier', 'courier'],
@@ -35,6 +37,12 @@ describe('searchEntries', () => {
 
   it('does not match 10234-0001 to matter 10234-0017', () => {
     expect(searchIds('10234-0001')).toEqual([])
+  })
+
+  it('does not read a client number as a shorter client number and a matter number', () => {
+    const entry = buildLocalTimeEntry({ labels: { clientNumber: '1023', matterNumber: '0004' } })
+
+    expect(searchEntries([entry], '10234')).toEqual([])
   })
 
   it('keeps the matches while a query ends in a stop word', () => {

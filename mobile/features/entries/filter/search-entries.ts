@@ -1,3 +1,4 @@
+import { parseFullNumbers } from '@/features/codes/search/full-number'
 import { createTokenMatcher } from '@/features/codes/search/token-matcher'
 import {
   buildNumberKey,
@@ -10,13 +11,13 @@ import type { LocalEntry } from '@/features/sync/local-entry'
 import { memoizeByIdentity } from '@/lib/memoize'
 
 /** The store replaces an entry's object when it changes, so each version is normalised once. */
-const getSearchDocuments = memoizeByIdentity((entry: LocalEntry) => [
-  {
+const getSearchDocuments = memoizeByIdentity((entry: LocalEntry) => ({
+  matter: {
     text: buildSearchText([getEntryText(entry), ...Object.values(entry.labels)].join(' ')),
     numberKey: buildNumberKey(entry.labels.matterNumber ?? ''),
   },
-  { text: '', numberKey: buildNumberKey(entry.labels.clientNumber ?? '') },
-])
+  client: { text: '', numberKey: buildNumberKey(entry.labels.clientNumber ?? '') },
+}))
 
 /** Keeps entries whose text or code labels match every word of `query`. */
 export function searchEntries(
@@ -28,10 +29,21 @@ export function searchEntries(
 }
 
 function filterByQuery(entries: readonly LocalEntry[], query: string): readonly LocalEntry[] {
-  const tokenMatchers = tokenizeQuery(query).map(createTokenMatcher)
-  if (tokenMatchers.length === 0) return entries
-  return entries.filter((entry) => {
-    const documents = getSearchDocuments(entry)
-    return tokenMatchers.every((matchesToken) => documents.some(matchesToken))
-  })
+  const entryMatchers = tokenizeQuery(query).map(createEntryMatcher)
+  if (entryMatchers.length === 0) return entries
+  return entries.filter((entry) => entryMatchers.every((matchesEntry) => matchesEntry(entry)))
+}
+
+/** `token` can also be the entry's full matter number without its separator. */
+function createEntryMatcher(token: string): (entry: LocalEntry) => boolean {
+  const matchesToken = createTokenMatcher(token)
+  const fullNumbers = parseFullNumbers(token)
+  return (entry) => {
+    const { matter, client } = getSearchDocuments(entry)
+    if (matchesToken(matter) || matchesToken(client)) return true
+    return fullNumbers.some(
+      ({ clientKey, matterKey }) =>
+        clientKey === client.numberKey && matterKey === matter.numberKey,
+    )
+  }
 }
