@@ -152,6 +152,16 @@ describe('the release link', () => {
     expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen()
   })
 
+  it('does not reopen the summary over a timer that was started from one of its drafts', async () => {
+    const app = await renderApp({ entries: [buildServerTimeEntry()] })
+    await pressButtons(app, 'Release 1 draft', /^Harbour Lease Dispute ·/)
+
+    await pressButtons(app, 'More actions', /^Start timer/)
+
+    expect(screen).toHavePathname('/')
+    expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen()
+  })
+
   it('offers a review of drafts before the lock date', async () => {
     const app = await renderApp({
       firm: { lockDate: '2027-01-23' },

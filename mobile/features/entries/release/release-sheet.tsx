@@ -2,16 +2,15 @@ import { router } from 'expo-router'
 import { useEffect, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
-import { removeClosedSheets } from '@/components/ui/sheet-presence'
 import { useIsReadOnly, useTimers } from '@/features/account/account-hooks'
 import { CodeLoadingNotice } from '@/features/codes/picker/code-loading-notice'
 import { getEntryHref } from '@/features/editor/entry-routes'
 import { useRelease } from '@/features/rules/use-release'
 import { sortNewestFirst } from '../day-groups'
+import { useReopeningSheet } from '../use-reopening-sheet'
 import { ReleaseDetails } from './release-details'
 import { summarizeRelease, type ReleaseSummary } from './release-summary'
 import { useReleaseDrafts } from './use-release-drafts'
-import { useTabVisibility } from './use-tab-visibility'
 
 interface ReleaseSheetProps {
   entryIds: readonly string[]
@@ -28,8 +27,7 @@ export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProp
   const { isReady, checkEntries, releaseEntries } = useRelease()
   const timers = useTimers()
   const isReadOnly = useIsReadOnly()
-  const tabVisibility = useTabVisibility()
-  const isShown = tabVisibility === 'visible'
+  const { isShown, removeSheet } = useReopeningSheet(onClose)
   const drafts = useReleaseDrafts(entryIds, isShown)
   // Each entry stops being a draft as it is queued, so the confirmed summary is kept on screen.
   const [confirmedSummary, setConfirmedSummary] = useState<ReleaseSummary | null>(null)
@@ -61,14 +59,10 @@ export function ReleaseSheet({ entryIds, onClose, onReleased }: ReleaseSheetProp
   }
 
   const state = getState()
-  // The editor navigated to another tab, or it released or deleted the last draft.
-  const isObsolete =
-    tabVisibility === 'inactive' || (tabVisibility === 'covered' && state === 'empty')
+  // The editor released or deleted the last draft.
   useEffect(() => {
-    if (!isObsolete) return
-    onClose()
-    removeClosedSheets()
-  }, [isObsolete, onClose])
+    if (!isShown && state === 'empty') removeSheet()
+  }, [isShown, state, removeSheet])
 
   return (
     <ConfirmSheet
