@@ -17,3 +17,9 @@ it('ends a task at a sentence whose bracketed number exceeds maxMinutes', () => 
     { text: 'Draft reply', itemisedMinutes: null },
   ])
 })
+
+it('keeps the closing bracket of a remark that ends with an itemised time', () => {
+  expect(findNarrativeTasks('Call with client (lease terms - 0.3)', 60)).toEqual([
+    { text: 'Call with client (lease terms)', itemisedMinutes: 18 },
+  ])
+})

@@ -46,7 +46,10 @@ const CONTINUATION_CLAUSE =
 
 const HOURS_UNIT = 'h|hrs?|hours?'
 const DURATION = `\\d{0,2}[.,]\\d{1,2} ?(?:${HOURS_UNIT})?|\\d{1,3} ?(?:${HOURS_UNIT}|mins?|minutes)`
-const ITEMISED_DURATION = new RegExp(`(?:\\s?[([]| [-–—] )(${DURATION})\\.?[)\\]]?$`, 'i')
+const BRACKETED_DURATION = `\\s?[([](${DURATION})\\.?[)\\]]?$`
+// The closing bracket of "(lease terms - 0.3)" is outside the match, so that it stays in the text.
+const DASHED_DURATION = ` [-–—] (${DURATION})\\.?(?=[)\\]]?$)`
+const ITEMISED_DURATION = new RegExp(`${BRACKETED_DURATION}|${DASHED_DURATION}`, 'i')
 
 // A full stop ends a clause only after a whole word, so "Mr. Call" and "J. Draft" stay intact.
 const CLAUSE_BOUNDARY = /[;\n]|(?<=[a-z]{4})\. /
@@ -115,7 +118,8 @@ function isTask(clause: string): boolean {
 }
 
 function parseTask(clause: string, maxMinutes: number): NarrativeTask {
-  const duration = ITEMISED_DURATION.exec(clause)?.[1]
+  const [, bracketedDuration, dashedDuration] = ITEMISED_DURATION.exec(clause) ?? []
+  const duration = bracketedDuration ?? dashedDuration
   const seconds = duration ? parseHours(duration, 1) : null
   const itemisedMinutes = seconds && Math.round(seconds / secondsInMinute)
   return itemisedMinutes !== null && itemisedMinutes > maxMinutes
