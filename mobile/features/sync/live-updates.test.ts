@@ -19,8 +19,22 @@ function connectFakeSocket() {
   return { socket, createSocket, onChange, disconnect: connectLiveUpdates(options) }
 }
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.useRealTimers())
+function measureReconnectionDelayMs(): number {
+  const startMs = jest.now()
+  jest.runOnlyPendingTimers()
+  return jest.now() - startMs
+}
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  // Fixes the jitter at its minimum, which is half of the maximum delay.
+  jest.spyOn(Math, 'random').mockReturnValue(0)
+})
+
+afterEach(() => {
+  jest.useRealTimers()
+  jest.restoreAllMocks()
+})
 
 test('sends the token as a subprotocol, not in the URL', () => {
   const { createSocket } = connectFakeSocket()
@@ -49,6 +63,30 @@ test('reconnects after a delay when the connection drops', () => {
   expect(createSocket).toHaveBeenCalledTimes(2)
 })
 
+test('the delay doubles while each connection drops right after it opens', () => {
+  const { socket } = connectFakeSocket()
+
+  const delaysMs = Array.from({ length: 7 }, () => {
+    socket.onopen?.()
+    socket.emitClose(1006)
+    return measureReconnectionDelayMs()
+  })
+
+  expect(delaysMs).toEqual([1000, 2000, 4000, 8000, 16_000, 32_000, 64_000])
+})
+
+test('a connection that stays open for 30 seconds resets the delay', () => {
+  const { socket } = connectFakeSocket()
+  socket.emitClose(1006)
+  jest.runOnlyPendingTimers()
+
+  socket.onopen?.()
+  jest.advanceTimersByTime(30_000)
+  socket.emitClose(1006)
+
+  expect(measureReconnectionDelayMs()).toBe(1000)
+})
+
 test('calls onChange instead of reconnecting when the token is refused', () => {
   const { socket, onChange } = connectFakeSocket()
 
@@ -69,6 +107,15 @@ test('disconnecting closes the socket', () => {
 test('disconnecting cancels a pending reconnection', () => {
   const { socket, disconnect } = connectFakeSocket()
   socket.emitClose(1006)
+
+  disconnect()
+
+  expect(jest.getTimerCount()).toBe(0)
+})
+
+test('disconnecting an open socket leaves no timeout pending', () => {
+  const { socket, disconnect } = connectFakeSocket()
+  socket.onopen?.()
 
   disconnect()
 

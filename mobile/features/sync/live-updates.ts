@@ -2,6 +2,8 @@ import type { Services, WebSocketConnection } from '@/services/services'
 import { createBackoff } from './backoff'
 
 const TOKEN_REFUSED_CLOSE_CODE = 4401
+/** A proxy can accept a socket and drop it at once, so opening alone does not reset the backoff. */
+const BACKOFF_RESET_DELAY_MS = 30_000
 
 export interface LiveUpdatesOptions {
   baseUrl: string
@@ -21,17 +23,19 @@ export function connectLiveUpdates({
   const url = `${baseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/events`
   const backoff = createBackoff()
   let socket: WebSocketConnection
+  let backoffResetTimeout: ReturnType<typeof setTimeout> | undefined
 
   function openSocket(): void {
     // The token is sent as a subprotocol because proxies log URLs.
     socket = createSocket(url, ['tenths', `bearer.${token}`])
     socket.onopen = () => {
-      backoff.reset()
+      backoffResetTimeout = setTimeout(backoff.reset, BACKOFF_RESET_DELAY_MS)
       // Messages sent while the socket was closed are not replayed.
       onChange()
     }
     socket.onmessage = () => onChange()
     socket.onclose = ({ code }) => {
+      clearTimeout(backoffResetTimeout)
       // The sync gets a 401, which asks the user to sign in again.
       if (code === TOKEN_REFUSED_CLOSE_CODE) onChange()
       else backoff.scheduleRetry(openSocket)
@@ -40,6 +44,7 @@ export function connectLiveUpdates({
 
   openSocket()
   return () => {
+    clearTimeout(backoffResetTimeout)
     backoff.reset()
     socket.onopen = null
     socket.onmessage = null
