@@ -218,6 +218,25 @@ describe('a different user signs in', () => {
     expect(screen.getByText('1 receipt that hasn’t uploaded')).toBeOnTheScreen()
   })
 
+  test('input typed during the sign-in needs a confirmation', async () => {
+    const app = await renderApp({
+      prepareAccount: async (_account, server) => server.revokeTokens(),
+    })
+    let sendRedirect = (): void => {}
+    app.services.authBrowser.openSignIn.mockImplementationOnce(async (pageUrl) => {
+      await new Promise<void>((resolve) => (sendRedirect = resolve))
+      return app.createRedirectUrl(pageUrl, OTHER_USER)
+    })
+    await pressButton(app, 'Sign in')
+    await pressButton(app, 'New time')
+    await fillField(app, 'Narrative', 'Review lease')
+
+    sendRedirect()
+    await app.waitForIdle()
+
+    expect(screen.getByText('1 entry with unsaved changes')).toBeOnTheScreen()
+  })
+
   test('a policy that changed since launch applies to the second user', async () => {
     const app = await renderApp({
       prepareAccount: async (_account, server) => server.revokeTokens(),
