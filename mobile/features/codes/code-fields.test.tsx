@@ -175,6 +175,19 @@ describe('matter field in an editor', () => {
 })
 
 describe('client field', () => {
+  it('lists a recently used client first', async () => {
+    const entries = [buildServerTimeEntry({ clientId: 'client-2', matterId: 'matter-2' })]
+    const app = await renderNewTimer({ entries })
+
+    await app.user.press(getButton(/^Client/))
+
+    const rows = screen.getAllByRole('button', { name: /, \d{5}$/ })
+    expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+      'Müller Systems, 20871',
+      'Alder Logistics, 10234',
+    ])
+  })
+
   it('clears the matter of the previous client', async () => {
     const app = await renderNewTimer()
     await searchMatters(app, 'patent')

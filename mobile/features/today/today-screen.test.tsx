@@ -283,4 +283,13 @@ describe('with a lapsed licence', () => {
     expect(getButton('Start timer')).toBeDisabled()
     expect(screen.queryByRole('button', { name: /^(Release|Actions for)/ })).toBeNull()
   })
+
+  it('does not offer to add time to an empty day', async () => {
+    const app = await renderApp({ firm: { licenceActive: false } })
+
+    await pressButton(app, WEDNESDAY)
+
+    expect(screen.getByText(/^No entries on Wednesday/)).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Add time' })).toBeNull()
+  })
 })
