@@ -9,6 +9,7 @@ import { listSplitParts } from './split-drafts'
 import type { SyncContext } from './sync-context'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
 import type { TimerRecord } from './timer-record'
+import { isWithdrawnOffer } from './withdrawn-offers'
 
 // While this phone is offline, another can replace its state of a timer and offer that state's time.
 // Once the user accepts the offer, an action here on the same state would count the time again.
@@ -72,7 +73,7 @@ function hasAcceptedOverlap({ entryRecords }: SyncContext, timer: TimerInput): b
 
 /**
  * Returns the time in the synced draft that the user accepted for the last action on `timer`, and in
- * the parts that were split from it.
+ * the parts that were split from it. A withdrawn offer counts, because the timer's entry has its time.
  */
 export function getAcceptedSeconds(
   { entryRecords }: Pick<SyncContext, 'entryRecords'>,
@@ -82,6 +83,7 @@ export function getAcceptedSeconds(
   if (!draft) return 0
   const serverRows = entryRecords.listRecords().flatMap(({ serverRow }) => serverRow ?? [])
   return [draft, ...listSplitParts(serverRows, draft.id)]
-    .map((entry) => (entry.kind === 'time' && !entry.isDeleted ? (entry.unroundedSeconds ?? 0) : 0))
+    .filter((entry) => !entry.isDeleted || isWithdrawnOffer(entry))
+    .map((entry) => (entry.kind === 'time' ? (entry.unroundedSeconds ?? 0) : 0))
     .reduce((total, seconds) => total + seconds, 0)
 }

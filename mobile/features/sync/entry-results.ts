@@ -11,6 +11,7 @@ import {
 } from './entry-record'
 import { hasSameDuration } from './merge-duration'
 import { selectNewerRow } from './sync-record'
+import { isWithdrawnOffer } from './withdrawn-offers'
 
 /** Returns `record` after the server's `result` for its `sentMutation`. */
 export function applyEntryResult(
@@ -41,8 +42,8 @@ export function applyEntryResult(
       ? updatedRecord
       : markUnstorable(updatedRecord, localChange, result.violations)
   }
-  const conflictReason =
-    result.reason === 'already_stopped' ? 'timer_already_recorded' : 'changed_elsewhere'
+  const isTimeRecorded = result.reason === 'already_stopped' || isWithdrawnOffer(serverRow)
+  const conflictReason = isTimeRecorded ? 'timer_already_recorded' : 'changed_elsewhere'
   return resolveRedundantConflict({ ...updatedRecord, conflictReason }, createId)
 }
 
@@ -55,7 +56,7 @@ export function resolveRedundantConflict(
   if (!localChange || !conflictReason) return record
   // Two phones that make the same split agree on this entry, but each has its own new drafts.
   if (serverRow && localChange.splitDraftIds?.length) return record
-  // Another phone has offered the same time, and the user has accepted it there.
+  // Another phone has accepted or withdrawn an offer of the same time.
   if (conflictReason === 'additional_time' && serverRow) {
     return isLongerOffer(localChange.entry, serverRow) ? record : discardLocalChange(record)
   }
@@ -78,7 +79,8 @@ export function resolveRedundantConflict(
 
 /** Two phones can offer one running period up to different instants. The user then keeps one. */
 function isLongerOffer(offer: EntryInput, accepted: Entry): boolean {
-  if (offer.kind !== 'time' || accepted.kind !== 'time' || accepted.isDeleted) return false
+  if (offer.kind !== 'time' || accepted.kind !== 'time') return false
+  if (accepted.isDeleted && !isWithdrawnOffer(accepted)) return false
   return (offer.unroundedSeconds ?? 0) - (accepted.unroundedSeconds ?? 0) >= MIN_ADDITIONAL_SECONDS
 }
 

@@ -3,7 +3,6 @@ import { isAfter } from 'date-fns/isAfter'
 import { isEqual } from 'date-fns/isEqual'
 import { findOverriddenTime } from './additional-time'
 import type { SyncContext } from './sync-context'
-import { isStopOfOlderState } from './time-beyond-stop'
 import {
   appendAdditionalTime,
   convertToLocalTimer,
@@ -40,12 +39,10 @@ export function resolveTimerConflict(
   const time = base && findOverriddenTime({ base, winner, loser }, clock())
   if (!isLocalWinner) return appendAdditionalTime(cleared, time)
 
-  // The other phones receive `serverRow` as the stop's `beforeStop`, and offer its time.
-  const isOfferedElsewhere = isStop && isStopOfOlderState(localTimer, serverRow)
   return {
     ...cleared,
     localChange: createTimerChange(localTimer, createId(), serverRow.version),
-    overriddenTime: isOfferedElsewhere ? undefined : time,
+    overriddenTime: time,
   }
 }
 

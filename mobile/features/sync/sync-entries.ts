@@ -9,6 +9,7 @@ import { getRetentionStartDate } from './retention'
 import { isSplitPending, omitSyncedDraftIds } from './split-drafts'
 import type { SyncContext } from './sync-context'
 import { selectNewerRow, UNSYNCED_INDEX_KEY } from './sync-record'
+import { withdrawRecordedOffers } from './withdrawn-offers'
 
 export async function syncEntries(context: SyncContext): Promise<void> {
   await finishCopies(context.entryRecords)
@@ -16,6 +17,7 @@ export async function syncEntries(context: SyncContext): Promise<void> {
   await pushEntries(context, (record) => isStopOfSharedTimer(context, record))
   await pullEntries(context)
   await reviewBlockedChanges(context)
+  await withdrawRecordedOffers(context)
   await pushEntries(context)
 }
 
@@ -75,7 +77,9 @@ function reviewBlockedChanges(context: SyncContext): Promise<void> {
       // The entry is now read-only, so the edit can only be corrected as a new draft.
       return { ...record, violations: undefined, conflictReason: 'changed_elsewhere' }
     }
-    if (record && !record.conflictReason && includesAcceptedTime(context, record)) {
+    const isOrdinaryChange =
+      !record?.conflictReason || record.conflictReason === 'changed_elsewhere'
+    if (record && isOrdinaryChange && includesAcceptedTime(context, record)) {
       return { ...record, conflictReason: 'timer_already_recorded' }
     }
     return record && resolveRedundantConflict(omitSyncedDraftIds(entryRecords, record), createId)

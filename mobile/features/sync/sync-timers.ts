@@ -4,7 +4,7 @@ import { finishStops } from './finish-stops'
 import { offerAdditionalTime } from './offer-additional-time'
 import { pushChanges } from './push-changes'
 import type { SyncContext } from './sync-context'
-import { applyPulledTimer, applyTimerResult } from './timer-results'
+import { applyPulledTimer, applyTimerResult, isAwaitingEntry } from './timer-results'
 
 /** Runs after the entry steps, because a timer counts as stopped once its entry exists. */
 export async function syncTimers(context: SyncContext): Promise<void> {
@@ -23,7 +23,7 @@ export async function syncTimers(context: SyncContext): Promise<void> {
 function pushTimers(context: SyncContext): Promise<void> {
   return pushChanges({
     records: context.timerRecords,
-    isBlocked: (record) => record.isUnstorable === true,
+    isBlocked: (record) => record.isUnstorable === true || isAwaitingEntry(record, context),
     async sendMutations(changes) {
       const mutations = changes.map(({ mutationId, baseVersion, timer }) => ({
         mutationId,

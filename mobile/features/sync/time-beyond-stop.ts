@@ -114,7 +114,7 @@ function countServerSeconds(
 }
 
 /** True if the last action on `timer` came after `stop`, or `stop` adds nothing to its time. */
-export function isStopOfOlderState(stop: TimerStop, timer: TimerInput): boolean {
+function isStopOfOlderState(stop: TimerStop, timer: TimerInput): boolean {
   return (
     isAfter(timer.updatedAt, stop.updatedAt) || stop.accumulatedSeconds <= timer.accumulatedSeconds
   )

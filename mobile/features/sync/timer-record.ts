@@ -117,6 +117,11 @@ export function deriveActiveTimer({ serverRow, localChange }: TimerRecord): Loca
   return timer?.state === 'stopped' ? undefined : timer
 }
 
+/** Returns the synced state that this phone's unconfirmed stop of the timer began from. */
+export function getStoppedBase({ localChange, baseTimer }: TimerRecord): TimerInput | undefined {
+  return localChange?.timer.state === 'stopped' ? baseTimer : undefined
+}
+
 export function appendAdditionalTime(
   record: TimerRecord,
   time: AdditionalTime | undefined,

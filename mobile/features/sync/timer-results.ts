@@ -5,7 +5,12 @@ import { resolveTimerConflict } from './resolve-timer-conflict'
 import type { SyncContext } from './sync-context'
 import { selectNewerRow } from './sync-record'
 import { listTimesBeyondStop } from './time-beyond-stop'
-import { appendAdditionalTime, type TimerChange, type TimerRecord } from './timer-record'
+import {
+  appendAdditionalTime,
+  getStoppedBase,
+  type TimerChange,
+  type TimerRecord,
+} from './timer-record'
 
 type ResultContext = Pick<SyncContext, 'entryRecords' | 'clock' | 'createId'>
 
@@ -77,11 +82,23 @@ export function applyPulledTimer(
   return serverRow === record?.serverRow ? record : { ...record, id: timer.id, serverRow }
 }
 
+/**
+ * Whether two phones stopped the timer, and this phone's entry has not synced. `record` is kept until
+ * then, because its `baseTimer` identifies the offers that overlap the entry.
+ */
+export function isAwaitingEntry(record: TimerRecord, { entryRecords }: ResultContext): boolean {
+  if (record.serverRow?.state !== 'stopped' || !getStoppedBase(record)) return false
+  return findRecordForTimer(entryRecords, record.id)?.localChange !== undefined
+}
+
 function closeRecord(
   record: TimerRecord,
   stop: Timer,
   context: ResultContext,
 ): TimerRecord | undefined {
+  const stoppedRecord = { ...record, serverRow: stop, overriddenTime: undefined }
+  if (isAwaitingEntry(stoppedRecord, context)) return stoppedRecord
+
   const entryRecord = findRecordForTimer(context.entryRecords, record.id)
   // After an interrupted Stop, `record` is still active but its time is already in the entry.
   const isRecorded = entryRecord && isOwnStop(record, entryRecord)

@@ -1,12 +1,13 @@
 import { splitDraft } from '../split-draft'
 import { loseRequest, type TestPhone } from '../test-phone'
-import { setUpGoServer, type TestAccount } from './test-account'
+import { setUpGoServer } from './test-account'
 import {
   acceptOffers,
   createPausedTimer,
   createPhones,
   listOffers,
   recordHourOnB,
+  sumRecordedMinutes,
 } from './two-phones'
 
 const getServer = setUpGoServer()
@@ -19,11 +20,6 @@ async function syncInOrder(...phones: TestPhone[]) {
 async function acceptAllOffers(...phones: TestPhone[]) {
   for (const phone of phones) await acceptOffers(phone)
   await syncInOrder(...phones)
-}
-
-async function sumRecordedMinutes(account: TestAccount) {
-  const rows = await account.listEntryRows()
-  return rows.reduce((sum, { unroundedSeconds }) => sum + (unroundedSeconds ?? 0), 0) / 60
 }
 
 describe('offline A stops at 20 minutes, B has added 60 and then 10, and C has pulled the 60', () => {

@@ -65,3 +65,8 @@ export async function acceptOffers(phone: TestPhone): Promise<void> {
     await phone.entryStore.resolveConflict(offer, { keep: 'phone' })
   }
 }
+
+export async function sumRecordedMinutes(account: TestAccount): Promise<number> {
+  const rows = await account.listEntryRows()
+  return rows.reduce((sum, { unroundedSeconds }) => sum + (unroundedSeconds ?? 0), 0) / 60
+}

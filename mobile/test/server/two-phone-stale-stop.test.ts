@@ -1,0 +1,122 @@
+import type { TestPhone } from '../test-phone'
+import { setUpGoServer } from './test-account'
+import {
+  acceptOffers,
+  createPausedTimer,
+  listOffers,
+  recordHourOnB,
+  sumRecordedMinutes,
+} from './two-phones'
+
+const getServer = setUpGoServer()
+
+function keepPhoneVersion(phone: TestPhone, id: string) {
+  return phone.entryStore.resolveConflict(phone.getEntry(id), { keep: 'phone' })
+}
+
+/** B's hour has synced, and offline A has stopped the timer at 20 minutes. */
+async function stopOlderStateOnA() {
+  const context = await recordHourOnB(getServer())
+  await context.phoneB.sync()
+  await context.phoneA.timerActions.stopTimer(context.id)
+  return context
+}
+
+test("A offers B's synced hour if B never syncs again", async () => {
+  const { phoneA } = await stopOlderStateOnA()
+
+  await phoneA.sync()
+
+  expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 3600 }])
+})
+
+test('A offers the time for which B left the timer running if B never syncs again', async () => {
+  const { phoneA, phoneB, setTime, id } = await createPausedTimer(getServer())
+  setTime('11:00')
+  await phoneB.timerActions.resumeTimer(id)
+  await phoneB.sync()
+  setTime('12:00')
+  await phoneA.timerActions.stopTimer(id)
+
+  await phoneA.sync()
+
+  expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 3600 }])
+})
+
+test('the hour is recorded once if both phones accept their offers', async () => {
+  const { account, phoneA, phoneB, syncBoth } = await stopOlderStateOnA()
+  await syncBoth()
+
+  await acceptOffers(phoneA)
+  await acceptOffers(phoneB)
+  await syncBoth()
+
+  expect(await sumRecordedMinutes(account)).toBe(80)
+})
+
+describe('B has also stopped the timer, at 80 minutes', () => {
+  async function stopOnBothPhones() {
+    const context = await stopOlderStateOnA()
+    await context.phoneB.timerActions.stopTimer(context.id)
+    await context.syncBoth()
+    return context
+  }
+
+  test("keeping B's version withdraws A's offer", async () => {
+    const { phoneA, phoneB, syncBoth, id } = await stopOnBothPhones()
+
+    await keepPhoneVersion(phoneB, id)
+    await syncBoth()
+
+    expect(phoneA.entryStore.getSnapshot()).toMatchObject([{ id, unroundedSeconds: 4800 }])
+  })
+
+  test("keeping A's version leaves A's offer", async () => {
+    const { phoneA, phoneB, syncBoth, id } = await stopOnBothPhones()
+
+    await phoneB.entryStore.resolveConflict(phoneB.getEntry(id), { keep: 'server' })
+    await syncBoth()
+
+    expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 3600 }])
+  })
+
+  test("accepting A's offer adds a warning to B's open conflict", async () => {
+    const { phoneA, phoneB, syncBoth, id } = await stopOnBothPhones()
+
+    await acceptOffers(phoneA)
+    await syncBoth()
+
+    expect(phoneB.getEntry(id).conflict?.kind).toBe('timer_already_recorded')
+  })
+
+  test.each([
+    ['phoneA', 'phoneB'],
+    ['phoneB', 'phoneA'],
+  ] as const)(
+    'if both choose offline and %s syncs first, %s is held back',
+    async (first, second) => {
+      const context = await stopOnBothPhones()
+      const { account, phoneA, phoneB, id } = context
+      await keepPhoneVersion(phoneB, id)
+      await acceptOffers(phoneA)
+
+      await context[first].sync()
+      await context[second].sync()
+
+      const conflictKinds = context[second].entryStore
+        .getSnapshot()
+        .flatMap(({ conflict }) => conflict?.kind ?? [])
+      expect(conflictKinds).toEqual(['timer_already_recorded'])
+      expect(await sumRecordedMinutes(account)).toBe(80)
+    },
+  )
+
+  test("B's timer record is removed once the kept version has synced", async () => {
+    const { phoneB, id } = await stopOnBothPhones()
+
+    await keepPhoneVersion(phoneB, id)
+    await phoneB.sync()
+
+    expect(phoneB.internals.timerRecords.listRecords()).toEqual([])
+  })
+})
