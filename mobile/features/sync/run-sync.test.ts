@@ -121,6 +121,18 @@ describe('an unreadable entry that the server has', () => {
 })
 
 describe('timers', () => {
+  test('an unreadable timer that the server has is downloaded again', async () => {
+    const { phone } = await createMockPhone()
+    await phone.timerStore.saveTimer(buildTimer({ id: 'timer-1' }))
+    await phone.sync()
+    await phone.storage.setItem('timer/timer-1', '{"truncated')
+    await phone.relaunch()
+
+    await phone.sync()
+
+    expect(phone.timerStore.getSnapshot()).toMatchObject([{ id: 'timer-1' }])
+  })
+
   test('a Stop interrupted after its entry is finished, with no additional time', async () => {
     const { phone, mockApi } = await createMockPhone()
     await phone.timerStore.saveTimer(buildTimer({ id: 'timer-1' }))

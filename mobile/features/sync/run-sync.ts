@@ -34,7 +34,7 @@ export async function runSync(options: SyncRunOptions, isFirstRun: boolean): Pro
     extraSteps = [],
     isReleaseDeferred = () => false,
   } = options
-  const { checkpoint, entryRecords } = stores.internals
+  const { checkpoint, entryRecords, timerRecords } = stores.internals
 
   const settings = await fetchSettings(api, checkpoint)
   await stores.settingsStore.updateValue(() => accountSettingsSchema.parse(settings))
@@ -48,9 +48,12 @@ export async function runSync(options: SyncRunOptions, isFirstRun: boolean): Pro
   }
 
   await adoptEpoch(context)
+  // Downloading everything again recovers each unreadable record that the server has.
   if (isFirstRun && entryRecords.countUnreadable() > 0) {
-    // Downloading everything again recovers each unreadable entry that the server has.
     await checkpoint.updateValue((current) => ({ ...current, entryCursor: undefined }))
+  }
+  if (isFirstRun && timerRecords.countUnreadable() > 0) {
+    await checkpoint.updateValue((current) => ({ ...current, timerCursor: undefined }))
   }
   await syncEntries(context)
   await syncTimers(context)
