@@ -1,4 +1,5 @@
 import type { TimeEntryInput, TimerInput } from '@tenths/api-client'
+import { deriveOfferId } from '@/features/sync/derived-ids'
 import { toWorkDate } from '@/lib/work-date'
 import { buildExpenseInput, buildTimeInput, buildTimer } from '@/test/builders'
 import { createTestFirm, createTestUser, type TestFirm } from '@/test/server/support/accounts'
@@ -158,6 +159,36 @@ test('conflicts between timers', async ({ phone, firm, otherDevice }) => {
   })
   await phone.goOnline()
   await captureConflict(phone, /Conflict.*Prepare/, 'conflict-timer-recorded')
+})
+
+test('conflict between two stops and an accepted offer', async ({ phone, firm, otherDevice }) => {
+  const timer = buildRunningTimer(firm, 'Prepare the deposition outline')
+  const draft = buildDraft(firm, timer.note)
+  const offerId = deriveOfferId(timer)
+  await otherDevice.pushTimer(timer)
+  await phone.getButton('Stop timer').waitFor()
+  await phone.goOffline()
+  await phone.tapButton('Stop timer')
+  await phone.tapButton('Save draft')
+  await otherDevice.pushEntry(copyWithMinutes({ ...draft, id: timer.id, timerId: timer.id }, 24))
+  await otherDevice.pushEntry(copyWithMinutes({ ...draft, id: offerId, timerId: offerId }, 36))
+  await phone.goOnline()
+
+  await captureConflict(phone, /Conflict.*Prepare/, 'conflict-two-stops')
+})
+
+test('conflict between an offer and its released part', async ({ phone, firm, otherDevice }) => {
+  const timer = buildRunningTimer(firm, 'Review the second document production')
+  const offerId = deriveOfferId(timer)
+  await otherDevice.pushTimer(timer)
+  await phone.getButton('Stop timer').waitFor()
+  await otherDevice.pushTimer({ ...timer, state: 'stopped', accumulatedSeconds: 1200 })
+  await phone.tapButton(/Extra time.*Review/)
+  const offer = { ...buildDraft(firm, timer.note), id: offerId, timerId: offerId }
+  await otherDevice.pushEntry(copyWithMinutes(offer, 18), 'release')
+  await phone.page.getByText(/could count/).waitFor()
+
+  await captureScreen(phone.page, 'conflict-additional-time-released')
 })
 
 test('conflicts after a restore', async ({ phone, server, firm, otherDevice, expectedErrors }) => {

@@ -56,4 +56,6 @@ test('hosted invitation', async ({ administrator, firmConsole, page, expectedErr
   await captureHostedPage(page, 'set-password-done')
   await page.goto(link)
   await captureHostedPage(page, 'set-password-used-link')
+  await page.getByRole('link', { name: 'Get a new link' }).click()
+  await captureHostedPage(page, 'set-password-new-link')
 })
