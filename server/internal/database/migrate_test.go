@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"tenths/server/api"
+	"tenths/server/internal/codes"
 	"tenths/server/internal/database"
 	"tenths/server/internal/fixtures"
 	"tenths/server/internal/testdb"
@@ -76,4 +77,36 @@ func TestMigratingFromVersion12LeavesIsBillableOfEveryTimerNull(t *testing.T) {
 	var states []string
 	require.NoError(t, db.Table("timers").Where("is_billable IS NULL").Pluck("state", &states).Error)
 	assert.ElementsMatch(t, []string{"running", "paused", "stopped"}, states)
+}
+
+// migrateAccentedCodes stores a client and a matter with accents at version 13, then migrates.
+func migrateAccentedCodes(t *testing.T) (*gorm.DB, codes.Client, codes.Matter) {
+	t.Helper()
+	databaseURL := testdb.Create(t)
+	revertToVersion(t, databaseURL, 13)
+	db := testdb.Connect(t, databaseURL)
+	client := fixtures.CreateClient(t, db, fixtures.CreateFirm(t, db).ID, func(client *codes.Client) { client.Name = "Nørgaard-Weiß" })
+	matter := fixtures.CreateMatter(t, db, client, func(matter *codes.Matter) { matter.Name = "Zürich Café" })
+	require.NoError(t, database.Migrate(databaseURL))
+	return db, client, matter
+}
+
+func TestMigratingFromVersion13KeepsCodesWithAccents(t *testing.T) {
+	db, expectedClient, expectedMatter := migrateAccentedCodes(t)
+
+	var client codes.Client
+	var matter codes.Matter
+	require.NoError(t, errors.Join(db.Take(&client).Error, db.Take(&matter).Error))
+
+	assert.Equal(t, expectedClient, client)
+	assert.Equal(t, expectedMatter, matter)
+}
+
+func TestMigratingFromVersion13RemovesAccentsFromTheStoredSearchText(t *testing.T) {
+	db, _, _ := migrateAccentedCodes(t)
+
+	var searchTexts []string
+	require.NoError(t, db.Raw("SELECT search_text FROM clients UNION SELECT search_text FROM matters").Scan(&searchTexts).Error)
+
+	assert.ElementsMatch(t, []string{"10234 norgaard-weiss", "0017 zurich cafe"}, searchTexts)
 }
