@@ -45,6 +45,21 @@ test('the warning counts unsynced entries, queued releases and timers', async ()
   expect(screen.getByText('1 unsynced timer')).toBeOnTheScreen()
 })
 
+test('the warning lists a preference edited offline', async () => {
+  const app = await renderApp({
+    url: '/settings',
+    isOnline: false,
+    prepareAccount: ({ syncedPreferences }) =>
+      syncedPreferences.updatePreferences({
+        abbreviations: [{ shortcut: 'tcw', expansion: 'Telephone conference with' }],
+      }),
+  })
+
+  await pressButton(app, 'Sign out')
+
+  expect(screen.getByText('Changes to your settings, pinned matters or days off')).toBeOnTheScreen()
+})
+
 test('the warning counts unsaved editor input behind the Security check', async () => {
   const values = convertToTimeValues(buildTimeInput())
   const app = await renderApp({

@@ -10,6 +10,7 @@ const ICONS = {
   releases: 'paper-plane-outline',
   receipts: 'receipt-outline',
   timers: 'stopwatch-outline',
+  preferences: 'settings-outline',
 } as const
 
 export function UnsyncedWorkList({ work }: { work: UnsyncedWork }): ReactElement {

@@ -6,6 +6,7 @@ test('an unreadable record counts as an unsynced entry', () => {
     unsyncedEntryCount: 0,
     queuedReleaseCount: 0,
     unsyncedTimerCount: 0,
+    unsyncedPreferenceCount: 0,
     unreadableEntryCount: 1,
   } as SyncStatus
 

@@ -1,6 +1,6 @@
 import type { SyncStatus } from '@/features/sync/sync-status'
 
-type WorkKind = 'entries' | 'forms' | 'releases' | 'receipts' | 'timers'
+type WorkKind = 'entries' | 'forms' | 'releases' | 'receipts' | 'timers' | 'preferences'
 
 /** What clearing the phone's data would lose, by kind. A kind with a count of 0 is omitted. */
 export type UnsyncedWork = { kind: WorkKind; count: number }[]
@@ -22,6 +22,7 @@ export function listUnsyncedWork(sources: WorkSources): UnsyncedWork {
     { kind: 'releases', count: status.queuedReleaseCount },
     { kind: 'receipts', count: unsentReceiptCount },
     { kind: 'timers', count: status.unsyncedTimerCount },
+    { kind: 'preferences', count: status.unsyncedPreferenceCount },
   ]
   return work.filter(({ count }) => count > 0)
 }

@@ -21,6 +21,8 @@ export interface UnsyncedCounts {
   conflictCount: number
   /** Timers with a change that no entry includes, or with time that can still become an offer. */
   unsyncedTimerCount: number
+  /** Edited fields of `Preferences`. A list is one field, however many of its items changed. */
+  unsyncedPreferenceCount: number
   unreadableEntryCount: number
 }
 
@@ -36,11 +38,13 @@ export function countUnsynced({ internals }: SyncStores): UnsyncedCounts {
   const timers = internals.timerRecords
     .listRecords()
     .filter((record) => hasUnsyncedChange(record, internals) || hasPendingOffer(record))
+  const { unsyncedValues } = internals.preferenceRecord.getSnapshot()
   return {
     unsyncedEntryCount: records.length,
     queuedReleaseCount: queued.filter((record) => record.localChange?.action === 'release').length,
     conflictCount: records.length - queued.length,
     unsyncedTimerCount: timers.length,
+    unsyncedPreferenceCount: Object.keys(unsyncedValues).length,
     unreadableEntryCount: internals.entryRecords.countUnreadable(),
   }
 }
@@ -63,9 +67,9 @@ export function deriveSyncStatus(
   stores: SyncStores,
   runStatus: Observable<RunStatus>,
 ): Observable<SyncStatus> {
-  const { checkpoint, entryRecords, timerRecords } = stores.internals
+  const { checkpoint, entryRecords, timerRecords, preferenceRecord } = stores.internals
   return deriveObservable(
-    [runStatus, checkpoint, entryRecords.revision, timerRecords.revision],
+    [runStatus, checkpoint, entryRecords.revision, timerRecords.revision, preferenceRecord],
     () => {
       const { isLicenceLapsed, lastSyncedAt } = checkpoint.getSnapshot()
       return {
