@@ -1,9 +1,11 @@
 import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react'
 import { useToastControls } from '@/components/ui/toast-context'
+import { useLaunchPolicy } from '@/features/security/use-launch-policy'
+import { useObservable } from '@/lib/use-observable'
 import { useServices } from '@/services/services-context'
 import type { Account } from './account'
-import { AccountContext, LaunchSyncContext } from './account-context'
+import { AccountContext, LaunchPolicyContext } from './account-context'
 import { startSyncTriggers } from './sync-triggers'
 
 interface AccountProviderProps {
@@ -15,9 +17,11 @@ interface AccountProviderProps {
 export function AccountProvider({ account, children }: AccountProviderProps): ReactElement {
   const services = useServices()
   const { appState, crashReporter } = services
-  const { firmId, userId, activityQueue, codeStore, syncEngine } = account
+  const { firmId, userId, activityQueue, codeStore, settingsStore, syncEngine } = account
   const { hideActionToast } = useToastControls()
   const [isLaunchSyncFinished, setIsLaunchSyncFinished] = useState(false)
+  // Held here because a declined user switch remounts `DevicePolicyGuard`.
+  const launchPolicy = useLaunchPolicy(useObservable(settingsStore)?.firm, isLaunchSyncFinished)
   // A mounted `useQuery` keeps its first client, so the client must outlive a replaced `account`.
   const [queryClient] = useState(() => new QueryClient())
 
@@ -59,7 +63,7 @@ export function AccountProvider({ account, children }: AccountProviderProps): Re
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={queryClient}>
-        <LaunchSyncContext value={isLaunchSyncFinished}>{children}</LaunchSyncContext>
+        <LaunchPolicyContext value={launchPolicy}>{children}</LaunchPolicyContext>
       </QueryClientProvider>
     </AccountContext>
   )

@@ -1,21 +1,20 @@
 import { use, useState, type ReactElement, type ReactNode } from 'react'
 import { SignOutSheet } from '@/features/auth/sign-out-sheet'
 import { SecurityGuard } from '@/features/security/security-guard'
-import { LaunchSyncContext } from './account-context'
+import { LaunchPolicyContext } from './account-context'
 import { useFirmSettings } from './account-hooks'
 
 /** Connects `SecurityGuard` to the firm's policy and to sign-out. */
 export function DevicePolicyGuard({ children }: { children: ReactNode }): ReactElement {
   const firm = useFirmSettings()
-  const isLaunchSyncFinished = use(LaunchSyncContext)
+  const policy = use(LaunchPolicyContext) ?? firm
   const [isSignOutOpen, setIsSignOutOpen] = useState(false)
 
   return (
     <>
       <SecurityGuard
-        policy={firm}
+        policy={policy}
         firmName={firm.firmName}
-        isLaunchSyncFinished={isLaunchSyncFinished}
         onSignOut={() => setIsSignOutOpen(true)}
       >
         {children}

@@ -296,6 +296,21 @@ describe('a different user signs in', () => {
     expect(app.server.getEntries('user-2')).toEqual([])
   })
 
+  test('declining does not apply a policy that changed since launch', async () => {
+    const app = await renderApp()
+    app.server.state.firm.requirePin = true
+    await app.returnToForeground()
+    await expireSession(app)
+    await pressButton(app, 'New time')
+    await fillField(app, 'Hours', '0.5')
+    await pressButton(app, 'Save draft')
+    await signInAsOtherUser(app)
+
+    await pressButton(app, 'Keep it')
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen()
+  })
+
   test('declining revokes the second user’s token', async () => {
     const app = await renderExpiredSessionWithDraft()
     await signInAsOtherUser(app)

@@ -2,14 +2,11 @@ import type { ReactNode } from 'react'
 import { Screen } from '@/components/layout/screen'
 import { SecurityCheckScreen } from './security-check-screen'
 import { findFailedCheck, type SecurityPolicy } from './security-checks'
-import { useLaunchPolicy } from './use-launch-policy'
 import { useSecurityChecks } from './use-security-checks'
 
 interface SecurityGuardProps {
   policy: SecurityPolicy
   firmName: string
-  /** True once the launch's first sync has succeeded or failed. */
-  isLaunchSyncFinished: boolean
   onSignOut(): void
   children: ReactNode
 }
@@ -21,19 +18,17 @@ interface SecurityGuardProps {
 export function SecurityGuard({
   policy,
   firmName,
-  isLaunchSyncFinished,
   onSignOut,
   children,
 }: SecurityGuardProps): ReactNode {
-  const launchPolicy = useLaunchPolicy(policy, isLaunchSyncFinished)
-  const { results, runChecks } = useSecurityChecks(launchPolicy)
+  const { results, runChecks } = useSecurityChecks(policy)
 
   if (!results) return <Screen />
   if (!findFailedCheck(results)) return children
 
   return (
     <SecurityCheckScreen
-      policy={launchPolicy}
+      policy={policy}
       firmName={firmName}
       results={results}
       runChecks={runChecks}

@@ -3,13 +3,13 @@ import type { SecurityPolicy } from './security-checks'
 
 /**
  * Returns the policy in force for this launch: `policy` until the launch's first sync has finished,
- * and from then on the value it had at that moment. A later change never interrupts work.
+ * and from then on its first defined value. A later change never interrupts work.
  */
 export function useLaunchPolicy(
-  policy: SecurityPolicy,
+  policy: SecurityPolicy | undefined,
   isLaunchSyncFinished: boolean,
-): SecurityPolicy {
+): SecurityPolicy | undefined {
   const [launchPolicy, setLaunchPolicy] = useState<SecurityPolicy | null>(null)
-  if (isLaunchSyncFinished && !launchPolicy) setLaunchPolicy(policy)
+  if (isLaunchSyncFinished && policy && !launchPolicy) setLaunchPolicy(policy)
   return launchPolicy ?? policy
 }
