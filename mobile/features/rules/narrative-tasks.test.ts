@@ -4,10 +4,37 @@ it.each([
   ['(.3)', 18],
   ['(12.25)', 735],
   ['[1,5]', 90],
+  ['(.3 hrs)', 18],
+  ['(120 minutes)', 120],
 ])('ends a task at the itemised time %s before a comma', (bracket, expectedMinutes) => {
   expect(findNarrativeTasks(`Attend trial ${bracket}, draft order`, 1440)).toEqual([
     { text: 'Attend trial', itemisedMinutes: expectedMinutes },
     { text: 'draft order', itemisedMinutes: null },
+  ])
+})
+
+it('ends a task at a dashed time before a full stop', () => {
+  expect(findNarrativeTasks('Review lease - 0.3. Draft reply - 0.7', 60)).toEqual([
+    { text: 'Review lease', itemisedMinutes: 18 },
+    { text: 'Draft reply', itemisedMinutes: 42 },
+  ])
+})
+
+it('reads an itemised time that follows its task’s full stop', () => {
+  expect(findNarrativeTasks('Draft brief. (0.7) Review lease. (0.3)', 60)).toEqual([
+    { text: 'Draft brief', itemisedMinutes: 42 },
+    { text: 'Review lease', itemisedMinutes: 18 },
+  ])
+})
+
+it.each([
+  'Review approx. 500 documents',
+  'Review lease; deed; and guarantee',
+  'Review lease:\n- rent\n- term',
+])('keeps the punctuation and conjunctions within the task %p', (text) => {
+  expect(findNarrativeTasks(`${text}; draft reply`, 60)).toMatchObject([
+    { text },
+    { text: 'draft reply' },
   ])
 })
 

@@ -7,6 +7,12 @@ export interface NarrativeTask {
   itemisedMinutes: number | null
 }
 
+interface Clause {
+  /** The punctuation and conjunction that precede `text` in the narrative. */
+  separator: string
+  text: string
+}
+
 const TASK_OPENERS = [
   'analy[sz](?:e|ed|is of)',
   'appear(?:ed)?',
@@ -52,12 +58,21 @@ const DASHED_DURATION = ` [-–—] (${DURATION})\\.?(?=[)\\]]?$)`
 const ITEMISED_DURATION = new RegExp(`${BRACKETED_DURATION}|${DASHED_DURATION}`, 'i')
 
 // A full stop ends a clause only after a whole word, so "Mr. Call" and "J. Draft" stay intact.
-const CLAUSE_BOUNDARY = /[;\n]|(?<=[a-z]{4})\. /
+const CLAUSE_SEPARATOR = /((?:\.?[;\n]|(?<=[a-z]{4})\. )[\s;]*(?:[Aa]nd |[Tt]hen )?)/
+const BRACKET_END = `(?:${DURATION})\\.?[)\\]]`
+const LATER_BRACKET = `[^;]*?${BRACKET_END}`
+const HAS_LATER_BRACKET = new RegExp(`^${LATER_BRACKET}`, 'i')
 // A bracketed number can end a clause only before punctuation or a later bracketed number, so
 // "clause (4.2) of lease" stays intact.
-const SEPARATOR_AFTER_NUMBER = /(?<=[.,]\d{1,2}[)\]])(?:[.,] | (?=[^;]*?[.,]\d{1,2}[)\]]))/g
-const MAX_BRACKETED_NUMBER_LENGTH = ' - 12.25)'.length
+const SEPARATOR_AFTER_BRACKET = `(?<=${BRACKET_END})(?:[.,] | (?=${LATER_BRACKET}))`
+const SEPARATOR_AFTER_DASH = `(?<= [-–—] (?:${DURATION}))\\. `
+const SEPARATOR_AFTER_NUMBER = new RegExp(
+  `${SEPARATOR_AFTER_BRACKET}|${SEPARATOR_AFTER_DASH}`,
+  'gi',
+)
+const MAX_ITEMISED_DURATION_LENGTH = ' - 12.25 hours.)'.length
 const LEADING_CONJUNCTION = /^(?:and|then) /i
+const LIST_SEPARATOR = /(, (?:and |then )?)/
 const MIN_COMMA_LIST_LENGTH = 3
 
 /**
@@ -67,10 +82,12 @@ const MIN_COMMA_LIST_LENGTH = 3
 export function findNarrativeTasks(narrative: string, maxMinutes: number): NarrativeTask[] {
   const tasks: NarrativeTask[] = []
   for (const clause of splitClauses(markNumberBoundaries(narrative, maxMinutes))) {
-    const task = parseTask(clause, maxMinutes)
+    const task = parseTask(clause.text, maxMinutes)
     const previous = tasks.at(-1)
     if (previous && isContinuation(previous, task)) {
-      tasks[tasks.length - 1] = { ...task, text: `${previous.text}; ${task.text}` }
+      // In "Draft brief. (0.7)", the second clause has only an itemised time.
+      const addedText = task.text === '' ? '' : clause.separator + task.text
+      tasks[tasks.length - 1] = { ...task, text: previous.text + addedText }
     } else {
       tasks.push(task)
     }
@@ -85,28 +102,41 @@ function isContinuation(previous: NarrativeTask, task: NarrativeTask): boolean {
   return !isTask(task.text) || /(?<!\bre): /i.test(previous.text)
 }
 
-/** Puts a semicolon after each bracketed number that is an itemised time or ends a task's sentence. */
+/** Puts a semicolon between a number that ends a task and the task that follows it. */
 function markNumberBoundaries(narrative: string, maxMinutes: number): string {
   return narrative.replace(SEPARATOR_AFTER_NUMBER, (separator, index: number) => {
-    const bracketText = narrative.slice(Math.max(index - MAX_BRACKETED_NUMBER_LENGTH, 0), index)
-    if (parseTask(bracketText, maxMinutes).itemisedMinutes !== null) return ';'
-    if (separator !== '. ') return separator
-    return isTask(trimClause(narrative.slice(index + separator.length))) ? ';' : separator
+    const precedingText = narrative.slice(Math.max(index - MAX_ITEMISED_DURATION_LENGTH, 0), index)
+    const followingText = trimClause(narrative.slice(index + separator.length))
+    const isItemised = parseTask(precedingText, maxMinutes).itemisedMinutes !== null
+    const isBoundary = isItemised
+      ? isTask(followingText) || HAS_LATER_BRACKET.test(followingText)
+      : isTask(followingText) && separator === '. '
+    return isBoundary ? '; ' : separator
   })
 }
 
 // "And" never divides a clause: it joins the verbs of one task too often, as in "Review and revise".
-function splitClauses(narrative: string): string[] {
-  return narrative
-    .split(CLAUSE_BOUNDARY)
-    .map(trimClause)
-    .filter((clause) => clause !== '')
+function splitClauses(narrative: string): Clause[] {
+  return splitAtSeparators(narrative, CLAUSE_SEPARATOR)
+    .filter((clause) => clause.text !== '')
     .flatMap(splitCommaList)
 }
 
-function splitCommaList(clause: string): string[] {
-  const items = clause.split(', ').map(trimClause)
-  return items.length >= MIN_COMMA_LIST_LENGTH && items.every(isTask) ? items : [clause]
+function splitCommaList(clause: Clause): Clause[] {
+  const items = splitAtSeparators(clause.text, LIST_SEPARATOR, clause.separator)
+  const isTaskList =
+    items.length >= MIN_COMMA_LIST_LENGTH && items.every(({ text }) => isTask(text))
+  return isTaskList ? items : [clause]
+}
+
+/** `pattern` captures the whole separator, so `split` returns texts and separators alternately. */
+function splitAtSeparators(text: string, pattern: RegExp, firstSeparator = ''): Clause[] {
+  const segments = [firstSeparator, ...text.split(pattern)]
+  const clauses: Clause[] = []
+  for (let index = 0; index < segments.length; index += 2) {
+    clauses.push({ separator: segments[index] ?? '', text: trimClause(segments[index + 1] ?? '') })
+  }
+  return clauses
 }
 
 function trimClause(clause: string): string {

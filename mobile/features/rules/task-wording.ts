@@ -15,7 +15,8 @@ const PARTY_WORD =
 // In a narrative that capitalises every word, only these tell a subject from a name.
 const SUBJECT_WORD = /^(?:re\.?|about|on|discuss|approve|confirm|request|review|\w{5,}ing)$/i
 const INITIAL = /^\p{Lu}\.$/u
-const NAME_WORD = /^\p{Lu}(?:['’]\p{Lu})?\p{Ll}*\.?$/u
+// A full stop after a word longer than "Prof" ends a sentence, and the next can be the subject.
+const NAME_WORD = /^\p{Lu}(?:['’]\p{Lu})?(?:\p{Ll}*|\p{Ll}{0,3}\.)$/u
 const MAX_NAME_WORD_COUNT = 3
 
 const GENERIC_OBJECT =

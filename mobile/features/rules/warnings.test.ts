@@ -49,6 +49,7 @@ it.each([
   'Telephone conference with J. Okafor re: settlement authority',
   'Call with client - lease renewal options',
   'Call with client settlement strategy',
+  'Call with Okafor. Lease Renewal.',
   'Call with Client Re Settlement',
   'CALL WITH CLIENT RE LEASE',
   'Email to opposing counsel confirming deposition date',
@@ -93,6 +94,7 @@ it.each([
   'Draft brief (1.2) and call with client on exhibits (.3)',
   'Draft brief (1.2 hrs.); call with client on exhibits (0.3 hours)',
   'Draft brief (1 hr); call with client on exhibits (30 min)',
+  'Call with client on lease (1.5). Client approved the offer.',
   'Draft brief - 1.2; call with client on exhibits - 0.3',
   '',
 ])('returns no warning for %p', (narrative) => {
