@@ -47,6 +47,14 @@ type ItemFilter struct {
 	IsOpen *bool
 }
 
+func (f ItemFilter) buildSearchScope() func(*gorm.DB) *gorm.DB {
+	if f.Type == TypeMatters {
+		return f.MatchSearch(matterSearchCondition, sql.Named("firmID", f.FirmID))
+	}
+	table := tableByType[f.Type]
+	return f.MatchText(table.numberColumn + " || ' ' || " + table.nameColumn)
+}
+
 // ItemCounts counts the codes that match an ItemFilter, whatever its IsOpen.
 type ItemCounts struct {
 	TotalCount, OpenCount, ClosedCount int
@@ -65,17 +73,16 @@ func (c ItemCounts) SelectCount(isOpen *bool) int {
 
 // itemQuery reads one type of code as Item rows.
 type itemQuery struct {
-	rows                            *gorm.DB
-	columns, order, searchCondition string
+	rows           *gorm.DB
+	columns, order string
 }
 
 func newItemQuery(db *gorm.DB, firmID string, codeType Type) itemQuery {
 	table := tableByType[codeType]
 	query := itemQuery{
-		rows:            table.selectRows(db, firmID),
-		columns:         strings.Join(table.listColumns(), ", "),
-		order:           table.numberColumn,
-		searchCondition: "fold_text(" + table.numberColumn + " || ' ' || " + table.nameColumn + ") LIKE fold_text(@word)",
+		rows:    table.selectRows(db, firmID),
+		columns: strings.Join(table.listColumns(), ", "),
+		order:   table.numberColumn,
 	}
 	switch codeType {
 	case TypeClients:
@@ -84,7 +91,6 @@ func newItemQuery(db *gorm.DB, firmID string, codeType Type) itemQuery {
 		query.rows = query.rows.Joins("JOIN clients ON clients.firm_id = stored.firm_id AND clients.id = client_id")
 		query.columns += ", clients.number AS client_number, clients.name AS client_name, clients.is_open AS is_client_open"
 		query.order = "clients.number, " + query.order
-		query.searchCondition = matterSearchCondition
 	}
 	return query
 }
@@ -92,7 +98,7 @@ func newItemQuery(db *gorm.DB, firmID string, codeType Type) itemQuery {
 // ListItems returns one page of codes, ordered by number.
 func ListItems(ctx context.Context, db *gorm.DB, filter ItemFilter) (items []Item, counts ItemCounts, err error) {
 	query := newItemQuery(db.WithContext(ctx), filter.FirmID, filter.Type)
-	rows := query.rows.Scopes(filter.MatchSearch(query.searchCondition, sql.Named("firmID", filter.FirmID)))
+	rows := query.rows.Scopes(filter.buildSearchScope())
 	if filter.ClientID != nil {
 		rows = rows.Where("client_id = ?", filter.ClientID)
 	}
