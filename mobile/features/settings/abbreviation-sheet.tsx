@@ -1,9 +1,8 @@
 import { revalidateLogic, useForm } from '@tanstack/react-form'
 import type { Abbreviation } from '@tenths/api-client'
-import { useRef, useState, type ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { TextInput } from 'react-native'
-import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { TextField } from '@/components/ui/text-field'
 import { useToast } from '@/components/ui/toast'
 import { useAccount } from '@/features/account/account-context'
@@ -19,6 +18,7 @@ import {
   putAbbreviation,
   removeAbbreviation,
 } from './abbreviation-list'
+import { FormSheet } from './form-sheet'
 import { useUpdatePreferences } from './use-update-preferences'
 
 export const EMPTY_ABBREVIATION: Abbreviation = { shortcut: '', expansion: '' }
@@ -37,7 +37,6 @@ export function AbbreviationSheet({ original, onClose }: AbbreviationSheetProps)
   const showToast = useToast()
   const expansionInputRef = useRef<TextInput>(null)
   const otherAbbreviations = removeAbbreviation(usePreferences().abbreviations, original.shortcut)
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false)
   const isNew = original === EMPTY_ABBREVIATION
 
   const form = useForm({
@@ -95,64 +94,46 @@ export function AbbreviationSheet({ original, onClose }: AbbreviationSheetProps)
     await saveAbbreviation(original)
   }
 
-  function requestClose(): void {
-    if (form.state.isDefaultValue) onClose()
-    else setIsDiscardOpen(true)
-  }
-
   return (
-    <>
-      <ConfirmSheet
-        isOpen={!isDiscardOpen}
-        onClose={requestClose}
-        title={t(isNew ? 'abbreviations.newTitle' : 'abbreviations.editTitle')}
-        confirmLabel={t('common:save')}
-        onConfirm={form.handleSubmit}
-        alternative={isNew ? undefined : { label: t('common:delete'), onPress: deleteAbbreviation }}
-      >
-        <form.Field name="shortcut">
-          {(field) => (
-            <TextField
-              label={t('abbreviations.shortcut')}
-              placeholder={t('abbreviations.shortcutPlaceholder')}
-              value={field.state.value}
-              onChangeText={field.handleChange}
-              error={field.state.meta.errors[0]?.message}
-              maxLength={MAX_SHORTCUT_LENGTH}
-              autoCapitalize="none"
-              autoCorrect={false}
-              autoFocus={isNew}
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => expansionInputRef.current?.focus()}
-            />
-          )}
-        </form.Field>
-        <form.Field name="expansion">
-          {(field) => (
-            <TextField
-              ref={expansionInputRef}
-              label={t('abbreviations.expansion')}
-              placeholder={t('abbreviations.expansionPlaceholder')}
-              value={field.state.value}
-              onChangeText={field.handleChange}
-              error={field.state.meta.errors[0]?.message}
-              maxLength={MAX_EXPANSION_LENGTH}
-              multiline
-            />
-          )}
-        </form.Field>
-      </ConfirmSheet>
-      <ConfirmSheet
-        isOpen={isDiscardOpen}
-        onClose={() => setIsDiscardOpen(false)}
-        title={t('abbreviations.discard.title')}
-        description={t('abbreviations.discard.description')}
-        cancelLabel={t('abbreviations.discard.cancel')}
-        confirmLabel={t('abbreviations.discard.confirm')}
-        onConfirm={onClose}
-        isDestructive
-      />
-    </>
+    <FormSheet
+      hasChanges={() => !form.state.isDefaultValue}
+      onClose={onClose}
+      title={t(isNew ? 'abbreviations.newTitle' : 'abbreviations.editTitle')}
+      onConfirm={form.handleSubmit}
+      alternative={isNew ? undefined : { label: t('common:delete'), onPress: deleteAbbreviation }}
+    >
+      <form.Field name="shortcut">
+        {(field) => (
+          <TextField
+            label={t('abbreviations.shortcut')}
+            placeholder={t('abbreviations.shortcutPlaceholder')}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            error={field.state.meta.errors[0]?.message}
+            maxLength={MAX_SHORTCUT_LENGTH}
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoFocus={isNew}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => expansionInputRef.current?.focus()}
+          />
+        )}
+      </form.Field>
+      <form.Field name="expansion">
+        {(field) => (
+          <TextField
+            ref={expansionInputRef}
+            label={t('abbreviations.expansion')}
+            placeholder={t('abbreviations.expansionPlaceholder')}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            error={field.state.meta.errors[0]?.message}
+            maxLength={MAX_EXPANSION_LENGTH}
+            multiline
+          />
+        )}
+      </form.Field>
+    </FormSheet>
   )
 }

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { LinkButton } from '@/components/ui/link-button'
 import { TextField } from '@/components/ui/text-field'
 import { useFirmSettings, usePreferences } from '@/features/account/account-hooks'
 import { formatHours } from '@/features/rules/hours'
 import { MAX_NUMBER_TEXT_LENGTH } from '@/features/rules/limits'
+import { FormSheet } from './form-sheet'
 import { formatAnnualTarget, parseAnnualTarget, parseDailyGoal } from './goal-text'
 import { useUpdatePreferences } from './use-update-preferences'
 
@@ -31,12 +31,13 @@ interface GoalSheetProps {
 
 /** Open for as long as it is mounted, so that each opening starts from the stored value. */
 export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
-  const { t } = useTranslation(['settings', 'common'])
+  const { t } = useTranslation('settings')
   const { field, parseText, formatMinutes, inputMode } = GOALS[goal]
   const firmHours = formatHours(useFirmSettings().dailyGoalMinutes)
   const storedMinutes = usePreferences()[field]
   const updatePreferences = useUpdatePreferences()
-  const [text, setText] = useState(storedMinutes === null ? '' : formatMinutes(storedMinutes))
+  const [initialText] = useState(storedMinutes === null ? '' : formatMinutes(storedMinutes))
+  const [text, setText] = useState(initialText)
   const [wasSubmitted, setWasSubmitted] = useState(false)
   const minutes = parseText(text)
   const isValid = minutes !== null || text.trim() === ''
@@ -51,12 +52,11 @@ export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
   }
 
   return (
-    <ConfirmSheet
-      isOpen
+    <FormSheet
+      hasChanges={() => text !== initialText}
       onClose={onClose}
       title={t(`${goal}.title`)}
       description={t(`${goal}.description`, { hours: firmHours })}
-      confirmLabel={t('common:save')}
       onConfirm={submitText}
     >
       <TextField
@@ -80,6 +80,6 @@ export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
         maxLength={MAX_NUMBER_TEXT_LENGTH}
         autoFocus
       />
-    </ConfirmSheet>
+    </FormSheet>
   )
 }

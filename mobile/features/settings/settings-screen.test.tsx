@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { getUserData } from '@/dev/api/mock-state'
-import { fillField, pressButton } from '@/test/app-actions'
+import { fillField, pressButton, pressButtons } from '@/test/app-actions'
 import { buildTask } from '@/test/builders'
 import { setFontScale } from '@/test/font-scale'
 import { renderApp, type RenderAppOptions } from '@/test/render-app'
@@ -167,6 +167,35 @@ describe('goals', () => {
     await pressButton(app, 'Save')
 
     expect(screen.getByRole('button', { name: 'Annual target, 1,800 h' })).toBeOnTheScreen()
+  })
+
+  test('Keep editing after Cancel keeps the typed goal', async () => {
+    const app = await renderSettings()
+    await pressButton(app, /^Daily goal/)
+    await fillField(app, 'Hours a day', '8')
+
+    await pressButtons(app, 'Cancel', 'Keep editing')
+
+    expect(screen.getByLabelText('Hours a day')).toHaveDisplayValue('8')
+  })
+
+  test('Discard after Cancel closes the sheet without saving', async () => {
+    const app = await renderSettings()
+    await pressButton(app, /^Daily goal/)
+    await fillField(app, 'Hours a day', '8')
+
+    await pressButtons(app, 'Cancel', 'Discard')
+
+    expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Daily goal, 7.5 h' })).toBeOnTheScreen()
+  })
+
+  test('Cancel closes an unchanged goal without a confirmation', async () => {
+    const app = await renderSettings({ preferences: { dailyGoalMinutes: 360 } })
+
+    await pressButtons(app, /^Daily goal/, 'Cancel')
+
+    expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen()
   })
 
   test('a failed save keeps the typed goal', async () => {
