@@ -5,8 +5,10 @@ import { useToast } from '@/components/ui/toast'
 import type { ExclusiveAction } from '@/components/ui/use-exclusive-action'
 import type { LocalEntry } from '@/features/sync/local-entry'
 import { useTimerActions } from '@/features/timers/use-timer-actions'
+import { getTimerRevealHref } from '@/features/today/timer-reveal'
 import { useFormatters } from '@/lib/use-formatters'
 import { useGoBack } from '@/lib/use-go-back'
+import { useServices } from '@/services/services-context'
 import { getDuplicateHref, getEntryHref, getNextEntryHref } from './entry-routes'
 import type { FormValues } from './form/form-values'
 import { copyValues } from './form/new-values'
@@ -46,6 +48,7 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
   const { form, base, entry, newDraftId, submitEntry, loadEntry, runAction } = options
   const { t } = useTranslation('editor')
   const { formatShortDate } = useFormatters()
+  const { createUuid } = useServices().crypto
   const router = useRouter()
   const goBack = useGoBack()
   const showToast = useToast()
@@ -77,7 +80,7 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
   function startTimerAndLeave(startTimer: (stored: LocalEntry) => Promise<boolean>): void {
     runEntryAction(async (stored) => {
       const isStarted = await startTimer(stored)
-      return isStarted ? () => router.dismissTo('/') : undefined
+      return isStarted ? () => router.dismissTo(getTimerRevealHref(createUuid())) : undefined
     })
   }
 

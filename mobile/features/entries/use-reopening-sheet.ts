@@ -1,8 +1,7 @@
 import { usePathname, useSegments } from 'expo-router'
 import { useCallback, useEffect, useState } from 'react'
 import { removeClosedSheets } from '@/components/ui/sheet-presence'
-import { useRunningTimer } from '@/features/timers/use-running-timer'
-import { useFrozenValue } from '@/lib/use-frozen-value'
+import { useTimerRevealId } from '@/features/today/timer-reveal'
 
 interface ReopeningSheet {
   isShown: boolean
@@ -12,16 +11,16 @@ interface ReopeningSheet {
 
 /**
  * Hides the calling sheet while a stack screen covers the tab that it mounted on, and shows it again
- * afterwards. The sheet is removed instead if that screen navigates to another tab, or if a timer
- * starts meanwhile, because the sheet would cover the timer on Today.
+ * afterwards. The sheet is removed instead if that screen navigates to another tab, or to a timer
+ * on Today, which the sheet would cover.
  */
 export function useReopeningSheet(onClose: () => void): ReopeningSheet {
   const pathname = usePathname()
   const segments: string[] = useSegments()
   const [tabPathname] = useState(pathname)
   const isShown = pathname === tabPathname
-  const runningTimerId = useRunningTimer()?.id
-  const timerIdWhenHidden = useFrozenValue(runningTimerId, !isShown)
+  const timerRevealId = useTimerRevealId()
+  const [initialRevealId] = useState(timerRevealId)
 
   const removeSheet = useCallback(() => {
     onClose()
@@ -29,10 +28,10 @@ export function useReopeningSheet(onClose: () => void): ReopeningSheet {
   }, [onClose])
 
   const isOtherTabShown = !isShown && segments.includes('(tabs)')
-  const hasTimerStarted = runningTimerId !== undefined && runningTimerId !== timerIdWhenHidden
+  const isTimerRevealed = timerRevealId !== undefined && timerRevealId !== initialRevealId
   useEffect(() => {
-    if (isOtherTabShown || hasTimerStarted) removeSheet()
-  }, [isOtherTabShown, hasTimerStarted, removeSheet])
+    if (isOtherTabShown || isTimerRevealed) removeSheet()
+  }, [isOtherTabShown, isTimerRevealed, removeSheet])
 
   return { isShown, removeSheet }
 }

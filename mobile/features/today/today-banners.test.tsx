@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { buildAdditionalTimeSeed } from '@/test/additional-time-seed'
 import { fillField, pressButton, pressButtons } from '@/test/app-actions'
-import { buildEdit, buildMatter, buildServerTimeEntry } from '@/test/builders'
+import { buildEdit, buildMatter, buildServerTimeEntry, buildTimer } from '@/test/builders'
 import { getButton } from '@/test/queries'
 import { renderApp } from '@/test/render-app'
 
@@ -96,6 +96,17 @@ describe('the needs-action banner', () => {
     })
 
     await pressButtons(app, 'Fix', /Name the subject of the call/, 'More actions', /^Start timer/)
+
+    expect(screen).toHavePathname('/')
+    expect(screen.queryByText('1 draft is incomplete')).toBeNull()
+  })
+
+  it('does not return to the list after Continue on a draft whose timer is running', async () => {
+    const draft = buildServerTimeEntry({ matterId: null })
+    const timer = buildTimer({ continuedEntryId: draft.id })
+    const app = await renderApp({ entries: [buildRejectedEntry(), draft], timers: [timer] })
+
+    await pressButtons(app, 'Fix', /Friday,? 22 January · 1\.0 h/, 'More actions', /^Continue/)
 
     expect(screen).toHavePathname('/')
     expect(screen.queryByText('1 draft is incomplete')).toBeNull()

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { Dimensions, RefreshControl, ScrollView } from 'react-native'
+import { getUserData } from '@/dev/api/mock-state'
 import * as releaseRules from '@/features/rules/check-release'
 import { fillField, pressButton, pressButtons } from '@/test/app-actions'
 import { buildServerExpenseEntry, buildServerTimeEntry, buildTimer } from '@/test/builders'
@@ -60,6 +61,18 @@ describe('the day', () => {
   it('scrolls to a timer that was started in an editor', async () => {
     const entry = buildServerTimeEntry()
     const app = await renderApp({ url: `/time/${entry.id}`, entries: [entry] })
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear()
+
+    await pressButtons(app, 'More actions', /^Continue/)
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }))
+  })
+
+  it('scrolls to a timer that was already running when an editor continued it', async () => {
+    const entry = buildServerTimeEntry()
+    const timer = buildTimer({ continuedEntryId: entry.id })
+    const app = await renderApp({ entries: [entry], timers: [timer] })
+    await pressButton(app, /^Harbour Lease Dispute, 1\.0 h/)
     const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear()
 
     await pressButtons(app, 'More actions', /^Continue/)
@@ -160,6 +173,30 @@ describe('the release link', () => {
 
     expect(screen).toHavePathname('/')
     expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen()
+  })
+
+  it('does not reopen the summary after Continue on a draft whose timer is running', async () => {
+    const entry = buildServerTimeEntry()
+    const timer = buildTimer({ continuedEntryId: entry.id })
+    const app = await renderApp({ entries: [entry], timers: [timer] })
+    await pressButtons(app, 'Release 1 draft', /^Harbour Lease Dispute ·/)
+
+    await pressButtons(app, 'More actions', /^Continue/)
+
+    expect(screen).toHavePathname('/')
+    expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen()
+  })
+
+  it('reopens the summary after another phone starts a timer during a correction', async () => {
+    const app = await renderApp({ entries: [buildServerTimeEntry()] })
+    await pressButtons(app, 'Release 1 draft', /^Harbour Lease Dispute ·/)
+    const timer = { ...buildTimer(), userId: 'user-1', version: 9 }
+    getUserData(app.server.state).timers.set(timer.id, timer)
+    await app.returnToForeground()
+
+    await pressButton(app, 'Save draft')
+
+    expect(screen.getByRole('heading', { name: 'Release 1 entry?' })).toBeOnTheScreen()
   })
 
   it('offers a review of drafts before the lock date', async () => {

@@ -25,6 +25,7 @@ import { DayLimitBanner } from './day-limit-banner'
 import { DayTotal } from './day-total'
 import { EmptyDay } from './empty-day'
 import { NeedsActionBanner } from './needs-action-banner'
+import { useTimerRevealId } from './timer-reveal'
 import { useSelectedDate } from './use-selected-date'
 import { useWeekEntries } from './use-week-entries'
 import { WeekStrip } from './week-strip'
@@ -42,9 +43,10 @@ export function TodayScreen(): ReactElement {
 
   // Starting a timer from an editor or from Entries returns here, at the previous scroll offset.
   const runningTimerId = useRunningTimer()?.id
+  const timerRevealId = useTimerRevealId()
   useEffect(() => {
     if (runningTimerId) listRef.current?.scrollToTop()
-  }, [runningTimerId])
+  }, [runningTimerId, timerRevealId])
 
   const day = summarizeDay(date, timesheet)
   const dayEntries = useMemo(
