@@ -81,6 +81,9 @@ test('preference sheets and read-only settings', async ({
   await phone.tapButton('Save')
   await captureScreen(page, 'settings-annual-target-error')
   await phone.tapButton('Cancel')
+  await phone.getText('Discard your changes?').waitFor()
+  await captureScreen(page, 'settings-discard')
+  await phone.tapButton('Discard')
 
   await phone.tapButton(/^Abbreviations/)
   await phone.tapButton('Add abbreviation')
