@@ -58,6 +58,7 @@ export function resolveRedundantConflict(
   if (serverRow && localChange.splitDraftIds?.length) return record
   // Another phone has accepted or withdrawn an offer of the same time.
   if (conflictReason === 'additional_time' && serverRow) {
+    if (isWithdrawnOffer(serverRow)) return deductWithdrawnTime(record, localChange, serverRow)
     return isLongerOffer(localChange.entry, serverRow) ? record : discardLocalChange(record)
   }
 
@@ -79,9 +80,25 @@ export function resolveRedundantConflict(
 
 /** Two phones can offer one running period up to different instants. The user then keeps one. */
 function isLongerOffer(offer: EntryInput, accepted: Entry): boolean {
-  if (offer.kind !== 'time' || accepted.kind !== 'time') return false
-  if (accepted.isDeleted && !isWithdrawnOffer(accepted)) return false
-  return (offer.unroundedSeconds ?? 0) - (accepted.unroundedSeconds ?? 0) >= MIN_ADDITIONAL_SECONDS
+  return !accepted.isDeleted && countSecondsBeyond(offer, accepted) >= MIN_ADDITIONAL_SECONDS
+}
+
+/** Reduces `offer` by the time of `tombstone`. The new `baseVersion` prevents a second deduction. */
+function deductWithdrawnTime(
+  record: EntryRecord,
+  offer: EntryChange,
+  tombstone: Entry,
+): EntryRecord | undefined {
+  if (offer.entry.kind !== 'time' || offer.baseVersion === tombstone.version) return record
+  const unroundedSeconds = countSecondsBeyond(offer.entry, tombstone)
+  if (unroundedSeconds < MIN_ADDITIONAL_SECONDS) return discardLocalChange(record)
+  const entry = { ...offer.entry, unroundedSeconds }
+  return { ...record, localChange: { ...offer, entry, baseVersion: tombstone.version } }
+}
+
+function countSecondsBeyond(offer: EntryInput, serverRow: Entry): number {
+  if (offer.kind !== 'time' || serverRow.kind !== 'time') return 0
+  return (offer.unroundedSeconds ?? 0) - (serverRow.unroundedSeconds ?? 0)
 }
 
 /** Returns `record` with only the server's state, or undefined if the server has none. */

@@ -2,6 +2,8 @@ import type { Timer, TimerInput } from '@tenths/api-client'
 import { isAfter } from 'date-fns/isAfter'
 import { isEqual } from 'date-fns/isEqual'
 import { findOverriddenTime } from './additional-time'
+import { findRecordForTimer } from './entry-index'
+import { listTimerIds } from './entry-timers'
 import type { SyncContext } from './sync-context'
 import {
   appendAdditionalTime,
@@ -19,7 +21,7 @@ export function resolveTimerConflict(
   record: TimerRecord,
   change: TimerChange,
   serverRow: Timer,
-  { clock, createId }: Pick<SyncContext, 'clock' | 'createId'>,
+  { entryRecords, clock, createId }: Pick<SyncContext, 'entryRecords' | 'clock' | 'createId'>,
 ): TimerRecord {
   const base = record.baseTimer
   const localTimer = convertToLocalTimer(change)
@@ -42,8 +44,14 @@ export function resolveTimerConflict(
   return {
     ...cleared,
     localChange: createTimerChange(localTimer, createId(), serverRow.version),
-    overriddenTime: time,
+    overriddenTime: hasConflictingStop(entryRecords, record.id) ? undefined : time,
   }
+}
+
+/** Whether another phone's entry has the timer too. That entry includes the server's time. */
+function hasConflictingStop(entryRecords: SyncContext['entryRecords'], timerId: string): boolean {
+  const record = findRecordForTimer(entryRecords, timerId)
+  return record?.conflictReason !== undefined && listTimerIds(record.serverRow).includes(timerId)
 }
 
 function hasSameTiming(left: TimerInput, right: TimerInput): boolean {

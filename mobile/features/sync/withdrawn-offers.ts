@@ -2,10 +2,10 @@ import type { Entry } from '@tenths/api-client'
 import { MIN_ADDITIONAL_SECONDS } from './additional-time'
 import { deriveOfferId } from './derived-ids'
 import type { EntryRecord } from './entry-record'
-import { detachTimers } from './entry-timers'
+import { detachTimers, listTimerIds } from './entry-timers'
 import type { SyncContext } from './sync-context'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
-import { getStoppedBase } from './timer-record'
+import { getStoppedBase, type TimerRecord } from './timer-record'
 
 // A phone whose stop missed time offers that time. If a second phone also stopped the timer, and the
 // user keeps that longer version, the entry has the time. A tombstone with the offer's id records this.
@@ -33,9 +33,15 @@ function buildTombstone(record: EntryRecord, context: SyncContext): EntryRecord 
   if (serverRow?.kind !== 'time' || localChange?.entry.kind !== 'time') return
 
   const { entry, labels, createdAt } = localChange
-  const timerRecord = context.timerRecords.getRecord(serverRow.timerId ?? serverRow.id)
-  const timer = timerRecord && getStoppedBase(timerRecord)
-  const unroundedSeconds = (entry.unroundedSeconds ?? 0) - (serverRow.unroundedSeconds ?? 0)
+  const timerRecords = listTimerIds(entry).flatMap((id) => context.timerRecords.getRecord(id) ?? [])
+  const isInServerRow = ({ id }: TimerRecord): boolean => listTimerIds(serverRow).includes(id)
+  const timer = timerRecords.filter(isInServerRow).map(getStoppedBase).find(Boolean)
+  // A timer that was added to the draft after the choice has none of the offer's time.
+  const laterSeconds = timerRecords
+    .filter((timerRecord) => !isInServerRow(timerRecord))
+    .reduce((total, { localChange }) => total + (localChange?.timer.accumulatedSeconds ?? 0), 0)
+  const unroundedSeconds =
+    (entry.unroundedSeconds ?? 0) - laterSeconds - (serverRow.unroundedSeconds ?? 0)
   const replacesServerRow = localChange.baseVersion === serverRow.version
   if (!timer || !replacesServerRow || unroundedSeconds < MIN_ADDITIONAL_SECONDS) return
 

@@ -1,4 +1,4 @@
-import type { TestPhone } from '../test-phone'
+import { loseRequest, type TestPhone } from '../test-phone'
 import { setUpGoServer } from './test-account'
 import {
   acceptOffers,
@@ -12,6 +12,12 @@ const getServer = setUpGoServer()
 
 function keepPhoneVersion(phone: TestPhone, id: string) {
   return phone.entryStore.resolveConflict(phone.getEntry(id), { keep: 'phone' })
+}
+
+async function addTimerToDraft(phone: TestPhone, draftId: string, seconds: number) {
+  const timerId = await phone.timerActions.startTimer({ continuedEntryId: draftId })
+  await phone.timerActions.adjustTimer(timerId, seconds)
+  await phone.timerActions.stopTimer(timerId)
 }
 
 /** B's hour has synced, and offline A has stopped the timer at 20 minutes. */
@@ -54,6 +60,32 @@ test('the hour is recorded once if both phones accept their offers', async () =>
   expect(await sumRecordedMinutes(account)).toBe(80)
 })
 
+test("A offers nothing if B's entry has synced without B's stop", async () => {
+  const { phoneA, phoneB, id } = await stopOlderStateOnA()
+  await phoneB.timerActions.stopTimer(id)
+  phoneB.interceptOnce('/timers/sync', loseRequest)
+  await phoneB.sync()
+
+  await phoneA.sync()
+
+  expect(listOffers(phoneA)).toEqual([])
+})
+
+test("keeping B's 80 minutes over A's 30 reduces A's offer to 10", async () => {
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
+  await phoneB.sync()
+  await phoneA.timerActions.adjustTimer(id, 600)
+  await phoneA.timerActions.stopTimer(id)
+  await phoneB.timerActions.stopTimer(id)
+  await syncBoth()
+
+  await keepPhoneVersion(phoneB, id)
+  await syncBoth()
+  await phoneA.sync()
+
+  expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 600 }])
+})
+
 describe('B has also stopped the timer, at 80 minutes', () => {
   async function stopOnBothPhones() {
     const context = await stopOlderStateOnA()
@@ -80,6 +112,27 @@ describe('B has also stopped the timer, at 80 minutes', () => {
     expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 3600 }])
   })
 
+  test("keeping A's version and adding another timer's hour to it leaves A's offer", async () => {
+    const { phoneA, phoneB, syncBoth, id } = await stopOnBothPhones()
+
+    await phoneB.entryStore.resolveConflict(phoneB.getEntry(id), { keep: 'server' })
+    await addTimerToDraft(phoneB, id, 3600)
+    await syncBoth()
+
+    expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 3600 }])
+  })
+
+  test("keeping B's version over one that A has continued reduces A's offer", async () => {
+    const { phoneA, phoneB, syncBoth, id } = await stopOnBothPhones()
+    await addTimerToDraft(phoneA, id, 1800)
+    await syncBoth()
+
+    await keepPhoneVersion(phoneB, id)
+    await syncBoth()
+
+    expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 1800 }])
+  })
+
   test("accepting A's offer adds a warning to B's open conflict", async () => {
     const { phoneA, phoneB, syncBoth, id } = await stopOnBothPhones()
 
@@ -92,24 +145,21 @@ describe('B has also stopped the timer, at 80 minutes', () => {
   test.each([
     ['phoneA', 'phoneB'],
     ['phoneB', 'phoneA'],
-  ] as const)(
-    'if both choose offline and %s syncs first, %s is held back',
-    async (first, second) => {
-      const context = await stopOnBothPhones()
-      const { account, phoneA, phoneB, id } = context
-      await keepPhoneVersion(phoneB, id)
-      await acceptOffers(phoneA)
+  ] as const)('if both choose offline and %s syncs first, %s is blocked', async (first, second) => {
+    const context = await stopOnBothPhones()
+    const { account, phoneA, phoneB, id } = context
+    await keepPhoneVersion(phoneB, id)
+    await acceptOffers(phoneA)
 
-      await context[first].sync()
-      await context[second].sync()
+    await context[first].sync()
+    await context[second].sync()
 
-      const conflictKinds = context[second].entryStore
-        .getSnapshot()
-        .flatMap(({ conflict }) => conflict?.kind ?? [])
-      expect(conflictKinds).toEqual(['timer_already_recorded'])
-      expect(await sumRecordedMinutes(account)).toBe(80)
-    },
-  )
+    const conflictKinds = context[second].entryStore
+      .getSnapshot()
+      .flatMap(({ conflict }) => conflict?.kind ?? [])
+    expect(conflictKinds).toEqual(['timer_already_recorded'])
+    expect(await sumRecordedMinutes(account)).toBe(80)
+  })
 
   test("B's timer record is removed once the kept version has synced", async () => {
     const { phoneB, id } = await stopOnBothPhones()
