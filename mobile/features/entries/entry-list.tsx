@@ -9,6 +9,8 @@ import { useIsReadOnly } from '@/features/account/account-hooks'
 import { useManualSync } from '@/features/account/use-manual-sync'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import type { LocalEntry } from '@/features/sync/local-entry'
+import { getTimerRevealHref } from '@/features/today/timer-reveal'
+import { useServices } from '@/services/services-context'
 import { groupByDay, type DayGroupItem } from './day-groups'
 import { EntryListEmpty } from './entry-list-empty'
 import { EntryListHeader } from './entry-list-header'
@@ -29,6 +31,7 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
   const { isSyncing, requestSync } = useManualSync()
   const { formatDay } = useDateLabels()
   const { formatDuration } = useValueLabels()
+  const { createUuid } = useServices().crypto
   const listRef = useRef<FlashListRef<DayGroupItem>>(null)
   useScrollToTop(listRef)
 
@@ -66,7 +69,7 @@ export function EntryList({ selection }: { selection: EntrySelection }): ReactEl
   }
 
   return (
-    <EntryActionsProvider onTimerStart={() => router.navigate('/')}>
+    <EntryActionsProvider onTimerStart={() => router.navigate(getTimerRevealHref(createUuid()))}>
       <RecyclingList
         ref={listRef}
         data={items}

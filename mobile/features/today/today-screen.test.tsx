@@ -80,6 +80,18 @@ describe('the day', () => {
     expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }))
   })
 
+  it('scrolls to a timer that was already running when a row in Entries continued it', async () => {
+    const entry = buildServerTimeEntry()
+    const timer = buildTimer({ continuedEntryId: entry.id })
+    const app = await renderApp({ entries: [entry], timers: [timer] })
+    await pressButton(app, /^Entries/)
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear()
+
+    await pressButtons(app, /^Actions for/, 'Continue')
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }))
+  })
+
   it('releases the drafts of the day, and no others, in two taps', async () => {
     const app = await renderApp({
       entries: [
