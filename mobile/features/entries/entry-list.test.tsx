@@ -130,7 +130,7 @@ describe('filters', () => {
     await app.user.press(getButton(/^To, /))
     await app.user.paste(screen.getByLabelText('New value'), '2027-01-20')
     await app.user.press(getButton('Done'))
-    await app.user.press(getButton('Show entries'))
+    await app.user.press(getButton('Apply'))
 
     expectRows(['Courier'])
   })
