@@ -207,6 +207,12 @@ describe('the release summary', () => {
     expect(screen.getByRole('heading', { name: 'Release 1 entry?' })).toBeOnTheScreen()
   })
 
+  it('shows a placeholder for an empty narrative', async () => {
+    await openReleaseSummary({ entries: [buildServerTimeEntry({ narrative: '' })] })
+
+    expect(getButton(/Write a narrative/)).toHaveTextContent(/No narrative/)
+  })
+
   it('dates its rows when they span several days', async () => {
     await openReleaseSummary({
       entries: [buildServerTimeEntry(), buildServerExpenseEntry({ date: '2027-01-20' })],

@@ -78,11 +78,9 @@ export function ReleaseCheckRow({ check, showsDate, onPress }: ReleaseCheckRowPr
             <Text weight="semibold" numberOfLines={isStacked ? 4 : 2}>
               {title}
             </Text>
-            {text !== '' && (
-              <Text variant="small" color="muted" numberOfLines={2}>
-                {text}
-              </Text>
-            )}
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {text || t(`row.noText.${entry.kind}`)}
+            </Text>
           </View>
           <View className={isStacked ? 'flex-row flex-wrap items-baseline gap-x-3' : 'items-end'}>
             <Text weight="semibold">{value}</Text>
