@@ -8,6 +8,7 @@ import { LinkButton } from '@/components/ui/link-button'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import { useEditor, useFormSelector } from './editor-context'
 import { isDurationEmpty } from './form/duration-input'
+import { hasContent } from './form/new-values'
 import type { EditorActions } from './use-editor-actions'
 
 /** The header's actions on an editable entry. Each one in the sheet saves the form first. */
@@ -20,6 +21,8 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactElemen
     (values) => values.kind === 'time' && !isDurationEmpty(values.duration),
   )
   const isDraft = entry !== undefined && isEditableDraft(entry)
+  // Repeating a new entry saves it first, which without content would store an empty draft.
+  const canRepeat = useFormSelector((values) => entry !== undefined || hasContent(values))
   // A separate timer would leave a draft without hours behind.
   const timerAction =
     isTime && !hasHours
@@ -41,10 +44,16 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactElemen
       onPress: actions.continueDraft,
     })
   }
-  sheetActions.push(
-    { label: t('actions.startTimer'), icon: 'play-outline', ...timerAction },
-    { label: t('actions.duplicate'), icon: 'copy-outline', onPress: actions.duplicateEntry },
-  )
+  if (isTime || canRepeat) {
+    sheetActions.push({ label: t('actions.startTimer'), icon: 'play-outline', ...timerAction })
+  }
+  if (canRepeat) {
+    sheetActions.push({
+      label: t('actions.duplicate'),
+      icon: 'copy-outline',
+      onPress: actions.duplicateEntry,
+    })
+  }
   if (hasHours) {
     sheetActions.push({
       label: t('actions.split'),

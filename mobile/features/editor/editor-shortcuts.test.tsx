@@ -104,6 +104,27 @@ it.each([
   ])
 })
 
+it.each([
+  ['Duplicate', 'time'],
+  ['Duplicate', 'expense'],
+  ['Start timer', 'expense'],
+])('does not offer %s on an empty new %s entry', async (action, kind) => {
+  const app = await renderApp({ url: `/${kind}/new` })
+
+  await pressButtons(app, 'More actions')
+
+  expect(screen.queryByText(action)).not.toBeOnTheScreen()
+})
+
+it('saves a new expense that has a description on Duplicate', async () => {
+  const app = await renderApp({ url: '/expense/new' })
+  await commitFieldText('Description', 'Taxi')
+
+  await pressButtons(app, 'More actions', 'Duplicate')
+
+  expect(app.server.getEntries()).toMatchObject([{ description: 'Taxi' }])
+})
+
 it('adds the time to the same draft when a timer starts from one without hours', async () => {
   const app = await renderApp({ url: '/time/new' })
   await commitFieldText('Narrative', 'Draft reply brief')

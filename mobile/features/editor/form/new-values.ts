@@ -1,7 +1,9 @@
 import type { EntryInput } from '@tenths/api-client'
 import { findUsableTaskId } from '@/features/codes/code-selection'
+import { getEntryText } from '@/features/rules/entry-text'
 import type { WorkDate } from '@/lib/work-date'
 import { changeClientOrMatter } from './code-changes'
+import { isDurationEmpty } from './duration-input'
 import type { FormContext } from './form-context'
 import { convertToFormValues, type FormValues } from './form-values'
 
@@ -24,6 +26,14 @@ export function createNewValues(options: NewEntryOptions, context: FormContext):
   if (!previous) return values
   const { clientId, matterId } = previous
   return changeClientOrMatter({ ...values, clientId }, { matterId }, context)
+}
+
+/** Whether `values` has text, hours, a quantity, a rate or a receipt. Codes can be prefilled. */
+export function hasContent(values: FormValues): boolean {
+  if (getEntryText(values) !== '') return true
+  return values.kind === 'time'
+    ? !isDurationEmpty(values.duration)
+    : values.quantity !== '' || values.unitRate !== '' || values.receiptIds.length > 0
 }
 
 /** Returns `values` as those of entry `id`. A timer belongs to one entry, so a copy has none. */
