@@ -4,6 +4,7 @@ it.each([
   ['(.3)', 18],
   ['(12.25)', 735],
   ['[1,5]', 90],
+  ['- 0.3', 18],
   ['(.3 hrs)', 18],
   ['(120 minutes)', 120],
 ])('ends a task at the itemised time %s before a comma', (bracket, expectedMinutes) => {
@@ -20,6 +21,13 @@ it('ends a task at a dashed time before a full stop', () => {
   ])
 })
 
+it('appends a sentence that is not a task to the itemised task before it', () => {
+  expect(findNarrativeTasks('Review lease (0.6). No issues found. Draft reply (0.4)', 60)).toEqual([
+    { text: 'Review lease. No issues found', itemisedMinutes: 36 },
+    { text: 'Draft reply', itemisedMinutes: 24 },
+  ])
+})
+
 it('reads an itemised time that follows its task’s full stop', () => {
   expect(findNarrativeTasks('Draft brief. (0.7) Review lease. (0.3)', 60)).toEqual([
     { text: 'Draft brief', itemisedMinutes: 42 },
@@ -30,6 +38,8 @@ it('reads an itemised time that follows its task’s full stop', () => {
 it.each([
   'Review approx. 500 documents',
   'Review lease; deed; and guarantee',
+  'Review lease; and then deed',
+  'REVIEW LEASE; AND DEED',
   'Review lease:\n- rent\n- term',
 ])('keeps the punctuation and conjunctions within the task %p', (text) => {
   expect(findNarrativeTasks(`${text}; draft reply`, 60)).toMatchObject([

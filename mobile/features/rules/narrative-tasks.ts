@@ -57,22 +57,23 @@ const BRACKETED_DURATION = `\\s?[([](${DURATION})\\.?[)\\]]?$`
 const DASHED_DURATION = ` [-–—] (${DURATION})\\.?(?=[)\\]]?$)`
 const ITEMISED_DURATION = new RegExp(`${BRACKETED_DURATION}|${DASHED_DURATION}`, 'i')
 
-// A full stop ends a clause only after a whole word, so "Mr. Call" and "J. Draft" stay intact.
-const CLAUSE_SEPARATOR = /((?:\.?[;\n]|(?<=[a-z]{4})\. )[\s;]*(?:[Aa]nd |[Tt]hen )?)/
+// A full stop ends a clause only after a whole word, a bracket or a dashed number, so "Mr. Call"
+// and "J. Draft" stay intact.
+const CLAUSE_SEPARATOR = /((?:\.?[;\n]|(?<=[a-z]{4}|[)\]]| [-–—] [\d.,]+ ?[A-Za-z]*)\. )[\s;]*)/
 const BRACKET_END = `(?:${DURATION})\\.?[)\\]]`
 const LATER_BRACKET = `[^;]*?${BRACKET_END}`
 const HAS_LATER_BRACKET = new RegExp(`^${LATER_BRACKET}`, 'i')
-// A bracketed number can end a clause only before punctuation or a later bracketed number, so
-// "clause (4.2) of lease" stays intact.
-const SEPARATOR_AFTER_BRACKET = `(?<=${BRACKET_END})(?:[.,] | (?=${LATER_BRACKET}))`
-const SEPARATOR_AFTER_DASH = `(?<= [-–—] (?:${DURATION}))\\. `
+// Within a sentence, a bracketed number can end a clause only before a comma or a later bracketed
+// number, so "clause (4.2) of lease" stays intact.
+const SEPARATOR_AFTER_BRACKET = `(?<=${BRACKET_END})(?:, | (?=${LATER_BRACKET}))`
+const SEPARATOR_AFTER_DASH = `(?<= [-–—] (?:${DURATION})), `
 const SEPARATOR_AFTER_NUMBER = new RegExp(
   `${SEPARATOR_AFTER_BRACKET}|${SEPARATOR_AFTER_DASH}`,
   'gi',
 )
 const MAX_ITEMISED_DURATION_LENGTH = ' - 12.25 hours.)'.length
-const LEADING_CONJUNCTION = /^(?:and|then) /i
-const LIST_SEPARATOR = /(, (?:and |then )?)/
+const LEADING_CONJUNCTIONS = /^(?:(?:and|then) )+/i
+const LIST_SEPARATOR = /(, )/
 const MIN_COMMA_LIST_LENGTH = 3
 
 /**
@@ -84,10 +85,13 @@ export function findNarrativeTasks(narrative: string, maxMinutes: number): Narra
   for (const clause of splitClauses(markNumberBoundaries(narrative, maxMinutes))) {
     const task = parseTask(clause.text, maxMinutes)
     const previous = tasks.at(-1)
-    if (previous && isContinuation(previous, task)) {
+    if (previous && isContinuation(previous, task, clause.separator)) {
       // In "Draft brief. (0.7)", the second clause has only an itemised time.
       const addedText = task.text === '' ? '' : clause.separator + task.text
-      tasks[tasks.length - 1] = { ...task, text: previous.text + addedText }
+      tasks[tasks.length - 1] = {
+        text: previous.text + addedText,
+        itemisedMinutes: previous.itemisedMinutes ?? task.itemisedMinutes,
+      }
     } else {
       tasks.push(task)
     }
@@ -95,22 +99,24 @@ export function findNarrativeTasks(narrative: string, maxMinutes: number): Narra
   return tasks
 }
 
-// After a colon, semicolons separate the items of a list.
-function isContinuation(previous: NarrativeTask, task: NarrativeTask): boolean {
-  if (previous.itemisedMinutes !== null) return false
+function isContinuation(previous: NarrativeTask, task: NarrativeTask, separator: string): boolean {
+  if (previous.itemisedMinutes !== null) {
+    // Only a remark continues an itemised task, as in "Review lease (0.6). No issues found".
+    return separator.startsWith('.') && task.itemisedMinutes === null && !isTask(task.text)
+  }
   if (CONTINUATION_CLAUSE.test(task.text)) return true
+  // After a colon, semicolons separate the items of a list.
   return !isTask(task.text) || /(?<!\bre): /i.test(previous.text)
 }
 
-/** Puts a semicolon between a number that ends a task and the task that follows it. */
+/** Puts a semicolon between an itemised time and the next task of the same sentence. */
 function markNumberBoundaries(narrative: string, maxMinutes: number): string {
   return narrative.replace(SEPARATOR_AFTER_NUMBER, (separator, index: number) => {
     const precedingText = narrative.slice(Math.max(index - MAX_ITEMISED_DURATION_LENGTH, 0), index)
     const followingText = trimClause(narrative.slice(index + separator.length))
     const isItemised = parseTask(precedingText, maxMinutes).itemisedMinutes !== null
-    const isBoundary = isItemised
-      ? isTask(followingText) || HAS_LATER_BRACKET.test(followingText)
-      : isTask(followingText) && separator === '. '
+    const isBoundary =
+      isItemised && (isTask(followingText) || HAS_LATER_BRACKET.test(followingText))
     return isBoundary ? '; ' : separator
   })
 }
@@ -134,13 +140,15 @@ function splitAtSeparators(text: string, pattern: RegExp, firstSeparator = ''): 
   const segments = [firstSeparator, ...text.split(pattern)]
   const clauses: Clause[] = []
   for (let index = 0; index < segments.length; index += 2) {
-    clauses.push({ separator: segments[index] ?? '', text: trimClause(segments[index + 1] ?? '') })
+    const [separator = '', clause = ''] = segments.slice(index, index + 2)
+    const conjunctions = LEADING_CONJUNCTIONS.exec(clause)?.[0] ?? ''
+    clauses.push({ separator: separator + conjunctions, text: trimClause(clause) })
   }
   return clauses
 }
 
 function trimClause(clause: string): string {
-  return clause.trim().replace(LEADING_CONJUNCTION, '').replace(/\.$/, '')
+  return clause.trim().replace(LEADING_CONJUNCTIONS, '').replace(/\.$/, '')
 }
 
 function isTask(clause: string): boolean {

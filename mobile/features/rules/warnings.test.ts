@@ -95,6 +95,8 @@ it.each([
   'Draft brief (1.2 hrs.); call with client on exhibits (0.3 hours)',
   'Draft brief (1 hr); call with client on exhibits (30 min)',
   'Call with client on lease (1.5). Client approved the offer.',
+  'Draft brief (1.2); call with client on exhibits (.3). Client approved them.',
+  'Draft brief (1.2). No issues found. Call with client on exhibits (.3)',
   'Draft brief - 1.2; call with client on exhibits - 0.3',
   '',
 ])('returns no warning for %p', (narrative) => {
