@@ -84,7 +84,7 @@ func runServer(ctx context.Context, databaseURL, port string) (err error) {
 	// Every interface is bound, so that a phone on the same network can connect.
 	listener, err := net.Listen("tcp", ":"+port)
 	if err != nil {
-		return fmt.Errorf("%w: stop the process that uses the port, or set PORT", err)
+		return fmt.Errorf("%w: stop the process that uses the port", err)
 	}
 	if err := printBanner(os.Stdout, port, logins); err != nil {
 		return err
