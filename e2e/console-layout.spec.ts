@@ -88,6 +88,18 @@ test.describe('on a small phone', () => {
     expect(bounds.filter(({ width }) => width >= MIN_TOUCH_TARGET_SIZE)).toHaveLength(6)
   })
 
+  test('the Menu button aligns with the right edge of the open menu', async ({
+    firmConsole,
+    page,
+  }) => {
+    await firmConsole.clickButton('Menu')
+
+    const [buttonBounds] = await listBounds(page.getByRole('button', { name: 'Menu' }))
+    const [navigationBounds] = await listBounds(page.getByRole('navigation', { name: 'Console' }))
+
+    expect(buttonBounds).toMatchObject({ right: navigationBounds?.right })
+  })
+
   test('the working days align in two columns', async ({ page }) => {
     await page.goto('/console/settings')
 

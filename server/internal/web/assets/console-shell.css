@@ -42,7 +42,7 @@
   align-items: center;
   gap: 10px;
   height: 4rem;
-  padding: 0 8px 0 16px;
+  padding: 0 12px 0 16px;
 }
 
 .brand p,
