@@ -112,6 +112,18 @@ describe('the needs-action banner', () => {
     expect(screen.queryByText('1 draft is incomplete')).toBeNull()
   })
 
+  it('joins listed hours to their unit with a no-break space', async () => {
+    const app = await renderApp({
+      entries: [buildRejectedEntry(), buildServerTimeEntry({ narrative: '' })],
+    })
+
+    await pressButton(app, 'Fix')
+
+    expect(
+      screen.getByText(/January · 1\.0\u00a0h$/, { normalizer: (text) => text }),
+    ).toBeOnTheScreen()
+  })
+
   it('shows the narrative of each listed entry', async () => {
     const app = await renderApp({
       entries: [
