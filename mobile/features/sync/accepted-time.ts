@@ -1,8 +1,7 @@
 import type { TimerInput } from '@tenths/api-client'
-import { addMilliseconds } from 'date-fns/addMilliseconds'
 import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
 import { toAdjustedTimer } from '@/features/timers/timer-transitions'
-import { deriveOfferId, isLaterOfferId } from './derived-ids'
+import { advanceOfferId, deriveOfferId, isLaterOfferId } from './derived-ids'
 import type { EntryRecord } from './entry-record'
 import { listTimerIds } from './entry-timers'
 import { listSplitParts } from './split-drafts'
@@ -42,7 +41,7 @@ export function deductAcceptedTime(context: SyncContext): Promise<void> {
 
     const timer = { ...toAdjustedTimer(localChange.timer, -seconds, now), updatedAt }
     // The reduced base needs an offer id of its own, so that each offer is deducted once.
-    const baseUpdatedAt = addMilliseconds(baseTimer.updatedAt, 1).toISOString()
+    const { updatedAt: baseUpdatedAt } = advanceOfferId(baseTimer)
     return deductFromRecord({
       ...record,
       baseTimer: { ...toAdjustedTimer(baseTimer, -seconds, now), updatedAt: baseUpdatedAt },

@@ -1,4 +1,5 @@
 import type { Entry, TimerInput } from '@tenths/api-client'
+import { addMilliseconds } from 'date-fns/addMilliseconds'
 
 // Phones that make a draft of the same time derive the same UUID, so the server stores one entry.
 
@@ -7,6 +8,11 @@ const LAST_GROUP_LENGTH = 12
 /** Returns the id of the draft that offers the time of the last action on `timer`. */
 export function deriveOfferId({ id, updatedAt }: TimerInput): string {
   return replaceLastGroup(id, Date.parse(updatedAt))
+}
+
+/** Returns `timer` with the next offer id, for the time that remains after its offer is accepted. */
+export function advanceOfferId<Timer extends TimerInput>(timer: Timer): Timer {
+  return { ...timer, updatedAt: addMilliseconds(timer.updatedAt, 1).toISOString() }
 }
 
 /** Whether `entryId` has the form of an offer for an action that followed the last on `timer`. */

@@ -4,7 +4,7 @@ import { isEqual } from 'date-fns/isEqual'
 import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
 import { getAcceptedSeconds } from './accepted-time'
 import { createAdditionalTime } from './additional-time'
-import { deriveOfferId } from './derived-ids'
+import { advanceOfferId, deriveOfferId } from './derived-ids'
 import type { SyncContext } from './sync-context'
 import {
   deriveActiveTimer,
@@ -45,7 +45,13 @@ export function listTimesBeyondStop(
   const serverTimer = { ...pulledTimer, ...stop.beforeStop }
   const hasPulledMissedTime = listMissedTime(pulledTimer, stop, endedAt).length > 0
   const serverTimes = hasPulledMissedTime ? listMissedTime(serverTimer, stop, endedAt) : []
-  if (!localChange) return serverTimes
+  if (!localChange) {
+    // `baseTimer` is now this phone's last action. A phone that only pulled a period did not time it.
+    const isOwnPeriod = baseTimer && isEqual(baseTimer.updatedAt, serverTimer.startedAt ?? 0)
+    return isOwnPeriod
+      ? serverTimes.flatMap((time) => listUnacceptedTime(time, context))
+      : serverTimes
+  }
   if (!baseTimer) return listTimeBeyond(localTimer, stop.accumulatedSeconds, endedAt)
   if (baseTimer.state === 'paused') {
     // Two phones that each resumed a paused timer recorded separate periods, so both count in full.
@@ -76,6 +82,17 @@ function listSharedPeriodTime(
   // Once an entry has the shared id, the remaining time takes the base's.
   const recordedSeconds = stop.accumulatedSeconds + getAcceptedSeconds(context, sharedTimer)
   return listTimeBeyond({ ...localTimer, updatedAt: baseTimer.updatedAt }, recordedSeconds, endedAt)
+}
+
+/** Lists the part of `time` that an offer accepted on another phone does not include. */
+function listUnacceptedTime(
+  time: AdditionalTime,
+  context: Pick<SyncContext, 'entryRecords'>,
+): AdditionalTime[] {
+  const acceptedSeconds = getAcceptedSeconds(context, time.timer)
+  if (acceptedSeconds === 0) return [time]
+  const remainder = createAdditionalTime(advanceOfferId(time.timer), time.seconds - acceptedSeconds)
+  return remainder ? [remainder] : []
 }
 
 function listMissedTime(timer: LocalTimer, stop: TimerStop, endedAt: Date): AdditionalTime[] {

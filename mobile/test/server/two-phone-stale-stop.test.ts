@@ -36,17 +36,51 @@ test("A offers B's synced hour if B never syncs again", async () => {
   expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 3600 }])
 })
 
-test('A offers the time for which B left the timer running if B never syncs again', async () => {
-  const { phoneA, phoneB, setTime, id } = await createPausedTimer(getServer())
-  setTime('11:00')
-  await phoneB.timerActions.resumeTimer(id)
-  await phoneB.sync()
-  setTime('12:00')
-  await phoneA.timerActions.stopTimer(id)
+describe('B resumes at 11:00 and syncs, and A syncs its stop of the paused timer at 12:00', () => {
+  async function stopWhileRunningOnB() {
+    const context = await createPausedTimer(getServer())
+    const { account, phoneA, phoneB, setTime, id } = context
+    setTime('11:00')
+    await phoneB.timerActions.resumeTimer(id)
+    await phoneB.sync()
+    const phoneC = await account.createPhone()
+    setTime('12:00')
+    await phoneA.timerActions.stopTimer(id)
+    await phoneA.sync()
+    return { ...context, phoneC }
+  }
 
-  await phoneA.sync()
+  async function acceptOnA() {
+    const context = await stopWhileRunningOnB()
+    const { phoneA, phoneC, setTime } = context
+    await acceptOffers(phoneA)
+    await phoneA.sync()
+    setTime('12:30')
+    phoneC.now = phoneA.now
+    return context
+  }
 
-  expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 3600 }])
+  test('A offers the hour for which the timer ran on B', async () => {
+    const { phoneA } = await stopWhileRunningOnB()
+
+    expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 3600 }])
+  })
+
+  test("at 12:30, B offers only the time after A's accepted offer", async () => {
+    const { phoneB } = await acceptOnA()
+
+    await phoneB.sync()
+
+    expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
+  })
+
+  test('at 12:30, a phone that only pulled the running timer offers nothing', async () => {
+    const { phoneC } = await acceptOnA()
+
+    await phoneC.sync()
+
+    expect(listOffers(phoneC)).toEqual([])
+  })
 })
 
 test('the hour is recorded once if both phones accept their offers', async () => {
