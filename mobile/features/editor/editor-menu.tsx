@@ -5,6 +5,7 @@ import type { RowAction } from '@/components/ui/action'
 import { ActionSheet } from '@/components/ui/action-sheet'
 import { IconButton } from '@/components/ui/icon-button'
 import { LinkButton } from '@/components/ui/link-button'
+import { useCodes } from '@/features/codes/use-codes'
 import { isEditableDraft } from '@/features/rules/entry-state'
 import { useEditor, useFormSelector } from './editor-context'
 import { isDurationEmpty } from './form/duration-input'
@@ -15,6 +16,7 @@ import type { EditorActions } from './use-editor-actions'
 export function EditorMenu({ actions }: { actions: EditorActions }): ReactElement {
   const { t } = useTranslation(['editor', 'common'])
   const { entry } = useEditor()
+  const codes = useCodes()
   const [isOpen, setIsOpen] = useState(false)
   const isTime = useFormSelector((values) => values.kind === 'time')
   const hasHours = useFormSelector(
@@ -22,7 +24,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactElemen
   )
   const isDraft = entry !== undefined && isEditableDraft(entry)
   // Repeating a new entry saves it first, which without content would store an empty draft.
-  const canRepeat = useFormSelector((values) => entry !== undefined || hasContent(values))
+  const canRepeat = useFormSelector((values) => entry !== undefined || hasContent(values, codes))
   // A separate timer would leave a draft without hours behind.
   const timerAction =
     isTime && !hasHours

@@ -60,3 +60,23 @@ it('keeps the closing bracket of a remark that ends with an itemised time', () =
     { text: 'Call with client (lease terms)', itemisedMinutes: 18 },
   ])
 })
+
+it('appends a remark that starts with a task’s verb to the itemised task before it', () => {
+  expect(findNarrativeTasks('Draft lease (0.6). Reviewed by J. Smith', 60)).toEqual([
+    { text: 'Draft lease. Reviewed by J. Smith', itemisedMinutes: 36 },
+  ])
+})
+
+it('reads a time before a comma and a remark as text if a later sentence is itemised', () => {
+  expect(findNarrativeTasks('Draft brief (0.7), client approved. Review lease (0.3)', 60)).toEqual([
+    { text: 'Draft brief (0.7), client approved', itemisedMinutes: null },
+    { text: 'Review lease', itemisedMinutes: 18 },
+  ])
+})
+
+it('assigns a time after a full stop to its sentence if that has no listed verb', () => {
+  expect(findNarrativeTasks('Draft brief (0.7). Hearing on motion. (0.3)', 60)).toEqual([
+    { text: 'Draft brief', itemisedMinutes: 42 },
+    { text: 'Hearing on motion', itemisedMinutes: 18 },
+  ])
+})

@@ -52,15 +52,16 @@ const CONTINUATION_CLAUSE =
 
 const HOURS_UNIT = 'h|hrs?|hours?'
 const DURATION = `\\d{0,2}[.,]\\d{1,2} ?(?:${HOURS_UNIT})?|\\d{1,3} ?(?:${HOURS_UNIT}|mins?|minutes)`
-const BRACKETED_DURATION = `\\s?[([](${DURATION})\\.?[)\\]]?$`
+const BRACKETED_DURATION = `\\.?\\s?[([](${DURATION})\\.?[)\\]]?$`
 // The closing bracket of "(lease terms - 0.3)" is outside the match, so that it stays in the text.
 const DASHED_DURATION = ` [-–—] (${DURATION})\\.?(?=[)\\]]?$)`
 const ITEMISED_DURATION = new RegExp(`${BRACKETED_DURATION}|${DASHED_DURATION}`, 'i')
 
-// A full stop ends a clause only after a whole word, a bracket or a dashed number, so "Mr. Call"
-// and "J. Draft" stay intact.
-const CLAUSE_SEPARATOR = /((?:\.?[;\n]|(?<=[a-z]{4}|[)\]]| [-–—] [\d.,]+ ?[A-Za-z]*)\. )[\s;]*)/
 const BRACKET_END = `(?:${DURATION})\\.?[)\\]]`
+// A full stop ends a clause only after a whole word, a bracket or a dashed number, and not before a
+// bracketed time, so "Mr. Call", "J. Draft" and "Draft brief. (0.7)" stay intact.
+const SENTENCE_END = `(?<=[a-z]{4}|[)\\]]| [-–—] [\\d.,]+ ?[A-Za-z]*)\\. (?![([]${BRACKET_END})`
+const CLAUSE_SEPARATOR = new RegExp(`((?:\\.?[;\\n]|${SENTENCE_END})[\\s;]*)`)
 const LATER_BRACKET = `[^;]*?${BRACKET_END}`
 const HAS_LATER_BRACKET = new RegExp(`^${LATER_BRACKET}`, 'i')
 // Within a sentence, a bracketed number can end a clause only before a comma or a later bracketed
@@ -86,7 +87,7 @@ export function findNarrativeTasks(narrative: string, maxMinutes: number): Narra
     const task = parseTask(clause.text, maxMinutes)
     const previous = tasks.at(-1)
     if (previous && isContinuation(previous, task, clause.separator)) {
-      // In "Draft brief. (0.7)", the second clause has only an itemised time.
+      // An itemised time on a line of its own is a clause without text.
       const addedText = task.text === '' ? '' : clause.separator + task.text
       tasks[tasks.length - 1] = {
         text: previous.text + addedText,
@@ -100,13 +101,13 @@ export function findNarrativeTasks(narrative: string, maxMinutes: number): Narra
 }
 
 function isContinuation(previous: NarrativeTask, task: NarrativeTask, separator: string): boolean {
+  const isRemark = !isTask(task.text) || CONTINUATION_CLAUSE.test(task.text)
   if (previous.itemisedMinutes !== null) {
     // Only a remark continues an itemised task, as in "Review lease (0.6). No issues found".
-    return separator.startsWith('.') && task.itemisedMinutes === null && !isTask(task.text)
+    return separator.startsWith('.') && task.itemisedMinutes === null && isRemark
   }
-  if (CONTINUATION_CLAUSE.test(task.text)) return true
   // After a colon, semicolons separate the items of a list.
-  return !isTask(task.text) || /(?<!\bre): /i.test(previous.text)
+  return isRemark || /(?<!\bre): /i.test(previous.text)
 }
 
 /** Puts a semicolon between an itemised time and the next task of the same sentence. */
@@ -114,9 +115,9 @@ function markNumberBoundaries(narrative: string, maxMinutes: number): string {
   return narrative.replace(SEPARATOR_AFTER_NUMBER, (separator, index: number) => {
     const precedingText = narrative.slice(Math.max(index - MAX_ITEMISED_DURATION_LENGTH, 0), index)
     const followingText = trimClause(narrative.slice(index + separator.length))
+    const [nextClause = ''] = followingText.split(CLAUSE_SEPARATOR, 1)
     const isItemised = parseTask(precedingText, maxMinutes).itemisedMinutes !== null
-    const isBoundary =
-      isItemised && (isTask(followingText) || HAS_LATER_BRACKET.test(followingText))
+    const isBoundary = isItemised && (isTask(followingText) || HAS_LATER_BRACKET.test(nextClause))
     return isBoundary ? '; ' : separator
   })
 }

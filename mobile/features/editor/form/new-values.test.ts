@@ -1,6 +1,11 @@
-import { buildLocalExpenseEntry, buildTask, buildTimeInput } from '@/test/builders'
+import {
+  buildExpenseCode,
+  buildLocalExpenseEntry,
+  buildTask,
+  buildTimeInput,
+} from '@/test/builders'
 import { buildFormContext } from '@/test/form-context'
-import { createNewValues, type NewEntryOptions } from './new-values'
+import { createNewValues, hasContent, type NewEntryOptions } from './new-values'
 
 const options: NewEntryOptions = { id: 'new-entry', kind: 'time', date: '2027-01-25' }
 
@@ -61,3 +66,25 @@ it('takes only the client, matter and user-defined fields from the previous expe
     receiptIds: [],
   })
 })
+
+it('does not count a narrative of only whitespace as content', () => {
+  const context = buildFormContext()
+  const values = { ...createNewValues(options, context), narrative: ' \n' }
+
+  expect(hasContent(values, context.codes)).toBe(false)
+})
+
+it.each([
+  [true, true],
+  [false, false],
+])(
+  'with requiresQuantity %s, counts a quantity of 1 as content: %s',
+  (requiresQuantity, expected) => {
+    const expenseCode = buildExpenseCode({ requiresQuantity })
+    const context = buildFormContext({ codes: { expenseCodes: [expenseCode] } })
+    const emptyValues = createNewValues({ ...options, kind: 'expense' }, context)
+    const values = { ...emptyValues, expenseCodeId: expenseCode.id, quantity: '1' }
+
+    expect(hasContent(values, context.codes)).toBe(expected)
+  },
+)

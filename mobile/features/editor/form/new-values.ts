@@ -4,6 +4,7 @@ import { getEntryText } from '@/features/rules/entry-text'
 import type { WorkDate } from '@/lib/work-date'
 import { changeClientOrMatter } from './code-changes'
 import { isDurationEmpty } from './duration-input'
+import { hasFixedQuantity } from './fixed-quantity'
 import type { FormContext } from './form-context'
 import { convertToFormValues, type FormValues } from './form-values'
 
@@ -29,11 +30,11 @@ export function createNewValues(options: NewEntryOptions, context: FormContext):
 }
 
 /** Whether `values` has text, hours, a quantity, a rate or a receipt. Codes can be prefilled. */
-export function hasContent(values: FormValues): boolean {
-  if (getEntryText(values) !== '') return true
-  return values.kind === 'time'
-    ? !isDurationEmpty(values.duration)
-    : values.quantity !== '' || values.unitRate !== '' || values.receiptIds.length > 0
+export function hasContent(values: FormValues, codes: FormContext['codes']): boolean {
+  if (getEntryText(values).trim() !== '') return true
+  if (values.kind === 'time') return !isDurationEmpty(values.duration)
+  const hasQuantity = values.quantity !== '' && !hasFixedQuantity(values, codes)
+  return hasQuantity || values.unitRate !== '' || values.receiptIds.length > 0
 }
 
 /** Returns `values` as those of entry `id`. A timer belongs to one entry, so a copy has none. */
