@@ -64,7 +64,7 @@ type Filter struct {
 	FirmID   string
 	From, To *time.Time
 	Subset   Subset
-	// SearchByDimension holds an exact email or number, or else words of a name, email or number.
+	// SearchByDimension holds a whole email or number, or else words of a name, email or number.
 	SearchByDimension map[Dimension]string
 }
 
@@ -93,15 +93,18 @@ func (s *Service) SelectEntries(ctx context.Context, filter Filter) (Selection, 
 	return Selection{db: db, firmID: filter.FirmID, entries: query.Session(&gorm.Session{})}, nil
 }
 
-// buildCondition prefers an exact key, so that the totals of client 102 do not include client 1020.
+// buildCondition prefers a whole key, so that the totals of client 102 do not include client 1020.
 func (r reference) buildCondition(db *gorm.DB, firmID, search string) (*gorm.DB, error) {
 	targets := db.Table("("+r.targetQuery+") targets").Select("id").Where("firm_id = ?", firmID).Session(&gorm.Session{})
-	var exactIDs []string
-	if err := targets.Where("key = ?", search).Scan(&exactIDs).Error; err != nil {
-		return nil, err
-	}
-	if len(exactIDs) > 0 {
-		return db.Where(r.column+" IN ?", exactIDs), nil
+	// The identical key is tried first, because two codes can differ only in letter case.
+	for _, keyCondition := range []string{"key = ?", "fold_text(key) = fold_text(?)"} {
+		var ids []string
+		if err := targets.Where(keyCondition, search).Scan(&ids).Error; err != nil {
+			return nil, err
+		}
+		if len(ids) > 0 {
+			return db.Where(r.column+" IN ?", ids), nil
+		}
 	}
 	return db.Where(r.column+" IN (?)", targets.Scopes(listing.Query{Search: search}.MatchText("key || ' ' || name"))), nil
 }

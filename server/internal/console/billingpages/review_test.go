@@ -187,6 +187,33 @@ func TestAWholeEmailSelectsOnlyThatTimekeeper(t *testing.T) {
 	}
 }
 
+// releaseTimeForClients releases one entry for each new client, with the client's number as its narrative.
+func (h harness) releaseTimeForClients(numbers ...string) {
+	h.t.Helper()
+	for _, number := range numbers {
+		tenant := h.Tenant
+		tenant.Client = fixtures.CreateClient(h.t, h.db, h.Firm.ID, func(client *codes.Client) { client.Number = number })
+		tenant.Matter = fixtures.CreateMatter(h.t, h.db, tenant.Client)
+		tenant.ReleaseTime(h.t, h.db, fixtures.WithNarrative(number))
+	}
+}
+
+func TestAWholeNumberInAnotherLetterCaseSelectsOnlyThatCode(t *testing.T) {
+	h := newHarness(t)
+	h.releaseTimeForClients("ALD1", "WALD1")
+
+	for _, query := range []string{"client=ald1", "matter=ald1-0017"} {
+		assert.Equal(t, []string{"ALD1"}, h.readTexts("/console/review?"+query, ".narrative"), query)
+	}
+}
+
+func TestLetterCaseDistinguishesTwoOtherwiseEqualNumbers(t *testing.T) {
+	h := newHarness(t)
+	h.releaseTimeForClients("ALD1", "ald1")
+
+	assert.Equal(t, []string{"ald1"}, h.readTexts("/console/review?client=ald1", ".narrative"))
+}
+
 func TestReviewMarksOnlyTheEntriesOfADeactivatedUser(t *testing.T) {
 	h := newHarness(t)
 	h.releaseTwoEntries()
