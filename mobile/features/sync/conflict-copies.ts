@@ -1,10 +1,11 @@
 import type { Entry } from '@tenths/api-client'
-import { deriveCopyId } from './derived-ids'
+import { deriveCopyId, deriveNextOfferId } from './derived-ids'
 import { hasSameContent, type EntryChange, type EntryRecord } from './entry-record'
 import { discardLocalChange, resolveRedundantConflict } from './entry-results'
 import { detachTimers } from './entry-timers'
 import type { RecordStore } from './record-store'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
+import { isWithdrawnOffer } from './withdrawn-offers'
 
 export interface ConflictContext {
   records: RecordStore<EntryRecord>
@@ -23,7 +24,10 @@ export function copyAsNewDraft(
 ): Promise<void> {
   // A tombstone holds no time, so the server can still check the copy's timers against other entries.
   const content = serverRow.isDeleted ? change.entry : detachTimers(change.entry)
-  const sharedId = deriveCopyId(serverRow)
+  // Other phones offer the time beyond a withdrawn offer under the next offer id.
+  const sharedId = isWithdrawnOffer(serverRow)
+    ? deriveNextOfferId(serverRow.id)
+    : deriveCopyId(serverRow)
   const unsentChange = records.getRecord(sharedId)?.localChange
   const hasOtherEdit =
     unsentChange &&

@@ -15,6 +15,11 @@ export function advanceOfferId<Timer extends TimerInput>(timer: Timer): Timer {
   return { ...timer, updatedAt: addMilliseconds(timer.updatedAt, 1).toISOString() }
 }
 
+/** Returns the id that replaces `offerId` after one `advanceOfferId`. */
+export function deriveNextOfferId(offerId: string): string {
+  return replaceLastGroup(offerId, parseLastGroup(offerId) + 1)
+}
+
 /** Whether `entryId` has the form of an offer for an action that followed the last on `timer`. */
 export function isLaterOfferId(entryId: string, timer: TimerInput): boolean {
   const hasTimerPrefix = entryId.startsWith(getIdPrefix(timer.id))
@@ -23,12 +28,16 @@ export function isLaterOfferId(entryId: string, timer: TimerInput): boolean {
 
 /** Returns the id of the draft that keeps an edit of the released or deleted `entry`. */
 export function deriveCopyId({ id, version }: Entry): string {
-  return replaceLastGroup(id, parseInt(id.slice(-LAST_GROUP_LENGTH), 16) + version)
+  return replaceLastGroup(id, parseLastGroup(id) + version)
 }
 
 /** Returns the part of `id` that every id derived from it shares. */
 export function getIdPrefix(id: string): string {
   return id.slice(0, -LAST_GROUP_LENGTH)
+}
+
+function parseLastGroup(id: string): number {
+  return parseInt(id.slice(-LAST_GROUP_LENGTH), 16)
 }
 
 function replaceLastGroup(id: string, value: number): string {

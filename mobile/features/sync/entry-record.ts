@@ -114,6 +114,10 @@ export function getRejectReason(record: EntryRecord): string | undefined {
   return record.serverRow?.rejectReason ?? record.draftRejectReason
 }
 
+export function getEntrySeconds(entry: EntryInput | undefined): number | undefined {
+  return entry?.kind === 'time' ? (entry.unroundedSeconds ?? undefined) : undefined
+}
+
 export function hasSameContent(left: EntryInput, right: EntryInput): boolean {
   return isDeepEqual(normalizeContent(left), normalizeContent(right))
 }

@@ -1,5 +1,4 @@
-import type { EntryInput } from '@tenths/api-client'
-import type { EntryRecord } from './entry-record'
+import { getEntrySeconds, type EntryRecord } from './entry-record'
 import { findRecordForTimer } from './entry-index'
 import type { SyncContext } from './sync-context'
 import { listTimesBeyondStop, type TimerStop } from './time-beyond-stop'
@@ -74,8 +73,4 @@ function inferStop(
     accumulatedSeconds: recordedSeconds ?? timer.accumulatedSeconds,
     updatedAt: timer.updatedAt,
   }
-}
-
-export function getEntrySeconds(entry: EntryInput | undefined): number | undefined {
-  return entry?.kind === 'time' ? (entry.unroundedSeconds ?? undefined) : undefined
 }

@@ -1,7 +1,7 @@
 import type { Entry } from '@tenths/api-client'
 import { findRecordForTimer } from './entry-index'
+import { getEntrySeconds } from './entry-record'
 import { listTimerIds } from './entry-timers'
-import { getEntrySeconds } from './finish-stops'
 import type { SyncContext } from './sync-context'
 import { deriveActiveTimer, type TimerRecord } from './timer-record'
 

@@ -44,14 +44,15 @@ export function resolveTimerConflict(
   return {
     ...cleared,
     localChange: createTimerChange(localTimer, createId(), serverRow.version),
-    overriddenTime: hasConflictingStop(entryRecords, record.id) ? undefined : time,
+    overriddenTime: hasRemoteEntry(entryRecords, record.id) ? undefined : time,
   }
 }
 
-/** Whether another phone's entry has the timer too. That entry includes the server's time. */
-function hasConflictingStop(entryRecords: SyncContext['entryRecords'], timerId: string): boolean {
+/** Whether another phone's entry has the timer. That entry includes the server's time. */
+function hasRemoteEntry(entryRecords: SyncContext['entryRecords'], timerId: string): boolean {
   const record = findRecordForTimer(entryRecords, timerId)
-  return record?.conflictReason !== undefined && listTimerIds(record.serverRow).includes(timerId)
+  if (!record || !listTimerIds(record.serverRow).includes(timerId)) return false
+  return record.conflictReason !== undefined || record.ownVersions === undefined
 }
 
 function hasSameTiming(left: TimerInput, right: TimerInput): boolean {

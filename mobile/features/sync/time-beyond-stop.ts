@@ -84,7 +84,7 @@ function listSharedPeriodTime(
   return listTimeBeyond({ ...localTimer, updatedAt: baseTimer.updatedAt }, recordedSeconds, endedAt)
 }
 
-/** Lists the part of `time` that an offer accepted on another phone does not include. */
+/** Lists the part of `time` that the offers accepted on other phones do not include. */
 function listUnacceptedTime(
   time: AdditionalTime,
   context: Pick<SyncContext, 'entryRecords'>,
@@ -92,7 +92,7 @@ function listUnacceptedTime(
   const acceptedSeconds = getAcceptedSeconds(context, time.timer)
   if (acceptedSeconds === 0) return [time]
   const remainder = createAdditionalTime(advanceOfferId(time.timer), time.seconds - acceptedSeconds)
-  return remainder ? [remainder] : []
+  return remainder ? listUnacceptedTime(remainder, context) : []
 }
 
 function listMissedTime(timer: LocalTimer, stop: TimerStop, endedAt: Date): AdditionalTime[] {

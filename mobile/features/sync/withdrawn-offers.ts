@@ -1,8 +1,9 @@
 import type { Entry } from '@tenths/api-client'
 import { MIN_ADDITIONAL_SECONDS } from './additional-time'
 import { deriveOfferId } from './derived-ids'
-import type { EntryRecord } from './entry-record'
+import { getEntrySeconds, type EntryRecord } from './entry-record'
 import { detachTimers, listTimerIds } from './entry-timers'
+import { listSplitDraftIds } from './split-drafts'
 import type { SyncContext } from './sync-context'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
 import { getStoppedBase, type TimerRecord } from './timer-record'
@@ -40,8 +41,8 @@ function buildTombstone(record: EntryRecord, context: SyncContext): EntryRecord 
   const laterSeconds = timerRecords
     .filter((timerRecord) => !isInServerRow(timerRecord))
     .reduce((total, { localChange }) => total + (localChange?.timer.accumulatedSeconds ?? 0), 0)
-  const unroundedSeconds =
-    (entry.unroundedSeconds ?? 0) - laterSeconds - (serverRow.unroundedSeconds ?? 0)
+  const keptSeconds = (entry.unroundedSeconds ?? 0) + sumSplitSeconds(record.id, context)
+  const unroundedSeconds = keptSeconds - laterSeconds - (serverRow.unroundedSeconds ?? 0)
   const replacesServerRow = localChange.baseVersion === serverRow.version
   if (!timer || !replacesServerRow || unroundedSeconds < MIN_ADDITIONAL_SECONDS) return
 
@@ -57,4 +58,12 @@ function buildTombstone(record: EntryRecord, context: SyncContext): EntryRecord 
       entry: detachTimers({ ...entry, id, durationMinutes: null, unroundedSeconds }),
     },
   }
+}
+
+/** Returns the time in the unsent drafts that were split from `entryId`. */
+function sumSplitSeconds(entryId: string, { entryRecords }: SyncContext): number {
+  return listSplitDraftIds(entryRecords, entryId)
+    .map((draftId) => entryRecords.getRecord(draftId)?.localChange)
+    .filter((change) => change?.action !== 'delete')
+    .reduce((total, change) => total + (getEntrySeconds(change?.entry) ?? 0), 0)
 }

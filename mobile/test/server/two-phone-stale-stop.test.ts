@@ -1,3 +1,4 @@
+import { splitDraft } from '../split-draft'
 import { loseRequest, type TestPhone } from '../test-phone'
 import { setUpGoServer } from './test-account'
 import {
@@ -81,6 +82,36 @@ describe('B resumes at 11:00 and syncs, and A syncs its stop of the paused timer
 
     expect(listOffers(phoneC)).toEqual([])
   })
+
+  test('at 13:00, B offers only the time after the offers accepted on A and C', async () => {
+    const { phoneB, phoneC, setTime, id } = await acceptOnA()
+    await phoneC.timerActions.updateTimer(id, { note: 'Call' })
+    await phoneC.sync()
+    await acceptOffers(phoneC)
+    await phoneC.sync()
+    setTime('13:00')
+
+    await phoneB.sync()
+
+    expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
+  })
+
+  test("at 12:30, B deducts both C's kept stop and the rest of A's offer", async () => {
+    const { phoneA, phoneB, phoneC, setTime, id } = await stopWhileRunningOnB()
+    phoneC.now = new Date('2027-01-22T11:40:00Z')
+    await phoneC.timerActions.stopTimer(id)
+    await phoneC.sync()
+    await keepPhoneVersion(phoneC, id)
+    await phoneC.sync()
+    await phoneA.sync()
+    await acceptOffers(phoneA)
+    await phoneA.sync()
+    setTime('12:30')
+
+    await phoneB.sync()
+
+    expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
+  })
 })
 
 test('the hour is recorded once if both phones accept their offers', async () => {
@@ -94,13 +125,47 @@ test('the hour is recorded once if both phones accept their offers', async () =>
   expect(await sumRecordedMinutes(account)).toBe(80)
 })
 
-test("A offers nothing if B's entry has synced without B's stop", async () => {
-  const { phoneA, phoneB, id } = await stopOlderStateOnA()
-  await phoneB.timerActions.stopTimer(id)
-  phoneB.interceptOnce('/timers/sync', loseRequest)
-  await phoneB.sync()
+describe("B's entry has synced without B's stop", () => {
+  async function syncOnlyEntryOfB() {
+    const context = await recordHourOnB(getServer())
+    const { phoneB, id } = context
+    await phoneB.sync()
+    await phoneB.timerActions.stopTimer(id)
+    phoneB.interceptOnce('/timers/sync', loseRequest)
+    await phoneB.sync()
+    return context
+  }
 
-  await phoneA.sync()
+  test.each(['stopTimer', 'discardTimer'] as const)('A offers nothing after %s', async (action) => {
+    const { phoneA, id } = await syncOnlyEntryOfB()
+    await phoneA.timerActions[action](id)
+
+    await phoneA.sync()
+
+    expect(listOffers(phoneA)).toEqual([])
+  })
+
+  test("A offers nothing if it keeps B's version before its own stop syncs", async () => {
+    const { phoneA, id } = await syncOnlyEntryOfB()
+    await phoneA.timerActions.stopTimer(id)
+    phoneA.interceptOnce('/timers/sync', loseRequest)
+    await phoneA.sync()
+    await phoneA.entryStore.resolveConflict(phoneA.getEntry(id), { keep: 'server' })
+
+    await phoneA.sync()
+
+    expect(listOffers(phoneA)).toEqual([])
+  })
+})
+
+test("keeping B's version, which B has split, withdraws A's offer", async () => {
+  const { phoneA, phoneB, syncBoth, id } = await stopOlderStateOnA()
+  await phoneB.timerActions.stopTimer(id)
+  await splitDraft(phoneB, id, 42)
+  await syncBoth()
+
+  await keepPhoneVersion(phoneB, id)
+  await syncBoth()
 
   expect(listOffers(phoneA)).toEqual([])
 })
