@@ -74,6 +74,13 @@ it('does not count a narrative of only whitespace as content', () => {
   expect(hasContent(values, context.codes)).toBe(false)
 })
 
+it.each(['quantity', 'unitRate'])('does not count a %s of only whitespace as content', (field) => {
+  const context = buildFormContext()
+  const values = { ...createNewValues({ ...options, kind: 'expense' }, context), [field]: ' ' }
+
+  expect(hasContent(values, context.codes)).toBe(false)
+})
+
 it.each([
   [true, true],
   [false, false],

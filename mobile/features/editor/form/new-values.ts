@@ -33,8 +33,8 @@ export function createNewValues(options: NewEntryOptions, context: FormContext):
 export function hasContent(values: FormValues, codes: FormContext['codes']): boolean {
   if (getEntryText(values).trim() !== '') return true
   if (values.kind === 'time') return !isDurationEmpty(values.duration)
-  const hasQuantity = values.quantity !== '' && !hasFixedQuantity(values, codes)
-  return hasQuantity || values.unitRate !== '' || values.receiptIds.length > 0
+  const hasQuantity = values.quantity.trim() !== '' && !hasFixedQuantity(values, codes)
+  return hasQuantity || values.unitRate.trim() !== '' || values.receiptIds.length > 0
 }
 
 /** Returns `values` as those of entry `id`. A timer belongs to one entry, so a copy has none. */
