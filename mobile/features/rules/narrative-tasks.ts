@@ -58,8 +58,8 @@ const DASHED_DURATION = ` [-–—] (${DURATION})\\.?(?=[)\\]]?$)`
 const ITEMISED_DURATION = new RegExp(`${BRACKETED_DURATION}|${DASHED_DURATION}`, 'i')
 
 const BRACKET_END = `(?:${DURATION})\\.?[)\\]]`
-// A full stop ends a clause only after a whole word, a bracket or a dashed number, and not before a
-// bracketed time, so "Mr. Call", "J. Draft" and "Draft brief. (0.7)" stay intact.
+// A full stop ends a clause only after four lower-case letters, a bracket or a dashed number, and not
+// before a bracketed time, so "Mr. Call", "J. Draft" and "Draft brief. (0.7)" stay intact.
 const SENTENCE_END = `(?<=[a-z]{4}|[)\\]]| [-–—] [\\d.,]+ ?[A-Za-z]*)\\. (?![([]${BRACKET_END})`
 const CLAUSE_SEPARATOR = new RegExp(`((?:\\.?[;\\n]|${SENTENCE_END})[\\s;]*)`)
 const LATER_BRACKET = `[^;]*?${BRACKET_END}`

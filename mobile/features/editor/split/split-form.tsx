@@ -18,11 +18,13 @@ import type { LocalTimeEntry } from '@/features/sync/local-entry'
 import { useFormatters } from '@/lib/use-formatters'
 import { useGoBack } from '@/lib/use-go-back'
 import { useServices } from '@/services/services-context'
+import type { TimeFormValues } from '../form/form-values'
 import { useBlockedNavigation } from '../use-blocked-navigation'
 import { useFormContext } from '../use-form-context'
 import { SplitPartCard } from './split-part-card'
 import {
   addPart,
+  changePartMatter,
   divideHoursEvenly,
   MAX_PART_COUNT,
   MIN_PART_COUNT,
@@ -68,6 +70,10 @@ export function SplitForm({ original, onConfirm, onStale }: SplitFormProps): Rea
     return formatHours(totalMinutes) === hours
       ? t('split.total')
       : t('split.changedTotal', { hours })
+  }
+
+  function replacePart(values: TimeFormValues): void {
+    setParts(parts.map((other) => (other.id === values.id ? values : other)))
   }
 
   async function confirmSplit(): Promise<(() => void) | void> {
@@ -132,8 +138,9 @@ export function SplitForm({ original, onConfirm, onStale }: SplitFormProps): Rea
           part={part}
           partNumber={index + 1}
           isLast={index === parts.length - 1}
-          onChange={(values) =>
-            setParts(parts.map((other) => (other.id === values.id ? values : other)))
+          onChange={replacePart}
+          onChangeMatter={(matterId) =>
+            replacePart(changePartMatter(part.values, matterId, context))
           }
           onRemove={
             index > 0 && parts.length > MIN_PART_COUNT

@@ -15,7 +15,6 @@ import { useViolationMessage } from '@/features/rules/use-violation-message'
 import { TWO_COLUMN_MIN_WIDTH, useIsCompact } from '@/lib/use-is-compact'
 import { CodeFieldRow } from '../fields/code-field-row'
 import { HoursInput } from '../fields/hours-input'
-import { changeClientOrMatter } from '../form/code-changes'
 import { MAX_INPUT_LENGTH, type TimeFormValues } from '../form/form-values'
 import { useFormContext } from '../use-form-context'
 import type { PlannedPart } from './split-plan'
@@ -26,6 +25,7 @@ interface SplitPartCardProps {
   /** The last part's hours are what the others leave, and cannot be edited. */
   isLast: boolean
   onChange: (values: TimeFormValues) => void
+  onChangeMatter: (matterId: string | null) => void
   onRemove?: () => void
 }
 
@@ -34,11 +34,11 @@ export function SplitPartCard({
   partNumber,
   isLast,
   onChange,
+  onChangeMatter,
   onRemove,
 }: SplitPartCardProps): ReactElement {
   const { t } = useTranslation('editor')
-  const context = useFormContext()
-  const { abbreviations, codes } = context
+  const { abbreviations, codes } = useFormContext()
   const getViolationMessage = useViolationMessage()
   const isStacked = useIsCompact(TWO_COLUMN_MIN_WIDTH)
   const { values, entry, violations } = part
@@ -104,11 +104,7 @@ export function SplitPartCard({
         }
         onBlur={commitNarrative}
       />
-      <MatterField
-        value={values.matterId}
-        clientId={null}
-        onChange={(matterId) => onChange(changeClientOrMatter(values, { matterId }, context))}
-      />
+      <MatterField value={values.matterId} clientId={null} onChange={onChangeMatter} />
       <CodeFieldRow
         selectedCodes={[codes.getTask(values.taskId), codes.getActivityCode(values.activityCodeId)]}
       >

@@ -6,9 +6,17 @@ import {
   buildFirmSettings,
   buildGuidelines,
   buildLocalTimeEntry,
+  buildMatter,
 } from '@/test/builders'
 import { buildFormContext, buildTimeValues } from '@/test/form-context'
-import { addPart, divideHoursEvenly, planSplit, proposeParts, type PlannedPart } from './split-plan'
+import {
+  addPart,
+  changePartMatter,
+  divideHoursEvenly,
+  planSplit,
+  proposeParts,
+  type PlannedPart,
+} from './split-plan'
 
 const ABBREVIATIONS = [{ shortcut: 'oc', expansion: 'opposing counsel' }]
 
@@ -20,7 +28,14 @@ function buildContext(overrides: Partial<LocalTimeEntry>) {
   })
   const context = buildFormContext({
     entries: [original],
-    codes: { clients: [buildClient(), quarterHourClient] },
+    codes: {
+      clients: [buildClient(), quarterHourClient],
+      matters: [
+        buildMatter(),
+        buildMatter({ id: 'matter-2' }),
+        buildMatter({ id: 'pro-bono', billable: false }),
+      ],
+    },
   })
   return { ...context, original, createId: randomUUID }
 }
@@ -98,6 +113,22 @@ it('leaves the id and the timer with the first entry only', () => {
     { id: 'original', timerId: 'timer' },
     { id: expect.not.stringMatching('original'), timerId: null },
   ])
+})
+
+describe('moving a new part to another matter', () => {
+  it('keeps the task that the user chose for the original', () => {
+    const context = buildContext({ taskId: 'task-1' })
+    const part = proposeParts(context)[1]!
+
+    expect(changePartMatter(part, 'matter-2', context).taskId).toBe('task-1')
+  })
+
+  it('keeps the user’s non-billable choice after a non-billable matter was picked first', () => {
+    const context = buildContext({ billable: false })
+    const part = changePartMatter(proposeParts(context)[1]!, 'pro-bono', context)
+
+    expect(changePartMatter(part, 'matter-2', context).billable).toBe(false)
+  })
 })
 
 it('rounds each entry with its own client’s unit', () => {

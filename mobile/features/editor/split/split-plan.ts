@@ -1,6 +1,7 @@
 import type { EntryInput, TimeEntryInput, Violation } from '@tenths/api-client'
 import { secondsInMinute } from 'date-fns/constants'
 import { endsWithWord } from '@/features/rules/abbreviations'
+import { isBillableOnOtherMatter } from '@/features/rules/billable'
 import { getEntryMinutes, sumDayMinutes, sumMinutes } from '@/features/rules/day-totals'
 import { divideSeconds } from '@/features/rules/divide-seconds'
 import { getRoundingMinutes, roundUpSeconds } from '@/features/rules/hours'
@@ -8,6 +9,7 @@ import { findNarrativeTasks, type NarrativeTask } from '@/features/rules/narrati
 import { getUnroundedSeconds } from '@/features/rules/round-entry'
 import { checkDayLimit, checkMinimumDuration } from '@/features/rules/time-rules'
 import { buildEntry } from '../form/build-entry'
+import { changeClientOrMatter } from '../form/code-changes'
 import { resolveDuration } from '../form/duration-input'
 import type { FormContext } from '../form/form-context'
 import { convertToTimeValues, type TimeFormValues } from '../form/form-values'
@@ -59,6 +61,21 @@ export function addPart(parts: readonly TimeFormValues[], context: SplitContext)
   const halves = parts.slice(-1).flatMap((part) => [part, copyValues(part, context.createId())])
   const remainingSeconds = calculateRemainingSeconds(parts, context)
   return [...parts.slice(0, -1), ...assignHours(halves, remainingSeconds, [1, 1], context)]
+}
+
+/** Applies a picked matter to `part`, as the editor would apply it to `original`. */
+export function changePartMatter(
+  part: TimeFormValues,
+  matterId: string | null,
+  { original, ...context }: SplitContext,
+): TimeFormValues {
+  // As the newest entry on its matter, `original` would make the user's values count as suggested.
+  const entries = context.entries.filter(({ id }) => id !== original.id)
+  return {
+    ...changeClientOrMatter(part, { matterId }, { ...context, entries }),
+    // A part has no Billable switch, so only `original` holds the user's choice.
+    billable: isBillableOnOtherMatter(original, context.codes),
+  }
 }
 
 /** Builds each part's entry. The last takes the time that is left, so the total is always exact. */
