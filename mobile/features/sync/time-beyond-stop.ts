@@ -33,7 +33,7 @@ export function listTimesBeyondStop(
   stop: TimerStop,
   context: Pick<SyncContext, 'entryRecords' | 'clock'>,
 ): AdditionalTime[] {
-  const { serverRow, localChange, baseTimer, hiddenAt } = record
+  const { serverRow, localChange, baseTimer, ownStartedAt, hiddenAt } = record
   const localTimer = deriveActiveTimer(record)
   if (!localTimer) return []
   // The user cannot pause a hidden timer, and starting another does not pause it either.
@@ -46,8 +46,8 @@ export function listTimesBeyondStop(
   const hasPulledMissedTime = listMissedTime(pulledTimer, stop, endedAt).length > 0
   const serverTimes = hasPulledMissedTime ? listMissedTime(serverTimer, stop, endedAt) : []
   if (!localChange) {
-    // `baseTimer` is now this phone's last action. A phone that only pulled a period did not time it.
-    const isOwnPeriod = baseTimer && isEqual(baseTimer.updatedAt, serverTimer.startedAt ?? 0)
+    // A phone that only pulled a running period has no evidence that the work went on.
+    const isOwnPeriod = ownStartedAt && isEqual(ownStartedAt, serverTimer.startedAt ?? 0)
     return isOwnPeriod
       ? serverTimes.flatMap((time) => listUnacceptedTime(time, context))
       : serverTimes

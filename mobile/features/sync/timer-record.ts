@@ -23,6 +23,8 @@ export interface TimerRecord extends SyncRecord<Timer, TimerChange> {
   isUnstorable?: boolean
   /** The synced state that `localChange` began from, less any time accepted on another phone. */
   baseTimer?: TimerInput
+  /** The `startedAt` of the last running period that this phone started. */
+  ownStartedAt?: string
   /** When another phone's entry removed the timer from this phone's screens. */
   hiddenAt?: string
   /** The time in that entry at `hiddenAt`, if the entry has the timer's id. */
@@ -71,6 +73,7 @@ export const timerRecordSchema: z.ZodType<TimerRecord> = z.object({
   sentMutation: timerChangeSchema.optional(),
   isUnstorable: z.boolean().optional(),
   baseTimer: timerInputSchema.optional(),
+  ownStartedAt: z.string().optional(),
   hiddenAt: z.string().optional(),
   entrySeconds: z.number().optional(),
   overriddenTime: additionalTimeSchema.optional(),
@@ -103,6 +106,7 @@ export function applyTimerEdit(
     id: timer.id,
     localChange,
     baseTimer,
+    ownStartedAt: timer.startedAt === timer.updatedAt ? timer.updatedAt : record?.ownStartedAt,
     isUnstorable: undefined,
     hiddenAt: undefined,
     entrySeconds: undefined,

@@ -29,24 +29,25 @@ export function isWithdrawnOffer(entry: Entry | undefined): boolean {
 }
 
 function buildTombstone(record: EntryRecord, context: SyncContext): EntryRecord | undefined {
-  const { serverRow, localChange, sentMutation, conflictReason, ownVersions } = record
-  if (conflictReason || sentMutation || ownVersions || localChange?.action === 'delete') return
-  if (serverRow?.kind !== 'time' || localChange?.entry.kind !== 'time') return
+  const { serverRow, localChange } = record
+  if (!isReplacingRemoteEntry(record) || localChange?.entry.kind !== 'time') return
 
   const { entry, labels, createdAt } = localChange
   const timerRecords = listTimerIds(entry).flatMap((id) => context.timerRecords.getRecord(id) ?? [])
   const isInServerRow = ({ id }: TimerRecord): boolean => listTimerIds(serverRow).includes(id)
-  const timer = timerRecords.filter(isInServerRow).map(getStoppedBase).find(Boolean)
-  // A timer that was added to the draft after the choice has none of the offer's time.
-  const laterSeconds = timerRecords
-    .filter((timerRecord) => !isInServerRow(timerRecord))
-    .reduce((total, { localChange }) => total + (localChange?.timer.accumulatedSeconds ?? 0), 0)
-  const keptSeconds = (entry.unroundedSeconds ?? 0) + sumSplitSeconds(record.id, context)
-  const unroundedSeconds = keptSeconds - laterSeconds - (serverRow.unroundedSeconds ?? 0)
-  const replacesServerRow = localChange.baseVersion === serverRow.version
-  if (!timer || !replacesServerRow || unroundedSeconds < MIN_ADDITIONAL_SECONDS) return
+  const sharedRecord = timerRecords.filter(isInServerRow).find(getStoppedBase)
+  if (!sharedRecord?.baseTimer) return
 
-  const id = deriveOfferId(timer)
+  // A timer that only this phone added to the draft has none of the offer's time.
+  const otherSeconds = timerRecords
+    .filter((timerRecord) => !isInServerRow(timerRecord))
+    .reduce((total, timerRecord) => total + getStopSeconds(timerRecord), 0)
+  const keptSeconds = (entry.unroundedSeconds ?? 0) + sumSplitSeconds(record.id, context)
+  const addedSeconds = keptSeconds - otherSeconds - (getEntrySeconds(serverRow) ?? 0)
+  const unroundedSeconds = Math.min(addedSeconds, countSecondsBeyondRemoteStop(sharedRecord))
+  if (unroundedSeconds < MIN_ADDITIONAL_SECONDS) return
+
+  const id = deriveOfferId(sharedRecord.baseTimer)
   return {
     id,
     localChange: {
@@ -58,6 +59,25 @@ function buildTombstone(record: EntryRecord, context: SyncContext): EntryRecord 
       entry: detachTimers({ ...entry, id, durationMinutes: null, unroundedSeconds }),
     },
   }
+}
+
+/** Whether the next push replaces another phone's version of the entry with `localChange`. */
+function isReplacingRemoteEntry(record: EntryRecord): boolean {
+  const { serverRow, localChange, sentMutation, conflictReason, ownVersions } = record
+  if (!serverRow || conflictReason || sentMutation || ownVersions) return false
+  return localChange?.action !== 'delete' && localChange?.baseVersion === serverRow.version
+}
+
+function getStopSeconds({ localChange }: TimerRecord): number {
+  return localChange?.timer.accumulatedSeconds ?? 0
+}
+
+/** Until the other phone's stop is pulled, the result is all the time of this phone's stop. */
+function countSecondsBeyondRemoteStop(record: TimerRecord): number {
+  const { serverRow } = record
+  return (
+    getStopSeconds(record) - (serverRow?.state === 'stopped' ? serverRow.accumulatedSeconds : 0)
+  )
 }
 
 /** Returns the time in the unsent drafts that were split from `entryId`. */

@@ -75,6 +75,25 @@ describe('B resumes at 11:00 and syncs, and A syncs its stop of the paused timer
     expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
   })
 
+  test('B also offers that time if it had synced a note after resuming', async () => {
+    const { phoneA, phoneB, setTime, id } = await createPausedTimer(getServer())
+    setTime('11:00')
+    await phoneB.timerActions.resumeTimer(id)
+    setTime('11:05')
+    await phoneB.timerActions.updateTimer(id, { note: 'Call' })
+    await phoneB.sync()
+    setTime('12:00')
+    await phoneA.timerActions.stopTimer(id)
+    await phoneA.sync()
+    await acceptOffers(phoneA)
+    await phoneA.sync()
+    setTime('12:30')
+
+    await phoneB.sync()
+
+    expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
+  })
+
   test('at 12:30, a phone that only pulled the running timer offers nothing', async () => {
     const { phoneC } = await acceptOnA()
 
@@ -181,6 +200,21 @@ test("keeping B's 80 minutes over A's 30 reduces A's offer to 10", async () => {
   await keepPhoneVersion(phoneB, id)
   await syncBoth()
   await phoneA.sync()
+
+  expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 600 }])
+})
+
+test("another timer in B's kept version does not reduce A's offer", async () => {
+  const { phoneA, phoneB, syncBoth, id } = await recordHourOnB(getServer())
+  await phoneB.sync()
+  await phoneA.timerActions.adjustTimer(id, 600)
+  await phoneA.timerActions.stopTimer(id)
+  await phoneB.timerActions.stopTimer(id)
+  await addTimerToDraft(phoneB, id, 1800)
+  await syncBoth()
+
+  await keepPhoneVersion(phoneB, id)
+  await syncBoth()
 
   expect(listOffers(phoneA)).toMatchObject([{ unroundedSeconds: 600 }])
 })
