@@ -10,8 +10,8 @@ import { formatRateInput, type ExpenseFormValues, type FormValues } from './form
 
 /**
  * Applies a picked client or matter, and fills in the task, activity and user-defined fields last
- * used with the matter. A value that the user chose stays; one filled in for the previous matter
- * is replaced.
+ * used with the matter. A value equal to the previous matter's suggestion is replaced; any other
+ * counts as the user's choice.
  */
 export function changeClientOrMatter<Values extends FormValues>(
   values: Values,
