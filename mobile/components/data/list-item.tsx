@@ -2,12 +2,13 @@ import { clsx } from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
-// `pt-px` equals the first row's top border. FlashList ignores a 1 px difference, which leaves a gap.
+// FlashList ignores a height change of 1 px, which leaves a gap between rows.
+// `mb-px` makes the row with the bottom border 2 px taller, so that FlashList applies the change.
 const POSITION_CLASS_NAMES = {
-  only: 'rounded-control border-t',
-  first: 'rounded-t-control border-t',
-  middle: 'pt-px',
-  last: 'rounded-b-control pt-px',
+  only: 'mb-px rounded-control border-b',
+  first: 'rounded-t-control',
+  middle: '',
+  last: 'mb-px rounded-b-control border-b',
 }
 
 export type ListPosition = keyof typeof POSITION_CLASS_NAMES
@@ -28,7 +29,7 @@ export function ListItem({ position, children }: ListItemProps): ReactElement {
   return (
     <View
       className={clsx(
-        'overflow-hidden border-x border-b border-border bg-card',
+        'overflow-hidden border-x border-t border-border bg-card',
         POSITION_CLASS_NAMES[position],
       )}
     >

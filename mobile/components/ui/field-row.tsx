@@ -16,7 +16,7 @@ export function FieldRow({
   const isStacked = useIsCompact(minWidth)
 
   return (
-    <View className={isStacked ? 'gap-3' : 'flex-row gap-2.5'}>
+    <View className={isStacked ? 'gap-3' : 'flex-row gap-2'}>
       {Children.map(children, (child) =>
         child ? <View className={isStacked ? 'w-full' : 'flex-1'}>{child}</View> : null,
       )}

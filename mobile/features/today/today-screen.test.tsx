@@ -249,6 +249,13 @@ describe('before any code chunk is read', () => {
 })
 
 describe('the week strip', () => {
+  it('insets each day so that its highlight stays within the page padding', async () => {
+    await renderApp()
+
+    expect(screen.getByTestId('week-row')).toHaveStyle({ marginLeft: -2 })
+    expect(getButton(/, today$/)).toHaveStyle({ paddingLeft: 2 })
+  })
+
   it('shows the entries of the day that is tapped', async () => {
     const app = await renderApp({
       entries: [buildServerTimeEntry({ date: '2027-01-20', durationMinutes: 246 })],

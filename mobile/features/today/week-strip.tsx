@@ -1,7 +1,7 @@
 import { clsx } from 'clsx'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { getSelectionProps } from '@/components/ui/selection-props'
@@ -66,22 +66,26 @@ function WeekStripDay({ day, isSelected, onPress }: WeekStripDayProps): ReactEle
       aria-label={`${formatLongDate(day.date)}, ${description}`}
       {...getSelectionProps(isSelected)}
       onPress={onPress}
-      className={clsx(
-        'flex-1 items-center rounded-control pb-2 pt-1.5 active:opacity-60',
-        isSelected ? 'bg-tint' : 'bg-background',
-      )}
+      className="flex-1 px-0.5 active:opacity-60"
     >
-      <Text
-        variant="caption"
-        weight={day.isToday ? 'semibold' : 'regular'}
-        color={isSelected || day.isToday ? 'link' : 'muted'}
-        maxFontSizeMultiplier={DAY_MAX_FONT_SCALE}
-        numberOfLines={1}
+      <View
+        className={clsx(
+          'grow items-center rounded-control pb-2 pt-1.5',
+          isSelected ? 'bg-tint' : 'bg-background',
+        )}
       >
-        {formatWeekday(day.date, 'short')}
-      </Text>
-      <DayHours day={day} color={isSelected ? 'link' : hoursColor} placeholder="–" />
-      <ProgressBar progress={day.recordedMinutes / day.goalMinutes} className="mx-2 mt-1" />
+        <Text
+          variant="caption"
+          weight={day.isToday ? 'semibold' : 'regular'}
+          color={isSelected || day.isToday ? 'link' : 'muted'}
+          maxFontSizeMultiplier={DAY_MAX_FONT_SCALE}
+          numberOfLines={1}
+        >
+          {formatWeekday(day.date, 'short')}
+        </Text>
+        <DayHours day={day} color={isSelected ? 'link' : hoursColor} placeholder="–" />
+        <ProgressBar progress={day.recordedMinutes / day.goalMinutes} className="mx-1.5 mt-1" />
+      </View>
     </Pressable>
   )
 }

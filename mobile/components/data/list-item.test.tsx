@@ -1,0 +1,12 @@
+import { render, screen } from '@testing-library/react-native'
+import { ListItem } from './list-item'
+
+test.each(['middle', 'last'] as const)(
+  'a %s row has no top padding that would interrupt its selection tint',
+  (position) => {
+    render(<ListItem position={position}>{null}</ListItem>)
+
+    expect(screen.root).toHaveStyle({ borderTopWidth: 1 })
+    expect(screen.root).not.toHaveStyle({ paddingTop: 1 })
+  },
+)
