@@ -64,7 +64,8 @@ export function AttachControls({
           />
         </FieldRow>
       ) : (
-        <Text variant="small" color="muted">
+        // The negative margin leaves 6 points above the text, as above the hint of a `Field`.
+        <Text variant="small" color="muted" className="-mt-1.5">
           {t('limitReached', { limit: MAX_RECEIPT_COUNT })}
         </Text>
       )}

@@ -55,7 +55,7 @@ export function ReceiptsField(props: ReceiptsFieldProps): ReactElement | null {
       error={refusal ? t(`refusals.${refusal}`, { count: refusalCount }) : error}
       hint={isReleaseWaiting ? t('releaseWaiting', { count: pendingCount }) : undefined}
     >
-      <View className="gap-2">
+      <View className="gap-3">
         {receiptIds.length > 0 && (
           <View className="flex-row flex-wrap gap-2">
             {receiptIds.map((id, index) => (
