@@ -80,3 +80,10 @@ it('assigns a time after a full stop to its sentence if that has no listed verb'
     { text: 'Hearing on motion', itemisedMinutes: 18 },
   ])
 })
+
+test('an itemised time that follows no text is not a task', () => {
+  expect(findNarrativeTasks('(0.5)\nDraft brief; review lease', 60)).toEqual([
+    { text: 'Draft brief', itemisedMinutes: null },
+    { text: 'review lease', itemisedMinutes: null },
+  ])
+})

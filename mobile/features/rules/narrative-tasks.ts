@@ -97,7 +97,7 @@ export function findNarrativeTasks(narrative: string, maxMinutes: number): Narra
       tasks.push(task)
     }
   }
-  return tasks
+  return tasks.filter(({ text }) => text !== '')
 }
 
 function isContinuation(previous: NarrativeTask, task: NarrativeTask, separator: string): boolean {
