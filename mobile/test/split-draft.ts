@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { storeSplit } from '@/features/editor/split/store-split'
+import { detachTimers } from '@/features/sync/entry-timers'
 import type { TestPhone } from './test-phone'
 
 function buildDuration(minutes: number) {
@@ -16,7 +17,7 @@ export async function splitDraft(
   if (original.kind !== 'time') throw new Error(`Entry ${id} is not a time entry`)
   const keptMinutes = (original.durationMinutes ?? 0) - movedMinutes
   const shortened = { ...original, ...buildDuration(keptMinutes) }
-  const part = { ...original, ...buildDuration(movedMinutes), id: randomUUID() }
+  const part = detachTimers({ ...original, ...buildDuration(movedMinutes), id: randomUUID() })
   const drafts = [shortened, part].map((entry) => ({ entry, labels: original.labels }))
   await storeSplit(phone, original, drafts)
   return part.id

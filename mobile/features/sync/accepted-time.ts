@@ -2,7 +2,7 @@ import type { TimerInput } from '@tenths/api-client'
 import { calculateElapsedSeconds } from '@/features/timers/elapsed-time'
 import { toAdjustedTimer } from '@/features/timers/timer-transitions'
 import { advanceOfferId, deriveOfferId, isLaterOfferId } from './derived-ids'
-import type { EntryRecord } from './entry-record'
+import { getEntrySeconds, type EntryRecord } from './entry-record'
 import { listTimerIds } from './entry-timers'
 import { listSplitParts } from './split-drafts'
 import type { SyncContext } from './sync-context'
@@ -83,6 +83,6 @@ export function getAcceptedSeconds(
   const serverRows = entryRecords.listRecords().flatMap(({ serverRow }) => serverRow ?? [])
   return [draft, ...listSplitParts(serverRows, draft.id)]
     .filter((entry) => !entry.isDeleted || isWithdrawnOffer(entry))
-    .map((entry) => (entry.kind === 'time' ? (entry.unroundedSeconds ?? 0) : 0))
+    .map((entry) => getEntrySeconds(entry) ?? 0)
     .reduce((total, seconds) => total + seconds, 0)
 }

@@ -8,6 +8,7 @@ import { advanceOfferId, deriveOfferId } from './derived-ids'
 import type { SyncContext } from './sync-context'
 import {
   deriveActiveTimer,
+  isOwnPeriod,
   type AdditionalTime,
   type LocalTimer,
   type TimerRecord,
@@ -33,7 +34,7 @@ export function listTimesBeyondStop(
   stop: TimerStop,
   context: Pick<SyncContext, 'entryRecords' | 'clock'>,
 ): AdditionalTime[] {
-  const { serverRow, localChange, baseTimer, ownStartedAt, hiddenAt } = record
+  const { serverRow, localChange, baseTimer, hiddenAt } = record
   const localTimer = deriveActiveTimer(record)
   if (!localTimer) return []
   // The user cannot pause a hidden timer, and starting another does not pause it either.
@@ -47,8 +48,7 @@ export function listTimesBeyondStop(
   const serverTimes = hasPulledMissedTime ? listMissedTime(serverTimer, stop, endedAt) : []
   if (!localChange) {
     // A phone that only pulled a running period has no evidence that the work went on.
-    const isOwnPeriod = ownStartedAt && isEqual(ownStartedAt, serverTimer.startedAt ?? 0)
-    return isOwnPeriod
+    return isOwnPeriod(record, serverTimer)
       ? serverTimes.flatMap((time) => listUnacceptedTime(time, context))
       : serverTimes
   }
@@ -66,22 +66,22 @@ function listSharedPeriodTime(
   { stop, localTimer, serverTimer, endedAt }: StopComparison,
   context: Pick<SyncContext, 'entryRecords'>,
 ): AdditionalTime[] {
-  const hasLaterOffer =
-    listMissedTime(serverTimer, stop, endedAt).length > 0 &&
-    isAfter(serverTimer.updatedAt, baseTimer.updatedAt)
-  const sharedTimer = hasLaterOffer ? serverTimer : baseTimer
-  const isIdUsed = context.entryRecords.getRecord(deriveOfferId(sharedTimer)) !== undefined
-  if (hasLaterOffer && !isIdUsed) {
+  const isIdUsed = (id: string): boolean => context.entryRecords.getRecord(id) !== undefined
+  const hasLaterAction = isAfter(serverTimer.updatedAt, baseTimer.updatedAt)
+  const { updatedAt } = hasLaterAction ? serverTimer : baseTimer
+  const sharedTimer = { ...localTimer, updatedAt }
+  const times = listTimeBeyond(sharedTimer, stop.accumulatedSeconds, endedAt)
+  const hasLaterOffer = hasLaterAction && listMissedTime(serverTimer, stop, endedAt).length > 0
+  if (hasLaterOffer && !isIdUsed(deriveOfferId(sharedTimer))) {
     // The other phone makes no offer once this one is accepted, so this one cannot be shorter.
     const serverSeconds =
       countServerSeconds(baseTimer, serverTimer, localTimer, endedAt) - stop.accumulatedSeconds
-    const { updatedAt } = serverTimer
-    const times = listTimeBeyond({ ...localTimer, updatedAt }, stop.accumulatedSeconds, endedAt)
     return times.map((time) => ({ ...time, seconds: Math.max(time.seconds, serverSeconds) }))
   }
-  // Once an entry has the shared id, the remaining time takes the base's.
-  const recordedSeconds = stop.accumulatedSeconds + getAcceptedSeconds(context, sharedTimer)
-  return listTimeBeyond({ ...localTimer, updatedAt: baseTimer.updatedAt }, recordedSeconds, endedAt)
+  // A deleted draft keeps its id, so the offer of its time takes the base's.
+  return times
+    .flatMap((time) => listUnacceptedTime(time, context))
+    .map((time) => (isIdUsed(time.entryId) ? { ...time, entryId: deriveOfferId(baseTimer) } : time))
 }
 
 /** Lists the part of `time` that the offers accepted on other phones do not include. */

@@ -1,4 +1,5 @@
 import type { CodeLabels, Timer, TimerInput, TimerMutation } from '@tenths/api-client'
+import { isEqual } from 'date-fns/isEqual'
 import { z } from 'zod'
 import { codeLabelsSchema } from './entry-schema'
 import type { SyncRecord } from './sync-record'
@@ -106,11 +107,25 @@ export function applyTimerEdit(
     id: timer.id,
     localChange,
     baseTimer,
-    ownStartedAt: timer.startedAt === timer.updatedAt ? timer.updatedAt : record?.ownStartedAt,
+    ownStartedAt: deriveOwnStartedAt(record, timer),
     isUnstorable: undefined,
     hiddenAt: undefined,
     entrySeconds: undefined,
   }
+}
+
+function deriveOwnStartedAt(
+  record: TimerRecord | undefined,
+  { startedAt, updatedAt }: LocalTimer,
+): string | undefined {
+  // A deduction can move `startedAt` without starting another period.
+  const isSamePeriod = record && isOwnPeriod(record, deriveActiveTimer(record))
+  return startedAt && (startedAt === updatedAt || isSamePeriod) ? startedAt : record?.ownStartedAt
+}
+
+/** Whether `timer` is in a running period that this phone started. */
+export function isOwnPeriod({ ownStartedAt }: TimerRecord, timer: TimerInput | undefined): boolean {
+  return ownStartedAt !== undefined && isEqual(ownStartedAt, timer?.startedAt ?? 0)
 }
 
 /** Returns the timer as this phone knows it, or undefined if it is stopped. */

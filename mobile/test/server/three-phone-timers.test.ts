@@ -359,3 +359,70 @@ describe("offline A stops at 10:10, offline C pauses at 10:30, and C accepts bef
     expect(await sumRecordedMinutes(account)).toBe(96)
   })
 })
+
+describe("C pulls B's resume at 11:00 but not B's edit, and offline A stops at 12:00", () => {
+  async function acceptOnA(editTimer: (phone: TestPhone, id: string) => Promise<void>) {
+    const context = await createPausedTimer(getServer())
+    const { account, phoneA, phoneB, setTime, id } = context
+    setTime('11:00')
+    await phoneB.timerActions.resumeTimer(id)
+    await phoneB.sync()
+    const phoneC = await account.createPhone()
+    setTime('11:40')
+    await editTimer(phoneB, id)
+    await phoneB.sync()
+    setTime('12:00')
+    await phoneA.timerActions.stopTimer(id)
+    await phoneA.sync()
+    await acceptAllOffers(phoneA)
+
+    async function pauseAndSync(phone: TestPhone, time: string) {
+      setTime(time)
+      phoneC.now = phoneA.now
+      await phone.timerActions.pauseTimer(id)
+      await phone.sync()
+    }
+
+    return { ...context, phoneC, pauseAndSync }
+  }
+
+  function editNote(phone: TestPhone, id: string) {
+    return phone.timerActions.updateTimer(id, { note: 'Call' })
+  }
+
+  test.each([
+    ['phoneB', 'phoneC'],
+    ['phoneC', 'phoneB'],
+  ] as const)('%s deducts the offers accepted on A and %s', async (second, first) => {
+    const context = await acceptOnA(editNote)
+    await context.pauseAndSync(context[first], '12:30')
+    await acceptAllOffers(context[first])
+
+    await context.pauseAndSync(context[second], '13:00')
+
+    expect(listOffers(context[second])).toMatchObject([{ unroundedSeconds: 1800 }])
+  })
+
+  test("C offers the time of B's accepted offer if that draft is deleted", async () => {
+    const { phoneB, phoneC, pauseAndSync } = await acceptOnA(editNote)
+    await pauseAndSync(phoneB, '12:30')
+    const offerId = listOffers(phoneB)[0]!.id
+    await acceptAllOffers(phoneB)
+    await phoneB.entryStore.deleteEntry(phoneB.getEntry(offerId))
+    await phoneB.sync()
+
+    await pauseAndSync(phoneC, '13:00')
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 3600 }])
+  })
+
+  test("C deducts A's accepted 54 minutes if B's edit subtracted 6", async () => {
+    const { phoneC, pauseAndSync } = await acceptOnA((phone, id) =>
+      phone.timerActions.adjustTimer(id, -360),
+    )
+
+    await pauseAndSync(phoneC, '13:00')
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 3960 }])
+  })
+})

@@ -133,6 +133,25 @@ describe('B resumes at 11:00 and syncs, and A syncs its stop of the paused timer
   })
 })
 
+test("B offers the time after A's accepted offer if a deduction moved its startedAt", async () => {
+  const { phoneA, phoneB, setTime, id } = await createPausedTimer(getServer())
+  await phoneA.timerActions.stopTimer(id)
+  setTime('11:00')
+  await phoneB.timerActions.resumeTimer(id)
+  setTime('11:40')
+  await phoneB.timerActions.adjustTimer(id, -1800)
+  await phoneB.sync()
+  setTime('12:00')
+  await phoneA.sync()
+  await acceptOffers(phoneA)
+  await phoneA.sync()
+  setTime('12:30')
+
+  await phoneB.sync()
+
+  expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
+})
+
 test('the hour is recorded once if both phones accept their offers', async () => {
   const { account, phoneA, phoneB, syncBoth } = await stopOlderStateOnA()
   await syncBoth()
