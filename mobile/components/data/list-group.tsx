@@ -10,9 +10,9 @@ interface ListGroupProps {
 export function ListGroup({ children }: ListGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement)
 
-  // `-mb-px` cancels the bottom margin of the last `ListItem`.
+  // `pb-px` cancels the negative bottom margin of the last `ListItem`.
   return (
-    <View className="-mb-px">
+    <View className="pb-px">
       {rows.map((row, index) => (
         <ListItem key={row.key} position={getListPosition(index, rows.length)}>
           {row}

@@ -10,3 +10,12 @@ test.each(['middle', 'last'] as const)(
     expect(screen.root).not.toHaveStyle({ paddingTop: 1 })
   },
 )
+
+test.each(['only', 'last'] as const)(
+  'the bottom border of the %s row adds no layout height',
+  (position) => {
+    render(<ListItem position={position}>{null}</ListItem>)
+
+    expect(screen.root).toHaveStyle({ borderBottomWidth: 1, marginBottom: -1 })
+  },
+)

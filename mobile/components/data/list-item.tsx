@@ -2,13 +2,13 @@ import { clsx } from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
-// FlashList ignores a height change of 1 px, which leaves a gap between rows.
-// `mb-px` makes the row with the bottom border 2 px taller, so that FlashList applies the change.
+// FlashList keeps a row's previous or estimated height if the measured height is within 1 px of it,
+// which leaves a gap. `-mb-px` cancels the bottom border, so that height does not depend on position.
 const POSITION_CLASS_NAMES = {
-  only: 'mb-px rounded-control border-b',
+  only: '-mb-px rounded-control border-b',
   first: 'rounded-t-control',
   middle: '',
-  last: 'mb-px rounded-b-control border-b',
+  last: '-mb-px rounded-b-control border-b',
 }
 
 export type ListPosition = keyof typeof POSITION_CLASS_NAMES
