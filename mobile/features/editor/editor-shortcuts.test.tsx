@@ -4,6 +4,7 @@ import { pressButtons } from '@/test/app-actions'
 import { buildClient, buildGuidelines, buildServerTimeEntry } from '@/test/builders'
 import { commitFieldText, openEntry } from '@/test/editor-driver'
 import { httpServer, renderApp } from '@/test/render-app'
+import { blockWrites } from '@/test/storage-faults'
 
 const earlierEntry = buildServerTimeEntry({
   date: '2027-01-21',
@@ -136,6 +137,28 @@ it('adds the time to the same draft when a timer starts from one without hours',
   expect(app.server.getEntries()).toMatchObject([
     { narrative: 'Draft reply brief', durationMinutes: 18 },
   ])
+})
+
+describe('after Start timer has saved the form, until the editor closes', () => {
+  it('still shows the fields of a new entry', async () => {
+    const app = await renderApp({ url: '/time/new' })
+    await commitFieldText('Narrative', 'Draft reply brief')
+    blockWrites(app.services.storage, /timer\//)
+
+    await pressButtons(app, 'More actions', 'Start timer')
+
+    expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Draft reply brief')
+  })
+
+  it('does not say that an edited draft was changed elsewhere', async () => {
+    const app = await openEntry(buildServerTimeEntry())
+    await commitFieldText('Narrative', 'Draft reply brief')
+    blockWrites(app.services.storage, /timer\//)
+
+    await pressButtons(app, 'More actions', 'Start timer')
+
+    expect(screen.queryByText(/changed elsewhere/)).not.toBeOnTheScreen()
+  })
 })
 
 it('returns to an unsaved editor lower in the stack after Start timer and Keep editing', async () => {

@@ -49,7 +49,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
     snapshot.isPickerOpen ? 'interrupted' : 'closed',
   )
   const form = useEntryForm(snapshot.values, draftId, showsMissingValues)
-  const { base, isOutdated, loadEntry } = useFormBase(form, snapshot.base, entry)
+  const { base, isOutdated: isBaseOutdated, loadEntry } = useFormBase(form, snapshot.base, entry)
   const { scrollViewRef, setFieldOffset, scrollToFirstField } = useErrorScroll()
   const submitEntry = useSubmitEntry((violations, action) => {
     // A read-only field shows no error.
@@ -69,7 +69,7 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
     runAction,
   })
 
-  const mode = useSelector(form.store, ({ values }) =>
+  const currentMode = useSelector(form.store, ({ values }) =>
     getEditorMode({
       entry,
       isNew: base.version === null,
@@ -77,6 +77,9 @@ export function EntryEditor({ snapshot }: { snapshot: FormSnapshot }): ReactElem
       isLicenceLapsed,
     }),
   )
+  // An action can advance `base` past the frozen `entry`, so comparisons of the two are frozen too.
+  const mode = useFrozenValue(currentMode, isBusy)
+  const isOutdated = useFrozenValue(isBaseOutdated, isBusy)
   const isReadOnly = mode === 'locked' || mode === 'unlicensed'
   const editor = useMemo(
     () => ({ form, entry, draftId, isReadOnly, setFieldOffset }),
