@@ -66,22 +66,18 @@ function listSharedPeriodTime(
   { stop, localTimer, serverTimer, endedAt }: StopComparison,
   context: Pick<SyncContext, 'entryRecords'>,
 ): AdditionalTime[] {
-  const isIdUsed = (id: string): boolean => context.entryRecords.getRecord(id) !== undefined
   const hasLaterAction = isAfter(serverTimer.updatedAt, baseTimer.updatedAt)
   const { updatedAt } = hasLaterAction ? serverTimer : baseTimer
   const sharedTimer = { ...localTimer, updatedAt }
   const times = listTimeBeyond(sharedTimer, stop.accumulatedSeconds, endedAt)
   const hasLaterOffer = hasLaterAction && listMissedTime(serverTimer, stop, endedAt).length > 0
-  if (hasLaterOffer && !isIdUsed(deriveOfferId(sharedTimer))) {
+  if (hasLaterOffer && !context.entryRecords.getRecord(deriveOfferId(sharedTimer))) {
     // The other phone makes no offer once this one is accepted, so this one cannot be shorter.
     const serverSeconds =
       countServerSeconds(baseTimer, serverTimer, localTimer, endedAt) - stop.accumulatedSeconds
     return times.map((time) => ({ ...time, seconds: Math.max(time.seconds, serverSeconds) }))
   }
-  // A deleted draft keeps its id, so the offer of its time takes the base's.
-  return times
-    .flatMap((time) => listUnacceptedTime(time, context))
-    .map((time) => (isIdUsed(time.entryId) ? { ...time, entryId: deriveOfferId(baseTimer) } : time))
+  return times.flatMap((time) => listUnacceptedTime(time, context))
 }
 
 /** Lists the part of `time` that the offers accepted on other phones do not include. */
@@ -89,8 +85,9 @@ function listUnacceptedTime(
   time: AdditionalTime,
   context: Pick<SyncContext, 'entryRecords'>,
 ): AdditionalTime[] {
+  // A deleted draft has no accepted seconds, but still uses its id.
+  if (!context.entryRecords.getRecord(time.entryId)?.serverRow) return [time]
   const acceptedSeconds = getAcceptedSeconds(context, time.timer)
-  if (acceptedSeconds === 0) return [time]
   const remainder = createAdditionalTime(advanceOfferId(time.timer), time.seconds - acceptedSeconds)
   return remainder ? listUnacceptedTime(remainder, context) : []
 }

@@ -374,6 +374,7 @@ describe("C pulls B's resume at 11:00 but not B's edit, and offline A stops at 1
     setTime('12:00')
     await phoneA.timerActions.stopTimer(id)
     await phoneA.sync()
+    const firstOfferId = listOffers(phoneA)[0]!.id
     await acceptAllOffers(phoneA)
 
     async function pauseAndSync(phone: TestPhone, time: string) {
@@ -383,7 +384,7 @@ describe("C pulls B's resume at 11:00 but not B's edit, and offline A stops at 1
       await phone.sync()
     }
 
-    return { ...context, phoneC, pauseAndSync }
+    return { ...context, phoneC, firstOfferId, pauseAndSync }
   }
 
   function editNote(phone: TestPhone, id: string) {
@@ -414,6 +415,18 @@ describe("C pulls B's resume at 11:00 but not B's edit, and offline A stops at 1
     await pauseAndSync(phoneC, '13:00')
 
     expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 3600 }])
+  })
+
+  test("C deducts B's accepted offer if A's is deleted", async () => {
+    const { phoneA, phoneB, phoneC, firstOfferId, pauseAndSync } = await acceptOnA(editNote)
+    await pauseAndSync(phoneB, '12:30')
+    await acceptAllOffers(phoneB)
+    await phoneA.entryStore.deleteEntry(phoneA.getEntry(firstOfferId))
+    await phoneA.sync()
+
+    await pauseAndSync(phoneC, '13:00')
+
+    expect(listOffers(phoneC)).toMatchObject([{ unroundedSeconds: 5400 }])
   })
 
   test("C deducts A's accepted 54 minutes if B's edit subtracted 6", async () => {

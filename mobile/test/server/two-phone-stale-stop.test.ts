@@ -75,6 +75,17 @@ describe('B resumes at 11:00 and syncs, and A syncs its stop of the paused timer
     expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
   })
 
+  test("at 12:30, B offers all its time if A's accepted offer is deleted", async () => {
+    const { phoneA, phoneB, id } = await acceptOnA()
+    const acceptedOffer = phoneA.entryStore.getSnapshot().find((entry) => entry.id !== id)!
+    await phoneA.entryStore.deleteEntry(acceptedOffer)
+    await phoneA.sync()
+
+    await phoneB.sync()
+
+    expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 5400 }])
+  })
+
   test('B also offers that time if it had synced a note after resuming', async () => {
     const { phoneA, phoneB, setTime, id } = await createPausedTimer(getServer())
     setTime('11:00')
