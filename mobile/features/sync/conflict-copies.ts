@@ -24,10 +24,11 @@ export function copyAsNewDraft(
 ): Promise<void> {
   // A tombstone holds no time, so the server can still check the copy's timers against other entries.
   const content = serverRow.isDeleted ? change.entry : detachTimers(change.entry)
-  // Other phones offer the time beyond a withdrawn offer under the next offer id.
-  const sharedId = isWithdrawnOffer(serverRow)
-    ? deriveNextOfferId(serverRow.id)
-    : deriveCopyId(serverRow)
+  const isOffer =
+    isWithdrawnOffer(serverRow) ||
+    (serverRow.isDeleted && records.getRecord(serverRow.id)?.conflictReason === 'additional_time')
+  // Other phones offer the time of a withdrawn or deleted offer under the next offer id.
+  const sharedId = isOffer ? deriveNextOfferId(serverRow.id) : deriveCopyId(serverRow)
   const unsentChange = records.getRecord(sharedId)?.localChange
   const hasOtherEdit =
     unsentChange &&

@@ -76,10 +76,15 @@ describe('resolveRedundantConflict', () => {
     expect(resolved).toEqual({ id, serverRow })
   })
 
-  test('drops a longer offer whose accepted draft was deleted', () => {
+  test('keeps a longer offer whose accepted draft was deleted', () => {
     const serverRow = buildServerTimeEntry({ id, unroundedSeconds: 600, isDeleted: true })
-    const offer: EntryRecord = { id, localChange: SAVE, conflictReason: 'additional_time' }
+    const offer: EntryRecord = {
+      id,
+      serverRow,
+      localChange: SAVE,
+      conflictReason: 'additional_time',
+    }
 
-    expect(resolveRedundantConflict({ ...offer, serverRow }, createId)).toEqual({ id, serverRow })
+    expect(resolveRedundantConflict(offer, createId)).toBe(offer)
   })
 })

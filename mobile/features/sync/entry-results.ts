@@ -80,7 +80,7 @@ export function resolveRedundantConflict(
 
 /** Two phones can offer one running period up to different instants. The user then keeps one. */
 function isLongerOffer(offer: EntryInput, accepted: Entry): boolean {
-  return !accepted.isDeleted && countSecondsBeyond(offer, accepted) >= MIN_ADDITIONAL_SECONDS
+  return countSecondsBeyond(offer, accepted) >= MIN_ADDITIONAL_SECONDS
 }
 
 /** Reduces `offer` by the time of `tombstone`. The new `baseVersion` prevents a second deduction. */

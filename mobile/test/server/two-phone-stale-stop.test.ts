@@ -105,6 +105,26 @@ describe('B resumes at 11:00 and syncs, and A syncs its stop of the paused timer
     expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
   })
 
+  test("B's open offer of 90 minutes is recorded once after A deletes its accepted 60", async () => {
+    const { account, phoneA, phoneB, phoneC, setTime, id } = await stopWhileRunningOnB()
+    const offerId = listOffers(phoneA)[0]!.id
+    setTime('12:30')
+    phoneC.now = phoneB.now
+    await phoneC.timerActions.pauseTimer(id)
+    await phoneB.sync()
+    await acceptOffers(phoneA)
+    await phoneA.entryStore.deleteEntry(phoneA.getEntry(offerId))
+    for (const phone of [phoneA, phoneB, phoneC]) await phone.sync()
+
+    for (const phone of [phoneB, phoneC]) {
+      expect(listOffers(phone)).toMatchObject([{ unroundedSeconds: 5400 }])
+      await acceptOffers(phone)
+      await phone.sync()
+    }
+
+    expect(await sumRecordedMinutes(account)).toBe(110)
+  })
+
   test('at 12:30, a phone that only pulled the running timer offers nothing', async () => {
     const { phoneC } = await acceptOnA()
 
