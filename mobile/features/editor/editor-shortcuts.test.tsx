@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEventAsync, screen } from '@testing-library/react-native'
 import { http } from 'msw'
 import { pressButtons } from '@/test/app-actions'
 import { buildClient, buildGuidelines, buildServerTimeEntry } from '@/test/builders'
@@ -225,6 +225,17 @@ describe('with client guidelines', () => {
     await pressButtons(app, 'Release')
 
     expect(pushBodies).toMatchObject([{ mutations: [{ warnings: ['block_billing'] }] }])
+  })
+
+  it('opens one Split screen when Split is tapped twice', async () => {
+    const app = await openEntry(blockBilledEntry, { codes })
+    const splitButton = screen.getByRole('button', { name: 'Split' })
+
+    await fireEventAsync.press(splitButton)
+    await fireEventAsync.press(splitButton)
+    await pressButtons(app, 'Split into 2 drafts')
+
+    expect(screen).toHavePathname('/')
   })
 
   it('splits by task from the warning', async () => {

@@ -109,7 +109,8 @@ export function useEditorActions(options: EditorActionOptions): EditorActions {
       startTimerAndLeave(
         async (stored) => stored.kind === 'time' && timerActions.continueDraft(stored),
       ),
-    splitDraft: () => runEntryAction(async (stored) => router.push(`/split/${stored.id}`)),
+    // The editor stays open and accepts a second tap, for which `push` would add a second screen.
+    splitDraft: () => runEntryAction(async (stored) => router.navigate(`/split/${stored.id}`)),
     openConflict: () =>
       runEntryAction(async (stored) => () => router.replace(getEntryHref(stored))),
   }
