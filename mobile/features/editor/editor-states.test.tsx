@@ -366,6 +366,16 @@ describe('when the entry changes elsewhere', () => {
     expect(screen.getByText('Entry not found')).toBeOnTheScreen()
   })
 
+  it('shows the released narrative once the user undoes their change to it', async () => {
+    const app = await openEntry(draft)
+    await commitFieldText('Narrative', 'Mine')
+    await changeEntryOnServer(app, { narrative: 'Theirs', status: 'released' })
+
+    await commitFieldText('Narrative', draft.narrative)
+
+    expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('Theirs')
+  })
+
   it('adds the user’s new draft to the released hours in the day’s total', async () => {
     const app = await openEntry(draft)
     await commitFieldText('Hours', '2')

@@ -1,5 +1,7 @@
+import { useSelector } from '@tanstack/react-form'
 import isDeepEqual from 'fast-deep-equal'
 import { useEffectEvent, useLayoutEffect, useState } from 'react'
+import { isEntryLocked } from '@/features/rules/entry-state'
 import { hasSameContent } from '@/features/sync/entry-record'
 import { inheritEarlierTimers } from '@/features/sync/entry-timers'
 import type { LocalEntry } from '@/features/sync/local-entry'
@@ -32,6 +34,11 @@ export function useFormBase(
   const base = useObservable(baseStore)
   const latestValues = entry && convertToFormValues(entry, context.decimalSeparator)
   const isOutdated = latestValues !== undefined && !isDeepEqual(latestValues, base.values)
+  // Undoing a change that blocked the merge makes the form read-only, without Load latest.
+  const isLockedAndUnchanged = useSelector(
+    form.store,
+    ({ values }) => entry !== undefined && isEntryLocked(entry) && isDeepEqual(values, base.values),
+  )
 
   function rebaseForm(latest: LocalEntry, values?: FormValues): void {
     const baseValues = convertToFormValues(latest, context.decimalSeparator)
@@ -52,7 +59,7 @@ export function useFormBase(
   // Runs before paint, so that a change which merges never shows as outdated.
   useLayoutEffect(() => {
     if (entry) mergeEntry(entry)
-  }, [entry])
+  }, [entry, isLockedAndUnchanged])
 
   return { base, isOutdated, loadEntry: rebaseForm }
 }
