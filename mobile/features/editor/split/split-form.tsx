@@ -37,11 +37,11 @@ interface SplitFormProps {
   original: LocalTimeEntry
   /** Called before the first write. */
   onConfirm: () => void
-  /** Called if the split was not stored because `original` is out of date. */
-  onStale: () => void
+  /** Called if `original` is out of date, or if a write fails before the commit point. */
+  onAbort: () => void
 }
 
-export function SplitForm({ original, onConfirm, onStale }: SplitFormProps): ReactElement {
+export function SplitForm({ original, onConfirm, onAbort }: SplitFormProps): ReactElement {
   const { t } = useTranslation('editor')
   const { formatShortDate } = useFormatters()
   const { formatDuration } = useValueLabels()
@@ -83,12 +83,14 @@ export function SplitForm({ original, onConfirm, onStale }: SplitFormProps): Rea
     }))
     onConfirm()
     const isStored = await storeSplit(account, original, drafts).catch((error: unknown) => {
-      setIsPartiallyStored(isSplitCommitted(account.entryStore, drafts))
+      const isCommitted = isSplitCommitted(account.entryStore, drafts)
+      setIsPartiallyStored(isCommitted)
+      if (!isCommitted) onAbort()
       throw error
     })
     if (!isStored) {
       showToast({ message: t('split.stale'), tone: 'error' })
-      onStale()
+      onAbort()
       return
     }
     account.activityQueue.recordEvent('entry_split')

@@ -123,27 +123,44 @@ it('starts a new plan when a pull changes the hours', async () => {
   expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1.0')
 })
 
-describe('a retry after a pull has changed the hours', () => {
-  async function retryAfterPull() {
+it('starts a new plan when a pull changes the draft after a failed write', async () => {
+  const draft = buildServerTimeEntry()
+  const app = await openEntry(draft)
+  await pressButtons(app, 'More actions', 'Split')
+  failWrites(app.services.storage, /pending-split$/)
+  await pressButtons(app, 'Split into 2 drafts')
+
+  app.server.putEntries([{ ...draft, narrative: 'Theirs' }])
+  await app.returnToForeground()
+
+  expect(screen.getAllByLabelText('Narrative')[0]).toHaveDisplayValue('Theirs')
+})
+
+describe('when a pull changes the hours between the confirmation and the first write', () => {
+  async function confirmDuringPull() {
     const draft = buildServerTimeEntry()
-    const app = await openEntry(draft)
+    const app = await openEntry(draft, {
+      prepareServices: ({ storage }) => jest.spyOn(storage, 'getItem'),
+    })
     await pressButtons(app, 'More actions', 'Split')
-    const restoreWrites = failWrites(app.services.storage, /pending-split$/)
+    let resolveJournalRead!: (text: null) => void
+    const journalRead = new Promise<null>((resolve) => (resolveJournalRead = resolve))
+    jest.mocked(app.services.storage.getItem).mockReturnValueOnce(journalRead)
     await pressButtons(app, 'Split into 2 drafts')
-    restoreWrites()
     app.server.putEntries([{ ...draft, durationMinutes: 120, unroundedSeconds: 7200 }])
     await app.returnToForeground()
-    await pressButtons(app, 'Split into 2 drafts')
+    resolveJournalRead(null)
+    await app.waitForIdle()
   }
 
   it('says that the split was not saved', async () => {
-    await retryAfterPull()
+    await confirmDuringPull()
 
     expect(screen.getByText(/^The draft has changed, so this split wasn’t saved/)).toBeOnTheScreen()
   })
 
   it('proposes a split of the pulled hours', async () => {
-    await retryAfterPull()
+    await confirmDuringPull()
 
     expect(screen.getByLabelText('Total after rounding, 2.0 h')).toBeOnTheScreen()
   })

@@ -46,7 +46,7 @@ export function SplitScreen(): ReactElement {
         key={contentRevision}
         original={entry}
         onConfirm={() => setIsConfirmed(true)}
-        onStale={() => setIsConfirmed(false)}
+        onAbort={() => setIsConfirmed(false)}
       />
     )
   }
