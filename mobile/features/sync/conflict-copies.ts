@@ -1,8 +1,8 @@
 import type { Entry } from '@tenths/api-client'
-import { deriveCopyId, deriveNextOfferId } from './derived-ids'
+import { deriveCopyId, deriveNextOfferId, getIdPrefix } from './derived-ids'
 import { hasSameContent, type EntryChange, type EntryRecord } from './entry-record'
 import { discardLocalChange, resolveRedundantConflict } from './entry-results'
-import { detachTimers } from './entry-timers'
+import { detachTimers, listTimerIds } from './entry-timers'
 import type { RecordStore } from './record-store'
 import { UNSYNCED_INDEX_KEY } from './sync-record'
 import { isWithdrawnOffer } from './withdrawn-offers'
@@ -24,11 +24,9 @@ export function copyAsNewDraft(
 ): Promise<void> {
   // A tombstone holds no time, so the server can still check the copy's timers against other entries.
   const content = serverRow.isDeleted ? change.entry : detachTimers(change.entry)
-  const isOffer =
-    isWithdrawnOffer(serverRow) ||
-    (serverRow.isDeleted && records.getRecord(serverRow.id)?.conflictReason === 'additional_time')
+  const usesNextOfferId = isWithdrawnOffer(serverRow) || isDeletedTimerEntry(serverRow)
   // Other phones offer the time of a withdrawn or deleted offer under the next offer id.
-  const sharedId = isOffer ? deriveNextOfferId(serverRow.id) : deriveCopyId(serverRow)
+  const sharedId = usesNextOfferId ? deriveNextOfferId(serverRow.id) : deriveCopyId(serverRow)
   const unsentChange = records.getRecord(sharedId)?.localChange
   const hasOtherEdit =
     unsentChange &&
@@ -44,6 +42,11 @@ export function copyAsNewDraft(
     const conflict: EntryRecord = { ...draft, ...copy, conflictReason: 'changed_elsewhere' }
     return resolveRedundantConflict(conflict, createId)
   })
+}
+
+/** Whether `entry` is the tombstone of a draft that Stop or an offer created, or of its copy. */
+function isDeletedTimerEntry(entry: Entry): boolean {
+  return entry.isDeleted && listTimerIds(entry).map(getIdPrefix).includes(getIdPrefix(entry.id))
 }
 
 /** Ends each conflict whose change was copied just before a crash or a failed write. */

@@ -1,6 +1,7 @@
 import type { CodeLabels, Entry, EntryInput, EntryMutation, Violation } from '@tenths/api-client'
 import isDeepEqual from 'fast-deep-equal'
 import { z } from 'zod'
+import { deriveNextOfferId } from './derived-ids'
 import {
   codeLabelsSchema,
   entryInputSchema,
@@ -126,8 +127,10 @@ export function hasSameContent(left: EntryInput, right: EntryInput): boolean {
 function normalizeContent(entry: EntryInput): object {
   const input = extractEntryInput(entry)
   if (input.kind === 'time') {
-    // An offer has its own id as `timerId`, but null if an older app made it.
-    const timerId = input.timerId ?? input.id
+    // An offer has its own id as `timerId`, but null if an older app made it, and the previous offer
+    // id if it is the copy of a deleted offer.
+    const isCopy = input.timerId !== null && deriveNextOfferId(input.timerId) === input.id
+    const timerId = isCopy ? input.id : (input.timerId ?? input.id)
     return { ...input, timerId, earlierTimerIds: input.earlierTimerIds ?? [] }
   }
   const { quantity, unitRate } = input

@@ -105,24 +105,56 @@ describe('B resumes at 11:00 and syncs, and A syncs its stop of the paused timer
     expect(listOffers(phoneB)).toMatchObject([{ unroundedSeconds: 1800 }])
   })
 
-  test("B's open offer of 90 minutes is recorded once after A deletes its accepted 60", async () => {
-    const { account, phoneA, phoneB, phoneC, setTime, id } = await stopWhileRunningOnB()
-    const offerId = listOffers(phoneA)[0]!.id
-    setTime('12:30')
-    phoneC.now = phoneB.now
-    await phoneC.timerActions.pauseTimer(id)
-    await phoneB.sync()
-    await acceptOffers(phoneA)
-    await phoneA.entryStore.deleteEntry(phoneA.getEntry(offerId))
-    for (const phone of [phoneA, phoneB, phoneC]) await phone.sync()
-
-    for (const phone of [phoneB, phoneC]) {
-      expect(listOffers(phone)).toMatchObject([{ unroundedSeconds: 5400 }])
-      await acceptOffers(phone)
-      await phone.sync()
+  describe('A deletes its accepted 60 minutes, B has an offer of 90, and offline C has paused', () => {
+    async function deleteOfferOnA() {
+      const context = await stopWhileRunningOnB()
+      const { phoneA, phoneB, phoneC, setTime, id } = context
+      const offerId = listOffers(phoneA)[0]!.id
+      setTime('12:30')
+      phoneC.now = phoneB.now
+      await phoneC.timerActions.pauseTimer(id)
+      await phoneB.sync()
+      await acceptOffers(phoneA)
+      await phoneA.entryStore.deleteEntry(phoneA.getEntry(offerId))
+      await phoneA.sync()
+      return { ...context, offerId }
     }
 
-    expect(await sumRecordedMinutes(account)).toBe(110)
+    test("B's open offer is recorded once", async () => {
+      const { account, phoneB, phoneC } = await deleteOfferOnA()
+      for (const phone of [phoneB, phoneC]) await phone.sync()
+
+      for (const phone of [phoneB, phoneC]) {
+        expect(listOffers(phone)).toMatchObject([{ unroundedSeconds: 5400 }])
+        await acceptOffers(phone)
+        await phone.sync()
+      }
+
+      expect(await sumRecordedMinutes(account)).toBe(110)
+    })
+
+    test('C offers nothing if B accepted offline and keeps that as a new draft', async () => {
+      const { phoneB, phoneC, offerId } = await deleteOfferOnA()
+      await acceptOffers(phoneB)
+      await phoneB.sync()
+      await keepPhoneVersion(phoneB, offerId)
+      await phoneB.sync()
+
+      await phoneC.sync()
+
+      expect(listOffers(phoneC)).toEqual([])
+    })
+
+    test('B has no conflict if it accepts the same time after C', async () => {
+      const { phoneB, phoneC } = await deleteOfferOnA()
+      await phoneC.sync()
+      await acceptOffers(phoneC)
+      for (const phone of [phoneC, phoneB]) await phone.sync()
+
+      await acceptOffers(phoneB)
+
+      expect(await phoneB.sync()).toMatchObject({ conflictCount: 0 })
+    })
   })
 
   test('at 12:30, a phone that only pulled the running timer offers nothing', async () => {

@@ -73,6 +73,18 @@ test('a longer offer duplicates the same offer that another phone has released',
   expect(findDuplicateTime(conflict, [], [])).toMatchObject({ minutes: 60, source: 'release' })
 })
 
+test.each(['deleted_elsewhere', 'additional_time'] as const)(
+  'a conflict of kind %s duplicates the part that was split from the deleted entry',
+  (kind) => {
+    const conflict = { ...buildDurationConflict(kind, 60, {}), serverVersion: null }
+
+    expect(findDuplicateTime(conflict, [], [SERVER_PART])).toMatchObject({
+      minutes: 24,
+      source: 'serverParts',
+    })
+  },
+)
+
 describe('a split that a restore undid', () => {
   test("duplicates nothing if it replaces the backup's draft", () => {
     const conflict = buildDurationConflict('differs_after_restore', 36, { durationMinutes: 30 })

@@ -19,15 +19,18 @@ export function findDuplicateTime(
   splitDrafts: readonly LocalEntry[],
   entries: readonly LocalEntry[],
 ): DuplicateTime | null {
-  if (!serverVersion) return null
+  // The parts of a deleted entry remain on the server.
+  const canBeDeleted = kind === 'deleted_elsewhere' || kind === 'additional_time'
+  const original = serverVersion ?? (canBeDeleted ? phoneVersion : null)
+  if (!original) return null
 
   // The phone's version already omits the parts that the server had when the edit began.
-  const serverParts = listSplitParts(entries, serverVersion.id).filter(
+  const serverParts = listSplitParts(entries, original.id).filter(
     (part) => part.baseVersion > (phoneVersion?.baseVersion ?? 0) && !splitDrafts.includes(part),
   )
   const phoneMinutes = sumMinutes(phoneVersion ? [phoneVersion, ...splitDrafts] : splitDrafts)
-  const serverMinutes = getEntryMinutes(serverVersion)
-  const isReleased = serverVersion.status === 'released'
+  const serverMinutes = serverVersion ? getEntryMinutes(serverVersion) : 0
+  const isReleased = serverVersion?.status === 'released'
   // The phone's version replaces a draft, but is saved in addition to a released entry.
   const addedMinutes = isReleased ? phoneMinutes : phoneMinutes - serverMinutes
   if (addedMinutes <= 0) return null
