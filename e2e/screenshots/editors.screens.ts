@@ -146,17 +146,23 @@ test('split of an entry with a conflict', async ({ phone, page, secondPhone, use
   await captureScreen(page, 'split-conflict')
 })
 
-test('split retried after its hours changed', async ({ phone, page, secondPhone, user }) => {
+test('split of an entry whose hours change after confirmation', async ({
+  phone,
+  page,
+  secondPhone,
+  user,
+}) => {
   await phone.fillTimeEntry({ hours: '2' })
   await Promise.all([page.waitForResponse('**/entries/push'), openSplit(phone)])
-  // After a failed confirmation, the screen keeps its plan when a pull changes the entry.
+  // The split waits for this read of its journal, so a pull can change the entry before the first write.
   await page.evaluate(() => {
-    const { setItem } = Storage.prototype
-    Storage.prototype.setItem = (key, value) => {
-      if (!key.endsWith('pending-split')) return setItem.call(localStorage, key, value)
-      Storage.prototype.setItem = setItem
-      throw new Error('Storage is full')
+    const { getItem } = Storage.prototype
+    function deferJournalRead(key: string): unknown {
+      if (!key.endsWith('pending-split')) return getItem.call(localStorage, key)
+      Storage.prototype.getItem = getItem
+      return new Promise((resolve) => addEventListener('resolve-journal-read', () => resolve(null)))
     }
+    Object.assign(Storage.prototype, { getItem: deferJournalRead })
   })
   await phone.tapButton('Split into 2 drafts')
   await secondPhone.signIn(user)
@@ -168,7 +174,7 @@ test('split retried after its hours changed', async ({ phone, page, secondPhone,
   )
 
   await disableToastTimeout(page)
-  await phone.tapButton('Split into 2 drafts')
+  await page.evaluate(() => dispatchEvent(new Event('resolve-journal-read')))
   await phone.getText('The draft has changed').waitFor()
   await captureScreen(page, 'split-stale')
 })
