@@ -30,3 +30,11 @@ test('an offer that an older app accepted without a timerId is the same content'
 
   expect(hasSameContent(offer, { ...offer, timerId: null })).toBe(true)
 })
+
+test('the copy of an offer that was deleted twice is the same content as a new offer', () => {
+  const id = 'a96beeff-3985-4725-8ae2-01a33d0d9f82'
+  const offer = buildServerTimeEntry({ id, timerId: id })
+  const copy = { ...offer, timerId: 'a96beeff-3985-4725-8ae2-01a33d0d9f80' }
+
+  expect(hasSameContent(offer, copy)).toBe(true)
+})

@@ -1,7 +1,7 @@
 import type { CodeLabels, Entry, EntryInput, EntryMutation, Violation } from '@tenths/api-client'
 import isDeepEqual from 'fast-deep-equal'
 import { z } from 'zod'
-import { deriveNextOfferId } from './derived-ids'
+import { getIdPrefix } from './derived-ids'
 import {
   codeLabelsSchema,
   entryInputSchema,
@@ -127,10 +127,10 @@ export function hasSameContent(left: EntryInput, right: EntryInput): boolean {
 function normalizeContent(entry: EntryInput): object {
   const input = extractEntryInput(entry)
   if (input.kind === 'time') {
-    // An offer has its own id as `timerId`, but null if an older app made it, and the previous offer
+    // An offer has its own id as `timerId`, but null if an older app made it, and an earlier offer
     // id if it is the copy of a deleted offer.
-    const isCopy = input.timerId !== null && deriveNextOfferId(input.timerId) === input.id
-    const timerId = isCopy ? input.id : (input.timerId ?? input.id)
+    const isOwnTimerId = !input.timerId || getIdPrefix(input.timerId) === getIdPrefix(input.id)
+    const timerId = isOwnTimerId ? input.id : input.timerId
     return { ...input, timerId, earlierTimerIds: input.earlierTimerIds ?? [] }
   }
   const { quantity, unitRate } = input

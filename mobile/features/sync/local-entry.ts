@@ -35,6 +35,8 @@ export interface EntryConflict {
   phoneVersion: (EntryVersion & { baseVersion: number }) | null
   /** Null if the server has no such entry, or only its tombstone. */
   serverVersion: Entry | null
+  /** The server's last content, if the entry has been deleted. */
+  tombstone?: Entry
   /** Whether the entry had been released before the server was restored from a backup. */
   wasReleased: boolean
 }
@@ -131,6 +133,7 @@ function describeConflict(record: EntryRecord, change: EntryChange): EntryConfli
     kind,
     phoneVersion: action === 'delete' ? null : { ...entry, labels, baseVersion },
     serverVersion,
+    tombstone: record.serverRow?.isDeleted ? record.serverRow : undefined,
     wasReleased: record.conflictReason === 'server_restored_after_release',
   }
 }

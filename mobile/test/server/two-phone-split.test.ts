@@ -1,3 +1,4 @@
+import { findDuplicateTime } from '@/features/sync/conflict/duplicate-time'
 import { convertToEdit } from '@/features/sync/entry-store'
 import { splitDraft } from '../split-draft'
 import { loseResponse, type TestPhone } from '../test-phone'
@@ -105,4 +106,31 @@ test('a conflict after the server accepted the split does not discard its new dr
   await phone.sync()
 
   expect(await listRows()).toEqual(['24 draft', '36 draft'])
+})
+
+describe('an offline edit of an entry that another phone splits and deletes', () => {
+  async function deleteAndFindDuplicateTime(phone: TestPhone, otherPhone: TestPhone, id: string) {
+    await otherPhone.entryStore.deleteEntry(otherPhone.getEntry(id))
+    await otherPhone.sync()
+    await phone.sync()
+    return findDuplicateTime(phone.getEntry(id).conflict!, [], phone.entryStore.getSnapshot())
+  }
+
+  test('duplicates the part if the edit preceded the split', async () => {
+    const { phone, otherPhone, id } = await createSharedDraft()
+    await phone.editNarrative(id, 'Edited here')
+    await splitDraft(otherPhone, id, 24)
+
+    expect(await deleteAndFindDuplicateTime(phone, otherPhone, id)).toMatchObject({ minutes: 24 })
+  })
+
+  test('duplicates nothing if the edit followed the split', async () => {
+    const { phone, otherPhone, id } = await createSharedDraft()
+    await splitDraft(otherPhone, id, 24)
+    await otherPhone.sync()
+    await phone.sync()
+    await phone.editNarrative(id, 'Edited here')
+
+    expect(await deleteAndFindDuplicateTime(phone, otherPhone, id)).toBeNull()
+  })
 })

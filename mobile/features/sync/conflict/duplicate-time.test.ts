@@ -76,7 +76,8 @@ test('a longer offer duplicates the same offer that another phone has released',
 test.each(['deleted_elsewhere', 'additional_time'] as const)(
   'a conflict of kind %s duplicates the part that was split from the deleted entry',
   (kind) => {
-    const conflict = { ...buildDurationConflict(kind, 60, {}), serverVersion: null }
+    const tombstone = buildServerTimeEntry({ id: ID, durationMinutes: 36, isDeleted: true })
+    const conflict = { ...buildDurationConflict(kind, 60, {}), serverVersion: null, tombstone }
 
     expect(findDuplicateTime(conflict, [], [SERVER_PART])).toMatchObject({
       minutes: 24,

@@ -15,13 +15,12 @@ interface DuplicateTime {
  * version of `conflict` with its `splitDrafts`, or null if there is none.
  */
 export function findDuplicateTime(
-  { kind, phoneVersion, serverVersion }: EntryConflict,
+  { kind, phoneVersion, serverVersion, tombstone }: EntryConflict,
   splitDrafts: readonly LocalEntry[],
   entries: readonly LocalEntry[],
 ): DuplicateTime | null {
   // The parts of a deleted entry remain on the server.
-  const canBeDeleted = kind === 'deleted_elsewhere' || kind === 'additional_time'
-  const original = serverVersion ?? (canBeDeleted ? phoneVersion : null)
+  const original = serverVersion ?? tombstone
   if (!original) return null
 
   // The phone's version already omits the parts that the server had when the edit began.
@@ -29,7 +28,7 @@ export function findDuplicateTime(
     (part) => part.baseVersion > (phoneVersion?.baseVersion ?? 0) && !splitDrafts.includes(part),
   )
   const phoneMinutes = sumMinutes(phoneVersion ? [phoneVersion, ...splitDrafts] : splitDrafts)
-  const serverMinutes = serverVersion ? getEntryMinutes(serverVersion) : 0
+  const serverMinutes = getEntryMinutes(original)
   const isReleased = serverVersion?.status === 'released'
   // The phone's version replaces a draft, but is saved in addition to a released entry.
   const addedMinutes = isReleased ? phoneMinutes : phoneMinutes - serverMinutes
