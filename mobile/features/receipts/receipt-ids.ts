@@ -1,4 +1,4 @@
-export const MAX_RECEIPT_COUNT = 10
+import { MAX_RECEIPT_COUNT } from '@/features/rules/limits'
 
 /** An entry, or the values of its form. */
 export type ReceiptOwner = { kind: 'time' } | { kind: 'expense'; receiptIds: readonly string[] }

@@ -62,6 +62,23 @@ describe('when eleven photos are chosen', () => {
   })
 })
 
+it('blocks the save if a pull during the photo selection takes the count over ten', async () => {
+  const entry = buildServerExpenseEntry()
+  const app = await openEntry(entry, { receiptsEnabled: true })
+  let resolveSelection!: (uris: string[]) => void
+  const selection = new Promise<string[]>((resolve) => (resolveSelection = resolve))
+  app.services.photoPicker.choosePhotos.mockReturnValue(selection)
+  await pressButtons(app, 'Choose photo')
+  app.server.putEntries([{ ...entry, receiptIds: ['receipt-1'] }])
+  await app.returnToForeground()
+  await act(async () => resolveSelection(Array(10).fill('file:///photo.jpg')))
+
+  await pressButtons(app, 'Save draft')
+
+  expect(screen.getByText('Remove receipts until there are 10 at most.')).toBeOnTheScreen()
+  expect(app.server.getEntries()).toMatchObject([{ receiptIds: ['receipt-1'] }])
+})
+
 it('attaches the other photos if one cannot be read', async () => {
   const app = await openExpense()
   app.services.photoPicker.choosePhotos.mockResolvedValue(['file:///a.jpg', 'file:///b.jpg'])

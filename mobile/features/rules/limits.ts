@@ -6,6 +6,7 @@ export const MAX_UDF_VALUE_LENGTH = 200
 export const MAX_DURATION_MINUTES = 600_000
 export const MAX_DURATION_SECONDS = 36_000_000
 export const MAX_DECIMAL_PLACES = 4
+export const MAX_RECEIPT_COUNT = 10
 /** Exclusive upper bound. */
 export const QUANTITY_LIMIT = 1_000_000
 /** Exclusive upper bound. */

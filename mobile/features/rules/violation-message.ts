@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next'
 import type { Formatters } from '@/lib/formatters'
 import {
   MAX_DECIMAL_PLACES,
+  MAX_RECEIPT_COUNT,
   MAX_TEXT_LENGTH,
   MAX_UDF_VALUE_LENGTH,
   UNIT_RATE_LIMIT,
@@ -51,6 +52,7 @@ export function describeViolation(violation: Violation, context: MessageContext)
     case 'unitRate':
       return describeUnitRate(violation, context)
     case 'receiptIds':
+      if (reason === 'above_maximum') return t('receipts.tooMany', { limit: MAX_RECEIPT_COUNT })
       return reason === 'required' && detail
         ? t('receipts.required', { amount: formatters.formatCurrency(detail, firm.currency) })
         : t('receipts.unknown')

@@ -4,6 +4,7 @@ import { z } from 'zod'
 import {
   MAX_DECIMAL_PLACES,
   MAX_DURATION_MINUTES,
+  MAX_RECEIPT_COUNT,
   MAX_TEXT_LENGTH,
   MAX_UDF_VALUE_LENGTH,
   QUANTITY_LIMIT,
@@ -36,6 +37,7 @@ const storableEntrySchema = z
     unitRate: createDecimalSchema(UNIT_RATE_LIMIT).nullable(),
     narrative: createTextSchema(MAX_TEXT_LENGTH),
     description: createTextSchema(MAX_TEXT_LENGTH),
+    receiptIds: z.array(z.string()).max(MAX_RECEIPT_COUNT, 'above_maximum'),
     udf: z.record(z.string(), createTextSchema(MAX_UDF_VALUE_LENGTH)),
   })
   .partial()
