@@ -83,7 +83,8 @@ export function SplitForm({ original, onConfirm, onAbort }: SplitFormProps): Rea
     }))
     onConfirm()
     const isStored = await storeSplit(account, original, drafts).catch((error: unknown) => {
-      const isCommitted = isSplitCommitted(account.entryStore, drafts)
+      // After an earlier commit, a pull can change the original so that it matches no draft.
+      const isCommitted = isPartiallyStored || isSplitCommitted(account.entryStore, drafts)
       setIsPartiallyStored(isCommitted)
       if (!isCommitted) onAbort()
       throw error

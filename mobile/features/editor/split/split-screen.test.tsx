@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { pressButtons } from '@/test/app-actions'
 import { buildMatter, buildServerTimeEntry } from '@/test/builders'
 import { commitFieldText, openEntry } from '@/test/editor-driver'
-import { renderApp } from '@/test/render-app'
+import { renderApp, type TestApp } from '@/test/render-app'
 import { failWrites } from '@/test/storage-faults'
 
 it('divides a new entry across matters', async () => {
@@ -173,8 +173,14 @@ describe('when storage fails after the original is shortened', () => {
     await pressButtons(app, 'More actions', 'Split')
     const restoreWrites = failWrites(app.services.storage, new RegExp(`entry/(?!${draft.id})`))
     await pressButtons(app, 'Split into 2 drafts')
-    restoreWrites()
-    return app
+    return { app, restoreWrites }
+  }
+
+  async function pullChangedNarrative(app: TestApp) {
+    app.server.putEntries(
+      app.server.getEntries().map((entry) => ({ ...entry, narrative: 'Theirs' })),
+    )
+    await app.returnToForeground()
   }
 
   it('says that the split is partly saved', async () => {
@@ -184,7 +190,8 @@ describe('when storage fails after the original is shortened', () => {
   })
 
   it('stores the remaining draft on Retry', async () => {
-    const app = await failAfterCommitPoint()
+    const { app, restoreWrites } = await failAfterCommitPoint()
+    restoreWrites()
 
     await pressButtons(app, 'Retry')
 
@@ -192,6 +199,25 @@ describe('when storage fails after the original is shortened', () => {
       { durationMinutes: 30 },
       { durationMinutes: 30 },
     ])
+  })
+
+  it('keeps the partial state if Retry fails after a pull has changed the original', async () => {
+    const { app } = await failAfterCommitPoint()
+    await pullChangedNarrative(app)
+
+    await pressButtons(app, 'Retry')
+
+    expect(screen.getByText('This split is partly saved')).toBeOnTheScreen()
+  })
+
+  it('closes the screen if Retry succeeds after a pull has changed the original', async () => {
+    const { app, restoreWrites } = await failAfterCommitPoint()
+    await pullChangedNarrative(app)
+    restoreWrites()
+
+    await pressButtons(app, 'Retry')
+
+    expect(screen).toHavePathname('/')
   })
 })
 

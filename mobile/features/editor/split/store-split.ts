@@ -36,15 +36,15 @@ export async function storeSplit(
 ): Promise<boolean> {
   const shortened = drafts.find(({ entry }) => entry.id === original.id)
   if (!shortened) throw new Error(`drafts must include the original entry ${original.id}`)
+  const newDrafts = drafts.filter((draft) => draft !== shortened)
 
   await completePendingSplit(stores)
   const originalSeconds = getUnroundedSeconds(original)
   if (!hasDuration(stores.entryStore, original.id, originalSeconds)) {
     // A retry after a failure past the commit point has just been completed from its journal.
-    return drafts.every((draft) => isDraftStored(stores.entryStore, draft))
+    return newDrafts.every(({ entry }) => stores.entryStore.getEntry(entry.id) !== undefined)
   }
 
-  const newDrafts = drafts.filter((draft) => draft !== shortened)
   await writeStoredValue(stores.storage, JOURNAL_KEY, {
     originalId: original.id,
     originalSeconds,
