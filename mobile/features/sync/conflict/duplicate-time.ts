@@ -23,7 +23,7 @@ export function findDuplicateTime(
   const original = serverVersion ?? tombstone
   if (!original) return null
 
-  // The phone's version already omits the parts that the server had when the edit began.
+  // The phone's version already omits the parts that are older than its `baseVersion`.
   const serverParts = listSplitParts(entries, original.id).filter(
     (part) => part.baseVersion > (phoneVersion?.baseVersion ?? 0) && !splitDrafts.includes(part),
   )
