@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
 import { pressButtons } from '@/test/app-actions'
 import { buildMatter, buildServerTimeEntry } from '@/test/builders'
 import { commitFieldText, openEntry } from '@/test/editor-driver'
@@ -219,6 +220,23 @@ describe('when storage fails after the original is shortened', () => {
 
     expect(screen).toHavePathname('/')
   })
+})
+
+it('discards the unstored part of a partly saved split with the rest of its version', async () => {
+  const draft = buildServerTimeEntry()
+  const app = await openEntry(draft)
+  await pressButtons(app, 'More actions', 'Split')
+  app.server.putEntries([{ ...draft, durationMinutes: 90, unroundedSeconds: 5400 }])
+  const restoreWrites = failWrites(app.services.storage, new RegExp(`entry/(?!${draft.id})`))
+  await pressButtons(app, 'Split into 2 drafts')
+  restoreWrites()
+  act(() => router.push(`/conflict/${draft.id}`))
+
+  await app.user.press(await screen.findByRole('radio', { name: /^On your other device/ }))
+  await pressButtons(app, 'Keep this version')
+  await app.relaunch()
+
+  expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 90 }])
 })
 
 describe('a rejected entry', () => {

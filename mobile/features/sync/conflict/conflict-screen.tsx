@@ -8,6 +8,7 @@ import { useToast } from '@/components/ui/toast'
 import { useExclusiveAction, type ExclusiveAction } from '@/components/ui/use-exclusive-action'
 import { useAccount } from '@/features/account/account-context'
 import { useEntries, useEntry, useIsReadOnly } from '@/features/account/account-hooks'
+import { completePendingSplit } from '@/features/editor/split/store-split'
 import { useFrozenValue } from '@/lib/use-frozen-value'
 import { useGoBack } from '@/lib/use-go-back'
 import type { EntryConflict, LocalEntry } from '../local-entry'
@@ -42,7 +43,7 @@ interface OpenConflictProps {
 
 function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): ReactElement {
   const { t } = useTranslation('sync')
-  const { entryStore, activityQueue } = useAccount()
+  const { storage, entryStore, activityQueue } = useAccount()
   const isReadOnly = useIsReadOnly()
   const showToast = useToast()
   const goBack = useGoBack()
@@ -57,6 +58,8 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
 
   function keepVersion(keep: Side, toastMessage: string): Promise<void> {
     return action.runAction(async () => {
+      // The parts of an interrupted split must exist to be kept or discarded with their original.
+      await completePendingSplit({ storage, entryStore })
       await entryStore.resolveConflict(entry, { keep, entry: conflict.phoneVersion })
       activityQueue.recordEvent('conflict_resolved')
       showToast({ message: toastMessage })
