@@ -3,7 +3,8 @@ import type { TimeEntry } from '@tenths/api-client'
 import { getUserData } from '@/dev/api/mock-state'
 import { pressButton } from '@/test/app-actions'
 import { buildEdit, buildServerTimeEntry, buildTimer } from '@/test/builders'
-import { renderApp } from '@/test/render-app'
+import { renderApp, type RenderAppOptions } from '@/test/render-app'
+import { blockReads } from '@/test/storage-faults'
 import { deriveOfferId } from '../derived-ids'
 import type { LocalTimer } from '../timer-store'
 
@@ -194,7 +195,10 @@ test("a timer's additional time is saved as a rounded draft", async () => {
 })
 
 /** Opens the offer of the time on a paused timer that another phone's entry does not include. */
-async function renderAdditionalTime(overrides: Partial<LocalTimer> = {}) {
+async function renderAdditionalTime(
+  overrides: Partial<LocalTimer> = {},
+  options: RenderAppOptions = {},
+) {
   const timing = { state: 'paused', startedAt: null, accumulatedSeconds: 7200 } as const
   const timer = buildTimer({ ...timing, note: 'Extra work', ...overrides })
   const offerId = deriveOfferId(timer)
@@ -207,6 +211,7 @@ async function renderAdditionalTime(overrides: Partial<LocalTimer> = {}) {
       server.putEntries([buildServerTimeEntry({ id: timer.id, timerId: timer.id, narrative })])
       await syncEngine.requestSync()
     },
+    ...options,
   })
   return { app, offerId }
 }
@@ -218,6 +223,16 @@ test("a non-billable timer's additional time is saved as non-billable", async ()
 
   const draft = app.server.getEntries().find(({ id }) => id === offerId)
   expect(draft).toMatchObject({ billable: false })
+})
+
+test('additional time cannot be saved while the code lists are loading', async () => {
+  await renderAdditionalTime(
+    {},
+    { prepareServices: ({ storage }) => blockReads(storage, /codes\//) },
+  )
+
+  expect(screen.getByRole('heading', { name: 'Extra time' })).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Save as draft' })).not.toBeOnTheScreen()
 })
 
 test('the draft of an overnight timer’s additional time has the long-timer warning', async () => {

@@ -2,12 +2,14 @@ import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/data/empty-state'
+import { LoadingState } from '@/components/data/loading-state'
 import { Screen } from '@/components/layout/screen'
 import { Banner } from '@/components/ui/banner'
 import { useToast } from '@/components/ui/toast'
 import { useExclusiveAction, type ExclusiveAction } from '@/components/ui/use-exclusive-action'
 import { useAccount } from '@/features/account/account-context'
 import { useEntries, useEntry, useIsReadOnly } from '@/features/account/account-hooks'
+import { useCodes } from '@/features/codes/use-codes'
 import { completePendingSplit } from '@/features/editor/split/store-split'
 import { useFrozenValue } from '@/lib/use-frozen-value'
 import { useGoBack } from '@/lib/use-go-back'
@@ -28,7 +30,10 @@ export function ConflictScreen(): ReactElement {
   const action = useExclusiveAction()
   // The conflict stays on screen while the screen closes after the user's choice.
   const entry = useFrozenValue(useEntry(id), action.isBusy)
+  const { isReady, loadFailed } = useCodes()
   if (!entry?.conflict) return <ResolvedConflict />
+  // Additional time needs the client's rounding unit and the matter's `billable`.
+  if (entry.conflict.kind === 'additional_time' && !isReady && !loadFailed) return <LoadingOffer />
 
   // A newer server version clears the selection, so the user never confirms unseen content.
   const key = entry.conflict.serverVersion?.version
@@ -97,6 +102,17 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
         onSelect={isChoice && !isReadOnly ? setSelectedSide : undefined}
       />
       <SameTimerEntryList entry={entry} />
+    </Screen>
+  )
+}
+
+function LoadingOffer(): ReactElement {
+  const { t } = useTranslation('sync')
+  const goBack = useGoBack()
+
+  return (
+    <Screen title={t('title.additionalTime')} onBack={goBack}>
+      <LoadingState />
     </Screen>
   )
 }
