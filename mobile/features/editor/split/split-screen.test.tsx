@@ -1,3 +1,4 @@
+import type { TimeEntry } from '@tenths/api-client'
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { pressButtons } from '@/test/app-actions'
@@ -222,21 +223,44 @@ describe('when storage fails after the original is shortened', () => {
   })
 })
 
-it('discards the unstored part of a partly saved split with the rest of its version', async () => {
-  const draft = buildServerTimeEntry()
-  const app = await openEntry(draft)
-  await pressButtons(app, 'More actions', 'Split')
-  app.server.putEntries([{ ...draft, durationMinutes: 90, unroundedSeconds: 5400 }])
-  const restoreWrites = failWrites(app.services.storage, new RegExp(`entry/(?!${draft.id})`))
-  await pressButtons(app, 'Split into 2 drafts')
-  restoreWrites()
-  act(() => router.push(`/conflict/${draft.id}`))
+describe('the conflict of a partly saved split', () => {
+  async function failSplitInConflict(serverEdit: Partial<TimeEntry>) {
+    const draft = buildServerTimeEntry()
+    const app = await openEntry(draft)
+    await pressButtons(app, 'More actions', 'Split')
+    app.server.putEntries([{ ...draft, ...serverEdit }])
+    const restoreWrites = failWrites(app.services.storage, new RegExp(`entry/(?!${draft.id})`))
+    await pressButtons(app, 'Split into 2 drafts')
 
-  await app.user.press(await screen.findByRole('radio', { name: /^On your other device/ }))
-  await pressButtons(app, 'Keep this version')
-  await app.relaunch()
+    async function openConflict() {
+      act(() => router.push(`/conflict/${draft.id}`))
+      await app.waitForIdle()
+    }
 
-  expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 90 }])
+    return { app, restoreWrites, openConflict }
+  }
+
+  it('includes the unstored part in the hours that could count twice', async () => {
+    const { restoreWrites, openConflict } = await failSplitInConflict({ status: 'released' })
+    restoreWrites()
+
+    await openConflict()
+
+    expect(screen.getByText(/could count 1\.0\sh twice/)).toBeOnTheScreen()
+  })
+
+  it('discards the unstored part with the rest of its version', async () => {
+    const serverEdit = { durationMinutes: 90, unroundedSeconds: 5400 }
+    const { app, restoreWrites, openConflict } = await failSplitInConflict(serverEdit)
+    await openConflict()
+    restoreWrites()
+
+    await app.user.press(screen.getByRole('radio', { name: /^On your other device/ }))
+    await pressButtons(app, 'Keep this version')
+    await app.relaunch()
+
+    expect(app.server.getEntries()).toMatchObject([{ durationMinutes: 90 }])
+  })
 })
 
 describe('a rejected entry', () => {

@@ -65,7 +65,7 @@ export async function storeSplit(
   return true
 }
 
-/** Finishes or abandons an interrupted split. It runs at launch, and before a conflict choice. */
+/** Finishes or abandons an interrupted split. It runs at launch, and on the conflict screen. */
 export async function completePendingSplit({ storage, entryStore }: SplitStores): Promise<void> {
   const journal = await readStoredValue(storage, JOURNAL_KEY, journalSchema)
   if (journal.status !== 'found') return

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/data/empty-state'
 import { LoadingState } from '@/components/data/loading-state'
@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/screen'
 import { Banner } from '@/components/ui/banner'
 import { useToast } from '@/components/ui/toast'
 import { useExclusiveAction, type ExclusiveAction } from '@/components/ui/use-exclusive-action'
+import { useReportSaveFailure } from '@/components/ui/use-report-save-failure'
 import { useAccount } from '@/features/account/account-context'
 import { useEntries, useEntry, useIsReadOnly } from '@/features/account/account-hooks'
 import { useCodes } from '@/features/codes/use-codes'
@@ -51,6 +52,7 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
   const { storage, entryStore, activityQueue } = useAccount()
   const isReadOnly = useIsReadOnly()
   const showToast = useToast()
+  const reportSaveFailure = useReportSaveFailure()
   const goBack = useGoBack()
   const conflict = useRoundedConflict(storedConflict)
   const splitDraftIds = entryStore.listSplitDraftIds(entry.id)
@@ -60,6 +62,11 @@ function OpenConflict({ entry, storedConflict, action }: OpenConflictProps): Rea
   const isChoice = conflict.serverVersion !== null && !isReleased
   const isAlreadyRecorded = isReleased || conflict.kind === 'timer_already_recorded'
   const offerTitle = conflict.kind === 'additional_time' ? 'additionalTime' : 'offer'
+
+  // The warnings and lists include only the stored parts of an interrupted split.
+  useEffect(() => {
+    completePendingSplit({ storage, entryStore }).catch(reportSaveFailure)
+  }, [storage, entryStore, reportSaveFailure])
 
   function keepVersion(keep: Side, toastMessage: string): Promise<void> {
     return action.runAction(async () => {
