@@ -84,7 +84,7 @@ describe('the day', () => {
     const entry = buildServerTimeEntry()
     const timer = buildTimer({ continuedEntryId: entry.id })
     const app = await renderApp({ entries: [entry], timers: [timer] })
-    await pressButton(app, /^Entries/)
+    await app.user.press(screen.getByText('Entries'))
     const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear()
 
     await pressButtons(app, /^Actions for/, 'Continue')
