@@ -7,7 +7,6 @@ import { test as base } from '../support/fixtures'
 import { OFFLINE_ERROR, type Phone } from '../support/phone'
 import { captureScreen } from './capture'
 import { createOtherDevice, type OtherDevice } from './other-device'
-import { removeStoredCodes } from './stored-codes'
 
 // After a restore, the server refuses the code cursor of the old epoch.
 const STALE_CODE_CURSOR_ERROR = /^409 .*\/codes/
@@ -162,17 +161,22 @@ test('conflicts between timers', async ({ phone, firm, otherDevice }) => {
   await captureConflict(phone, /Conflict.*Prepare/, 'conflict-timer-recorded')
 })
 
-test('offer while the code lists load', async ({ phone, page, server, firm, otherDevice }) => {
+test('offer while the code lists load', async ({ phone, page, firm, otherDevice }) => {
   const timer = buildRunningTimer(firm, 'Review the second document production')
   await otherDevice.pushTimer(timer)
   await phone.getButton('Stop timer').waitFor()
   await otherDevice.pushTimer({ ...timer, state: 'stopped', accumulatedSeconds: 1200 })
   await phone.getButton(/Extra time.*Review/).waitFor()
-  await page.route(`${server.baseUrl}/codes*`, () => undefined)
-  await removeStoredCodes(page)
+  // AsyncStorage awaits the result of `getItem`, so the stored codes never finish loading.
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype
+    const blockCodeRead = (key: string): unknown =>
+      key.includes('codes/') ? new Promise(() => undefined) : getItem.call(localStorage, key)
+    Object.assign(Storage.prototype, { getItem: blockCodeRead })
+  })
 
   await phone.launchApp(`/conflict/${deriveOfferId(timer)}`)
-  await phone.getHeading('Extra time').waitFor()
+  await page.getByLabel('Loading').waitFor()
   await captureScreen(page, 'conflict-loading')
 })
 

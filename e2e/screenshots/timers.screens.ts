@@ -2,7 +2,6 @@ import { subHours } from 'date-fns/subHours'
 import { test } from '../support/fixtures'
 import { OFFLINE_ERROR, type Phone } from '../support/phone'
 import { captureScreen } from './capture'
-import { removeStoredCodes } from './stored-codes'
 
 /** Starts a timer from Today and stays on its screen. */
 async function startTimer(phone: Phone, matterName: string): Promise<void> {
@@ -128,7 +127,11 @@ test('incomplete code lists', async ({ phone, page, server, user, expectedErrors
   expectedErrors.push(OFFLINE_ERROR)
   await phone.signIn(user)
   await phone.goOffline()
-  await removeStoredCodes(page)
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.includes('codes/'))
+      .forEach((key) => localStorage.removeItem(key)),
+  )
   await phone.launchApp('/timer/new')
   await phone.searchMatters('')
   await phone.getButton('Retry').waitFor()
