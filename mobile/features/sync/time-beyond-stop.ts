@@ -72,7 +72,7 @@ function listSharedPeriodTime(
   const times = listTimeBeyond(sharedTimer, stop.accumulatedSeconds, endedAt)
   const hasLaterOffer = hasLaterAction && listMissedTime(serverTimer, stop, endedAt).length > 0
   if (hasLaterOffer && !context.entryRecords.getRecord(deriveOfferId(sharedTimer))) {
-    // The other phone makes no offer once this one is accepted, so this one cannot be shorter.
+    // Accepting this offer can suppress the other phone's, so this one cannot be shorter.
     const serverSeconds =
       countServerSeconds(baseTimer, serverTimer, localTimer, endedAt) - stop.accumulatedSeconds
     return times.map((time) => ({ ...time, seconds: Math.max(time.seconds, serverSeconds) }))

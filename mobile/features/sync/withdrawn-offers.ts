@@ -22,7 +22,10 @@ export function withdrawRecordedOffers(context: SyncContext): Promise<void> {
   )
 }
 
-/** An accepted offer that the user deletes keeps its `timerId` and `durationMinutes`. */
+/**
+ * Whether `entry` is a tombstone from `withdrawRecordedOffers`. An accepted offer that the user deletes
+ * is not, because it keeps its `timerId` and `durationMinutes`.
+ */
 export function isWithdrawnOffer(entry: Entry | undefined): boolean {
   if (entry?.kind !== 'time' || !entry.isDeleted) return false
   return entry.timerId === null && entry.durationMinutes === null && entry.unroundedSeconds !== null
